@@ -1,0 +1,8 @@
+/** The body of every failed HTTP response and socket acknowledgement. */
+export interface ErrorBody {
+  code: string;
+  /** Fit to show to the member. */
+  message: string;
+  /** Messages by dotted field path. Present when `code` is `invalid`. */
+  fields?: Record<string, string>;
+}

@@ -1,0 +1,40 @@
+import { uuidSchema } from '../validation/scalars.ts';
+import {
+  defineEnum,
+  defineObject,
+  makeOptional,
+  type Infer,
+} from '../validation/schema.ts';
+import { defineText } from '../validation/text.ts';
+
+export const REPORT_TARGET_TYPES = [
+  'user',
+  'project',
+  'video',
+  'comment',
+  'message',
+  'kal',
+  'milestone',
+  'ad',
+] as const;
+export type ReportTargetType = (typeof REPORT_TARGET_TYPES)[number];
+
+export const REPORT_REASONS = [
+  'spam',
+  'harassment',
+  'nudity',
+  'copyright',
+  'other',
+] as const;
+export type ReportReason = (typeof REPORT_REASONS)[number];
+
+export const MAX_REPORT_NOTE_LENGTH = 500;
+
+export const createReportSchema = defineObject({
+  id: makeOptional(uuidSchema),
+  targetType: defineEnum(REPORT_TARGET_TYPES),
+  targetId: uuidSchema,
+  reason: defineEnum(REPORT_REASONS),
+  note: makeOptional(defineText(MAX_REPORT_NOTE_LENGTH).allow('')),
+});
+export type CreateReportRequest = Infer<typeof createReportSchema>;

@@ -1,0 +1,16 @@
+import { defineEnum } from '../validation/schema.ts';
+
+export const DIFFICULTIES = [
+  'beginner',
+  'easy',
+  'intermediate',
+  'advanced',
+] as const;
+export type Difficulty = (typeof DIFFICULTIES)[number];
+export const difficultySchema = defineEnum(DIFFICULTIES);
+export const DIFFICULTY_LABELS: Record<Difficulty, string> = {
+  beginner: 'Beginner',
+  easy: 'Easy',
+  intermediate: 'Intermediate',
+  advanced: 'Advanced',
+};

@@ -1,0 +1,64 @@
+import {
+  booleanSchema,
+  countSchema,
+  stringSchema,
+  timestampSchema,
+  uuidSchema,
+} from '../validation/scalars.ts';
+import {
+  defineEnum,
+  defineObject,
+  makeNullable,
+  type Infer,
+} from '../validation/schema.ts';
+
+export const USER_ROLES = ['member', 'moderator'] as const;
+export type UserRole = (typeof USER_ROLES)[number];
+
+const summaryFields = {
+  id: uuidSchema,
+  username: stringSchema,
+  avatarUrl: makeNullable(stringSchema),
+};
+
+const publicFields = {
+  ...summaryFields,
+  bio: stringSchema,
+  verified: booleanSchema,
+  createdAt: timestampSchema,
+};
+
+/** The author shown beside a project, comment or message. */
+export const userSummarySchema = defineObject(summaryFields);
+export type UserSummary = Infer<typeof userSummarySchema>;
+
+export const userProfileSchema = defineObject({
+  ...publicFields,
+  projectCount: countSchema,
+});
+export type UserProfile = Infer<typeof userProfileSchema>;
+
+/** The signed-in member's own account. */
+export const currentUserSchema = defineObject({
+  ...publicFields,
+  role: defineEnum(USER_ROLES),
+  premiumUntil: makeNullable(timestampSchema),
+  /** Whether `premiumUntil` is ahead of the server's clock. */
+  premium: booleanSchema,
+  /** The address kept for password reset. */
+  email: makeNullable(stringSchema),
+  hasPassword: booleanSchema,
+});
+export type CurrentUser = Infer<typeof currentUserSchema>;
+
+export const sessionSchema = defineObject({
+  accessToken: stringSchema,
+  refreshToken: stringSchema,
+  user: currentUserSchema,
+});
+export type Session = Infer<typeof sessionSchema>;
+
+export const codeDeliverySchema = defineObject({
+  channel: defineEnum(['push', 'mail']),
+});
+export type CodeDelivery = Infer<typeof codeDeliverySchema>;

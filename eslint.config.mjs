@@ -1,0 +1,158 @@
+import reactNativeConfig from '@react-native/eslint-config/flat';
+import globals from 'globals';
+
+// A server feature may import only the features listed before it, so features form no cycle.
+const SERVER_FEATURES = [
+  'core',
+  'users',
+  'access',
+  'blocks',
+  'realtime',
+  'media',
+  'mail',
+  'push',
+  'auth',
+  'platform-auth',
+  'engagement',
+  'stash',
+  'stash-files',
+  'projects',
+  'feed',
+  'suggestions',
+  'chat',
+  'conversations',
+  'kals',
+  'wallet',
+  'billing',
+  'ads',
+  'videos',
+  'gifts',
+  'notifications',
+  'moderation',
+  'saved-patterns',
+  'profiles',
+  'account',
+  'legal',
+];
+
+const NO_TOOLING = {
+  regex: '^(\\.{1,2}/)+(dev|test|bench)/',
+  message: 'Product code must not import dev/, test/ or bench/.',
+};
+const NO_SERVER = {
+  regex: '^(\\.{1,2}/)+server/|^@woolgather/server',
+  message: 'The app and the server share code through @woolgather/domain only.',
+};
+const NO_APP = { ...NO_SERVER, regex: '^(\\.\\./)+src/' };
+const NO_NATIVE_ADAPTERS = {
+  regex: '^\\..*/native(/|$)',
+  message: 'Only a phone entry imports src/device/native/.',
+};
+const NO_ICON_BARREL = {
+  regex: '^phosphor-react-native$',
+  allowTypeImports: true,
+  message: 'Import each icon from its own file: the barrel adds 5.6 MB.',
+};
+const NO_DATE_BARREL = {
+  regex: '^date-fns$',
+  message:
+    'Import each function from its own file: Metro bundles all of a barrel.',
+};
+const NO_RUNTIME = {
+  regex: '^(node:|react)',
+  message: 'domain must run unchanged on Hermes and on Node.',
+};
+const APP_RESTRICTIONS = [
+  NO_TOOLING,
+  NO_SERVER,
+  NO_ICON_BARREL,
+  NO_DATE_BARREL,
+];
+
+const TEST_FILES = ['**/*.test.*'];
+
+function restrictImports(files, patterns) {
+  return {
+    files,
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-imports': ['error', { patterns }] },
+  };
+}
+
+function restrictServerFeature(feature, index) {
+  const allowedFeatures = SERVER_FEATURES.slice(0, index + 1).join('|');
+  return restrictImports(
+    [`server/src/${feature}/**`],
+    [
+      NO_TOOLING,
+      NO_APP,
+      {
+        regex: `^(\\.\\./)+(?!(${allowedFeatures})/)(${SERVER_FEATURES.join('|')})/`,
+        message: `${feature} may import only the features before it in SERVER_FEATURES. Emit an event or a job instead.`,
+      },
+    ],
+  );
+}
+
+export default [
+  {
+    ignores: [
+      '**/dist/',
+      '.cache/',
+      '.data/',
+      'android/',
+      'ios/',
+      'test-results/',
+    ],
+  },
+  ...reactNativeConfig,
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      'react/react-in-jsx-scope': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: [...TEST_FILES, 'test/**'],
+    rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
+  },
+  {
+    files: ['*.config.*', '{server,dev,test,bench,.ci}/**/*.{js,mjs,ts}'],
+    languageOptions: { globals: globals.node },
+  },
+  {
+    // Chromium and Node have these, so no test would notice that Hermes lacks them.
+    files: ['App.tsx', 'src/**/*.{ts,tsx}', 'domain/src/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        'TextDecoder',
+        'Buffer',
+        'structuredClone',
+        'window',
+        'document',
+        '__DEV__',
+      ],
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted' },
+        { object: 'Object', property: 'groupBy' },
+        { object: 'Intl', property: 'Segmenter' },
+      ],
+    },
+  },
+  restrictImports(['index.js'], APP_RESTRICTIONS),
+  restrictImports(
+    ['App.tsx', 'src/**/*.{ts,tsx}'],
+    [...APP_RESTRICTIONS, NO_NATIVE_ADAPTERS],
+  ),
+  restrictImports(
+    ['domain/src/**'],
+    [NO_TOOLING, NO_SERVER, NO_APP, NO_RUNTIME, NO_DATE_BARREL],
+  ),
+  restrictImports(['server/src/**'], [NO_TOOLING, NO_APP]),
+  ...SERVER_FEATURES.map(restrictServerFeature),
+];
