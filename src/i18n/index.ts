@@ -1,0 +1,46 @@
+import { createInstance } from 'i18next';
+
+export const LOCALE = 'en-US';
+
+type Placeholders = Record<string, string | number>;
+
+// The English sentence is the key, so English needs no catalog: a missing key is interpolated as it is.
+const i18n = createInstance();
+i18n.init({
+  lng: LOCALE,
+  resources: {},
+  initAsync: false,
+  keySeparator: false,
+  nsSeparator: false,
+  interpolation: { escapeValue: false },
+});
+
+const numberFormat = new Intl.NumberFormat(LOCALE, {
+  maximumFractionDigits: 2,
+});
+
+/** Groups thousands and keeps at most two decimals: "1,240", "0.6". */
+export function formatNumber(value: number): string {
+  return numberFormat.format(value);
+}
+
+/** Translates a whole sentence: `t('Block {{username}}?', { username })`. */
+export function t(sentence: string, placeholders?: Placeholders): string {
+  return i18n.t(sentence, { replace: placeholders });
+}
+
+/**
+ * Translates the sentence that fits `count`, which fills `{{count}}`. The form is chosen here because Hermes has no
+ * `Intl.PluralRules`.
+ */
+export function tPlural(
+  count: number,
+  singular: string,
+  plural: string,
+  placeholders?: Placeholders,
+): string {
+  return t(count === 1 ? singular : plural, {
+    ...placeholders,
+    count: formatNumber(count),
+  });
+}
