@@ -1,0 +1,87 @@
+import { WifiSlashIcon } from 'phosphor-react-native/src/icons/WifiSlash';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { t } from '../../i18n';
+import { Button, type ButtonProps } from './Button';
+import { Icon, type IconComponent } from './Icon';
+import { Text } from './Text';
+
+const TONES = {
+  neutral: { iconTone: 'soft', className: 'border-line bg-well' },
+  accent: { iconTone: 'accent', className: 'border-line bg-tint' },
+  good: { iconTone: 'good', className: 'border-line bg-card' },
+  danger: { iconTone: 'danger', className: 'border-danger bg-card' },
+} as const;
+
+interface BannerProps {
+  title: string;
+  message?: string;
+  icon?: IconComponent;
+  tone?: keyof typeof TONES;
+  action?: Pick<ButtonProps, 'label' | 'onPress' | 'loading'>;
+  className?: string;
+}
+
+/** A notice that stays in the page. */
+export function Banner({
+  title,
+  message,
+  icon,
+  tone = 'neutral',
+  action,
+  className = '',
+}: BannerProps): ReactElement {
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : undefined}
+      aria-live="polite"
+      className={`flex-row items-center gap-3 rounded-lg border px-3 ${TONES[tone].className} ${className}`}
+    >
+      {icon && (
+        <Icon
+          icon={icon}
+          tone={TONES[tone].iconTone}
+          weight={tone === 'neutral' ? 'regular' : 'fill'}
+        />
+      )}
+      <View className="flex-1 py-2.5">
+        <Text variant="label" weight="semibold">
+          {title}
+        </Text>
+        {message ? (
+          <Text variant="caption" tone="soft">
+            {message}
+          </Text>
+        ) : null}
+      </View>
+      {action && (
+        <Button
+          variant="link"
+          size="small"
+          className="-mx-2 max-w-[45%]"
+          {...action}
+        />
+      )}
+    </View>
+  );
+}
+
+interface OfflineBannerProps extends Pick<
+  BannerProps,
+  'message' | 'action' | 'className'
+> {
+  /** Shows the banner although the device has a network, as when a request got no answer. */
+  isUnreachable?: boolean;
+}
+
+/** Renders nothing while the app is online. */
+export function OfflineBanner({
+  isUnreachable = false,
+  ...props
+}: OfflineBannerProps): ReactElement | null {
+  const isOnline = useIsOnline();
+  return isOnline && !isUnreachable ? null : (
+    <Banner icon={WifiSlashIcon} title={t('Offline')} {...props} />
+  );
+}

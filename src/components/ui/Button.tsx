@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { Icon, type IconComponent } from './Icon';
+import { Spinner } from './Spinner';
+import { Text, type Tone } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+const VARIANTS = {
+  primary: { tone: 'page', enabledClass: 'bg-ink', disabledClass: 'bg-well' },
+  secondary: {
+    tone: 'ink',
+    enabledClass: 'border border-edge',
+    disabledClass: 'border border-line',
+  },
+  danger: { tone: 'page', enabledClass: 'bg-danger', disabledClass: 'bg-well' },
+  ghost: { tone: 'ink', enabledClass: '', disabledClass: '' },
+  link: { tone: 'accent', enabledClass: '', disabledClass: '' },
+} satisfies Record<
+  string,
+  { tone: Tone; enabledClass: string; disabledClass: string }
+>;
+
+export interface ButtonProps extends Omit<
+  TouchableProps,
+  'children' | 'onPress'
+> {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof VARIANTS;
+  size?: 'regular' | 'small';
+  icon?: IconComponent;
+  /** Shows a spinner and ignores presses. */
+  loading?: boolean;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  size = 'regular',
+  icon,
+  loading = false,
+  disabled = false,
+  className = '',
+  ...props
+}: ButtonProps): ReactElement {
+  const { tone: enabledTone, enabledClass, disabledClass } = VARIANTS[variant];
+  const tone = disabled ? 'soft' : enabledTone;
+  const sizeClass = size === 'small' ? 'min-h-touch px-3' : 'min-h-12 px-4';
+
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={loading}
+      disabled={disabled || loading}
+      onPress={() => onPress()}
+      className={`flex-row items-center justify-center gap-2 rounded-md py-2 ${sizeClass} ${disabled ? disabledClass : enabledClass} ${className}`}
+      {...props}
+    >
+      {loading ? (
+        <Spinner tone={tone} />
+      ) : (
+        icon && <Icon icon={icon} size={18} tone={tone} />
+      )}
+      <Text
+        variant={size === 'small' ? 'label' : 'body'}
+        weight="semibold"
+        tone={tone}
+        className="shrink text-center"
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}

@@ -1,0 +1,67 @@
+import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
+import { WifiSlashIcon } from 'phosphor-react-native/src/icons/WifiSlash';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { t } from '../../i18n';
+import { getErrorMessage, isNetworkError } from '../../services/errors';
+import { Button, type ButtonProps } from './Button';
+import { IconTile, type IconComponent } from './Icon';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  icon: IconComponent;
+  title: string;
+  message?: string;
+  /** The one next step. */
+  action?: Pick<
+    ButtonProps,
+    'label' | 'onPress' | 'icon' | 'variant' | 'loading'
+  >;
+  children?: ReactNode;
+}
+
+export function EmptyState({
+  icon,
+  title,
+  message,
+  action,
+  children,
+}: EmptyStateProps): ReactElement {
+  return (
+    <View className="w-full max-w-[360px] grow items-center justify-center gap-4 self-center px-4 py-12">
+      <IconTile icon={icon} size={56} />
+      <View className="gap-1 self-stretch">
+        <Text variant="lead" className="text-center">
+          {title}
+        </Text>
+        {message ? (
+          <Text variant="label" tone="soft" className="text-center">
+            {message}
+          </Text>
+        ) : null}
+      </View>
+      {action && <Button className="min-w-40 max-w-full" {...action} />}
+      {children}
+    </View>
+  );
+}
+
+interface ErrorStateProps {
+  error: unknown;
+  onRetry: () => void;
+}
+
+/** The state of a screen whose request failed, whether offline or refused. */
+export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
+  const isOffline = isNetworkError(error);
+  return (
+    <EmptyState
+      icon={isOffline ? WifiSlashIcon : WarningCircleIcon}
+      title={getErrorMessage(error)}
+      message={
+        isOffline ? t('Check your signal or Wi-Fi, then try again.') : undefined
+      }
+      action={{ label: t('Try again'), variant: 'secondary', onPress: onRetry }}
+    />
+  );
+}

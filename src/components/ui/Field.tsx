@@ -1,0 +1,61 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { t } from '../../i18n';
+import { SectionLabel } from './Section';
+import { Text } from './Text';
+
+export interface FieldProps {
+  label: string;
+  /** Replaces `hint` while present. */
+  error?: string;
+  hint?: string;
+  optional?: boolean;
+  /** For a control whose row already names it. */
+  hideLabel?: boolean;
+  className?: string;
+}
+
+export function ErrorText({
+  message,
+}: {
+  message?: string;
+}): ReactElement | null {
+  return message ? (
+    <Text role="alert" aria-live="polite" variant="caption" tone="danger">
+      {message}
+    </Text>
+  ) : null;
+}
+
+/** The label above a form control and the hint or error below it. */
+export function Field({
+  label,
+  error,
+  hint,
+  optional = false,
+  hideLabel = false,
+  className = '',
+  children,
+}: FieldProps & { children: ReactNode }): ReactElement {
+  return (
+    <View className={`gap-2 ${className}`}>
+      {!hideLabel && (
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <SectionLabel role="none">{label}</SectionLabel>
+          {optional && (
+            <Text variant="micro" tone="soft">
+              {t('Optional')}
+            </Text>
+          )}
+        </View>
+      )}
+      {children}
+      <ErrorText message={error} />
+      {hint && !error ? (
+        <Text variant="caption" tone="soft">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,44 @@
+import type { Icon as IconComponent, IconWeight } from 'phosphor-react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useTheme } from '../../theme/ThemeProvider';
+import type { ColorRole } from '../../theme/tokens';
+
+export type { IconComponent };
+
+export interface IconProps {
+  icon: IconComponent;
+  size?: number;
+  tone?: ColorRole;
+  weight?: IconWeight;
+}
+
+/** Hidden from screen readers: the control or text beside it carries the meaning. */
+export function Icon({
+  icon: Glyph,
+  size = 20,
+  tone = 'ink',
+  weight,
+}: IconProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden>
+      <Glyph size={size} color={colors[tone]} weight={weight} />
+    </View>
+  );
+}
+
+/** An accent icon on a tinted square, for the start of a row. */
+export function IconTile({
+  icon,
+  size = 40,
+}: Pick<IconProps, 'icon' | 'size'>): ReactElement {
+  return (
+    <View
+      className="items-center justify-center rounded-md bg-tint"
+      style={{ width: size, height: size }}
+    >
+      <Icon icon={icon} size={size / 2} tone="accent" />
+    </View>
+  );
+}

@@ -1,0 +1,75 @@
+import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon, type IconComponent } from './Icon';
+import { Text, type Tone } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+export interface ListRowProps extends Pick<
+  TouchableProps,
+  'role' | 'aria-label' | 'aria-checked' | 'disabled' | 'onLongPress'
+> {
+  title: string;
+  subtitle?: string;
+  icon?: IconComponent;
+  leading?: ReactNode;
+  /** Secondary text at the end of the row. */
+  value?: string;
+  /** Replaces the chevron of a pressable row. It must not be pressable itself if the row is. */
+  trailing?: ReactNode;
+  tone?: Tone;
+  /** Drops the horizontal padding, for a row outside a card. */
+  flush?: boolean;
+  onPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  leading,
+  value,
+  onPress,
+  trailing = onPress && <Icon icon={CaretRightIcon} size={16} tone="soft" />,
+  tone = 'ink',
+  flush = false,
+  ...touchableProps
+}: ListRowProps): ReactElement {
+  const titleTone = touchableProps.disabled ? 'soft' : tone;
+  const className = `min-h-[52px] flex-row items-center gap-3 py-2.5 ${flush ? '' : 'px-3'}`;
+  const content = (
+    <>
+      {leading}
+      {icon && <Icon icon={icon} size={22} tone={titleTone} />}
+      <View className="flex-1">
+        <Text weight={subtitle ? 'semibold' : 'medium'} tone={titleTone}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" tone="soft">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {value ? (
+        <Text variant="label" tone="soft" className="max-w-[50%] text-right">
+          {value}
+        </Text>
+      ) : null}
+      {trailing}
+    </>
+  );
+
+  return onPress ? (
+    <Touchable
+      pressedScale={0.99}
+      className={className}
+      onPress={() => onPress()}
+      {...touchableProps}
+    >
+      {content}
+    </Touchable>
+  ) : (
+    <View className={className}>{content}</View>
+  );
+}

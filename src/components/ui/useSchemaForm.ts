@@ -1,0 +1,48 @@
+import { joiResolver } from '@hookform/resolvers/joi';
+import { VALIDATION_OPTIONS } from '@woolgather/domain/validation/validate';
+import type Joi from 'joi';
+import {
+  useForm,
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  type Resolver,
+  type UseFormProps,
+  type UseFormReturn,
+} from 'react-hook-form';
+import { getFieldErrors } from '../../services/errors';
+import { showErrorToast } from './toast';
+
+/**
+ * A form validated by a domain schema. `Values` is what the fields hold while they are edited, where it differs from the
+ * schema's `Output`, such as null in an empty number field.
+ */
+export function useSchemaForm<
+  Output extends FieldValues,
+  Values extends FieldValues = Output,
+>(
+  schema: Joi.AnySchema<Output>,
+  defaultValues: NoInfer<DefaultValues<Values>>,
+  mode: UseFormProps['mode'] = 'onTouched',
+): UseFormReturn<Values, unknown, Output> {
+  const resolver = joiResolver(schema as Joi.Schema, VALIDATION_OPTIONS, {
+    mode: 'sync',
+  }) as Resolver<Values, unknown, Output>;
+  return useForm({ resolver, defaultValues, mode });
+}
+
+/** Shows a failed request's messages beside the fields that they name, or as a toast if they name none. */
+export function showSubmitError<Values extends FieldValues>(
+  form: Pick<UseFormReturn<Values>, 'getValues' | 'setError'>,
+  error: unknown,
+): void {
+  const fieldErrors = Object.entries(getFieldErrors(error) ?? {}).filter(
+    ([name]) => name in form.getValues(),
+  );
+  for (const [name, message] of fieldErrors) {
+    form.setError(name as Path<Values>, { message });
+  }
+  if (fieldErrors.length === 0) {
+    showErrorToast(error);
+  }
+}

@@ -1,0 +1,60 @@
+import { SWATCH_COLORS } from '@woolgather/domain/color/names';
+import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useResponsive } from '../../hooks/useResponsive';
+import { t } from '../../i18n';
+import { MIN_TOUCH_SIZE, SCREEN_PADDING } from '../../theme/tokens';
+import { Icon, Touchable } from '../ui';
+import { YarnSwatch } from './YarnSwatch';
+
+const MIN_CELL_WIDTH = MIN_TOUCH_SIZE + 4;
+
+interface SwatchPickerProps {
+  selectedHexes: readonly string[];
+  onPress: (hex: string) => void;
+  role?: 'radio' | 'checkbox';
+}
+
+/** The named colors as a grid of knitted swatches, as wide as the content column. */
+export function SwatchPicker({
+  selectedHexes,
+  onPress,
+  role = 'radio',
+}: SwatchPickerProps): ReactElement {
+  const gridWidth = useResponsive().columnWidth - 2 * SCREEN_PADDING;
+  const cellWidth = Math.floor(
+    gridWidth / Math.floor(gridWidth / MIN_CELL_WIDTH),
+  );
+
+  return (
+    <View className="flex-row flex-wrap">
+      {SWATCH_COLORS.map(({ name, hex }) => {
+        const isSelected = selectedHexes.includes(hex);
+        return (
+          <Touchable
+            key={hex}
+            role={role}
+            aria-label={t(name)}
+            aria-checked={isSelected}
+            pressedScale={0.9}
+            onPress={() => onPress(hex)}
+            className="items-center"
+            style={{ width: cellWidth }}
+          >
+            <View
+              className={`items-center justify-center rounded-[14px] border-2 p-0.5 ${isSelected ? 'border-ink' : 'border-ink/0'}`}
+            >
+              <YarnSwatch color={hex} />
+              {isSelected && (
+                <View className="absolute rounded-full bg-ink p-1">
+                  <Icon icon={CheckIcon} size={12} tone="page" weight="bold" />
+                </View>
+              )}
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
