@@ -1,0 +1,22 @@
+import 'react-native-get-random-values';
+import { AppRegistry } from 'react-native';
+import Config from 'react-native-config';
+import { App } from '../../App';
+import { name as appName } from '../../app.json';
+import type { Device } from '../../src/device/device';
+import { createNativeDevice } from '../../src/device/native/createNativeDevice';
+import { createAxiosApi } from '../../src/services/axiosApi';
+
+// The iOS simulator shares the host's loopback; `npm run android` forwards the port with adb.
+const apiUrl = Config.API_URL ?? 'http://localhost:3000';
+
+const api = createAxiosApi({ baseUrl: apiUrl });
+const device: Device = {
+  ...createNativeDevice(apiUrl),
+};
+
+function Root() {
+  return <App api={api} device={device} />;
+}
+
+AppRegistry.registerComponent(appName, () => Root);

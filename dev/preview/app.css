@@ -1,0 +1,55 @@
+@import './fonts.css';
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+}
+
+* {
+  scrollbar-width: none;
+}
+
+/* Text fields draw their own focus border, as on a phone. */
+input,
+textarea {
+  outline: none;
+}
+
+/* Stand-ins for the sheets that a phone's system draws. */
+dialog {
+  width: calc(100% - 32px);
+  margin: auto auto 16px;
+  padding: 20px;
+  border: 0;
+  border-radius: 16px;
+  font:
+    15px/1.4 system-ui,
+    sans-serif;
+  color-scheme: light dark;
+  overflow-wrap: anywhere;
+}
+
+dialog::backdrop {
+  background: rgb(0 0 0 / 45%);
+}
+
+dialog h2 {
+  margin: 0 0 4px;
+  font-size: 17px;
+  font-weight: 600;
+}
+
+dialog button {
+  width: 100%;
+  min-height: 44px;
+  margin-top: 12px;
+  border: 1px solid GrayText;
+  border-radius: 10px;
+}

@@ -1,0 +1,28 @@
+// First, because libraries capture WebSocket when they load.
+import './device/airplaneMode';
+import './reactNativeWebGaps';
+import { createRoot } from 'react-dom/client';
+import { App } from '../../App';
+import { createAxiosApi } from '../../src/services/axiosApi';
+import { writeStoredSession } from '../../src/store/storedSession';
+import { apiUrl } from './apiUrl';
+import { createBrowserFormData } from './device/browserFiles';
+import { createBrowserDevice } from './device/createBrowserDevice';
+import { parseLaunchUrl } from './launchUrl';
+
+const { session, path } = parseLaunchUrl(location.href);
+// A reload is then an ordinary cold start.
+history.replaceState(null, '', location.pathname);
+if (session) {
+  await writeStoredSession(session);
+}
+
+const api = createAxiosApi({
+  baseUrl: apiUrl,
+  createFormData: createBrowserFormData,
+});
+const device = await createBrowserDevice(path);
+
+createRoot(document.getElementById('root')!).render(
+  <App api={api} device={device} />,
+);

@@ -1,0 +1,68 @@
+import { useSyncExternalStore, type ReactElement } from 'react';
+import {
+  getDeviceSetting,
+  setDeviceSetting,
+  subscribeToDeviceSetting,
+  type DeviceSetting,
+} from '../device/deviceSettings';
+
+function SettingSwitch({
+  name,
+  label,
+}: {
+  name: DeviceSetting;
+  label: string;
+}): ReactElement {
+  const isEnabled = useSyncExternalStore(
+    listener => subscribeToDeviceSetting(name, listener),
+    () => getDeviceSetting(name),
+  );
+  return (
+    <li>
+      <label>
+        {label}
+        <input
+          type="checkbox"
+          role="switch"
+          checked={isEnabled}
+          onChange={() => setDeviceSetting({ name, isEnabled: !isEnabled })}
+        />
+      </label>
+    </li>
+  );
+}
+
+interface DeviceSectionProps {
+  onRestart: () => void;
+  onOpenLink: (link: string) => void;
+}
+
+export function DeviceSection({
+  onRestart,
+  onOpenLink,
+}: DeviceSectionProps): ReactElement {
+  return (
+    <section>
+      <h2>Phone</h2>
+      <ul>
+        <SettingSwitch name="airplaneMode" label="Airplane mode" />
+        <SettingSwitch name="cameraDenied" label="Deny camera access" />
+        <SettingSwitch name="libraryDenied" label="Deny photo library access" />
+        <SettingSwitch name="storageFull" label="Storage is full" />
+      </ul>
+      <form
+        className="controls"
+        action={formData => onOpenLink(String(formData.get('link')).trim())}
+      >
+        <input
+          name="link"
+          aria-label="Link"
+          placeholder="woolgather://projects/…"
+          required
+        />
+        <button>Open link</button>
+      </form>
+      <button onClick={onRestart}>Restart the app</button>
+    </section>
+  );
+}

@@ -1,0 +1,21 @@
+import 'react-native-get-random-values';
+import { AppRegistry } from 'react-native';
+import Config from 'react-native-config';
+import { App } from './App';
+import { name as appName } from './app.json';
+import { createNativeDevice } from './src/device/native/createNativeDevice';
+import { createAxiosApi } from './src/services/axiosApi';
+
+const apiUrl = Config.API_URL;
+if (!apiUrl) {
+  throw new Error('API_URL is not set in the build’s environment file.');
+}
+
+const api = createAxiosApi({ baseUrl: apiUrl });
+const device = createNativeDevice(apiUrl);
+
+function Root() {
+  return <App api={api} device={device} />;
+}
+
+AppRegistry.registerComponent(appName, () => Root);

@@ -1,0 +1,25 @@
+import type { ComponentType } from 'react';
+import type { Connectivity } from './connectivity';
+import type { FileStore } from './files';
+import type { GradientProps } from './gradient';
+import type { Haptics } from './haptics';
+import type { IncomingLinks } from './incomingLinks';
+import type { MediaPicker } from './mediaPicker';
+import type { PagerProps } from './pager';
+import type { RemoteImageProps } from './remoteImage';
+import type { Sharing } from './sharing';
+import type { Splash } from './splash';
+
+/** The platform capabilities that an entry point passes to `App`. */
+export interface Device {
+  connectivity: Connectivity;
+  files: FileStore;
+  haptics: Haptics;
+  incomingLinks: IncomingLinks;
+  mediaPicker: MediaPicker;
+  sharing: Sharing;
+  splash: Splash;
+  Gradient: ComponentType<GradientProps>;
+  Pager: ComponentType<PagerProps>;
+  RemoteImage: ComponentType<RemoteImageProps>;
+}

@@ -1,0 +1,20 @@
+export interface LocalFile {
+  uri: string;
+  name: string;
+  /** MIME type. Android refuses a multipart file without one. */
+  type: string;
+}
+
+/**
+ * Files that survive a restart and an app update. Paths are relative, because iOS moves the app's container on update,
+ * and start with the owner's user id. Writes create parent directories and replace an existing file.
+ */
+export interface FileStore {
+  /** The result is valid until the app restarts: persist `path` instead. */
+  getUri(path: string): string;
+  copy(sourceUri: string, path: string): Promise<void>;
+  /** Resolves to the size in bytes. On failure, leaves `path` as it was. */
+  download(url: string, path: string): Promise<number>;
+  /** Removes a file, or a directory recursively. Does nothing if `path` is absent. */
+  remove(path: string): Promise<void>;
+}

@@ -1,0 +1,26 @@
+import BootSplash from 'react-native-bootsplash';
+import type { Device } from '../device';
+import { createNativeConnectivity } from './nativeConnectivity';
+import { nativeFiles } from './nativeFiles';
+import { NativeGradient } from './NativeGradient';
+import { nativeHaptics } from './nativeHaptics';
+import { nativeIncomingLinks } from './nativeIncomingLinks';
+import { nativeMediaPicker } from './nativeMediaPicker';
+import { NativePager } from './NativePager';
+import { NativeRemoteImage } from './NativeRemoteImage';
+import { nativeSharing } from './nativeSharing';
+
+export function createNativeDevice(apiUrl: string): Device {
+  return {
+    connectivity: createNativeConnectivity(apiUrl),
+    files: nativeFiles,
+    haptics: nativeHaptics,
+    incomingLinks: nativeIncomingLinks,
+    mediaPicker: nativeMediaPicker,
+    sharing: nativeSharing,
+    splash: { hide: () => BootSplash.hide({ fade: true }) },
+    Gradient: NativeGradient,
+    Pager: NativePager,
+    RemoteImage: NativeRemoteImage,
+  };
+}

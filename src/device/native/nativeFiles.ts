@@ -1,0 +1,68 @@
+import BlobUtil from 'react-native-blob-util';
+import { v4 as createUuid } from 'uuid';
+import type { FileStore } from '../files';
+
+const DOWNLOAD_TIMEOUT_MS = 60_000;
+const FILE_SCHEME = 'file://';
+
+const { fs } = BlobUtil;
+
+function resolvePath(path: string): string {
+  return `${fs.dirs.DocumentDir}/${path}`;
+}
+
+async function removeIfPresent(absolutePath: string): Promise<void> {
+  if (await fs.exists(absolutePath)) {
+    await fs.unlink(absolutePath);
+  }
+}
+
+/** Creates the parent directory and removes any existing file, which iOS refuses to overwrite. */
+async function prepareDestination(path: string): Promise<string> {
+  const destination = resolvePath(path);
+  const directory = destination.slice(0, destination.lastIndexOf('/'));
+  try {
+    await fs.mkdir(directory);
+  } catch (error) {
+    // mkdir rejects when the directory exists, and checking first would race with a parallel write.
+    if (!(await fs.isDir(directory))) {
+      throw error;
+    }
+  }
+  await removeIfPresent(destination);
+  return destination;
+}
+
+export const nativeFiles: FileStore = {
+  getUri: path => FILE_SCHEME + resolvePath(path),
+
+  async copy(sourceUri, path) {
+    // iOS takes a plain path. Android also takes a content URI.
+    const source = sourceUri.startsWith(FILE_SCHEME)
+      ? decodeURIComponent(sourceUri.slice(FILE_SCHEME.length))
+      : sourceUri;
+    await fs.cp(source, await prepareDestination(path));
+  },
+
+  async download(url, path) {
+    // An HTTP error resolves and writes its body to the file.
+    const temporaryPath = `${fs.dirs.CacheDir}/${createUuid()}`;
+    try {
+      const response = await BlobUtil.config({
+        path: temporaryPath,
+        timeout: DOWNLOAD_TIMEOUT_MS,
+      }).fetch('GET', url);
+      const { status } = response.info();
+      if (status !== 200) {
+        throw new Error(`GET ${url} returned status ${status}`);
+      }
+      const { size } = await fs.stat(temporaryPath);
+      await fs.mv(temporaryPath, await prepareDestination(path));
+      return Number(size);
+    } finally {
+      await removeIfPresent(temporaryPath);
+    }
+  },
+
+  remove: path => removeIfPresent(resolvePath(path)),
+};

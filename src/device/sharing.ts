@@ -1,0 +1,3 @@
+export interface Sharing {
+  shareLink(link: { title: string; url: string }): Promise<void>;
+}

@@ -1,0 +1,40 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType, ReactElement } from 'react';
+import { guestRoutes } from '../screens/Auth/routes';
+import { memberRoutes } from './routes';
+import { renderScreenLayout } from './ScreenErrorBoundary';
+import { TabNavigator } from './TabNavigator';
+import type { StackParamList, StackRoute } from './types';
+
+const Stack = createNativeStackNavigator<StackParamList>();
+
+// Screens draw the kit's Header.
+const SCREEN_OPTIONS = { headerShown: false };
+
+const TABS_ROUTE: StackRoute = { name: 'Tabs', component: TabNavigator };
+
+function RouteStack({ routes }: { routes: StackRoute[] }): ReactElement {
+  return (
+    <Stack.Navigator
+      screenOptions={SCREEN_OPTIONS}
+      screenLayout={renderScreenLayout}
+    >
+      {routes.map(({ name, component, options }) => (
+        <Stack.Screen
+          key={name}
+          name={name}
+          component={component as ComponentType}
+          options={options}
+        />
+      ))}
+    </Stack.Navigator>
+  );
+}
+
+export function GuestStack(): ReactElement {
+  return <RouteStack routes={guestRoutes} />;
+}
+
+export function MemberStack(): ReactElement {
+  return <RouteStack routes={[TABS_ROUTE, ...memberRoutes]} />;
+}

@@ -1,0 +1,84 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Icon, Text, Touchable } from '../components/ui';
+import { tabRoutes } from './tabs';
+import type { TabRoute } from './types';
+
+// Six labels must fit across 320 dp.
+const MAX_FONT_SCALE = 1.2;
+
+interface TabButtonProps {
+  tab: TabRoute;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function TabButton({ tab, isSelected, onPress }: TabButtonProps): ReactElement {
+  const tone = isSelected ? 'ink' : 'soft';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      onPress={onPress}
+      className="h-[60px] min-w-[52px] shrink grow items-center justify-center gap-0.5"
+    >
+      {isSelected && <View className="absolute -top-px h-0.5 w-6 bg-ink" />}
+      <Icon
+        icon={tab.icon}
+        size={24}
+        tone={tone}
+        weight={isSelected ? 'fill' : 'regular'}
+      />
+      <Text
+        variant="micro"
+        weight="medium"
+        tone={tone}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
+        {tab.getLabel()}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function TabBar({
+  state,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement {
+  function handlePress({ key, name }: { key: string; name: string }): void {
+    // useScrollToTop listens for this event.
+    const event = navigation.emit({
+      type: 'tabPress',
+      target: key,
+      canPreventDefault: true,
+    });
+    if (!event.defaultPrevented) {
+      navigation.navigate(name);
+    }
+  }
+
+  return (
+    <View
+      className="border-t border-line bg-page"
+      style={{
+        paddingBottom: insets.bottom,
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+      }}
+    >
+      <View role="tablist" className="w-full max-w-column flex-row self-center">
+        {state.routes.map((route, index) => (
+          <TabButton
+            key={route.key}
+            tab={tabRoutes.find(tab => tab.name === route.name)!}
+            isSelected={index === state.index}
+            onPress={() => handlePress(route)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}

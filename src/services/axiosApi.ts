@@ -1,0 +1,90 @@
+import axios, { isAxiosError, isCancel } from 'axios';
+import type { ErrorBody } from '@woolgather/domain/errors';
+import type { LocalFile } from '../device/files';
+import type { Api, ApiRequest } from './api';
+import { createAuthenticatedApi } from './authenticatedApi';
+import {
+  ApiError,
+  CANCELLED_ERROR_CODE,
+  NETWORK_ERROR_CODE,
+  UNKNOWN_ERROR_CODE,
+  type ApiFailure,
+} from './errors';
+
+const REQUEST_TIMEOUT_MS = 20_000;
+// Enough for a 100 MB clip at 1 Mbit/s.
+const UPLOAD_TIMEOUT_MS = 15 * 60_000;
+
+interface AxiosApiOptions {
+  baseUrl: string;
+  createFormData?: (file: LocalFile) => FormData | Promise<FormData>;
+}
+
+/** React Native streams the part from `file.uri`. */
+function createNativeFormData({ uri, name, type }: LocalFile): FormData {
+  const formData = new FormData();
+  formData.append('file', { uri, name, type } as unknown as Blob);
+  return formData;
+}
+
+function serializeParams(
+  params: ApiRequest['params'] = {},
+): Record<string, string> {
+  return Object.fromEntries(
+    Object.entries(params)
+      .map(([name, value]) => [name, String(value ?? '')])
+      .filter(([, value]) => value !== ''),
+  );
+}
+
+function describeFailure(error: unknown): ApiFailure {
+  const message = String(error);
+  if (!isAxiosError<ErrorBody | undefined>(error)) {
+    return { code: UNKNOWN_ERROR_CODE, message };
+  }
+  const { response } = error;
+  if (!response) {
+    return {
+      code: isCancel(error) ? CANCELLED_ERROR_CODE : NETWORK_ERROR_CODE,
+      message,
+    };
+  }
+  // A response without an error body came from a proxy or a captive portal, so its status means nothing.
+  return response.data?.code
+    ? { ...response.data, status: response.status }
+    : { code: UNKNOWN_ERROR_CODE, message };
+}
+
+export function createAxiosApi({
+  baseUrl,
+  createFormData = createNativeFormData,
+}: AxiosApiOptions): Api {
+  const client = axios.create({ baseURL: baseUrl, allowAbsoluteUrls: false });
+
+  return createAuthenticatedApi(async (request, accessToken) => {
+    const { url, method, params, body, file, signal, onUploadProgress } =
+      request;
+    const jsonContentType = body === undefined ? false : 'application/json';
+    try {
+      const response = await client.request({
+        url,
+        method,
+        signal,
+        params: serializeParams(params),
+        data: file ? await createFormData(file) : body,
+        timeout:
+          request.timeoutMs ?? (file ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS),
+        headers: {
+          Authorization: accessToken && `Bearer ${accessToken}`,
+          'Content-Type': file ? 'multipart/form-data' : jsonContentType,
+        },
+        onUploadProgress:
+          onUploadProgress &&
+          (({ progress = 0 }) => onUploadProgress(Math.min(progress, 1))),
+      });
+      return response.data;
+    } catch (error) {
+      throw new ApiError(describeFailure(error));
+    }
+  });
+}

@@ -1,0 +1,8 @@
+import type { Device } from '../device/device';
+import type { Api } from '../services/api';
+
+/** What an entry point passes to `App`. Thunks receive it as their extra argument. */
+export interface AppDependencies {
+  api: Api;
+  device: Device;
+}

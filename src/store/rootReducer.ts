@@ -1,0 +1,28 @@
+import {
+  combineReducers,
+  type Reducer,
+  type StateFromReducersMapObject,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import { baseApi } from '../services/baseApi';
+import { persistSlice } from './persistSlice';
+import { preferencesSlice } from './preferencesSlice';
+import { sessionSlice } from './sessionSlice';
+
+function createReducers(accountPrefix: string) {
+  return {
+    api: baseApi.reducer,
+    preferences: persistSlice(accountPrefix, preferencesSlice, { version: 1 }),
+    session: sessionSlice.reducer,
+  };
+}
+
+export type RootState = StateFromReducersMapObject<
+  ReturnType<typeof createReducers>
+>;
+
+export function createRootReducer(
+  accountPrefix: string,
+): Reducer<RootState, UnknownAction, Partial<RootState>> {
+  return combineReducers(createReducers(accountPrefix));
+}

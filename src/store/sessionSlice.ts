@@ -1,0 +1,46 @@
+import {
+  createAction,
+  createSlice,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
+import type { CurrentUser, Session } from '@woolgather/domain/users/records';
+import type { ApiFailure } from '../services/errors';
+
+export interface SessionState {
+  /** `null` in the guest's store. Never changes identity, since each account has its own store. */
+  viewer: CurrentUser | null;
+  /** False when the session was restored from storage. */
+  isNewSignIn?: boolean;
+  /** The refusal that ended the previous session. */
+  revocation?: ApiFailure;
+}
+
+const initialState: SessionState = { viewer: null };
+
+/** Replaces the store with the signed-in account's. */
+export const signedIn = createAction<Session>('session/signedIn');
+
+/** Replaces the store with the guest's. The account's local data stays for its next sign-in. */
+export const signedOut = createAction('session/signedOut');
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {
+    viewerUpdated(state, { payload }: PayloadAction<CurrentUser>) {
+      // Assigning by field keeps the reference, and spares a render, when nothing changed.
+      if (state.viewer?.id === payload.id) {
+        Object.assign(state.viewer, payload);
+      }
+    },
+  },
+});
+
+export const { viewerUpdated } = sessionSlice.actions;
+
+export function selectViewer(state: { session: SessionState }): CurrentUser {
+  if (!state.session.viewer) {
+    throw new Error('selectViewer was called on the guest’s store');
+  }
+  return state.session.viewer;
+}

@@ -1,0 +1,2 @@
+// NativeWind compiles the stylesheet that App.tsx imports.
+declare module '*.css';
