@@ -45,13 +45,10 @@ const newPasswordSchema = Joi.string()
   });
 
 // joi's browser build has no list of top-level domains.
-export const emailSchema = Joi.string()
-  .trim()
-  .email({ tlds: false })
-  .messages({
-    'string.empty': 'Enter your email address',
-    'string.email': 'Enter a valid email address',
-  });
+export const emailSchema = Joi.string().trim().email({ tlds: false }).messages({
+  'string.empty': 'Enter your email address',
+  'string.email': 'Enter a valid email address',
+});
 
 const codeSchema = Joi.string()
   .replace(/[\s-]/g, '')

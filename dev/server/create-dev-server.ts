@@ -1,0 +1,74 @@
+import { Module } from '@nestjs/common';
+import type { NestFastifyApplication } from '@nestjs/platform-fastify';
+import type { Settings } from '../../server/src/core/settings.ts';
+import {
+  createServer,
+  type ServerDependencies,
+} from '../../server/src/create-server.ts';
+import { AdjustableClock } from './adjustable-clock.ts';
+import type { DevEnvironment } from './dev-environment.ts';
+import { DevController } from './dev.controller.ts';
+import { Outbox } from './outbox.ts';
+
+export interface DevServer {
+  app: NestFastifyApplication;
+  url: string;
+  clock: AdjustableClock;
+  outbox: Outbox;
+}
+
+export type DependencyOverrides = Partial<
+  Omit<ServerDependencies, 'settings'>
+> & { settings?: Partial<Settings> };
+
+@Module({})
+class DevModule {}
+
+function createDevSettings(environment: DevEnvironment): Settings {
+  const publicHost =
+    environment.HOST === '0.0.0.0' ? '127.0.0.1' : environment.HOST;
+  return {
+    databaseUrl: environment.DATABASE_URL,
+    databasePoolSize: 10,
+    signingSecret: 'development-signing-secret-not-for-release',
+    publicUrl:
+      environment.PUBLIC_URL ?? `http://${publicHost}:${environment.PORT}`,
+    trustedProxies: [],
+    // The preview on any port of this machine or of a private network, but no website.
+    allowedOrigins: [
+      /^http:\/\/(localhost|(127|10|192\.168|172\.(1[6-9]|2\d|3[01]))(\.\d+)+)(:\d+)?$/,
+    ],
+    guestRequestsPerMinute: null,
+    logLevel: 'warn',
+  };
+}
+
+/** The real server with the stand-ins handed in. It is not yet listening. */
+export async function createDevServer(
+  environment: DevEnvironment,
+  overrides: DependencyOverrides = {},
+): Promise<DevServer> {
+  const settings = { ...createDevSettings(environment), ...overrides.settings };
+  const clock = new AdjustableClock();
+  const outbox = new Outbox(clock);
+  const app = await createServer(
+    {
+      clock,
+      mailer: outbox,
+      pushSender: outbox,
+      ...overrides,
+      settings,
+    },
+    [
+      {
+        module: DevModule,
+        controllers: [DevController],
+        providers: [
+          { provide: AdjustableClock, useValue: clock },
+          { provide: Outbox, useValue: outbox },
+        ],
+      },
+    ],
+  );
+  return { app, url: settings.publicUrl, clock, outbox };
+}

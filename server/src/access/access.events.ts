@@ -1,0 +1,3 @@
+export class SessionsEndedEvent {
+  constructor(readonly sessionIds: string[]) {}
+}

@@ -1,0 +1,17 @@
+import { Module } from '@nestjs/common';
+import { APP_GUARD } from '@nestjs/core';
+import { AccessGuard } from './access.guard.ts';
+import { Authenticator } from './authenticator.ts';
+import { SessionsService } from './sessions.service.ts';
+import { TokenSigner } from './token-signer.ts';
+
+@Module({
+  providers: [
+    { provide: APP_GUARD, useClass: AccessGuard },
+    Authenticator,
+    SessionsService,
+    TokenSigner,
+  ],
+  exports: [Authenticator, SessionsService, TokenSigner],
+})
+export class AccessModule {}

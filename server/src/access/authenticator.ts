@@ -1,0 +1,62 @@
+import { Injectable } from '@nestjs/common';
+import { and, eq, isNull, sql } from 'drizzle-orm';
+import { Clock } from '../core/clock.ts';
+import { Database } from '../core/database/database.ts';
+import { SuspendedError, UnauthorizedError } from '../core/errors.ts';
+import { hasPremium } from '../users/user-mappers.ts';
+import { users } from '../users/users.table.ts';
+import { sessions } from './sessions.table.ts';
+import { TokenSigner } from './token-signer.ts';
+import type { Viewer } from './viewer.ts';
+
+function prepareSessionUserQuery(database: Database) {
+  return database
+    .select({
+      id: users.id,
+      verified: users.verified,
+      role: users.role,
+      suspended: users.suspended,
+      premiumUntil: users.premiumUntil,
+    })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(
+      and(
+        eq(sessions.id, sql.placeholder('sessionId')),
+        isNull(users.deletedAt),
+      ),
+    )
+    .prepare('session_user');
+}
+
+/** Reads the account on every request, so a sign-out, suspension, deletion or lapse applies to the next one. */
+@Injectable()
+export class Authenticator {
+  private readonly sessionUserQuery: ReturnType<typeof prepareSessionUserQuery>;
+
+  constructor(
+    database: Database,
+    private readonly tokens: TokenSigner,
+    private readonly clock: Clock,
+  ) {
+    this.sessionUserQuery = prepareSessionUserQuery(database);
+  }
+
+  async getViewer(accessToken: string): Promise<Viewer> {
+    const { sessionId } = await this.tokens.verifyAccessToken(accessToken);
+    const [user] = await this.sessionUserQuery.execute({ sessionId });
+    if (!user) {
+      throw new UnauthorizedError();
+    }
+    if (user.suspended) {
+      throw new SuspendedError();
+    }
+    return {
+      id: user.id,
+      sessionId,
+      verified: user.verified,
+      premium: hasPremium(user, this.clock.now()),
+      moderator: user.role === 'moderator',
+    };
+  }
+}

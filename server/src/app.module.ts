@@ -1,0 +1,21 @@
+import { Module } from '@nestjs/common';
+import { AccessModule } from './access/access.module.ts';
+import { AuthModule } from './auth/auth.module.ts';
+import { BlocksModule } from './blocks/blocks.module.ts';
+import { CoreModule } from './core/core.module.ts';
+import { HealthController } from './health.controller.ts';
+import { ProfilesModule } from './profiles/profiles.module.ts';
+import { PushModule } from './push/push.module.ts';
+
+@Module({
+  imports: [
+    CoreModule,
+    AccessModule,
+    BlocksModule,
+    PushModule,
+    AuthModule,
+    ProfilesModule,
+  ],
+  controllers: [HealthController],
+})
+export class AppModule {}

@@ -1,0 +1,61 @@
+import { Body, Controller, Delete, Post } from '@nestjs/common';
+import {
+  codeDeliverySchema,
+  currentUserSchema,
+  type CodeDelivery,
+  type CurrentUser,
+} from '@woolgather/domain/users/records';
+import {
+  changeEmailSchema,
+  sendCodeSchema,
+  verifyCodeSchema,
+  type ChangeEmailRequest,
+  type SendCodeRequest,
+  type VerifyCodeRequest,
+} from '@woolgather/domain/users/requests';
+import { Access, CurrentViewer } from '../access/access.decorators.ts';
+import type { Viewer } from '../access/viewer.ts';
+import { Returns, ReturnsNothing } from '../core/http/decorators.ts';
+import { VerificationService } from './verification.service.ts';
+
+@Controller('auth')
+export class VerificationController {
+  constructor(private readonly verification: VerificationService) {}
+
+  @Post('code')
+  @Access('member')
+  @Returns(codeDeliverySchema)
+  sendCode(
+    @CurrentViewer() viewer: Viewer,
+    @Body({ schema: sendCodeSchema }) body: SendCodeRequest,
+  ): Promise<CodeDelivery> {
+    return this.verification.sendCode(viewer, body);
+  }
+
+  @Post('verify')
+  @Access('member')
+  @Returns(currentUserSchema)
+  confirmCode(
+    @CurrentViewer() viewer: Viewer,
+    @Body({ schema: verifyCodeSchema }) { code }: VerifyCodeRequest,
+  ): Promise<CurrentUser> {
+    return this.verification.confirmCode(viewer, code);
+  }
+
+  @Post('email')
+  @Access('member')
+  @ReturnsNothing()
+  requestEmailChange(
+    @CurrentViewer() viewer: Viewer,
+    @Body({ schema: changeEmailSchema }) body: ChangeEmailRequest,
+  ): Promise<void> {
+    return this.verification.requestEmailChange(viewer, body);
+  }
+
+  @Delete('email')
+  @Access('member')
+  @Returns(currentUserSchema)
+  removeEmail(@CurrentViewer() viewer: Viewer): Promise<CurrentUser> {
+    return this.verification.removeEmail(viewer);
+  }
+}

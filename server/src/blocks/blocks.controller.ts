@@ -1,0 +1,50 @@
+import { Controller, Delete, Get, Put, Query } from '@nestjs/common';
+import {
+  definePage,
+  pageQuerySchema,
+  type Page,
+  type PageQuery,
+} from '@woolgather/domain/pagination';
+import {
+  userSummarySchema,
+  type UserSummary,
+} from '@woolgather/domain/users/records';
+import { Access, CurrentViewer } from '../access/access.decorators.ts';
+import type { Viewer } from '../access/viewer.ts';
+import { IdParam, Returns, ReturnsNothing } from '../core/http/decorators.ts';
+import { BlocksService } from './blocks.service.ts';
+
+@Controller('blocks')
+export class BlocksController {
+  constructor(private readonly blocks: BlocksService) {}
+
+  @Get()
+  @Access('member')
+  @Returns(definePage(userSummarySchema))
+  listBlockedUsers(
+    @CurrentViewer() viewer: Viewer,
+    @Query({ schema: pageQuerySchema }) query: PageQuery,
+  ): Promise<Page<UserSummary>> {
+    return this.blocks.listBlockedUsers(viewer, query);
+  }
+
+  @Put(':userId')
+  @Access('member')
+  @ReturnsNothing()
+  blockUser(
+    @CurrentViewer() viewer: Viewer,
+    @IdParam('userId') userId: string,
+  ): Promise<void> {
+    return this.blocks.blockUser(viewer, userId);
+  }
+
+  @Delete(':userId')
+  @Access('member')
+  @ReturnsNothing()
+  unblockUser(
+    @CurrentViewer() viewer: Viewer,
+    @IdParam('userId') userId: string,
+  ): Promise<void> {
+    return this.blocks.unblockUser(viewer, userId);
+  }
+}

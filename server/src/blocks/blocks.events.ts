@@ -1,0 +1,6 @@
+export class UserBlockedEvent {
+  constructor(
+    readonly blockerId: string,
+    readonly blockedId: string,
+  ) {}
+}

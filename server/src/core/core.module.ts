@@ -1,0 +1,25 @@
+import { Global, Module } from '@nestjs/common';
+import {
+  createDatabase,
+  Database,
+  DatabaseShutdown,
+} from './database/database.ts';
+import { EventBus } from './event-bus.ts';
+import { JobQueue } from './jobs/job-queue.ts';
+import { JobWorker } from './jobs/job-worker.ts';
+import { MediaUrls } from './media-urls.ts';
+import { RateLimiter } from './rate-limits/rate-limiter.ts';
+import { Settings } from './settings.ts';
+
+const services = [EventBus, JobQueue, JobWorker, MediaUrls, RateLimiter];
+
+@Global()
+@Module({
+  providers: [
+    { provide: Database, useFactory: createDatabase, inject: [Settings] },
+    DatabaseShutdown,
+    ...services,
+  ],
+  exports: [Database, ...services],
+})
+export class CoreModule {}

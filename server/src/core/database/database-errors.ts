@@ -1,0 +1,30 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+import pg from 'pg';
+
+function getDriverError(error: unknown): unknown {
+  return error instanceof DrizzleQueryError ? error.cause : error;
+}
+
+/** Returns the SQLSTATE of an error that PostgreSQL reported. */
+export function getSqlState(error: unknown): string | undefined {
+  const driverError = getDriverError(error);
+  return driverError instanceof pg.DatabaseError ? driverError.code : undefined;
+}
+
+export function isForeignKeyViolation(error: unknown): boolean {
+  return getSqlState(error) === '23503';
+}
+
+/** True when the same request may succeed later: a lost connection, a deadlock, exhausted resources or a shutdown. */
+export function isTransientDatabaseError(error: unknown): boolean {
+  const sqlState = getSqlState(error);
+  if (sqlState) {
+    return /^(08|40|53|57)/.test(sqlState);
+  }
+  const { code, message } = (getDriverError(error) ??
+    {}) as NodeJS.ErrnoException;
+  return (
+    /^(ECONNREFUSED|ECONNRESET|EPIPE)$/.test(code ?? '') ||
+    /Connection terminated|not queryable|trying to connect/.test(message)
+  );
+}

@@ -1,0 +1,55 @@
+import { FastifyAdapter } from '@nestjs/platform-fastify';
+import { MAX_JSON_BODY_BYTES } from '@woolgather/domain/limits';
+import type { FastifyInstance } from 'fastify';
+import type { Logger } from 'pino';
+import type { Settings } from '../settings.ts';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** Set through `@RouteConfig` to override `MAX_JSON_BODY_BYTES`. */
+    bodyLimit?: number;
+  }
+}
+
+/** Unlike Fastify's parser, accepts an empty body: many clients send the JSON content type on every request. */
+function addJsonParser(fastify: FastifyInstance): void {
+  const parseJson = fastify.getDefaultJsonParser('error', 'error');
+  fastify.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) =>
+      body === '' ? done(null, undefined) : parseJson(request, body, done),
+  );
+}
+
+/** Logs the route pattern, never the URL, which can hold a media key, a sign-in code or a search. */
+function addRequestLog(fastify: FastifyInstance, logger: Logger): void {
+  fastify.addHook('onResponse', (request, reply, done) => {
+    logger.info({
+      method: request.method,
+      route: request.routeOptions.url,
+      status: reply.statusCode,
+      durationMs: Math.round(reply.elapsedTime),
+    });
+    done();
+  });
+}
+
+export function createFastifyAdapter(
+  settings: Settings,
+  logger: Logger,
+): FastifyAdapter {
+  const adapter = new FastifyAdapter({
+    bodyLimit: MAX_JSON_BODY_BYTES,
+    trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
+  });
+  const fastify = adapter.getInstance<FastifyInstance>();
+  fastify.addHook('onRoute', route => {
+    route.bodyLimit = route.config?.bodyLimit;
+  });
+  addJsonParser(fastify);
+  if (logger.isLevelEnabled('info')) {
+    addRequestLog(fastify, logger);
+  }
+  return adapter;
+}

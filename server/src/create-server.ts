@@ -1,0 +1,74 @@
+import 'reflect-metadata';
+import { Module, type DynamicModule } from '@nestjs/common';
+import { NestFactory } from '@nestjs/core';
+import type { NestFastifyApplication } from '@nestjs/platform-fastify';
+import { AppModule } from './app.module.ts';
+import { Clock } from './core/clock.ts';
+import { ErrorFilter } from './core/http/error.filter.ts';
+import { createFastifyAdapter } from './core/http/fastify-adapter.ts';
+import { serveOpenApi } from './core/http/openapi.ts';
+import { ValidationPipe } from './core/http/validation.pipe.ts';
+import { createLogger, createNestLogger } from './core/logger.ts';
+import { Settings } from './core/settings.ts';
+import { Mailer } from './mail/mailer.ts';
+import { PushSender } from './push/push-sender.ts';
+
+/** Everything that an entry point hands in. Null turns the capability off. */
+export interface ServerDependencies {
+  settings: Settings;
+  clock: Clock;
+  mailer: Mailer;
+  pushSender: PushSender | null;
+}
+
+@Module({})
+class RootModule {}
+
+function createRootModule(
+  dependencies: ServerDependencies,
+  extraModules: DynamicModule[],
+): DynamicModule {
+  const providers = [
+    { provide: Settings, useValue: dependencies.settings },
+    { provide: Clock, useValue: dependencies.clock },
+    { provide: Mailer, useValue: dependencies.mailer },
+    { provide: PushSender, useValue: dependencies.pushSender },
+  ];
+  return {
+    module: RootModule,
+    global: true,
+    imports: [AppModule, ...extraModules],
+    providers,
+    exports: providers,
+  };
+}
+
+/** Builds the application on a migrated database. The caller starts listening, starts `JobWorker`, or both. */
+export async function createServer(
+  dependencies: ServerDependencies,
+  extraModules: DynamicModule[] = [],
+): Promise<NestFastifyApplication> {
+  const { settings } = dependencies;
+  const logger = createLogger(settings.logLevel);
+  const app = await NestFactory.create<NestFastifyApplication>(
+    createRootModule(dependencies, extraModules),
+    createFastifyAdapter(settings, logger),
+    {
+      logger: createNestLogger(logger),
+      bodyParser: false,
+      abortOnError: false,
+    },
+  );
+  app.useGlobalPipes(new ValidationPipe());
+  app.useGlobalFilters(new ErrorFilter());
+  if (settings.allowedOrigins.length > 0) {
+    app.enableCors({
+      origin: settings.allowedOrigins,
+      methods: '*',
+      exposedHeaders: '*',
+      maxAge: 3600,
+    });
+  }
+  serveOpenApi(app);
+  return app.init();
+}

@@ -1,0 +1,67 @@
+import { booleanSchema } from '@woolgather/domain/validation/scalars';
+import {
+  defineCommaList,
+  defineEnum,
+  defineObject,
+  setDefault,
+  type Infer,
+  type Schema,
+} from '@woolgather/domain/validation/schema';
+import Joi from 'joi';
+import type { Settings } from './core/settings.ts';
+
+export const environmentSchema = defineObject({
+  DATABASE_URL: Joi.string()
+    .pattern(/^postgres(ql)?:\/\//)
+    .message('{#label} must start with postgresql://'),
+  DATABASE_POOL_SIZE: setDefault(Joi.number().integer().min(8), 12),
+  SIGNING_SECRET: Joi.string().min(32),
+  PUBLIC_URL: Joi.string()
+    .uri({ scheme: ['http', 'https'] })
+    .replace(/\/+$/, ''),
+  SMTP_URL: Joi.string().uri({ scheme: ['smtp', 'smtps'] }),
+  MAIL_FROM: Joi.string(),
+  HOST: setDefault(Joi.string(), '127.0.0.1'),
+  PORT: setDefault(Joi.number().port(), 3000),
+  RUN_API: setDefault(booleanSchema, true),
+  RUN_WORKER: setDefault(booleanSchema, true),
+  TRUSTED_PROXIES: setDefault(defineCommaList(Joi.string().ip(), 100), []),
+  GUEST_REQUESTS_PER_MINUTE: setDefault(Joi.number().integer().min(1), 300),
+  LOG_LEVEL: setDefault(
+    defineEnum(['debug', 'info', 'warn', 'error', 'silent']),
+    'info',
+  ),
+});
+
+export type Environment = Infer<typeof environmentSchema>;
+
+/** Reads `process.env`, or exits with one line that names each invalid variable. */
+export function readEnvironment<Variables>(
+  schema: Schema<Variables>,
+): Variables {
+  const definedVariables = Object.entries(process.env).filter(
+    ([, value]) => value !== '',
+  );
+  const { value, error } = schema.validate(
+    Object.fromEntries(definedVariables),
+    { abortEarly: false, stripUnknown: true },
+  );
+  if (error) {
+    console.error(`Invalid settings: ${error.message}`);
+    process.exit(1);
+  }
+  return value;
+}
+
+export function toSettings(environment: Environment): Settings {
+  return {
+    databaseUrl: environment.DATABASE_URL,
+    databasePoolSize: environment.DATABASE_POOL_SIZE,
+    signingSecret: environment.SIGNING_SECRET,
+    publicUrl: environment.PUBLIC_URL,
+    trustedProxies: environment.TRUSTED_PROXIES,
+    allowedOrigins: [],
+    guestRequestsPerMinute: environment.GUEST_REQUESTS_PER_MINUTE,
+    logLevel: environment.LOG_LEVEL,
+  };
+}

@@ -1,0 +1,50 @@
+import type {
+  CurrentUser,
+  UserSummary,
+} from '@woolgather/domain/users/records';
+import type { MediaUrls } from '../core/media-urls.ts';
+import { users, type UserRow } from './users.table.ts';
+
+export const userSummaryColumns = {
+  id: users.id,
+  username: users.username,
+  avatarKey: users.avatarKey,
+};
+
+export type UserSummaryRow = Pick<UserRow, keyof typeof userSummaryColumns>;
+
+export function hasPremium(
+  user: Pick<UserRow, 'premiumUntil'>,
+  now: Date,
+): boolean {
+  return user.premiumUntil !== null && user.premiumUntil > now;
+}
+
+export function toUserSummary(
+  user: UserSummaryRow,
+  mediaUrls: MediaUrls,
+): UserSummary {
+  return {
+    id: user.id,
+    username: user.username,
+    avatarUrl: mediaUrls.getOptionalUrl(user.avatarKey),
+  };
+}
+
+export function toCurrentUser(
+  user: UserRow,
+  mediaUrls: MediaUrls,
+  now: Date,
+): CurrentUser {
+  return {
+    ...toUserSummary(user, mediaUrls),
+    bio: user.bio,
+    verified: user.verified,
+    role: user.role,
+    premiumUntil: user.premiumUntil?.toISOString() ?? null,
+    premium: hasPremium(user, now),
+    email: user.email,
+    hasPassword: user.passwordHash !== null,
+    createdAt: user.createdAt.toISOString(),
+  };
+}

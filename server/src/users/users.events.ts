@@ -1,0 +1,13 @@
+export class UserSuspendedEvent {
+  constructor(readonly userId: string) {}
+}
+
+/** The user asked to delete the account. `deletedAt` is set, and the rows still exist. */
+export class UserDeletedEvent {
+  constructor(readonly userId: string) {}
+}
+
+/** The user's row is about to be removed. Listeners correct what a cascade cannot, such as others' counters. */
+export class UserPurgingEvent {
+  constructor(readonly userId: string) {}
+}

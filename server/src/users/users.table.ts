@@ -1,0 +1,43 @@
+import { USER_ROLES } from '@woolgather/domain/users/records';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  index,
+  pgEnum,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { defineTimestamp } from '../core/database/columns.ts';
+
+export const userRole = pgEnum('user_role', USER_ROLES);
+
+export const users = pgTable(
+  'users',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    username: text().notNull(),
+    /** Null for an account that uses platform sign-in. */
+    passwordHash: text(),
+    /** Kept only when the user chose it for password reset. */
+    email: text(),
+    verified: boolean().notNull().default(false),
+    role: userRole().notNull().default('member'),
+    premiumUntil: defineTimestamp(),
+    avatarKey: text(),
+    bio: text().notNull().default(''),
+    suspended: boolean().notNull().default(false),
+    /** Set from the request to delete the account until a job removes the row. */
+    deletedAt: defineTimestamp(),
+    createdAt: defineTimestamp().notNull(),
+  },
+  table => [
+    uniqueIndex('users_username_index').on(sql`lower(${table.username})`),
+    index('users_inactive_index')
+      .on(table.id)
+      .where(sql`${table.suspended} or ${table.deletedAt} is not null`),
+  ],
+);
+
+export type UserRow = typeof users.$inferSelect;

@@ -1,0 +1,63 @@
+import { hash, randomBytes } from 'node:crypto';
+import { readMigrationFiles } from 'drizzle-orm/migrator';
+import type pg from 'pg';
+import {
+  connectToServer,
+  createDatabaseFromTemplate,
+  hasDatabase,
+  replaceDatabaseName,
+} from '../../dev/server/database-setup.ts';
+import { readDevEnvironment } from '../../dev/server/dev-environment.ts';
+import {
+  migrateDatabase,
+  MIGRATIONS_DIRECTORY,
+} from '../../server/src/core/database/migrate.ts';
+
+// Only the server part of this URL is used, so the development database is never opened.
+const serverUrl = readDevEnvironment().DATABASE_URL;
+
+function createDatabaseName() {
+  return `woolgather_test_${randomBytes(6).toString('hex')}`;
+}
+
+/** The name includes a hash of the migrations, so a schema change gets a new template. */
+async function ensureTemplate(client: pg.Client) {
+  const migrations = readMigrationFiles({
+    migrationsFolder: MIGRATIONS_DIRECTORY,
+  });
+  const templateName = `woolgather_template_${hash('sha256', JSON.stringify(migrations)).slice(0, 12)}`;
+  await client.query('select pg_advisory_lock(hashtext($1))', [templateName]);
+  if (!(await hasDatabase(client, templateName))) {
+    // Renamed last, so that an interrupted run leaves no half-migrated template.
+    const temporaryName = createDatabaseName();
+    await createDatabaseFromTemplate(client, temporaryName);
+    await migrateDatabase(replaceDatabaseName(serverUrl, temporaryName));
+    await client.query(
+      `alter database ${temporaryName} rename to ${templateName}`,
+    );
+  }
+  return templateName;
+}
+
+async function runOnServer(work: (client: pg.Client) => Promise<unknown>) {
+  const client = await connectToServer(serverUrl);
+  await work(client).finally(() => client.end());
+}
+
+/** Clones the migrated template into a database with no rows. */
+export async function createTestDatabase() {
+  const name = createDatabaseName();
+  await runOnServer(async client => {
+    await createDatabaseFromTemplate(
+      client,
+      name,
+      await ensureTemplate(client),
+    );
+    await client.query(`alter database ${name} set synchronous_commit = off`);
+  });
+  return {
+    url: replaceDatabaseName(serverUrl, name),
+    drop: () =>
+      runOnServer(client => client.query(`drop database ${name} with (force)`)),
+  };
+}
