@@ -1,0 +1,34 @@
+import { coversLength } from '../yarn/length.ts';
+
+export interface YarnQuantity {
+  yardsPerSkein: number;
+  skeins: number;
+}
+
+/** Unrounded. Compare the result with `coversLength`. */
+export function getTotalYards(yarn: YarnQuantity): number {
+  return yarn.yardsPerSkein * yarn.skeins;
+}
+
+export function isUsedUp(yarn: Pick<YarnQuantity, 'skeins'>): boolean {
+  return yarn.skeins === 0;
+}
+
+/** Unrounded: 80 g of a 113 g, 420 yd skein is 297 yd, but 0.71 skeins would be 298. */
+export function convertGramsToSkeins(
+  grams: number,
+  gramsPerSkein: number,
+): number {
+  return grams / gramsPerSkein;
+}
+
+/** Returns exactly 0 when `usedYards` covers the yarn, so float error leaves no remnant. */
+export function getRemainingSkeins(
+  yarn: YarnQuantity,
+  usedYards: number,
+): number {
+  const totalYards = getTotalYards(yarn);
+  return coversLength(usedYards, totalYards)
+    ? 0
+    : (totalYards - usedYards) / yarn.yardsPerSkein;
+}

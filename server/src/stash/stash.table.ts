@@ -1,0 +1,59 @@
+import type { FiberContent } from '@woolgather/domain/yarn/fiber';
+import { YARN_WEIGHTS } from '@woolgather/domain/yarn/weights';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  check,
+  doublePrecision,
+  index,
+  jsonb,
+  pgEnum,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { defineTimestamp } from '../core/database/columns.ts';
+import { users } from '../users/users.table.ts';
+
+export const yarnWeight = pgEnum('yarn_weight', YARN_WEIGHTS);
+
+export const stashYarns = pgTable(
+  'stash_yarns',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    ownerId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    weight: yarnWeight().notNull(),
+    colorHex: text(),
+    colorName: text().notNull().default(''),
+    colorGuessed: boolean().notNull().default(false),
+    fiber: jsonb().$type<FiberContent>().notNull().default({}),
+    yardsPerSkein: doublePrecision().notNull(),
+    skeins: doublePrecision().notNull(),
+    brand: text().notNull().default(''),
+    name: text().notNull().default(''),
+    dyeLot: text().notNull().default(''),
+    gramsPerSkein: doublePrecision(),
+    photoKey: text(),
+    location: text().notNull().default(''),
+    notes: text().notNull().default(''),
+    createdAt: defineTimestamp().notNull(),
+    updatedAt: defineTimestamp().notNull(),
+  },
+  table => [
+    index('stash_yarns_owner_index').on(
+      table.ownerId,
+      table.createdAt,
+      table.id,
+    ),
+    check('stash_yarns_skeins', sql`${table.skeins} between 0 and 999`),
+    check('stash_yarns_yards_per_skein', sql`${table.yardsPerSkein} > 0`),
+    check(
+      'stash_yarns_guess_has_color',
+      sql`not ${table.colorGuessed} or ${table.colorHex} is not null`,
+    ),
+  ],
+);
+
+export type StashYarnRow = typeof stashYarns.$inferSelect;
