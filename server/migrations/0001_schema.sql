@@ -32,6 +32,87 @@ CREATE TABLE "rate_limits" (
 	"reset_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "kals" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"host_id" uuid,
+	"name" text NOT NULL,
+	"description" text NOT NULL,
+	"search_text" text NOT NULL,
+	"craft" text NOT NULL,
+	"project_id" uuid,
+	"cover_key" text,
+	"start_date" date NOT NULL,
+	"end_date" date NOT NULL,
+	"time_zone" text NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"start_announced" boolean DEFAULT false NOT NULL,
+	"end_announced" boolean DEFAULT false NOT NULL,
+	"premium_only" boolean NOT NULL,
+	"mystery" boolean NOT NULL,
+	"hidden" boolean DEFAULT false NOT NULL,
+	"announcement" text,
+	"announced_at" timestamp (3) with time zone,
+	"progress_histogram" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "kals_dates_ordered" CHECK ("kals"."start_date" <= "kals"."end_date")
+);
+--> statement-breakpoint
+CREATE TABLE "kal_members" (
+	"kal_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"progress" smallint DEFAULT 0 NOT NULL,
+	"completed_at" timestamp (3) with time zone,
+	"finished_project_id" uuid,
+	"shows_spoilers" boolean DEFAULT false NOT NULL,
+	"joined_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "kal_members_kal_id_user_id_pk" PRIMARY KEY("kal_id","user_id"),
+	CONSTRAINT "kal_members_progress_range" CHECK ("kal_members"."progress" between 0 and 100),
+	CONSTRAINT "kal_members_completed_at_100" CHECK (("kal_members"."progress" = 100) = ("kal_members"."completed_at" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "kal_removals" (
+	"kal_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "kal_removals_kal_id_user_id_pk" PRIMARY KEY("kal_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "milestone_cheers" (
+	"milestone_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "milestone_cheers_milestone_id_user_id_pk" PRIMARY KEY("milestone_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "milestone_reveals" (
+	"milestone_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "milestone_reveals_milestone_id_user_id_pk" PRIMARY KEY("milestone_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "milestones" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"kal_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"percent" smallint NOT NULL,
+	"note" text NOT NULL,
+	"photo_key" text,
+	"hidden" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "milestones_percent_range" CHECK ("milestones"."percent" between 0 and 100)
+);
+--> statement-breakpoint
+CREATE TABLE "kal_steps" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"kal_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"notes" text NOT NULL,
+	"date" date NOT NULL,
+	"releases_at" timestamp (3) with time zone NOT NULL,
+	"release_announced" boolean DEFAULT false NOT NULL,
+	"target_percent" smallint NOT NULL,
+	CONSTRAINT "kal_steps_target_range" CHECK ("kal_steps"."target_percent" between 1 and 100)
+);
+--> statement-breakpoint
 CREATE TABLE "push_tokens" (
 	"token" text PRIMARY KEY NOT NULL,
 	"session_id" uuid NOT NULL,
@@ -81,11 +162,39 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "codes" ADD CONSTRAINT "codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "kals" ADD CONSTRAINT "kals_host_id_users_id_fk" FOREIGN KEY ("host_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "kal_members" ADD CONSTRAINT "kal_members_kal_id_kals_id_fk" FOREIGN KEY ("kal_id") REFERENCES "public"."kals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "kal_members" ADD CONSTRAINT "kal_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "kal_removals" ADD CONSTRAINT "kal_removals_kal_id_kals_id_fk" FOREIGN KEY ("kal_id") REFERENCES "public"."kals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "kal_removals" ADD CONSTRAINT "kal_removals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "milestone_cheers" ADD CONSTRAINT "milestone_cheers_milestone_id_milestones_id_fk" FOREIGN KEY ("milestone_id") REFERENCES "public"."milestones"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "milestone_cheers" ADD CONSTRAINT "milestone_cheers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "milestone_reveals" ADD CONSTRAINT "milestone_reveals_milestone_id_milestones_id_fk" FOREIGN KEY ("milestone_id") REFERENCES "public"."milestones"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "milestone_reveals" ADD CONSTRAINT "milestone_reveals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "milestones" ADD CONSTRAINT "milestones_kal_id_kals_id_fk" FOREIGN KEY ("kal_id") REFERENCES "public"."kals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "milestones" ADD CONSTRAINT "milestones_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "kal_steps" ADD CONSTRAINT "kal_steps_kal_id_kals_id_fk" FOREIGN KEY ("kal_id") REFERENCES "public"."kals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stash_yarns" ADD CONSTRAINT "stash_yarns_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expiry_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
+CREATE INDEX "kals_created_index" ON "kals" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "kals_host_index" ON "kals" USING btree ("host_id","created_at");--> statement-breakpoint
+CREATE INDEX "kals_project_index" ON "kals" USING btree ("project_id");--> statement-breakpoint
+CREATE INDEX "kals_unannounced_start_index" ON "kals" USING btree ("starts_at") WHERE not "kals"."start_announced";--> statement-breakpoint
+CREATE INDEX "kals_unannounced_end_index" ON "kals" USING btree ("ends_at") WHERE not "kals"."end_announced";--> statement-breakpoint
+CREATE INDEX "kal_members_user_index" ON "kal_members" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "kal_members_progress_index" ON "kal_members" USING btree ("kal_id","progress","user_id");--> statement-breakpoint
+CREATE INDEX "kal_members_completed_index" ON "kal_members" USING btree ("kal_id","completed_at","user_id") WHERE "kal_members"."completed_at" is not null;--> statement-breakpoint
+CREATE INDEX "kal_members_project_index" ON "kal_members" USING btree ("finished_project_id");--> statement-breakpoint
+CREATE INDEX "kal_removals_user_index" ON "kal_removals" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "milestone_cheers_user_index" ON "milestone_cheers" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "milestone_reveals_user_index" ON "milestone_reveals" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "milestones_kal_index" ON "milestones" USING btree ("kal_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "milestones_user_index" ON "milestones" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "kal_steps_kal_index" ON "kal_steps" USING btree ("kal_id","date");--> statement-breakpoint
+CREATE INDEX "kal_steps_unannounced_index" ON "kal_steps" USING btree ("releases_at") WHERE not "kal_steps"."release_announced";--> statement-breakpoint
 CREATE INDEX "stash_yarns_owner_index" ON "stash_yarns" USING btree ("owner_id","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_username_index" ON "users" USING btree (lower("username"));--> statement-breakpoint
 CREATE INDEX "users_inactive_index" ON "users" USING btree ("id") WHERE "users"."suspended" or "users"."deleted_at" is not null;

@@ -1,0 +1,63 @@
+import type { ProgressHistogram } from '@woolgather/domain/kals/progress';
+import type { Craft } from '@woolgather/domain/projects/crafts';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  check,
+  date,
+  index,
+  jsonb,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { defineTimestamp } from '../core/database/columns.ts';
+import { users } from '../users/users.table.ts';
+
+export const kals = pgTable(
+  'kals',
+  {
+    /** Also the id of the KAL's chat thread. */
+    id: uuid().primaryKey().defaultRandom(),
+    /** Null once the host has deleted their account and no member could take over. */
+    hostId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    name: text().notNull(),
+    description: text().notNull(),
+    /** `foldText` of the name and description. */
+    searchText: text().notNull(),
+    craft: text().$type<Craft>().notNull(),
+    projectId: uuid(),
+    coverKey: text(),
+    startDate: date().notNull(),
+    endDate: date().notNull(),
+    timeZone: text().notNull(),
+    /** The first instant of `startDate` in `timeZone`. */
+    startsAt: defineTimestamp().notNull(),
+    /** The first instant after `endDate`, or the instant at which the KAL was closed early. */
+    endsAt: defineTimestamp().notNull(),
+    startAnnounced: boolean().notNull().default(false),
+    endAnnounced: boolean().notNull().default(false),
+    premiumOnly: boolean().notNull(),
+    mystery: boolean().notNull(),
+    hidden: boolean().notNull().default(false),
+    announcement: text(),
+    announcedAt: defineTimestamp(),
+    /** Gives every count and average without reading the members. */
+    progressHistogram: jsonb().$type<ProgressHistogram>().notNull().default({}),
+    createdAt: defineTimestamp().notNull(),
+  },
+  table => [
+    index('kals_created_index').on(table.createdAt, table.id),
+    index('kals_host_index').on(table.hostId, table.createdAt),
+    index('kals_project_index').on(table.projectId),
+    index('kals_unannounced_start_index')
+      .on(table.startsAt)
+      .where(sql`not ${table.startAnnounced}`),
+    index('kals_unannounced_end_index')
+      .on(table.endsAt)
+      .where(sql`not ${table.endAnnounced}`),
+    check('kals_dates_ordered', sql`${table.startDate} <= ${table.endDate}`),
+  ],
+);
+
+export type KalRow = typeof kals.$inferSelect;
