@@ -3,7 +3,7 @@ import { WifiSlashIcon } from 'phosphor-react-native/src/icons/WifiSlash';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { t } from '../../i18n';
-import { getErrorMessage, isNetworkError } from '../../services/errors';
+import { getErrorMessage, isConnectionError } from '../../services/errors';
 import { Button, type ButtonProps } from './Button';
 import { IconTile, type IconComponent } from './Icon';
 import { Text } from './Text';
@@ -53,7 +53,7 @@ interface ErrorStateProps {
 
 /** The state of a screen whose request failed, whether offline or refused. */
 export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
-  const isOffline = isNetworkError(error);
+  const isOffline = isConnectionError(error);
   return (
     <EmptyState
       icon={isOffline ? WifiSlashIcon : WarningCircleIcon}
