@@ -1,0 +1,17 @@
+import { uuidSchema } from '../validation/scalars.ts';
+import {
+  defineObject,
+  makeOptional,
+  type Infer,
+} from '../validation/schema.ts';
+import { defineText } from '../validation/text.ts';
+
+export const MAX_COMMENT_LENGTH = 500;
+
+export const createCommentSchema = defineObject({
+  id: makeOptional(uuidSchema),
+  body: defineText(MAX_COMMENT_LENGTH).messages({
+    'string.empty': 'Write a comment',
+  }),
+});
+export type CreateCommentRequest = Infer<typeof createCommentSchema>;

@@ -1,0 +1,74 @@
+import { photoSchema } from '../media/records.ts';
+import { userSummarySchema } from '../users/records.ts';
+import {
+  booleanSchema,
+  countSchema,
+  numberSchema,
+  stringSchema,
+  timestampSchema,
+  uuidSchema,
+} from '../validation/scalars.ts';
+import {
+  defineArray,
+  defineEnum,
+  defineObject,
+  makeNullable,
+  type Infer,
+} from '../validation/schema.ts';
+import { fiberSchema } from '../yarn/fiber.ts';
+import { yarnWeightSchema } from '../yarn/weights.ts';
+import { craftSchema } from './crafts.ts';
+import { difficultySchema } from './difficulties.ts';
+
+/** Drafts stay on the phone. A hidden project is under review, and only its owner receives it. */
+export const PROJECT_STATUSES = ['published', 'hidden'] as const;
+export type ProjectStatus = (typeof PROJECT_STATUSES)[number];
+
+export const projectYarnSchema = defineObject({
+  weight: yarnWeightSchema,
+  colorHex: stringSchema,
+  fiber: fiberSchema,
+  yardsNeeded: numberSchema,
+  name: stringSchema,
+  colorName: stringSchema,
+  /** Null for every viewer but the owner, since a stash is private. */
+  stashYarnId: makeNullable(uuidSchema),
+});
+export type ProjectYarn = Infer<typeof projectYarnSchema>;
+
+const summaryFields = {
+  id: uuidSchema,
+  ownerId: uuidSchema,
+  owner: userSummarySchema,
+  title: stringSchema,
+  craft: craftSchema,
+  difficulty: difficultySchema,
+  yarnWeight: yarnWeightSchema,
+  needleMm: numberSchema,
+  totalYards: numberSchema,
+  palette: defineArray(stringSchema),
+  cover: photoSchema,
+  status: defineEnum(PROJECT_STATUSES),
+  featured: booleanSchema,
+  curatedScore: countSchema,
+  likeCount: countSchema,
+  commentCount: countSchema,
+  liked: booleanSchema,
+  createdAt: timestampSchema,
+};
+
+/** A list item: enough for the card, and for the detail screen while the rest loads. */
+export const projectSummarySchema = defineObject(summaryFields);
+export type ProjectSummary = Infer<typeof projectSummarySchema>;
+
+/** Text that the maker left out is empty. */
+export const projectSchema = defineObject({
+  ...summaryFields,
+  photos: defineArray(photoSchema),
+  yarns: defineArray(projectYarnSchema),
+  patternNotes: stringSchema,
+  patternName: stringSchema,
+  patternDesigner: stringSchema,
+  patternUrl: stringSchema,
+});
+export type Project = Infer<typeof projectSchema>;

@@ -1,0 +1,122 @@
+import Joi from 'joi';
+import { colorHexSchema } from '../color/hex.ts';
+import {
+  booleanSchema,
+  opaqueStringSchema,
+  uuidSchema,
+} from '../validation/scalars.ts';
+import {
+  defineArray,
+  defineObject,
+  definePartial,
+  makeNullable,
+  makeOptional,
+  setDefault,
+  type Infer,
+} from '../validation/schema.ts';
+import { defineText } from '../validation/text.ts';
+import { fiberSchema } from '../yarn/fiber.ts';
+import { yardsSchema } from '../yarn/length.ts';
+import { yarnWeightSchema } from '../yarn/weights.ts';
+import { craftSchema } from './crafts.ts';
+import { difficultySchema } from './difficulties.ts';
+import { getNeedleError } from './needles.ts';
+
+export const MAX_TITLE_LENGTH = 80;
+export const MAX_PATTERN_NOTES_LENGTH = 5000;
+export const MAX_PATTERN_CREDIT_LENGTH = 120;
+export const MAX_YARN_NAME_LENGTH = 200;
+export const MAX_PROJECT_PHOTOS = 10;
+export const MAX_PROJECT_YARNS = 20;
+
+const SCHEME_PATTERN = /^[a-z][a-z\d+-]*:/i;
+const WEB_URL_PATTERN =
+  /^https?:\/\/[^\s/\\?#@:.]+(\.[^\s/\\?#@:.]+)+(:\d+)?([/?#]\S*)?$/i;
+
+/** An http(s) link. One typed without a scheme gets https. */
+const patternUrlSchema = defineText(2000).custom((text: string, helpers) => {
+  // Android matches a link's scheme case-sensitively, and keyboards capitalize the first letter.
+  const url = SCHEME_PATTERN.test(text)
+    ? text.replace(SCHEME_PATTERN, scheme => scheme.toLowerCase())
+    : `https://${text}`;
+  return WEB_URL_PATTERN.test(url)
+    ? url
+    : helpers.message({
+        custom: 'Enter a web link, such as https://example.com/pattern',
+      });
+});
+
+/** Takes its range from the `craft` field beside it. */
+const needleMmSchema = Joi.number().custom((needleMm: number, helpers) => {
+  const craft =
+    helpers.state.ancestors[0].craft === 'crochet' ? 'crochet' : 'knit';
+  const error = getNeedleError(craft, needleMm);
+  return error ? helpers.message({ custom: error }) : needleMm;
+});
+
+export const projectYarnInputSchema = defineObject({
+  weight: yarnWeightSchema,
+  colorHex: colorHexSchema,
+  fiber: setDefault(fiberSchema, {}),
+  yardsNeeded: yardsSchema,
+  name: makeOptional(defineText(MAX_YARN_NAME_LENGTH).allow('').empty(null)),
+  colorName: makeOptional(
+    defineText(MAX_YARN_NAME_LENGTH).allow('').empty(null),
+  ),
+  stashYarnId: makeOptional(makeNullable(uuidSchema)),
+});
+export type ProjectYarnInput = Infer<typeof projectYarnInputSchema>;
+
+const detailFields = {
+  title: defineText(MAX_TITLE_LENGTH).messages({
+    'string.empty': 'Enter a title',
+  }),
+  craft: setDefault(craftSchema, 'knit'),
+  difficulty: difficultySchema,
+  needleMm: needleMmSchema,
+  patternNotes: makeOptional(defineText(MAX_PATTERN_NOTES_LENGTH).allow('')),
+  patternName: makeOptional(defineText(MAX_PATTERN_CREDIT_LENGTH).allow('')),
+  patternDesigner: makeOptional(
+    defineText(MAX_PATTERN_CREDIT_LENGTH).allow(''),
+  ),
+  patternUrl: makeOptional(patternUrlSchema.allow('')),
+};
+
+const listFields = {
+  /** The first is the cover. */
+  photoUrls: defineArray(opaqueStringSchema)
+    .min(1)
+    .max(MAX_PROJECT_PHOTOS)
+    .messages({
+      'array.min': 'Add at least one photo',
+      'array.max': 'Add at most {#limit} photos',
+    }),
+  yarns: defineArray(projectYarnInputSchema)
+    .min(1)
+    .max(MAX_PROJECT_YARNS)
+    .messages({
+      'array.min': 'Add at least one yarn',
+      'array.max': 'Add at most {#limit} yarns',
+    }),
+};
+
+/** The Publish form without its photos and yarns. */
+export const projectDetailsSchema = defineObject(detailFields);
+export type ProjectDetails = Infer<typeof projectDetailsSchema>;
+
+export const createProjectSchema = defineObject({
+  id: makeOptional(uuidSchema),
+  ...detailFields,
+  ...listFields,
+  deductFromStash: makeOptional(booleanSchema),
+});
+export type CreateProjectRequest = Infer<typeof createProjectSchema>;
+
+/** The server checks `needleMm` against the craft that results from the change. */
+export const updateProjectSchema = definePartial({
+  ...detailFields,
+  ...listFields,
+  craft: craftSchema,
+  needleMm: Joi.number(),
+});
+export type UpdateProjectRequest = Infer<typeof updateProjectSchema>;
