@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import type { NestFastifyApplication } from '@nestjs/platform-fastify';
+import type { OAuth2Service } from 'oauth2-mock-server';
 import type { Settings } from '../../server/src/core/settings.ts';
 import {
   createServer,
@@ -8,11 +9,17 @@ import {
 import { AdjustableClock } from './adjustable-clock.ts';
 import type { DevEnvironment } from './dev-environment.ts';
 import { DevController } from './dev.controller.ts';
+import { createLocalIdentityProvider } from './local-identity-provider.ts';
 import { Outbox } from './outbox.ts';
+
+// The preview on any port of this machine or of a private network, but no website.
+const PREVIEW_ORIGIN_PATTERN =
+  /^http:\/\/(localhost|(127|10|192\.168|172\.(1[6-9]|2\d|3[01]))(\.\d+)+)(:\d+)?$/;
 
 export interface DevServer {
   app: NestFastifyApplication;
   url: string;
+  identityService: OAuth2Service;
   clock: AdjustableClock;
   outbox: Outbox;
 }
@@ -34,10 +41,7 @@ function createDevSettings(environment: DevEnvironment): Settings {
     publicUrl:
       environment.PUBLIC_URL ?? `http://${publicHost}:${environment.PORT}`,
     trustedProxies: [],
-    // The preview on any port of this machine or of a private network, but no website.
-    allowedOrigins: [
-      /^http:\/\/(localhost|(127|10|192\.168|172\.(1[6-9]|2\d|3[01]))(\.\d+)+)(:\d+)?$/,
-    ],
+    allowedOrigins: [PREVIEW_ORIGIN_PATTERN],
     guestRequestsPerMinute: null,
     logLevel: 'warn',
   };
@@ -51,10 +55,15 @@ export async function createDevServer(
   const settings = { ...createDevSettings(environment), ...overrides.settings };
   const clock = new AdjustableClock();
   const outbox = new Outbox(clock);
+  const identity = await createLocalIdentityProvider(
+    settings.publicUrl,
+    PREVIEW_ORIGIN_PATTERN,
+  );
   const app = await createServer(
     {
       clock,
       mailer: outbox,
+      identityProvider: identity.provider,
       pushSender: outbox,
       ...overrides,
       settings,
@@ -70,5 +79,12 @@ export async function createDevServer(
       },
     ],
   );
-  return { app, url: settings.publicUrl, clock, outbox };
+  identity.addRoutes(app.getHttpAdapter().getInstance());
+  return {
+    app,
+    identityService: identity.service,
+    url: settings.publicUrl,
+    clock,
+    outbox,
+  };
 }

@@ -113,6 +113,24 @@ CREATE TABLE "kal_steps" (
 	CONSTRAINT "kal_steps_target_range" CHECK ("kal_steps"."target_percent" between 1 and 100)
 );
 --> statement-breakpoint
+CREATE TABLE "platform_identities" (
+	"subject" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"refresh_token" text,
+	CONSTRAINT "platform_identities_user_unique" UNIQUE("user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_attempts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"app_redirect_url" text NOT NULL,
+	"app_state" text NOT NULL,
+	"nonce" text NOT NULL,
+	"code_challenge" text NOT NULL,
+	"code_hash" text,
+	"grant" jsonb,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "push_tokens" (
 	"token" text PRIMARY KEY NOT NULL,
 	"session_id" uuid NOT NULL,
@@ -174,6 +192,7 @@ ALTER TABLE "milestone_reveals" ADD CONSTRAINT "milestone_reveals_user_id_users_
 ALTER TABLE "milestones" ADD CONSTRAINT "milestones_kal_id_kals_id_fk" FOREIGN KEY ("kal_id") REFERENCES "public"."kals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "milestones" ADD CONSTRAINT "milestones_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "kal_steps" ADD CONSTRAINT "kal_steps_kal_id_kals_id_fk" FOREIGN KEY ("kal_id") REFERENCES "public"."kals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "platform_identities" ADD CONSTRAINT "platform_identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stash_yarns" ADD CONSTRAINT "stash_yarns_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -195,6 +214,8 @@ CREATE INDEX "milestones_kal_index" ON "milestones" USING btree ("kal_id","creat
 CREATE INDEX "milestones_user_index" ON "milestones" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "kal_steps_kal_index" ON "kal_steps" USING btree ("kal_id","date");--> statement-breakpoint
 CREATE INDEX "kal_steps_unannounced_index" ON "kal_steps" USING btree ("releases_at") WHERE not "kal_steps"."release_announced";--> statement-breakpoint
+CREATE INDEX "sign_in_attempts_code_index" ON "sign_in_attempts" USING btree ("code_hash");--> statement-breakpoint
+CREATE INDEX "sign_in_attempts_nonce_index" ON "sign_in_attempts" USING btree ("nonce");--> statement-breakpoint
 CREATE INDEX "stash_yarns_owner_index" ON "stash_yarns" USING btree ("owner_id","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_username_index" ON "users" USING btree (lower("username"));--> statement-breakpoint
 CREATE INDEX "users_inactive_index" ON "users" USING btree ("id") WHERE "users"."suspended" or "users"."deleted_at" is not null;

@@ -4,6 +4,7 @@ import { AuthModule } from './auth/auth.module.ts';
 import { BlocksModule } from './blocks/blocks.module.ts';
 import { CoreModule } from './core/core.module.ts';
 import { HealthController } from './health.controller.ts';
+import { PlatformAuthModule } from './platform-auth/platform-auth.module.ts';
 import { ProfilesModule } from './profiles/profiles.module.ts';
 import { PushModule } from './push/push.module.ts';
 
@@ -14,6 +15,7 @@ import { PushModule } from './push/push.module.ts';
     BlocksModule,
     PushModule,
     AuthModule,
+    PlatformAuthModule,
     ProfilesModule,
   ],
   controllers: [HealthController],

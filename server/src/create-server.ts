@@ -11,6 +11,7 @@ import { ValidationPipe } from './core/http/validation.pipe.ts';
 import { createLogger, createNestLogger } from './core/logger.ts';
 import { Settings } from './core/settings.ts';
 import { Mailer } from './mail/mailer.ts';
+import { IdentityProvider } from './platform-auth/identity-provider.ts';
 import { PushSender } from './push/push-sender.ts';
 
 /** Everything that an entry point hands in. Null turns the capability off. */
@@ -18,6 +19,7 @@ export interface ServerDependencies {
   settings: Settings;
   clock: Clock;
   mailer: Mailer;
+  identityProvider: IdentityProvider | null;
   pushSender: PushSender | null;
 }
 
@@ -32,6 +34,7 @@ function createRootModule(
     { provide: Settings, useValue: dependencies.settings },
     { provide: Clock, useValue: dependencies.clock },
     { provide: Mailer, useValue: dependencies.mailer },
+    { provide: IdentityProvider, useValue: dependencies.identityProvider },
     { provide: PushSender, useValue: dependencies.pushSender },
   ];
   return {

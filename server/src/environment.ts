@@ -3,6 +3,7 @@ import {
   defineCommaList,
   defineEnum,
   defineObject,
+  makeOptional,
   setDefault,
   type Infer,
   type Schema,
@@ -21,6 +22,10 @@ export const environmentSchema = defineObject({
     .replace(/\/+$/, ''),
   SMTP_URL: Joi.string().uri({ scheme: ['smtp', 'smtps'] }),
   MAIL_FROM: Joi.string(),
+  APPLE_CLIENT_ID: makeOptional(Joi.string()),
+  APPLE_TEAM_ID: makeOptional(Joi.string()),
+  APPLE_KEY_ID: makeOptional(Joi.string()),
+  APPLE_KEY_FILE: makeOptional(Joi.string()),
   HOST: setDefault(Joi.string(), '127.0.0.1'),
   PORT: setDefault(Joi.number().port(), 3000),
   RUN_API: setDefault(booleanSchema, true),
@@ -31,7 +36,9 @@ export const environmentSchema = defineObject({
     defineEnum(['debug', 'info', 'warn', 'error', 'silent']),
     'info',
   ),
-});
+})
+  .and('APPLE_CLIENT_ID', 'APPLE_TEAM_ID', 'APPLE_KEY_ID', 'APPLE_KEY_FILE')
+  .label('environment');
 
 export type Environment = Infer<typeof environmentSchema>;
 
