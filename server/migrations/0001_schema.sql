@@ -1,4 +1,5 @@
 CREATE TYPE "public"."code_purpose" AS ENUM('verify', 'reset');--> statement-breakpoint
+CREATE TYPE "public"."thread_kind" AS ENUM('conversation', 'kal');--> statement-breakpoint
 CREATE TYPE "public"."yarn_weight" AS ENUM('lace', 'fingering', 'sport', 'dk', 'worsted', 'aran', 'bulky', 'super_bulky');--> statement-breakpoint
 CREATE TYPE "public"."user_role" AS ENUM('member', 'moderator');--> statement-breakpoint
 CREATE TABLE "sessions" (
@@ -24,6 +25,39 @@ CREATE TABLE "blocks" (
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "blocks_blocker_id_blocked_id_pk" PRIMARY KEY("blocker_id","blocked_id"),
 	CONSTRAINT "blocks_not_self" CHECK ("blocks"."blocker_id" <> "blocks"."blocked_id")
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"thread_id" uuid NOT NULL,
+	"sequence" integer NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"body" text NOT NULL,
+	"hidden" boolean DEFAULT false NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "thread_members" (
+	"thread_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"last_read_sequence" integer DEFAULT 0 NOT NULL,
+	"muted" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "thread_members_thread_id_user_id_pk" PRIMARY KEY("thread_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "threads" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"kind" "thread_kind" NOT NULL,
+	"last_sequence" integer DEFAULT 0 NOT NULL,
+	"last_message_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "conversations" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"starter_id" uuid NOT NULL,
+	"recipient_id" uuid NOT NULL,
+	CONSTRAINT "conversations_not_self" CHECK ("conversations"."starter_id" <> "conversations"."recipient_id")
 );
 --> statement-breakpoint
 CREATE TABLE "rate_limits" (
@@ -137,6 +171,12 @@ CREATE TABLE "push_tokens" (
 	CONSTRAINT "push_tokens_session_unique" UNIQUE("session_id")
 );
 --> statement-breakpoint
+CREATE TABLE "socket_io_attachments" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now(),
+	"payload" "bytea"
+);
+--> statement-breakpoint
 CREATE TABLE "stash_yarns" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"owner_id" uuid NOT NULL,
@@ -180,6 +220,13 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "codes" ADD CONSTRAINT "codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "thread_members" ADD CONSTRAINT "thread_members_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "thread_members" ADD CONSTRAINT "thread_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_id_threads_id_fk" FOREIGN KEY ("id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_starter_id_users_id_fk" FOREIGN KEY ("starter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_recipient_id_users_id_fk" FOREIGN KEY ("recipient_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "kals" ADD CONSTRAINT "kals_host_id_users_id_fk" FOREIGN KEY ("host_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "kal_members" ADD CONSTRAINT "kal_members_kal_id_kals_id_fk" FOREIGN KEY ("kal_id") REFERENCES "public"."kals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "kal_members" ADD CONSTRAINT "kal_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -198,6 +245,12 @@ ALTER TABLE "stash_yarns" ADD CONSTRAINT "stash_yarns_owner_id_users_id_fk" FORE
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expiry_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_thread_index" ON "messages" USING btree ("thread_id","sequence");--> statement-breakpoint
+CREATE INDEX "messages_sender_index" ON "messages" USING btree ("sender_id","created_at");--> statement-breakpoint
+CREATE INDEX "thread_members_user_index" ON "thread_members" USING btree ("user_id","thread_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "conversations_pair_index" ON "conversations" USING btree (least("starter_id", "recipient_id"),greatest("starter_id", "recipient_id"));--> statement-breakpoint
+CREATE INDEX "conversations_starter_index" ON "conversations" USING btree ("starter_id","recipient_id");--> statement-breakpoint
+CREATE INDEX "conversations_recipient_index" ON "conversations" USING btree ("recipient_id");--> statement-breakpoint
 CREATE INDEX "kals_created_index" ON "kals" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "kals_host_index" ON "kals" USING btree ("host_id","created_at");--> statement-breakpoint
 CREATE INDEX "kals_project_index" ON "kals" USING btree ("project_id");--> statement-breakpoint

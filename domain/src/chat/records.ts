@@ -1,0 +1,63 @@
+import { userSummarySchema } from '../users/records.ts';
+import {
+  booleanSchema,
+  countSchema,
+  opaqueStringSchema,
+  stringSchema,
+  timestampSchema,
+  uuidSchema,
+} from '../validation/scalars.ts';
+import {
+  defineArray,
+  defineEnum,
+  defineObject,
+  makeNullable,
+  type Infer,
+} from '../validation/schema.ts';
+
+export const messageSchema = defineObject({
+  id: uuidSchema,
+  threadId: uuidSchema,
+  conversationId: makeNullable(uuidSchema),
+  kalId: makeNullable(uuidSchema),
+  /** The position in the thread: 1, 2, 3 and so on, in commit order. */
+  sequence: countSchema,
+  senderId: uuidSchema,
+  sender: userSummarySchema,
+  /** Empty only in the answer to a retried send whose message has since been deleted. */
+  body: stringSchema,
+  /** `sending` and `failed` exist only in the app's outbox. */
+  status: defineEnum(['sent']),
+  /** Under review, and so visible only to its sender. */
+  hidden: booleanSchema,
+  createdAt: timestampSchema,
+});
+export type Message = Infer<typeof messageSchema>;
+
+/** Newest first. */
+export const messagePageSchema = defineObject({
+  items: defineArray(messageSchema),
+  nextCursor: makeNullable(opaqueStringSchema),
+  /** The thread's highest sequence, counting messages that the viewer cannot see. */
+  lastSequence: countSchema,
+  lastReadSequence: countSchema,
+});
+export type MessagePage = Infer<typeof messagePageSchema>;
+
+export const conversationSchema = defineObject({
+  id: uuidSchema,
+  memberIds: defineArray(uuidSchema),
+  /** The member who is not the viewer. */
+  peer: userSummarySchema,
+  lastMessage: makeNullable(
+    defineObject({ senderId: uuidSchema, body: stringSchema }),
+  ),
+  /** The time of creation until a message is sent. */
+  lastMessageAt: timestampSchema,
+  unreadCount: countSchema,
+  muted: booleanSchema,
+});
+export type Conversation = Infer<typeof conversationSchema>;
+
+export const unreadCountSchema = defineObject({ unreadCount: countSchema });
+export type UnreadCount = Infer<typeof unreadCountSchema>;

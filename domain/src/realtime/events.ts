@@ -1,0 +1,17 @@
+import type { Message } from '../chat/records.ts';
+import type { ErrorBody } from '../errors.ts';
+
+/** The payload of each event that the server emits. */
+export interface ServerEvents {
+  'message:new': Message;
+  'message:deleted': { id: string; threadId: string };
+  /** The member's own read mark moved, perhaps on another device. */
+  'thread:read': { threadId: string };
+}
+
+export type ServerEventName = keyof ServerEvents;
+
+/** The acknowledgement of `message:send`. */
+export type SendMessageResult =
+  | { message: Message; error?: undefined }
+  | { message?: undefined; error: ErrorBody };

@@ -1,0 +1,68 @@
+import { Body, Controller, Delete, Get, Put, Query } from '@nestjs/common';
+import {
+  messagePageSchema,
+  type MessagePage,
+} from '@woolgather/domain/chat/records';
+import {
+  muteThreadSchema,
+  readMarkSchema,
+  type MuteThreadRequest,
+  type ReadMarkRequest,
+} from '@woolgather/domain/chat/requests';
+import { pageQuerySchema, type PageQuery } from '@woolgather/domain/pagination';
+import { Access, CurrentViewer } from '../access/access.decorators.ts';
+import type { Viewer } from '../access/viewer.ts';
+import { IdParam, Returns, ReturnsNothing } from '../core/http/decorators.ts';
+import { MessagesService } from './messages.service.ts';
+import { ThreadsService } from './threads.service.ts';
+
+@Controller()
+export class ChatController {
+  constructor(
+    private readonly messages: MessagesService,
+    private readonly threads: ThreadsService,
+  ) {}
+
+  @Get(['conversations/:id/messages', 'kals/:id/messages'])
+  @Access('member')
+  @Returns(messagePageSchema)
+  listMessages(
+    @CurrentViewer() viewer: Viewer,
+    @IdParam() threadId: string,
+    @Query({ schema: pageQuerySchema }) query: PageQuery,
+  ): Promise<MessagePage> {
+    return this.messages.listMessages(viewer, threadId, query);
+  }
+
+  @Delete('messages/:id')
+  @Access('member')
+  @ReturnsNothing()
+  deleteMessage(
+    @CurrentViewer() viewer: Viewer,
+    @IdParam() id: string,
+  ): Promise<void> {
+    return this.messages.deleteMessage(viewer, id);
+  }
+
+  @Put('threads/:id/read')
+  @Access('member')
+  @ReturnsNothing()
+  markRead(
+    @CurrentViewer() viewer: Viewer,
+    @IdParam() threadId: string,
+    @Body({ schema: readMarkSchema }) { sequence }: ReadMarkRequest,
+  ): Promise<void> {
+    return this.threads.markRead(viewer, threadId, sequence);
+  }
+
+  @Put('threads/:id/mute')
+  @Access('member')
+  @ReturnsNothing()
+  setMuted(
+    @CurrentViewer() viewer: Viewer,
+    @IdParam() threadId: string,
+    @Body({ schema: muteThreadSchema }) { muted }: MuteThreadRequest,
+  ): Promise<void> {
+    return this.threads.setMuted(viewer, threadId, muted);
+  }
+}

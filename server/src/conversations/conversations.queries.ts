@@ -1,0 +1,113 @@
+import { MAX_UNREAD_COUNT } from '@woolgather/domain/chat/threads';
+import { and, count, eq, gt, not, sql, type SQL } from 'drizzle-orm';
+import { isUserVisible } from '../blocks/visibility.ts';
+import { messages } from '../chat/messages.table.ts';
+import {
+  isMembership,
+  isMessageVisible,
+  selectUnreadCount,
+  selectUnreadMessages,
+} from '../chat/threads.queries.ts';
+import { threadMembers, threads } from '../chat/threads.table.ts';
+import type { Executor } from '../core/database/database.ts';
+import type { TimeKeyset } from '../core/database/pagination.ts';
+import {
+  userSummaryColumns,
+  type UserSummaryRow,
+} from '../users/user-mappers.ts';
+import { users } from '../users/users.table.ts';
+import { conversations } from './conversations.table.ts';
+
+const PREVIEW_LENGTH = 200;
+
+export interface ConversationRow {
+  id: string;
+  peer: UserSummaryRow;
+  lastMessage: { senderId: string; body: string } | null;
+  lastMessageAt: Date;
+  unreadCount: number;
+  muted: boolean;
+}
+
+/** Joins `users` as the other member, and drops the conversation if the viewer may not see them. */
+function isVisiblePeer(viewerId: string): SQL {
+  return sql`${users.id} = case ${conversations.starterId}
+      when ${viewerId} then ${conversations.recipientId} else ${conversations.starterId} end
+    and ${isUserVisible(viewerId)}`;
+}
+
+function selectLastMessage(
+  viewerId: string,
+): SQL<ConversationRow['lastMessage']> {
+  return sql`(
+    select json_build_object('senderId', ${messages.senderId}, 'body', left(${messages.body}, ${PREVIEW_LENGTH}))
+    from ${messages} join ${users} on ${users.id} = ${messages.senderId}
+    where ${messages.threadId} = ${conversations.id} and ${isMessageVisible(viewerId)}
+    order by ${messages.sequence} desc limit 1)`;
+}
+
+export function isBetween(firstUserId: string, secondUserId: string): SQL {
+  return sql`(${conversations.starterId}, ${conversations.recipientId})
+    in ((${firstUserId}, ${secondUserId}), (${secondUserId}, ${firstUserId}))`;
+}
+
+export function listConversationRows(
+  executor: Executor,
+  viewerId: string,
+  condition: SQL | undefined,
+  keyset?: TimeKeyset,
+): Promise<ConversationRow[]> {
+  return executor
+    .select({
+      id: conversations.id,
+      peer: userSummaryColumns,
+      lastMessage: selectLastMessage(viewerId),
+      lastMessageAt: threads.lastMessageAt,
+      unreadCount: selectUnreadCount(viewerId, conversations.id),
+      muted: threadMembers.muted,
+    })
+    .from(conversations)
+    .innerJoin(threadMembers, isMembership(conversations.id, viewerId))
+    .innerJoin(threads, eq(threads.id, conversations.id))
+    .innerJoin(users, isVisiblePeer(viewerId))
+    .where(and(condition, keyset?.condition))
+    .orderBy(...(keyset?.order ?? []))
+    .limit(keyset?.fetchCount ?? 1);
+}
+
+/** The caller has checked that the viewer is in the conversation. */
+export async function hasVisiblePeer(
+  executor: Executor,
+  viewerId: string,
+  conversationId: string,
+): Promise<boolean> {
+  const rows = await executor
+    .select({ id: users.id })
+    .from(conversations)
+    .innerJoin(users, isVisiblePeer(viewerId))
+    .where(eq(conversations.id, conversationId));
+  return rows.length > 0;
+}
+
+/** Counts unmuted conversations with an unread message. A peer who is not visible has no visible messages. */
+export async function countUnreadConversations(
+  executor: Executor,
+  viewerId: string,
+): Promise<number> {
+  const unreadThreads = executor
+    .select({ id: threads.id })
+    .from(threads)
+    .innerJoin(threadMembers, isMembership(threads.id, viewerId))
+    .where(
+      and(
+        eq(threads.kind, 'conversation'),
+        not(threadMembers.muted),
+        gt(threads.lastSequence, threadMembers.lastReadSequence),
+        sql`exists (${selectUnreadMessages(viewerId)})`,
+      ),
+    )
+    .limit(MAX_UNREAD_COUNT)
+    .as('unread_threads');
+  const [row] = await executor.select({ count: count() }).from(unreadThreads);
+  return row.count;
+}

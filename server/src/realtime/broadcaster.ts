@@ -1,0 +1,111 @@
+import { Injectable } from '@nestjs/common';
+import type {
+  ServerEventName,
+  ServerEvents,
+} from '@woolgather/domain/realtime/events';
+import { eq } from 'drizzle-orm';
+import { blocks } from '../blocks/blocks.table.ts';
+import type { Transaction } from '../core/database/database.ts';
+import { runAfterCommit } from '../core/database/transactions.ts';
+import { RealtimeGateway } from './realtime.gateway.ts';
+import { getThreadRoom, getUserRoom } from './rooms.ts';
+
+export interface BroadcastOptions<Payload> {
+  /** Users with a block to or from this user receive nothing. */
+  authorId?: string;
+  /** These members of the thread receive `variant.payload` in place of the default. */
+  variant?: { userIds: string[]; payload: Payload };
+}
+
+async function listBlockedRooms(
+  transaction: Transaction,
+  userId: string,
+): Promise<string[]> {
+  const rows = await transaction
+    .select({ id: blocks.blockedId })
+    .from(blocks)
+    .where(eq(blocks.blockerId, userId))
+    .unionAll(
+      transaction
+        .select({ id: blocks.blockerId })
+        .from(blocks)
+        .where(eq(blocks.blockedId, userId)),
+    );
+  return rows.map(row => getUserRoom(row.id));
+}
+
+/** Reaches sockets on every process. Each call takes effect once `transaction` commits. */
+@Injectable()
+export class Broadcaster {
+  constructor(private readonly gateway: RealtimeGateway) {}
+
+  async emitToThread<Name extends ServerEventName>(
+    transaction: Transaction,
+    threadId: string,
+    name: Name,
+    payload: ServerEvents[Name],
+    { authorId, variant }: BroadcastOptions<ServerEvents[Name]> = {},
+  ): Promise<void> {
+    const blockedRooms = authorId
+      ? await listBlockedRooms(transaction, authorId)
+      : [];
+    const variantRooms = variant?.userIds.map(getUserRoom) ?? [];
+    runAfterCommit(transaction, () => {
+      this.emitToRooms([getThreadRoom(threadId)], name, payload, [
+        ...blockedRooms,
+        ...variantRooms,
+      ]);
+      this.emitToRooms(variantRooms, name, variant?.payload, blockedRooms);
+    });
+  }
+
+  emitToUsers<Name extends ServerEventName>(
+    transaction: Transaction,
+    userIds: string[],
+    name: Name,
+    payload: ServerEvents[Name],
+  ): void {
+    runAfterCommit(transaction, () =>
+      this.emitToRooms(userIds.map(getUserRoom), name, payload),
+    );
+  }
+
+  joinThread(transaction: Transaction, threadId: string, userId: string): void {
+    runAfterCommit(transaction, () =>
+      this.gateway.server
+        .in(getUserRoom(userId))
+        .socketsJoin(getThreadRoom(threadId)),
+    );
+  }
+
+  leaveThread(
+    transaction: Transaction,
+    threadId: string,
+    userId: string,
+  ): void {
+    runAfterCommit(transaction, () =>
+      this.gateway.server
+        .in(getUserRoom(userId))
+        .socketsLeave(getThreadRoom(threadId)),
+    );
+  }
+
+  clearThread(transaction: Transaction, threadId: string): void {
+    const room = getThreadRoom(threadId);
+    runAfterCommit(transaction, () =>
+      this.gateway.server.in(room).socketsLeave(room),
+    );
+  }
+
+  private emitToRooms(
+    rooms: string[],
+    name: ServerEventName,
+    payload: unknown,
+    excludedRooms: string[] = [],
+  ): void {
+    // socket.io reads an empty list of rooms as every socket.
+    if (rooms.length > 0) {
+      this.gateway.server.to(rooms).except(excludedRooms).emit(name, payload);
+    }
+  }
+}

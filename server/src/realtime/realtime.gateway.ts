@@ -1,0 +1,108 @@
+import type { OnModuleDestroy } from '@nestjs/common';
+import {
+  WebSocketGateway,
+  WebSocketServer,
+  type OnGatewayConnection,
+  type OnGatewayInit,
+} from '@nestjs/websockets';
+import type { Server, Socket } from 'socket.io';
+import { getHandshakeToken } from '../access/handshake-token.ts';
+import { Authenticator } from '../access/authenticator.ts';
+import { TokenSigner } from '../access/token-signer.ts';
+import { Clock } from '../core/clock.ts';
+import { resolveApiError } from '../core/http/error-conversion.ts';
+import { getSessionRoom, getThreadRoom, getUserRoom } from './rooms.ts';
+
+const EXPIRY_CHECK_INTERVAL_MS = 5000;
+
+type ThreadIdLoader = (userId: string) => Promise<string[]>;
+
+/** socket.io sends `data` to the client with `connect_error`. */
+function toHandshakeError(thrown: unknown): Error {
+  const data = resolveApiError(thrown).toBody();
+  return Object.assign(new Error(data.message), { data });
+}
+
+/** Admits signed-in sockets, puts them in their rooms, and closes them when their access token expires. */
+@WebSocketGateway()
+export class RealtimeGateway
+  implements OnGatewayInit, OnGatewayConnection, OnModuleDestroy
+{
+  @WebSocketServer() readonly server!: Server;
+  private loadThreadIds: ThreadIdLoader = async () => [];
+  private expiryTimer?: NodeJS.Timeout;
+
+  constructor(
+    private readonly authenticator: Authenticator,
+    private readonly tokens: TokenSigner,
+    private readonly clock: Clock,
+  ) {}
+
+  registerThreadIdLoader(loader: ThreadIdLoader): void {
+    this.loadThreadIds = loader;
+  }
+
+  afterInit(server: Server): void {
+    server.use((socket, next) => {
+      this.admitSocket(socket).then(
+        () => next(),
+        error => next(toHandshakeError(error)),
+      );
+    });
+    // Not a sweep, which runs in one process: each process holds its own sockets.
+    this.expiryTimer = setInterval(
+      () => this.disconnectExpiredSockets(),
+      EXPIRY_CHECK_INTERVAL_MS,
+    );
+  }
+
+  /** A join, removal or sign-out does not reach a socket that is still in its handshake, so read them again. */
+  async handleConnection(socket: Socket): Promise<void> {
+    try {
+      const rooms = new Set([socket.id, ...(await this.listRooms(socket))]);
+      for (const room of socket.rooms) {
+        if (!rooms.has(room)) {
+          socket.leave(room);
+        }
+      }
+      socket.join([...rooms]);
+    } catch {
+      // The app reconnects, and that handshake reports the cause.
+      socket.disconnect(true);
+    }
+  }
+
+  disconnectExpiredSockets(): void {
+    const now = this.clock.now().getTime();
+    for (const socket of this.server.sockets.sockets.values()) {
+      if (socket.data.expiresAtMs <= now) {
+        socket.disconnect(true);
+      }
+    }
+  }
+
+  onModuleDestroy(): void {
+    clearInterval(this.expiryTimer);
+  }
+
+  /** Joins before the client hears `connect`, so that nothing falls between its catch-up and its first event. */
+  private async admitSocket(socket: Socket): Promise<void> {
+    const { exp } = await this.tokens.verifyAccessToken(
+      getHandshakeToken(socket),
+    );
+    socket.data.expiresAtMs = exp * 1000;
+    socket.join(await this.listRooms(socket));
+  }
+
+  private async listRooms(socket: Socket): Promise<string[]> {
+    const viewer = await this.authenticator.getViewer(
+      getHandshakeToken(socket),
+    );
+    const threadIds = await this.loadThreadIds(viewer.id);
+    return [
+      getUserRoom(viewer.id),
+      getSessionRoom(viewer.sessionId),
+      ...threadIds.map(getThreadRoom),
+    ];
+  }
+}
