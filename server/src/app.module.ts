@@ -2,6 +2,8 @@ import { Module } from '@nestjs/common';
 import { AccessModule } from './access/access.module.ts';
 import { AuthModule } from './auth/auth.module.ts';
 import { BlocksModule } from './blocks/blocks.module.ts';
+import { ChatModule } from './chat/chat.module.ts';
+import { ConversationsModule } from './conversations/conversations.module.ts';
 import { CoreModule } from './core/core.module.ts';
 import { HealthController } from './health.controller.ts';
 import { PlatformAuthModule } from './platform-auth/platform-auth.module.ts';
@@ -16,6 +18,8 @@ import { PushModule } from './push/push.module.ts';
     PushModule,
     AuthModule,
     PlatformAuthModule,
+    ChatModule,
+    ConversationsModule,
     ProfilesModule,
   ],
   controllers: [HealthController],

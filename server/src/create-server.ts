@@ -13,6 +13,7 @@ import { Settings } from './core/settings.ts';
 import { Mailer } from './mail/mailer.ts';
 import { IdentityProvider } from './platform-auth/identity-provider.ts';
 import { PushSender } from './push/push-sender.ts';
+import { PostgresIoAdapter } from './realtime/postgres-io-adapter.ts';
 
 /** Everything that an entry point hands in. Null turns the capability off. */
 export interface ServerDependencies {
@@ -64,6 +65,7 @@ export async function createServer(
   );
   app.useGlobalPipes(new ValidationPipe());
   app.useGlobalFilters(new ErrorFilter());
+  app.useWebSocketAdapter(new PostgresIoAdapter(app, settings.databaseUrl));
   if (settings.allowedOrigins.length > 0) {
     app.enableCors({
       origin: settings.allowedOrigins,

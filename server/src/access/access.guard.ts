@@ -10,7 +10,16 @@ import {
   type AuthenticatedRequest,
 } from './access.decorators.ts';
 import { Authenticator } from './authenticator.ts';
+import { getHandshakeToken } from './handshake-token.ts';
 import { assertAccess, type AccessLevel } from './viewer.ts';
+
+function getAccessToken(context: ExecutionContext): string {
+  if (context.getType() === 'ws') {
+    return getHandshakeToken(context.switchToWs().getClient());
+  }
+  const request = context.switchToHttp().getRequest<AuthenticatedRequest>();
+  return request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
+}
 
 @Injectable()
 export class AccessGuard implements CanActivate {
@@ -28,11 +37,12 @@ export class AccessGuard implements CanActivate {
       throw new ForbiddenError();
     }
     if (level !== 'guest') {
-      const request = context.switchToHttp().getRequest<AuthenticatedRequest>();
-      const accessToken =
-        request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
-      request.viewer = await this.authenticator.getViewer(accessToken);
-      assertAccess(request.viewer, level);
+      const viewer = await this.authenticator.getViewer(
+        getAccessToken(context),
+      );
+      assertAccess(viewer, level);
+      // The first argument is the request or the socket. `CurrentViewer` reads it from either.
+      context.getArgByIndex(0).viewer = viewer;
     }
     return true;
   }
