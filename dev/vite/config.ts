@@ -84,6 +84,7 @@ export function createPreviewConfig({
       chunkSizeWarningLimit: Infinity,
       rolldownOptions: {
         input: resolveProjectPath('dev/preview/app.html'),
+        checks: { bundlerTimings: false },
         moduleTypes,
       },
     },

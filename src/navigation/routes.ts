@@ -1,8 +1,11 @@
+import { authRoutes } from '../screens/Auth/routes';
 import { profileRoutes } from '../screens/Profile/routes';
+import { settingsRoutes } from '../screens/Settings/routes';
 import type { StackRoute } from './types';
 
-/** The screens that stack above the tabs for a signed-in user, in alphabetical order of area. */
+/** The screens that stack above the tabs for a signed-in user. */
 export const memberRoutes: StackRoute[] = [
-  // One line per area.
+  ...authRoutes,
   ...profileRoutes,
+  ...settingsRoutes,
 ];

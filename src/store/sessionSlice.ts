@@ -11,6 +11,8 @@ export interface SessionState {
   viewer: CurrentUser | null;
   /** False when the session was restored from storage. */
   isNewSignIn?: boolean;
+  /** Whether the server has this device's push token, so that a code can be sent by push. */
+  isPushRegistered?: boolean;
   /** The refusal that ended the previous session. */
   revocation?: ApiFailure;
 }
@@ -33,10 +35,13 @@ export const sessionSlice = createSlice({
         Object.assign(state.viewer, payload);
       }
     },
+    pushRegistered(state) {
+      state.isPushRegistered = true;
+    },
   },
 });
 
-export const { viewerUpdated } = sessionSlice.actions;
+export const { viewerUpdated, pushRegistered } = sessionSlice.actions;
 
 export function selectViewer(state: { session: SessionState }): CurrentUser {
   if (!state.session.viewer) {

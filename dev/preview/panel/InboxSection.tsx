@@ -1,14 +1,9 @@
 import { useEffect, useState, type ReactElement } from 'react';
+import type { OutboxItem } from '../../outbox-item';
 import { panelApi } from './panelApi';
 
 const POLL_INTERVAL_MS = 1500;
 const MAX_SHOWN_COUNT = 20;
-
-interface OutboxItem {
-  to: string;
-  body: string;
-  priority?: string;
-}
 
 export function InboxSection(): ReactElement {
   const [items, setItems] = useState<OutboxItem[] | null>([]);
@@ -31,11 +26,11 @@ export function InboxSection(): ReactElement {
         <p>Verification codes and notifications arrive here.</p>
       )}
       <ul className="inbox">
-        {items?.map(({ to, body, priority }, index) => (
-          <li key={index}>
+        {items?.map(({ id, channel, to, body, priority }) => (
+          <li key={id}>
             <div>
               <p>
-                {to.includes('@') ? 'Mail' : 'Push'} to {to}
+                {channel === 'mail' ? 'Mail' : 'Push'} to {to}
                 {priority && ` · ${priority} priority`}
               </p>
               {body}

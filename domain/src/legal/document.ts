@@ -1,0 +1,6 @@
+/** Plain text that the app shows and the server serves as a web page. */
+export interface LegalDocument {
+  title: string;
+  introduction: string;
+  sections: { heading: string; body: string }[];
+}

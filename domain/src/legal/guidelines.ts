@@ -1,0 +1,33 @@
+import type { LegalDocument } from './document.ts';
+
+export const GUIDELINES: LegalDocument = {
+  title: 'Community guidelines',
+  introduction:
+    'Woolgather is for everyone who knits or crochets. These rules cover all that you post, from projects and videos to comments and messages.',
+  sections: [
+    {
+      heading: 'Be kind',
+      body: 'Every maker began with a lumpy scarf. Offer critique only when it’s asked for. Harassment, threats, hate and remarks about anyone’s body have no place here.',
+    },
+    {
+      heading: 'Share your own work, and credit designers',
+      body: 'Post photos and videos that you took of things that you made. Name the pattern and its designer. Your own changes and tips are welcome; someone else’s instructions or charts are not, unless they said yes.',
+    },
+    {
+      heading: 'Keep it safe for all',
+      body: 'No nudity, sexual content, graphic violence or anything illegal. We never tolerate content that sexualizes or endangers a child, and we report it to the authorities.',
+    },
+    {
+      heading: 'No spam or scams',
+      body: 'Don’t send unwanted promotions, ask members for money, or pose as another person or shop.',
+    },
+    {
+      heading: 'Respect privacy',
+      body: 'Ask before you post someone’s picture, and never share their address, contact details or private messages.',
+    },
+    {
+      heading: 'Speak up',
+      body: 'You can report or block anyone at any time, and they won’t be told who did. Moderators review each report, hide what breaks these rules, and suspend accounts for serious or repeated breaches.',
+    },
+  ],
+};

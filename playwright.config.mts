@@ -1,0 +1,19 @@
+import { defineConfig } from '@playwright/test';
+import { getLaunchOptions } from './test/browser/support/chromium.ts';
+
+export default defineConfig({
+  testDir: 'test/browser',
+  globalSetup: './dev/vite/build-preview.ts',
+  // dev/register-typescript.mjs compiles these, since Playwright's compiler emits no decorator metadata.
+  build: { external: ['**/server/src/**', '**/domain/src/**', '**/dev/**'] },
+  workers: 1,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  use: {
+    actionTimeout: 20_000,
+    launchOptions: getLaunchOptions(),
+    screenshot: 'only-on-failure',
+  },
+});

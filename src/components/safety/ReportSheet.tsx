@@ -1,0 +1,103 @@
+import {
+  createReportSchema,
+  MAX_REPORT_NOTE_LENGTH,
+  type CreateReportRequest,
+  type ReportTargetType,
+} from '@woolgather/domain/moderation/reports';
+import { useState, type ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { v4 as createUuid } from 'uuid';
+import { t } from '../../i18n';
+import { useCreateReportMutation } from '../../services/safetyEndpoints';
+import {
+  Button,
+  createOptions,
+  FormTextField,
+  ListGroup,
+  RadioRow,
+  Sheet,
+  showSubmitError,
+  showToast,
+  Text,
+  useSchemaForm,
+} from '../ui';
+import { REPORT_REASON_LABELS, REPORT_TITLES } from './reportLabels';
+
+export interface ReportTarget {
+  type: ReportTargetType;
+  id: string;
+}
+
+interface ReportSheetProps {
+  target: ReportTarget;
+  onClose: () => void;
+}
+
+export function ReportSheet({
+  target,
+  onClose,
+}: ReportSheetProps): ReactElement {
+  const [createReport, { isLoading }] = useCreateReportMutation();
+  const [reportId] = useState(() => createUuid());
+  const form = useSchemaForm(createReportSchema, {
+    id: reportId,
+    targetType: target.type,
+    targetId: target.id,
+    note: '',
+  });
+  const { field: reason } = useController({
+    control: form.control,
+    name: 'reason',
+  });
+
+  async function submitReport(request: CreateReportRequest): Promise<void> {
+    try {
+      await createReport(request).unwrap();
+      onClose();
+      showToast(t('Report sent. A moderator will review it.'), {
+        tone: 'success',
+      });
+    } catch (error) {
+      showSubmitError(form, error);
+    }
+  }
+
+  return (
+    <Sheet
+      visible
+      title={t(REPORT_TITLES[target.type])}
+      hasUnsavedChanges={Boolean(form.watch('note'))}
+      onClose={onClose}
+      footer={
+        <Button
+          label={t('Send report')}
+          disabled={!reason.value}
+          loading={isLoading}
+          onPress={form.handleSubmit(submitReport)}
+        />
+      }
+    >
+      <Text tone="soft">
+        {t('What’s wrong? Only moderators see who sent a report.')}
+      </Text>
+      <ListGroup role="radiogroup" aria-label={t('Reason')}>
+        {createOptions(REPORT_REASON_LABELS).map(({ value, label }) => (
+          <RadioRow
+            key={value}
+            title={label}
+            checked={reason.value === value}
+            onPress={() => reason.onChange(value)}
+          />
+        ))}
+      </ListGroup>
+      <FormTextField
+        control={form.control}
+        name="note"
+        label={t('Details')}
+        optional
+        multiline
+        maxCharacters={MAX_REPORT_NOTE_LENGTH}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,65 @@
+import { changePasswordSchema } from '@woolgather/domain/users/requests';
+import type { ReactElement } from 'react';
+import {
+  Button,
+  FormTextField,
+  Header,
+  ScrollScreen,
+  showToast,
+  Text,
+  useSchemaForm,
+} from '../../components/ui';
+import { useSubmit } from '../../hooks/useSubmit';
+import { t } from '../../i18n';
+import type { ScreenProps } from '../../navigation/types';
+import { useChangePasswordMutation } from '../../services/authEndpoints';
+import { CURRENT_PASSWORD_INPUT, NEXT_FIELD_INPUT } from './inputProps';
+import { NewPasswordField } from './NewPasswordField';
+
+export function ChangePasswordScreen({
+  navigation,
+}: ScreenProps<'ChangePassword'>): ReactElement {
+  const [changePassword] = useChangePasswordMutation();
+  const form = useSchemaForm(changePasswordSchema, {
+    currentPassword: '',
+    newPassword: '',
+  });
+  const { submit, isSubmitting } = useSubmit(form, async request => {
+    await changePassword(request).unwrap();
+    showToast(t('Password changed'), { tone: 'success' });
+    navigation.goBack();
+  });
+
+  return (
+    <ScrollScreen
+      header={<Header title={t('Change password')} />}
+      footer={
+        <Button
+          label={t('Save password')}
+          loading={isSubmitting}
+          onPress={submit}
+        />
+      }
+    >
+      <Text tone="soft">
+        {t(
+          'You’ll stay signed in here, and be signed out on your other devices.',
+        )}
+      </Text>
+      <FormTextField
+        control={form.control}
+        name="currentPassword"
+        label={t('Current password')}
+        onSubmitEditing={() => form.setFocus('newPassword')}
+        {...CURRENT_PASSWORD_INPUT}
+        {...NEXT_FIELD_INPUT}
+      />
+      <NewPasswordField
+        control={form.control}
+        name="newPassword"
+        label={t('New password')}
+        onSubmitEditing={submit}
+      />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,85 @@
+import { verifyCodeSchema } from '@woolgather/domain/users/requests';
+import { BellRingingIcon } from 'phosphor-react-native/src/icons/BellRinging';
+import { EnvelopeSimpleOpenIcon } from 'phosphor-react-native/src/icons/EnvelopeSimpleOpen';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button, ScrollScreen, useSchemaForm } from '../../components/ui';
+import { useDevice } from '../../contexts/DeviceContext';
+import { useSubmit } from '../../hooks/useSubmit';
+import { t } from '../../i18n';
+import { useConfirmCodeMutation } from '../../services/authEndpoints';
+import { CodeField } from './CodeField';
+import { ResendCodeButton } from './ResendCodeButton';
+import { StepIntroduction } from './StepIntroduction';
+
+interface ConfirmCodeStepProps {
+  header: ReactNode;
+  /** Absent when the code was sent by push. */
+  email?: string;
+  secondaryAction?: ReactNode;
+  onResend: () => Promise<unknown>;
+  onChangeAddress: () => void;
+  onConfirmed: () => void;
+}
+
+export function ConfirmCodeStep({
+  header,
+  email,
+  secondaryAction,
+  onResend,
+  onChangeAddress,
+  onConfirmed,
+}: ConfirmCodeStepProps): ReactElement {
+  const { haptics } = useDevice();
+  const [confirmCode] = useConfirmCodeMutation();
+  const form = useSchemaForm(verifyCodeSchema, { code: '' }, 'onSubmit');
+  const { submit, isSubmitting } = useSubmit(form, async request => {
+    await confirmCode(request).unwrap();
+    haptics.trigger('success');
+    onConfirmed();
+  });
+
+  return (
+    <ScrollScreen
+      header={header}
+      footer={
+        <>
+          <Button
+            label={t('Confirm code')}
+            loading={isSubmitting}
+            onPress={submit}
+          />
+          {secondaryAction}
+        </>
+      }
+    >
+      {email ? (
+        <StepIntroduction
+          icon={EnvelopeSimpleOpenIcon}
+          title={t('Check your email')}
+          message={t('We sent a code to {{email}}. It works for 10 minutes.', {
+            email,
+          })}
+        />
+      ) : (
+        <StepIntroduction
+          icon={BellRingingIcon}
+          title={t('Check your notifications')}
+          message={t('We sent a code to this phone. It works for 10 minutes.')}
+        />
+      )}
+      <CodeField control={form.control} name="code" onSubmitEditing={submit} />
+      <View className="-mt-2 flex-row flex-wrap justify-center">
+        <ResendCodeButton
+          onResend={() => onResend().then(() => form.reset())}
+        />
+        <Button
+          label={email ? t('Change address') : t('Use email instead')}
+          variant="link"
+          size="small"
+          onPress={onChangeAddress}
+        />
+      </View>
+    </ScrollScreen>
+  );
+}

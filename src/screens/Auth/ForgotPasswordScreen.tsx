@@ -1,0 +1,61 @@
+import { sendResetCodeSchema } from '@woolgather/domain/users/requests';
+import { KeyIcon } from 'phosphor-react-native/src/icons/Key';
+import type { ReactElement } from 'react';
+import {
+  Button,
+  FormTextField,
+  Header,
+  ScrollScreen,
+  useSchemaForm,
+} from '../../components/ui';
+import { useSubmit } from '../../hooks/useSubmit';
+import { t } from '../../i18n';
+import type { ScreenProps } from '../../navigation/types';
+import { useSendResetCodeMutation } from '../../services/authEndpoints';
+import { USERNAME_INPUT } from './inputProps';
+import { StepIntroduction } from './StepIntroduction';
+
+export function ForgotPasswordScreen({
+  navigation,
+  route,
+}: ScreenProps<'ForgotPassword'>): ReactElement {
+  const [sendResetCode] = useSendResetCodeMutation();
+  const form = useSchemaForm(
+    sendResetCodeSchema,
+    { username: route.params.username },
+    'onSubmit',
+  );
+  const { submit, isSubmitting } = useSubmit(form, async request => {
+    await sendResetCode(request).unwrap();
+    navigation.navigate('ResetPassword', request);
+  });
+
+  return (
+    <ScrollScreen
+      header={<Header title={t('Forgot password')} />}
+      footer={
+        <Button
+          label={t('Send code')}
+          loading={isSubmitting}
+          onPress={submit}
+        />
+      }
+    >
+      <StepIntroduction
+        icon={KeyIcon}
+        title={t('Let’s pick up that stitch')}
+        message={t(
+          'We’ll email a code to the recovery address that you kept with your account.',
+        )}
+      />
+      <FormTextField
+        control={form.control}
+        name="username"
+        label={t('Username')}
+        enterKeyHint="send"
+        onSubmitEditing={submit}
+        {...USERNAME_INPUT}
+      />
+    </ScrollScreen>
+  );
+}

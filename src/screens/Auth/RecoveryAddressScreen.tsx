@@ -1,0 +1,135 @@
+import {
+  changeEmailSchema,
+  type ChangeEmailRequest,
+} from '@woolgather/domain/users/requests';
+import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
+import { useState, type ReactElement } from 'react';
+import {
+  Button,
+  Card,
+  FormTextField,
+  Header,
+  ListRow,
+  ScrollScreen,
+  showErrorToast,
+  showToast,
+  Text,
+  useConfirm,
+  useSchemaForm,
+} from '../../components/ui';
+import { useSubmit } from '../../hooks/useSubmit';
+import { useViewer } from '../../hooks/useViewer';
+import { t } from '../../i18n';
+import type { ScreenProps } from '../../navigation/types';
+import {
+  useChangeEmailMutation,
+  useRemoveEmailMutation,
+} from '../../services/authEndpoints';
+import { ConfirmCodeStep } from './ConfirmCodeStep';
+import {
+  CURRENT_PASSWORD_INPUT,
+  EMAIL_INPUT,
+  NEXT_FIELD_INPUT,
+} from './inputProps';
+
+function CurrentAddress({ email }: { email: string }): ReactElement {
+  const confirm = useConfirm();
+  const [removeEmail, { isLoading }] = useRemoveEmailMutation();
+
+  async function handleRemove(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('Remove this address?'),
+      message: t('Without one, a lost password can’t be reset.'),
+      confirmLabel: t('Remove address'),
+      destructive: true,
+    });
+    if (isConfirmed) {
+      await removeEmail().unwrap().catch(showErrorToast);
+    }
+  }
+
+  return (
+    <Card>
+      <ListRow
+        icon={EnvelopeSimpleIcon}
+        title={email}
+        trailing={
+          <Button
+            label={t('Remove')}
+            variant="link"
+            size="small"
+            loading={isLoading}
+            onPress={handleRemove}
+          />
+        }
+      />
+    </Card>
+  );
+}
+
+export function RecoveryAddressScreen({
+  navigation,
+}: ScreenProps<'RecoveryAddress'>): ReactElement {
+  const { email } = useViewer();
+  const [changeEmail] = useChangeEmailMutation();
+  const [sentRequest, setSentRequest] = useState<ChangeEmailRequest>();
+  const form = useSchemaForm(changeEmailSchema, { email: '', password: '' });
+  const { submit, isSubmitting } = useSubmit(form, async request => {
+    await changeEmail(request).unwrap();
+    setSentRequest(request);
+  });
+
+  function handleConfirmed(): void {
+    showToast(t('Recovery address saved'), { tone: 'success' });
+    navigation.goBack();
+  }
+
+  const header = <Header title={t('Recovery address')} />;
+
+  if (sentRequest) {
+    return (
+      <ConfirmCodeStep
+        header={header}
+        email={sentRequest.email}
+        onResend={() => changeEmail(sentRequest).unwrap()}
+        onChangeAddress={() => setSentRequest(undefined)}
+        onConfirmed={handleConfirmed}
+      />
+    );
+  }
+  return (
+    <ScrollScreen
+      header={header}
+      footer={
+        <Button
+          label={t('Send code')}
+          loading={isSubmitting}
+          onPress={submit}
+        />
+      }
+    >
+      <Text tone="soft">
+        {t(
+          'We use this address only to reset your password. Other members never see it.',
+        )}
+      </Text>
+      {email && <CurrentAddress email={email} />}
+      <FormTextField
+        control={form.control}
+        name="email"
+        label={email ? t('New email address') : t('Email address')}
+        onSubmitEditing={() => form.setFocus('password')}
+        {...EMAIL_INPUT}
+        {...NEXT_FIELD_INPUT}
+      />
+      <FormTextField
+        control={form.control}
+        name="password"
+        label={t('Password')}
+        enterKeyHint="send"
+        onSubmitEditing={submit}
+        {...CURRENT_PASSWORD_INPUT}
+      />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,108 @@
+import { loginSchema } from '@woolgather/domain/users/requests';
+import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import {
+  Banner,
+  Button,
+  FormTextField,
+  ScrollScreen,
+  Text,
+  useSchemaForm,
+} from '../../components/ui';
+import { useSubmit } from '../../hooks/useSubmit';
+import { t } from '../../i18n';
+import type { ScreenProps } from '../../navigation/types';
+import { useSignInMutation } from '../../services/authEndpoints';
+import { getErrorMessage, type ApiFailure } from '../../services/errors';
+import { useAppSelector } from '../../store/hooks';
+import {
+  CURRENT_PASSWORD_INPUT,
+  NEXT_FIELD_INPUT,
+  USERNAME_INPUT,
+} from './inputProps';
+import { WelcomeArt } from './WelcomeArt';
+
+function describeRevocation(revocation: ApiFailure): string {
+  return revocation.status === 401
+    ? t('You were signed out. Sign in to pick up where you left off.')
+    : getErrorMessage(revocation);
+}
+
+export function SignInScreen({
+  navigation,
+}: ScreenProps<'SignIn'>): ReactElement {
+  const revocation = useAppSelector(state => state.session.revocation);
+  const [signIn, { error, isUninitialized }] = useSignInMutation();
+  const form = useSchemaForm(
+    loginSchema,
+    { username: '', password: '' },
+    'onSubmit',
+  );
+  const { submit, isSubmitting } = useSubmit(form, signIn);
+
+  return (
+    <ScrollScreen hero={<WelcomeArt />}>
+      <View>
+        <Text role="heading" variant="display" maxFontSizeMultiplier={1.4}>
+          {t('Woolgather')}
+        </Text>
+        <Text tone="soft">
+          {t('Share what you make. Find what to make next.')}
+        </Text>
+      </View>
+      {revocation && isUninitialized && (
+        <Banner
+          icon={WarningCircleIcon}
+          title={describeRevocation(revocation)}
+        />
+      )}
+      <View className="gap-4">
+        <FormTextField
+          control={form.control}
+          name="username"
+          label={t('Username')}
+          onSubmitEditing={() => form.setFocus('password')}
+          {...USERNAME_INPUT}
+          {...NEXT_FIELD_INPUT}
+        />
+        <FormTextField
+          control={form.control}
+          name="password"
+          label={t('Password')}
+          enterKeyHint="go"
+          onSubmitEditing={submit}
+          {...CURRENT_PASSWORD_INPUT}
+        />
+        {error && (
+          <Banner
+            tone="danger"
+            icon={WarningCircleIcon}
+            title={getErrorMessage(error)}
+          />
+        )}
+      </View>
+      <View className="gap-2">
+        <Button label={t('Sign in')} loading={isSubmitting} onPress={submit} />
+        <View className="-mx-3 flex-row flex-wrap justify-between">
+          <Button
+            label={t('Create account')}
+            variant="link"
+            size="small"
+            onPress={() => navigation.navigate('Register')}
+          />
+          <Button
+            label={t('Forgot password?')}
+            variant="ghost"
+            size="small"
+            onPress={() =>
+              navigation.navigate('ForgotPassword', {
+                username: form.getValues('username'),
+              })
+            }
+          />
+        </View>
+      </View>
+    </ScrollScreen>
+  );
+}

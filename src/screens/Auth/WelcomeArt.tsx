@@ -1,0 +1,156 @@
+import { useIsFocused } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { StatusBar, useWindowDimensions, View } from 'react-native';
+import Svg, { Circle, ClipPath, G, Path, Rect } from 'react-native-svg';
+import { CHART, YARN_COLORS } from './fairIsleChart';
+
+// Lengths are in viewBox units.
+const STITCH_WIDTH = 12;
+const ROW_HEIGHT = 9;
+const FABRIC_HEIGHT = CHART.length * ROW_HEIGHT;
+const ART_HEIGHT = FABRIC_HEIGHT + 84;
+const BALL_RADIUS = 28;
+
+const WINDOW_HEIGHT_RATIO = 0.38;
+const NEEDLE_COLOR = '#C99A62';
+const WORKING_YARN_COLOR = YARN_COLORS.m;
+
+// Shapes in relative path commands, drawn from a stitch's top left corner.
+const LEFT_LEG = 'm0.7 -3.5c4 1 5.4 7 5 12.5c-4 -1 -6 -7 -5 -12.5z';
+const RIGHT_LEG = 'm11.3 -3.5c-4 1 -5.4 7 -5 12.5c4 -1 6 -7 5 -12.5z';
+const NEEDLE_LOOP = 'm5 0q2.5 5 1.5 11';
+
+interface Stitch {
+  x: number;
+  y: number;
+  symbol: string;
+}
+
+function layOutStitches(width: number): Stitch[] {
+  return CHART.flatMap((row, rowIndex) =>
+    Array.from(
+      { length: Math.ceil(width / STITCH_WIDTH) },
+      (_, columnIndex) => ({
+        x: columnIndex * STITCH_WIDTH,
+        y: rowIndex * ROW_HEIGHT,
+        symbol: row[columnIndex % row.length],
+      }),
+    ),
+  );
+}
+
+/** Joins all stitches into one path, so that the picture has a few dozen native views instead of thousands. */
+function repeatShape(shape: string, stitches: Stitch[]): string {
+  return stitches.map(({ x, y }) => `M${x} ${y}${shape}`).join('');
+}
+
+function Fabric({ width }: { width: number }): ReactElement {
+  const stitches = layOutStitches(width);
+  const loops = repeatShape(
+    NEEDLE_LOOP,
+    stitches.filter(stitch => stitch.y === 0),
+  );
+  const layers = Object.entries(YARN_COLORS).map(([symbol, color]) => ({
+    color,
+    colorStitches: stitches.filter(stitch => stitch.symbol === symbol),
+  }));
+
+  return (
+    <>
+      {layers.map(({ color, colorStitches }) => (
+        <Path
+          key={color}
+          fill={color}
+          d={repeatShape(
+            `h${STITCH_WIDTH}v${ROW_HEIGHT}h-${STITCH_WIDTH}z`,
+            colorStitches,
+          )}
+        />
+      ))}
+      <Rect width={width} height={FABRIC_HEIGHT} fill="black" opacity={0.32} />
+      {layers.map(({ color, colorStitches }) => (
+        <Path
+          key={color}
+          fill={color}
+          d={
+            repeatShape(LEFT_LEG, colorStitches) +
+            repeatShape(RIGHT_LEG, colorStitches)
+          }
+        />
+      ))}
+      <Path d={repeatShape(RIGHT_LEG, stitches)} fill="black" opacity={0.07} />
+      <G
+        transform={`translate(0 ${FABRIC_HEIGHT})`}
+        fill="none"
+        strokeLinecap="round"
+      >
+        <Path d={`M0 5.5H${width}`} stroke={NEEDLE_COLOR} strokeWidth={9} />
+        <Path
+          d={`M0 3.5H${width}`}
+          stroke="white"
+          strokeWidth={2}
+          opacity={0.35}
+        />
+        <Path d={loops} stroke={WORKING_YARN_COLOR} strokeWidth={5} />
+      </G>
+    </>
+  );
+}
+
+function YarnBall({ x }: { x: number }): ReactElement {
+  return (
+    <G
+      transform={`translate(${x} ${ART_HEIGHT - BALL_RADIUS - 1})`}
+      fill="none"
+      strokeLinecap="round"
+    >
+      <Path
+        d="M-186 -46C-186 4 -96 22 -92 -12C-90 -32 -122 -30 -116 -4C-108 30 -56 26 -10 24"
+        stroke={WORKING_YARN_COLOR}
+        strokeWidth={3.5}
+      />
+      <ClipPath id="yarn-ball">
+        <Circle r={BALL_RADIUS} />
+      </ClipPath>
+      <Circle r={BALL_RADIUS} fill={WORKING_YARN_COLOR} />
+      <G
+        clipPath="url(#yarn-ball)"
+        stroke="black"
+        strokeOpacity={0.32}
+        strokeWidth={1.1}
+      >
+        {[-50, 20, 75].map(angle => (
+          <G key={angle} transform={`rotate(${angle})`}>
+            <Path
+              d="M-32 -9Q0 -24 32 -9V7Q0 14 -32 7Z"
+              fill={WORKING_YARN_COLOR}
+            />
+            <Path d="M-32 -6Q0 -16 32 -6M-32 -3Q0 -8 32 -3M-32 0Q0 -1 32 0M-32 4Q0 6 32 4" />
+          </G>
+        ))}
+      </G>
+    </G>
+  );
+}
+
+/** Fair Isle knitting on its needle, which runs under the status bar. */
+export const WelcomeArt = memo(function FairIsleArt(): ReactElement {
+  const { width, height: windowHeight } = useWindowDimensions();
+  const isFocused = useIsFocused();
+  const height = windowHeight * WINDOW_HEIGHT_RATIO;
+  const viewBoxWidth = (width * ART_HEIGHT) / height;
+
+  return (
+    <View aria-hidden>
+      {isFocused && <StatusBar barStyle="light-content" />}
+      <Svg
+        width={width}
+        height={height}
+        viewBox={`0 0 ${viewBoxWidth} ${ART_HEIGHT}`}
+      >
+        <YarnBall x={viewBoxWidth - 2 * BALL_RADIUS} />
+        <Fabric width={viewBoxWidth} />
+      </Svg>
+    </View>
+  );
+});

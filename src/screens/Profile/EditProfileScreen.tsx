@@ -1,0 +1,92 @@
+import {
+  MAX_BIO_LENGTH,
+  updateProfileSchema,
+} from '@woolgather/domain/users/requests';
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { View } from 'react-native';
+import {
+  Avatar,
+  Button,
+  FormTextField,
+  Header,
+  ScrollScreen,
+  useDiscardGuard,
+  useSchemaForm,
+  ErrorText,
+} from '../../components/ui';
+import { usePhotoUpload } from '../../hooks/usePhotoUpload';
+import { useSubmit } from '../../hooks/useSubmit';
+import { useViewer } from '../../hooks/useViewer';
+import { t } from '../../i18n';
+import type { ScreenProps } from '../../navigation/types';
+import { useUpdateProfileMutation } from '../../services/userEndpoints';
+
+export function EditProfileScreen({
+  navigation,
+}: ScreenProps<'EditProfile'>): ReactElement {
+  const { username, bio, avatarUrl } = useViewer();
+  const [updateProfile] = useUpdateProfileMutation();
+  const form = useSchemaForm(updateProfileSchema, { bio, avatarUrl });
+  const avatar = useController({ control: form.control, name: 'avatarUrl' });
+  const { choosePhoto, isUploading } = usePhotoUpload(photo =>
+    avatar.field.onChange(photo.url),
+  );
+  const allowLeaving = useDiscardGuard(form.formState.isDirty);
+  const { submit, isSubmitting } = useSubmit(form, async values => {
+    // The stored avatarUrl is a thumbnail's, which the server does not accept as an upload.
+    await updateProfile(
+      values.avatarUrl === avatarUrl ? { bio: values.bio } : values,
+    ).unwrap();
+    allowLeaving();
+    navigation.goBack();
+  });
+
+  return (
+    <ScrollScreen
+      header={<Header title={t('Edit profile')} />}
+      footer={
+        <Button
+          label={t('Save')}
+          disabled={isUploading}
+          loading={isSubmitting}
+          onPress={submit}
+        />
+      }
+    >
+      <View className="items-center gap-1 pt-2">
+        <Avatar
+          user={{ username, avatarUrl: avatar.field.value ?? null }}
+          size={104}
+        />
+        <View className="flex-row flex-wrap justify-center">
+          <Button
+            label={avatar.field.value ? t('Change photo') : t('Add a photo')}
+            variant="link"
+            size="small"
+            loading={isUploading}
+            onPress={choosePhoto}
+          />
+          {avatar.field.value && (
+            <Button
+              label={t('Remove photo')}
+              variant="ghost"
+              size="small"
+              onPress={() => avatar.field.onChange(null)}
+            />
+          )}
+        </View>
+        <ErrorText message={avatar.fieldState.error?.message} />
+      </View>
+      <FormTextField
+        control={form.control}
+        name="bio"
+        label={t('Bio')}
+        placeholder={t('What do you love to make?')}
+        optional
+        multiline
+        maxCharacters={MAX_BIO_LENGTH}
+      />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,31 @@
+import type { UserProfile } from '@woolgather/domain/users/records';
+import { YarnIcon } from 'phosphor-react-native/src/icons/Yarn';
+import type { ReactElement } from 'react';
+import { EmptyState } from '../../components/ui';
+import { t } from '../../i18n';
+import { Portfolio } from './Portfolio';
+import { ProfileSummary } from './ProfileSummary';
+
+export function MemberProfile({
+  profile,
+}: {
+  profile: UserProfile;
+}): ReactElement {
+  return (
+    <Portfolio
+      ownerId={profile.id}
+      header={
+        <ProfileSummary user={profile} projectCount={profile.projectCount} />
+      }
+      empty={
+        <EmptyState
+          icon={YarnIcon}
+          title={t('Still on the needles')}
+          message={t('{{username}} hasn’t published a project yet.', {
+            username: profile.username,
+          })}
+        />
+      }
+    />
+  );
+}

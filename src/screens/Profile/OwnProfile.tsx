@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
+import { SealCheckIcon } from 'phosphor-react-native/src/icons/SealCheck';
+import { ShareNetworkIcon } from 'phosphor-react-native/src/icons/ShareNetwork';
+import { YarnIcon } from 'phosphor-react-native/src/icons/Yarn';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Banner, Button, EmptyState } from '../../components/ui';
+import { useVerifiedAction } from '../../hooks/useVerifiedAction';
+import { useViewer } from '../../hooks/useViewer';
+import { t } from '../../i18n';
+import { useGetProfileQuery } from '../../services/userEndpoints';
+import { Portfolio } from './Portfolio';
+import { ProfileSummary } from './ProfileSummary';
+import { useShareProfile } from './useShareProfile';
+
+/** Renders from the stored session, so it needs no connection. */
+export function OwnProfile(): ReactElement {
+  const navigation = useNavigation();
+  const viewer = useViewer();
+  const runVerified = useVerifiedAction();
+  const shareProfile = useShareProfile();
+  const { data: profile } = useGetProfileQuery(viewer.username);
+
+  return (
+    <Portfolio
+      ownerId={viewer.id}
+      header={
+        <ProfileSummary user={viewer} projectCount={profile?.projectCount}>
+          <View className="flex-row flex-wrap gap-2">
+            <Button
+              label={t('Edit profile')}
+              icon={PencilSimpleIcon}
+              variant="secondary"
+              size="small"
+              className="grow"
+              onPress={() =>
+                runVerified(() => navigation.navigate('EditProfile'))
+              }
+            />
+            <Button
+              label={t('Share profile')}
+              icon={ShareNetworkIcon}
+              variant="secondary"
+              size="small"
+              className="grow"
+              onPress={() => shareProfile(viewer.username)}
+            />
+          </View>
+          {!viewer.verified && (
+            <Banner
+              tone="accent"
+              icon={SealCheckIcon}
+              title={t('You’re not verified yet')}
+              message={t(
+                'Publishing, comments, gifts and messages are locked.',
+              )}
+              action={{
+                label: t('Verify'),
+                onPress: () => navigation.navigate('Verify'),
+              }}
+            />
+          )}
+        </ProfileSummary>
+      }
+      empty={
+        <EmptyState
+          icon={YarnIcon}
+          title={t('Your portfolio starts here')}
+          message={t('Finished something? Show it off, ends woven in or not.')}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,86 @@
+import { UserCircleDashedIcon } from 'phosphor-react-native/src/icons/UserCircleDashed';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import {
+  Column,
+  EmptyState,
+  ErrorState,
+  Header,
+  Screen,
+  Skeleton,
+  SkeletonGroup,
+} from '../../components/ui';
+import { useViewer } from '../../hooks/useViewer';
+import { t } from '../../i18n';
+import type { ScreenProps } from '../../navigation/types';
+import { getErrorStatus } from '../../services/errors';
+import { useGetProfileQuery } from '../../services/userEndpoints';
+import { MemberProfile } from './MemberProfile';
+import { OwnProfile } from './OwnProfile';
+import { ProfileMenuButton } from './ProfileMenuButton';
+
+function ProfileSkeleton(): ReactElement {
+  return (
+    <Column>
+      <SkeletonGroup className="flex-row items-center gap-4 px-4 pt-1">
+        <View className="h-[72px] w-[72px] rounded-full bg-well" />
+        <View className="flex-1 gap-2">
+          <Skeleton className="h-4 w-2/5" />
+          <Skeleton className="h-3 w-3/5" />
+        </View>
+      </SkeletonGroup>
+    </Column>
+  );
+}
+
+export function ProfileScreen({
+  navigation,
+  route,
+}: ScreenProps<'Profile'>): ReactElement {
+  const { username } = route.params;
+  const isOwn = useViewer().username.toLowerCase() === username.toLowerCase();
+  const { currentData, error, isFetching, refetch } =
+    useGetProfileQuery(username);
+  const isMissing = getErrorStatus(error) === 404;
+  // The cache keeps the last profile after a 404, as when the user has just been blocked.
+  const profile = isMissing ? undefined : currentData;
+
+  function renderContent(): ReactElement {
+    if (isOwn) {
+      return <OwnProfile />;
+    }
+    if (profile) {
+      return <MemberProfile profile={profile} />;
+    }
+    if (isFetching) {
+      return <ProfileSkeleton />;
+    }
+    return isMissing ? (
+      <EmptyState
+        icon={UserCircleDashedIcon}
+        title={t('This profile isn’t available')}
+        message={t('The member may have left, or the link may be wrong.')}
+        action={{
+          label: t('Go back'),
+          variant: 'secondary',
+          onPress: navigation.goBack,
+        }}
+      />
+    ) : (
+      <ErrorState error={error} onRetry={refetch} />
+    );
+  }
+
+  return (
+    <Screen
+      header={
+        <Header
+          title={t('Profile')}
+          actions={profile && !isOwn && <ProfileMenuButton user={profile} />}
+        />
+      }
+    >
+      {renderContent()}
+    </Screen>
+  );
+}

@@ -1,0 +1,90 @@
+import type { UserSummary } from '@woolgather/domain/users/records';
+import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
+import type { ReactElement } from 'react';
+import {
+  Avatar,
+  Button,
+  EmptyState,
+  Header,
+  ListGroupItem,
+  ListRow,
+  PagedList,
+  Screen,
+  showErrorToast,
+  showToast,
+  useConfirm,
+} from '../../components/ui';
+import { usePagedList } from '../../hooks/usePagedList';
+import { t } from '../../i18n';
+import {
+  useListBlockedUsersInfiniteQuery,
+  useUnblockUserMutation,
+} from '../../services/safetyEndpoints';
+
+function BlockedMemberRow({ user }: { user: UserSummary }): ReactElement {
+  const confirm = useConfirm();
+  const [unblockUser, { isLoading }] = useUnblockUserMutation();
+  const { username } = user;
+
+  async function handleUnblock(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('Unblock {{username}}?', { username }),
+      message: t('You’ll be able to see and message each other again.'),
+      confirmLabel: t('Unblock'),
+    });
+    if (isConfirmed) {
+      await unblockUser(user.id)
+        .unwrap()
+        .then(
+          () => showToast(t('You unblocked {{username}}', { username })),
+          showErrorToast,
+        );
+    }
+  }
+
+  return (
+    <ListRow
+      leading={<Avatar user={user} size={40} />}
+      title={username}
+      trailing={
+        <Button
+          label={t('Unblock')}
+          aria-label={t('Unblock {{username}}', { username })}
+          variant="secondary"
+          size="small"
+          loading={isLoading}
+          onPress={handleUnblock}
+        />
+      }
+    />
+  );
+}
+
+export function BlockedMembersScreen(): ReactElement {
+  const list = usePagedList(useListBlockedUsersInfiniteQuery());
+  return (
+    <Screen header={<Header title={t('Blocked members')} />}>
+      <PagedList
+        list={list}
+        keyExtractor={user => user.id}
+        renderItem={({ item, index }) => (
+          <ListGroupItem
+            isFirst={index === 0}
+            isLast={item === list.items?.at(-1)}
+          >
+            <BlockedMemberRow user={item} />
+          </ListGroupItem>
+        )}
+        empty={
+          <EmptyState
+            icon={ProhibitIcon}
+            title={t('You haven’t blocked anyone')}
+            message={t(
+              'To block a member, open the menu on their profile or on anything they posted.',
+            )}
+          />
+        }
+      />
+    </Screen>
+  );
+}

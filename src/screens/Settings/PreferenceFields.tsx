@@ -1,0 +1,43 @@
+import type { LengthUnit } from '@woolgather/domain/yarn/length';
+import type { ReactElement } from 'react';
+import { createOptions, Section, SegmentedControl } from '../../components/ui';
+import { usePreferences } from '../../hooks/usePreferences';
+import { t } from '../../i18n';
+import { useAppDispatch } from '../../store/hooks';
+import {
+  preferencesChanged,
+  type Preferences,
+} from '../../store/preferencesSlice';
+
+const UNIT_LABELS: Record<LengthUnit, string> = { yd: 'Yards', m: 'Meters' };
+
+const THEME_LABELS: Record<Preferences['theme'], string> = {
+  system: 'Automatic',
+  light: 'Light',
+  dark: 'Dark',
+};
+
+export function PreferenceFields(): ReactElement {
+  const dispatch = useAppDispatch();
+  const preferences = usePreferences();
+  return (
+    <>
+      <Section title={t('Yarn length')}>
+        <SegmentedControl
+          label={t('Yarn length')}
+          options={createOptions(UNIT_LABELS)}
+          value={preferences.lengthUnit}
+          onChange={lengthUnit => dispatch(preferencesChanged({ lengthUnit }))}
+        />
+      </Section>
+      <Section title={t('Theme')}>
+        <SegmentedControl
+          label={t('Theme')}
+          options={createOptions(THEME_LABELS)}
+          value={preferences.theme}
+          onChange={theme => dispatch(preferencesChanged({ theme }))}
+        />
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
+import { HandHeartIcon } from 'phosphor-react-native/src/icons/HandHeart';
+import { KeyIcon } from 'phosphor-react-native/src/icons/Key';
+import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
+import { SealCheckIcon } from 'phosphor-react-native/src/icons/SealCheck';
+import type { ReactElement } from 'react';
+import {
+  Header,
+  ListGroup,
+  ListRow,
+  ScrollScreen,
+  Section,
+} from '../../components/ui';
+import { useViewer } from '../../hooks/useViewer';
+import { t } from '../../i18n';
+import type { ScreenProps } from '../../navigation/types';
+import { PreferenceFields } from './PreferenceFields';
+import { SignOutRow } from './SignOutRow';
+
+export function SettingsScreen({
+  navigation,
+}: ScreenProps<'Settings'>): ReactElement {
+  const viewer = useViewer();
+
+  return (
+    <ScrollScreen header={<Header title={t('Settings')} />}>
+      <Section title={t('Account')}>
+        <ListGroup>
+          {!viewer.verified && (
+            <ListRow
+              icon={SealCheckIcon}
+              title={t('Verify your account')}
+              tone="accent"
+              onPress={() => navigation.navigate('Verify')}
+            />
+          )}
+          {viewer.hasPassword && (
+            <ListRow
+              icon={KeyIcon}
+              title={t('Change password')}
+              onPress={() => navigation.navigate('ChangePassword')}
+            />
+          )}
+          {viewer.hasPassword && (
+            <ListRow
+              icon={EnvelopeSimpleIcon}
+              title={t('Recovery address')}
+              value={viewer.email ? t('Added') : t('None')}
+              onPress={() => navigation.navigate('RecoveryAddress')}
+            />
+          )}
+        </ListGroup>
+      </Section>
+      <PreferenceFields />
+      <Section title={t('Safety and privacy')}>
+        <ListGroup>
+          <ListRow
+            icon={ProhibitIcon}
+            title={t('Blocked members')}
+            onPress={() => navigation.navigate('BlockedMembers')}
+          />
+          <ListRow
+            icon={HandHeartIcon}
+            title={t('Community guidelines')}
+            onPress={() => navigation.navigate('Guidelines')}
+          />
+        </ListGroup>
+      </Section>
+      <ListGroup>
+        <SignOutRow />
+      </ListGroup>
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,16 @@
+import { safetyEndpoints } from '../services/safetyEndpoints';
+import { userBlocked } from './blockActions';
+import type { AppThunk } from './createAppStore';
+import { removeMemberContentCopies } from './offlineCopies';
+import { selectViewer } from './sessionSlice';
+
+/** Stores the block, then clears that user from the data kept on the device. */
+export function blockUser(userId: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    await dispatch(
+      safetyEndpoints.endpoints.blockUser.initiate(userId, { track: false }),
+    ).unwrap();
+    dispatch(userBlocked({ userId }));
+    await removeMemberContentCopies(selectViewer(getState()).id);
+  };
+}
