@@ -1,0 +1,11 @@
+/** Computes the value for each key once. */
+export function memoize<Key, Value>(
+  compute: (key: Key) => Value,
+): (key: Key) => Value {
+  const values = new Map<Key, Value>();
+  return key => {
+    const value = values.get(key) ?? compute(key);
+    values.set(key, value);
+    return value;
+  };
+}

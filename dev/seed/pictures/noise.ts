@@ -1,0 +1,14 @@
+/** A repeatable pseudorandom number in [0, 1) for a pair of integers. */
+export function getNoise(x: number, y: number): number {
+  const value = Math.sin(x * 12.9898 + y * 78.233) * 43758.5453;
+  return value - Math.floor(value);
+}
+
+/** The remainder of `value / period`, never negative. */
+export function wrapValue(value: number, period: number): number {
+  return value - Math.floor(value / period) * period;
+}
+
+export function createRange(length: number): number[] {
+  return Array.from({ length }, (_, index) => index);
+}
