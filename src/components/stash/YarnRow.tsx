@@ -1,0 +1,80 @@
+import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useFormatLength } from '../../hooks/useFormatLength';
+import { useResponsive } from '../../hooks/useResponsive';
+import { Icon, Text, Touchable } from '../ui';
+import { StashSwatch } from './StashSwatch';
+import {
+  getProductName,
+  getYarnFacts,
+  getYarnTitle,
+  type YarnDescription,
+} from './stashText';
+
+interface YarnRowProps {
+  yarn: YarnDescription;
+  /** Shown under the length. */
+  status?: ReactNode;
+  /** When given, the row is a radio button. */
+  selected?: boolean;
+  onPress?: () => void;
+}
+
+const ROW_CLASS = 'flex-row items-center gap-3 px-3 py-2.5';
+
+export function YarnRow({
+  yarn,
+  status,
+  selected,
+  onPress,
+}: YarnRowProps): ReactElement {
+  const formatLength = useFormatLength();
+  const { hasLargeText } = useResponsive();
+  const productName = getProductName(yarn);
+  const yards = (yarn.yardsPerSkein ?? 0) * (yarn.skeins ?? 0);
+
+  const content = (
+    <>
+      <StashSwatch yarn={yarn} size={44} />
+      <View
+        className={`flex-1 gap-x-3 ${hasLargeText ? '' : 'flex-row items-center'}`}
+      >
+        <View className="shrink grow">
+          <Text weight="semibold" numberOfLines={hasLargeText ? 3 : 1}>
+            {getYarnTitle(yarn)}
+            {productName ? (
+              <Text variant="caption" tone="soft">{`  ${productName}`}</Text>
+            ) : null}
+          </Text>
+          <Text variant="caption" tone="soft">
+            {getYarnFacts(yarn)}
+          </Text>
+        </View>
+        <View className={hasLargeText ? 'items-start' : 'items-end'}>
+          {yards > 0 && (
+            <Text variant="label" weight="semibold">
+              {formatLength(yards)}
+            </Text>
+          )}
+          {status}
+        </View>
+      </View>
+    </>
+  );
+
+  return onPress ? (
+    <Touchable
+      role={selected === undefined ? 'button' : 'radio'}
+      aria-checked={selected}
+      pressedScale={0.99}
+      className={`${ROW_CLASS} ${selected ? 'bg-well' : 'bg-card'}`}
+      onPress={() => onPress()}
+    >
+      {content}
+      {selected && <Icon icon={CheckCircleIcon} weight="fill" />}
+    </Touchable>
+  ) : (
+    <View className={ROW_CLASS}>{content}</View>
+  );
+}
