@@ -5,7 +5,7 @@ import {
   type MigrationManifest,
   type Storage,
 } from 'redux-persist';
-import { storage } from './storage';
+import { readText, removeText, writeText } from './storage';
 import { reportStorageFailure } from './storageFailure';
 
 interface PersistOptions<State> {
@@ -21,7 +21,7 @@ function createGuardedStorage(): Storage {
   let hasRead = false;
   return {
     async getItem(key: string) {
-      const value = await storage.getItem(key);
+      const value = await readText(key);
       hasRead = true;
       return value;
     },
@@ -31,13 +31,13 @@ function createGuardedStorage(): Storage {
           `Refusing to overwrite ${key}, which could not be read`,
         );
       }
-      await storage.setItem(key, value);
+      await writeText(key, value);
     },
-    removeItem: (key: string) => storage.removeItem(key),
+    removeItem: removeText,
   };
 }
 
-/** Stores `slice` in its own row under `keyPrefix`. Android limits a row to about 2 MB. */
+/** Stores `slice` under its own key, so that a change to one slice rewrites no other. */
 export function persistSlice<State>(
   keyPrefix: string,
   slice: { name: string; reducer: Reducer<State> },

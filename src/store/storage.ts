@@ -1,9 +1,55 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 
-export const storage = createAsyncStorage('woolgather');
+// Android cannot read a row over about 2 MB, and a UTF-16 code unit takes up to 3 bytes.
+const MAX_CHUNK_LENGTH = 500_000;
+
+const HIGH_SURROGATE_PATTERN = /[\ud800-\udbff]/;
+
+const storage = createAsyncStorage('woolgather');
 
 export function getAccountKeyPrefix(userId: string): string {
   return `account:${userId}:`;
+}
+
+function getChunkKey(key: string, index: number): string {
+  return `${key}#${index}`;
+}
+
+/** Keeps surrogate pairs whole, since half of one cannot be stored as UTF-8. */
+function splitIntoChunks(text: string): string[] {
+  const chunks = [];
+  for (let start = 0; start < text.length;) {
+    let end = start + MAX_CHUNK_LENGTH;
+    if (HIGH_SURROGATE_PATTERN.test(text.charAt(end - 1))) {
+      end += 1;
+    }
+    chunks.push(text.slice(start, end));
+    start = end;
+  }
+  return chunks;
+}
+
+/** Stores text of any length in one transaction. The row `key` holds the number of chunks. */
+export function writeText(key: string, text: string): Promise<void> {
+  const chunks = splitIntoChunks(text);
+  return storage.setMany({
+    [key]: String(chunks.length),
+    ...Object.fromEntries(
+      chunks.map((chunk, index) => [getChunkKey(key, index), chunk]),
+    ),
+  });
+}
+
+export async function readText(key: string): Promise<string | null> {
+  const chunkCount = await storage.getItem(key);
+  if (chunkCount === null) {
+    return null;
+  }
+  const chunkKeys = Array.from({ length: Number(chunkCount) }, (_, index) =>
+    getChunkKey(key, index),
+  );
+  const chunksByKey = await storage.getMany(chunkKeys);
+  return chunkKeys.map(chunkKey => chunksByKey[chunkKey]).join('');
 }
 
 export async function removeByKeyPrefix(prefix: string): Promise<void> {
@@ -11,13 +57,17 @@ export async function removeByKeyPrefix(prefix: string): Promise<void> {
   await storage.removeMany(keys.filter(key => key.startsWith(prefix)));
 }
 
+export async function removeText(key: string): Promise<void> {
+  await storage.removeItem(key);
+  await removeByKeyPrefix(`${key}#`);
+}
+
 /** Resolves to `undefined` if `key` is absent or was written with another `version`. */
 export async function readVersioned<Value>(
   key: string,
   version: number,
 ): Promise<Value | undefined> {
-  const json = await storage.getItem(key);
-  const entry = json === null ? undefined : JSON.parse(json);
+  const entry = JSON.parse((await readText(key)) ?? 'null');
   return entry?.version === version ? entry.value : undefined;
 }
 
@@ -26,5 +76,5 @@ export function writeVersioned(
   version: number,
   value: unknown,
 ): Promise<void> {
-  return storage.setItem(key, JSON.stringify({ version, value }));
+  return writeText(key, JSON.stringify({ version, value }));
 }

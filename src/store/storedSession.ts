@@ -1,5 +1,5 @@
 import type { CurrentUser } from '@woolgather/domain/users/records';
-import { readVersioned, storage, writeVersioned } from './storage';
+import { readVersioned, removeText, writeVersioned } from './storage';
 
 const SESSION_KEY = 'session';
 const SESSION_VERSION = 1;
@@ -22,5 +22,5 @@ export function writeStoredSession({
 }
 
 export function removeStoredSession(): Promise<void> {
-  return storage.removeItem(SESSION_KEY);
+  return removeText(SESSION_KEY);
 }

@@ -129,7 +129,7 @@ input[type='checkbox'] {
   gap: 8px;
 }
 
-.controls > input {
+aside .controls > input {
   flex: 1;
   font-family: inherit;
 }
