@@ -1,0 +1,47 @@
+import { desc, eq } from 'drizzle-orm';
+import type { Executor } from '../core/database/database.ts';
+import { users } from '../users/users.table.ts';
+import { purchases, subscriptions } from './billing.table.ts';
+import type { StoreTransaction } from './purchase-verifier.ts';
+
+/**
+ * Returns the user whom a transaction belongs to: the one already credited with it or its subscription, else the one
+ * that the store names, else `claimantId`. Returns null if that account no longer exists.
+ */
+export async function findOwnerId(
+  executor: Executor,
+  { id, subscription, accountId }: StoreTransaction,
+  claimantId: string | null,
+): Promise<string | null> {
+  const [credited] = subscription
+    ? await executor
+        .select({ userId: subscriptions.userId })
+        .from(subscriptions)
+        .where(eq(subscriptions.id, subscription.id))
+    : await executor
+        .select({ userId: purchases.userId })
+        .from(purchases)
+        .where(eq(purchases.transactionId, id));
+  if (credited) {
+    return credited.userId;
+  }
+  if (accountId === null) {
+    return claimantId;
+  }
+  const userCount = await executor.$count(users, eq(users.id, accountId));
+  return userCount > 0 ? accountId : null;
+}
+
+/** Returns the user's subscription that ends last. */
+export async function findLatestSubscription(
+  executor: Executor,
+  userId: string,
+): Promise<typeof subscriptions.$inferSelect | undefined> {
+  const [subscription] = await executor
+    .select()
+    .from(subscriptions)
+    .where(eq(subscriptions.userId, userId))
+    .orderBy(desc(subscriptions.expiresAt))
+    .limit(1);
+  return subscription;
+}

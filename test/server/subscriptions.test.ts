@@ -1,0 +1,161 @@
+import { secondsInDay } from 'date-fns/constants';
+import { afterEach, describe, expect, test, vi } from 'vitest';
+import { LocalStore } from '../../dev/server/local-store/local-store.ts';
+import { PurchaseVerifier } from '../../server/src/billing/purchase-verifier.ts';
+import { ApiClient } from '../support/api-client.ts';
+import { buyProduct, sendStoreEvent } from '../support/store.ts';
+import { startTestServer } from '../support/test-server.ts';
+
+const server = await startTestServer();
+const store = server.app.get(LocalStore);
+const storeClient = new ApiClient(server.url, 'local-store');
+
+afterEach(() => vi.restoreAllMocks());
+
+async function createSubscriber(planId = 'premium_monthly') {
+  const user = await server.createUser();
+  return { user, transactionId: await buyProduct(user, planId) };
+}
+
+async function getMembership(user) {
+  return (await user.get('/membership')).body;
+}
+
+async function getStoreExpiry(transactionId) {
+  const { subscription } = await store.findTransaction(transactionId);
+  return subscription.expiresAt.toISOString();
+}
+
+function postNotification(client, transactionId) {
+  return client.post('/purchases/notifications', { transactionId });
+}
+
+describe('subscribing', () => {
+  test('premiumUntil is the store’s expiry', async () => {
+    const { user, transactionId } = await createSubscriber('premium_yearly');
+    expect((await user.get('/me')).body).toMatchObject({
+      premium: true,
+      premiumUntil: await getStoreExpiry(transactionId),
+    });
+  });
+
+  test('restoring adds no time', async () => {
+    const { user, transactionId } = await createSubscriber();
+    const expected = await getMembership(user);
+    await server.advanceClock(10 * secondsInDay, user);
+    expect((await user.post('/purchases', { transactionId })).status).toBe(201);
+    expect(await getMembership(user)).toEqual(expected);
+  });
+
+  test('a change to the yearly plan starts at once', async () => {
+    const { user } = await createSubscriber();
+    const transactionId = await buyProduct(user, 'premium_yearly');
+    expect(await getMembership(user)).toMatchObject({
+      premiumUntil: await getStoreExpiry(transactionId),
+      subscription: { planId: 'premium_yearly' },
+    });
+  });
+
+  test('a change to the monthly plan waits for the renewal', async () => {
+    const { user } = await createSubscriber('premium_yearly');
+    await buyProduct(user, 'premium_monthly');
+    expect((await getMembership(user)).subscription).toMatchObject({
+      planId: 'premium_yearly',
+      renewalPlanId: 'premium_monthly',
+    });
+  });
+});
+
+describe('store notifications', () => {
+  test('a renewal extends Premium and is listed as a purchase', async () => {
+    const { user, transactionId } = await createSubscriber();
+    await sendStoreEvent(user, transactionId, 'renew');
+    await server.advanceClock(45 * secondsInDay, user);
+    expect((await getMembership(user)).premium).toBe(true);
+    expect((await user.get('/purchases')).body.items).toHaveLength(2);
+  });
+
+  test('a cancellation keeps the paid period', async () => {
+    const { user, transactionId } = await createSubscriber();
+    const { premiumUntil } = await getMembership(user);
+    await sendStoreEvent(user, transactionId, 'cancel');
+    expect(await getMembership(user)).toMatchObject({
+      premium: true,
+      premiumUntil,
+      subscription: { renewalPlanId: null },
+    });
+  });
+
+  test('a grace period keeps Premium past the paid period', async () => {
+    const { user, transactionId } = await createSubscriber();
+    await server.advanceClock(32 * secondsInDay, user);
+    await sendStoreEvent(user, transactionId, 'grace');
+    expect(await getMembership(user)).toMatchObject({
+      premium: true,
+      subscription: { state: 'grace' },
+    });
+  });
+
+  test.each(['expire', 'refund'])('%s ends Premium at once', async event => {
+    const { user, transactionId } = await createSubscriber();
+    await sendStoreEvent(user, transactionId, event);
+    expect((await user.get('/me')).body.premium).toBe(false);
+  });
+
+  test('a refund of an earlier subscription leaves the current one', async () => {
+    const { user, transactionId } = await createSubscriber();
+    await sendStoreEvent(user, transactionId, 'expire');
+    await buyProduct(user, 'premium_monthly');
+    await sendStoreEvent(user, transactionId, 'refund');
+    expect((await getMembership(user)).premium).toBe(true);
+  });
+
+  test('a repeated renewal notification adds nothing', async () => {
+    const { user, transactionId } = await createSubscriber();
+    const renewalId = await store.applyEvent(transactionId, 'renew');
+    await Promise.all([
+      postNotification(storeClient, renewalId),
+      postNotification(storeClient, renewalId),
+    ]);
+    expect((await getMembership(user)).premiumUntil).toBe(
+      await getStoreExpiry(renewalId),
+    );
+    expect((await user.get('/purchases')).body.items).toHaveLength(2);
+  });
+
+  test('a renewal that is applied after the expiry does not restore Premium', async () => {
+    const { user, transactionId } = await createSubscriber();
+    const renewalId = await store.applyEvent(transactionId, 'renew');
+    const answerAtRenewal = await store.findTransaction(renewalId);
+    await sendStoreEvent(user, transactionId, 'expire');
+    vi.spyOn(
+      server.app.get(PurchaseVerifier),
+      'verifyTransaction',
+    ).mockResolvedValue(answerAtRenewal);
+    expect((await postNotification(storeClient, renewalId)).status).toBe(204);
+    expect((await getMembership(user)).premium).toBe(false);
+  });
+
+  test('one that the store did not send is refused', async () => {
+    const { transactionId } = await createSubscriber();
+    expect((await postNotification(server.guest, transactionId)).status).toBe(
+      403,
+    );
+  });
+});
+
+describe('without a notification', () => {
+  test('Premium lapses at its date', async () => {
+    const { user } = await createSubscriber();
+    await server.advanceClock(32 * secondsInDay, user);
+    expect((await getMembership(user)).premium).toBe(false);
+  });
+
+  test('the sweep finds a renewal', async () => {
+    const { user, transactionId } = await createSubscriber();
+    await store.applyEvent(transactionId, 'renew');
+    await server.advanceClock(32 * secondsInDay, user);
+    await server.runSweeps();
+    expect((await getMembership(user)).premium).toBe(true);
+  });
+});
