@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useResponsive } from '../../hooks/useResponsive';
 import { t } from '../../i18n';
 import { SectionLabel } from './Section';
 import { Text } from './Text';
@@ -56,6 +57,18 @@ export function Field({
           {hint}
         </Text>
       ) : null}
+    </View>
+  );
+}
+
+/** Fields of equal width side by side. They stack when the text is large. */
+export function FieldRow({ children }: { children: ReactNode }): ReactElement {
+  const { hasLargeText } = useResponsive();
+  return (
+    <View className={hasLargeText ? 'gap-5' : 'flex-row gap-3'}>
+      {Children.map(children, field => (
+        <View className={hasLargeText ? '' : 'flex-1'}>{field}</View>
+      ))}
     </View>
   );
 }

@@ -36,14 +36,24 @@ export function Column({ className = '', ...props }: ViewProps): ReactElement {
   );
 }
 
-function ScreenFrame({ header, children }: ScreenProps): ReactElement {
+function ScreenFrame({
+  header,
+  floatingHeader,
+  children,
+}: ScrollScreenProps): ReactElement {
   const { top, left, right } = useSafeAreaInsets();
+  const paddingTop = header || floatingHeader ? top : 0;
   return (
     <View
       className="flex-1 bg-page"
-      style={{ paddingLeft: left, paddingRight: right }}
+      style={{ paddingTop, paddingLeft: left, paddingRight: right }}
     >
-      {header ? <View style={{ paddingTop: top }}>{header}</View> : null}
+      {header}
+      {floatingHeader ? (
+        <View className="absolute z-10" style={{ top, left, right }}>
+          {floatingHeader}
+        </View>
+      ) : null}
       {children}
     </View>
   );
@@ -85,9 +95,11 @@ export function Screen({
 }
 
 interface ScrollScreenProps
-  extends ScreenProps, Pick<ScrollViewProps, 'refreshControl'> {
+  extends ScreenProps, Pick<ScrollViewProps, 'refreshControl' | 'onScroll'> {
   /** Full-width content above the column, such as a picture. */
   hero?: ReactNode;
+  /** Drawn over the top of the content, in place of `header`. */
+  floatingHeader?: ReactNode;
   scrollRef?: Ref<KeyboardAwareScrollViewRef>;
 }
 
@@ -96,8 +108,10 @@ export function ScrollScreen({
   header,
   footer,
   hero,
+  floatingHeader,
   scrollRef,
   refreshControl,
+  onScroll,
   children,
 }: ScrollScreenProps): ReactElement {
   const bottomInset = useBottomInset();
@@ -105,7 +119,8 @@ export function ScrollScreen({
   const paddingBottom = SCREEN_PADDING + (footer ? 0 : bottomInset);
 
   return (
-    <ScreenFrame header={header}>
+    <ScreenFrame header={header} floatingHeader={floatingHeader}>
+      {' '}
       <KeyboardAwareScrollView
         ref={scrollRef}
         // A hardware keyboard can then scroll a page that has no controls.
@@ -113,6 +128,7 @@ export function ScrollScreen({
         bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
+        onScroll={onScroll}
         style={styles.fill}
         contentContainerStyle={styles.grow}
       >

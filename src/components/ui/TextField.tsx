@@ -12,7 +12,7 @@ import { Text } from './Text';
 const COUNTER_THRESHOLD = 0.8;
 
 export interface TextFieldProps
-  extends FieldProps, Omit<InputProps, 'invalid' | 'trailing'> {
+  extends FieldProps, Omit<InputProps, 'invalid'> {
   /** A unit shown after the text, such as "mm". */
   suffix?: string;
   /** Shows a counter near this limit. Longer text is not cut: the schema rejects it. */
@@ -37,8 +37,10 @@ export function TextField({
   error,
   hint,
   optional,
+  hideLabel,
   className,
   suffix,
+  trailing,
   maxCharacters = Infinity,
   secureTextEntry = false,
   style,
@@ -53,6 +55,7 @@ export function TextField({
       error={error}
       hint={counter ?? hint}
       optional={optional}
+      hideLabel={hideLabel}
       className={className}
     >
       <Input
@@ -68,6 +71,7 @@ export function TextField({
                 {suffix}
               </Text>
             ) : null}
+            {trailing}
             {secureTextEntry && (
               <IconButton
                 icon={isRevealed ? EyeSlashIcon : EyeIcon}

@@ -6,7 +6,7 @@ export { Card, Divider, ListGroup, ListGroupItem } from './Card';
 export { Chip, ChipGroup, ChipRow, RemovableChip } from './Chip';
 export { CheckboxRow, RadioRow, ToggleRow } from './ChoiceRows';
 export { EmptyState, ErrorState } from './EmptyState';
-export { ErrorText, Field, type FieldProps } from './Field';
+export { ErrorText, Field, FieldRow, type FieldProps } from './Field';
 export {
   FormNumberField,
   FormSegmentedField,
@@ -49,4 +49,8 @@ export { Touchable } from './Touchable';
 export { useActionMenu, type MenuAction } from './useActionMenu';
 export { useConfirm } from './useConfirm';
 export { useDiscardGuard } from './useDiscardGuard';
-export { showSubmitError, useSchemaForm } from './useSchemaForm';
+export {
+  setFieldErrors,
+  showSubmitError,
+  useSchemaForm,
+} from './useSchemaForm';

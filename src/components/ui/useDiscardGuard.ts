@@ -19,13 +19,19 @@ export function useConfirmDiscard(): () => Promise<boolean> {
  * Asks before the screen is left, by any means, while `hasUnsavedChanges`. Call the returned function after a successful
  * save, before navigating away.
  */
-export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
+export function useDiscardGuard(
+  hasUnsavedChanges: boolean,
+  onDiscard?: () => void,
+): () => void {
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
   const isLeavingAllowed = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    if (isLeavingAllowed.current || (await confirmDiscard())) {
+    if (isLeavingAllowed.current) {
+      navigation.dispatch(data.action);
+    } else if (await confirmDiscard()) {
+      onDiscard?.();
       navigation.dispatch(data.action);
     }
   });

@@ -31,18 +31,31 @@ export function useSchemaForm<
   return useForm({ resolver, defaultValues, mode });
 }
 
-/** Shows a failed request's messages beside the fields that they name, or as a toast if they name none. */
-export function showSubmitError<Values extends FieldValues>(
-  form: Pick<UseFormReturn<Values>, 'getValues' | 'setError'>,
+type ErrorTarget<Values extends FieldValues> = Pick<
+  UseFormReturn<Values>,
+  'getValues' | 'setError'
+>;
+
+/** Shows a failed request's messages beside the fields that they name. Returns false if they name none. */
+export function setFieldErrors<Values extends FieldValues>(
+  form: ErrorTarget<Values>,
   error: unknown,
-): void {
-  const fieldErrors = Object.entries(getFieldErrors(error) ?? {}).filter(
+): boolean {
+  const fieldErrors = Object.entries(getFieldErrors(error)).filter(
     ([name]) => name in form.getValues(),
   );
   for (const [name, message] of fieldErrors) {
     form.setError(name as Path<Values>, { message });
   }
-  if (fieldErrors.length === 0) {
+  return fieldErrors.length > 0;
+}
+
+/** Shows a failed request's messages beside their fields, or else as a toast. */
+export function showSubmitError<Values extends FieldValues>(
+  form: ErrorTarget<Values>,
+  error: unknown,
+): void {
+  if (!setFieldErrors(form, error)) {
     showErrorToast(error);
   }
 }

@@ -1,0 +1,112 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Comment } from '@woolgather/domain/engagement/records';
+import { DotsThreeIcon } from 'phosphor-react-native/src/icons/DotsThree';
+import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useViewer } from '../../hooks/useViewer';
+import { t } from '../../i18n';
+import { formatRelativeTime } from '../../i18n/dates';
+import { useDeleteCommentMutation } from '../../services/engagementEndpoints';
+import { useSafetyActions } from '../safety/useSafetyActions';
+import {
+  Avatar,
+  IconButton,
+  showErrorToast,
+  Tag,
+  Text,
+  Touchable,
+  useActionMenu,
+  useConfirm,
+} from '../ui';
+
+interface CommentRowProps {
+  comment: Comment;
+  /** The owner of the project or video, who may delete any comment on it. */
+  ownerId: string;
+  onDeleted?: () => void;
+}
+
+export function CommentRow({
+  comment,
+  ownerId,
+  onDeleted,
+}: CommentRowProps): ReactElement {
+  const { author } = comment;
+  const { username } = author;
+  const navigation = useNavigation();
+  const viewer = useViewer();
+  const showMenu = useActionMenu();
+  const confirm = useConfirm();
+  const { createSafetyActions } = useSafetyActions();
+  const [deleteComment] = useDeleteCommentMutation();
+
+  async function handleDelete(): Promise<void> {
+    if (
+      await confirm({
+        title: t('Delete this comment?'),
+        confirmLabel: t('Delete'),
+        destructive: true,
+      })
+    ) {
+      await deleteComment(comment).unwrap().then(onDeleted, showErrorToast);
+    }
+  }
+
+  function openMenu(): void {
+    const isAuthor = author.id === viewer.id;
+    showMenu({
+      title: t('Comment by {{username}}', { username }),
+      actions: [
+        (isAuthor || ownerId === viewer.id) && {
+          label: t('Delete comment'),
+          icon: TrashIcon,
+          destructive: true,
+          onPress: handleDelete,
+        },
+        ...(isAuthor
+          ? []
+          : createSafetyActions({
+              target: { type: 'comment', id: comment.id },
+              author,
+            })),
+      ],
+    });
+  }
+
+  return (
+    <View className="flex-row gap-1 py-1.5">
+      <Touchable
+        aria-label={t('Open {{username}}’s profile', { username })}
+        onPress={() => navigation.navigate('Profile', { username })}
+        className="h-touch w-touch justify-center"
+      >
+        <Avatar user={author} size={36} />
+      </Touchable>
+      <View className="flex-1">
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Text variant="label" weight="semibold">
+            {username}
+          </Text>
+          {author.id === ownerId && (
+            <Text variant="micro" weight="semibold" tone="accent">
+              {t('Maker')}
+            </Text>
+          )}
+          <Text variant="micro" tone="soft">
+            {formatRelativeTime(comment.createdAt)}
+          </Text>
+          {comment.hidden && <Tag label={t('Under review')} />}
+        </View>
+        <Text selectable>{comment.body}</Text>
+      </View>
+      <IconButton
+        icon={DotsThreeIcon}
+        label={t('Options for {{username}}’s comment', { username })}
+        tone="soft"
+        onPress={openMenu}
+        className="-mr-2.5"
+      />
+    </View>
+  );
+}

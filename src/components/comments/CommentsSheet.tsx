@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import type { Comment } from '@woolgather/domain/engagement/records';
+import type { EngagementTarget } from '@woolgather/domain/engagement/targets';
+import { ChatCircleIcon } from 'phosphor-react-native/src/icons/ChatCircle';
+import { useRef, useState, type ReactElement } from 'react';
+import { usePagedList } from '../../hooks/usePagedList';
+import { useViewer } from '../../hooks/useViewer';
+import { t } from '../../i18n';
+import { useListCommentsInfiniteQuery } from '../../services/engagementEndpoints';
+import { Button, EmptyState, PagedList, Sheet } from '../ui';
+import { CommentComposer } from './CommentComposer';
+import { CommentRow } from './CommentRow';
+
+interface CommentsSheetProps {
+  target: EngagementTarget;
+  ownerId: string;
+  onClose: () => void;
+  /** Receives 1 after the viewer posts a comment and -1 after they delete one. */
+  onCountChange?: (change: number) => void;
+}
+
+/** The comments of a project or a video, newest first. It is open while it is mounted. */
+export function CommentsSheet({
+  target,
+  ownerId,
+  onClose,
+  onCountChange,
+}: CommentsSheetProps): ReactElement {
+  const navigation = useNavigation();
+  const { verified } = useViewer();
+  const comments = usePagedList(useListCommentsInfiniteQuery(target));
+  const listRef = useRef<FlashListRef<Comment>>(null);
+  // Held here too, because the composer unmounts while a profile covers the screen.
+  const [unsentText, setUnsentText] = useState('');
+
+  function handlePosted(): void {
+    listRef.current?.scrollToTop();
+    onCountChange?.(1);
+  }
+
+  return (
+    <Sheet
+      visible
+      fullHeight
+      title={t('Comments')}
+      hasUnsavedChanges={unsentText.trim() !== ''}
+      onClose={onClose}
+      footer={
+        verified ? (
+          <CommentComposer
+            target={target}
+            initialText={unsentText}
+            onChangeText={setUnsentText}
+            onPosted={handlePosted}
+          />
+        ) : (
+          <Button
+            label={t('Verify to comment')}
+            onPress={() => navigation.navigate('Verify')}
+          />
+        )
+      }
+    >
+      <PagedList
+        ref={listRef}
+        list={comments}
+        keyExtractor={comment => comment.id}
+        renderItem={({ item }) => (
+          <CommentRow
+            comment={item}
+            ownerId={ownerId}
+            onDeleted={() => onCountChange?.(-1)}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon={ChatCircleIcon}
+            title={t('No comments yet')}
+            message={t('Ask about the yarn, or say what you love.')}
+          />
+        }
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ProjectYarnInput } from '@woolgather/domain/projects/requests';
+import { formatFiber } from '@woolgather/domain/yarn/fiber';
+import { YARN_WEIGHT_LABELS } from '@woolgather/domain/yarn/weights';
+import type { ReactElement } from 'react';
+import { useFormatLength } from '../../hooks/useFormatLength';
+import { t } from '../../i18n';
+import { ListRow, type ListRowProps } from '../ui';
+import { YarnSwatch } from '../yarn/YarnSwatch';
+import { getYarnColorName } from './projectText';
+
+interface ProjectYarnRowProps extends Pick<
+  ListRowProps,
+  'trailing' | 'onPress'
+> {
+  yarn: ProjectYarnInput;
+}
+
+export function ProjectYarnRow({
+  yarn,
+  ...props
+}: ProjectYarnRowProps): ReactElement {
+  const formatLength = useFormatLength();
+  const facts = [
+    t(YARN_WEIGHT_LABELS[yarn.weight].name),
+    formatFiber(yarn.fiber),
+    formatLength(yarn.yardsNeeded),
+  ];
+
+  return (
+    <ListRow
+      leading={<YarnSwatch color={yarn.colorHex} />}
+      title={getYarnColorName(yarn)}
+      subtitle={[yarn.name, facts.filter(Boolean).join(' · ')]
+        .filter(Boolean)
+        .join('\n')}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,116 @@
+import { useScrollToTop } from '@react-navigation/native';
+import {
+  MAX_SEARCH_LENGTH,
+  type FeedSort,
+  type ProjectFilters,
+} from '@woolgather/domain/projects/filters';
+import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
+import { PlusSquareIcon } from 'phosphor-react-native/src/icons/PlusSquare';
+import { YarnIcon } from 'phosphor-react-native/src/icons/Yarn';
+import { useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { ProjectGrid } from '../../components/projects/ProjectGrid';
+import {
+  EmptyState,
+  Header,
+  IconButton,
+  OfflineBanner,
+  Screen,
+  SearchField,
+} from '../../components/ui';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useStartDraft } from '../../hooks/useStartDraft';
+import { useVerifiedAction } from '../../hooks/useVerifiedAction';
+import { t } from '../../i18n';
+import { isConnectionError } from '../../services/errors';
+import { FeedToolbar } from './FeedToolbar';
+import { hasFilters } from './filterValues';
+import { useFeed } from './useFeed';
+
+export function HomeScreen(): ReactElement {
+  const startDraft = useStartDraft();
+  const runVerified = useVerifiedAction();
+  const [sort, setSort] = useState<FeedSort>('curated');
+  const [filters, setFilters] = useState<ProjectFilters>({});
+  const [searchText, setSearchText] = useState('');
+  const appliedFilters = {
+    ...filters,
+    q: useDebouncedValue(searchText.trim()) || undefined,
+  };
+  const feed = useFeed({ sort, ...appliedFilters });
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
+
+  function handlePublish(): void {
+    runVerified(startDraft);
+  }
+
+  function clearFilters(): void {
+    setFilters({});
+    setSearchText('');
+  }
+
+  const emptyState = hasFilters(appliedFilters) ? (
+    <EmptyState
+      icon={MagnifyingGlassIcon}
+      title={t('No projects match — loosen filters.')}
+      action={{
+        label: t('Clear filters'),
+        variant: 'secondary',
+        onPress: clearFilters,
+      }}
+    />
+  ) : (
+    <EmptyState
+      icon={YarnIcon}
+      title={t('No projects yet')}
+      message={t('Be the first to show what came off your needles or hook.')}
+      action={{ label: t('Publish yours'), onPress: handlePublish }}
+    />
+  );
+
+  return (
+    <Screen
+      header={
+        <Header
+          variant="root"
+          title={t('Woolgather')}
+          actions={
+            <IconButton
+              icon={PlusSquareIcon}
+              label={t('Publish a project')}
+              onPress={handlePublish}
+            />
+          }
+        />
+      }
+    >
+      <OfflineBanner
+        isUnreachable={isConnectionError(feed.error)}
+        message={feed.items && t('Showing the projects you last loaded.')}
+        className="mx-4 mb-2"
+      />
+      <ProjectGrid
+        ref={listRef}
+        list={feed}
+        empty={emptyState}
+        header={
+          <View className="gap-2 pb-0.5">
+            <SearchField
+              placeholder={t('Search projects and yarns')}
+              maxLength={MAX_SEARCH_LENGTH}
+              value={searchText}
+              onChangeText={setSearchText}
+            />
+            <FeedToolbar
+              sort={sort}
+              filters={filters}
+              onSortChange={setSort}
+              onFiltersChange={setFilters}
+            />
+          </View>
+        }
+      />
+    </Screen>
+  );
+}

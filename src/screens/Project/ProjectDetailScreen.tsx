@@ -1,0 +1,145 @@
+import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { CommentsSheet } from '../../components/comments/CommentsSheet';
+import {
+  PhotoCarousel,
+  useCarouselHeight,
+} from '../../components/projects/PhotoCarousel';
+import {
+  Banner,
+  Column,
+  EmptyState,
+  ErrorState,
+  Header,
+  Screen,
+  ScrollScreen,
+  Skeleton,
+  SkeletonGroup,
+  SkeletonRows,
+} from '../../components/ui';
+import { t } from '../../i18n';
+import type { ScreenProps } from '../../navigation/types';
+import { getErrorStatus } from '../../services/errors';
+import { useGetProjectQuery } from '../../services/projectEndpoints';
+import { PatternSections } from './PatternSections';
+import { ProjectFooter } from './ProjectFooter';
+import { ProjectHeading } from './ProjectHeading';
+import { ProjectTopBar, TOP_BAR_HEIGHT } from './ProjectTopBar';
+import { RecentComments } from './RecentComments';
+import { YarnSection } from './YarnSection';
+
+function ProjectSkeleton(): ReactElement {
+  const height = useCarouselHeight();
+  return (
+    <SkeletonGroup>
+      <Column className="gap-4">
+        <View className="bg-well" style={{ height }} />
+        <Skeleton className="mx-4 h-6 w-3/5" />
+        <Skeleton className="mx-4 h-4 w-2/5" />
+      </Column>
+    </SkeletonGroup>
+  );
+}
+
+export function ProjectDetailScreen({
+  route,
+  navigation,
+}: ScreenProps<'ProjectDetail'>): ReactElement {
+  const {
+    currentData: project,
+    error,
+    isFetching,
+    refetch,
+  } = useGetProjectQuery(route.params.projectId);
+  const summary = project ?? route.params.summary;
+  const carouselHeight = useCarouselHeight(summary?.cover);
+  const [isPastPhotos, setIsPastPhotos] = useState(false);
+  const [areCommentsOpen, setAreCommentsOpen] = useState(false);
+  const errorState =
+    error && !isFetching ? (
+      <ErrorState error={error} onRetry={refetch} />
+    ) : null;
+
+  if (getErrorStatus(error) === 404) {
+    return (
+      <Screen header={<Header />}>
+        <EmptyState
+          icon={EyeSlashIcon}
+          title={t('This project isn’t available')}
+          message={t('Its maker may have removed it.')}
+          action={{
+            label: t('Go back'),
+            variant: 'secondary',
+            onPress: navigation.goBack,
+          }}
+        />
+      </Screen>
+    );
+  }
+  if (!summary) {
+    return (
+      <Screen header={<Header />}>{errorState ?? <ProjectSkeleton />}</Screen>
+    );
+  }
+
+  return (
+    <ScrollScreen
+      key={summary.id}
+      floatingHeader={
+        <ProjectTopBar
+          summary={summary}
+          project={project}
+          isSolid={isPastPhotos}
+        />
+      }
+      hero={
+        <PhotoCarousel
+          photos={project?.photos ?? [summary.cover]}
+          placeholderColor={summary.palette[0]}
+        />
+      }
+      footer={
+        <ProjectFooter
+          summary={summary}
+          onOpenComments={() => setAreCommentsOpen(true)}
+        />
+      }
+      onScroll={event =>
+        setIsPastPhotos(
+          event.nativeEvent.contentOffset.y > carouselHeight - TOP_BAR_HEIGHT,
+        )
+      }
+    >
+      <ProjectHeading summary={summary} />
+      {summary.status === 'hidden' && (
+        <Banner
+          icon={EyeSlashIcon}
+          title={t('Under review')}
+          message={t(
+            'Only you can see this project until a moderator has looked at it.',
+          )}
+        />
+      )}
+      {project ? (
+        <>
+          <YarnSection project={project} />
+          <PatternSections project={project} />
+          <RecentComments
+            project={project}
+            onOpenComments={() => setAreCommentsOpen(true)}
+          />
+        </>
+      ) : (
+        (errorState ?? <SkeletonRows count={summary.palette.length} />)
+      )}
+      {areCommentsOpen && (
+        <CommentsSheet
+          target={{ type: 'project', id: summary.id }}
+          ownerId={summary.ownerId}
+          onClose={() => setAreCommentsOpen(false)}
+        />
+      )}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ProjectSummary } from '@woolgather/domain/projects/records';
+import { ChatCircleIcon } from 'phosphor-react-native/src/icons/ChatCircle';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { ProjectLikeButton } from '../../components/projects/ProjectLikeButton';
+import { Button } from '../../components/ui';
+import { formatNumber, tPlural } from '../../i18n';
+
+interface ProjectFooterProps {
+  summary: ProjectSummary;
+  onOpenComments: () => void;
+}
+
+export function ProjectFooter({
+  summary,
+  onOpenComments,
+}: ProjectFooterProps): ReactElement {
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      <ProjectLikeButton project={summary} variant="footer" />
+      <Button
+        label={formatNumber(summary.commentCount)}
+        aria-label={tPlural(
+          summary.commentCount,
+          '{{count}} comment',
+          '{{count}} comments',
+        )}
+        icon={ChatCircleIcon}
+        variant="secondary"
+        onPress={onOpenComments}
+        className="grow"
+      />
+    </View>
+  );
+}

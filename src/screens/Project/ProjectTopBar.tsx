@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import type {
+  Project,
+  ProjectSummary,
+} from '@woolgather/domain/projects/records';
+import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
+import { DotsThreeIcon } from 'phosphor-react-native/src/icons/DotsThree';
+import { ShareNetworkIcon } from 'phosphor-react-native/src/icons/ShareNetwork';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { IconButton, showErrorToast, Text } from '../../components/ui';
+import { useDevice } from '../../contexts/DeviceContext';
+import { t } from '../../i18n';
+import { createLink } from '../../navigation/links';
+import { useProjectMenu } from './useProjectMenu';
+
+export const TOP_BAR_HEIGHT = 60;
+
+interface ProjectTopBarProps {
+  summary: ProjectSummary;
+  project: Project | undefined;
+  /** False while the bar floats over the photos. */
+  isSolid: boolean;
+}
+
+export function ProjectTopBar({
+  summary,
+  project,
+  isSolid,
+}: ProjectTopBarProps): ReactElement {
+  const navigation = useNavigation();
+  const { sharing } = useDevice();
+  const openMenu = useProjectMenu(summary, project);
+  const buttonProps = {
+    variant: isSolid ? 'plain' : 'floating',
+    size: 22,
+  } as const;
+
+  function handleShare(): void {
+    sharing
+      .shareLink({
+        title: summary.title,
+        url: createLink(`projects/${summary.id}`),
+      })
+      .catch(showErrorToast);
+  }
+
+  return (
+    <View
+      className={`flex-row items-center gap-2 border-b px-3 ${isSolid ? 'border-line bg-page' : 'border-line/0 bg-page/0'}`}
+      style={{ height: TOP_BAR_HEIGHT }}
+    >
+      <IconButton
+        icon={CaretLeftIcon}
+        label={t('Back')}
+        onPress={navigation.goBack}
+        {...buttonProps}
+      />
+      <View className="flex-1">
+        {isSolid && (
+          <Text variant="lead" numberOfLines={1}>
+            {summary.title}
+          </Text>
+        )}
+      </View>
+      <IconButton
+        icon={ShareNetworkIcon}
+        label={t('Share')}
+        onPress={handleShare}
+        {...buttonProps}
+      />
+      <IconButton
+        icon={DotsThreeIcon}
+        label={t('More options')}
+        weight="bold"
+        onPress={openMenu}
+        {...buttonProps}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import type {
+  Project,
+  ProjectSummary,
+} from '@woolgather/domain/projects/records';
+import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
+import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
+import { useSafetyActions } from '../../components/safety/useSafetyActions';
+import {
+  showErrorToast,
+  showToast,
+  useActionMenu,
+  useConfirm,
+} from '../../components/ui';
+import { useViewer } from '../../hooks/useViewer';
+import { t } from '../../i18n';
+import { useDeleteProjectMutation } from '../../services/projectEndpoints';
+import { deleteDraft, startProjectEdit } from '../../store/draftThunks';
+import { useAppDispatch } from '../../store/hooks';
+
+/** Returns a function that opens the project's menu. Editing needs the loaded `project`. */
+export function useProjectMenu(
+  summary: ProjectSummary,
+  project: Project | undefined,
+): () => void {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const isOwner = useViewer().id === summary.ownerId;
+  const showMenu = useActionMenu();
+  const confirm = useConfirm();
+  const { createSafetyActions } = useSafetyActions();
+  const [deleteProject] = useDeleteProjectMutation();
+
+  function handleEdit(loadedProject: Project): void {
+    dispatch(startProjectEdit(loadedProject));
+    navigation.navigate('Publish', { draftId: loadedProject.id });
+  }
+
+  async function handleDelete(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('Delete this project?'),
+      message: t(
+        'Its photos, likes and comments go with it. This can’t be undone.',
+      ),
+      confirmLabel: t('Delete'),
+      destructive: true,
+    });
+    if (!isConfirmed) {
+      return;
+    }
+    try {
+      await deleteProject(summary.id).unwrap();
+      dispatch(deleteDraft(summary.id));
+      showToast(t('Project deleted'));
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
+    } catch (error) {
+      showErrorToast(error);
+    }
+  }
+
+  const ownerActions = [
+    project && {
+      label: t('Edit project'),
+      icon: PencilSimpleIcon,
+      onPress: () => handleEdit(project),
+    },
+    {
+      label: t('Delete project'),
+      icon: TrashIcon,
+      destructive: true,
+      onPress: handleDelete,
+    },
+  ];
+  const visitorActions = createSafetyActions({
+    target: { type: 'project', id: summary.id },
+    author: summary.owner,
+    onBlocked: navigation.goBack,
+  });
+
+  return () =>
+    showMenu({
+      title: summary.title,
+      actions: isOwner ? ownerActions : visitorActions,
+    });
+}

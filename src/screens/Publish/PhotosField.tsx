@@ -1,0 +1,165 @@
+import { MAX_PROJECT_PHOTOS } from '@woolgather/domain/projects/requests';
+import { ArrowClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowClockwise';
+import { ArrowLeftIcon } from 'phosphor-react-native/src/icons/ArrowLeft';
+import { ArrowRightIcon } from 'phosphor-react-native/src/icons/ArrowRight';
+import { CameraPlusIcon } from 'phosphor-react-native/src/icons/CameraPlus';
+import { StarIcon } from 'phosphor-react-native/src/icons/Star';
+import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
+import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { formatPhotoLabel } from '../../components/projects/PhotoCarousel';
+import {
+  Field,
+  Icon,
+  showToast,
+  Text,
+  Touchable,
+  useActionMenu,
+} from '../../components/ui';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { usePhotoPicker } from '../../hooks/usePhotoPicker';
+import { useResponsive } from '../../hooks/useResponsive';
+import { t } from '../../i18n';
+import { getErrorMessage } from '../../services/errors';
+import { selectUploadStatus, type Draft } from '../../store/draftsSlice';
+import { addDraftPhotos } from '../../store/draftThunks';
+import { startDraftUploads } from '../../store/draftUploads';
+import { useAppDispatch, useAppSelector, useAppStore } from '../../store/hooks';
+import { SCREEN_PADDING } from '../../theme/tokens';
+import { DraftPhotoTile } from './DraftPhotoTile';
+import { useDraftItems } from './useDraftItems';
+
+const TILE_GAP = 8;
+
+function useTileSize(): number {
+  const { columnWidth, isWide } = useResponsive();
+  const columnCount = isWide ? 5 : 3;
+  return (
+    Math.floor((columnWidth - 2 * SCREEN_PADDING + TILE_GAP) / columnCount) -
+    TILE_GAP
+  );
+}
+
+export function PhotosField({
+  draft: { id: draftId, photos },
+  showsError,
+}: {
+  draft: Draft;
+  showsError: boolean;
+}): ReactElement {
+  const store = useAppStore();
+  const dispatch = useAppDispatch();
+  const isOnline = useIsOnline();
+  const pickPhotos = usePhotoPicker();
+  const showMenu = useActionMenu();
+  const { moveItem, removeItem } = useDraftItems(draftId, 'photos');
+  const tileSize = useTileSize();
+  const tileStyle = { width: tileSize, minHeight: tileSize };
+  const failure = useAppSelector(state =>
+    photos
+      .map(({ id }) => selectUploadStatus(state, id)?.failure)
+      .find(Boolean),
+  );
+  const isMissing = showsError && photos.length === 0;
+
+  useEffect(() => {
+    if (isOnline) {
+      dispatch(startDraftUploads(draftId));
+    }
+  }, [dispatch, draftId, isOnline, photos.length]);
+
+  function handleAdd(): void {
+    pickPhotos({
+      maxCount: MAX_PROJECT_PHOTOS - photos.length,
+      onPick: files =>
+        dispatch(addDraftPhotos(draftId, files)).catch(() =>
+          showToast(
+            t('The photo couldn’t be saved. Free some storage and try again.'),
+            { tone: 'error' },
+          ),
+        ),
+    });
+  }
+
+  function openPhotoMenu(index: number): void {
+    showMenu({
+      title: formatPhotoLabel(index, photos.length),
+      actions: [
+        selectUploadStatus(store.getState(), photos[index].id)?.failure && {
+          label: t('Retry upload'),
+          icon: ArrowClockwiseIcon,
+          onPress: () => dispatch(startDraftUploads(draftId)),
+        },
+        index > 0 && {
+          label: t('Make cover'),
+          icon: StarIcon,
+          onPress: () => moveItem(index, 0),
+        },
+        index > 1 && {
+          label: t('Move earlier'),
+          icon: ArrowLeftIcon,
+          onPress: () => moveItem(index, index - 1),
+        },
+        index < photos.length - 1 && {
+          label: t('Move later'),
+          icon: ArrowRightIcon,
+          onPress: () => moveItem(index, index + 1),
+        },
+        {
+          label: t('Remove photo'),
+          icon: TrashIcon,
+          destructive: true,
+          onPress: () => removeItem(index, t('Photo removed')),
+        },
+      ],
+    });
+  }
+
+  return (
+    <Field
+      hideLabel
+      label={t('Photos')}
+      error={
+        isMissing
+          ? t('Add at least one photo')
+          : failure && getErrorMessage(failure)
+      }
+      hint={
+        photos.length > 1
+          ? t('Tap a photo to move it or make it the cover.')
+          : undefined
+      }
+    >
+      <View className="flex-row flex-wrap" style={{ gap: TILE_GAP }}>
+        {photos.map((photo, index) => (
+          <View key={photo.id} style={tileStyle}>
+            <DraftPhotoTile
+              photo={photo}
+              label={formatPhotoLabel(index, photos.length)}
+              isCover={index === 0}
+              onPress={() => openPhotoMenu(index)}
+            />
+          </View>
+        ))}
+        {photos.length < MAX_PROJECT_PHOTOS && (
+          <Touchable
+            aria-label={t('Add photos')}
+            onPress={handleAdd}
+            style={tileStyle}
+            className={`items-center justify-center gap-1 rounded-md border border-dashed p-2 ${isMissing ? 'border-danger' : 'border-edge'} ${photos.length === 0 ? 'grow' : ''}`}
+          >
+            <Icon icon={CameraPlusIcon} size={26} tone="soft" />
+            <Text variant="caption" tone="soft" className="text-center">
+              {photos.length === 0
+                ? t('Add up to {{limit}} photos', { limit: MAX_PROJECT_PHOTOS })
+                : t('{{count}} of {{limit}}', {
+                    count: photos.length,
+                    limit: MAX_PROJECT_PHOTOS,
+                  })}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+    </Field>
+  );
+}

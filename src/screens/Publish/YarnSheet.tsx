@@ -1,0 +1,131 @@
+import {
+  projectYarnInputSchema,
+  type ProjectYarnInput,
+} from '@woolgather/domain/projects/requests';
+import type { LengthUnit } from '@woolgather/domain/yarn/length';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import {
+  Button,
+  createOptions,
+  Field,
+  FieldRow,
+  FormTextField,
+  SegmentedControl,
+  Sheet,
+  useSchemaForm,
+} from '../../components/ui';
+import { proposeColorName } from '../../components/yarn/ColorField';
+import {
+  FormColorField,
+  FormFiberField,
+  FormLengthField,
+  FormWeightField,
+} from '../../components/yarn/FormYarnFields';
+import { usePreferences } from '../../hooks/usePreferences';
+import { t } from '../../i18n';
+import { useAppDispatch } from '../../store/hooks';
+import { preferencesChanged } from '../../store/preferencesSlice';
+
+const UNIT_LABELS: Record<LengthUnit, string> = { yd: 'Yards', m: 'Meters' };
+
+interface YarnSheetProps {
+  initialYarn: Partial<ProjectYarnInput>;
+  onSave: (yarn: ProjectYarnInput) => void;
+  /** Absent for a yarn that is not in the draft yet. */
+  onRemove?: () => void;
+  onClose: () => void;
+}
+
+export function YarnSheet({
+  initialYarn,
+  onSave,
+  onRemove,
+  onClose,
+}: YarnSheetProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const { lengthUnit } = usePreferences();
+  const { control, formState, getValues, setValue, handleSubmit } =
+    useSchemaForm(projectYarnInputSchema, {
+      name: '',
+      colorName: '',
+      fiber: {},
+      ...initialYarn,
+    });
+
+  return (
+    <Sheet
+      visible
+      title={onRemove ? t('Edit yarn') : t('Add a yarn')}
+      hasUnsavedChanges={Object.keys(formState.dirtyFields).length > 0}
+      onClose={onClose}
+      footer={
+        <View className="flex-row flex-wrap gap-2">
+          {onRemove && (
+            <Button
+              label={t('Remove')}
+              variant="secondary"
+              onPress={onRemove}
+              className="grow"
+            />
+          )}
+          <Button
+            label={onRemove ? t('Save yarn') : t('Add yarn')}
+            onPress={handleSubmit(yarn => onSave(yarn))}
+            className="grow-[3]"
+          />
+        </View>
+      }
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('Yarn name')}
+        placeholder={t('Brand and yarn')}
+        optional
+        autoCapitalize="words"
+      />
+      <FieldRow>
+        <FormColorField
+          control={control}
+          name="colorHex"
+          onBeforeChange={hex =>
+            setValue(
+              'colorName',
+              proposeColorName(
+                getValues('colorName'),
+                getValues('colorHex'),
+                hex,
+              ),
+            )
+          }
+        />
+        <FormTextField
+          control={control}
+          name="colorName"
+          label={t('Colorway')}
+          optional
+        />
+      </FieldRow>
+      <FormWeightField control={control} name="weight" />
+      <FieldRow>
+        <Field label={t('Unit')}>
+          <SegmentedControl
+            label={t('Unit')}
+            options={createOptions(UNIT_LABELS)}
+            value={lengthUnit}
+            onChange={unit =>
+              dispatch(preferencesChanged({ lengthUnit: unit }))
+            }
+          />
+        </Field>
+        <FormLengthField
+          control={control}
+          name="yardsNeeded"
+          label={t('Length used')}
+        />
+      </FieldRow>
+      <FormFiberField control={control} name="fiber" />
+    </Sheet>
+  );
+}

@@ -1,0 +1,96 @@
+import {
+  MAX_PROJECT_YARNS,
+  type ProjectYarnInput,
+} from '@woolgather/domain/projects/requests';
+import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
+import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { ProjectYarnRow } from '../../components/projects/ProjectYarnRow';
+import { Button, Field, Icon, ListGroup } from '../../components/ui';
+import { t } from '../../i18n';
+import type { Draft } from '../../store/draftsSlice';
+import { useDraftItems } from './useDraftItems';
+import { YarnSheet } from './YarnSheet';
+
+interface EditedYarn {
+  /** Equal to the number of yarns for a new one. */
+  index: number;
+  yarn: Partial<ProjectYarnInput>;
+}
+
+export function YarnsField({
+  draft,
+  showsError,
+}: {
+  draft: Draft;
+  showsError: boolean;
+}): ReactElement {
+  const { yarns } = draft;
+  const { setItem, removeItem } = useDraftItems(draft.id, 'yarns');
+  const [edited, setEdited] = useState<EditedYarn | null>(null);
+
+  // A further yarn is most often another color of the previous one.
+  function handleAdd(): void {
+    const { name = '', weight, fiber = {} } = yarns.at(-1) ?? {};
+    setEdited({ index: yarns.length, yarn: { name, weight, fiber } });
+  }
+
+  function handleSave(index: number, yarn: ProjectYarnInput): void {
+    setItem(index, yarn);
+    setEdited(null);
+  }
+
+  function handleRemove(index: number): void {
+    removeItem(index, t('Yarn removed'));
+    setEdited(null);
+  }
+
+  return (
+    <Field
+      label={t('Yarn')}
+      error={
+        showsError && yarns.length === 0
+          ? t('Add at least one yarn')
+          : undefined
+      }
+    >
+      {yarns.length > 0 && (
+        <ListGroup>
+          {yarns.map((yarn, index) => (
+            <ProjectYarnRow
+              key={index}
+              yarn={yarn}
+              trailing={<Icon icon={PencilSimpleIcon} size={18} />}
+              onPress={() => setEdited({ index, yarn })}
+            />
+          ))}
+        </ListGroup>
+      )}
+      {yarns.length < MAX_PROJECT_YARNS && (
+        <View className="flex-row flex-wrap gap-2">
+          <Button
+            label={t('Type a yarn')}
+            icon={PlusIcon}
+            variant="secondary"
+            size="small"
+            onPress={handleAdd}
+            className="grow"
+          />
+        </View>
+      )}
+      {edited && (
+        <YarnSheet
+          initialYarn={edited.yarn}
+          onSave={yarn => handleSave(edited.index, yarn)}
+          onRemove={
+            edited.index < yarns.length
+              ? () => handleRemove(edited.index)
+              : undefined
+          }
+          onClose={() => setEdited(null)}
+        />
+      )}
+    </Field>
+  );
+}

@@ -1,0 +1,17 @@
+import type { StackRoute } from '../../navigation/types';
+import { PublishScreen } from './PublishScreen';
+
+declare module '../../navigation/types' {
+  interface RouteParams {
+    /** `useStartDraft` creates the draft and opens this route. */
+    Publish: { draftId: string };
+  }
+}
+
+export const publishRoutes: StackRoute[] = [
+  {
+    name: 'Publish',
+    component: PublishScreen,
+    options: { animation: 'slide_from_bottom' },
+  },
+];
