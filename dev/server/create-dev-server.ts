@@ -10,6 +10,9 @@ import { AdjustableClock } from './adjustable-clock.ts';
 import type { DevEnvironment } from './dev-environment.ts';
 import { DevController } from './dev.controller.ts';
 import { createLocalIdentityProvider } from './local-identity-provider.ts';
+import { LocalStoreController } from './local-store/local-store.controller.ts';
+import { LocalStore } from './local-store/local-store.ts';
+import { createLocalVerifier } from './local-store/local-verifier.ts';
 import { Outbox } from './outbox.ts';
 
 // The preview on any port of this machine or of a private network, but no website.
@@ -55,6 +58,7 @@ export async function createDevServer(
   const settings = { ...createDevSettings(environment), ...overrides.settings };
   const clock = new AdjustableClock();
   const outbox = new Outbox(clock);
+  const store = new LocalStore(settings.databaseUrl, clock);
   const identity = await createLocalIdentityProvider(
     settings.publicUrl,
     PREVIEW_ORIGIN_PATTERN,
@@ -65,16 +69,18 @@ export async function createDevServer(
       mailer: outbox,
       identityProvider: identity.provider,
       pushSender: outbox,
+      purchaseVerifier: createLocalVerifier(store),
       ...overrides,
       settings,
     },
     [
       {
         module: DevModule,
-        controllers: [DevController],
+        controllers: [DevController, LocalStoreController],
         providers: [
           { provide: AdjustableClock, useValue: clock },
           { provide: Outbox, useValue: outbox },
+          { provide: LocalStore, useValue: store },
         ],
       },
     ],

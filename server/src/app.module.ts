@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { AccessModule } from './access/access.module.ts';
 import { AuthModule } from './auth/auth.module.ts';
+import { BillingModule } from './billing/billing.module.ts';
 import { BlocksModule } from './blocks/blocks.module.ts';
 import { ChatModule } from './chat/chat.module.ts';
 import { ConversationsModule } from './conversations/conversations.module.ts';
@@ -20,6 +21,7 @@ import { PushModule } from './push/push.module.ts';
     PlatformAuthModule,
     ChatModule,
     ConversationsModule,
+    BillingModule,
     ProfilesModule,
   ],
   controllers: [HealthController],

@@ -3,6 +3,7 @@ import { Module, type DynamicModule } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import type { NestFastifyApplication } from '@nestjs/platform-fastify';
 import { AppModule } from './app.module.ts';
+import { PurchaseVerifier } from './billing/purchase-verifier.ts';
 import { Clock } from './core/clock.ts';
 import { ErrorFilter } from './core/http/error.filter.ts';
 import { createFastifyAdapter } from './core/http/fastify-adapter.ts';
@@ -22,6 +23,7 @@ export interface ServerDependencies {
   mailer: Mailer;
   identityProvider: IdentityProvider | null;
   pushSender: PushSender | null;
+  purchaseVerifier: PurchaseVerifier | null;
 }
 
 @Module({})
@@ -37,6 +39,7 @@ function createRootModule(
     { provide: Mailer, useValue: dependencies.mailer },
     { provide: IdentityProvider, useValue: dependencies.identityProvider },
     { provide: PushSender, useValue: dependencies.pushSender },
+    { provide: PurchaseVerifier, useValue: dependencies.purchaseVerifier },
   ];
   return {
     module: RootModule,

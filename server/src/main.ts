@@ -40,6 +40,7 @@ const app = await createServer({
   mailer: createSmtpMailer(environment.SMTP_URL, environment.MAIL_FROM),
   identityProvider: await createIdentityProvider(),
   pushSender: null,
+  purchaseVerifier: null,
 });
 app.enableShutdownHooks();
 
