@@ -1,11 +1,17 @@
 import { authRoutes } from '../screens/Auth/routes';
+import { photoViewerRoutes } from '../screens/PhotoViewer/routes';
 import { profileRoutes } from '../screens/Profile/routes';
+import { projectRoutes } from '../screens/Project/routes';
+import { publishRoutes } from '../screens/Publish/routes';
 import { settingsRoutes } from '../screens/Settings/routes';
 import type { StackRoute } from './types';
 
 /** The screens that stack above the tabs for a signed-in user. */
 export const memberRoutes: StackRoute[] = [
   ...authRoutes,
+  ...photoViewerRoutes,
   ...profileRoutes,
+  ...projectRoutes,
+  ...publishRoutes,
   ...settingsRoutes,
 ];

@@ -1,10 +1,19 @@
+import { HouseIcon } from 'phosphor-react-native/src/icons/House';
 import { UserIcon } from 'phosphor-react-native/src/icons/User';
 import { t } from '../i18n';
+import { HomeScreen } from '../screens/Home/HomeScreen';
 import { MyProfileScreen } from '../screens/Profile/MyProfileScreen';
 import type { TabRoute } from './types';
 
 /** In the order of the tab bar. */
 export const tabRoutes: TabRoute[] = [
+  {
+    name: 'Home',
+    component: HomeScreen,
+    path: 'home',
+    icon: HouseIcon,
+    getLabel: () => t('Home'),
+  },
   {
     name: 'MyProfile',
     component: MyProfileScreen,

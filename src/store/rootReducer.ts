@@ -5,6 +5,8 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import { baseApi } from '../services/baseApi';
+import { draftsSlice } from './draftsSlice';
+import { likesSlice } from './likesSlice';
 import { persistSlice } from './persistSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { sessionSlice } from './sessionSlice';
@@ -12,6 +14,11 @@ import { sessionSlice } from './sessionSlice';
 function createReducers(accountPrefix: string) {
   return {
     api: baseApi.reducer,
+    drafts: persistSlice(accountPrefix, draftsSlice, {
+      version: 1,
+      blacklist: ['uploads'],
+    }),
+    likes: likesSlice.reducer,
     preferences: persistSlice(accountPrefix, preferencesSlice, { version: 1 }),
     session: sessionSlice.reducer,
   };
