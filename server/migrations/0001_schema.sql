@@ -1,6 +1,7 @@
 CREATE TYPE "public"."code_purpose" AS ENUM('verify', 'reset');--> statement-breakpoint
 CREATE TYPE "public"."subscription_state" AS ENUM('active', 'grace', 'on_hold', 'expired', 'revoked');--> statement-breakpoint
 CREATE TYPE "public"."thread_kind" AS ENUM('conversation', 'kal');--> statement-breakpoint
+CREATE TYPE "public"."upload_kind" AS ENUM('photo', 'clip', 'video');--> statement-breakpoint
 CREATE TYPE "public"."yarn_weight" AS ENUM('lace', 'fingering', 'sport', 'dk', 'worsted', 'aran', 'bulky', 'super_bulky');--> statement-breakpoint
 CREATE TYPE "public"."user_role" AS ENUM('member', 'moderator');--> statement-breakpoint
 CREATE TYPE "public"."ledger_reason" AS ENUM('purchase', 'gift', 'refund', 'refund_reversal');--> statement-breakpoint
@@ -174,6 +175,16 @@ CREATE TABLE "kal_steps" (
 	CONSTRAINT "kal_steps_target_range" CHECK ("kal_steps"."target_percent" between 1 and 100)
 );
 --> statement-breakpoint
+CREATE TABLE "uploads" (
+	"key" text PRIMARY KEY NOT NULL,
+	"owner_id" uuid,
+	"kind" "upload_kind" NOT NULL,
+	"width" integer NOT NULL,
+	"height" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"check_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "platform_identities" (
 	"subject" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -283,6 +294,7 @@ ALTER TABLE "milestone_reveals" ADD CONSTRAINT "milestone_reveals_user_id_users_
 ALTER TABLE "milestones" ADD CONSTRAINT "milestones_kal_id_kals_id_fk" FOREIGN KEY ("kal_id") REFERENCES "public"."kals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "milestones" ADD CONSTRAINT "milestones_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "kal_steps" ADD CONSTRAINT "kal_steps_kal_id_kals_id_fk" FOREIGN KEY ("kal_id") REFERENCES "public"."kals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "uploads" ADD CONSTRAINT "uploads_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "platform_identities" ADD CONSTRAINT "platform_identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stash_yarns" ADD CONSTRAINT "stash_yarns_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -317,6 +329,8 @@ CREATE INDEX "milestones_kal_index" ON "milestones" USING btree ("kal_id","creat
 CREATE INDEX "milestones_user_index" ON "milestones" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "kal_steps_kal_index" ON "kal_steps" USING btree ("kal_id","date");--> statement-breakpoint
 CREATE INDEX "kal_steps_unannounced_index" ON "kal_steps" USING btree ("releases_at") WHERE not "kal_steps"."release_announced";--> statement-breakpoint
+CREATE INDEX "uploads_owner_index" ON "uploads" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "uploads_check_index" ON "uploads" USING btree ("check_at");--> statement-breakpoint
 CREATE INDEX "sign_in_attempts_code_index" ON "sign_in_attempts" USING btree ("code_hash");--> statement-breakpoint
 CREATE INDEX "sign_in_attempts_nonce_index" ON "sign_in_attempts" USING btree ("nonce");--> statement-breakpoint
 CREATE INDEX "stash_yarns_owner_index" ON "stash_yarns" USING btree ("owner_id","created_at","id");--> statement-breakpoint
