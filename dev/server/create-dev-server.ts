@@ -6,6 +6,7 @@ import {
   createServer,
   type ServerDependencies,
 } from '../../server/src/create-server.ts';
+import { createDiskMediaStore } from '../../server/src/media/disk-media-store.ts';
 import { AdjustableClock } from './adjustable-clock.ts';
 import type { DevEnvironment } from './dev-environment.ts';
 import { DevController } from './dev.controller.ts';
@@ -67,6 +68,7 @@ export async function createDevServer(
     {
       clock,
       mailer: outbox,
+      mediaStore: createDiskMediaStore(environment.MEDIA_DIR),
       identityProvider: identity.provider,
       pushSender: outbox,
       purchaseVerifier: createLocalVerifier(store),

@@ -8,6 +8,7 @@ import { ConversationsModule } from './conversations/conversations.module.ts';
 import { CoreModule } from './core/core.module.ts';
 import { HealthController } from './health.controller.ts';
 import { PlatformAuthModule } from './platform-auth/platform-auth.module.ts';
+import { MediaModule } from './media/media.module.ts';
 import { ProfilesModule } from './profiles/profiles.module.ts';
 import { PushModule } from './push/push.module.ts';
 
@@ -16,6 +17,7 @@ import { PushModule } from './push/push.module.ts';
     CoreModule,
     AccessModule,
     BlocksModule,
+    MediaModule,
     PushModule,
     AuthModule,
     PlatformAuthModule,

@@ -12,6 +12,7 @@ import { ValidationPipe } from './core/http/validation.pipe.ts';
 import { createLogger, createNestLogger } from './core/logger.ts';
 import { Settings } from './core/settings.ts';
 import { Mailer } from './mail/mailer.ts';
+import { MediaStore } from './media/media-store.ts';
 import { IdentityProvider } from './platform-auth/identity-provider.ts';
 import { PushSender } from './push/push-sender.ts';
 import { PostgresIoAdapter } from './realtime/postgres-io-adapter.ts';
@@ -21,6 +22,7 @@ export interface ServerDependencies {
   settings: Settings;
   clock: Clock;
   mailer: Mailer;
+  mediaStore: MediaStore;
   identityProvider: IdentityProvider | null;
   pushSender: PushSender | null;
   purchaseVerifier: PurchaseVerifier | null;
@@ -37,6 +39,7 @@ function createRootModule(
     { provide: Settings, useValue: dependencies.settings },
     { provide: Clock, useValue: dependencies.clock },
     { provide: Mailer, useValue: dependencies.mailer },
+    { provide: MediaStore, useValue: dependencies.mediaStore },
     { provide: IdentityProvider, useValue: dependencies.identityProvider },
     { provide: PushSender, useValue: dependencies.pushSender },
     { provide: PurchaseVerifier, useValue: dependencies.purchaseVerifier },

@@ -22,6 +22,7 @@ export const environmentSchema = defineObject({
     .replace(/\/+$/, ''),
   SMTP_URL: Joi.string().uri({ scheme: ['smtp', 'smtps'] }),
   MAIL_FROM: Joi.string(),
+  MEDIA_DIR: setDefault(Joi.string(), '.data/media'),
   APPLE_CLIENT_ID: makeOptional(Joi.string()),
   APPLE_TEAM_ID: makeOptional(Joi.string()),
   APPLE_KEY_ID: makeOptional(Joi.string()),

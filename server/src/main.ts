@@ -9,6 +9,7 @@ import {
   toSettings,
 } from './environment.ts';
 import { createSmtpMailer } from './mail/smtp-mailer.ts';
+import { createDiskMediaStore } from './media/disk-media-store.ts';
 import { createAppleProvider } from './platform-auth/apple-provider.ts';
 import type { IdentityProvider } from './platform-auth/identity-provider.ts';
 
@@ -39,6 +40,7 @@ const app = await createServer({
   clock: systemClock,
   mailer: createSmtpMailer(environment.SMTP_URL, environment.MAIL_FROM),
   identityProvider: await createIdentityProvider(),
+  mediaStore: createDiskMediaStore(environment.MEDIA_DIR),
   pushSender: null,
   purchaseVerifier: null,
 });

@@ -41,6 +41,7 @@ export function createFastifyAdapter(
 ): FastifyAdapter {
   const adapter = new FastifyAdapter({
     bodyLimit: MAX_JSON_BODY_BYTES,
+    multipart: true,
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
   });
   const fastify = adapter.getInstance<FastifyInstance>();
