@@ -120,7 +120,6 @@ export function ScrollScreen({
 
   return (
     <ScreenFrame header={header} floatingHeader={floatingHeader}>
-      {' '}
       <KeyboardAwareScrollView
         ref={scrollRef}
         // A hardware keyboard can then scroll a page that has no controls.
