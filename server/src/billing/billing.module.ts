@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { RealtimeModule } from '../realtime/realtime.module.ts';
 import { WalletModule } from '../wallet/wallet.module.ts';
 import { BillingController } from './billing.controller.ts';
 import { BillingService } from './billing.service.ts';
@@ -6,7 +7,7 @@ import { EntitlementsService } from './entitlements.service.ts';
 import { StoreSyncService } from './store-sync.service.ts';
 
 @Module({
-  imports: [WalletModule],
+  imports: [RealtimeModule, WalletModule],
   controllers: [BillingController],
   providers: [BillingService, EntitlementsService, StoreSyncService],
 })

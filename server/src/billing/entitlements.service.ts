@@ -10,6 +10,7 @@ import { eq, lte } from 'drizzle-orm';
 import { Clock } from '../core/clock.ts';
 import type { Transaction } from '../core/database/database.ts';
 import { acquireLock } from '../core/database/transactions.ts';
+import { Broadcaster } from '../realtime/broadcaster.ts';
 import { updateUser } from '../users/users.queries.ts';
 import { WalletService } from '../wallet/wallet.service.ts';
 import { findLatestSubscription } from './billing.queries.ts';
@@ -28,6 +29,7 @@ type TokenCounts = Pick<PurchaseRow, 'tokensGranted' | 'tokensRevoked'>;
 export class EntitlementsService {
   constructor(
     private readonly clock: Clock,
+    private readonly broadcaster: Broadcaster,
     private readonly wallet: WalletService,
   ) {}
 
@@ -47,7 +49,15 @@ export class EntitlementsService {
         storeTransaction,
       );
     }
-    return this.savePurchase(transaction, userId, storeTransaction);
+    const purchase = await this.savePurchase(
+      transaction,
+      userId,
+      storeTransaction,
+    );
+    this.broadcaster.emitToUsers(transaction, [userId], 'billing:changed', {
+      purchaseId: purchase.id,
+    });
+    return purchase;
   }
 
   private async saveSubscription(

@@ -1,0 +1,24 @@
+import {
+  isPlanId,
+  PACK_TOKEN_COUNTS,
+  type PlanId,
+  type ProductId,
+} from '@woolgather/domain/billing/products';
+import { t, tPlural } from '../../i18n';
+
+export function formatTokenCount(tokenCount: number): string {
+  return tPlural(tokenCount, '{{count}} token', '{{count}} tokens');
+}
+
+export function getPlanName(planId: PlanId): string {
+  return planId === 'premium_yearly' ? t('Yearly') : t('Monthly');
+}
+
+export function getProductName(productId: ProductId): string {
+  if (!isPlanId(productId)) {
+    return formatTokenCount(PACK_TOKEN_COUNTS[productId]);
+  }
+  return productId === 'premium_yearly'
+    ? t('Yearly Premium')
+    : t('Monthly Premium');
+}

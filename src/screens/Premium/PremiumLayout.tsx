@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import { XIcon } from 'phosphor-react-native/src/icons/X';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton, ScrollScreen, Text } from '../../components/ui';
+import { ChevronFabric } from '../../components/yarn/ChevronFabric';
+import { useDevice } from '../../contexts/DeviceContext';
+import { t } from '../../i18n';
+import { useTheme } from '../../theme/ThemeProvider';
+
+const HERO_HEIGHT = 124;
+const HERO_YARN_COLORS = ['#3B2F4A', '#B3264F', '#E58AA3', '#E9DFC8'];
+const FADE_LOCATIONS = [0.35, 1];
+
+interface PremiumLayoutProps {
+  subtitle: string;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function PremiumLayout({
+  subtitle,
+  footer,
+  children,
+}: PremiumLayoutProps): ReactElement {
+  const navigation = useNavigation();
+  const { top, left } = useSafeAreaInsets();
+  const { Gradient } = useDevice();
+  const { colors } = useTheme();
+
+  const hero = (
+    <View style={{ height: top + HERO_HEIGHT }}>
+      <ChevronFabric
+        yarnColors={HERO_YARN_COLORS}
+        columnCount={31}
+        rowCount={18}
+      />
+      <Gradient
+        colors={[`${colors.page}00`, colors.page]}
+        locations={FADE_LOCATIONS}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
+  );
+
+  return (
+    <View className="flex-1">
+      <ScrollScreen hero={hero} footer={footer}>
+        <View className="gap-0.5">
+          <Text role="heading" variant="title">
+            {t('Woolgather Premium')}
+          </Text>
+          <Text tone="soft">{subtitle}</Text>
+        </View>
+        {children}
+      </ScrollScreen>
+      {/* Keeps the status bar legible over the fabric and over scrolled text. */}
+      <View
+        className="absolute inset-x-0 top-0 bg-page/70"
+        style={{ height: top }}
+      />
+      <View className="absolute p-3" style={{ top, left }}>
+        <IconButton
+          icon={XIcon}
+          label={t('Close')}
+          variant="floating"
+          onPress={navigation.goBack}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,93 @@
+import { PLAN_IDS, type PlanId } from '@woolgather/domain/billing/products';
+import { useState, type ReactElement } from 'react';
+import { StoreStatus } from '../../components/premium/StoreStatus';
+import { usePurchase } from '../../components/premium/usePurchase';
+import { useStoreProducts } from '../../components/premium/useStoreProducts';
+import { Banner, Button, Text } from '../../components/ui';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import type { PremiumPrompt } from '../../hooks/usePremiumAction';
+import { useViewer } from '../../hooks/useViewer';
+import { t } from '../../i18n';
+import { formatLongDate } from '../../i18n/dates';
+import { useGetMembershipQuery } from '../../services/billingEndpoints';
+import { BenefitList } from './BenefitList';
+import { listBenefits } from './benefits';
+import { PaymentProblemBanner } from './PaymentProblemBanner';
+import { PlanPicker, type Plan } from './PlanPicker';
+import { PremiumLayout } from './PremiumLayout';
+import { StoreLinks } from './StoreLinks';
+
+function getSubscribeLabel({ id, displayPrice }: Plan): string {
+  return id === 'premium_yearly'
+    ? t('Subscribe for {{displayPrice}} a year', { displayPrice })
+    : t('Subscribe for {{displayPrice}} a month', { displayPrice });
+}
+
+function getDefaultSubtitle(premiumUntil: string | null): string {
+  return premiumUntil
+    ? t('Your Premium ended on {{date}}.', {
+        date: formatLongDate(premiumUntil),
+      })
+    : t('More ways to make, on all your devices.');
+}
+
+/** The Premium screen of a viewer who is not subscribed. */
+export function PremiumOffer({
+  prompt,
+}: {
+  prompt?: PremiumPrompt;
+}): ReactElement {
+  const { premiumUntil } = useViewer();
+  const isOnline = useIsOnline();
+  const { data: membership } = useGetMembershipQuery();
+  const store = useStoreProducts(PLAN_IDS);
+  const { buyProduct, activeProductId, notice } = usePurchase();
+  const [selectedId, setSelectedId] = useState<PlanId>();
+
+  const plans = store.products ?? [];
+  const selectedPlan =
+    plans.find(plan => plan.id === selectedId) ?? plans.at(0);
+  const benefits = listBenefits(prompt?.benefit);
+
+  const footer = (
+    <>
+      {notice && <Banner {...notice} />}
+      {selectedPlan && (
+        <>
+          <Button
+            label={getSubscribeLabel(selectedPlan)}
+            loading={activeProductId !== undefined}
+            disabled={!isOnline}
+            onPress={() => buyProduct(selectedPlan.id)}
+          />
+          <Text variant="caption" tone="soft" className="text-center">
+            {t('Renews until you cancel in your store account.')}
+          </Text>
+        </>
+      )}
+      <StoreLinks />
+    </>
+  );
+
+  return (
+    <PremiumLayout
+      subtitle={
+        prompt
+          ? (prompt.reason ?? benefits[0].reason)
+          : getDefaultSubtitle(premiumUntil)
+      }
+      footer={footer}
+    >
+      <PaymentProblemBanner subscription={membership?.subscription} />
+      <BenefitList benefits={benefits} />
+      <StoreStatus {...store} />
+      {selectedPlan && (
+        <PlanPicker
+          plans={plans}
+          selectedId={selectedPlan.id}
+          onSelect={setSelectedId}
+        />
+      )}
+    </PremiumLayout>
+  );
+}

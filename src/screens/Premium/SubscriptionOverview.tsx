@@ -1,0 +1,107 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Subscription } from '@woolgather/domain/billing/records';
+import { ArrowsLeftRightIcon } from 'phosphor-react-native/src/icons/ArrowsLeftRight';
+import { CrownSimpleIcon } from 'phosphor-react-native/src/icons/CrownSimple';
+import { ReceiptIcon } from 'phosphor-react-native/src/icons/Receipt';
+import { StorefrontIcon } from 'phosphor-react-native/src/icons/Storefront';
+import { useState, type ReactElement } from 'react';
+import { getProductName } from '../../components/premium/productNames';
+import {
+  IconTile,
+  ListGroup,
+  ListRow,
+  OfflineBanner,
+  Section,
+} from '../../components/ui';
+import { useViewer } from '../../hooks/useViewer';
+import { t } from '../../i18n';
+import { formatLongDate } from '../../i18n/dates';
+import { useGetMembershipQuery } from '../../services/billingEndpoints';
+import { isConnectionError } from '../../services/errors';
+import { BenefitList } from './BenefitList';
+import { listBenefits } from './benefits';
+import { ChangePlanSheet } from './ChangePlanSheet';
+import { PaymentProblemBanner } from './PaymentProblemBanner';
+import { PremiumLayout } from './PremiumLayout';
+import { StoreLinks } from './StoreLinks';
+import { useStoreAccount } from './useStoreAccount';
+
+function describePeriod(
+  premiumUntil: string,
+  subscription?: Subscription | null,
+): string {
+  const date = formatLongDate(subscription?.expiresAt ?? premiumUntil);
+  if (subscription?.state !== 'active') {
+    return t('Active until {{date}}', { date });
+  }
+  const { planId, renewalPlanId } = subscription;
+  if (renewalPlanId === null) {
+    return t('Ends on {{date}} and won’t renew', { date });
+  }
+  return renewalPlanId === planId
+    ? t('Renews on {{date}}', { date })
+    : t('Changes to {{plan}} on {{date}}', {
+        plan: getProductName(renewalPlanId),
+        date,
+      });
+}
+
+/** The Premium screen of a subscriber. */
+export function SubscriptionOverview(): ReactElement {
+  const navigation = useNavigation();
+  const { premiumUntil } = useViewer();
+  const { data: membership, error } = useGetMembershipQuery(undefined, {
+    refetchOnFocus: true,
+    refetchOnMountOrArgChange: true,
+  });
+  const { manageSubscription } = useStoreAccount();
+  const [isChangingPlan, setIsChangingPlan] = useState(false);
+  const subscription = membership?.subscription;
+
+  return (
+    <PremiumLayout subtitle={t('Thank you for supporting Woolgather.')}>
+      <OfflineBanner isUnreachable={isConnectionError(error)} />
+      <PaymentProblemBanner subscription={subscription} />
+      <ListGroup>
+        <ListRow
+          leading={<IconTile icon={CrownSimpleIcon} />}
+          title={
+            subscription ? getProductName(subscription.planId) : t('Premium')
+          }
+          subtitle={
+            premiumUntil
+              ? describePeriod(premiumUntil, subscription)
+              : undefined
+          }
+        />
+        {subscription && (
+          <ListRow
+            icon={ArrowsLeftRightIcon}
+            title={t('Change plan')}
+            onPress={() => setIsChangingPlan(true)}
+          />
+        )}
+        <ListRow
+          icon={StorefrontIcon}
+          title={t('Manage or cancel')}
+          onPress={manageSubscription}
+        />
+        <ListRow
+          icon={ReceiptIcon}
+          title={t('Past purchases')}
+          onPress={() => navigation.navigate('Purchases')}
+        />
+      </ListGroup>
+      <Section title={t('Your benefits')}>
+        <BenefitList benefits={listBenefits()} />
+      </Section>
+      <StoreLinks />
+      {isChangingPlan && subscription && (
+        <ChangePlanSheet
+          subscription={subscription}
+          onClose={() => setIsChangingPlan(false)}
+        />
+      )}
+    </PremiumLayout>
+  );
+}

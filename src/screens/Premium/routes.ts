@@ -1,0 +1,21 @@
+import type { PremiumPrompt } from '../../hooks/usePremiumAction';
+import type { StackRoute } from '../../navigation/types';
+import { PremiumScreen } from './PremiumScreen';
+import { PurchasesScreen } from './PurchasesScreen';
+
+declare module '../../navigation/types' {
+  interface RouteParams {
+    /** With a prompt, the screen closes as soon as Premium starts. */
+    Premium: PremiumPrompt | undefined;
+    Purchases: undefined;
+  }
+}
+
+export const premiumRoutes: StackRoute[] = [
+  {
+    name: 'Premium',
+    component: PremiumScreen,
+    options: { animation: 'slide_from_bottom' },
+  },
+  { name: 'Purchases', component: PurchasesScreen },
+];
