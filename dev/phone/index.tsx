@@ -6,6 +6,8 @@ import { name as appName } from '../../app.json';
 import type { Device } from '../../src/device/device';
 import { createNativeDevice } from '../../src/device/native/createNativeDevice';
 import { createAxiosApi } from '../../src/services/axiosApi';
+import { createLocalBilling } from '../device/localBilling';
+import { showStoreSheet } from './storeSheet';
 
 // The iOS simulator shares the host's loopback; `npm run android` forwards the port with adb.
 const apiUrl = Config.API_URL ?? 'http://localhost:3000';
@@ -13,6 +15,7 @@ const apiUrl = Config.API_URL ?? 'http://localhost:3000';
 const api = createAxiosApi({ baseUrl: apiUrl });
 const device: Device = {
   ...createNativeDevice(apiUrl),
+  billing: createLocalBilling(apiUrl, showStoreSheet),
 };
 
 function Root() {

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { Billing } from './billing';
 import type { Connectivity } from './connectivity';
 import type { FileStore } from './files';
 import type { GradientProps } from './gradient';
@@ -12,6 +13,8 @@ import type { Splash } from './splash';
 
 /** The platform capabilities that an entry point passes to `App`. */
 export interface Device {
+  /** Null in a build that has no store. */
+  billing: Billing | null;
   connectivity: Connectivity;
   files: FileStore;
   haptics: Haptics;

@@ -1,36 +1,15 @@
-import { useCallback, useEffect, useRef } from 'react';
-import { isRouteOpen, navigationRef } from '../navigation/navigationRef';
-import { useAppStore } from '../store/hooks';
-import { selectViewer } from '../store/sessionSlice';
+import { useCallback } from 'react';
+import { useGatedAction } from './useGatedAction';
 
-/**
- * Returns a function that runs `action` at once for a verified viewer. Otherwise it opens Verify, and runs `action`
- * when that screen closes, provided that the viewer confirmed the code.
- */
+/** Returns a function that runs `action` for a verified viewer. Anyone else must confirm a code on Verify first. */
 export function useVerifiedAction(): (action: () => void) => void {
-  const store = useAppStore();
-  const unsubscribeRef = useRef<() => void>(undefined);
-  useEffect(() => () => unsubscribeRef.current?.(), []);
-
+  const runGated = useGatedAction();
   return useCallback(
-    action => {
-      const isVerified = () => selectViewer(store.getState()).verified;
-      if (isVerified()) {
-        action();
-        return;
-      }
-      unsubscribeRef.current?.();
-      navigationRef.navigate('Verify');
-      unsubscribeRef.current = navigationRef.addListener('state', () => {
-        if (isRouteOpen('Verify')) {
-          return;
-        }
-        unsubscribeRef.current?.();
-        if (isVerified()) {
-          action();
-        }
-      });
-    },
-    [store],
+    action =>
+      runGated(
+        { isMet: viewer => viewer.verified, route: { name: 'Verify' } },
+        action,
+      ),
+    [runGated],
   );
 }

@@ -1,5 +1,6 @@
 import { authRoutes } from '../screens/Auth/routes';
 import { photoViewerRoutes } from '../screens/PhotoViewer/routes';
+import { premiumRoutes } from '../screens/Premium/routes';
 import { profileRoutes } from '../screens/Profile/routes';
 import { projectRoutes } from '../screens/Project/routes';
 import { publishRoutes } from '../screens/Publish/routes';
@@ -10,6 +11,7 @@ import type { StackRoute } from './types';
 export const memberRoutes: StackRoute[] = [
   ...authRoutes,
   ...photoViewerRoutes,
+  ...premiumRoutes,
   ...profileRoutes,
   ...projectRoutes,
   ...publishRoutes,

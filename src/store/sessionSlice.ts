@@ -1,10 +1,11 @@
 import {
   createAction,
   createSlice,
+  isRejectedWithValue,
   type PayloadAction,
 } from '@reduxjs/toolkit';
 import type { CurrentUser, Session } from '@woolgather/domain/users/records';
-import type { ApiFailure } from '../services/errors';
+import { getErrorCode, type ApiFailure } from '../services/errors';
 
 export interface SessionState {
   /** `null` in the guest's store. Never changes identity, since each account has its own store. */
@@ -39,6 +40,13 @@ export const sessionSlice = createSlice({
       state.isPushRegistered = true;
     },
   },
+  extraReducers: builder =>
+    // A refusal can be the first sign of a lapse.
+    builder.addMatcher(isRejectedWithValue, (state, { payload }) => {
+      if (state.viewer && getErrorCode(payload) === 'premium_required') {
+        state.viewer.premium = false;
+      }
+    }),
 });
 
 export const { viewerUpdated, pushRegistered } = sessionSlice.actions;

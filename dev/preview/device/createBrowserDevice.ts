@@ -1,4 +1,6 @@
 import type { Device } from '../../../src/device/device';
+import { createLocalBilling } from '../../device/localBilling';
+import { apiUrl } from '../apiUrl';
 import { browserConnectivity } from './airplaneMode';
 import { createBrowserFiles } from './browserFiles';
 import { BrowserGradient } from './BrowserGradient';
@@ -7,11 +9,13 @@ import { browserMediaPicker } from './browserMediaPicker';
 import { BrowserPager } from './BrowserPager';
 import { BrowserRemoteImage } from './BrowserRemoteImage';
 import { browserSharing } from './browserSharing';
+import { showSystemDialog } from './systemDialog';
 
 export async function createBrowserDevice(
   launchPath?: string,
 ): Promise<Device> {
   return {
+    billing: createLocalBilling(apiUrl, showSystemDialog),
     connectivity: browserConnectivity,
     files: await createBrowserFiles(),
     haptics: { trigger: effect => console.debug(`Haptic effect: ${effect}`) },

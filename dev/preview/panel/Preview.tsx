@@ -2,6 +2,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { createLaunchUrl, type LaunchOptions } from '../launchUrl';
 import { DeviceSection } from './DeviceSection';
 import { InboxSection } from './InboxSection';
+import { StoreSection } from './StoreSection';
 import { TestLoginsSection } from './TestLoginsSection';
 
 /** The app runs in a frame so that its window has a phone's dimensions. */
@@ -29,6 +30,7 @@ export function Preview(): ReactElement {
         </header>
         <TestLoginsSection onSignIn={session => launchApp({ session })} />
         <InboxSection />
+        <StoreSection />
         <DeviceSection onRestart={() => launchApp({})} onOpenLink={openLink} />
       </aside>
       <button

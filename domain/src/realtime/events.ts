@@ -3,6 +3,8 @@ import type { ErrorBody } from '../errors.ts';
 
 /** The payload of each event that the server emits. */
 export interface ServerEvents {
+  /** A purchase, renewal, lapse or refund was applied to the member's account. */
+  'billing:changed': { purchaseId: string };
   'message:new': Message;
   'message:deleted': { id: string; threadId: string };
   /** The member's own read mark moved, perhaps on another device. */

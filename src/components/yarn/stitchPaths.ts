@@ -2,9 +2,9 @@ export const STITCH_WIDTH = 10;
 export const STITCH_HEIGHT = 8;
 
 // A stitch is a V of two leaning ellipses. The coordinates are relative to the point of the V.
-const STITCH =
+export const STITCH =
   'm-.4 0a2.3 5.9 -21 0 0 -4.2 -11a2.3 5.9 -21 0 0 4.2 11m.8 0a2.3 5.9 21 0 0 4.2 -11a2.3 5.9 21 0 0 -4.2 11';
-const HIGHLIGHT = 'm-1.9 -3.4l-1.7 -4.4m5.5 4.4l1.7 -4.4';
+export const HIGHLIGHT = 'm-1.9 -3.4l-1.7 -4.4m5.5 4.4l1.7 -4.4';
 
 export interface StitchPaths {
   /** One path for each color, holding all of its stitches. */

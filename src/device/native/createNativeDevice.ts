@@ -12,6 +12,7 @@ import { nativeSharing } from './nativeSharing';
 
 export function createNativeDevice(apiUrl: string): Device {
   return {
+    billing: null,
     connectivity: createNativeConnectivity(apiUrl),
     files: nativeFiles,
     haptics: nativeHaptics,

@@ -1,8 +1,10 @@
 import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
+import { FileTextIcon } from 'phosphor-react-native/src/icons/FileText';
 import { HandHeartIcon } from 'phosphor-react-native/src/icons/HandHeart';
 import { KeyIcon } from 'phosphor-react-native/src/icons/Key';
 import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
 import { SealCheckIcon } from 'phosphor-react-native/src/icons/SealCheck';
+import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
 import type { ReactElement } from 'react';
 import {
   Header,
@@ -14,6 +16,7 @@ import {
 import { useViewer } from '../../hooks/useViewer';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
+import { PremiumSettings } from '../Premium/PremiumSettings';
 import { PreferenceFields } from './PreferenceFields';
 import { SignOutRow } from './SignOutRow';
 
@@ -24,6 +27,7 @@ export function SettingsScreen({
 
   return (
     <ScrollScreen header={<Header title={t('Settings')} />}>
+      <PremiumSettings />
       <Section title={t('Account')}>
         <ListGroup>
           {!viewer.verified && (
@@ -63,6 +67,16 @@ export function SettingsScreen({
             icon={HandHeartIcon}
             title={t('Community guidelines')}
             onPress={() => navigation.navigate('Guidelines')}
+          />
+          <ListRow
+            icon={FileTextIcon}
+            title={t('Terms of use')}
+            onPress={() => navigation.navigate('Terms')}
+          />
+          <ListRow
+            icon={ShieldCheckIcon}
+            title={t('Privacy policy')}
+            onPress={() => navigation.navigate('Privacy')}
           />
         </ListGroup>
       </Section>

@@ -1,6 +1,6 @@
 import type { StackRoute } from '../../navigation/types';
 import { BlockedMembersScreen } from './BlockedMembersScreen';
-import { GuidelinesScreen } from './GuidelinesScreen';
+import { LegalScreen } from './LegalScreen';
 import { SettingsScreen } from './SettingsScreen';
 
 declare module '../../navigation/types' {
@@ -8,6 +8,8 @@ declare module '../../navigation/types' {
     Settings: undefined;
     BlockedMembers: undefined;
     Guidelines: undefined;
+    Terms: undefined;
+    Privacy: undefined;
   }
 }
 
@@ -18,5 +20,7 @@ export const settingsRoutes: StackRoute[] = [
     component: BlockedMembersScreen,
     path: 'settings/blocked',
   },
-  { name: 'Guidelines', component: GuidelinesScreen, path: 'guidelines' },
+  { name: 'Guidelines', component: LegalScreen, path: 'guidelines' },
+  { name: 'Terms', component: LegalScreen, path: 'terms' },
+  { name: 'Privacy', component: LegalScreen, path: 'privacy' },
 ];
