@@ -1,7 +1,11 @@
 CREATE TYPE "public"."code_purpose" AS ENUM('verify', 'reset');--> statement-breakpoint
 CREATE TYPE "public"."subscription_state" AS ENUM('active', 'grace', 'on_hold', 'expired', 'revoked');--> statement-breakpoint
 CREATE TYPE "public"."thread_kind" AS ENUM('conversation', 'kal');--> statement-breakpoint
+CREATE TYPE "public"."engagement_target_type" AS ENUM('project', 'video');--> statement-breakpoint
 CREATE TYPE "public"."upload_kind" AS ENUM('photo', 'clip', 'video');--> statement-breakpoint
+CREATE TYPE "public"."craft" AS ENUM('knit', 'crochet');--> statement-breakpoint
+CREATE TYPE "public"."difficulty" AS ENUM('beginner', 'easy', 'intermediate', 'advanced');--> statement-breakpoint
+CREATE TYPE "public"."project_status" AS ENUM('published', 'hidden');--> statement-breakpoint
 CREATE TYPE "public"."yarn_weight" AS ENUM('lace', 'fingering', 'sport', 'dk', 'worsted', 'aran', 'bulky', 'super_bulky');--> statement-breakpoint
 CREATE TYPE "public"."user_role" AS ENUM('member', 'moderator');--> statement-breakpoint
 CREATE TYPE "public"."ledger_reason" AS ENUM('purchase', 'gift', 'refund', 'refund_reversal');--> statement-breakpoint
@@ -92,6 +96,37 @@ CREATE TABLE "rate_limits" (
 	"key_hash" text PRIMARY KEY NOT NULL,
 	"count" integer NOT NULL,
 	"reset_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "comment_receipts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "comments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"author_id" uuid NOT NULL,
+	"target_id" uuid NOT NULL,
+	"target_type" "engagement_target_type" NOT NULL,
+	"hidden" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"body" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "likes" (
+	"user_id" uuid NOT NULL,
+	"target_id" uuid NOT NULL,
+	"target_type" "engagement_target_type" NOT NULL,
+	CONSTRAINT "likes_target_id_target_type_user_id_pk" PRIMARY KEY("target_id","target_type","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "project_search" (
+	"project_id" uuid PRIMARY KEY NOT NULL,
+	"palette_labs" double precision[] NOT NULL,
+	"keys" integer[] NOT NULL,
+	"fibers" text[] NOT NULL,
+	"words" "tsvector" NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "kals" (
@@ -203,6 +238,64 @@ CREATE TABLE "sign_in_attempts" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "project_photos" (
+	"project_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"key" text NOT NULL,
+	CONSTRAINT "project_photos_project_id_position_pk" PRIMARY KEY("project_id","position")
+);
+--> statement-breakpoint
+CREATE TABLE "project_yarns" (
+	"project_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"weight" "yarn_weight" NOT NULL,
+	"yards_needed" double precision NOT NULL,
+	"stash_yarn_id" uuid,
+	"color_hex" text NOT NULL,
+	"color_name" text DEFAULT '' NOT NULL,
+	"name" text DEFAULT '' NOT NULL,
+	"fiber" jsonb NOT NULL,
+	CONSTRAINT "project_yarns_project_id_position_pk" PRIMARY KEY("project_id","position"),
+	CONSTRAINT "project_yarns_yards_needed" CHECK ("project_yarns"."yards_needed" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "projects" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"curated_score" bigint GENERATED ALWAYS AS ((
+  extract(epoch from created_at at time zone 'UTC') * 1000
+  + least(28800000 * ln(1 + engagement_count) / ln(2), 345600000)
+  + case when featured then 259200000 else 0 end
+)::bigint) STORED NOT NULL,
+	"needle_mm" double precision NOT NULL,
+	"total_yards" double precision NOT NULL,
+	"craft" "craft" NOT NULL,
+	"difficulty" "difficulty" NOT NULL,
+	"yarn_weight" "yarn_weight" NOT NULL,
+	"status" "project_status" DEFAULT 'published' NOT NULL,
+	"like_count" integer DEFAULT 0 NOT NULL,
+	"comment_count" integer DEFAULT 0 NOT NULL,
+	"engagement_count" integer DEFAULT 0 NOT NULL,
+	"cover_width" integer NOT NULL,
+	"cover_height" integer NOT NULL,
+	"cover_key" text NOT NULL,
+	"featured" boolean DEFAULT false NOT NULL,
+	"title" text NOT NULL,
+	"palette" jsonb NOT NULL,
+	"pattern_name" text DEFAULT '' NOT NULL,
+	"pattern_designer" text DEFAULT '' NOT NULL,
+	"pattern_url" text DEFAULT '' NOT NULL,
+	"pattern_notes" text DEFAULT '' NOT NULL,
+	CONSTRAINT "projects_counters" CHECK (least("projects"."like_count", "projects"."comment_count", "projects"."engagement_count") >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "publish_receipts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "push_tokens" (
 	"token" text PRIMARY KEY NOT NULL,
 	"session_id" uuid NOT NULL,
@@ -282,6 +375,10 @@ ALTER TABLE "thread_members" ADD CONSTRAINT "thread_members_user_id_users_id_fk"
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_id_threads_id_fk" FOREIGN KEY ("id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_starter_id_users_id_fk" FOREIGN KEY ("starter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_recipient_id_users_id_fk" FOREIGN KEY ("recipient_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comment_receipts" ADD CONSTRAINT "comment_receipts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "likes" ADD CONSTRAINT "likes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "project_search" ADD CONSTRAINT "project_search_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "kals" ADD CONSTRAINT "kals_host_id_users_id_fk" FOREIGN KEY ("host_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "kal_members" ADD CONSTRAINT "kal_members_kal_id_kals_id_fk" FOREIGN KEY ("kal_id") REFERENCES "public"."kals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "kal_members" ADD CONSTRAINT "kal_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -296,6 +393,11 @@ ALTER TABLE "milestones" ADD CONSTRAINT "milestones_user_id_users_id_fk" FOREIGN
 ALTER TABLE "kal_steps" ADD CONSTRAINT "kal_steps_kal_id_kals_id_fk" FOREIGN KEY ("kal_id") REFERENCES "public"."kals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "platform_identities" ADD CONSTRAINT "platform_identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "project_photos" ADD CONSTRAINT "project_photos_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "project_photos" ADD CONSTRAINT "project_photos_key_uploads_key_fk" FOREIGN KEY ("key") REFERENCES "public"."uploads"("key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "project_yarns" ADD CONSTRAINT "project_yarns_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "projects" ADD CONSTRAINT "projects_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "publish_receipts" ADD CONSTRAINT "publish_receipts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stash_yarns" ADD CONSTRAINT "stash_yarns_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -313,6 +415,11 @@ CREATE INDEX "thread_members_user_index" ON "thread_members" USING btree ("user_
 CREATE UNIQUE INDEX "conversations_pair_index" ON "conversations" USING btree (least("starter_id", "recipient_id"),greatest("starter_id", "recipient_id"));--> statement-breakpoint
 CREATE INDEX "conversations_starter_index" ON "conversations" USING btree ("starter_id","recipient_id");--> statement-breakpoint
 CREATE INDEX "conversations_recipient_index" ON "conversations" USING btree ("recipient_id");--> statement-breakpoint
+CREATE INDEX "comment_receipts_user_index" ON "comment_receipts" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "comments_target_index" ON "comments" USING btree ("target_id","target_type","created_at","id");--> statement-breakpoint
+CREATE INDEX "comments_author_index" ON "comments" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "likes_user_index" ON "likes" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "project_search_index" ON "project_search" USING gin ("keys","fibers","words") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "kals_created_index" ON "kals" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "kals_host_index" ON "kals" USING btree ("host_id","created_at");--> statement-breakpoint
 CREATE INDEX "kals_project_index" ON "kals" USING btree ("project_id");--> statement-breakpoint
@@ -333,6 +440,11 @@ CREATE INDEX "uploads_owner_index" ON "uploads" USING btree ("owner_id");--> sta
 CREATE INDEX "uploads_check_index" ON "uploads" USING btree ("check_at");--> statement-breakpoint
 CREATE INDEX "sign_in_attempts_code_index" ON "sign_in_attempts" USING btree ("code_hash");--> statement-breakpoint
 CREATE INDEX "sign_in_attempts_nonce_index" ON "sign_in_attempts" USING btree ("nonce");--> statement-breakpoint
+CREATE INDEX "project_photos_key_index" ON "project_photos" USING btree ("key");--> statement-breakpoint
+CREATE INDEX "projects_curated_index" ON "projects" USING btree ("curated_score","id") WHERE "projects"."status" = 'published';--> statement-breakpoint
+CREATE INDEX "projects_newest_index" ON "projects" USING btree ("created_at","id") WHERE "projects"."status" = 'published';--> statement-breakpoint
+CREATE INDEX "projects_owner_index" ON "projects" USING btree ("owner_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "publish_receipts_user_index" ON "publish_receipts" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "stash_yarns_owner_index" ON "stash_yarns" USING btree ("owner_id","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_username_index" ON "users" USING btree (lower("username"));--> statement-breakpoint
 CREATE INDEX "users_inactive_index" ON "users" USING btree ("id") WHERE "users"."suspended" or "users"."deleted_at" is not null;--> statement-breakpoint

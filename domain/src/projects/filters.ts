@@ -91,3 +91,11 @@ export const ADVANCED_FILTER_NAMES = Object.keys(
 export function hasAdvancedFilters(filters: ProjectFilters): boolean {
   return ADVANCED_FILTER_NAMES.some(name => filters[name] !== undefined);
 }
+
+const FILTER_NAMES = Object.keys(
+  projectFilterFields,
+) as (keyof ProjectFilters)[];
+
+export function hasFilters(filters: ProjectFilters): boolean {
+  return FILTER_NAMES.some(name => filters[name] !== undefined);
+}

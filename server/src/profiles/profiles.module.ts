@@ -1,6 +1,11 @@
 import { Module } from '@nestjs/common';
+import { MediaModule } from '../media/media.module.ts';
 import { ProfilesController } from './profiles.controller.ts';
 import { ProfilesService } from './profiles.service.ts';
 
-@Module({ controllers: [ProfilesController], providers: [ProfilesService] })
+@Module({
+  imports: [MediaModule],
+  controllers: [ProfilesController],
+  providers: [ProfilesService],
+})
 export class ProfilesModule {}

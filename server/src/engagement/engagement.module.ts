@@ -1,0 +1,14 @@
+import { Module } from '@nestjs/common';
+import { CommentsController } from './comments.controller.ts';
+import { CommentsService } from './comments.service.ts';
+import { EngagementTargets } from './engagement-targets.ts';
+import { LikesService } from './likes.service.ts';
+
+const services = [EngagementTargets, LikesService, CommentsService];
+
+@Module({
+  controllers: [CommentsController],
+  providers: services,
+  exports: services,
+})
+export class EngagementModule {}

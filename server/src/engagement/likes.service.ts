@@ -1,0 +1,80 @@
+import { Injectable } from '@nestjs/common';
+import type { LikeState } from '@woolgather/domain/engagement/records';
+import type { EngagementTarget } from '@woolgather/domain/engagement/targets';
+import { and, eq } from 'drizzle-orm';
+import type { Viewer } from '../access/viewer.ts';
+import { Database } from '../core/database/database.ts';
+import { runTransaction } from '../core/database/transactions.ts';
+import { EventBus } from '../core/event-bus.ts';
+import { EngagementTargets } from './engagement-targets.ts';
+import { LikeAddedEvent, LikeRemovedEvent } from './engagement.events.ts';
+import { hasTarget } from './engagement.queries.ts';
+import { likes } from './engagement.table.ts';
+
+@Injectable()
+export class LikesService {
+  constructor(
+    private readonly database: Database,
+    private readonly events: EventBus,
+    private readonly targets: EngagementTargets,
+  ) {}
+
+  addLike(
+    { id: userId }: Viewer,
+    target: EngagementTarget,
+  ): Promise<LikeState> {
+    return runTransaction(this.database, async transaction => {
+      await this.targets.assertVisible(transaction, userId, target);
+      const { likeCount, ...ownedTarget } = await this.targets.lockTarget(
+        transaction,
+        target,
+      );
+      const { rowCount } = await transaction
+        .insert(likes)
+        .values({ userId, targetType: target.type, targetId: target.id })
+        .onConflictDoNothing();
+      if (rowCount === 0) {
+        return { liked: true, likeCount };
+      }
+      await this.targets.changeCounter(transaction, ownedTarget, {
+        counterName: 'likeCount',
+        userId,
+        change: 1,
+      });
+      await this.events.emit(
+        transaction,
+        new LikeAddedEvent(ownedTarget, userId),
+      );
+      return { liked: true, likeCount: likeCount + 1 };
+    });
+  }
+
+  removeLike(
+    { id: userId }: Viewer,
+    target: EngagementTarget,
+  ): Promise<LikeState> {
+    return runTransaction(this.database, async transaction => {
+      await this.targets.assertVisible(transaction, userId, target);
+      const { likeCount, ...ownedTarget } = await this.targets.lockTarget(
+        transaction,
+        target,
+      );
+      const { rowCount } = await transaction
+        .delete(likes)
+        .where(and(hasTarget(likes, target), eq(likes.userId, userId)));
+      if (rowCount === 0) {
+        return { liked: false, likeCount };
+      }
+      await this.targets.changeCounter(transaction, ownedTarget, {
+        counterName: 'likeCount',
+        userId,
+        change: -1,
+      });
+      await this.events.emit(
+        transaction,
+        new LikeRemovedEvent(ownedTarget, userId),
+      );
+      return { liked: false, likeCount: likeCount - 1 };
+    });
+  }
+}

@@ -1,0 +1,89 @@
+import { Injectable } from '@nestjs/common';
+import type { Project, ProjectYarn } from '@woolgather/domain/projects/records';
+import { and, eq, sql } from 'drizzle-orm';
+import { isContentVisibleOrOwn } from '../blocks/content-visibility.ts';
+import { Database } from '../core/database/database.ts';
+import { NotFoundError } from '../core/errors.ts';
+import { MediaUrls } from '../core/media-urls.ts';
+import { selectVisibleCommentCount } from '../engagement/engagement.queries.ts';
+import { toPhoto, type StoredPhoto } from '../media/media-keys.ts';
+import { uploads } from '../media/uploads.table.ts';
+import { users } from '../users/users.table.ts';
+import {
+  getProjectSummaryColumns,
+  toProjectSummary,
+} from './projects.queries.ts';
+import { projectPhotos, projects, projectYarns } from './projects.table.ts';
+
+export class ProjectNotFoundError extends NotFoundError {
+  constructor() {
+    super('This project isn’t available');
+  }
+}
+
+function prepareProjectQuery(database: Database) {
+  const viewerId = sql.placeholder('viewerId');
+  return database
+    .select({
+      ...getProjectSummaryColumns(viewerId),
+      commentCount: selectVisibleCommentCount(viewerId, {
+        type: 'project',
+        id: projects.id,
+      }),
+      patternNotes: projects.patternNotes,
+      patternName: projects.patternName,
+      patternDesigner: projects.patternDesigner,
+      patternUrl: projects.patternUrl,
+      photos: sql<StoredPhoto[]>`to_json(array(
+        select json_build_object('key', ${uploads.key}, 'width', ${uploads.width}, 'height', ${uploads.height})
+        from ${projectPhotos} join ${uploads} on ${uploads.key} = ${projectPhotos.key}
+        where ${projectPhotos.projectId} = ${projects.id}
+        order by ${projectPhotos.position}))`,
+      yarns: sql<ProjectYarn[]>`to_json(array(
+        select json_build_object(
+          'weight', ${projectYarns.weight},
+          'colorHex', ${projectYarns.colorHex},
+          'fiber', ${projectYarns.fiber},
+          'yardsNeeded', ${projectYarns.yardsNeeded},
+          'name', ${projectYarns.name},
+          'colorName', ${projectYarns.colorName},
+          'stashYarnId', case when ${projects.ownerId} = ${viewerId} then ${projectYarns.stashYarnId} end)
+        from ${projectYarns}
+        where ${projectYarns.projectId} = ${projects.id}
+        order by ${projectYarns.position}))`,
+    })
+    .from(projects)
+    .innerJoin(users, eq(users.id, projects.ownerId))
+    .where(
+      and(
+        eq(projects.id, sql.placeholder('projectId')),
+        isContentVisibleOrOwn(viewerId, projects),
+      ),
+    )
+    .prepare('project_detail');
+}
+
+@Injectable()
+export class ProjectReader {
+  private readonly projectQuery: ReturnType<typeof prepareProjectQuery>;
+
+  constructor(
+    database: Database,
+    private readonly mediaUrls: MediaUrls,
+  ) {
+    this.projectQuery = prepareProjectQuery(database);
+  }
+
+  /** Takes its own connection, so call it outside a transaction. */
+  async getProject(viewerId: string, projectId: string): Promise<Project> {
+    const [row] = await this.projectQuery.execute({ viewerId, projectId });
+    if (!row) {
+      throw new ProjectNotFoundError();
+    }
+    return {
+      ...row,
+      ...toProjectSummary(row, this.mediaUrls),
+      photos: row.photos.map(photo => toPhoto(photo, this.mediaUrls)),
+    };
+  }
+}

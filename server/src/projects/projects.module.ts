@@ -1,0 +1,23 @@
+import { Module } from '@nestjs/common';
+import { EngagementTargets } from '../engagement/engagement-targets.ts';
+import { EngagementModule } from '../engagement/engagement.module.ts';
+import { MediaModule } from '../media/media.module.ts';
+import { ProjectReader } from './project-reader.ts';
+import {
+  ProjectEngagementController,
+  ProjectsController,
+} from './projects.controller.ts';
+import { ProjectsService } from './projects.service.ts';
+import { projects } from './projects.table.ts';
+
+@Module({
+  imports: [EngagementModule, MediaModule],
+  controllers: [ProjectsController, ProjectEngagementController],
+  providers: [ProjectsService, ProjectReader],
+  exports: [ProjectReader],
+})
+export class ProjectsModule {
+  constructor(engagementTargets: EngagementTargets) {
+    engagementTargets.registerTable('project', projects);
+  }
+}

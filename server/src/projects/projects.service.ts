@@ -1,0 +1,195 @@
+import { randomUUID } from 'node:crypto';
+import { Injectable } from '@nestjs/common';
+import { RATE_LIMITS } from '@woolgather/domain/limits';
+import { getNeedleError } from '@woolgather/domain/projects/needles';
+import type { Project } from '@woolgather/domain/projects/records';
+import type {
+  CreateProjectRequest,
+  UpdateProjectRequest,
+} from '@woolgather/domain/projects/requests';
+import { and, eq } from 'drizzle-orm';
+import type { Viewer } from '../access/viewer.ts';
+import { isContentVisibleOrOwn } from '../blocks/content-visibility.ts';
+import { Clock } from '../core/clock.ts';
+import { Database, type Transaction } from '../core/database/database.ts';
+import { runTransaction } from '../core/database/transactions.ts';
+import { ForbiddenError, InvalidInputError } from '../core/errors.ts';
+import { EventBus } from '../core/event-bus.ts';
+import { recordCreate } from '../core/rate-limits/create-receipts.ts';
+import { deleteEngagement } from '../engagement/engagement.queries.ts';
+import type { StoredPhoto } from '../media/media-keys.ts';
+import { UploadsService } from '../media/uploads.service.ts';
+import { deductFromStash } from '../stash/stash-deduction.ts';
+import { users } from '../users/users.table.ts';
+import {
+  deletePhotos,
+  deleteYarns,
+  getCoverColumns,
+  getYarnColumns,
+  insertPhotos,
+  insertYarns,
+  listYarns,
+} from './project-contents.ts';
+import { ProjectNotFoundError, ProjectReader } from './project-reader.ts';
+import { ProjectSavedEvent } from './projects.events.ts';
+import {
+  projects,
+  publishReceipts,
+  type ProjectRow,
+} from './projects.table.ts';
+
+async function lockOwnProject(
+  transaction: Transaction,
+  viewer: Viewer,
+  projectId: string,
+): Promise<ProjectRow> {
+  const [row] = await transaction
+    .select({ project: projects })
+    .from(projects)
+    .innerJoin(users, eq(users.id, projects.ownerId))
+    .where(
+      and(
+        eq(projects.id, projectId),
+        isContentVisibleOrOwn(viewer.id, projects),
+      ),
+    )
+    .for('no key update', { of: projects });
+  if (!row) {
+    throw new ProjectNotFoundError();
+  }
+  if (row.project.ownerId !== viewer.id) {
+    throw new ForbiddenError('Only its maker can change a project');
+  }
+  return row.project;
+}
+
+@Injectable()
+export class ProjectsService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly events: EventBus,
+    private readonly uploads: UploadsService,
+    private readonly reader: ProjectReader,
+  ) {}
+
+  /** A retry returns the first project, or 404 if that was deleted. */
+  async publishProject(
+    viewer: Viewer,
+    request: CreateProjectRequest,
+  ): Promise<Project> {
+    const {
+      id = randomUUID(),
+      photoUrls,
+      yarns,
+      deductFromStash: shouldDeduct,
+      ...details
+    } = request;
+    await runTransaction(this.database, async transaction => {
+      const createdAt = this.clock.now();
+      const { isRetry } = await recordCreate(
+        transaction,
+        publishReceipts,
+        RATE_LIMITS.publishes,
+        { id, userId: viewer.id, createdAt },
+      );
+      if (isRetry) {
+        return;
+      }
+      const photos = await this.getOwnPhotos(transaction, viewer, photoUrls);
+      const [project] = await transaction
+        .insert(projects)
+        .values({
+          ...details,
+          ...getCoverColumns(photos),
+          ...getYarnColumns(yarns),
+          id,
+          ownerId: viewer.id,
+          createdAt,
+        })
+        .returning();
+      await insertPhotos(transaction, id, photos);
+      await insertYarns(transaction, id, yarns);
+      if (shouldDeduct) {
+        await deductFromStash(transaction, viewer.id, yarns, createdAt);
+      }
+      await this.events.emit(
+        transaction,
+        new ProjectSavedEvent(project, yarns),
+      );
+    });
+    return this.reader.getProject(viewer.id, id);
+  }
+
+  async updateProject(
+    viewer: Viewer,
+    id: string,
+    { photoUrls, yarns, ...details }: UpdateProjectRequest,
+  ): Promise<Project> {
+    await runTransaction(this.database, async transaction => {
+      const { craft, needleMm } = {
+        ...(await lockOwnProject(transaction, viewer, id)),
+        ...details,
+      };
+      const needleError = getNeedleError(craft, needleMm);
+      if (needleError) {
+        throw new InvalidInputError({ needleMm: needleError });
+      }
+      const photos =
+        photoUrls && (await this.getOwnPhotos(transaction, viewer, photoUrls));
+      if (photos) {
+        await this.releasePhotos(transaction, id);
+        await insertPhotos(transaction, id, photos);
+      }
+      if (yarns) {
+        await deleteYarns(transaction, id);
+        await insertYarns(transaction, id, yarns);
+      }
+      const currentYarns = yarns ?? (await listYarns(transaction, id));
+      const [project] = await transaction
+        .update(projects)
+        .set({
+          ...details,
+          ...(photos && getCoverColumns(photos)),
+          ...getYarnColumns(currentYarns),
+        })
+        .where(eq(projects.id, id))
+        .returning();
+      await this.events.emit(
+        transaction,
+        new ProjectSavedEvent(project, currentYarns),
+      );
+    });
+    return this.reader.getProject(viewer.id, id);
+  }
+
+  deleteProject(viewer: Viewer, id: string): Promise<void> {
+    return runTransaction(this.database, async transaction => {
+      await lockOwnProject(transaction, viewer, id);
+      await this.releasePhotos(transaction, id);
+      await transaction.delete(projects).where(eq(projects.id, id));
+      await deleteEngagement(transaction, { type: 'project', id });
+    });
+  }
+
+  private getOwnPhotos(
+    transaction: Transaction,
+    viewer: Viewer,
+    photoUrls: string[],
+  ): Promise<StoredPhoto[]> {
+    const urlsByField = Object.fromEntries(
+      photoUrls.map((url, index) => [`photoUrls.${index}`, url]),
+    );
+    return this.uploads.getOwnUploads(transaction, viewer.id, urlsByField);
+  }
+
+  private async releasePhotos(
+    transaction: Transaction,
+    projectId: string,
+  ): Promise<void> {
+    await this.uploads.releaseUploads(
+      transaction,
+      await deletePhotos(transaction, projectId),
+    );
+  }
+}

@@ -1,0 +1,140 @@
+import { CRAFTS } from '@woolgather/domain/projects/crafts';
+import {
+  ENGAGEMENT_DOUBLING_BONUS_MS,
+  FEATURED_BONUS_MS,
+  MAX_ENGAGEMENT_BONUS_MS,
+} from '@woolgather/domain/projects/curated-score';
+import { DIFFICULTIES } from '@woolgather/domain/projects/difficulties';
+import { PROJECT_STATUSES } from '@woolgather/domain/projects/records';
+import type { FiberContent } from '@woolgather/domain/yarn/fiber';
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  boolean,
+  check,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { isPublished } from '../blocks/content-visibility.ts';
+import { defineTimestamp } from '../core/database/columns.ts';
+import { defineEngagementCounters } from '../engagement/engagement.table.ts';
+import { defineUploadKey } from '../media/uploads.table.ts';
+import { yarnWeight } from '../stash/stash.table.ts';
+import { users } from '../users/users.table.ts';
+
+export const projectCraft = pgEnum('craft', CRAFTS);
+export const projectDifficulty = pgEnum('difficulty', DIFFICULTIES);
+export const projectStatus = pgEnum('project_status', PROJECT_STATUSES);
+
+const CURATED_SCORE = sql.raw(`(
+  extract(epoch from created_at at time zone 'UTC') * 1000
+  + least(${ENGAGEMENT_DOUBLING_BONUS_MS} * ln(1 + engagement_count) / ln(2), ${MAX_ENGAGEMENT_BONUS_MS})
+  + case when featured then ${FEATURED_BONUS_MS} else 0 end
+)::bigint`);
+
+export const projects = pgTable(
+  'projects',
+  {
+    id: uuid().primaryKey(),
+    ownerId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    createdAt: defineTimestamp().notNull(),
+    curatedScore: bigint({ mode: 'number' })
+      .notNull()
+      .generatedAlwaysAs(CURATED_SCORE),
+    needleMm: doublePrecision().notNull(),
+    totalYards: doublePrecision().notNull(),
+    craft: projectCraft().notNull(),
+    difficulty: projectDifficulty().notNull(),
+    yarnWeight: yarnWeight().notNull(),
+    status: projectStatus().notNull().default('published'),
+    ...defineEngagementCounters(),
+    // The cover repeats the first photo, so that a list needs no join.
+    coverWidth: integer().notNull(),
+    coverHeight: integer().notNull(),
+    coverKey: text().notNull(),
+    featured: boolean().notNull().default(false),
+    title: text().notNull(),
+    palette: jsonb().$type<string[]>().notNull(),
+    patternName: text().notNull().default(''),
+    patternDesigner: text().notNull().default(''),
+    patternUrl: text().notNull().default(''),
+    patternNotes: text().notNull().default(''),
+  },
+  table => [
+    index('projects_curated_index')
+      .on(table.curatedScore, table.id)
+      .where(isPublished(table)),
+    index('projects_newest_index')
+      .on(table.createdAt, table.id)
+      .where(isPublished(table)),
+    index('projects_owner_index').on(table.ownerId, table.createdAt, table.id),
+    check(
+      'projects_counters',
+      sql`least(${table.likeCount}, ${table.commentCount}, ${table.engagementCount}) >= 0`,
+    ),
+  ],
+);
+
+export type ProjectRow = typeof projects.$inferSelect;
+
+export const projectPhotos = pgTable(
+  'project_photos',
+  {
+    projectId: uuid()
+      .notNull()
+      .references(() => projects.id, { onDelete: 'cascade' }),
+    position: integer().notNull(),
+    key: defineUploadKey().notNull(),
+  },
+  table => [
+    primaryKey({ columns: [table.projectId, table.position] }),
+    index('project_photos_key_index').on(table.key),
+  ],
+);
+
+export const projectYarns = pgTable(
+  'project_yarns',
+  {
+    projectId: uuid()
+      .notNull()
+      .references(() => projects.id, { onDelete: 'cascade' }),
+    position: integer().notNull(),
+    weight: yarnWeight().notNull(),
+    yardsNeeded: doublePrecision().notNull(),
+    /** Not a foreign key: deleting a stash yarn never changes a project. */
+    stashYarnId: uuid(),
+    colorHex: text().notNull(),
+    colorName: text().notNull().default(''),
+    name: text().notNull().default(''),
+    fiber: jsonb().$type<FiberContent>().notNull(),
+  },
+  table => [
+    primaryKey({ columns: [table.projectId, table.position] }),
+    check('project_yarns_yards_needed', sql`${table.yardsNeeded} > 0`),
+  ],
+);
+
+export type ProjectYarnRow = typeof projectYarns.$inferSelect;
+
+export const publishReceipts = pgTable(
+  'publish_receipts',
+  {
+    id: uuid().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    createdAt: defineTimestamp().notNull(),
+  },
+  table => [
+    index('publish_receipts_user_index').on(table.userId, table.createdAt),
+  ],
+);
