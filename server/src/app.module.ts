@@ -6,10 +6,12 @@ import { BlocksModule } from './blocks/blocks.module.ts';
 import { ChatModule } from './chat/chat.module.ts';
 import { ConversationsModule } from './conversations/conversations.module.ts';
 import { CoreModule } from './core/core.module.ts';
+import { FeedModule } from './feed/feed.module.ts';
 import { HealthController } from './health.controller.ts';
 import { PlatformAuthModule } from './platform-auth/platform-auth.module.ts';
 import { MediaModule } from './media/media.module.ts';
 import { ProfilesModule } from './profiles/profiles.module.ts';
+import { ProjectsModule } from './projects/projects.module.ts';
 import { PushModule } from './push/push.module.ts';
 
 @Module({
@@ -20,6 +22,8 @@ import { PushModule } from './push/push.module.ts';
     MediaModule,
     PushModule,
     AuthModule,
+    ProjectsModule,
+    FeedModule,
     PlatformAuthModule,
     ChatModule,
     ConversationsModule,
