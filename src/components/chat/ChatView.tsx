@@ -1,0 +1,135 @@
+import { useNavigation } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import type { ThreadReference } from '@woolgather/domain/chat/threads';
+import { ChatsCircleIcon } from 'phosphor-react-native/src/icons/ChatsCircle';
+import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
+import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { useViewer } from '../../hooks/useViewer';
+import { t } from '../../i18n';
+import { useAppSelector } from '../../store/hooks';
+import {
+  Banner,
+  Column,
+  EmptyState,
+  ErrorState,
+  OfflineBanner,
+  Skeleton,
+  SkeletonGroup,
+} from '../ui';
+import { buildChatRows, type ChatRow } from './chatRows';
+import { MessageComposer } from './MessageComposer';
+import { MessageList } from './MessageList';
+import { useChatHistory, type ChatHistory } from './useChatHistory';
+
+interface ChatViewProps {
+  thread: ThreadReference;
+  /** Offers Delete on other members' messages too. */
+  canDeleteAny?: boolean;
+  /** Replaces the composer. */
+  readOnlyNotice?: ReactNode;
+}
+
+function ChatPlaceholder({ history }: { history: ChatHistory }): ReactElement {
+  if (history.items) {
+    return (
+      <EmptyState
+        icon={ChatsCircleIcon}
+        title={t('No messages yet')}
+        message={t('Say hello, or share what you’re making.')}
+      />
+    );
+  }
+  if (history.error) {
+    return <ErrorState error={history.error} onRetry={history.refresh} />;
+  }
+  return (
+    <Column className="grow justify-end p-4">
+      <SkeletonGroup className="gap-3">
+        <Skeleton className="h-11 w-1/2" />
+        <Skeleton className="h-16 w-2/3 self-end" />
+        <Skeleton className="h-11 w-3/5" />
+      </SkeletonGroup>
+    </Column>
+  );
+}
+
+function VerifyNotice(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Banner
+      icon={LockSimpleIcon}
+      title={t('Verify your account to join the chat')}
+      action={{
+        label: t('Verify'),
+        onPress: () => navigation.navigate('Verify'),
+      }}
+    />
+  );
+}
+
+function ThreadChat({
+  thread,
+  canDeleteAny = false,
+  readOnlyNotice,
+}: ChatViewProps): ReactElement {
+  const { id: viewerId, verified } = useViewer();
+  const bottomInset = useBottomInset();
+  const listRef = useRef<FlashListRef<ChatRow>>(null);
+  const history = useChatHistory(thread);
+  const { items, firstUnreadId } = history;
+  const outbox = useAppSelector(
+    state =>
+      state.outbox.messages.filter(message => message.thread.id === thread.id),
+    shallowEqual,
+  );
+  const rows = useMemo(
+    () =>
+      buildChatRows({ history: items ?? [], outbox, viewerId, firstUnreadId }),
+    [items, outbox, viewerId, firstUnreadId],
+  );
+  const composer = verified ? (
+    <MessageComposer
+      thread={thread}
+      onSend={() => listRef.current?.scrollToEnd({ animated: false })}
+    />
+  ) : (
+    <VerifyNotice />
+  );
+
+  return (
+    <View className="flex-1">
+      {rows.length > 0 ? (
+        <MessageList
+          // The position is chosen on mount, and the saved copy can be far behind the server's history.
+          key={history.isOfflineCopy ? 'offline' : 'server'}
+          listRef={listRef}
+          rows={rows}
+          history={history}
+          isGroupChat={thread.kind === 'kal'}
+          canDeleteAny={canDeleteAny}
+        />
+      ) : (
+        <ScrollView contentContainerClassName="grow">
+          <ChatPlaceholder history={history} />
+        </ScrollView>
+      )}
+      <View
+        className="border-t border-line"
+        style={{ paddingBottom: bottomInset }}
+      >
+        <Column className="gap-2 px-4 py-2">
+          <OfflineBanner />
+          {readOnlyNotice || composer}
+        </Column>
+      </View>
+    </View>
+  );
+}
+
+/** A thread's history and composer. It must reach the bottom of a `Screen`, which lifts it above the keyboard. */
+export function ChatView(props: ChatViewProps): ReactElement {
+  return <ThreadChat key={props.thread.id} {...props} />;
+}

@@ -1,0 +1,157 @@
+import { useNavigation } from '@react-navigation/native';
+import type { UserSummary } from '@woolgather/domain/users/records';
+import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { t } from '../../i18n';
+import { formatRelativeDay, formatTime } from '../../i18n/dates';
+import { useAppDispatch } from '../../store/hooks';
+import { outboxMessageQueued } from '../../store/outboxSlice';
+import { Avatar, Icon, Text, Touchable } from '../ui';
+import type { ChatMessage, ChatRow } from './chatRows';
+
+function Separator({
+  label,
+  isAccented = false,
+}: {
+  label: string;
+  isAccented?: boolean;
+}): ReactElement {
+  const lineClass = `h-px flex-1 ${isAccented ? 'bg-accent' : 'bg-line'}`;
+  return (
+    <View className="flex-row items-center gap-3 pb-1 pt-4">
+      <View className={lineClass} />
+      <Text
+        variant="micro"
+        weight="semibold"
+        tone={isAccented ? 'accent' : 'soft'}
+      >
+        {label}
+      </Text>
+      <View className={lineClass} />
+    </View>
+  );
+}
+
+function SenderLink({ sender }: { sender: UserSummary }): ReactElement {
+  const navigation = useNavigation();
+  const { username } = sender;
+  return (
+    <Touchable
+      aria-label={t('Open {{username}}’s profile', { username })}
+      className="h-touch w-touch"
+      onPress={() => navigation.navigate('Profile', { username })}
+    >
+      <Avatar user={sender} size={36} />
+    </Touchable>
+  );
+}
+
+function getCaption({ message, endsGroup }: ChatRow): string | undefined {
+  switch (message.status) {
+    case 'sending':
+      return t('Sending…');
+    case 'failed':
+      return message.errorMessage
+        ? t('Failed to send: {{reason}} · Tap to retry', {
+            reason: message.errorMessage,
+          })
+        : t('Failed to send · Tap to retry');
+    case 'sent':
+      if (message.hidden) {
+        return t('Under review · Only you can see this');
+      }
+      return endsGroup ? formatTime(message.createdAt) : undefined;
+  }
+}
+
+function getBubbleClass({ message, isOwn }: ChatRow): string {
+  if (message.status !== 'sent') {
+    return `bg-well ${message.status === 'failed' ? 'border-danger' : 'border-line'}`;
+  }
+  return isOwn ? 'border-ink bg-ink' : 'border-line bg-card';
+}
+
+interface MessageRowProps {
+  row: ChatRow;
+  /** Whether others' messages carry a name and an avatar. */
+  isGroupChat: boolean;
+  onOpenMenu: (message: ChatMessage) => void;
+}
+
+export function MessageRow({
+  row,
+  isGroupChat,
+  onOpenMenu,
+}: MessageRowProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const { message, isOwn, startsGroup } = row;
+  const sender =
+    isGroupChat && !isOwn && message.status === 'sent'
+      ? message.sender
+      : undefined;
+  const caption = getCaption(row);
+  const isFailed = message.status === 'failed';
+
+  return (
+    <View>
+      {row.startsDay && (
+        <Separator label={formatRelativeDay(message.createdAt)} />
+      )}
+      {row.startsUnread && <Separator label={t('New messages')} isAccented />}
+      <View
+        className={`flex-row items-start ${isOwn ? 'justify-end pl-12' : 'pr-10'} ${startsGroup ? 'pt-2.5' : 'pt-1'}`}
+      >
+        {sender && (
+          <View className="w-touch">
+            {startsGroup && <SenderLink sender={sender} />}
+          </View>
+        )}
+        <Touchable
+          pressedScale={0.99}
+          disabled={message.status === 'sending'}
+          accessibilityHint={isOwn ? t('Sent by you') : undefined}
+          className={`shrink gap-1 ${isOwn ? 'items-end' : 'items-start'}`}
+          onPress={() =>
+            isFailed
+              ? dispatch(outboxMessageQueued(message))
+              : onOpenMenu(message)
+          }
+          onLongPress={() => onOpenMenu(message)}
+        >
+          <View
+            className={`min-h-touch min-w-touch max-w-full justify-center rounded-lg border px-3 py-2 ${getBubbleClass(row)}`}
+          >
+            {sender && startsGroup && (
+              <Text variant="caption" weight="semibold" tone="soft">
+                {sender.username}
+              </Text>
+            )}
+            <Text tone={isOwn && message.status === 'sent' ? 'page' : 'ink'}>
+              {message.body}
+            </Text>
+          </View>
+          {caption ? (
+            <View className="max-w-full flex-row items-center gap-1 px-1">
+              {isFailed && (
+                <Icon
+                  icon={WarningCircleIcon}
+                  size={14}
+                  tone="danger"
+                  weight="fill"
+                />
+              )}
+              <Text
+                variant="micro"
+                tone={isFailed ? 'danger' : 'soft'}
+                className="shrink"
+              >
+                {caption}
+              </Text>
+            </View>
+          ) : null}
+        </Touchable>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,65 @@
+import type { Message } from '@woolgather/domain/chat/records';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { isSameDay } from 'date-fns/isSameDay';
+import type { OutboxMessage } from '../../store/outboxSlice';
+
+const MAX_GROUP_GAP_MINUTES = 5;
+
+export type ChatMessage = Message | OutboxMessage;
+
+export interface ChatRow {
+  message: ChatMessage;
+  isOwn: boolean;
+  startsDay: boolean;
+  startsUnread: boolean;
+  /** A group is a run of messages by one sender, close in time. It shows the sender and the time once. */
+  startsGroup: boolean;
+  endsGroup: boolean;
+}
+
+interface ChatRowSources {
+  /** Newest first. */
+  history: readonly Message[];
+  outbox: readonly OutboxMessage[];
+  viewerId: string;
+  firstUnreadId?: string;
+}
+
+/** Returns the history oldest first, followed by the messages that are not yet stored. */
+export function buildChatRows({
+  history,
+  outbox,
+  viewerId,
+  firstUnreadId,
+}: ChatRowSources): ChatRow[] {
+  const messages: ChatMessage[] = [
+    ...[...history].reverse(),
+    ...outbox.filter(({ id }) => !history.some(message => message.id === id)),
+  ];
+  const getSenderId = (message: ChatMessage) =>
+    message.status === 'sent' ? message.senderId : viewerId;
+
+  const rows = messages.map((message, index) => {
+    const previous = messages[index - 1];
+    const startsDay =
+      index === 0 || !isSameDay(previous.createdAt, message.createdAt);
+    const startsUnread = message.id === firstUnreadId;
+    const startsGroup =
+      startsDay ||
+      startsUnread ||
+      getSenderId(previous) !== getSenderId(message) ||
+      differenceInMinutes(message.createdAt, previous.createdAt) >=
+        MAX_GROUP_GAP_MINUTES;
+    return {
+      message,
+      isOwn: getSenderId(message) === viewerId,
+      startsDay,
+      startsUnread,
+      startsGroup,
+    };
+  });
+  return rows.map((row, index) => ({
+    ...row,
+    endsGroup: rows[index + 1]?.startsGroup ?? true,
+  }));
+}

@@ -1,0 +1,79 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { Message, MessagePage } from '@woolgather/domain/chat/records';
+import type { ThreadReference } from '@woolgather/domain/chat/threads';
+import { useEffect, useMemo, useState } from 'react';
+import { useIsAppActive } from '../../hooks/useIsAppActive';
+import { useOfflineCopy } from '../../hooks/useOfflineCopy';
+import { usePagedList, type PagedList } from '../../hooks/usePagedList';
+import { useViewer } from '../../hooks/useViewer';
+import {
+  MESSAGE_PAGE_SIZE,
+  useListMessagesInfiniteQuery,
+} from '../../services/chatEndpoints';
+import { getErrorStatus } from '../../services/errors';
+import { useAppDispatch } from '../../store/hooks';
+import { markThreadRead } from '../../store/messageCache';
+
+export interface ChatHistory extends PagedList<Message> {
+  /** Whether `items` is the copy saved on the device. */
+  isOfflineCopy: boolean;
+  /** The oldest loaded message that was unread when the chat opened. */
+  firstUnreadId?: string;
+}
+
+/** Marks the thread read as far as its loaded messages, while the user can see them. */
+function useReadMark(
+  { kind, id }: ThreadReference,
+  newestPage: MessagePage | undefined,
+): void {
+  const dispatch = useAppDispatch();
+  const isFocused = useIsFocused();
+  const isAppActive = useIsAppActive();
+  const { lastSequence = 0, lastReadSequence = 0 } = newestPage ?? {};
+  const shouldMark =
+    isFocused && isAppActive && lastSequence > lastReadSequence;
+
+  useEffect(() => {
+    if (shouldMark) {
+      dispatch(markThreadRead({ kind, id }, lastSequence));
+    }
+  }, [dispatch, shouldMark, kind, id, lastSequence]);
+}
+
+/** `thread` must not change while the caller is mounted. */
+export function useChatHistory(thread: ThreadReference): ChatHistory {
+  const viewerId = useViewer().id;
+  const query = useListMessagesInfiniteQuery(thread);
+  const list = usePagedList(query);
+  const newestPage = query.currentData?.pages[0];
+  useReadMark(thread, query.isFetching ? undefined : newestPage);
+
+  const [pageAtOpening, setPageAtOpening] = useState(newestPage);
+  if (newestPage && !pageAtOpening) {
+    setPageAtOpening(newestPage);
+  }
+  const firstUnreadId = useMemo(() => {
+    const { lastSequence = 0, lastReadSequence = 0 } = pageAtOpening ?? {};
+    return list.items
+      ?.filter(
+        ({ senderId, sequence }) =>
+          senderId !== viewerId &&
+          sequence > lastReadSequence &&
+          sequence <= lastSequence,
+      )
+      .pop()?.id;
+  }, [list.items, pageAtOpening, viewerId]);
+
+  const offlineCopy = useOfflineCopy(
+    { name: `messages:${thread.id}`, version: 1, hasMemberContent: true },
+    useMemo(() => list.items?.slice(0, MESSAGE_PAGE_SIZE), [list.items]),
+  );
+  const isRefused = getErrorStatus(list.error) === 404;
+
+  return {
+    ...list,
+    items: isRefused ? undefined : (list.items ?? offlineCopy),
+    isOfflineCopy: !list.items,
+    firstUnreadId,
+  };
+}

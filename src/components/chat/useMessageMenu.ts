@@ -1,0 +1,111 @@
+import type { Message } from '@woolgather/domain/chat/records';
+import { ArrowClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowClockwise';
+import { ArrowSquareOutIcon } from 'phosphor-react-native/src/icons/ArrowSquareOut';
+import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
+import { Linking } from 'react-native';
+import { useViewer } from '../../hooks/useViewer';
+import { t } from '../../i18n';
+import { useDeleteMessageMutation } from '../../services/chatEndpoints';
+import { useAppDispatch } from '../../store/hooks';
+import { removeMessage } from '../../store/messageCache';
+import {
+  outboxMessageQueued,
+  outboxMessageRemoved,
+} from '../../store/outboxSlice';
+import { useSafetyActions } from '../safety/useSafetyActions';
+import {
+  showErrorToast,
+  useActionMenu,
+  useConfirm,
+  type MenuAction,
+} from '../ui';
+import type { ChatMessage } from './chatRows';
+
+// Leaves out the punctuation that ends the surrounding sentence.
+const LINK_PATTERN = /https?:\/\/\S*[^\s.,;:!?)'"’”]/g;
+const MAX_LINK_ACTIONS = 3;
+
+function createLinkActions({ body }: Message): MenuAction[] {
+  return [...new Set(body.match(LINK_PATTERN))]
+    .slice(0, MAX_LINK_ACTIONS)
+    .map(url => ({
+      label: t('Open {{url}}', { url }),
+      icon: ArrowSquareOutIcon,
+      onPress: () => Linking.openURL(url).catch(showErrorToast),
+    }));
+}
+
+/** Returns the function that opens a message's actions. */
+export function useMessageMenu(
+  canDeleteAny: boolean,
+): (message: ChatMessage) => void {
+  const viewerId = useViewer().id;
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const openMenu = useActionMenu();
+  const { createSafetyActions } = useSafetyActions();
+  const [deleteMessage] = useDeleteMessageMutation();
+
+  async function confirmDelete(message: ChatMessage): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('Delete this message?'),
+      message:
+        message.status === 'sent'
+          ? t('It will be removed for everyone.')
+          : t('It hasn’t been sent.'),
+      confirmLabel: t('Delete'),
+      destructive: true,
+    });
+    if (!isConfirmed) {
+      return;
+    }
+    if (message.status === 'sent') {
+      deleteMessage(message.id)
+        .unwrap()
+        .then(() => dispatch(removeMessage(message)), showErrorToast);
+    } else {
+      dispatch(outboxMessageRemoved(message.id));
+    }
+  }
+
+  return message => {
+    const deleteAction: MenuAction = {
+      label: t('Delete message'),
+      icon: TrashIcon,
+      destructive: true,
+      onPress: () => confirmDelete(message),
+    };
+    if (message.status !== 'sent') {
+      openMenu({
+        title: t('Message not sent'),
+        actions: [
+          {
+            label: t('Retry'),
+            icon: ArrowClockwiseIcon,
+            onPress: () => dispatch(outboxMessageQueued(message)),
+          },
+          deleteAction,
+        ],
+      });
+    } else if (message.senderId === viewerId) {
+      openMenu({
+        title: t('Your message'),
+        actions: [...createLinkActions(message), deleteAction],
+      });
+    } else {
+      openMenu({
+        title: t('Message from {{username}}', {
+          username: message.sender.username,
+        }),
+        actions: [
+          ...createLinkActions(message),
+          ...createSafetyActions({
+            target: { type: 'message', id: message.id },
+            author: message.sender,
+          }),
+          canDeleteAny && deleteAction,
+        ],
+      });
+    }
+  };
+}

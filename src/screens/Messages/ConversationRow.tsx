@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Conversation } from '@woolgather/domain/chat/records';
+import { BellSlashIcon } from 'phosphor-react-native/src/icons/BellSlash';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Avatar, Badge, Icon, Text, Touchable } from '../../components/ui';
+import { t } from '../../i18n';
+import { formatRelativeTime } from '../../i18n/dates';
+import { useAppSelector } from '../../store/hooks';
+
+function formatPreview({ lastMessage, peer }: Conversation): string {
+  if (!lastMessage) {
+    return t('No messages yet');
+  }
+  const body = lastMessage.body.replace(/\s+/g, ' ');
+  return lastMessage.senderId === peer.id ? body : t('You: {{body}}', { body });
+}
+
+export function ConversationRow({
+  conversation,
+}: {
+  conversation: Conversation;
+}): ReactElement {
+  const navigation = useNavigation();
+  const { id, peer, unreadCount } = conversation;
+  const hasFailedMessage = useAppSelector(state =>
+    state.outbox.messages.some(
+      message => message.thread.id === id && message.status === 'failed',
+    ),
+  );
+  const preview = hasFailedMessage
+    ? t('A message wasn’t sent')
+    : formatPreview(conversation);
+  const previewTone = unreadCount > 0 ? 'ink' : 'soft';
+  const time = formatRelativeTime(conversation.lastMessageAt);
+  const labelValues = { username: peer.username, unreadCount, time, preview };
+
+  return (
+    <Touchable
+      aria-label={
+        unreadCount > 0
+          ? t(
+              '{{username}}, {{unreadCount}} unread, {{time}}. {{preview}}',
+              labelValues,
+            )
+          : t('{{username}}, {{time}}. {{preview}}', labelValues)
+      }
+      pressedScale={0.99}
+      className="flex-row items-center gap-3 p-3"
+      onPress={() =>
+        navigation.navigate('Conversation', { conversationId: id })
+      }
+    >
+      <Avatar user={peer} size={44} />
+      <View className="flex-1">
+        <View className="flex-row items-center gap-2">
+          <Text weight="semibold" numberOfLines={1} className="flex-1">
+            {peer.username}
+          </Text>
+          <Text variant="micro" tone="soft">
+            {time}
+          </Text>
+        </View>
+        <View className="flex-row items-center gap-2">
+          <Text
+            variant="label"
+            tone={hasFailedMessage ? 'danger' : previewTone}
+            numberOfLines={1}
+            className="flex-1"
+          >
+            {preview}
+          </Text>
+          {conversation.muted && (
+            <Icon icon={BellSlashIcon} size={16} tone="soft" />
+          )}
+          <Badge count={unreadCount} />
+        </View>
+      </View>
+    </Touchable>
+  );
+}

@@ -1,0 +1,109 @@
+import { ChatsCircleIcon } from 'phosphor-react-native/src/icons/ChatsCircle';
+import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
+import { NotePencilIcon } from 'phosphor-react-native/src/icons/NotePencil';
+import { useState, type ReactElement } from 'react';
+import {
+  EmptyState,
+  Header,
+  IconButton,
+  ListGroupItem,
+  OfflineBanner,
+  PagedList,
+  Screen,
+  ScrollScreen,
+} from '../../components/ui';
+import { useOfflineCopy } from '../../hooks/useOfflineCopy';
+import { usePagedList } from '../../hooks/usePagedList';
+import { useViewer } from '../../hooks/useViewer';
+import { t } from '../../i18n';
+import type { ScreenProps } from '../../navigation/types';
+import { useListConversationsInfiniteQuery } from '../../services/chatEndpoints';
+import { ConversationRow } from './ConversationRow';
+import { NewConversationSheet } from './NewConversationSheet';
+
+function ConversationList({
+  onCompose,
+}: {
+  onCompose: () => void;
+}): ReactElement {
+  const query = useListConversationsInfiniteQuery();
+  const list = usePagedList(query);
+  const offlineCopy = useOfflineCopy(
+    { name: 'conversations', version: 1, hasMemberContent: true },
+    query.currentData?.pages[0].items,
+  );
+  const items = list.items ?? offlineCopy;
+
+  return (
+    <PagedList
+      list={{ ...list, items }}
+      keyExtractor={conversation => conversation.id}
+      header={<OfflineBanner className="mb-3" />}
+      renderItem={({ item, index }) => (
+        <ListGroupItem
+          isFirst={index === 0}
+          isLast={index + 1 === items?.length}
+        >
+          <ConversationRow conversation={item} />
+        </ListGroupItem>
+      )}
+      empty={
+        <EmptyState
+          icon={ChatsCircleIcon}
+          title={t('No conversations yet')}
+          message={t(
+            'Ask a maker about their yarn, or a friend about their next cast-on.',
+          )}
+          action={{ label: t('Write a message'), onPress: onCompose }}
+        />
+      }
+    />
+  );
+}
+
+export function MessagesScreen({
+  navigation,
+}: ScreenProps<'Messages'>): ReactElement {
+  const { verified } = useViewer();
+  const [isComposing, setIsComposing] = useState(false);
+  const handleCompose = () => setIsComposing(true);
+
+  if (!verified) {
+    return (
+      <ScrollScreen header={<Header title={t('Messages')} />}>
+        <EmptyState
+          icon={LockSimpleIcon}
+          title={t('Messaging is locked')}
+          message={t(
+            'Messages are only between verified members. Confirm a 6-digit code to unlock them.',
+          )}
+          action={{
+            label: t('Verify my account'),
+            onPress: () => navigation.navigate('Verify'),
+          }}
+        />
+      </ScrollScreen>
+    );
+  }
+  return (
+    <Screen
+      header={
+        <Header
+          title={t('Messages')}
+          actions={
+            <IconButton
+              icon={NotePencilIcon}
+              label={t('New message')}
+              onPress={handleCompose}
+            />
+          }
+        />
+      }
+    >
+      <ConversationList onCompose={handleCompose} />
+      {isComposing && (
+        <NewConversationSheet onClose={() => setIsComposing(false)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,116 @@
+import type { ErrorBody } from '@woolgather/domain/errors';
+import type { SendMessageResult } from '@woolgather/domain/realtime/events';
+import { io, type Socket } from 'socket.io-client';
+import type { Api } from './api';
+import type { Realtime } from './realtime';
+
+const MIN_RETRY_DELAY_MS = 100;
+const MAX_RETRY_DELAY_MS = 10_000;
+
+interface Connection {
+  socket: Socket;
+  close(): void;
+}
+
+function openConnection(baseUrl: string, api: Api): Connection {
+  let currentToken: string | undefined;
+  let rejectedToken: string | undefined;
+  let retryDelayMs = MIN_RETRY_DELAY_MS;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  const socket = io(baseUrl, {
+    transports: ['websocket'],
+    forceNew: true,
+    auth: sendHandshake =>
+      api.getAccessToken(rejectedToken).then(
+        token => {
+          currentToken = token;
+          sendHandshake({ token });
+        },
+        // socket.io retries after a closed transport. If the session was revoked, `api` signs the user out.
+        () => socket.io.engine.close(),
+      ),
+  });
+
+  /** socket.io reconnects after a lost transport, but not after the server refused or closed the socket. */
+  function retryIfInactive(): void {
+    if (!socket.active) {
+      retryTimer = setTimeout(() => socket.connect(), retryDelayMs);
+      retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+    }
+  }
+
+  socket.on('connect', () => {
+    retryDelayMs = MIN_RETRY_DELAY_MS;
+  });
+  socket.on('connect_error', (error: Error & { data?: ErrorBody }) => {
+    if (
+      error.data?.code === 'unauthorized' ||
+      error.data?.code === 'suspended'
+    ) {
+      rejectedToken = currentToken;
+    }
+    retryIfInactive();
+  });
+  socket.on('disconnect', retryIfInactive);
+
+  return {
+    socket,
+    close() {
+      socket.off().disconnect();
+      clearTimeout(retryTimer);
+    },
+  };
+}
+
+export function createSocketRealtime(baseUrl: string, api: Api): Realtime {
+  const subscriptions = new Set<{
+    name: string;
+    listener: (payload: never) => void;
+  }>();
+  let connection: Connection | undefined;
+
+  function notifyListeners(name: string, payload?: unknown): void {
+    for (const subscription of [...subscriptions]) {
+      if (subscription.name === name) {
+        subscription.listener(payload as never);
+      }
+    }
+  }
+
+  return {
+    connect() {
+      connection?.close();
+      connection = openConnection(baseUrl, api);
+      connection.socket
+        .onAny(notifyListeners)
+        .on('connect', () => notifyListeners('connect'));
+    },
+    disconnect() {
+      connection?.close();
+      connection = undefined;
+    },
+    isConnected: () => connection?.socket.connected ?? false,
+    subscribe(name, listener) {
+      const subscription = { name, listener };
+      subscriptions.add(subscription);
+      return () => subscriptions.delete(subscription);
+    },
+    async sendMessage(request) {
+      const socket = connection?.socket;
+      if (!socket?.connected) {
+        throw new Error('sendMessage was called without a connection');
+      }
+      const result: SendMessageResult = await socket.emitWithAck(
+        'message:send',
+        request,
+      );
+      if (result.error?.code === 'unauthorized') {
+        // The next handshake refreshes the token.
+        socket.io.engine.close();
+        throw new Error('The connection’s access token has expired');
+      }
+      return result;
+    },
+  };
+}
