@@ -1,3 +1,4 @@
+CREATE TYPE "public"."ad_kind" AS ENUM('sponsor', 'house');--> statement-breakpoint
 CREATE TYPE "public"."code_purpose" AS ENUM('verify', 'reset');--> statement-breakpoint
 CREATE TYPE "public"."subscription_state" AS ENUM('active', 'grace', 'on_hold', 'expired', 'revoked');--> statement-breakpoint
 CREATE TYPE "public"."thread_kind" AS ENUM('conversation', 'kal');--> statement-breakpoint
@@ -14,6 +15,19 @@ CREATE TABLE "sessions" (
 	"user_id" uuid NOT NULL,
 	"redeemed_generation" integer DEFAULT 0 NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "ads" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"kind" "ad_kind" NOT NULL,
+	"sponsor" text NOT NULL,
+	"title" text NOT NULL,
+	"link_url" text,
+	"image_key" text,
+	"hidden" boolean DEFAULT false NOT NULL,
+	"retired" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "ads_sponsor_has_link" CHECK (("ads"."kind" = 'sponsor') = ("ads"."link_url" is not null))
 );
 --> statement-breakpoint
 CREATE TABLE "codes" (
@@ -363,6 +377,7 @@ CREATE TABLE "wallets" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ads" ADD CONSTRAINT "ads_image_key_uploads_key_fk" FOREIGN KEY ("image_key") REFERENCES "public"."uploads"("key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "codes" ADD CONSTRAINT "codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchases" ADD CONSTRAINT "purchases_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -404,6 +419,7 @@ ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_user_id_users_id_fk"
 ALTER TABLE "wallets" ADD CONSTRAINT "wallets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expiry_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "ads_image_index" ON "ads" USING btree ("image_key");--> statement-breakpoint
 CREATE UNIQUE INDEX "purchases_transaction_index" ON "purchases" USING btree ("transaction_id");--> statement-breakpoint
 CREATE INDEX "purchases_user_index" ON "purchases" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "subscriptions_user_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint

@@ -3,14 +3,13 @@ import { XIcon } from 'phosphor-react-native/src/icons/X';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PremiumFabric } from '../../components/premium/PremiumFabric';
 import { IconButton, ScrollScreen, Text } from '../../components/ui';
-import { ChevronFabric } from '../../components/yarn/ChevronFabric';
 import { useDevice } from '../../contexts/DeviceContext';
 import { t } from '../../i18n';
 import { useTheme } from '../../theme/ThemeProvider';
 
 const HERO_HEIGHT = 124;
-const HERO_YARN_COLORS = ['#3B2F4A', '#B3264F', '#E58AA3', '#E9DFC8'];
 const FADE_LOCATIONS = [0.35, 1];
 
 interface PremiumLayoutProps {
@@ -31,11 +30,7 @@ export function PremiumLayout({
 
   const hero = (
     <View style={{ height: top + HERO_HEIGHT }}>
-      <ChevronFabric
-        yarnColors={HERO_YARN_COLORS}
-        columnCount={31}
-        rowCount={18}
-      />
+      <PremiumFabric columnCount={31} rowCount={18} />
       <Gradient
         colors={[`${colors.page}00`, colors.page]}
         locations={FADE_LOCATIONS}

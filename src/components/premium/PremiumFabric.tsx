@@ -8,17 +8,17 @@ import {
   STITCH_HEIGHT,
   STITCH_WIDTH,
   type StitchPaths,
-} from './stitchPaths';
+} from '../yarn/stitchPaths';
 
+const YARN_COLORS = ['#3B2F4A', '#B3264F', '#E58AA3', '#E9DFC8'];
 const STITCHES_PER_SLOPE = 5;
 const ROWS_PER_STRIPE = 3;
 
 function createChevronPaths(
   columnCount: number,
   rowCount: number,
-  colorCount: number,
 ): StitchPaths {
-  const stripes = Array<string>(colorCount).fill('');
+  const stripes = Array<string>(YARN_COLORS.length).fill('');
   let highlights = '';
   for (let columnIndex = 0; columnIndex < columnCount; columnIndex++) {
     const rowOffset = Math.abs(
@@ -27,33 +27,28 @@ function createChevronPaths(
     for (let rowIndex = 0; rowIndex <= rowCount; rowIndex++) {
       const origin = `M${(columnIndex + 0.5) * STITCH_WIDTH} ${(rowIndex + 1) * STITCH_HEIGHT}`;
       const stripeIndex = Math.floor((rowIndex + rowOffset) / ROWS_PER_STRIPE);
-      stripes[stripeIndex % colorCount] += origin + STITCH;
+      stripes[stripeIndex % YARN_COLORS.length] += origin + STITCH;
       highlights += origin + HIGHLIGHT;
     }
   }
   return { stripes, highlights };
 }
 
-interface ChevronFabricProps {
-  yarnColors: readonly string[];
+interface PremiumFabricProps {
   columnCount: number;
   rowCount: number;
 }
 
 /** Knitted zigzag stripes that cover the parent view. */
-export const ChevronFabric = memo(
-  ({ yarnColors, columnCount, rowCount }: ChevronFabricProps): ReactElement => {
+export const PremiumFabric = memo(
+  ({ columnCount, rowCount }: PremiumFabricProps): ReactElement => {
     const { colors } = useTheme();
-    const { stripes, highlights } = createChevronPaths(
-      columnCount,
-      rowCount,
-      yarnColors.length,
-    );
+    const { stripes, highlights } = createChevronPaths(columnCount, rowCount);
     return (
       <View
         aria-hidden
         className="absolute inset-0 overflow-hidden"
-        style={{ backgroundColor: yarnColors[0] }}
+        style={{ backgroundColor: YARN_COLORS[0] }}
       >
         <View className="absolute inset-0 bg-black/40" />
         <View className="flex-1">
@@ -67,7 +62,7 @@ export const ChevronFabric = memo(
               <Path
                 key={index}
                 d={path}
-                fill={yarnColors[index]}
+                fill={YARN_COLORS[index]}
                 stroke={colors.black}
                 strokeOpacity={0.25}
                 strokeWidth={0.4}

@@ -1,0 +1,25 @@
+import { Command } from 'commander';
+import { createAdsCommand } from './ads/ads.commands.ts';
+import type { RunWithApp } from './core/commands.ts';
+import { ApiError } from './core/errors.ts';
+import { environmentSchema, readEnvironment } from './environment.ts';
+import { createReleaseServer } from './release-server.ts';
+
+const runWithApp: RunWithApp = async work => {
+  const environment = readEnvironment(environmentSchema);
+  const app = await createReleaseServer({ ...environment, LOG_LEVEL: 'error' });
+  await work(app).finally(() => app.close());
+};
+
+const program: Command = new Command('operator')
+  .description('Administers Woolgather. Reads the same settings as the server.')
+  .addCommand(createAdsCommand(runWithApp));
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  if (error instanceof ApiError) {
+    program.error(`error: ${error.message}`);
+  }
+  throw error;
+}
