@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ApiContext } from './src/contexts/ApiContext';
 import { DeviceContext } from './src/contexts/DeviceContext';
 import { LinkProvider } from './src/contexts/LinkContext';
+import { RealtimeContext } from './src/contexts/RealtimeContext';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import type { AppDependencies } from './src/store/dependencies';
 import { StoreProvider } from './src/store/StoreProvider';
@@ -19,7 +20,9 @@ export function App(dependencies: AppDependencies): ReactElement {
             <DeviceContext value={dependencies.device}>
               <LinkProvider>
                 <StoreProvider dependencies={dependencies}>
-                  <RootNavigator />
+                  <RealtimeContext value={dependencies.realtime}>
+                    <RootNavigator />
+                  </RealtimeContext>
                 </StoreProvider>
               </LinkProvider>
             </DeviceContext>

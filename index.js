@@ -5,6 +5,7 @@ import { App } from './App';
 import { name as appName } from './app.json';
 import { createNativeDevice } from './src/device/native/createNativeDevice';
 import { createAxiosApi } from './src/services/axiosApi';
+import { createSocketRealtime } from './src/services/socketRealtime';
 
 const apiUrl = Config.API_URL;
 if (!apiUrl) {
@@ -12,10 +13,11 @@ if (!apiUrl) {
 }
 
 const api = createAxiosApi({ baseUrl: apiUrl });
+const realtime = createSocketRealtime(apiUrl, api);
 const device = createNativeDevice(apiUrl);
 
 function Root() {
-  return <App api={api} device={device} />;
+  return <App api={api} device={device} realtime={realtime} />;
 }
 
 AppRegistry.registerComponent(appName, () => Root);

@@ -8,18 +8,20 @@ import { createNativeDevice } from '../../src/device/native/createNativeDevice';
 import { createAxiosApi } from '../../src/services/axiosApi';
 import { createLocalBilling } from '../device/localBilling';
 import { showStoreSheet } from './storeSheet';
+import { createSocketRealtime } from '../../src/services/socketRealtime';
 
 // The iOS simulator shares the host's loopback; `npm run android` forwards the port with adb.
 const apiUrl = Config.API_URL ?? 'http://localhost:3000';
 
 const api = createAxiosApi({ baseUrl: apiUrl });
+const realtime = createSocketRealtime(apiUrl, api);
 const device: Device = {
   ...createNativeDevice(apiUrl),
   billing: createLocalBilling(apiUrl, showStoreSheet),
 };
 
 function Root() {
-  return <App api={api} device={device} />;
+  return <App api={api} device={device} realtime={realtime} />;
 }
 
 AppRegistry.registerComponent(appName, () => Root);

@@ -22,6 +22,11 @@ textarea {
   outline: none;
 }
 
+/* A multiline field grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 /* Stand-ins for the sheets that a phone's system draws. */
 dialog {
   width: calc(100% - 32px);

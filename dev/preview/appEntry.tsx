@@ -4,6 +4,7 @@ import './reactNativeWebGaps';
 import { createRoot } from 'react-dom/client';
 import { App } from '../../App';
 import { createAxiosApi } from '../../src/services/axiosApi';
+import { createSocketRealtime } from '../../src/services/socketRealtime';
 import { writeStoredSession } from '../../src/store/storedSession';
 import { apiUrl } from './apiUrl';
 import { createBrowserFormData } from './device/browserFiles';
@@ -21,8 +22,9 @@ const api = createAxiosApi({
   baseUrl: apiUrl,
   createFormData: createBrowserFormData,
 });
+const realtime = createSocketRealtime(apiUrl, api);
 const device = await createBrowserDevice(path);
 
 createRoot(document.getElementById('root')!).render(
-  <App api={api} device={device} />,
+  <App api={api} device={device} realtime={realtime} />,
 );

@@ -1,10 +1,12 @@
 import { useMembershipSync } from '../hooks/useMembershipSync';
+import { useChatSync } from '../hooks/useChatSync';
 import { useRefetchTriggers } from '../hooks/useRefetchTriggers';
 import { useUnfinishedPurchases } from '../hooks/useUnfinishedPurchases';
 import { useGetViewerQuery } from '../services/userEndpoints';
 
 /** Runs the hooks that live as long as a user is signed in. */
 export function MemberEffects(): null {
+  useChatSync();
   useRefetchTriggers();
   useMembershipSync();
   useUnfinishedPurchases();

@@ -1,6 +1,7 @@
 import { authRoutes } from '../screens/Auth/routes';
 import { photoViewerRoutes } from '../screens/PhotoViewer/routes';
 import { premiumRoutes } from '../screens/Premium/routes';
+import { messageRoutes } from '../screens/Messages/routes';
 import { profileRoutes } from '../screens/Profile/routes';
 import { projectRoutes } from '../screens/Project/routes';
 import { publishRoutes } from '../screens/Publish/routes';
@@ -12,6 +13,7 @@ export const memberRoutes: StackRoute[] = [
   ...authRoutes,
   ...photoViewerRoutes,
   ...premiumRoutes,
+  ...messageRoutes,
   ...profileRoutes,
   ...projectRoutes,
   ...publishRoutes,

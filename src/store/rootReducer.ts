@@ -7,6 +7,7 @@ import {
 import { baseApi } from '../services/baseApi';
 import { draftsSlice } from './draftsSlice';
 import { likesSlice } from './likesSlice';
+import { outboxSlice } from './outboxSlice';
 import { persistSlice } from './persistSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { sessionSlice } from './sessionSlice';
@@ -19,6 +20,7 @@ function createReducers(accountPrefix: string) {
       blacklist: ['uploads'],
     }),
     likes: likesSlice.reducer,
+    outbox: persistSlice(accountPrefix, outboxSlice, { version: 1 }),
     preferences: persistSlice(accountPrefix, preferencesSlice, { version: 1 }),
     session: sessionSlice.reducer,
   };

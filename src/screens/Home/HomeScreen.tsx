@@ -23,6 +23,7 @@ import { useStartDraft } from '../../hooks/useStartDraft';
 import { useVerifiedAction } from '../../hooks/useVerifiedAction';
 import { t } from '../../i18n';
 import { isConnectionError } from '../../services/errors';
+import { MessagesButton } from '../Messages/MessagesButton';
 import { FeedToolbar } from './FeedToolbar';
 import { hasFilters } from './filterValues';
 import { useFeed } from './useFeed';
@@ -76,11 +77,14 @@ export function HomeScreen(): ReactElement {
           variant="root"
           title={t('Woolgather')}
           actions={
-            <IconButton
-              icon={PlusSquareIcon}
-              label={t('Publish a project')}
-              onPress={handlePublish}
-            />
+            <>
+              <IconButton
+                icon={PlusSquareIcon}
+                label={t('Publish a project')}
+                onPress={handlePublish}
+              />
+              <MessagesButton />
+            </>
           }
         />
       }

@@ -3,6 +3,7 @@ import { YarnIcon } from 'phosphor-react-native/src/icons/Yarn';
 import type { ReactElement } from 'react';
 import { EmptyState } from '../../components/ui';
 import { t } from '../../i18n';
+import { MessageMemberButton } from '../Messages/MessageMemberButton';
 import { Portfolio } from './Portfolio';
 import { ProfileSummary } from './ProfileSummary';
 
@@ -15,7 +16,9 @@ export function MemberProfile({
     <Portfolio
       ownerId={profile.id}
       header={
-        <ProfileSummary user={profile} projectCount={profile.projectCount} />
+        <ProfileSummary user={profile} projectCount={profile.projectCount}>
+          <MessageMemberButton profile={profile} />
+        </ProfileSummary>
       }
       empty={
         <EmptyState
