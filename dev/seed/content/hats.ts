@@ -109,4 +109,19 @@ export const HATS: SampleProject[] = [
       'I frogged the first try because the hearts were upside down.',
     ],
   },
+  {
+    title: 'Lichen slouch',
+    maker: 'mossstitch',
+    daysAgo: 18,
+    difficulty: 'beginner',
+    needleMm: 6,
+    yarnLine: 'bulky',
+    yards: { Sage: 105 },
+    picture: ['hat', 'basketweave', 'solid', 'clay'],
+    notes: [
+      'Cast on 66 on 5 mm and rib 3.5 in. Increase to 72 on 6 mm.',
+      'Work five rounds of (k4, p4) and five of (p4, k4) until the hat measures 10 in.',
+      'K2tog around on every other round until 9 sts remain, and draw them up.',
+    ],
+  },
 ];

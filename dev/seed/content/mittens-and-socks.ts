@@ -126,4 +126,21 @@ export const MITTENS_AND_SOCKS: SampleProject[] = [
       'I finished with four yards to spare.',
     ],
   },
+  {
+    title: 'Sweetheart mittens',
+    maker: 'juniper_wren',
+    daysAgo: 4.5,
+    difficulty: 'advanced',
+    needleMm: 2.25,
+    yarnLine: 'sock',
+    yards: { Lagoon: 170, Petal: 110, Gorse: 25 },
+    picture: ['mittens', 'stockinette', 'hearts', 'linen'],
+    pattern: ['Keepsake', 'Liesl Aumont'],
+    notes: [
+      '36 sts to 4 in. Cast on 63, work a Latvian braid, and rib 2 in.',
+      'Increase to 72 for nine hearts to a round. Grow a 19-stitch gusset in pattern, and hold it at 2.75 in.',
+      'At 6.5 in, decrease at both sides of palm and back on every round. Graft the last 12 sts.',
+      'The small diamonds take three colors in a round, so go slowly there.',
+    ],
+  },
 ];

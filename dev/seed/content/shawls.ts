@@ -75,4 +75,20 @@ export const SHAWLS: SampleProject[] = [
       'Bind off when you have 15 yd left.',
     ],
   },
+  {
+    title: 'Harvest ripple shawl',
+    maker: 'granny_sq',
+    daysAgo: 28,
+    difficulty: 'intermediate',
+    needleMm: 4.5,
+    yarnLine: 'sport',
+    yards: { Mulled: 280, Ember: 220, Gorse: 220, Oatmeal: 200 },
+    picture: ['shawl', 'ripple', 'narrowStripes', 'mist'],
+    pattern: ['Gleaning', 'Marguerite Voss'],
+    notes: [
+      'Start at the neck with 8 dc in a ring, and increase at both edges and the spine on every row.',
+      'The ripple repeats over 14 sts. Keep new stitches plain until there are enough for another wave.',
+      'Two rows of each color, to 30 in at the spine. Edge with shells in the darkest.',
+    ],
+  },
 ];

@@ -36,8 +36,6 @@ export interface Picture {
   motif: MotifName;
   /** `#RRGGBB`, main color first. */
   colors: string[];
-  /** The index in `colors` for ribbing, edging, heels and pompoms. */
-  trimColorIndex?: number;
   backdrop?: BackdropName;
 }
 
@@ -56,16 +54,15 @@ async function getMaterial(
   picture: Picture,
   fabric: Fabric,
 ): Promise<Material> {
-  const getTrimColor = () => picture.trimColorIndex ?? 0;
   const plainTexture = CROCHET_TEXTURES.includes(picture.texture)
     ? 'singleCrochet'
     : 'stockinette';
   const materials: Record<Fabric, [TextureName, Motif]> = {
     pattern: [picture.texture, MOTIFS[picture.motif]],
     plain: [plainTexture, MOTIFS.solid],
-    ribbing: ['ribbing', getTrimColor],
-    edging: [plainTexture, getTrimColor],
-    lining: [plainTexture, getTrimColor],
+    ribbing: ['ribbing', MOTIFS.solid],
+    edging: [plainTexture, MOTIFS.solid],
+    lining: [plainTexture, MOTIFS.solid],
     pile: ['pile', () => picture.colors.length - 1],
   };
   const [texture, motif] = materials[fabric];

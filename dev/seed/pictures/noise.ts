@@ -1,4 +1,4 @@
-/** A repeatable pseudorandom number in [0, 1) for a pair of integers. */
+/** A repeatable pseudorandom number in [0, 1) for a pair of numbers. */
 export function getNoise(x: number, y: number): number {
   const value = Math.sin(x * 12.9898 + y * 78.233) * 43758.5453;
   return value - Math.floor(value);

@@ -1,0 +1,55 @@
+import { sql } from 'drizzle-orm';
+import { Database } from '../../server/src/core/database/database.ts';
+import { acquireLock } from '../../server/src/core/database/transactions.ts';
+import { users } from '../../server/src/users/users.table.ts';
+import type { DevServer } from '../server/create-dev-server.ts';
+import type { DevEnvironment } from '../server/dev-environment.ts';
+import { seedProjects } from './projects.ts';
+import { SeedContext } from './seed-context.ts';
+import { seedUsers } from './users.ts';
+
+/** Each step may use what the earlier ones created. */
+const SEED_STEPS: ((context: SeedContext) => Promise<void>)[] = [
+  seedUsers,
+  seedProjects,
+];
+
+/** An empty table that exists only while the steps run, so that the next start can tell that they were interrupted. */
+const MARKER_TABLE = 'unfinished_seed';
+
+/** The API listens only after this, so an unfinished seed holds nothing that a developer entered. */
+async function discardUnfinishedSeed(database: Database): Promise<void> {
+  const { rowCount } = await database.execute(
+    sql`select where to_regclass(${MARKER_TABLE}) is not null`,
+  );
+  if (rowCount === 1) {
+    await database.execute(sql`truncate ${users} cascade`);
+    await database.execute(sql`drop table ${sql.identifier(MARKER_TABLE)}`);
+  }
+}
+
+/** Adds the sample community to a database that has no users, unless `mode` is `none`. */
+export async function seedDatabase(
+  server: DevServer,
+  mode: DevEnvironment['SEED'],
+  steps: typeof SEED_STEPS = SEED_STEPS,
+): Promise<void> {
+  const database = server.app.get(Database);
+  // The services commit as they go. This transaction only holds the lock that keeps a second process waiting.
+  await database.transaction(async transaction => {
+    await acquireLock(transaction, 'seed');
+    await discardUnfinishedSeed(database);
+    if (mode === 'none' || (await database.$count(users)) > 0) {
+      return;
+    }
+    console.log('Adding sample members and projects…');
+    await database.execute(
+      sql`create table ${sql.identifier(MARKER_TABLE)} ()`,
+    );
+    const context = new SeedContext(server);
+    for (const runStep of steps) {
+      await runStep(context);
+    }
+    await database.execute(sql`drop table ${sql.identifier(MARKER_TABLE)}`);
+  });
+}
