@@ -1,6 +1,6 @@
 import type { Clock } from '../../server/src/core/clock.ts';
 
-/** The system clock plus an offset that only grows. */
+/** The system clock plus an offset. */
 export class AdjustableClock implements Clock {
   private offsetMs = 0;
 

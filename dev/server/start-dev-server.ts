@@ -1,5 +1,6 @@
 import { migrateDatabase } from '../../server/src/core/database/migrate.ts';
 import { JobWorker } from '../../server/src/core/jobs/job-worker.ts';
+import { seedDatabase } from '../seed/seed-database.ts';
 import { createDevServer, type DevServer } from './create-dev-server.ts';
 import { ensureDatabase, SetupError } from './database-setup.ts';
 import type { DevEnvironment } from './dev-environment.ts';
@@ -11,6 +12,7 @@ export async function startDevServer(
   await ensureDatabase(environment.DATABASE_URL);
   await migrateDatabase(environment.DATABASE_URL);
   const server = await createDevServer(environment);
+  await seedDatabase(server, environment.SEED);
   await server.app.get(JobWorker).start();
   await server.app.listen(environment.PORT, environment.HOST).catch(error => {
     throw error.code === 'EADDRINUSE'
