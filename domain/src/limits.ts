@@ -18,6 +18,7 @@ export const RATE_LIMITS = {
   publishes: { maxCount: 10, windowSeconds: 3600 },
   messages: { maxCount: 30, windowSeconds: 60 },
   comments: { maxCount: 30, windowSeconds: 60 },
+  reports: { maxCount: 100, windowSeconds: 3600 },
   uploads: { maxCount: 200, windowSeconds: 3600 },
   failedSignIns: { maxCount: 10, windowSeconds: 900 },
   codes: { maxCount: 5, windowSeconds: 3600 },

@@ -4,6 +4,10 @@ CREATE TYPE "public"."subscription_state" AS ENUM('active', 'grace', 'on_hold', 
 CREATE TYPE "public"."thread_kind" AS ENUM('conversation', 'kal');--> statement-breakpoint
 CREATE TYPE "public"."engagement_target_type" AS ENUM('project', 'video');--> statement-breakpoint
 CREATE TYPE "public"."upload_kind" AS ENUM('photo', 'clip', 'video');--> statement-breakpoint
+CREATE TYPE "public"."moderation_action" AS ENUM('dismiss', 'hide', 'suspend', 'feature', 'unfeature');--> statement-breakpoint
+CREATE TYPE "public"."report_reason" AS ENUM('spam', 'harassment', 'nudity', 'copyright', 'other');--> statement-breakpoint
+CREATE TYPE "public"."report_status" AS ENUM('open', 'dismissed', 'actioned');--> statement-breakpoint
+CREATE TYPE "public"."report_target_type" AS ENUM('user', 'project', 'video', 'comment', 'message', 'kal', 'milestone', 'ad');--> statement-breakpoint
 CREATE TYPE "public"."craft" AS ENUM('knit', 'crochet');--> statement-breakpoint
 CREATE TYPE "public"."difficulty" AS ENUM('beginner', 'easy', 'intermediate', 'advanced');--> statement-breakpoint
 CREATE TYPE "public"."project_status" AS ENUM('published', 'hidden');--> statement-breakpoint
@@ -234,6 +238,39 @@ CREATE TABLE "uploads" (
 	"check_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "moderation_actions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"case_id" uuid NOT NULL,
+	"action" "moderation_action" NOT NULL,
+	"owner_id" uuid,
+	"moderator_id" uuid,
+	"undone_by_id" uuid,
+	"undone_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "moderation_cases" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"target_type" "report_target_type" NOT NULL,
+	"target_id" uuid NOT NULL,
+	"owner_id" uuid,
+	"reported_text" text NOT NULL,
+	"hidden" boolean DEFAULT false NOT NULL,
+	"opened_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"case_id" uuid NOT NULL,
+	"reporter_id" uuid,
+	"reason" "report_reason" NOT NULL,
+	"note" text NOT NULL,
+	"status" "report_status" NOT NULL,
+	"counted" boolean NOT NULL,
+	"action_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "platform_identities" (
 	"subject" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -407,6 +444,14 @@ ALTER TABLE "milestones" ADD CONSTRAINT "milestones_kal_id_kals_id_fk" FOREIGN K
 ALTER TABLE "milestones" ADD CONSTRAINT "milestones_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "kal_steps" ADD CONSTRAINT "kal_steps_kal_id_kals_id_fk" FOREIGN KEY ("kal_id") REFERENCES "public"."kals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "moderation_actions" ADD CONSTRAINT "moderation_actions_case_id_moderation_cases_id_fk" FOREIGN KEY ("case_id") REFERENCES "public"."moderation_cases"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "moderation_actions" ADD CONSTRAINT "moderation_actions_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "moderation_actions" ADD CONSTRAINT "moderation_actions_moderator_id_users_id_fk" FOREIGN KEY ("moderator_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "moderation_actions" ADD CONSTRAINT "moderation_actions_undone_by_id_users_id_fk" FOREIGN KEY ("undone_by_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "moderation_cases" ADD CONSTRAINT "moderation_cases_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_case_id_moderation_cases_id_fk" FOREIGN KEY ("case_id") REFERENCES "public"."moderation_cases"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_action_id_moderation_actions_id_fk" FOREIGN KEY ("action_id") REFERENCES "public"."moderation_actions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "platform_identities" ADD CONSTRAINT "platform_identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "project_photos" ADD CONSTRAINT "project_photos_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "project_photos" ADD CONSTRAINT "project_photos_key_uploads_key_fk" FOREIGN KEY ("key") REFERENCES "public"."uploads"("key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -454,6 +499,18 @@ CREATE INDEX "kal_steps_kal_index" ON "kal_steps" USING btree ("kal_id","date");
 CREATE INDEX "kal_steps_unannounced_index" ON "kal_steps" USING btree ("releases_at") WHERE not "kal_steps"."release_announced";--> statement-breakpoint
 CREATE INDEX "uploads_owner_index" ON "uploads" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "uploads_check_index" ON "uploads" USING btree ("check_at");--> statement-breakpoint
+CREATE INDEX "moderation_actions_created_index" ON "moderation_actions" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "moderation_actions_case_index" ON "moderation_actions" USING btree ("case_id");--> statement-breakpoint
+CREATE INDEX "moderation_actions_owner_index" ON "moderation_actions" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "moderation_actions_moderator_index" ON "moderation_actions" USING btree ("moderator_id");--> statement-breakpoint
+CREATE INDEX "moderation_actions_undone_by_index" ON "moderation_actions" USING btree ("undone_by_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "moderation_cases_target_index" ON "moderation_cases" USING btree ("target_id","target_type");--> statement-breakpoint
+CREATE INDEX "moderation_cases_owner_index" ON "moderation_cases" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "moderation_cases_queue_index" ON "moderation_cases" USING btree ("opened_at","id") WHERE "moderation_cases"."opened_at" is not null;--> statement-breakpoint
+CREATE INDEX "reports_case_index" ON "reports" USING btree ("case_id","created_at");--> statement-breakpoint
+CREATE INDEX "reports_reporter_index" ON "reports" USING btree ("reporter_id","created_at");--> statement-breakpoint
+CREATE INDEX "reports_action_index" ON "reports" USING btree ("action_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "reports_counted_once_index" ON "reports" USING btree ("case_id","reporter_id") WHERE "reports"."counted";--> statement-breakpoint
 CREATE INDEX "sign_in_attempts_code_index" ON "sign_in_attempts" USING btree ("code_hash");--> statement-breakpoint
 CREATE INDEX "sign_in_attempts_nonce_index" ON "sign_in_attempts" USING btree ("nonce");--> statement-breakpoint
 CREATE INDEX "project_photos_key_index" ON "project_photos" USING btree ("key");--> statement-breakpoint

@@ -8,6 +8,7 @@ import { ConversationsModule } from './conversations/conversations.module.ts';
 import { CoreModule } from './core/core.module.ts';
 import { FeedModule } from './feed/feed.module.ts';
 import { HealthController } from './health.controller.ts';
+import { ModerationModule } from './moderation/moderation.module.ts';
 import { PlatformAuthModule } from './platform-auth/platform-auth.module.ts';
 import { MediaModule } from './media/media.module.ts';
 import { ProfilesModule } from './profiles/profiles.module.ts';
@@ -28,6 +29,7 @@ import { PushModule } from './push/push.module.ts';
     ChatModule,
     ConversationsModule,
     BillingModule,
+    ModerationModule,
     ProfilesModule,
   ],
   controllers: [HealthController],

@@ -3,6 +3,7 @@ import { createAdsCommand } from './ads/ads.commands.ts';
 import type { RunWithApp } from './core/commands.ts';
 import { ApiError } from './core/errors.ts';
 import { environmentSchema, readEnvironment } from './environment.ts';
+import { createModeratorsCommand } from './moderation/moderators.commands.ts';
 import { createReleaseServer } from './release-server.ts';
 
 const runWithApp: RunWithApp = async work => {
@@ -13,7 +14,8 @@ const runWithApp: RunWithApp = async work => {
 
 const program: Command = new Command('operator')
   .description('Administers Woolgather. Reads the same settings as the server.')
-  .addCommand(createAdsCommand(runWithApp));
+  .addCommand(createAdsCommand(runWithApp))
+  .addCommand(createModeratorsCommand(runWithApp));
 
 try {
   await program.parseAsync();

@@ -28,6 +28,11 @@ export const REPORT_REASONS = [
 ] as const;
 export type ReportReason = (typeof REPORT_REASONS)[number];
 
+export const REPORT_STATUSES = ['open', 'dismissed', 'actioned'] as const;
+
+/** Reports from this many verified members hide content until a moderator reviews it. */
+export const REPORT_THRESHOLD = 3;
+
 export const MAX_REPORT_NOTE_LENGTH = 500;
 
 export const createReportSchema = defineObject({

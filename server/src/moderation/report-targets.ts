@@ -1,0 +1,138 @@
+import type { ReportTargetType } from '@woolgather/domain/moderation/reports';
+import {
+  and,
+  eq,
+  inArray,
+  not,
+  sql,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import { ads } from '../ads/ads.table.ts';
+import { messages } from '../chat/messages.table.ts';
+import type { Executor } from '../core/database/database.ts';
+import { comments } from '../engagement/engagement.table.ts';
+import { kals } from '../kals/kals.table.ts';
+import { milestones } from '../kals/milestones.table.ts';
+import { projectPhotos, projects } from '../projects/projects.table.ts';
+import { users } from '../users/users.table.ts';
+
+/** Where a type of target keeps what a moderator reviews. */
+interface TargetColumns {
+  id: PgColumn;
+  ownerId?: PgColumn;
+  texts: PgColumn[];
+  /** A text array of media keys. */
+  photoKeys?: SQL;
+  videoKey?: PgColumn;
+  /** The conversation or KAL whose members alone can see the target. */
+  threadId?: PgColumn;
+  /** Holds `published` or `hidden`. A table without it has a boolean `hidden` column. */
+  status?: PgColumn;
+  exists?: SQL;
+}
+
+const TARGET_COLUMNS: Partial<Record<ReportTargetType, TargetColumns>> = {
+  user: {
+    id: users.id,
+    ownerId: users.id,
+    texts: [users.username, users.bio],
+    photoKeys: sql`array[${users.avatarKey}]`,
+  },
+  project: {
+    id: projects.id,
+    ownerId: projects.ownerId,
+    texts: [
+      projects.title,
+      projects.patternName,
+      projects.patternDesigner,
+      projects.patternUrl,
+      projects.patternNotes,
+    ],
+    photoKeys: sql`array(select key from ${projectPhotos} where project_id = ${projects.id} order by position)`,
+    status: projects.status,
+  },
+  comment: {
+    id: comments.id,
+    ownerId: comments.authorId,
+    texts: [comments.body],
+  },
+  message: {
+    id: messages.id,
+    ownerId: messages.senderId,
+    texts: [messages.body],
+    threadId: messages.threadId,
+    exists: not(messages.deleted),
+  },
+  kal: {
+    id: kals.id,
+    ownerId: kals.hostId,
+    texts: [kals.name, kals.description, kals.announcement],
+    photoKeys: sql`array[${kals.coverKey}]`,
+  },
+  milestone: {
+    id: milestones.id,
+    ownerId: milestones.userId,
+    texts: [milestones.note],
+    photoKeys: sql`array[${milestones.photoKey}]`,
+    threadId: milestones.kalId,
+  },
+  ad: {
+    id: ads.id,
+    texts: [ads.sponsor, ads.title, ads.linkUrl],
+    photoKeys: sql`array[${ads.imageKey}]`,
+  },
+};
+
+export interface TargetReference {
+  targetType: ReportTargetType;
+  targetId: string;
+}
+
+export interface TargetContent {
+  ownerId: string | null;
+  text: string;
+  photoKeys: string[];
+  videoKey: string | null;
+  threadId: string | null;
+}
+
+function selectOrNull(column: SQLWrapper | undefined): SQL<string | null> {
+  return column ? sql`${column}` : sql`null`;
+}
+
+/** Ignores visibility, so that hiding, a suspension or a block shields nothing from review. */
+export async function findTargetContent(
+  executor: Executor,
+  { targetType, targetId }: TargetReference,
+): Promise<TargetContent | undefined> {
+  const columns = TARGET_COLUMNS[targetType]!;
+  const [content] = await executor
+    .select({
+      ownerId: selectOrNull(columns.ownerId),
+      text: sql<string>`array_to_string(array_remove(array[${sql.join(columns.texts, sql`, `)}], ''), chr(10))`,
+      photoKeys: sql<
+        string[]
+      >`array_remove(${columns.photoKeys ?? sql`array[]::text[]`}, null)`,
+      videoKey: selectOrNull(columns.videoKey),
+      threadId: selectOrNull(columns.threadId),
+    })
+    .from(columns.id.table)
+    .where(and(eq(columns.id, targetId), columns.exists));
+  return content;
+}
+
+export async function setTargetHidden(
+  executor: Executor,
+  { targetType, targetId }: TargetReference,
+  hidden: boolean,
+): Promise<void> {
+  const { id, status } = TARGET_COLUMNS[targetType]!;
+  await executor
+    .update(id.table)
+    .set(status ? { status: hidden ? 'hidden' : 'published' } : { hidden })
+    .where(
+      and(eq(id, targetId), status && inArray(status, ['published', 'hidden'])),
+    );
+}
