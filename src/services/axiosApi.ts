@@ -1,7 +1,7 @@
 import axios, { isAxiosError, isCancel } from 'axios';
 import type { ErrorBody } from '@woolgather/domain/errors';
 import type { LocalFile } from '../device/files';
-import type { Api, ApiRequest } from './api';
+import type { Api } from './api';
 import { createAuthenticatedApi } from './authenticatedApi';
 import {
   ApiError,
@@ -10,6 +10,7 @@ import {
   UNKNOWN_ERROR_CODE,
   type ApiFailure,
 } from './errors';
+import { serializeParams } from './queryParams';
 
 const REQUEST_TIMEOUT_MS = 20_000;
 // Enough for a 100 MB clip at 1 Mbit/s.
@@ -25,16 +26,6 @@ function createNativeFormData({ uri, name, type }: LocalFile): FormData {
   const formData = new FormData();
   formData.append('file', { uri, name, type } as unknown as Blob);
   return formData;
-}
-
-function serializeParams(
-  params: ApiRequest['params'] = {},
-): Record<string, string> {
-  return Object.fromEntries(
-    Object.entries(params)
-      .map(([name, value]) => [name, String(value ?? '')])
-      .filter(([, value]) => value !== ''),
-  );
 }
 
 function describeFailure(error: unknown): ApiFailure {

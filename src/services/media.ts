@@ -1,12 +1,8 @@
+import type { Photo } from '@woolgather/domain/media/records';
 import type { LocalFile } from '../device/files';
 import type { Api } from './api';
 
-export interface UploadedPhoto {
-  url: string;
-  thumbUrl: string;
-  width: number;
-  height: number;
-}
+export type UploadedPhoto = Photo;
 
 export interface UploadOptions {
   /** Receives the fraction sent, from 0 to 1. */

@@ -1,12 +1,19 @@
+import { readCode } from '../support/api-client.ts';
 import { expect, test } from './support/fixtures.ts';
 
-async function register(phone, username, password) {
+async function registerAccount(phone, username, password) {
   await phone.getButton('Create account').click();
   await phone.getField('Username').fill(username);
   await phone.getField('Password').fill(password);
   await expect(phone.getButton('Create account')).toBeDisabled();
   await phone.page.getByRole('checkbox', { name: 'I accept' }).click();
   await phone.getButton('Create account').click();
+}
+
+async function signIn(phone, { username, password }) {
+  await phone.getField('Username').fill(username);
+  await phone.getField('Password').fill(password);
+  await phone.getButton('Sign in').click();
 }
 
 test('acceptance check 2: registering an existing username shows "Username taken"', async ({
@@ -17,8 +24,99 @@ test('acceptance check 2: registering an existing username shows "Username taken
   await phone.launchApp();
   await phone.expectAccessible();
 
-  await register(phone, 'yarnfox1', 'k2togssk');
+  await registerAccount(phone, 'yarnfox1', 'k2togssk');
 
   await expect(phone.getText('Username taken')).toBeVisible();
+  await phone.expectAccessible();
+});
+
+test('a member adds a recovery address and resets a forgotten password with it', async ({
+  server,
+  phone,
+  page,
+}) => {
+  const user = await server.createUser();
+  const email = 'recovery@example.com';
+  await phone.launchApp(user, 'settings');
+
+  await phone.getButton(/^Recovery address/).click();
+  await phone.getField('Email address').fill(email);
+  await phone.getField('Password').fill(user.password);
+  await phone.expectAccessible();
+  await phone.getButton('Send code').click();
+  await expect(phone.getText('Check your email')).toBeVisible();
+  await phone.getField('6-digit code').fill(await readCode(server.url, email));
+  await phone.getButton('Confirm code').click();
+  await phone.getButton('Sign out').click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Sign out' })
+    .click();
+
+  await phone.getField('Username').fill(user.username);
+  await phone.getButton('Forgot password?').click();
+  await phone.expectAccessible();
+  await phone.getButton('Send code').click();
+  await phone.getField('New password').fill('a brand new skein');
+  await phone.getField('6-digit code').fill(await readCode(server.url, email));
+  await phone.expectAccessible();
+  await phone.getButton('Save and sign in').click();
+
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+});
+
+test('changing the password signs the other device out', async ({
+  server,
+  phone,
+  addPhone,
+}) => {
+  const user = await server.createUser();
+  const otherPhone = await addPhone();
+  await otherPhone.launchApp(user);
+  await phone.launchApp(user, 'settings');
+
+  await phone.getButton('Change password').click();
+  await phone.getField('Current password').fill('not my password');
+  await phone.getField('New password').fill('a brand new skein');
+  await phone.getButton('Save password').click();
+  await expect(phone.getText('Wrong password')).toBeVisible();
+  await phone.expectAccessible();
+  await phone.getField('Current password').fill(user.password);
+  await phone.getButton('Save password').click();
+  await expect(phone.getText('Password changed')).toBeVisible();
+
+  await otherPhone.openLink('profile');
+  await expect(otherPhone.getText(/^You were signed out/)).toBeVisible();
+});
+
+test('a link opened while signed out opens after signing in', async ({
+  server,
+  phone,
+}) => {
+  await server.createUser({ username: 'fernloop' });
+  await phone.launchApp(undefined, 'users/fernloop');
+
+  await signIn(phone, await server.createUser());
+
+  await expect(
+    phone.getText('fernloop hasn’t published a project yet.'),
+  ).toBeVisible();
+});
+
+test('the session and preferences survive a restart offline', async ({
+  server,
+  phone,
+  page,
+}) => {
+  await phone.launchApp(await server.createUser(), 'settings');
+  await page.getByRole('radio', { name: 'Dark' }).click();
+
+  await phone.goOffline();
+  await phone.restartApp();
+  await phone.openTab('Profile');
+  await expect(phone.getText('No connection')).toBeVisible();
+  await phone.getButton('Settings').click();
+
+  await expect(page.getByRole('radio', { name: 'Dark' })).toBeChecked();
   await phone.expectAccessible();
 });

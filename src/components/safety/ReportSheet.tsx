@@ -1,12 +1,12 @@
 import {
   createReportSchema,
   MAX_REPORT_NOTE_LENGTH,
-  type CreateReportRequest,
   type ReportTargetType,
 } from '@woolgather/domain/moderation/reports';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { v4 as createUuid } from 'uuid';
+import { useSubmit } from '../../hooks/useSubmit';
 import { t } from '../../i18n';
 import { useCreateReportMutation } from '../../services/safetyEndpoints';
 import {
@@ -16,7 +16,6 @@ import {
   ListGroup,
   RadioRow,
   Sheet,
-  showSubmitError,
   showToast,
   Text,
   useSchemaForm,
@@ -37,7 +36,7 @@ export function ReportSheet({
   target,
   onClose,
 }: ReportSheetProps): ReactElement {
-  const [createReport, { isLoading }] = useCreateReportMutation();
+  const [createReport] = useCreateReportMutation();
   const [reportId] = useState(() => createUuid());
   const form = useSchemaForm(createReportSchema, {
     id: reportId,
@@ -50,17 +49,13 @@ export function ReportSheet({
     name: 'reason',
   });
 
-  async function submitReport(request: CreateReportRequest): Promise<void> {
-    try {
-      await createReport(request).unwrap();
-      onClose();
-      showToast(t('Report sent. A moderator will review it.'), {
-        tone: 'success',
-      });
-    } catch (error) {
-      showSubmitError(form, error);
-    }
-  }
+  const { submit, isSubmitting } = useSubmit(form, async request => {
+    await createReport(request).unwrap();
+    onClose();
+    showToast(t('Report sent. A moderator will review it.'), {
+      tone: 'success',
+    });
+  });
 
   return (
     <Sheet
@@ -72,8 +67,8 @@ export function ReportSheet({
         <Button
           label={t('Send report')}
           disabled={!reason.value}
-          loading={isLoading}
-          onPress={form.handleSubmit(submitReport)}
+          loading={isSubmitting}
+          onPress={submit}
         />
       }
     >

@@ -10,7 +10,7 @@ import {
 import { useSubmit } from '../../hooks/useSubmit';
 import { t } from '../../i18n';
 import { useRegisterUserMutation } from '../../services/authEndpoints';
-import { getErrorMessage, getErrorStatus } from '../../services/errors';
+import { getErrorCode, getErrorMessage } from '../../services/errors';
 import { GuidelinesCheckbox, GuidelinesSection } from './GuidelinesConsent';
 import { NEXT_FIELD_INPUT, USERNAME_INPUT } from './inputProps';
 import { NewPasswordField } from './NewPasswordField';
@@ -21,7 +21,7 @@ export function RegisterScreen(): ReactElement {
   const form = useSchemaForm(registerSchema, { username: '', password: '' });
   const { submit, isSubmitting } = useSubmit(form, async request => {
     const { error } = await registerUser(request);
-    if (getErrorStatus(error) === 409) {
+    if (getErrorCode(error) === 'username_taken') {
       form.setError(
         'username',
         { message: getErrorMessage(error) },

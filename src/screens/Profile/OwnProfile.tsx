@@ -6,10 +6,12 @@ import { YarnIcon } from 'phosphor-react-native/src/icons/Yarn';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Banner, Button, EmptyState } from '../../components/ui';
+import { useStartDraft } from '../../hooks/useStartDraft';
 import { useVerifiedAction } from '../../hooks/useVerifiedAction';
 import { useViewer } from '../../hooks/useViewer';
 import { t } from '../../i18n';
 import { useGetProfileQuery } from '../../services/userEndpoints';
+import { DraftList } from '../Publish/DraftList';
 import { Portfolio } from './Portfolio';
 import { ProfileSummary } from './ProfileSummary';
 import { useShareProfile } from './useShareProfile';
@@ -19,6 +21,7 @@ export function OwnProfile(): ReactElement {
   const navigation = useNavigation();
   const viewer = useViewer();
   const runVerified = useVerifiedAction();
+  const startDraft = useStartDraft();
   const shareProfile = useShareProfile();
   const { data: profile } = useGetProfileQuery(viewer.username);
 
@@ -61,6 +64,7 @@ export function OwnProfile(): ReactElement {
               }}
             />
           )}
+          <DraftList />
         </ProfileSummary>
       }
       empty={
@@ -68,6 +72,10 @@ export function OwnProfile(): ReactElement {
           icon={YarnIcon}
           title={t('Your portfolio starts here')}
           message={t('Finished something? Show it off, ends woven in or not.')}
+          action={{
+            label: t('Publish your first project'),
+            onPress: () => runVerified(startDraft),
+          }}
         />
       }
     />

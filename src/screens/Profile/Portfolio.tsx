@@ -1,5 +1,11 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { ProjectGrid } from '../../components/projects/ProjectGrid';
+import { SectionLabel } from '../../components/ui';
+import { usePagedList } from '../../hooks/usePagedList';
+import { t } from '../../i18n';
+import { baseApi } from '../../services/baseApi';
+import { useListProjectsInfiniteQuery } from '../../services/projectEndpoints';
+import { useAppDispatch } from '../../store/hooks';
 
 interface PortfolioProps {
   ownerId: string;
@@ -7,6 +13,33 @@ interface PortfolioProps {
   empty: ReactElement;
 }
 
-export function Portfolio({ header }: PortfolioProps): ReactElement {
-  return <View className="px-4">{header}</View>;
+export function Portfolio({
+  ownerId,
+  header,
+  empty,
+}: PortfolioProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const list = usePagedList(
+    useListProjectsInfiniteQuery({ ownerId, sort: 'newest' }),
+  );
+
+  function refreshProfile(): void {
+    dispatch(baseApi.util.invalidateTags(['Profile']));
+    list.refresh();
+  }
+
+  return (
+    <ProjectGrid
+      list={{ ...list, refresh: refreshProfile }}
+      header={
+        <>
+          {header}
+          {list.items?.length !== 0 && (
+            <SectionLabel className="pb-0.5 pt-1">{t('Projects')}</SectionLabel>
+          )}
+        </>
+      }
+      empty={empty}
+    />
+  );
 }

@@ -1,0 +1,24 @@
+import { afterEach, jest } from '@jest/globals';
+import { configure } from '@testing-library/react-native';
+import { setUpTests } from 'react-native-reanimated';
+import { removeByKeyPrefix } from '../../../src/store/storage';
+
+// Each of these is the mock that the library documents for its native module.
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'));
+
+// Waiting advances the fake clock, so a slow machine cannot make a test time out.
+jest.useFakeTimers();
+setUpTests();
+configure({ asyncUtilTimeout: 3000 });
+
+afterEach(() => removeByKeyPrefix(''));

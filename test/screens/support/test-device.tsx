@@ -1,0 +1,67 @@
+import { jest } from '@jest/globals';
+import { Image, View } from 'react-native';
+
+function createEmitter() {
+  const listeners = new Set();
+  return {
+    emit: value => listeners.forEach(listener => listener(value)),
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
+
+function createConnectivity() {
+  const { emit, subscribe } = createEmitter();
+  let isOnline = true;
+  return {
+    subscribe,
+    isOnline: () => isOnline,
+    setOnline(value) {
+      isOnline = value;
+      emit();
+    },
+  };
+}
+
+function RemoteImage({ uri, ...props }) {
+  return <Image source={{ uri }} {...props} />;
+}
+
+export const PICKED_PHOTO = {
+  uri: 'file:///cache/photo.jpg',
+  name: 'photo.jpg',
+  type: 'image/jpeg',
+};
+
+/** A `Device` whose functions are mocks that succeed. */
+export function createTestDevice() {
+  return {
+    connectivity: createConnectivity(),
+    files: {
+      getUri: path => `file:///documents/${path}`,
+      copy: jest.fn(async () => {}),
+      download: jest.fn(async () => 1024),
+      remove: jest.fn(async () => {}),
+    },
+    haptics: { trigger: jest.fn() },
+    incomingLinks: {
+      ...createEmitter(),
+      getInitialUrl: jest.fn(async () => null),
+    },
+    mediaPicker: {
+      pickPhotos: jest.fn(async () => ({
+        status: 'picked',
+        files: [PICKED_PHOTO],
+      })),
+      pickClip: jest.fn(async () => ({ status: 'cancelled' })),
+      openSettings: jest.fn(async () => {}),
+    },
+    sharing: { shareLink: jest.fn(async () => {}) },
+    splash: { hide: jest.fn(async () => {}) },
+    Gradient: View,
+    Pager: View,
+    RemoteImage,
+  };
+}
