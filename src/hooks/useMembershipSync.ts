@@ -1,13 +1,20 @@
 import { useEffect, useRef } from 'react';
-import { billingEndpoints } from '../services/billingEndpoints';
+import { BILLING_TAGS, billingEndpoints } from '../services/billingEndpoints';
 import { useAppDispatch } from '../store/hooks';
+import { useRealtimeEvent } from './useRealtimeEvent';
 import { useViewer } from './useViewer';
 
-/** Refetches what depends on Premium, such as a KAL's lock, when it starts or lapses. */
+/** Follows purchases and lapses, also those from another device, and refetches what depends on Premium. */
 export function useMembershipSync(): void {
   const { premium } = useViewer();
   const dispatch = useAppDispatch();
   const wasPremiumRef = useRef(premium);
+
+  function refetchBilling(): void {
+    dispatch(billingEndpoints.util.invalidateTags([...BILLING_TAGS]));
+  }
+  useRealtimeEvent('billing:changed', refetchBilling);
+  useRealtimeEvent('connect', refetchBilling);
 
   useEffect(() => {
     if (wasPremiumRef.current !== premium) {

@@ -1,0 +1,42 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { createBookmark, findBookmarkedLine, splitLines } from './bookmark.ts';
+
+test('splits on the line breaks of pasted text', () => {
+  expect(splitLines('Cast on \r\n\r\nKnit\u2028Purl')).toEqual([
+    'Cast on',
+    '',
+    'Knit',
+    'Purl',
+  ]);
+});
+
+test('a bookmark keeps its line among identical ones', () => {
+  const linesArbitrary = fc.array(
+    fc.constantFrom('Knit', 'Purl', 'k2tog, '.repeat(40)),
+    { minLength: 1 },
+  );
+  fc.assert(
+    fc.property(linesArbitrary, fc.nat(), (lines, seed) => {
+      const index = seed % lines.length;
+      expect(
+        findBookmarkedLine(lines, createBookmark(lines[index], index)),
+      ).toBe(index);
+    }),
+  );
+});
+
+test('a bookmark follows its line when an update inserts others above it', () => {
+  expect(
+    findBookmarkedLine(
+      ['Errata', '', 'Row 1', 'Row 2'],
+      createBookmark('Row 2', 1),
+    ),
+  ).toBe(3);
+});
+
+test('a bookmark marks nothing when an update removes its line', () => {
+  expect(
+    findBookmarkedLine(['Row 1', 'Row 3'], createBookmark('Row 2', 1)),
+  ).toBeUndefined();
+});

@@ -1,0 +1,78 @@
+import { and, eq, inArray, not, sql } from 'drizzle-orm';
+import { isContentVisibleOrOwn } from '../blocks/content-visibility.ts';
+import { isUnblocked } from '../blocks/visibility.ts';
+import type { Executor } from '../core/database/database.ts';
+import { isHiddenByModerator } from '../moderation/moderation.queries.ts';
+import {
+  projectPhotos,
+  projects,
+  projectYarns,
+} from '../projects/projects.table.ts';
+import { users } from '../users/users.table.ts';
+
+/** A digest of everything that the maker can edit. */
+const REVISION = sql<string>`md5(row(
+  ${projects.title}, ${projects.craft}, ${projects.difficulty}, ${projects.needleMm},
+  ${projects.patternName}, ${projects.patternDesigner}, ${projects.patternUrl}, ${projects.patternNotes},
+  array(
+    select ${projectPhotos.key} from ${projectPhotos}
+    where ${projectPhotos.projectId} = ${projects.id}
+    order by ${projectPhotos.position}),
+  array(
+    select row(
+      ${projectYarns.weight}, ${projectYarns.yardsNeeded}, ${projectYarns.fiber},
+      ${projectYarns.name}, ${projectYarns.colorHex}, ${projectYarns.colorName})
+    from ${projectYarns}
+    where ${projectYarns.projectId} = ${projects.id}
+    order by ${projectYarns.position})
+)::text)`;
+
+/** Returns the revision of each project among `projectIds` that the viewer may see. */
+export async function getRevisions(
+  executor: Executor,
+  viewerId: string,
+  projectIds: string[],
+): Promise<Map<string, string>> {
+  const rows = await executor
+    .select({ id: projects.id, revision: REVISION })
+    .from(projects)
+    .innerJoin(users, eq(users.id, projects.ownerId))
+    .where(
+      and(
+        inArray(projects.id, projectIds),
+        isContentVisibleOrOwn(viewerId, projects),
+      ),
+    );
+  return new Map(rows.map(row => [row.id, row.revision]));
+}
+
+export async function findModeratedProjectIds(
+  executor: Executor,
+  projectIds: string[],
+): Promise<Set<string>> {
+  const rows = await executor
+    .select({ id: projects.id })
+    .from(projects)
+    .where(
+      and(
+        inArray(projects.id, projectIds),
+        isHiddenByModerator('project', projects.id),
+      ),
+    );
+  return new Set(rows.map(row => row.id));
+}
+
+/** Returns those of `userIds` with a block to or from the viewer. */
+export async function findBlockedUserIds(
+  executor: Executor,
+  viewerId: string,
+  userIds: string[],
+): Promise<Set<string>> {
+  const rows = await executor
+    .select({ id: users.id })
+    .from(users)
+    .where(
+      and(inArray(users.id, userIds), not(isUnblocked(viewerId, users.id))),
+    );
+  return new Set(rows.map(row => row.id));
+}

@@ -1,0 +1,96 @@
+import type { Project } from '@woolgather/domain/projects/records';
+import type { FileStore } from '../device/files';
+import { t } from '../i18n';
+import { ApiError } from './errors';
+
+/** Stored with each copy. Increment it, and convert older copies in `readPatternFiles`, when `Project` changes shape. */
+const FORMAT_VERSION = 1;
+/** More than one photo takes. */
+const MIN_FREE_BYTES = 5_000_000;
+/** Android counts the blocks that it reserves for the system as free. */
+const RESERVED_BYTES = 200_000_000;
+
+function getRecordPath(directory: string): string {
+  return `${directory}/project.json`;
+}
+
+function getPhotoPath(directory: string, index: number): string {
+  return `${directory}/photo-${index}.jpg`;
+}
+
+export function getThumbnailPath(directory: string, index: number): string {
+  return `${directory}/thumbnail-${index}.webp`;
+}
+
+async function assertFreeSpace(
+  files: FileStore,
+  minimumBytes: number,
+): Promise<void> {
+  if ((await files.getFreeBytes()) < minimumBytes) {
+    throw new ApiError({
+      code: 'storage_full',
+      message: t(
+        'Your phone’s storage is full. Free some space and try again.',
+      ),
+    });
+  }
+}
+
+/** Checks the free space after every outcome: on a full disk Android names no cause, and iOS truncates a download silently. */
+async function awaitWrite(
+  files: FileStore,
+  write: Promise<number>,
+): Promise<number> {
+  const byteCount = await write.catch(error =>
+    console.warn('Pattern file write failed', error),
+  );
+  if (byteCount === undefined) {
+    await assertFreeSpace(files, RESERVED_BYTES);
+    throw new ApiError({
+      code: 'download_failed',
+      message: t('The download stopped, so nothing was saved. Try again.'),
+    });
+  }
+  await assertFreeSpace(files, MIN_FREE_BYTES);
+  return byteCount;
+}
+
+/** Writes `project` and its photos to `directory`. Resolves to their size in bytes. */
+export async function writePatternFiles(
+  files: FileStore,
+  directory: string,
+  project: Project,
+  onProgress: (percent: number) => void,
+): Promise<number> {
+  const record = JSON.stringify({ version: FORMAT_VERSION, project });
+  const downloads = project.photos.flatMap(({ url, thumbUrl }, index) => [
+    { url: thumbUrl, path: getThumbnailPath(directory, index) },
+    { url, path: getPhotoPath(directory, index) },
+  ]);
+
+  let byteCount = await awaitWrite(
+    files,
+    files.writeText(getRecordPath(directory), record),
+  );
+  for (const [index, { url, path }] of downloads.entries()) {
+    byteCount += await awaitWrite(files, files.download(url, path));
+    onProgress(Math.floor(((index + 1) / downloads.length) * 100));
+  }
+  return byteCount;
+}
+
+/** Resolves to the project in `directory`, with local URIs for its photos. */
+export async function readPatternFiles(
+  files: FileStore,
+  directory: string,
+): Promise<Project> {
+  const { project }: { project: Project } = JSON.parse(
+    await files.readText(getRecordPath(directory)),
+  );
+  const photos = project.photos.map((photo, index) => ({
+    ...photo,
+    url: files.getUri(getPhotoPath(directory, index)),
+    thumbUrl: files.getUri(getThumbnailPath(directory, index)),
+  }));
+  return { ...project, photos, cover: photos[0] };
+}
