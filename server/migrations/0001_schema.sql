@@ -460,6 +460,7 @@ ALTER TABLE "projects" ADD CONSTRAINT "projects_owner_id_users_id_fk" FOREIGN KE
 ALTER TABLE "publish_receipts" ADD CONSTRAINT "publish_receipts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stash_yarns" ADD CONSTRAINT "stash_yarns_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stash_yarns" ADD CONSTRAINT "stash_yarns_photo_key_uploads_key_fk" FOREIGN KEY ("photo_key") REFERENCES "public"."uploads"("key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wallets" ADD CONSTRAINT "wallets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -519,6 +520,7 @@ CREATE INDEX "projects_newest_index" ON "projects" USING btree ("created_at","id
 CREATE INDEX "projects_owner_index" ON "projects" USING btree ("owner_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "publish_receipts_user_index" ON "publish_receipts" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "stash_yarns_owner_index" ON "stash_yarns" USING btree ("owner_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "stash_yarns_photo_index" ON "stash_yarns" USING btree ("photo_key") WHERE "stash_yarns"."photo_key" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "users_username_index" ON "users" USING btree (lower("username"));--> statement-breakpoint
 CREATE INDEX "users_inactive_index" ON "users" USING btree ("id") WHERE "users"."suspended" or "users"."deleted_at" is not null;--> statement-breakpoint
 CREATE INDEX "ledger_entries_user_index" ON "ledger_entries" USING btree ("user_id","created_at","id");

@@ -7,7 +7,6 @@ import {
   uuidSchema,
 } from '../validation/scalars.ts';
 import {
-  defineArray,
   defineObject,
   definePartial,
   makeNullable,
@@ -83,7 +82,11 @@ export const importedYarnSchema = defineObject({
 });
 export type ImportedYarn = Infer<typeof importedYarnSchema>;
 
+/** Bounds the list only. The server then checks its items against `importedYarnSchema`, a batch at a time. */
 export const importStashSchema = defineObject({
-  yarns: defineArray(importedYarnSchema).max(MAX_STASH_YARNS),
+  yarns: Joi.array<unknown[]>()
+    .max(MAX_STASH_YARNS)
+    .description('The `yarn` of each preview row to store')
+    .messages({ 'array.max': 'Import at most 10,000 yarns at a time' }),
 });
 export type ImportStashRequest = Infer<typeof importStashSchema>;

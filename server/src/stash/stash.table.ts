@@ -13,6 +13,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { defineTimestamp } from '../core/database/columns.ts';
+import { defineUploadKey } from '../media/uploads.table.ts';
 import { users } from '../users/users.table.ts';
 
 export const yarnWeight = pgEnum('yarn_weight', YARN_WEIGHTS);
@@ -35,7 +36,7 @@ export const stashYarns = pgTable(
     name: text().notNull().default(''),
     dyeLot: text().notNull().default(''),
     gramsPerSkein: doublePrecision(),
-    photoKey: text(),
+    photoKey: defineUploadKey(),
     location: text().notNull().default(''),
     notes: text().notNull().default(''),
     createdAt: defineTimestamp().notNull(),
@@ -47,6 +48,9 @@ export const stashYarns = pgTable(
       table.createdAt,
       table.id,
     ),
+    index('stash_yarns_photo_index')
+      .on(table.photoKey)
+      .where(sql`${table.photoKey} is not null`),
     check('stash_yarns_skeins', sql`${table.skeins} between 0 and 999`),
     check('stash_yarns_yards_per_skein', sql`${table.yardsPerSkein} > 0`),
     check(

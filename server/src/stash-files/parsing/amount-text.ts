@@ -1,0 +1,92 @@
+import {
+  isAmbiguousLength,
+  parseDecimal,
+  parseLength,
+} from '@woolgather/domain/validation/numbers';
+import { quoteCell, type Cell } from './sheet.ts';
+import {
+  convertToBaseUnit,
+  parseUnit,
+  UNIT_MEASURES,
+  type Measure,
+  type Unit,
+} from './units.ts';
+
+export type ParsedAmount =
+  | { amount: number; problem?: undefined }
+  | { amount?: undefined; problem: string };
+
+interface Term {
+  digits: string;
+  unitWord: string;
+}
+
+const MAX_AMOUNT_LENGTH = 60;
+const FRACTION_PATTERN = /^(?:(\d+)[ -])?(\d)\/([2-8])$/;
+const TERM_PATTERN = /^(-?[\d.,'’ /-]*\d\.?) ?([a-z]*)\.?$/;
+const TERM_SEPARATOR_PATTERN = /(?<=[a-z]\.?) ?(?:[/,(]|per) ?(?=\d)/;
+
+const UNIT_CHOICES: Record<Measure, string> = {
+  length: 'yd or m',
+  mass: 'g or oz',
+  count: 'skeins',
+};
+
+/** Splits "approx. 220 yds (200 m)" into its amounts. Returns nothing if any part is not an amount. */
+function splitTerms(text: string): Term[] {
+  const matches = text
+    .replace(/(\d)([¼-¾⅓-⅞])/, '$1 $2')
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace('⁄', '/')
+    .replace('−', '-')
+    .replace(/\s+/g, ' ')
+    .replace(/^(['~≈x×]|approx\.?|about|ca?\.) ?/, '')
+    .replace(/\)$| each$| ?(\/|per) ?(skein|ball|hank)$/, '')
+    .split(TERM_SEPARATOR_PATTERN)
+    .map(part => TERM_PATTERN.exec(part));
+  return matches.every(match => match !== null)
+    ? matches.map(([, digits, unitWord]) => ({ digits, unitWord }))
+    : [];
+}
+
+function parseDigits(digits: string, measure: Measure): number | null {
+  const fraction = FRACTION_PATTERN.exec(digits);
+  if (fraction) {
+    const [, whole = 0, numerator, denominator] = fraction;
+    return Number(whole) + Number(numerator) / Number(denominator);
+  }
+  return measure === 'count' ? parseDecimal(digits) : parseLength(digits);
+}
+
+function findTerm(cell: Cell, measure: Measure): Term | undefined {
+  const terms =
+    cell.text.length > MAX_AMOUNT_LENGTH ? [] : splitTerms(cell.text);
+  return terms.find(({ unitWord }) => {
+    const unit = parseUnit(unitWord);
+    return unit
+      ? UNIT_MEASURES[unit] === measure
+      : unitWord === '' && terms.length === 1;
+  });
+}
+
+/** Reads `cell` in yards, grams or skeins. A unit written in the cell overrides `defaultUnit`. */
+export function parseAmount(
+  cell: Cell,
+  measure: Measure,
+  defaultUnit: Unit | undefined,
+): ParsedAmount {
+  const { digits = '', unitWord = '' } = findTerm(cell, measure) ?? {};
+  const amount = cell.value ?? parseDigits(digits, measure);
+  if (amount === null) {
+    return {
+      problem: isAmbiguousLength(digits)
+        ? `${quoteCell(cell)} could mean ${digits.replace('.', '')} or about ${Math.round(Number(digits))}`
+        : `${quoteCell(cell)} isn’t a number of ${UNIT_CHOICES[measure]}`,
+    };
+  }
+  const unit = parseUnit(unitWord) ?? defaultUnit;
+  return unit && UNIT_MEASURES[unit] === measure
+    ? { amount: convertToBaseUnit(amount, unit) }
+    : { problem: `${quoteCell(cell)} needs a unit (${UNIT_CHOICES[measure]})` };
+}

@@ -1,0 +1,36 @@
+import { MAX_STASH_FILE_ROWS } from '@woolgather/domain/stash/requests';
+
+export interface FileRefusal {
+  reason: 'invalid' | 'too_large' | 'unsupported';
+  /** Fit to show. */
+  message: string;
+}
+
+/** Carries plain data, because an error's class does not survive the trip from a worker thread. */
+export class FileRefusedError extends Error {
+  constructor(readonly refusal: FileRefusal) {
+    super(refusal.message);
+  }
+}
+
+export const UNREADABLE_FILE: FileRefusal = {
+  reason: 'unsupported',
+  message:
+    'This file is damaged, locked with a password or not a spreadsheet. Choose an .xls, .xlsx or .csv file',
+};
+
+export const MISSING_HEADER: FileRefusal = {
+  reason: 'invalid',
+  message:
+    'No header row was found. Above your yarns, name these columns: Weight, Color, Yards per skein (or Meters per skein) and Skeins',
+};
+
+export const TOO_MANY_ROWS: FileRefusal = {
+  reason: 'too_large',
+  message: `A stash file can have at most ${MAX_STASH_FILE_ROWS.toLocaleString('en-US')} rows`,
+};
+
+export const TOO_MUCH_CONTENT: FileRefusal = {
+  reason: 'too_large',
+  message: `This spreadsheet is too large to read. Save just your yarns as a CSV file of at most ${MAX_STASH_FILE_ROWS.toLocaleString('en-US')} rows`,
+};

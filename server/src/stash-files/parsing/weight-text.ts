@@ -1,0 +1,94 @@
+import { foldText } from '@woolgather/domain/validation/text';
+import type { YarnWeight } from '@woolgather/domain/yarn/weights';
+
+/** What a bare number means: a Craft Yarn Council category or a ply count. */
+export type WeightScale = 'category' | 'ply';
+
+type WeightPatterns = [YarnWeight, RegExp][];
+
+// A longer name comes before any name that it contains.
+const NAME_PATTERNS: WeightPatterns = [
+  ['super_bulky', /\b((super|extra|mega) ?(bulky|chunky)|jumbo|roving)\b/g],
+  ['dk', /\b(light worsted|dk|d k|double knit(ting)?)\b/g],
+  ['aran', /\b(heavy worsted|aran)\b/g],
+  ['worsted', /\b(worsted|afghan)\b/g],
+  ['bulky', /\b(bulky|chunky)\b/g],
+  ['sport', /\bsport(weight)?\b/g],
+  ['fingering', /\bfingering\b/g],
+  ['lace', /\b(lace(weight)?|cobweb|thread)\b/g],
+];
+
+/** These count only when no name above does, as in "Light fingering" and "DK sock". */
+const CATEGORY_PATTERNS: WeightPatterns = [
+  ['fingering', /\b(super ?fine|sock)\b/g],
+  ['sport', /\bfine\b/g],
+  ['dk', /\blight\b/g],
+  ['worsted', /\bmedium\b/g],
+];
+
+const WEIGHTS_BY_NUMBER: Record<WeightScale, Record<number, YarnWeight>> = {
+  category: {
+    0: 'lace',
+    1: 'fingering',
+    2: 'sport',
+    3: 'dk',
+    4: 'worsted',
+    5: 'bulky',
+    6: 'super_bulky',
+    7: 'super_bulky',
+  },
+  ply: {
+    1: 'lace',
+    2: 'lace',
+    3: 'fingering',
+    4: 'fingering',
+    5: 'sport',
+    6: 'sport',
+    8: 'dk',
+    10: 'worsted',
+    12: 'bulky',
+    14: 'super_bulky',
+    16: 'super_bulky',
+  },
+};
+
+const PLY_PATTERN = /\b(\d+) ?ply\b/g;
+const NUMBER_PATTERN =
+  /^(?:(?:cyc|no|size|category|weight) ?)?(\d+)(?: 0+)?(?: weight)?$/;
+
+function findNames(words: string, patterns: WeightPatterns): YarnWeight[] {
+  const weights: YarnWeight[] = [];
+  let unmatchedWords = words;
+  for (const [weight, pattern] of patterns) {
+    const remainder = unmatchedWords.replace(pattern, '');
+    if (remainder !== unmatchedWords) {
+      weights.push(weight);
+    }
+    unmatchedWords = remainder;
+  }
+  return weights;
+}
+
+/** Returns every weight that `text` names: none if it is not a weight, and two for "Sport / DK". */
+export function parseWeights(text: string, scale: WeightScale): YarnWeight[] {
+  const words = foldText(text)
+    .replace(/[^a-z0-9]+/g, ' ')
+    .trim();
+  const bareNumber = Number(NUMBER_PATTERN.exec(words)?.[1]);
+  const readings = [
+    findNames(words, NAME_PATTERNS),
+    [...words.matchAll(PLY_PATTERN)].map(
+      ([, plyCount]) => WEIGHTS_BY_NUMBER.ply[Number(plyCount)],
+    ),
+    findNames(words, CATEGORY_PATTERNS),
+    [WEIGHTS_BY_NUMBER[scale][bareNumber]],
+  ].map(weights => [...new Set(weights)].filter(Boolean));
+  return readings.find(weights => weights.length > 0) ?? [];
+}
+
+/** A column that holds 8, 10, 12 or 14 counts plies, so its 4 is fingering and not worsted. */
+export function detectWeightScale(texts: string[]): WeightScale {
+  return texts.some(text => /^(8|10|12|14)([.,]0+)?$/.test(text))
+    ? 'ply'
+    : 'category';
+}

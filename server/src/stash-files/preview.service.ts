@@ -1,0 +1,122 @@
+import { extname } from 'node:path';
+import { Injectable, type OnModuleDestroy } from '@nestjs/common';
+import { RATE_LIMITS } from '@woolgather/domain/limits';
+import type { ImportPreview } from '@woolgather/domain/stash/records';
+import { eq } from 'drizzle-orm';
+import { Piscina } from 'piscina';
+import type { Viewer } from '../access/viewer.ts';
+import { Database } from '../core/database/database.ts';
+import {
+  InvalidInputError,
+  TooLargeError,
+  UnavailableError,
+  UnsupportedFileError,
+  type ApiError,
+} from '../core/errors.ts';
+import { RateLimiter } from '../core/rate-limits/rate-limiter.ts';
+import { stashYarns } from '../stash/stash.table.ts';
+import type { YarnIdentity } from './duplicates.ts';
+import { TOO_MUCH_CONTENT, type FileRefusal } from './parsing/file-errors.ts';
+import type { PreviewOutcome, PreviewTask } from './preview.worker.ts';
+
+// The worker has this file's extension, as source and once compiled.
+const WORKER_URL = new URL(
+  `preview.worker${extname(import.meta.url)}`,
+  import.meta.url,
+);
+
+const MAX_QUEUED_FILES = 32;
+const LIMIT_ERROR_CODES = [
+  'ERR_WORKER_OUT_OF_MEMORY',
+  'ERR_SCRIPT_EXECUTION_TIMEOUT',
+];
+
+function toApiError({ reason, message }: FileRefusal): ApiError {
+  switch (reason) {
+    case 'invalid':
+      return new InvalidInputError({ file: message });
+    case 'too_large':
+      return new TooLargeError(message);
+    case 'unsupported':
+      return new UnsupportedFileError(message);
+  }
+}
+
+/** Parses files on worker threads, so that a large or damaged one can neither stall nor exhaust the server. */
+@Injectable()
+export class PreviewService implements OnModuleDestroy {
+  private readonly pool = new Piscina<PreviewTask, PreviewOutcome>({
+    filename: WORKER_URL.href,
+    name: 'buildPreview',
+    minThreads: 0,
+    maxThreads: 2,
+    idleTimeout: 10 * 60_000,
+    resourceLimits: { maxOldGenerationSizeMb: 256 },
+  });
+
+  constructor(
+    private readonly database: Database,
+    private readonly rateLimiter: RateLimiter,
+  ) {}
+
+  async onModuleDestroy(): Promise<void> {
+    await this.pool.destroy();
+  }
+
+  async previewFile(viewer: Viewer, bytes: Buffer): Promise<ImportPreview> {
+    await this.rateLimiter.consumeAttempt(
+      `stash-files:${viewer.id}`,
+      RATE_LIMITS.uploads,
+    );
+    const outcome = await this.runTask({
+      bytes,
+      ownerId: viewer.id,
+      stash: await this.listYarnIdentities(viewer),
+    });
+    if ('refusal' in outcome) {
+      throw toApiError(outcome.refusal);
+    }
+    return outcome.preview;
+  }
+
+  private async runTask(task: PreviewTask): Promise<PreviewOutcome> {
+    if (this.pool.queueSize >= MAX_QUEUED_FILES) {
+      throw new UnavailableError('Imports are busy. Try again in a moment');
+    }
+    try {
+      return await this.pool.run(task);
+    } catch (error) {
+      const { code = '' } = error as NodeJS.ErrnoException;
+      if (LIMIT_ERROR_CODES.includes(code)) {
+        return { refusal: TOO_MUCH_CONTENT };
+      }
+      throw error;
+    }
+  }
+
+  private listYarnIdentities(viewer: Viewer): Promise<YarnIdentity[]> {
+    const {
+      id,
+      brand,
+      name,
+      colorName,
+      colorHex,
+      dyeLot,
+      weight,
+      yardsPerSkein,
+    } = stashYarns;
+    return this.database
+      .select({
+        id,
+        brand,
+        name,
+        colorName,
+        colorHex,
+        dyeLot,
+        weight,
+        yardsPerSkein,
+      })
+      .from(stashYarns)
+      .where(eq(stashYarns.ownerId, viewer.id));
+  }
+}

@@ -1,0 +1,82 @@
+import {
+  Body,
+  Controller,
+  Get,
+  Post,
+  Req,
+  StreamableFile,
+} from '@nestjs/common';
+import { RouteConfig } from '@nestjs/platform-fastify';
+import { ApiProduces } from '@nestjs/swagger';
+import {
+  convertToMegabytes,
+  MAX_STASH_FILE_BYTES,
+  MAX_STASH_IMPORT_BODY_BYTES,
+} from '@woolgather/domain/limits';
+import {
+  importPreviewSchema,
+  importResultSchema,
+  type ImportPreview,
+  type ImportResult,
+} from '@woolgather/domain/stash/records';
+import {
+  importStashSchema,
+  type ImportStashRequest,
+} from '@woolgather/domain/stash/requests';
+import { stringSchema } from '@woolgather/domain/validation/scalars';
+import type { FastifyRequest } from 'fastify';
+import { Access, CurrentViewer } from '../access/access.decorators.ts';
+import type { Viewer } from '../access/viewer.ts';
+import { Returns } from '../core/http/decorators.ts';
+import { AcceptsFile, readUploadedFile } from '../core/http/multipart.ts';
+import { StashService } from '../stash/stash.service.ts';
+import { validateImportedYarns } from './import-validation.ts';
+import { PreviewService } from './preview.service.ts';
+import { formatStashCsv } from './stash-csv.ts';
+
+@Controller('stash')
+export class StashFilesController {
+  constructor(
+    private readonly previews: PreviewService,
+    private readonly stash: StashService,
+  ) {}
+
+  @Post('import/preview')
+  @Access('member')
+  @AcceptsFile()
+  @Returns(importPreviewSchema)
+  async previewFile(
+    @CurrentViewer() viewer: Viewer,
+    @Req() request: FastifyRequest,
+  ): Promise<ImportPreview> {
+    const bytes = await readUploadedFile(
+      request,
+      MAX_STASH_FILE_BYTES,
+      `A stash file can be up to ${convertToMegabytes(MAX_STASH_FILE_BYTES)} MB`,
+    );
+    return this.previews.previewFile(viewer, bytes);
+  }
+
+  @Post('import')
+  @Access('member')
+  @RouteConfig({ bodyLimit: MAX_STASH_IMPORT_BODY_BYTES })
+  @Returns(importResultSchema, 201)
+  async importYarns(
+    @CurrentViewer() viewer: Viewer,
+    @Body({ schema: importStashSchema }) { yarns }: ImportStashRequest,
+  ): Promise<ImportResult> {
+    return this.stash.importYarns(viewer, await validateImportedYarns(yarns));
+  }
+
+  @Get('export')
+  @Access('member')
+  @ApiProduces('text/csv')
+  @Returns(stringSchema)
+  async exportStash(@CurrentViewer() viewer: Viewer): Promise<StreamableFile> {
+    const csv = formatStashCsv(await this.stash.listAllYarns(viewer));
+    return new StreamableFile(Buffer.from(csv), {
+      type: 'text/csv; charset=utf-8',
+      disposition: 'attachment; filename="woolgather-stash.csv"',
+    });
+  }
+}

@@ -1,0 +1,11 @@
+import { Module } from '@nestjs/common';
+import { StashModule } from '../stash/stash.module.ts';
+import { PreviewService } from './preview.service.ts';
+import { StashFilesController } from './stash-files.controller.ts';
+
+@Module({
+  imports: [StashModule],
+  controllers: [StashFilesController],
+  providers: [PreviewService],
+})
+export class StashFilesModule {}

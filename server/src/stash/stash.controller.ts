@@ -1,0 +1,105 @@
+import {
+  Body,
+  Controller,
+  Delete,
+  Get,
+  Patch,
+  Post,
+  Query,
+} from '@nestjs/common';
+import {
+  definePage,
+  pageQuerySchema,
+  type Page,
+  type PageQuery,
+} from '@woolgather/domain/pagination';
+import {
+  stashSchema,
+  stashYarnSchema,
+  type Stash,
+  type StashYarn,
+} from '@woolgather/domain/stash/records';
+import {
+  createStashYarnSchema,
+  updateStashYarnSchema,
+  type CreateStashYarnRequest,
+  type UpdateStashYarnRequest,
+} from '@woolgather/domain/stash/requests';
+import { Access, CurrentViewer } from '../access/access.decorators.ts';
+import type { Viewer } from '../access/viewer.ts';
+import { IdParam, Returns, ReturnsNothing } from '../core/http/decorators.ts';
+import { StashService } from './stash.service.ts';
+
+@Controller('stash')
+export class StashController {
+  constructor(private readonly stash: StashService) {}
+
+  @Get()
+  @Access('member')
+  @Returns(definePage(stashYarnSchema))
+  listYarns(
+    @CurrentViewer() viewer: Viewer,
+    @Query({ schema: pageQuerySchema }) query: PageQuery,
+  ): Promise<Page<StashYarn>> {
+    return this.stash.listYarns(viewer, query);
+  }
+
+  /** The app keeps the whole stash, to search and match it offline. */
+  @Get('all')
+  @Access('member')
+  @Returns(stashSchema)
+  async listAllYarns(@CurrentViewer() viewer: Viewer): Promise<Stash> {
+    return { items: await this.stash.listAllYarns(viewer) };
+  }
+
+  @Post()
+  @Access('member')
+  @Returns(stashYarnSchema, 201)
+  createYarn(
+    @CurrentViewer() viewer: Viewer,
+    @Body({ schema: createStashYarnSchema }) request: CreateStashYarnRequest,
+  ): Promise<StashYarn> {
+    return this.stash.createYarn(viewer, request);
+  }
+
+  @Get(':id')
+  @Access('member')
+  @Returns(stashYarnSchema)
+  getYarn(
+    @CurrentViewer() viewer: Viewer,
+    @IdParam() yarnId: string,
+  ): Promise<StashYarn> {
+    return this.stash.getYarn(viewer, yarnId);
+  }
+
+  @Patch(':id')
+  @Access('member')
+  @Returns(stashYarnSchema)
+  updateYarn(
+    @CurrentViewer() viewer: Viewer,
+    @IdParam() yarnId: string,
+    @Body({ schema: updateStashYarnSchema }) request: UpdateStashYarnRequest,
+  ): Promise<StashYarn> {
+    return this.stash.updateYarn(viewer, yarnId, request);
+  }
+
+  @Post(':id/use-up')
+  @Access('member')
+  @Returns(stashYarnSchema)
+  markYarnUsedUp(
+    @CurrentViewer() viewer: Viewer,
+    @IdParam() yarnId: string,
+  ): Promise<StashYarn> {
+    return this.stash.markYarnUsedUp(viewer, yarnId);
+  }
+
+  @Delete(':id')
+  @Access('member')
+  @ReturnsNothing()
+  deleteYarn(
+    @CurrentViewer() viewer: Viewer,
+    @IdParam() yarnId: string,
+  ): Promise<void> {
+    return this.stash.deleteYarn(viewer, yarnId);
+  }
+}

@@ -1,0 +1,75 @@
+import type { StashYarn } from '@woolgather/domain/stash/records';
+import { MAX_STASH_YARNS } from '@woolgather/domain/stash/requests';
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import type { Executor, Transaction } from '../core/database/database.ts';
+import { acquireLock } from '../core/database/transactions.ts';
+import { ConflictError, IdConflictError } from '../core/errors.ts';
+import type { MediaUrls } from '../core/media-urls.ts';
+import { stashYarns, type StashYarnRow } from './stash.table.ts';
+
+/** Small enough that building one statement does not delay other requests. */
+const INSERT_BATCH_SIZE = 200;
+
+type NewYarnRow = typeof stashYarns.$inferInsert & { id: string };
+
+export function isOwnYarn(ownerId: string, yarnId: string): SQL | undefined {
+  return and(eq(stashYarns.id, yarnId), eq(stashYarns.ownerId, ownerId));
+}
+
+/** Newest first. */
+export function listStashRows(
+  executor: Executor,
+  ownerId: string,
+): Promise<StashYarnRow[]> {
+  return executor
+    .select()
+    .from(stashYarns)
+    .where(eq(stashYarns.ownerId, ownerId))
+    .orderBy(desc(stashYarns.createdAt), desc(stashYarns.id));
+}
+
+/** Skips the rows whose id `ownerId` already has, which makes a retry safe. Returns the number inserted. */
+export async function insertNewYarns(
+  transaction: Transaction,
+  ownerId: string,
+  rows: NewYarnRow[],
+): Promise<number> {
+  await acquireLock(transaction, `stash:${ownerId}`);
+  const existingRows = await transaction
+    .select({ id: stashYarns.id, ownerId: stashYarns.ownerId })
+    .from(stashYarns)
+    .where(sql`${stashYarns.id} = any(${sql.param(rows.map(row => row.id))})`);
+  if (existingRows.some(row => row.ownerId !== ownerId)) {
+    throw new IdConflictError();
+  }
+  const existingIds = new Set(existingRows.map(row => row.id));
+  const newRows = rows.filter(row => !existingIds.has(row.id));
+  const yarnCount = await transaction.$count(
+    stashYarns,
+    eq(stashYarns.ownerId, ownerId),
+  );
+  if (yarnCount + newRows.length > MAX_STASH_YARNS) {
+    throw new ConflictError(
+      'stash_full',
+      `A stash can hold ${MAX_STASH_YARNS.toLocaleString('en-US')} yarns. Delete some to make room`,
+    );
+  }
+  for (let start = 0; start < newRows.length; start += INSERT_BATCH_SIZE) {
+    await transaction
+      .insert(stashYarns)
+      .values(newRows.slice(start, start + INSERT_BATCH_SIZE));
+  }
+  return newRows.length;
+}
+
+export function toStashYarn(
+  { photoKey, createdAt, updatedAt, ...fields }: StashYarnRow,
+  mediaUrls: MediaUrls,
+): StashYarn {
+  return {
+    ...fields,
+    photoUrl: mediaUrls.getOptionalUrl(photoKey),
+    createdAt: createdAt.toISOString(),
+    updatedAt: updatedAt.toISOString(),
+  };
+}

@@ -1,0 +1,202 @@
+import { randomUUID } from 'node:crypto';
+import { Injectable } from '@nestjs/common';
+import type { Page, PageQuery } from '@woolgather/domain/pagination';
+import type { ImportResult, StashYarn } from '@woolgather/domain/stash/records';
+import type {
+  CreateStashYarnRequest,
+  ImportedYarn,
+  UpdateStashYarnRequest,
+} from '@woolgather/domain/stash/requests';
+import { and, eq, sql } from 'drizzle-orm';
+import type { Viewer } from '../access/viewer.ts';
+import { Clock } from '../core/clock.ts';
+import {
+  Database,
+  type Executor,
+  type Transaction,
+} from '../core/database/database.ts';
+import { createTimeKeyset, mapPage } from '../core/database/pagination.ts';
+import { runTransaction } from '../core/database/transactions.ts';
+import { NotFoundError } from '../core/errors.ts';
+import { MediaUrls } from '../core/media-urls.ts';
+import { UploadsService } from '../media/uploads.service.ts';
+import { uploads } from '../media/uploads.table.ts';
+import {
+  insertNewYarns,
+  isOwnYarn,
+  listStashRows,
+  toStashYarn,
+} from './stash.queries.ts';
+import { stashYarns, type StashYarnRow } from './stash.table.ts';
+
+class YarnNotFoundError extends NotFoundError {
+  constructor() {
+    super('This yarn isn’t in your stash');
+  }
+}
+
+@Injectable()
+export class StashService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly mediaUrls: MediaUrls,
+    private readonly uploadsService: UploadsService,
+  ) {}
+
+  async listYarns(viewer: Viewer, query: PageQuery): Promise<Page<StashYarn>> {
+    const keyset = createTimeKeyset(stashYarns, query);
+    const rows = await this.database
+      .select()
+      .from(stashYarns)
+      .where(and(eq(stashYarns.ownerId, viewer.id), keyset.condition))
+      .orderBy(...keyset.order)
+      .limit(keyset.fetchCount);
+    return mapPage(keyset.toPage(rows), row => this.toRecord(row));
+  }
+
+  async listAllYarns(viewer: Viewer): Promise<StashYarn[]> {
+    const rows = await listStashRows(this.database, viewer.id);
+    return rows.map(row => this.toRecord(row));
+  }
+
+  async getYarn(viewer: Viewer, yarnId: string): Promise<StashYarn> {
+    const [row] = await this.database
+      .select()
+      .from(stashYarns)
+      .where(isOwnYarn(viewer.id, yarnId));
+    return this.toRecord(row);
+  }
+
+  async createYarn(
+    viewer: Viewer,
+    { id = randomUUID(), photoUrl, ...fields }: CreateStashYarnRequest,
+  ): Promise<StashYarn> {
+    const now = this.clock.now();
+    await runTransaction(this.database, async transaction => {
+      const row = {
+        ...fields,
+        id,
+        ownerId: viewer.id,
+        photoKey: await this.getPhotoKey(transaction, viewer, photoUrl),
+        createdAt: now,
+        updatedAt: now,
+      };
+      await insertNewYarns(transaction, viewer.id, [row]);
+    });
+    return this.getYarn(viewer, id);
+  }
+
+  updateYarn(
+    viewer: Viewer,
+    yarnId: string,
+    { photoUrl, ...changes }: UpdateStashYarnRequest,
+  ): Promise<StashYarn> {
+    return runTransaction(this.database, async transaction =>
+      this.updateRow(transaction, viewer, yarnId, {
+        ...changes,
+        ...(changes.colorHex && { colorGuessed: false }),
+        photoKey: await this.getPhotoKey(transaction, viewer, photoUrl),
+      }),
+    );
+  }
+
+  markYarnUsedUp(viewer: Viewer, yarnId: string): Promise<StashYarn> {
+    return this.updateRow(this.database, viewer, yarnId, { skeins: 0 });
+  }
+
+  /** Leaves the photo to the weekly sweep, so that an undo can use it again. */
+  async deleteYarn(viewer: Viewer, yarnId: string): Promise<void> {
+    const { rowCount } = await this.database
+      .delete(stashYarns)
+      .where(isOwnYarn(viewer.id, yarnId));
+    if (rowCount === 0) {
+      throw new YarnNotFoundError();
+    }
+  }
+
+  /** Stores all of `yarns` or none. A photo that is gone or is another user's is left out, since a file outlives it. */
+  importYarns(viewer: Viewer, yarns: ImportedYarn[]): Promise<ImportResult> {
+    const now = this.clock.now();
+    return runTransaction(this.database, async transaction => {
+      const ownPhotoKeys = await this.findOwnPhotoKeys(
+        transaction,
+        viewer,
+        yarns.flatMap(yarn => yarn.photoUrl ?? []),
+      );
+      const rows = yarns.map(({ id, photoUrl, createdAt, ...fields }) => {
+        const photoKey = this.mediaUrls.getKey(photoUrl ?? '');
+        return {
+          ...fields,
+          id: id ?? randomUUID(),
+          ownerId: viewer.id,
+          colorGuessed: Boolean(fields.colorGuessed && fields.colorHex),
+          photoKey: ownPhotoKeys.has(photoKey) ? photoKey : null,
+          createdAt: createdAt ? new Date(createdAt) : now,
+          updatedAt: now,
+        };
+      });
+      return {
+        importedCount: await insertNewYarns(transaction, viewer.id, rows),
+      };
+    });
+  }
+
+  private async updateRow(
+    executor: Executor,
+    viewer: Viewer,
+    yarnId: string,
+    changes: Partial<StashYarnRow>,
+  ): Promise<StashYarn> {
+    const [row] = await executor
+      .update(stashYarns)
+      .set({ ...changes, updatedAt: this.clock.now() })
+      .where(isOwnYarn(viewer.id, yarnId))
+      .returning();
+    return this.toRecord(row);
+  }
+
+  private async getPhotoKey(
+    transaction: Transaction,
+    viewer: Viewer,
+    photoUrl: string | null | undefined,
+  ): Promise<string | null | undefined> {
+    if (!photoUrl) {
+      return photoUrl;
+    }
+    const { key } = await this.uploadsService.getOwnUpload(
+      transaction,
+      viewer.id,
+      photoUrl,
+      'photoUrl',
+    );
+    return key;
+  }
+
+  private async findOwnPhotoKeys(
+    transaction: Transaction,
+    viewer: Viewer,
+    photoUrls: string[],
+  ): Promise<Set<string>> {
+    const keys = photoUrls.map(url => this.mediaUrls.getKey(url));
+    const photos = await transaction
+      .select({ key: uploads.key })
+      .from(uploads)
+      .where(
+        and(
+          sql`${uploads.key} = any(${sql.param(keys)})`,
+          eq(uploads.ownerId, viewer.id),
+          eq(uploads.kind, 'photo'),
+        ),
+      )
+      .for('key share');
+    return new Set(photos.map(photo => photo.key));
+  }
+
+  private toRecord(row: StashYarnRow | undefined): StashYarn {
+    if (!row) {
+      throw new YarnNotFoundError();
+    }
+    return toStashYarn(row, this.mediaUrls);
+  }
+}
