@@ -4,6 +4,7 @@ import { acquireLock } from '../../server/src/core/database/transactions.ts';
 import { users } from '../../server/src/users/users.table.ts';
 import type { DevServer } from '../server/create-dev-server.ts';
 import type { DevEnvironment } from '../server/dev-environment.ts';
+import { seedPremium } from './premium.ts';
 import { seedProjects } from './projects.ts';
 import { SeedContext } from './seed-context.ts';
 import { seedUsers } from './users.ts';
@@ -11,6 +12,7 @@ import { seedUsers } from './users.ts';
 /** Each step may use what the earlier ones created. */
 const SEED_STEPS: ((context: SeedContext) => Promise<void>)[] = [
   seedUsers,
+  seedPremium,
   seedProjects,
 ];
 

@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { AccessModule } from './access/access.module.ts';
+import { AdsModule } from './ads/ads.module.ts';
 import { AuthModule } from './auth/auth.module.ts';
 import { BillingModule } from './billing/billing.module.ts';
 import { BlocksModule } from './blocks/blocks.module.ts';
@@ -14,6 +15,7 @@ import { MediaModule } from './media/media.module.ts';
 import { ProfilesModule } from './profiles/profiles.module.ts';
 import { ProjectsModule } from './projects/projects.module.ts';
 import { PushModule } from './push/push.module.ts';
+import { SavedPatternsModule } from './saved-patterns/saved-patterns.module.ts';
 
 @Module({
   imports: [
@@ -29,6 +31,8 @@ import { PushModule } from './push/push.module.ts';
     ChatModule,
     ConversationsModule,
     BillingModule,
+    AdsModule,
+    SavedPatternsModule,
     ModerationModule,
     ProfilesModule,
   ],

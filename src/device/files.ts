@@ -15,6 +15,10 @@ export interface FileStore {
   copy(sourceUri: string, path: string): Promise<void>;
   /** Resolves to the size in bytes. On failure, leaves `path` as it was. */
   download(url: string, path: string): Promise<number>;
+  /** Writes UTF-8. Resolves to the size in bytes. */
+  writeText(path: string, text: string): Promise<number>;
+  readText(path: string): Promise<string>;
+  getFreeBytes(): Promise<number>;
   /** Removes a file, or a directory recursively. Does nothing if `path` is absent. */
   remove(path: string): Promise<void>;
 }

@@ -2,6 +2,7 @@ import { useMembershipSync } from '../hooks/useMembershipSync';
 import { useChatSync } from '../hooks/useChatSync';
 import { useRefetchTriggers } from '../hooks/useRefetchTriggers';
 import { useUnfinishedPurchases } from '../hooks/useUnfinishedPurchases';
+import { useLibrarySync } from '../screens/SavedPatterns/useLibrarySync';
 import { useGetViewerQuery } from '../services/userEndpoints';
 
 /** Runs the hooks that live as long as a user is signed in. */
@@ -10,6 +11,7 @@ export function MemberEffects(): null {
   useRefetchTriggers();
   useMembershipSync();
   useUnfinishedPurchases();
+  useLibrarySync();
   useGetViewerQuery(undefined, { refetchOnFocus: true });
   return null;
 }

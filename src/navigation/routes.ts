@@ -5,6 +5,7 @@ import { messageRoutes } from '../screens/Messages/routes';
 import { profileRoutes } from '../screens/Profile/routes';
 import { projectRoutes } from '../screens/Project/routes';
 import { publishRoutes } from '../screens/Publish/routes';
+import { savedPatternRoutes } from '../screens/SavedPatterns/routes';
 import { settingsRoutes } from '../screens/Settings/routes';
 import type { StackRoute } from './types';
 
@@ -17,5 +18,6 @@ export const memberRoutes: StackRoute[] = [
   ...profileRoutes,
   ...projectRoutes,
   ...publishRoutes,
+  ...savedPatternRoutes,
   ...settingsRoutes,
 ];

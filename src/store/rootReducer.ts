@@ -8,8 +8,10 @@ import { baseApi } from '../services/baseApi';
 import { draftsSlice } from './draftsSlice';
 import { likesSlice } from './likesSlice';
 import { outboxSlice } from './outboxSlice';
+import { patternReaderSlice } from './patternReaderSlice';
 import { persistSlice } from './persistSlice';
 import { preferencesSlice } from './preferencesSlice';
+import { savedPatternsSlice } from './savedPatternsSlice';
 import { sessionSlice } from './sessionSlice';
 
 function createReducers(accountPrefix: string) {
@@ -21,7 +23,14 @@ function createReducers(accountPrefix: string) {
     }),
     likes: likesSlice.reducer,
     outbox: persistSlice(accountPrefix, outboxSlice, { version: 1 }),
+    patternReader: persistSlice(accountPrefix, patternReaderSlice, {
+      version: 1,
+    }),
     preferences: persistSlice(accountPrefix, preferencesSlice, { version: 1 }),
+    savedPatterns: persistSlice(accountPrefix, savedPatternsSlice, {
+      version: 1,
+      blacklist: ['downloads'],
+    }),
     session: sessionSlice.reducer,
   };
 }

@@ -45,8 +45,12 @@ export async function createBrowserFiles(): Promise<FileStore> {
     urisByPath.set(path, URL.createObjectURL(blob));
   }
 
+  function getUri(path: string): string {
+    return urisByPath.get(path) ?? `blob:${location.origin}/${path}`;
+  }
+
   return {
-    getUri: path => urisByPath.get(path) ?? `blob:${location.origin}/${path}`,
+    getUri,
     copy: async (sourceUri, path) => writeFile(path, await readBlob(sourceUri)),
     async download(url, path) {
       const { data } = await axios.get<Blob>(url, {
@@ -57,6 +61,13 @@ export async function createBrowserFiles(): Promise<FileStore> {
       await writeFile(path, data);
       return data.size;
     },
+    async writeText(path, text) {
+      const blob = new Blob([text]);
+      await writeFile(path, blob);
+      return blob.size;
+    },
+    readText: async path => (await readBlob(getUri(path))).text(),
+    getFreeBytes: async () => (getDeviceSetting('storageFull') ? 0 : Infinity),
     async remove(path) {
       const paths = [...urisByPath.keys()].filter(
         candidate => candidate === path || candidate.startsWith(`${path}/`),

@@ -64,5 +64,20 @@ export const nativeFiles: FileStore = {
     }
   },
 
+  async writeText(path, text) {
+    const destination = await prepareDestination(path);
+    await fs.writeFile(destination, text, 'utf8');
+    const { size } = await fs.stat(destination);
+    return Number(size);
+  },
+
+  readText: path => fs.readFile(resolvePath(path), 'utf8'),
+
+  async getFreeBytes() {
+    // iOS reports `free`, and Android `internal_free`.
+    const space = await fs.df();
+    return Number(space.free ?? space.internal_free);
+  },
+
   remove: path => removeIfPresent(resolvePath(path)),
 };

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { ChipRow, RemovableChip } from '../../components/ui';
 import { YarnSwatch } from '../../components/yarn/YarnSwatch';
 import { t } from '../../i18n';
+import { AdvancedFilterChips } from './AdvancedFilterChips';
 import { hasFilters, toggleFilter } from './filterValues';
 
 interface ActiveFilterChipsProps {
@@ -45,6 +46,7 @@ export function ActiveFilterChips({
           onRemove={() => onChange(toggleFilter(filters, 'palette', hex))}
         />
       ))}
+      <AdvancedFilterChips filters={filters} onChange={onChange} />
     </ChipRow>
   );
 }

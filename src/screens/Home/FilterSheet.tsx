@@ -7,6 +7,7 @@ import {
 } from '@woolgather/domain/projects/filters';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { getRangeErrors } from '../../components/premium/advancedFilters';
 import {
   Button,
   Chip,
@@ -19,7 +20,9 @@ import {
 } from '../../components/ui';
 import { SwatchPicker } from '../../components/yarn/SwatchPicker';
 import { WeightPicker } from '../../components/yarn/WeightField';
+import { useViewer } from '../../hooks/useViewer';
 import { t } from '../../i18n';
+import { AdvancedFilterFields } from './AdvancedFilterFields';
 import { hasFilters, toggleFilter } from './filterValues';
 
 interface FilterSheetProps {
@@ -35,6 +38,13 @@ export function FilterSheet({
 }: FilterSheetProps): ReactElement {
   const [filters, setFilters] = useState(initialFilters);
   const { craft = [], difficulty = [], weight = [], palette = [] } = filters;
+  const { premium } = useViewer();
+  const [wasPremium] = useState(premium);
+  // Someone who has just bought the advanced filters returns to find them at the top.
+  const isJustUnlocked = premium && !wasPremium;
+  const advancedFields = (
+    <AdvancedFilterFields filters={filters} onChange={setFilters} />
+  );
 
   // A swatch past the limit replaces the oldest one.
   function toggleSwatch(hex: string): void {
@@ -66,12 +76,14 @@ export function FilterSheet({
           />
           <Button
             label={t('Show projects')}
+            disabled={getRangeErrors(filters) !== undefined}
             onPress={handleApply}
             className="grow-[3]"
           />
         </View>
       }
     >
+      {isJustUnlocked && advancedFields}
       <Section title={t('Difficulty')}>
         <ChipGroup>
           {createOptions(DIFFICULTY_LABELS).map(({ value, label }) => (
@@ -125,6 +137,7 @@ export function FilterSheet({
           onPress={toggleSwatch}
         />
       </Section>
+      {!isJustUnlocked && advancedFields}
     </Sheet>
   );
 }

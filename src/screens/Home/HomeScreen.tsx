@@ -9,7 +9,7 @@ import { PlusSquareIcon } from 'phosphor-react-native/src/icons/PlusSquare';
 import { YarnIcon } from 'phosphor-react-native/src/icons/Yarn';
 import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { ProjectGrid } from '../../components/projects/ProjectGrid';
+import { useAdvancedFilterLapse } from '../../components/premium/useAdvancedFilterLapse';
 import {
   EmptyState,
   Header,
@@ -24,11 +24,14 @@ import { useVerifiedAction } from '../../hooks/useVerifiedAction';
 import { t } from '../../i18n';
 import { isConnectionError } from '../../services/errors';
 import { MessagesButton } from '../Messages/MessagesButton';
+import { useSavedPatternsAction } from '../SavedPatterns/useSavedPatternsAction';
+import { FeedGrid } from './FeedGrid';
 import { FeedToolbar } from './FeedToolbar';
 import { hasFilters } from './filterValues';
 import { useFeed } from './useFeed';
 
 export function HomeScreen(): ReactElement {
+  const savedPatternsAction = useSavedPatternsAction();
   const startDraft = useStartDraft();
   const runVerified = useVerifiedAction();
   const [sort, setSort] = useState<FeedSort>('curated');
@@ -41,6 +44,7 @@ export function HomeScreen(): ReactElement {
   const feed = useFeed({ sort, ...appliedFilters });
   const listRef = useRef(null);
   useScrollToTop(listRef);
+  useAdvancedFilterLapse(filters, setFilters);
 
   function handlePublish(): void {
     runVerified(startDraft);
@@ -92,9 +96,10 @@ export function HomeScreen(): ReactElement {
       <OfflineBanner
         isUnreachable={isConnectionError(feed.error)}
         message={feed.items && t('Showing the projects you last loaded.')}
+        action={savedPatternsAction}
         className="mx-4 mb-2"
       />
-      <ProjectGrid
+      <FeedGrid
         ref={listRef}
         list={feed}
         empty={emptyState}

@@ -1,7 +1,7 @@
 import type { ProjectFilters } from '@woolgather/domain/projects/filters';
 import { toggleValue } from '../../components/ui';
 
-type ListFilterName = 'craft' | 'difficulty' | 'weight' | 'palette';
+type ListFilterName = 'craft' | 'difficulty' | 'weight' | 'palette' | 'fiber';
 
 /** Adds or removes one value. A list left empty becomes undefined, so that equal filters share a cache entry. */
 export function toggleFilter<Name extends ListFilterName>(

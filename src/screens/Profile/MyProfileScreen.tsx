@@ -3,6 +3,7 @@ import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
 import type { ReactElement } from 'react';
 import { Header, IconButton, Screen } from '../../components/ui';
 import { t } from '../../i18n';
+import { SavedPatternsButton } from '../SavedPatterns/SavedPatternsButton';
 import { OwnProfile } from './OwnProfile';
 
 export function MyProfileScreen(): ReactElement {
@@ -17,7 +18,16 @@ export function MyProfileScreen(): ReactElement {
   return (
     <Screen
       header={
-        <Header title={t('Profile')} variant="root" actions={settingsButton} />
+        <Header
+          title={t('Profile')}
+          variant="root"
+          actions={
+            <>
+              <SavedPatternsButton />
+              {settingsButton}
+            </>
+          }
+        />
       }
     >
       <OwnProfile />

@@ -14,7 +14,7 @@ import {
 } from '../../components/ui';
 import { t } from '../../i18n';
 
-function PatternCredit({
+export function PatternCredit({
   project: { patternName, patternDesigner, patternUrl },
 }: {
   project: Project;

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { ProjectLikeButton } from '../../components/projects/ProjectLikeButton';
 import { Button } from '../../components/ui';
 import { formatNumber, tPlural } from '../../i18n';
+import { SaveOfflineButton } from '../SavedPatterns/SaveOfflineButton';
 
 interface ProjectFooterProps {
   summary: ProjectSummary;
@@ -30,6 +31,7 @@ export function ProjectFooter({
         onPress={onOpenComments}
         className="grow"
       />
+      <SaveOfflineButton projectId={summary.id} className="grow-[8]" />
     </View>
   );
 }

@@ -38,6 +38,7 @@ export const PICKED_PHOTO = {
 /** A `Device` whose functions are mocks that succeed. */
 export function createTestDevice() {
   return {
+    billing: null,
     connectivity: createConnectivity(),
     files: {
       getUri: path => `file:///documents/${path}`,
