@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { AccessModule } from './access/access.module.ts';
+import { AccountModule } from './account/account.module.ts';
 import { AdsModule } from './ads/ads.module.ts';
 import { AuthModule } from './auth/auth.module.ts';
 import { BillingModule } from './billing/billing.module.ts';
@@ -35,6 +36,7 @@ import { SavedPatternsModule } from './saved-patterns/saved-patterns.module.ts';
     SavedPatternsModule,
     ModerationModule,
     ProfilesModule,
+    AccountModule,
   ],
   controllers: [HealthController],
 })

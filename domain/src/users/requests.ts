@@ -119,3 +119,9 @@ export const pushTokenSchema = defineObject({
   token: opaqueStringSchema.max(1024),
 });
 export type PushTokenRequest = Infer<typeof pushTokenSchema>;
+
+/** `password` is required unless the account uses platform sign-in. */
+export const deleteAccountSchema = defineObject({
+  password: makeOptional(existingPasswordSchema),
+});
+export type DeleteAccountRequest = Infer<typeof deleteAccountSchema>;
