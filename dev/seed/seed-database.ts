@@ -7,6 +7,7 @@ import type { DevEnvironment } from '../server/dev-environment.ts';
 import { seedPremium } from './premium.ts';
 import { seedProjects } from './projects.ts';
 import { SeedContext } from './seed-context.ts';
+import { seedStashes } from './stash.ts';
 import { seedUsers } from './users.ts';
 
 /** Each step may use what the earlier ones created. */
@@ -14,6 +15,7 @@ const SEED_STEPS: ((context: SeedContext) => Promise<void>)[] = [
   seedUsers,
   seedPremium,
   seedProjects,
+  seedStashes,
 ];
 
 /** An empty table that exists only while the steps run, so that the next start can tell that they were interrupted. */

@@ -383,6 +383,23 @@ CREATE TABLE "stash_yarns" (
 	CONSTRAINT "stash_yarns_guess_has_color" CHECK (not "stash_yarns"."color_guessed" or "stash_yarns"."color_hex" is not null)
 );
 --> statement-breakpoint
+CREATE TABLE "project_needs" (
+	"project_id" uuid NOT NULL,
+	"published_ms" bigint NOT NULL,
+	"length_rank" smallint NOT NULL,
+	"need_count" smallint NOT NULL,
+	"weight" "yarn_weight" NOT NULL,
+	"centiyards" integer NOT NULL,
+	"longest_centiyards" integer NOT NULL,
+	"lab_l" real NOT NULL,
+	"lab_a" real NOT NULL,
+	"lab_b" real NOT NULL,
+	"cell_a" smallint GENERATED ALWAYS AS (floor(lab_a / 2)) STORED NOT NULL,
+	"cell_b" smallint GENERATED ALWAYS AS (floor(lab_b / 2)) STORED NOT NULL,
+	"packed_yarns" text NOT NULL,
+	CONSTRAINT "project_needs_project_id_length_rank_pk" PRIMARY KEY("project_id","length_rank")
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"username" text NOT NULL,
@@ -461,6 +478,7 @@ ALTER TABLE "publish_receipts" ADD CONSTRAINT "publish_receipts_user_id_users_id
 ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stash_yarns" ADD CONSTRAINT "stash_yarns_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stash_yarns" ADD CONSTRAINT "stash_yarns_photo_key_uploads_key_fk" FOREIGN KEY ("photo_key") REFERENCES "public"."uploads"("key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "project_needs" ADD CONSTRAINT "project_needs_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wallets" ADD CONSTRAINT "wallets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -521,6 +539,8 @@ CREATE INDEX "projects_owner_index" ON "projects" USING btree ("owner_id","creat
 CREATE INDEX "publish_receipts_user_index" ON "publish_receipts" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "stash_yarns_owner_index" ON "stash_yarns" USING btree ("owner_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "stash_yarns_photo_index" ON "stash_yarns" USING btree ("photo_key") WHERE "stash_yarns"."photo_key" is not null;--> statement-breakpoint
+CREATE INDEX "project_needs_color_index" ON "project_needs" USING btree ("weight","cell_a","cell_b","lab_l","published_ms","project_id","lab_a","lab_b","centiyards","longest_centiyards","length_rank","need_count","packed_yarns");--> statement-breakpoint
+CREATE INDEX "project_needs_length_index" ON "project_needs" USING btree ("length_rank","weight","centiyards","lab_l","lab_a","lab_b","need_count");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_username_index" ON "users" USING btree (lower("username"));--> statement-breakpoint
 CREATE INDEX "users_inactive_index" ON "users" USING btree ("id") WHERE "users"."suspended" or "users"."deleted_at" is not null;--> statement-breakpoint
 CREATE INDEX "ledger_entries_user_index" ON "ledger_entries" USING btree ("user_id","created_at","id");

@@ -8,15 +8,9 @@ import {
   type Layout,
 } from './layouts.ts';
 import { MOTIFS, type Motif, type MotifName } from './motifs.ts';
-import { getNoise } from './noise.ts';
+import { getGrain } from './noise.ts';
 import { CROCHET_TEXTURES, type TextureName } from './textures.ts';
-import {
-  getBlurredTile,
-  getTile,
-  NEUTRAL_SHADE,
-  TEXELS_PER_STITCH,
-  type Tile,
-} from './tiles.ts';
+import { getBlurredTile, getTile, NEUTRAL_SHADE, type Tile } from './tiles.ts';
 
 const BACKDROPS = {
   linen: '#E9E2D5',
@@ -43,12 +37,6 @@ interface Material {
   tile: Tile;
   motif: Motif;
 }
-
-/** Brightness variation that stands for loose fibers. The prime length keeps its repeats from lining up. */
-const GRAIN = Float32Array.from(
-  { length: 10_007 },
-  (_, index) => 0.96 + 0.08 * getNoise(index, 0),
-);
 
 async function getMaterial(
   picture: Picture,
@@ -77,70 +65,64 @@ function parseChannels(hex: string): number[] {
   return [...Buffer.from(hex.slice(1), 'hex')];
 }
 
-function paintPixels(
-  picture: Picture,
-  layout: Layout,
-  materials: Material[],
-): Uint8ClampedArray {
-  const pixels = new Uint8ClampedArray(PIXEL_COUNT * 3);
-  const backdrop = parseChannels(BACKDROPS[picture.backdrop ?? 'linen']);
-  const colors = picture.colors.map(parseChannels);
-  // Neighboring pixels mostly lie in one stitch, so its color is looked up only when the stitch changes.
-  const stitch = {
-    column: NaN,
-    row: NaN,
-    motif: materials[0].motif,
-    color: colors[0],
-    tone: 1,
-  };
-  for (let index = 0; index < PIXEL_COUNT; index++) {
-    let opacity = layout.opacities[index] / 255;
-    let brightness = 0;
-    if (opacity > 0) {
-      const { tile, motif } = materials[layout.pieceIndexes[index]];
-      const x = Math.floor(layout.fabricX[index] * TEXELS_PER_STITCH);
-      const y = Math.floor(layout.fabricY[index] * TEXELS_PER_STITCH);
-      const repeatX = Math.floor(x / tile.width);
-      const repeatY = Math.floor(y / tile.height);
-      const texel =
-        (y - repeatY * tile.height) * tile.width + x - repeatX * tile.width;
-      const column = repeatX * tile.texture.columnCount + tile.columns[texel];
-      const row = repeatY * tile.texture.rowCount + tile.rows[texel];
-      if (
-        column !== stitch.column ||
-        row !== stitch.row ||
-        motif !== stitch.motif
-      ) {
-        stitch.column = column;
-        stitch.row = row;
-        stitch.motif = motif;
-        stitch.color = colors[motif(column, row, colors.length)];
-        stitch.tone = GRAIN[Math.abs(column * 131 + row * 977) % GRAIN.length];
-      }
-      const shade = tile.shades[texel] / NEUTRAL_SHADE;
-      opacity *= Math.min(1, shade * 2.4);
-      brightness =
-        opacity *
-        shade *
-        stitch.tone *
-        layout.lighting[index] *
-        GRAIN[index % GRAIN.length];
-    }
-    const backdropBrightness =
-      (1 - opacity) *
-      (1.02 -
-        (0.05 * index) / PIXEL_COUNT -
-        (0.36 * layout.shadows[index]) / 255);
-    // The sheen keeps stitches visible in dark yarn.
-    const sheen = Math.max(0, brightness - 0.8) * 36;
-    for (let channel = 0; channel < 3; channel++) {
-      pixels[index * 3 + channel] =
-        stitch.color[channel] * brightness +
-        sheen +
-        backdrop[channel] * backdropBrightness;
-    }
+function paintBackdrop(picture: Picture, { shadows }: Layout): Uint8Array {
+  const [red, green, blue] = parseChannels(
+    BACKDROPS[picture.backdrop ?? 'linen'],
+  );
+  const pixels = new Uint8Array(PIXEL_COUNT * 3);
+  for (let index = 0; index < shadows.length; index++) {
+    const brightness = 1 - shadows[index] * 0.0014;
+    pixels[index * 3] = red * brightness;
+    pixels[index * 3 + 1] = green * brightness;
+    pixels[index * 3 + 2] = blue * brightness;
   }
   return pixels;
+}
+
+/** Paints the pixels of the piece at `pieceIndex` over the backdrop. */
+function paintPiece(
+  pixels: Uint8Array,
+  layout: Layout,
+  pieceIndex: number,
+  { tile, motif }: Material,
+  colors: number[][],
+): void {
+  const { pieceIndexes, opacities, texelXs, texelYs, lighting } = layout;
+  const { width, height, shades, columns, rows, texture } = tile;
+  // Neighboring pixels mostly lie in one stitch, so its color is looked up only when the stitch changes.
+  let stitchKey: number | undefined;
+  let color = colors[0];
+  let tone = 1;
+  for (let index = 0; index < opacities.length; index++) {
+    if (pieceIndexes[index] !== pieceIndex || opacities[index] === 0) {
+      continue;
+    }
+    const repeatX = Math.floor(texelXs[index] / width);
+    const repeatY = Math.floor(texelYs[index] / height);
+    const texel =
+      (texelYs[index] - repeatY * height) * width +
+      texelXs[index] -
+      repeatX * width;
+    const column = repeatX * texture.columnCount + columns[texel];
+    const row = repeatY * texture.rowCount + rows[texel];
+    if (stitchKey !== row * 1000 + column) {
+      stitchKey = row * 1000 + column;
+      color = colors[motif(column, row, colors.length)];
+      tone = getGrain(Math.abs(stitchKey));
+    }
+    const shade = shades[texel] / NEUTRAL_SHADE;
+    const opacity = (opacities[index] / 255) * Math.min(1, shade * 2.4);
+    const brightness = opacity * shade * tone * lighting[index];
+    // The sheen keeps stitches visible in dark yarn.
+    const sheen = brightness > 0.8 ? (brightness - 0.8) * 36 : 0;
+    for (let channel = 0; channel < 3; channel++) {
+      const value =
+        color[channel] * brightness +
+        sheen +
+        pixels[index * 3 + channel] * (1 - opacity);
+      pixels[index * 3 + channel] = value > 255 ? 255 : value;
+    }
+  }
 }
 
 function drawButton([x, y]: [number, number]): string {
@@ -156,10 +138,18 @@ function drawButton([x, y]: [number, number]): string {
 export async function drawPicture(picture: Picture): Promise<Buffer> {
   const layout = await getLayout(picture.garment);
   const { pieces, buttonPositions } = layout.garment;
-  const materials = await Promise.all(
-    pieces.map(piece => getMaterial(picture, piece.fabric)),
-  );
-  return sharp(paintPixels(picture, layout, materials), {
+  const colors = picture.colors.map(parseChannels);
+  const pixels = paintBackdrop(picture, layout);
+  for (const [pieceIndex, { fabric }] of pieces.entries()) {
+    paintPiece(
+      pixels,
+      layout,
+      pieceIndex,
+      await getMaterial(picture, fabric),
+      colors,
+    );
+  }
+  return sharp(pixels, {
     raw: { width: PICTURE_SIZE, height: PICTURE_SIZE, channels: 3 },
   })
     .composite(

@@ -1,7 +1,8 @@
 import { createRange, getNoise } from './noise.ts';
 import { GRANNY_SQUARE_SIZE } from './textures.ts';
 
-// Coordinates are pixels from the center of the picture.
+/** The width and height of a picture in drawing units. Coordinates are measured from its center. */
+export const CANVAS_SIZE = 900;
 
 /** Maps a point to its distance across and down the fabric. */
 type Projection = (x: number, y: number) => [number, number];
@@ -259,8 +260,8 @@ export const GARMENTS = {
   socks: {
     stitchWidth: 10,
     placements: [
-      { x: -40, y: -28, degrees: 5 },
-      { x: 196, y: 34, degrees: -3 },
+      { x: -14, y: -40, degrees: 3 },
+      { x: 232, y: 18, degrees: -2 },
     ],
     pieces: [
       createPiece('ribbing', 'M-78,-336 Q0,-326 78,-336 L80,-240 H-80Z'),

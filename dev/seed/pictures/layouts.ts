@@ -1,5 +1,6 @@
 import sharp, { type Sharp } from 'sharp';
 import {
+  CANVAS_SIZE,
   GARMENTS,
   type Garment,
   type GarmentName,
@@ -7,11 +8,14 @@ import {
   type Placement,
 } from './garments.ts';
 import { memoize } from './memoize.ts';
+import { getGrain } from './noise.ts';
+import { TEXELS_PER_STITCH } from './tiles.ts';
 
-export const PICTURE_SIZE = 900;
+export const PICTURE_SIZE = 750;
 export const PIXEL_COUNT = PICTURE_SIZE * PICTURE_SIZE;
 const BLUR_SIZE = PICTURE_SIZE / 6;
-const CENTER = PICTURE_SIZE / 2;
+const CENTER = CANVAS_SIZE / 2;
+const PIXEL_SIZE = CANVAS_SIZE / PICTURE_SIZE;
 /** Light comes from the upper left, so shadows fall this many indexes later: 10 rows down and 5 pixels right. */
 const SHADOW_OFFSET = 10 * PICTURE_SIZE + 5;
 
@@ -20,9 +24,9 @@ export interface Layout {
   garment: Garment;
   pieceIndexes: Uint8Array;
   opacities: Uint8Array;
-  /** The position on the fabric, in stitch widths. */
-  fabricX: Float32Array;
-  fabricY: Float32Array;
+  /** The position on the fabric, in texels. */
+  texelXs: Int16Array;
+  texelYs: Int16Array;
   lighting: Float32Array;
   shadows: Uint8Array;
 }
@@ -34,7 +38,7 @@ interface Mask {
 
 export function createSvg(content: string): Buffer {
   return Buffer.from(
-    `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${-CENTER} ${-CENTER} ${PICTURE_SIZE} ${PICTURE_SIZE}">${content}</svg>`,
+    `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${-CENTER} ${-CENTER} ${CANVAS_SIZE} ${CANVAS_SIZE}" width="${PICTURE_SIZE}" height="${PICTURE_SIZE}">${content}</svg>`,
   );
 }
 
@@ -76,6 +80,7 @@ function addPiece(
   const { project, fabric } = pieces[pieceIndex];
   const sine = Math.sin((placement.degrees * Math.PI) / 180);
   const cosine = Math.cos((placement.degrees * Math.PI) / 180);
+  const texelsPerUnit = TEXELS_PER_STITCH / stitchWidth;
   const direction = placement.isMirrored ? -1 : 1;
   const exposure = fabric === 'lining' ? 0.68 : 1;
   for (let index = 0; index < PIXEL_COUNT; index++) {
@@ -88,8 +93,9 @@ function addPiece(
       layout.lighting[index] *= 1 - (0.22 * blurred[index]) / 255;
       continue;
     }
-    const x = (index % PICTURE_SIZE) - CENTER - placement.x;
-    const y = Math.floor(index / PICTURE_SIZE) - CENTER - placement.y;
+    const x = (index % PICTURE_SIZE) * PIXEL_SIZE - CENTER - placement.x;
+    const y =
+      Math.floor(index / PICTURE_SIZE) * PIXEL_SIZE - CENTER - placement.y;
     // Soft folds shift the stitches and the light together.
     const fold = Math.sin(x / 43 + y / 170 + 1.7 * Math.sin(y / 130 + x / 210));
     const [across, down] = project(
@@ -97,13 +103,13 @@ function addPiece(
       y * cosine - x * sine,
     );
     const relief =
-      0.66 + (0.32 * blurred[index] + 0.3 * (blurred[index] - shadow)) / 255;
+      0.67 + (0.33 * blurred[index] + 0.3 * (blurred[index] - shadow)) / 255;
     layout.pieceIndexes[index] = pieceIndex;
     layout.opacities[index] = Math.max(layout.opacities[index], crisp[index]);
-    layout.fabricX[index] = (across + fold) / stitchWidth;
-    layout.fabricY[index] = (down + 1.6 * fold) / stitchWidth;
+    layout.texelXs[index] = (across + fold) * texelsPerUnit;
+    layout.texelYs[index] = (down + 1.6 * fold) * texelsPerUnit;
     layout.lighting[index] =
-      exposure * (relief + 0.035 * fold - (x + y) / 9000);
+      exposure * getGrain(index) * (relief + 0.035 * fold - (x + y) / 9000);
   }
 }
 
@@ -113,8 +119,8 @@ export const getLayout = memoize(async (name: GarmentName): Promise<Layout> => {
     garment,
     pieceIndexes: new Uint8Array(PIXEL_COUNT),
     opacities: new Uint8Array(PIXEL_COUNT),
-    fabricX: new Float32Array(PIXEL_COUNT),
-    fabricY: new Float32Array(PIXEL_COUNT),
+    texelXs: new Int16Array(PIXEL_COUNT),
+    texelYs: new Int16Array(PIXEL_COUNT),
     lighting: new Float32Array(PIXEL_COUNT),
     shadows: new Uint8Array(PIXEL_COUNT),
   };

@@ -1,0 +1,14 @@
+import type { Page } from '@woolgather/domain/pagination';
+import type { SuggestionQuery } from '@woolgather/domain/suggestions/requests';
+import type { Match } from '@woolgather/domain/suggestions/rules';
+import type { Inventory } from '@woolgather/domain/suggestions/supplies';
+import type { Transaction } from '../core/database/database.ts';
+
+export interface Search {
+  transaction: Transaction;
+  viewerId: string;
+  inventory: Inventory;
+  query: SuggestionQuery;
+}
+
+export type MatchPage = Page<Match & { id: string }>;
