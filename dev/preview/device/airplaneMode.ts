@@ -50,4 +50,10 @@ window.WebSocket = class extends WebSocket {
     );
     closeIfOffline();
   }
+
+  send(data: string): void {
+    if (this.readyState === WebSocket.OPEN) {
+      super.send(data);
+    }
+  }
 };
