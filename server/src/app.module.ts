@@ -17,6 +17,7 @@ import { ProfilesModule } from './profiles/profiles.module.ts';
 import { ProjectsModule } from './projects/projects.module.ts';
 import { PushModule } from './push/push.module.ts';
 import { SavedPatternsModule } from './saved-patterns/saved-patterns.module.ts';
+import { SuggestionsModule } from './suggestions/suggestions.module.ts';
 
 @Module({
   imports: [
@@ -28,6 +29,7 @@ import { SavedPatternsModule } from './saved-patterns/saved-patterns.module.ts';
     AuthModule,
     ProjectsModule,
     FeedModule,
+    SuggestionsModule,
     PlatformAuthModule,
     ChatModule,
     ConversationsModule,

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { Project, ProjectYarn } from '@woolgather/domain/projects/records';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { isContentVisibleOrOwn } from '../blocks/content-visibility.ts';
 import { Database } from '../core/database/database.ts';
 import { NotFoundError } from '../core/errors.ts';
@@ -21,6 +21,24 @@ export class ProjectNotFoundError extends NotFoundError {
   }
 }
 
+/** The yarns of the selected `projects` row. */
+export function selectProjectYarns(
+  viewerId: string | SQLWrapper,
+): SQL<ProjectYarn[]> {
+  return sql<ProjectYarn[]>`to_json(array(
+    select json_build_object(
+      'weight', ${projectYarns.weight},
+      'colorHex', ${projectYarns.colorHex},
+      'fiber', ${projectYarns.fiber},
+      'yardsNeeded', ${projectYarns.yardsNeeded},
+      'name', ${projectYarns.name},
+      'colorName', ${projectYarns.colorName},
+      'stashYarnId', case when ${projects.ownerId} = ${viewerId} then ${projectYarns.stashYarnId} end)
+    from ${projectYarns}
+    where ${projectYarns.projectId} = ${projects.id}
+    order by ${projectYarns.position}))`;
+}
+
 function prepareProjectQuery(database: Database) {
   const viewerId = sql.placeholder('viewerId');
   return database
@@ -39,18 +57,7 @@ function prepareProjectQuery(database: Database) {
         from ${projectPhotos} join ${uploads} on ${uploads.key} = ${projectPhotos.key}
         where ${projectPhotos.projectId} = ${projects.id}
         order by ${projectPhotos.position}))`,
-      yarns: sql<ProjectYarn[]>`to_json(array(
-        select json_build_object(
-          'weight', ${projectYarns.weight},
-          'colorHex', ${projectYarns.colorHex},
-          'fiber', ${projectYarns.fiber},
-          'yardsNeeded', ${projectYarns.yardsNeeded},
-          'name', ${projectYarns.name},
-          'colorName', ${projectYarns.colorName},
-          'stashYarnId', case when ${projects.ownerId} = ${viewerId} then ${projectYarns.stashYarnId} end)
-        from ${projectYarns}
-        where ${projectYarns.projectId} = ${projects.id}
-        order by ${projectYarns.position}))`,
+      yarns: selectProjectYarns(viewerId),
     })
     .from(projects)
     .innerJoin(users, eq(users.id, projects.ownerId))
