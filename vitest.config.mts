@@ -18,6 +18,7 @@ export default defineConfig({
       'test/server/**/*.test.ts',
     ],
     setupFiles: ['test/support/seed-properties.ts'],
+    execArgv: ['--import', './test/support/register-worker-typescript.mjs'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

@@ -18,6 +18,8 @@ import { ProjectsModule } from './projects/projects.module.ts';
 import { PushModule } from './push/push.module.ts';
 import { SavedPatternsModule } from './saved-patterns/saved-patterns.module.ts';
 import { SuggestionsModule } from './suggestions/suggestions.module.ts';
+import { StashFilesModule } from './stash-files/stash-files.module.ts';
+import { StashModule } from './stash/stash.module.ts';
 
 @Module({
   imports: [
@@ -31,6 +33,8 @@ import { SuggestionsModule } from './suggestions/suggestions.module.ts';
     FeedModule,
     SuggestionsModule,
     PlatformAuthModule,
+    StashModule,
+    StashFilesModule,
     ChatModule,
     ConversationsModule,
     BillingModule,
