@@ -14,6 +14,8 @@ export interface SessionState {
   isNewSignIn?: boolean;
   /** Whether the server has this device's push token, so that a code can be sent by push. */
   isPushRegistered?: boolean;
+  /** The last verification code sent. Reopening Verify reuses it, since codes are rate limited. */
+  sentCode?: { request: SendCodeRequest; expiresAtMs: number };
   /** The refusal that ended the previous session. */
   revocation?: ApiFailure;
 }
@@ -36,6 +38,12 @@ export const sessionSlice = createSlice({
         Object.assign(state.viewer, payload);
       }
     },
+    sentCodeChanged(
+      state,
+      { payload }: PayloadAction<SessionState['sentCode']>,
+    ) {
+      state.sentCode = payload;
+    },
     pushRegistered(state) {
       state.isPushRegistered = true;
     },
@@ -49,7 +57,8 @@ export const sessionSlice = createSlice({
     }),
 });
 
-export const { viewerUpdated, pushRegistered } = sessionSlice.actions;
+export const { viewerUpdated, sentCodeChanged, pushRegistered } =
+  sessionSlice.actions;
 
 export function selectViewer(state: { session: SessionState }): CurrentUser {
   if (!state.session.viewer) {

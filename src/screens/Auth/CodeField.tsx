@@ -1,3 +1,4 @@
+import { CODE_MINUTES } from '@woolgather/domain/users/requests';
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { StyleSheet, type TextInputProps } from 'react-native';
@@ -11,6 +12,9 @@ export function CodeField<Values extends FieldValues, Output>(
   return (
     <FormTextField
       label={t('6-digit code')}
+      hint={t('A code works for {{minutes}} minutes.', {
+        minutes: CODE_MINUTES,
+      })}
       inputMode="numeric"
       autoComplete="one-time-code"
       autoFocus

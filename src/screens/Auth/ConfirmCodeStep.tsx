@@ -57,7 +57,7 @@ export function ConfirmCodeStep({
         <StepIntroduction
           icon={EnvelopeSimpleOpenIcon}
           title={t('Check your email')}
-          message={t('We sent a code to {{email}}. It works for 10 minutes.', {
+          message={t('We sent a code to {{email}}.', {
             email,
           })}
         />
@@ -65,7 +65,7 @@ export function ConfirmCodeStep({
         <StepIntroduction
           icon={BellRingingIcon}
           title={t('Check your notifications')}
-          message={t('We sent a code to this phone. It works for 10 minutes.')}
+          message={t('We sent a code to this phone.')}
         />
       )}
       <CodeField control={form.control} name="code" onSubmitEditing={submit} />

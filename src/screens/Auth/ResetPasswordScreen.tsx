@@ -49,7 +49,7 @@ export function ResetPasswordScreen({
         icon={EnvelopeSimpleOpenIcon}
         title={t('Check your email')}
         message={t(
-          'If {{username}} has a recovery address, a code is on its way. It works for 10 minutes.',
+          'If {{username}} has a recovery address, a code is on its way.',
           { username },
         )}
       />

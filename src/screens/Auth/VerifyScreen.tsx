@@ -1,11 +1,8 @@
-import {
-  emailSchema,
-  type SendCodeRequest,
-} from '@woolgather/domain/users/requests';
+import { emailSchema } from '@woolgather/domain/users/requests';
 import { booleanSchema } from '@woolgather/domain/validation/scalars';
 import { defineObject } from '@woolgather/domain/validation/schema';
 import { SealCheckIcon } from 'phosphor-react-native/src/icons/SealCheck';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import {
   Button,
   CheckboxRow,
@@ -13,16 +10,16 @@ import {
   Header,
   ScrollScreen,
   showToast,
+  Spinner,
   useSchemaForm,
 } from '../../components/ui';
 import { useSubmit } from '../../hooks/useSubmit';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
-import { useSendCodeMutation } from '../../services/authEndpoints';
-import { useAppSelector } from '../../store/hooks';
 import { ConfirmCodeStep } from './ConfirmCodeStep';
 import { EMAIL_INPUT } from './inputProps';
 import { StepIntroduction } from './StepIntroduction';
+import { useVerificationCode } from './useVerificationCode';
 
 const addressFormSchema = defineObject({
   email: emailSchema,
@@ -32,28 +29,14 @@ const addressFormSchema = defineObject({
 export function VerifyScreen({
   navigation,
 }: ScreenProps<'Verify'>): ReactElement {
-  const isPushRegistered = useAppSelector(
-    state => state.session.isPushRegistered,
-  );
-  const [sendCode] = useSendCodeMutation();
-  const [sentRequest, setSentRequest] = useState<SendCodeRequest>();
+  const { sentRequest, isPushPending, sendCode, discardCode } =
+    useVerificationCode();
   const form = useSchemaForm(
     addressFormSchema,
-    { email: '', keepEmail: false },
+    { email: '', keepEmail: false, ...sentRequest },
     'onSubmit',
   );
-  const { submit, isSubmitting } = useSubmit(form, async request => {
-    await sendCode(request).unwrap();
-    setSentRequest(request);
-  });
-
-  // If the push fails, the address form simply stays.
-  const { getValues } = form;
-  useEffect(() => {
-    if (isPushRegistered && getValues('email') === '') {
-      sendCode({}).then(({ data }) => data && setSentRequest({}));
-    }
-  }, [isPushRegistered, getValues, sendCode]);
+  const { submit, isSubmitting } = useSubmit(form, sendCode);
 
   function handleConfirmed(): void {
     showToast(t('You’re verified'), { tone: 'success' });
@@ -70,14 +53,21 @@ export function VerifyScreen({
     />
   );
 
+  if (isPushPending) {
+    return (
+      <ScrollScreen header={header} footer={skipButton}>
+        <Spinner />
+      </ScrollScreen>
+    );
+  }
   if (sentRequest) {
     return (
       <ConfirmCodeStep
         header={header}
         email={sentRequest.email}
         secondaryAction={skipButton}
-        onResend={() => sendCode(sentRequest).unwrap()}
-        onChangeAddress={() => setSentRequest(undefined)}
+        onResend={() => sendCode(sentRequest)}
+        onChangeAddress={discardCode}
         onConfirmed={handleConfirmed}
       />
     );

@@ -2,23 +2,26 @@ import { useIsFocused } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { StatusBar, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, ClipPath, G, Path, Rect } from 'react-native-svg';
+import {
+  HIGHLIGHT,
+  STITCH,
+  STITCH_HEIGHT,
+  STITCH_WIDTH,
+} from '../../components/yarn/stitchPaths';
 import { CHART, YARN_COLORS } from './fairIsleChart';
 
 // Lengths are in viewBox units.
-const STITCH_WIDTH = 12;
-const ROW_HEIGHT = 9;
-const FABRIC_HEIGHT = CHART.length * ROW_HEIGHT;
+const FABRIC_HEIGHT = CHART.length * STITCH_HEIGHT;
 const ART_HEIGHT = FABRIC_HEIGHT + 84;
 const BALL_RADIUS = 28;
 
-const WINDOW_HEIGHT_RATIO = 0.38;
+const WINDOW_HEIGHT_RATIO = 0.4;
 const NEEDLE_COLOR = '#C99A62';
 const WORKING_YARN_COLOR = YARN_COLORS.m;
 
-// Shapes in relative path commands, drawn from a stitch's top left corner.
-const LEFT_LEG = 'm0.7 -3.5c4 1 5.4 7 5 12.5c-4 -1 -6 -7 -5 -12.5z';
-const RIGHT_LEG = 'm11.3 -3.5c-4 1 -5.4 7 -5 12.5c4 -1 6 -7 5 -12.5z';
-const NEEDLE_LOOP = 'm5 0q2.5 5 1.5 11';
+// Like STITCH, these shapes are drawn from the point of a stitch's V.
+const CELL = `m${-STITCH_WIDTH / 2} 0v${-STITCH_HEIGHT}h${STITCH_WIDTH}v${STITCH_HEIGHT}z`;
+const NEEDLE_LOOP = 'm-1 -1q2.5 5 1.5 10';
 
 interface Stitch {
   x: number;
@@ -31,8 +34,8 @@ function layOutStitches(width: number): Stitch[] {
     Array.from(
       { length: Math.ceil(width / STITCH_WIDTH) },
       (_, columnIndex) => ({
-        x: columnIndex * STITCH_WIDTH,
-        y: rowIndex * ROW_HEIGHT,
+        x: (columnIndex + 0.5) * STITCH_WIDTH,
+        y: (rowIndex + 1) * STITCH_HEIGHT,
         symbol: row[columnIndex % row.length],
       }),
     ),
@@ -46,54 +49,44 @@ function repeatShape(shape: string, stitches: Stitch[]): string {
 
 function Fabric({ width }: { width: number }): ReactElement {
   const stitches = layOutStitches(width);
-  const loops = repeatShape(
-    NEEDLE_LOOP,
-    stitches.filter(stitch => stitch.y === 0),
-  );
-  const layers = Object.entries(YARN_COLORS).map(([symbol, color]) => ({
-    color,
-    colorStitches: stitches.filter(stitch => stitch.symbol === symbol),
-  }));
+  const lastRow = stitches.filter(stitch => stitch.y === FABRIC_HEIGHT);
+
+  function renderInYarnColors(shape: string): ReactElement[] {
+    return Object.entries(YARN_COLORS).map(([symbol, color]) => (
+      <Path
+        key={symbol}
+        fill={color}
+        d={repeatShape(
+          shape,
+          stitches.filter(stitch => stitch.symbol === symbol),
+        )}
+      />
+    ));
+  }
 
   return (
-    <>
-      {layers.map(({ color, colorStitches }) => (
-        <Path
-          key={color}
-          fill={color}
-          d={repeatShape(
-            `h${STITCH_WIDTH}v${ROW_HEIGHT}h-${STITCH_WIDTH}z`,
-            colorStitches,
-          )}
-        />
-      ))}
-      <Rect width={width} height={FABRIC_HEIGHT} fill="black" opacity={0.32} />
-      {layers.map(({ color, colorStitches }) => (
-        <Path
-          key={color}
-          fill={color}
-          d={
-            repeatShape(LEFT_LEG, colorStitches) +
-            repeatShape(RIGHT_LEG, colorStitches)
-          }
-        />
-      ))}
-      <Path d={repeatShape(RIGHT_LEG, stitches)} fill="black" opacity={0.07} />
-      <G
-        transform={`translate(0 ${FABRIC_HEIGHT})`}
-        fill="none"
-        strokeLinecap="round"
-      >
-        <Path d={`M0 5.5H${width}`} stroke={NEEDLE_COLOR} strokeWidth={9} />
-        <Path
-          d={`M0 3.5H${width}`}
-          stroke="white"
-          strokeWidth={2}
-          opacity={0.35}
-        />
-        <Path d={loops} stroke={WORKING_YARN_COLOR} strokeWidth={5} />
+    <G fill="none" strokeLinecap="round">
+      {renderInYarnColors(CELL)}
+      <Rect width={width} height={FABRIC_HEIGHT} fill="black" opacity={0.3} />
+      <G stroke="black" strokeOpacity={0.2} strokeWidth={0.4}>
+        {renderInYarnColors(STITCH)}
       </G>
-    </>
+      <Path
+        d={repeatShape(HIGHLIGHT, stitches)}
+        stroke="white"
+        opacity={0.16}
+      />
+      <Path
+        d={`M0 ${FABRIC_HEIGHT + 4}H${width}`}
+        stroke={NEEDLE_COLOR}
+        strokeWidth={8}
+      />
+      <Path
+        d={repeatShape(NEEDLE_LOOP, lastRow)}
+        stroke={WORKING_YARN_COLOR}
+        strokeWidth={4}
+      />
+    </G>
   );
 }
 
@@ -105,7 +98,7 @@ function YarnBall({ x }: { x: number }): ReactElement {
       strokeLinecap="round"
     >
       <Path
-        d="M-186 -46C-186 4 -96 22 -92 -12C-90 -32 -122 -30 -116 -4C-108 30 -56 26 -10 24"
+        d="M-186 -50C-186 4 -96 22 -92 -12C-90 -32 -122 -30 -116 -4C-108 30 -56 26 -10 24"
         stroke={WORKING_YARN_COLOR}
         strokeWidth={3.5}
       />
