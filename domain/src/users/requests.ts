@@ -13,6 +13,7 @@ export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 256;
 export const MAX_BIO_LENGTH = 300;
 export const CODE_LENGTH = 6;
+export const CODE_MINUTES = 10;
 
 const USERNAME_MESSAGE = 'Use 3–20 letters, digits or underscores';
 

@@ -1,7 +1,7 @@
 import { createHmac, randomInt } from 'node:crypto';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { RATE_LIMITS } from '@woolgather/domain/limits';
-import { CODE_LENGTH } from '@woolgather/domain/users/requests';
+import { CODE_LENGTH, CODE_MINUTES } from '@woolgather/domain/users/requests';
 import { addMinutes } from 'date-fns/addMinutes';
 import { and, eq, gt, lt, lte, sql } from 'drizzle-orm';
 import { Clock } from '../core/clock.ts';
@@ -18,7 +18,6 @@ import { Mailer } from '../mail/mailer.ts';
 import { PushService } from '../push/push.service.ts';
 import { codes, type CodeRow } from './codes.table.ts';
 
-const CODE_MINUTES = 10;
 const MAX_ATTEMPTS_PER_CODE = 5;
 
 const SUBJECTS: Record<CodeRow['purpose'], string> = {
