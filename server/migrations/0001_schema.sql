@@ -271,6 +271,29 @@ CREATE TABLE "reports" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "notification_opt_outs" (
+	"user_id" uuid NOT NULL,
+	"category" text NOT NULL,
+	CONSTRAINT "notification_opt_outs_user_id_category_pk" PRIMARY KEY("user_id","category")
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"recipient_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"event_key" text NOT NULL,
+	"actor_id" uuid,
+	"project_id" uuid,
+	"comment_id" uuid,
+	"kal_id" uuid,
+	"step_id" uuid,
+	"milestone_id" uuid,
+	"read" boolean DEFAULT false NOT NULL,
+	"priority" boolean NOT NULL,
+	"push_due_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "platform_identities" (
 	"subject" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -469,6 +492,14 @@ ALTER TABLE "moderation_cases" ADD CONSTRAINT "moderation_cases_owner_id_users_i
 ALTER TABLE "reports" ADD CONSTRAINT "reports_case_id_moderation_cases_id_fk" FOREIGN KEY ("case_id") REFERENCES "public"."moderation_cases"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_action_id_moderation_actions_id_fk" FOREIGN KEY ("action_id") REFERENCES "public"."moderation_actions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notification_opt_outs" ADD CONSTRAINT "notification_opt_outs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_recipient_id_users_id_fk" FOREIGN KEY ("recipient_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_comment_id_comments_id_fk" FOREIGN KEY ("comment_id") REFERENCES "public"."comments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_kal_id_kals_id_fk" FOREIGN KEY ("kal_id") REFERENCES "public"."kals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_step_id_kal_steps_id_fk" FOREIGN KEY ("step_id") REFERENCES "public"."kal_steps"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_milestone_id_milestones_id_fk" FOREIGN KEY ("milestone_id") REFERENCES "public"."milestones"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "platform_identities" ADD CONSTRAINT "platform_identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "project_photos" ADD CONSTRAINT "project_photos_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "project_photos" ADD CONSTRAINT "project_photos_key_uploads_key_fk" FOREIGN KEY ("key") REFERENCES "public"."uploads"("key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -530,6 +561,17 @@ CREATE INDEX "reports_case_index" ON "reports" USING btree ("case_id","created_a
 CREATE INDEX "reports_reporter_index" ON "reports" USING btree ("reporter_id","created_at");--> statement-breakpoint
 CREATE INDEX "reports_action_index" ON "reports" USING btree ("action_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "reports_counted_once_index" ON "reports" USING btree ("case_id","reporter_id") WHERE "reports"."counted";--> statement-breakpoint
+CREATE UNIQUE INDEX "notifications_event_index" ON "notifications" USING btree ("event_key","recipient_id");--> statement-breakpoint
+CREATE INDEX "notifications_recipient_index" ON "notifications" USING btree ("recipient_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("recipient_id","created_at") WHERE not "notifications"."read";--> statement-breakpoint
+CREATE INDEX "notifications_due_index" ON "notifications" USING btree ("priority","push_due_at") WHERE "notifications"."push_due_at" is not null;--> statement-breakpoint
+CREATE INDEX "notifications_created_index" ON "notifications" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "notifications_actor_index" ON "notifications" USING btree ("actor_id") WHERE "notifications"."actor_id" is not null;--> statement-breakpoint
+CREATE INDEX "notifications_project_index" ON "notifications" USING btree ("project_id") WHERE "notifications"."project_id" is not null;--> statement-breakpoint
+CREATE INDEX "notifications_comment_index" ON "notifications" USING btree ("comment_id") WHERE "notifications"."comment_id" is not null;--> statement-breakpoint
+CREATE INDEX "notifications_kal_index" ON "notifications" USING btree ("kal_id") WHERE "notifications"."kal_id" is not null;--> statement-breakpoint
+CREATE INDEX "notifications_step_index" ON "notifications" USING btree ("step_id") WHERE "notifications"."step_id" is not null;--> statement-breakpoint
+CREATE INDEX "notifications_milestone_index" ON "notifications" USING btree ("milestone_id") WHERE "notifications"."milestone_id" is not null;--> statement-breakpoint
 CREATE INDEX "sign_in_attempts_code_index" ON "sign_in_attempts" USING btree ("code_hash");--> statement-breakpoint
 CREATE INDEX "sign_in_attempts_nonce_index" ON "sign_in_attempts" USING btree ("nonce");--> statement-breakpoint
 CREATE INDEX "project_photos_key_index" ON "project_photos" USING btree ("key");--> statement-breakpoint

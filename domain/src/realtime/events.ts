@@ -7,6 +7,8 @@ export interface ServerEvents {
   'billing:changed': { purchaseId: string };
   'message:new': Message;
   'message:deleted': { id: string; threadId: string };
+  /** The member's Activity has a new entry, or was read. */
+  'notifications:changed': null;
   /** The member's own read mark moved, perhaps on another device. */
   'thread:read': { threadId: string };
 }

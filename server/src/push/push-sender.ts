@@ -1,10 +1,7 @@
-export interface PushMessage {
+import type { PushContent } from '@woolgather/domain/notifications/push';
+
+export interface PushMessage extends PushContent {
   token: string;
-  title: string;
-  body: string;
-  priority: 'high' | 'normal';
-  /** Read by the app, not shown. */
-  data: Record<string, string>;
 }
 
 export abstract class PushSender {

@@ -1,0 +1,109 @@
+import { randomUUID } from 'node:crypto';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { EventBus } from '../core/event-bus.ts';
+import {
+  CommentAddedEvent,
+  LikeAddedEvent,
+} from '../engagement/engagement.events.ts';
+import {
+  KalAnnouncementPinnedEvent,
+  KalEndedEvent,
+  KalHostChangedEvent,
+  KalMemberFinishedEvent,
+  KalStartedEvent,
+  KalStepReleasedEvent,
+  MilestoneCheeredEvent,
+} from '../kals/kals.events.ts';
+import { Notifier } from './notifier.ts';
+
+/** Decides who is notified of each event. */
+@Injectable()
+export class NotificationListeners implements OnModuleInit {
+  constructor(
+    private readonly events: EventBus,
+    private readonly notifier: Notifier,
+  ) {}
+
+  onModuleInit(): void {
+    this.subscribeToPersonalEvents();
+    this.subscribeToGroupEvents();
+  }
+
+  private subscribeToPersonalEvents(): void {
+    const { events, notifier } = this;
+    events.subscribe(
+      LikeAddedEvent,
+      ({ target, userId }, transaction) =>
+        target.type === 'project' &&
+        notifier.notifyUser(transaction, target.ownerId, {
+          kind: 'like',
+          actorId: userId,
+          projectId: target.id,
+        }),
+    );
+    events.subscribe(
+      CommentAddedEvent,
+      ({ target, commentId, authorId }, transaction) =>
+        target.type === 'project' &&
+        notifier.notifyUser(transaction, target.ownerId, {
+          kind: 'comment',
+          actorId: authorId,
+          commentId,
+          projectId: target.id,
+        }),
+    );
+    events.subscribe(
+      MilestoneCheeredEvent,
+      ({ kalId, actorId, milestoneId, authorId }, transaction) =>
+        notifier.notifyUser(transaction, authorId, {
+          kind: 'cheer',
+          kalId,
+          actorId,
+          milestoneId,
+        }),
+    );
+    events.subscribe(KalHostChangedEvent, ({ kalId, hostId }, transaction) =>
+      notifier.notifyUser(transaction, hostId, {
+        kind: 'kal_host',
+        kalId,
+        occurrenceId: randomUUID(),
+      }),
+    );
+  }
+
+  private subscribeToGroupEvents(): void {
+    const { events, notifier } = this;
+    events.subscribe(
+      KalAnnouncementPinnedEvent,
+      ({ kalId, actorId }, transaction) =>
+        notifier.notifyKalMembers(transaction, {
+          kind: 'announcement',
+          kalId,
+          actorId,
+          occurrenceId: randomUUID(),
+        }),
+    );
+    events.subscribe(KalStepReleasedEvent, ({ kalId, stepId }, transaction) =>
+      notifier.notifyKalMembers(transaction, { kind: 'clue', kalId, stepId }),
+    );
+    events.subscribe(
+      KalMemberFinishedEvent,
+      ({ kalId, actorId }, transaction) =>
+        notifier.notifyKalMembers(transaction, {
+          kind: 'finisher',
+          kalId,
+          actorId,
+        }),
+    );
+    events.subscribe(KalStartedEvent, ({ kalId }, transaction) =>
+      notifier.notifyKalMembers(transaction, { kind: 'kal_started', kalId }),
+    );
+    events.subscribe(KalEndedEvent, ({ kalId, actorId }, transaction) =>
+      notifier.notifyKalMembers(transaction, {
+        kind: 'kal_ended',
+        kalId,
+        actorId,
+      }),
+    );
+  }
+}

@@ -1,0 +1,87 @@
+import type {
+  NotificationCategory,
+  NotificationKind,
+} from '@woolgather/domain/notifications/kinds';
+import { isNotNull, not } from 'drizzle-orm';
+import {
+  boolean,
+  index,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+  type AnyPgColumn,
+} from 'drizzle-orm/pg-core';
+import { defineTimestamp } from '../core/database/columns.ts';
+import { comments } from '../engagement/engagement.table.ts';
+import { kals } from '../kals/kals.table.ts';
+import { milestones } from '../kals/milestones.table.ts';
+import { kalSteps } from '../kals/steps.table.ts';
+import { projects } from '../projects/projects.table.ts';
+import { users } from '../users/users.table.ts';
+
+function defineReference(target: AnyPgColumn) {
+  return uuid().references(() => target, { onDelete: 'cascade' });
+}
+
+/** A row holds references and no text, so what is later edited, hidden or deleted never lingers here. */
+export const notifications = pgTable(
+  'notifications',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    recipientId: defineReference(users.id).notNull(),
+    kind: text().$type<NotificationKind>().notNull(),
+    /** Equal for repeats of one event, such as a like that was removed and added again. */
+    eventKey: text().notNull(),
+    actorId: defineReference(users.id),
+    projectId: defineReference(projects.id),
+    commentId: defineReference(comments.id),
+    kalId: defineReference(kals.id),
+    stepId: defineReference(kalSteps.id),
+    milestoneId: defineReference(milestones.id),
+    read: boolean().notNull().default(false),
+    /** Whether the recipient had Premium at the time. Other rows wait for a digest. */
+    priority: boolean().notNull(),
+    /** Null once the push has been sent or dropped. */
+    pushDueAt: defineTimestamp(),
+    createdAt: defineTimestamp().notNull(),
+  },
+  table => [
+    uniqueIndex('notifications_event_index').on(
+      table.eventKey,
+      table.recipientId,
+    ),
+    index('notifications_recipient_index').on(
+      table.recipientId,
+      table.createdAt,
+      table.id,
+    ),
+    index('notifications_unread_index')
+      .on(table.recipientId, table.createdAt)
+      .where(not(table.read)),
+    index('notifications_due_index')
+      .on(table.priority, table.pushDueAt)
+      .where(isNotNull(table.pushDueAt)),
+    index('notifications_created_index').on(table.createdAt),
+    ...Object.entries({
+      actor: table.actorId,
+      project: table.projectId,
+      comment: table.commentId,
+      kal: table.kalId,
+      step: table.stepId,
+      milestone: table.milestoneId,
+    }).map(([name, column]) =>
+      index(`notifications_${name}_index`).on(column).where(isNotNull(column)),
+    ),
+  ],
+);
+
+export const notificationOptOuts = pgTable(
+  'notification_opt_outs',
+  {
+    userId: defineReference(users.id).notNull(),
+    category: text().$type<NotificationCategory>().notNull(),
+  },
+  table => [primaryKey({ columns: [table.userId, table.category] })],
+);
