@@ -6,9 +6,10 @@ import { name as appName } from '../../app.json';
 import type { Device } from '../../src/device/device';
 import { createNativeDevice } from '../../src/device/native/createNativeDevice';
 import { createAxiosApi } from '../../src/services/axiosApi';
-import { createLocalBilling } from '../device/localBilling';
-import { showStoreSheet } from './storeSheet';
 import { createSocketRealtime } from '../../src/services/socketRealtime';
+import { createLocalBilling } from '../device/localBilling';
+import { createLocalPush } from '../device/localPush';
+import { showStoreSheet } from './storeSheet';
 
 // The iOS simulator shares the host's loopback; `npm run android` forwards the port with adb.
 const apiUrl = Config.API_URL ?? 'http://localhost:3000';
@@ -18,6 +19,7 @@ const realtime = createSocketRealtime(apiUrl, api);
 const device: Device = {
   ...createNativeDevice(apiUrl),
   billing: createLocalBilling(apiUrl, showStoreSheet),
+  push: createLocalPush(apiUrl),
 };
 
 function Root() {

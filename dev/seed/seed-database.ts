@@ -5,6 +5,8 @@ import { users } from '../../server/src/users/users.table.ts';
 import type { DevServer } from '../server/create-dev-server.ts';
 import type { DevEnvironment } from '../server/dev-environment.ts';
 import { seedPremium } from './premium.ts';
+import { seedConversations } from './conversations.ts';
+import { seedNotifications } from './notifications.ts';
 import { seedProjects } from './projects.ts';
 import { SeedContext } from './seed-context.ts';
 import { seedStashes } from './stash.ts';
@@ -16,6 +18,8 @@ const SEED_STEPS: ((context: SeedContext) => Promise<void>)[] = [
   seedPremium,
   seedProjects,
   seedStashes,
+  seedConversations,
+  seedNotifications,
 ];
 
 /** An empty table that exists only while the steps run, so that the next start can tell that they were interrupted. */

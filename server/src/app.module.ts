@@ -11,6 +11,7 @@ import { CoreModule } from './core/core.module.ts';
 import { FeedModule } from './feed/feed.module.ts';
 import { HealthController } from './health.controller.ts';
 import { ModerationModule } from './moderation/moderation.module.ts';
+import { NotificationsModule } from './notifications/notifications.module.ts';
 import { PlatformAuthModule } from './platform-auth/platform-auth.module.ts';
 import { MediaModule } from './media/media.module.ts';
 import { ProfilesModule } from './profiles/profiles.module.ts';
@@ -41,6 +42,7 @@ import { StashModule } from './stash/stash.module.ts';
     AdsModule,
     SavedPatternsModule,
     ModerationModule,
+    NotificationsModule,
     ProfilesModule,
     AccountModule,
   ],

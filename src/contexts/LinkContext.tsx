@@ -6,6 +6,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
+import type { IncomingLinks } from '../device/incomingLinks';
 import { useDevice } from './DeviceContext';
 
 export const PendingLinkContext = createContext<string | null>(null);
@@ -14,19 +15,27 @@ const SetPendingLinkContext = createContext<(url: string | null) => void>(
   () => {},
 );
 
+function useLinkSource(
+  source: IncomingLinks,
+  onUrl: (url: string) => void,
+): void {
+  useEffect(() => {
+    source.getInitialUrl().then(url => url && onUrl(url));
+    return source.subscribe(onUrl);
+  }, [source, onUrl]);
+}
+
 /** Holds the last incoming link until the navigator opens it. It is mounted above the store, so it outlives a sign-in. */
 export function LinkProvider({
   children,
 }: {
   children: ReactNode;
 }): ReactElement {
-  const { incomingLinks } = useDevice();
+  const { incomingLinks, notifications } = useDevice();
   const [pendingUrl, setPendingUrl] = useState<string | null>(null);
 
-  useEffect(() => {
-    incomingLinks.getInitialUrl().then(url => url && setPendingUrl(url));
-    return incomingLinks.subscribe(setPendingUrl);
-  }, [incomingLinks]);
+  useLinkSource(incomingLinks, setPendingUrl);
+  useLinkSource(notifications.pressedLinks, setPendingUrl);
 
   return (
     <SetPendingLinkContext value={setPendingUrl}>

@@ -7,9 +7,11 @@ import type { Haptics } from './haptics';
 import type { IncomingLinks } from './incomingLinks';
 import type { MediaPicker } from './mediaPicker';
 import type { PagerProps } from './pager';
+import type { Push } from './push';
 import type { RemoteImageProps } from './remoteImage';
 import type { Sharing } from './sharing';
 import type { Splash } from './splash';
+import type { SystemNotifications } from './systemNotifications';
 
 /** The platform capabilities that an entry point passes to `App`. */
 export interface Device {
@@ -20,6 +22,9 @@ export interface Device {
   haptics: Haptics;
   incomingLinks: IncomingLinks;
   mediaPicker: MediaPicker;
+  notifications: SystemNotifications;
+  /** Null in a build that has no push service. */
+  push: Push | null;
   sharing: Sharing;
   splash: Splash;
   Gradient: ComponentType<GradientProps>;

@@ -1,5 +1,6 @@
 import { useMembershipSync } from '../hooks/useMembershipSync';
 import { useChatSync } from '../hooks/useChatSync';
+import { useNotificationSync } from '../hooks/useNotificationSync';
 import { useRefetchTriggers } from '../hooks/useRefetchTriggers';
 import { useUnfinishedPurchases } from '../hooks/useUnfinishedPurchases';
 import { useLibrarySync } from '../screens/SavedPatterns/useLibrarySync';
@@ -8,6 +9,7 @@ import { useGetViewerQuery } from '../services/userEndpoints';
 /** Runs the hooks that live as long as a user is signed in. */
 export function MemberEffects(): null {
   useChatSync();
+  useNotificationSync();
   useRefetchTriggers();
   useMembershipSync();
   useUnfinishedPurchases();

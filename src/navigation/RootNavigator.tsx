@@ -10,6 +10,7 @@ import { useDevice } from '../contexts/DeviceContext';
 import { usePreferences } from '../hooks/usePreferences';
 import { useAppSelector } from '../store/hooks';
 import { ThemeProvider, useTheme } from '../theme/ThemeProvider';
+import { GuestEffects } from './GuestEffects';
 import { MemberEffects } from './MemberEffects';
 import { isRouteOpen, navigationRef } from './navigationRef';
 import { GuestStack, MemberStack } from './Stacks';
@@ -63,7 +64,7 @@ function ThemedNavigator(): ReactElement {
       <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
       <OverlayProvider>
         {isSignedIn ? <MemberStack /> : <GuestStack />}
-        {isSignedIn && <MemberEffects />}
+        {isSignedIn ? <MemberEffects /> : <GuestEffects />}
       </OverlayProvider>
     </NavigationContainer>
   );

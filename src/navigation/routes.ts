@@ -1,3 +1,4 @@
+import { activityRoutes } from '../screens/Activity/routes';
 import { authRoutes } from '../screens/Auth/routes';
 import { photoViewerRoutes } from '../screens/PhotoViewer/routes';
 import { premiumRoutes } from '../screens/Premium/routes';
@@ -11,6 +12,7 @@ import type { StackRoute } from './types';
 
 /** The screens that stack above the tabs for a signed-in user. */
 export const memberRoutes: StackRoute[] = [
+  ...activityRoutes,
   ...authRoutes,
   ...photoViewerRoutes,
   ...premiumRoutes,

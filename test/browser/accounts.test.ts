@@ -120,3 +120,27 @@ test('the session and preferences survive a restart offline', async ({
   await expect(page.getByRole('radio', { name: 'Dark' })).toBeChecked();
   await phone.expectAccessible();
 });
+
+test('acceptance check 1: messaging is locked until a new account confirms its code', async ({
+  phone,
+}) => {
+  await phone.launchApp();
+  await registerAccount(phone, 'yarnfox1', 'k2togssk');
+  await expect(
+    phone.page.getByRole('heading', { name: 'Verify' }),
+  ).toBeVisible();
+  const codePush = phone.getButton(/^Notification: .*\d{6}/);
+  await codePush.click();
+
+  await phone.getButton('Browse for now').click();
+  await phone.getButton('Messages').click();
+  await expect(phone.getText('Messaging is locked')).toBeVisible();
+  await phone.expectAccessible();
+
+  await phone.getButton('Verify my account').click();
+  const [code] = (await codePush.getAttribute('aria-label')).match(/\d{6}/);
+  await phone.getField('6-digit code').fill(code);
+  await phone.expectAccessible();
+  await phone.getButton('Confirm code').click();
+  await expect(phone.getButton('Write a message')).toBeVisible();
+});

@@ -1,11 +1,13 @@
 import type { Device } from '../../../src/device/device';
 import { createLocalBilling } from '../../device/localBilling';
+import { createLocalPush } from '../../device/localPush';
 import { apiUrl } from '../apiUrl';
 import { browserConnectivity } from './airplaneMode';
 import { createBrowserFiles } from './browserFiles';
 import { BrowserGradient } from './BrowserGradient';
 import { createBrowserIncomingLinks } from './browserIncomingLinks';
 import { browserMediaPicker } from './browserMediaPicker';
+import { browserNotifications } from './browserNotifications';
 import { BrowserPager } from './BrowserPager';
 import { BrowserRemoteImage } from './BrowserRemoteImage';
 import { browserSharing } from './browserSharing';
@@ -21,6 +23,8 @@ export async function createBrowserDevice(
     haptics: { trigger: effect => console.debug(`Haptic effect: ${effect}`) },
     incomingLinks: createBrowserIncomingLinks(launchPath),
     mediaPicker: browserMediaPicker,
+    notifications: browserNotifications,
+    push: createLocalPush(apiUrl),
     sharing: browserSharing,
     // Browser tests wait for this attribute.
     splash: { hide: async () => document.body.setAttribute('data-ready', '') },

@@ -1,6 +1,10 @@
 /** Simulated system settings. They are kept in localStorage, which the panel and the app's frame share. */
 export type DeviceSetting =
-  'airplaneMode' | 'cameraDenied' | 'libraryDenied' | 'storageFull';
+  | 'airplaneMode'
+  | 'cameraDenied'
+  | 'libraryDenied'
+  | 'notificationsDenied'
+  | 'storageFull';
 
 export function getDeviceSetting(name: DeviceSetting): boolean {
   return localStorage.getItem(name) === 'true';

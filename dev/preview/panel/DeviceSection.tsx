@@ -48,6 +48,7 @@ export function DeviceSection({
         <SettingSwitch name="airplaneMode" label="Airplane mode" />
         <SettingSwitch name="cameraDenied" label="Deny camera access" />
         <SettingSwitch name="libraryDenied" label="Deny photo library access" />
+        <SettingSwitch name="notificationsDenied" label="Deny notifications" />
         <SettingSwitch name="storageFull" label="Storage is full" />
       </ul>
       <form

@@ -6,6 +6,7 @@ import { NativeGradient } from './NativeGradient';
 import { nativeHaptics } from './nativeHaptics';
 import { nativeIncomingLinks } from './nativeIncomingLinks';
 import { nativeMediaPicker } from './nativeMediaPicker';
+import { createNativeNotifications } from './nativeNotifications';
 import { NativePager } from './NativePager';
 import { NativeRemoteImage } from './NativeRemoteImage';
 import { nativeSharing } from './nativeSharing';
@@ -18,6 +19,8 @@ export function createNativeDevice(apiUrl: string): Device {
     haptics: nativeHaptics,
     incomingLinks: nativeIncomingLinks,
     mediaPicker: nativeMediaPicker,
+    notifications: createNativeNotifications(),
+    push: null,
     sharing: nativeSharing,
     splash: { hide: () => BootSplash.hide({ fade: true }) },
     Gradient: NativeGradient,

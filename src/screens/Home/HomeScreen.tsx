@@ -23,6 +23,7 @@ import { useStartDraft } from '../../hooks/useStartDraft';
 import { useVerifiedAction } from '../../hooks/useVerifiedAction';
 import { t } from '../../i18n';
 import { isConnectionError } from '../../services/errors';
+import { ActivityButton } from '../Activity/ActivityButton';
 import { MessagesButton } from '../Messages/MessagesButton';
 import { useSavedPatternsAction } from '../SavedPatterns/useSavedPatternsAction';
 import { FeedGrid } from './FeedGrid';
@@ -87,6 +88,7 @@ export function HomeScreen(): ReactElement {
                 label={t('Publish a project')}
                 onPress={handlePublish}
               />
+              <ActivityButton />
               <MessagesButton />
             </>
           }

@@ -1,3 +1,4 @@
+import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
 import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
 import { FileTextIcon } from 'phosphor-react-native/src/icons/FileText';
 import { HandHeartIcon } from 'phosphor-react-native/src/icons/HandHeart';
@@ -38,6 +39,11 @@ export function SettingsScreen({
               onPress={() => navigation.navigate('Verify')}
             />
           )}
+          <ListRow
+            icon={BellIcon}
+            title={t('Notifications')}
+            onPress={() => navigation.navigate('NotificationSettings')}
+          />
           {viewer.hasPassword && (
             <ListRow
               icon={KeyIcon}

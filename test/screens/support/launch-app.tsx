@@ -10,6 +10,7 @@ import { createLink } from '../../../src/navigation/links';
 import { createAuthenticatedApi } from '../../../src/services/authenticatedApi';
 import { ApiError, NETWORK_ERROR_CODE } from '../../../src/services/errors';
 import { writeStoredSession } from '../../../src/store/storedSession';
+import { MemoryRealtime } from '../../memory-api/memory-realtime';
 import { createTestDevice } from './test-device';
 
 /**
@@ -18,7 +19,12 @@ import { createTestDevice } from './test-device';
  */
 export async function launchApp(
   server,
-  { session, path, device = createTestDevice() } = {},
+  {
+    session,
+    path,
+    device = createTestDevice(),
+    realtime = new MemoryRealtime(),
+  } = {},
 ) {
   if (session) {
     await writeStoredSession(session);
@@ -36,7 +42,7 @@ export async function launchApp(
     return server.handleRequest(request, accessToken);
   });
 
-  render(<App api={api} device={device} />);
+  render(<App api={api} device={device} realtime={realtime} />);
   await waitFor(() => expect(device.splash.hide).toHaveBeenCalled());
   return { device };
 }

@@ -59,6 +59,14 @@ export function createTestDevice() {
       pickClip: jest.fn(async () => ({ status: 'cancelled' })),
       openSettings: jest.fn(async () => {}),
     },
+    notifications: {
+      dismissAll: jest.fn(async () => {}),
+      pressedLinks: {
+        ...createEmitter(),
+        getInitialUrl: jest.fn(async () => null),
+      },
+    },
+    push: null,
     sharing: { shareLink: jest.fn(async () => {}) },
     splash: { hide: jest.fn(async () => {}) },
     Gradient: View,
