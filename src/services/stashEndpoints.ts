@@ -1,4 +1,4 @@
-import { current } from '@reduxjs/toolkit';
+import type { ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
 import type {
   ImportPreview,
   ImportResult,
@@ -34,33 +34,52 @@ const stashQueries = baseApi
     }),
   });
 
-/** Changes to one yarn edit the cache, which saves downloading the whole stash again. */
-function editCachedStash(edit: (yarns: StashYarn[]) => StashYarn[]) {
-  return stashQueries.util.updateQueryData('getStash', undefined, draft =>
-    edit(current(draft)),
-  );
+type ApiState = { api: ReturnType<typeof stashQueries.reducer> };
+
+interface MutationLifecycle<Result> {
+  dispatch: ThunkDispatch<ApiState, unknown, UnknownAction>;
+  getState: () => ApiState;
+  queryFulfilled: Promise<{ data: Result }>;
 }
 
-function upsertCachedYarn(savedYarn: StashYarn) {
-  return editCachedStash(yarns =>
+/** Applies a mutation's result to the cache, which saves downloading the whole stash again. */
+async function editCachedStash<Result>(
+  { dispatch, getState, queryFulfilled }: MutationLifecycle<Result>,
+  edit: (yarns: StashYarn[], result: Result) => StashYarn[],
+): Promise<void> {
+  // The caller of the mutation shows its error.
+  const response = await queryFulfilled.catch(() => null);
+  const { util, endpoints } = stashQueries;
+  const { isSuccess, data: yarns } = endpoints.getStash.select()(getState());
+  if (response && isSuccess) {
+    dispatch(
+      util.updateQueryData('getStash', undefined, () =>
+        edit(yarns, response.data),
+      ),
+    );
+  } else {
+    // A failure may mean that the cache is stale, and a download in progress may predate this change.
+    dispatch(util.invalidateTags(['Stash']));
+  }
+}
+
+function cacheSavedYarn(
+  _: unknown,
+  lifecycle: MutationLifecycle<StashYarn>,
+): Promise<void> {
+  return editCachedStash(lifecycle, (yarns, savedYarn) =>
     yarns.some(yarn => yarn.id === savedYarn.id)
       ? yarns.map(yarn => (yarn.id === savedYarn.id ? savedYarn : yarn))
       : [savedYarn, ...yarns],
   );
 }
 
-/** The caller of the mutation shows its error. */
-function ignoreFailure(): void {}
-
 const stashMutations = stashQueries.injectEndpoints({
   endpoints: build => ({
     createStashYarn: build.mutation<StashYarn, CreateStashYarnRequest>({
       query: body => ({ url: '/stash', method: 'POST', body }),
       invalidatesTags: ['Suggestions'],
-      onQueryStarted: (_, { dispatch, queryFulfilled }) =>
-        queryFulfilled.then(({ data }) => {
-          dispatch(upsertCachedYarn(data));
-        }, ignoreFailure),
+      onQueryStarted: cacheSavedYarn,
     }),
     updateStashYarn: build.mutation<StashYarn, StashYarnUpdate>({
       query: ({ id, changes }) => ({
@@ -69,28 +88,20 @@ const stashMutations = stashQueries.injectEndpoints({
         body: changes,
       }),
       invalidatesTags: ['Suggestions'],
-      onQueryStarted: (_, { dispatch, queryFulfilled }) =>
-        queryFulfilled.then(({ data }) => {
-          dispatch(upsertCachedYarn(data));
-        }, ignoreFailure),
+      onQueryStarted: cacheSavedYarn,
     }),
     markStashYarnUsedUp: build.mutation<StashYarn, string>({
       query: id => ({ url: `/stash/${id}/use-up`, method: 'POST' }),
       invalidatesTags: ['Suggestions'],
-      onQueryStarted: (_, { dispatch, queryFulfilled }) =>
-        queryFulfilled.then(({ data }) => {
-          dispatch(upsertCachedYarn(data));
-        }, ignoreFailure),
+      onQueryStarted: cacheSavedYarn,
     }),
     deleteStashYarn: build.mutation<null, string>({
       query: id => ({ url: `/stash/${id}`, method: 'DELETE' }),
       invalidatesTags: ['Suggestions'],
-      onQueryStarted: (id, { dispatch, queryFulfilled }) =>
-        queryFulfilled.then(() => {
-          dispatch(
-            editCachedStash(yarns => yarns.filter(yarn => yarn.id !== id)),
-          );
-        }, ignoreFailure),
+      onQueryStarted: (id, lifecycle) =>
+        editCachedStash(lifecycle, yarns =>
+          yarns.filter(yarn => yarn.id !== id),
+        ),
     }),
     importStashYarns: build.mutation<ImportResult, ImportedYarn[]>({
       query: yarns => ({
@@ -123,4 +134,13 @@ export function previewStashFile(
     file,
     timeoutMs: WHOLE_STASH_TIMEOUT_MS,
   });
+}
+
+export async function downloadStashCsv(api: Api): Promise<string> {
+  const csv = await api.request<string>({
+    url: '/stash/export',
+    timeoutMs: WHOLE_STASH_TIMEOUT_MS,
+  });
+  // Decoding the response may drop the byte order mark, which Excel needs to read UTF-8.
+  return csv.replace(/^\uFEFF?/, '\uFEFF');
 }

@@ -1,8 +1,13 @@
 import { getHexDeltaE, CLOSE_MATCH_DELTA_E } from '../color/distance.ts';
 import { foldText } from '../validation/text.ts';
+import { hasUnconfirmedColor } from './listing.ts';
 import { getTotalYards, type YarnQuantity } from './quantity.ts';
 import type { PreviewYarn, StashYarn } from './records.ts';
-import { MAX_SKEINS, type CreateStashYarnRequest } from './requests.ts';
+import {
+  MAX_SKEINS,
+  type CreateStashYarnRequest,
+  type UpdateStashYarnRequest,
+} from './requests.ts';
 
 type YarnLabel = Partial<
   Pick<PreviewYarn, 'brand' | 'name' | 'colorName' | 'dyeLot' | 'weight'>
@@ -18,10 +23,7 @@ export function getLabelKey(yarn: YarnLabel): string {
 }
 
 /** The skeins of `yarn` after adding `addition`, whose skeins may have another length. */
-export function getCombinedSkeins(
-  yarn: YarnQuantity,
-  addition: YarnQuantity,
-): number {
+function getCombinedSkeins(yarn: YarnQuantity, addition: YarnQuantity): number {
   return yarn.skeins + getTotalYards(addition) / yarn.yardsPerSkein;
 }
 
@@ -38,9 +40,29 @@ export function findSameLot(
       getHexDeltaE(colorHex, addition.colorHex) <= CLOSE_MATCH_DELTA_E);
   return yarns.find(
     yarn =>
+      // After a save whose response was lost, the stash holds `addition` itself.
+      yarn.id !== addition.id &&
       yarn.weight === addition.weight &&
       getLabelKey(yarn) === labelKey &&
       hasSameColor(yarn) &&
       getCombinedSkeins(yarn, addition) <= MAX_SKEINS,
   );
+}
+
+/** The changes that add `addition` to `yarn`. Its details fill in what `yarn` lacks, and both notes are kept. */
+export function combineLots(
+  yarn: StashYarn,
+  addition: CreateStashYarnRequest,
+): UpdateStashYarnRequest {
+  return {
+    skeins: getCombinedSkeins(yarn, addition),
+    colorHex: hasUnconfirmedColor(yarn) ? addition.colorHex : undefined,
+    fiber: Object.keys(yarn.fiber).length > 0 ? yarn.fiber : addition.fiber,
+    gramsPerSkein: yarn.gramsPerSkein ?? addition.gramsPerSkein,
+    photoUrl: yarn.photoUrl ?? addition.photoUrl,
+    location: yarn.location || addition.location,
+    notes: [...new Set([yarn.notes, addition.notes])]
+      .filter(Boolean)
+      .join('\n'),
+  };
 }

@@ -5,6 +5,11 @@ export interface YarnQuantity {
   skeins: number;
 }
 
+export interface YarnUsage {
+  stashYarnId?: string | null;
+  yardsNeeded: number;
+}
+
 /** Unrounded. Compare the result with `coversLength`. */
 export function getTotalYards(yarn: YarnQuantity): number {
   return yarn.yardsPerSkein * yarn.skeins;
@@ -20,6 +25,16 @@ export function convertGramsToSkeins(
   gramsPerSkein: number,
 ): number {
   return grams / gramsPerSkein;
+}
+
+/** A project may list one stash yarn more than once. */
+export function sumUsedYards(
+  usages: readonly YarnUsage[],
+  stashYarnId: string,
+): number {
+  return usages
+    .filter(usage => usage.stashYarnId === stashYarnId)
+    .reduce((sum, usage) => sum + usage.yardsNeeded, 0);
 }
 
 /** Returns exactly 0 when `usedYards` covers the yarn, so float error leaves no remnant. */

@@ -59,7 +59,7 @@ const previewYarnSchema = defineObject({
   yardsPerSkein: makeNullable(numberSchema),
   skeins: makeNullable(numberSchema),
   usedUp: booleanSchema,
-  photoUrl: makeOptional(stringSchema),
+  photoUrl: makeOptional(makeNullable(stringSchema)),
   createdAt: makeOptional(timestampSchema),
 });
 export type PreviewYarn = Infer<typeof previewYarnSchema>;

@@ -17,6 +17,7 @@ import { defineText } from '../validation/text.ts';
 import { fiberSchema } from '../yarn/fiber.ts';
 import { yardsSchema } from '../yarn/length.ts';
 import { yarnWeightSchema } from '../yarn/weights.ts';
+import type { StashYarn } from './records.ts';
 
 export const MAX_STASH_YARNS = 10_000;
 export const MAX_STASH_FILE_ROWS = 10_000;
@@ -30,7 +31,7 @@ const skeinsSchema = Joi.number().greater(0).max(MAX_SKEINS).messages({
   'number.max': SKEINS_MESSAGE,
 });
 
-export const gramsSchema = Joi.number().min(0.1).max(100_000);
+const gramsSchema = Joi.number().min(0.1).max(100_000);
 
 const labelSchema = defineText(120);
 
@@ -66,6 +67,21 @@ export const updateStashYarnSchema = definePartial({
   ...optionalFields,
 });
 export type UpdateStashYarnRequest = Infer<typeof updateStashYarnSchema>;
+
+/** Lets an edit leave as it is what the form would not accept anew: no skeins, or no color. */
+export function defineYarnEditSchema(
+  yarn: Pick<StashYarn, 'skeins' | 'colorHex' | 'colorName'>,
+): typeof createStashYarnSchema {
+  return createStashYarnSchema
+    .fork('skeins', schema => schema.allow(yarn.skeins))
+    .fork('colorHex', schema => schema.allow(yarn.colorHex))
+    .fork('colorName', schema => schema.allow(yarn.colorName));
+}
+
+export const leftoverSchema = defineObject({
+  gramsPerSkein: gramsSchema,
+  grams: gramsSchema,
+});
 
 /** Accepts every state that a stored yarn can be in, so an exported or deleted yarn can be stored again. */
 export const importedYarnSchema = defineObject({

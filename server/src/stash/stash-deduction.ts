@@ -1,12 +1,11 @@
-import { getRemainingSkeins } from '@woolgather/domain/stash/quantity';
+import {
+  getRemainingSkeins,
+  sumUsedYards,
+  type YarnUsage,
+} from '@woolgather/domain/stash/quantity';
 import { and, eq, inArray } from 'drizzle-orm';
 import type { Transaction } from '../core/database/database.ts';
 import { stashYarns } from './stash.table.ts';
-
-export interface YarnUsage {
-  stashYarnId?: string | null;
-  yardsNeeded: number;
-}
 
 /**
  * Subtracts `usages` from the stash of `ownerId`, stopping at zero. Ignores an id that is not in that stash, since a
@@ -28,9 +27,7 @@ export async function deductFromStash(
     .orderBy(stashYarns.id)
     .for('no key update');
   for (const yarn of yarns) {
-    const usedYards = usages
-      .filter(usage => usage.stashYarnId === yarn.id)
-      .reduce((sum, usage) => sum + usage.yardsNeeded, 0);
+    const usedYards = sumUsedYards(usages, yarn.id);
     await transaction
       .update(stashYarns)
       .set({ skeins: getRemainingSkeins(yarn, usedYards), updatedAt: now })

@@ -16,6 +16,8 @@ interface YarnRowProps {
   yarn: YarnDescription;
   /** Shown under the length. */
   status?: ReactNode;
+  /** Shown under the weight and skeins. */
+  note?: ReactNode;
   /** When given, the row is a radio button. */
   selected?: boolean;
   onPress?: () => void;
@@ -26,6 +28,7 @@ const ROW_CLASS = 'flex-row items-center gap-3 px-3 py-2.5';
 export function YarnRow({
   yarn,
   status,
+  note,
   selected,
   onPress,
 }: YarnRowProps): ReactElement {
@@ -50,6 +53,7 @@ export function YarnRow({
           <Text variant="caption" tone="soft">
             {getYarnFacts(yarn)}
           </Text>
+          {note}
         </View>
         <View className={hasLargeText ? 'items-start' : 'items-end'}>
           {yards > 0 && (

@@ -1,0 +1,22 @@
+import type { LengthUnit } from '@woolgather/domain/yarn/length';
+import type { ReactElement } from 'react';
+import { usePreferences } from '../../hooks/usePreferences';
+import { t } from '../../i18n';
+import { useAppDispatch } from '../../store/hooks';
+import { preferencesChanged } from '../../store/preferencesSlice';
+import { createOptions, SegmentedControl } from '../ui';
+
+const UNIT_LABELS: Record<LengthUnit, string> = { yd: 'Yards', m: 'Meters' };
+
+/** Sets the unit in which the whole app shows and takes lengths. */
+export function LengthUnitControl(): ReactElement {
+  const dispatch = useAppDispatch();
+  return (
+    <SegmentedControl
+      label={t('Unit')}
+      options={createOptions(UNIT_LABELS)}
+      value={usePreferences().lengthUnit}
+      onChange={lengthUnit => dispatch(preferencesChanged({ lengthUnit }))}
+    />
+  );
+}

@@ -1,0 +1,10 @@
+import type { Pixels } from '@woolgather/domain/color/pixels';
+import type { View } from 'react-native';
+
+export interface ViewCapture {
+  /** Reads what `view` shows, scaled to about `size` in pixels. On Android `view` needs `collapsable={false}`. */
+  capturePixels(
+    view: View,
+    size: Pick<Pixels, 'width' | 'height'>,
+  ): Promise<Pixels>;
+}

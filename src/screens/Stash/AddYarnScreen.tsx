@@ -1,0 +1,113 @@
+import { combineLots, findSameLot } from '@woolgather/domain/stash/identity';
+import {
+  createStashYarnSchema,
+  type CreateStashYarnRequest,
+} from '@woolgather/domain/stash/requests';
+import { useEffect, useState, type ReactElement } from 'react';
+import { v4 as createUuid } from 'uuid';
+import type { YarnFormValues } from '../../components/stash/YarnFields';
+import { showToast, useDiscardGuard, useSchemaForm } from '../../components/ui';
+import { useDevice } from '../../contexts/DeviceContext';
+import { useStash } from '../../hooks/useStash';
+import { t } from '../../i18n';
+import type { ScreenProps } from '../../navigation/types';
+import {
+  useCreateStashYarnMutation,
+  useUpdateStashYarnMutation,
+} from '../../services/stashEndpoints';
+import { useSameLotPrompt } from './useSameLotPrompt';
+import { YarnForm } from './YarnForm';
+
+/** Takes from `template` what every color of a yarn has in common. */
+function createFormValues(
+  template: Partial<YarnFormValues> = {},
+): YarnFormValues {
+  return {
+    id: createUuid(),
+    brand: template.brand ?? '',
+    name: template.name ?? '',
+    weight: template.weight ?? null,
+    fiber: template.fiber ?? {},
+    yardsPerSkein: template.yardsPerSkein ?? null,
+    gramsPerSkein: template.gramsPerSkein ?? null,
+    location: template.location ?? '',
+    colorHex: null,
+    colorName: '',
+    colorGuessed: false,
+    skeins: 1,
+    dyeLot: '',
+    notes: '',
+    photoUrl: null,
+  };
+}
+
+export function AddYarnScreen({
+  navigation,
+  route,
+}: ScreenProps<'AddStashYarn'>): ReactElement {
+  const { haptics } = useDevice();
+  const { yarns = [] } = useStash();
+  const [createYarn] = useCreateStashYarnMutation();
+  const [updateYarn] = useUpdateStashYarnMutation();
+  const { askAboutSameLot, sameLotSheet } = useSameLotPrompt();
+  const [initialValues, setInitialValues] = useState(() =>
+    createFormValues(route.params?.template),
+  );
+  const form = useSchemaForm<CreateStashYarnRequest, YarnFormValues>(
+    createStashYarnSchema,
+    initialValues,
+  );
+  const allowLeaving = useDiscardGuard(form.formState.isDirty);
+
+  // Resetting during a submission would leave the new form marked as submitted.
+  useEffect(() => form.reset(initialValues), [form, initialValues]);
+
+  /** Resolves to false if the member backs out. */
+  async function saveYarn(yarn: CreateStashYarnRequest): Promise<boolean> {
+    const sameLot = findSameLot(yarns, yarn);
+    const choice = sameLot && (await askAboutSameLot(sameLot, yarn.skeins));
+    if (choice === 'cancel') {
+      return false;
+    }
+    const request =
+      sameLot && choice === 'combine'
+        ? updateYarn({ id: sameLot.id, changes: combineLots(sameLot, yarn) })
+        : createYarn(yarn);
+    await request.unwrap();
+    haptics.trigger('success');
+    showToast(t('{{title}} is in your stash', { title: yarn.colorName }), {
+      tone: 'success',
+    });
+    return true;
+  }
+
+  async function saveAndContinue(yarn: CreateStashYarnRequest): Promise<void> {
+    if (await saveYarn(yarn)) {
+      setInitialValues(createFormValues(yarn));
+    }
+  }
+
+  async function saveAndClose(yarn: CreateStashYarnRequest): Promise<void> {
+    if ((await saveYarn(yarn)) && navigation.isFocused()) {
+      allowLeaving();
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <YarnForm
+      title={t('Add a yarn')}
+      form={form}
+      actions={[
+        {
+          label: t('Save + another color'),
+          variant: 'secondary',
+          onSubmit: saveAndContinue,
+        },
+        { label: t('Save yarn'), onSubmit: saveAndClose },
+      ]}
+    >
+      {sameLotSheet}
+    </YarnForm>
+  );
+}

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import type { StashYarn } from '@woolgather/domain/stash/records';
+import {
+  defineYarnEditSchema,
+  type CreateStashYarnRequest,
+} from '@woolgather/domain/stash/requests';
+import { useState, type ReactElement } from 'react';
+import type { YarnFormValues } from '../../components/stash/YarnFields';
+import { useDiscardGuard, useSchemaForm } from '../../components/ui';
+import { useStash } from '../../hooks/useStash';
+import { t } from '../../i18n';
+import type { ScreenProps } from '../../navigation/types';
+import { useUpdateStashYarnMutation } from '../../services/stashEndpoints';
+import { StashPlaceholder } from './StashPlaceholder';
+import { YarnForm } from './YarnForm';
+
+function YarnEditor({ yarn }: { yarn: StashYarn }): ReactElement {
+  const navigation = useNavigation();
+  const [updateYarn] = useUpdateStashYarnMutation();
+  const [schema] = useState(() => defineYarnEditSchema(yarn));
+  const form = useSchemaForm<CreateStashYarnRequest, YarnFormValues>(
+    schema,
+    yarn,
+  );
+  const { isDirty, dirtyFields } = form.formState;
+  const allowLeaving = useDiscardGuard(isDirty);
+
+  async function saveChanges(values: CreateStashYarnRequest): Promise<void> {
+    // Sending an untouched color would confirm a guess, and untouched skeins could undo a deduction.
+    const changedFields: Record<string, unknown> = {
+      ...dirtyFields,
+      colorHex: dirtyFields.colorHex || dirtyFields.colorGuessed,
+    };
+    const changes = Object.fromEntries(
+      Object.entries(values).filter(([field]) => changedFields[field]),
+    );
+    await updateYarn({ id: yarn.id, changes }).unwrap();
+    if (navigation.isFocused()) {
+      allowLeaving();
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <YarnForm
+      title={t('Edit yarn')}
+      form={form}
+      actions={[{ label: t('Save changes'), onSubmit: saveChanges }]}
+    />
+  );
+}
+
+export function EditYarnScreen({
+  route,
+}: ScreenProps<'EditStashYarn'>): ReactElement {
+  const stash = useStash();
+  const yarn = stash.yarns?.find(({ id }) => id === route.params.yarnId);
+  return yarn ? <YarnEditor yarn={yarn} /> : <StashPlaceholder stash={stash} />;
+}

@@ -1,0 +1,191 @@
+import { useNavigation } from '@react-navigation/native';
+import { getTotalYards, isUsedUp } from '@woolgather/domain/stash/quantity';
+import type { StashYarn } from '@woolgather/domain/stash/records';
+import { formatFiber } from '@woolgather/domain/yarn/fiber';
+import { YARN_WEIGHT_LABELS } from '@woolgather/domain/yarn/weights';
+import { DotsThreeIcon } from 'phosphor-react-native/src/icons/DotsThree';
+import { EyedropperIcon } from 'phosphor-react-native/src/icons/Eyedropper';
+import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
+import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
+import { ScalesIcon } from 'phosphor-react-native/src/icons/Scales';
+import { SparkleIcon } from 'phosphor-react-native/src/icons/Sparkle';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import {
+  formatSkeins,
+  getColorCaveat,
+  getProductName,
+  getYarnTitle,
+  joinFacts,
+} from '../../components/stash/stashText';
+import { WeighLeftoverSheet } from '../../components/stash/WeighLeftoverSheet';
+import {
+  Banner,
+  Button,
+  Card,
+  Header,
+  IconButton,
+  ListGroup,
+  ListRow,
+  ScrollScreen,
+  Section,
+  Text,
+} from '../../components/ui';
+import { useFormatLength } from '../../hooks/useFormatLength';
+import { useStash } from '../../hooks/useStash';
+import { formatNumber, t } from '../../i18n';
+import { formatLongDate } from '../../i18n/dates';
+import type { ScreenProps } from '../../navigation/types';
+import { useUpdateStashYarnMutation } from '../../services/stashEndpoints';
+import { StashPlaceholder } from './StashPlaceholder';
+import { useYarnMenu } from './useYarnMenu';
+import { YarnPicture } from './YarnPicture';
+
+function QuantityCard({ yarn }: { yarn: StashYarn }): ReactElement {
+  const formatLength = useFormatLength();
+  const [updateYarn] = useUpdateStashYarnMutation();
+  const [isWeighing, setIsWeighing] = useState(false);
+
+  return (
+    <Card className="flex-row flex-wrap items-center justify-between gap-3 p-3">
+      <View>
+        <Text variant="title">{formatLength(getTotalYards(yarn))}</Text>
+        <Text variant="caption" tone="soft">
+          {formatSkeins(yarn.skeins)}
+        </Text>
+      </View>
+      <Button
+        label={t('Weigh a leftover')}
+        icon={ScalesIcon}
+        variant="secondary"
+        size="small"
+        onPress={() => setIsWeighing(true)}
+      />
+      {isWeighing && (
+        <WeighLeftoverSheet
+          yardsPerSkein={yarn.yardsPerSkein}
+          gramsPerSkein={yarn.gramsPerSkein}
+          onSave={changes => updateYarn({ id: yarn.id, changes }).unwrap()}
+          onClose={() => setIsWeighing(false)}
+        />
+      )}
+    </Card>
+  );
+}
+
+function FactList({ yarn }: { yarn: StashYarn }): ReactElement {
+  const formatLength = useFormatLength();
+  const { name, ply } = YARN_WEIGHT_LABELS[yarn.weight];
+  const facts = [
+    [t('Weight'), joinFacts([t(name), t(ply)])],
+    [t('Fiber'), formatFiber(yarn.fiber)],
+    [
+      t('Per skein'),
+      joinFacts([
+        formatLength(yarn.yardsPerSkein),
+        yarn.gramsPerSkein !== null &&
+          t('{{grams}} g', { grams: formatNumber(yarn.gramsPerSkein) }),
+      ]),
+    ],
+    [t('Dye lot'), yarn.dyeLot],
+    [t('Kept in'), yarn.location],
+    [t('Added'), formatLongDate(yarn.createdAt)],
+  ].filter(([, value]) => value !== '');
+
+  return (
+    <ListGroup>
+      {facts.map(([title, value]) => (
+        <ListRow key={title} title={title} value={value} />
+      ))}
+    </ListGroup>
+  );
+}
+
+function YarnDetails({ yarn }: { yarn: StashYarn }): ReactElement {
+  const navigation = useNavigation();
+  const showMenu = useYarnMenu(yarn);
+  const productName = getProductName(yarn);
+  const colorCaveat = getColorCaveat(yarn);
+  const yarnId = yarn.id;
+
+  const actions = (
+    <>
+      <IconButton
+        icon={PencilSimpleIcon}
+        label={t('Edit yarn')}
+        onPress={() => navigation.navigate('EditStashYarn', { yarnId })}
+      />
+      <IconButton
+        icon={DotsThreeIcon}
+        label={t('Yarn options')}
+        weight="bold"
+        onPress={showMenu}
+      />
+    </>
+  );
+  const footer = isUsedUp(yarn) ? (
+    <Button
+      label={t('Add skeins')}
+      onPress={() => navigation.navigate('EditStashYarn', { yarnId })}
+    />
+  ) : (
+    <Button
+      label={t('What can I make with this?')}
+      icon={SparkleIcon}
+      onPress={() => navigation.navigate('Suggestions', { yarnId })}
+    />
+  );
+
+  return (
+    <ScrollScreen header={<Header actions={actions} />} footer={footer}>
+      <View className="gap-3">
+        <YarnPicture colorHex={yarn.colorHex} photoUrl={yarn.photoUrl} />
+        <View>
+          <Text role="heading" variant="title">
+            {getYarnTitle(yarn)}
+          </Text>
+          {productName ? <Text tone="soft">{productName}</Text> : null}
+        </View>
+        {colorCaveat ? (
+          <Banner
+            tone="accent"
+            icon={EyedropperIcon}
+            title={colorCaveat}
+            action={{
+              label: yarn.colorHex ? t('Confirm') : t('Choose'),
+              onPress: () => navigation.navigate('ConfirmColors', { yarnId }),
+            }}
+          />
+        ) : null}
+        <QuantityCard yarn={yarn} />
+        <FactList yarn={yarn} />
+        <Button
+          label={t('Add another color of this yarn')}
+          icon={PlusIcon}
+          variant="secondary"
+          size="small"
+          onPress={() =>
+            navigation.navigate('AddStashYarn', { template: yarn })
+          }
+        />
+      </View>
+      {yarn.notes ? (
+        <Section title={t('Notes')}>
+          <Text selectable>{yarn.notes}</Text>
+        </Section>
+      ) : null}
+    </ScrollScreen>
+  );
+}
+
+export function StashYarnScreen({
+  route,
+}: ScreenProps<'StashYarn'>): ReactElement {
+  const stash = useStash();
+  const yarn = stash.yarns?.find(({ id }) => id === route.params.yarnId);
+  return yarn ? (
+    <YarnDetails yarn={yarn} />
+  ) : (
+    <StashPlaceholder stash={stash} />
+  );
+}

@@ -1,0 +1,33 @@
+import type { StashYarn } from '@woolgather/domain/stash/records';
+import type { StackRoute } from '../../navigation/types';
+import { AddYarnScreen } from './AddYarnScreen';
+import { ConfirmColorsScreen } from './ConfirmColorsScreen';
+import { EditYarnScreen } from './EditYarnScreen';
+import { StashYarnScreen } from './StashYarnScreen';
+import { UsedUpScreen } from './UsedUpScreen';
+
+declare module '../../navigation/types' {
+  interface RouteParams {
+    StashYarn: { yarnId: string };
+    /** With `template`, starts as another color of that yarn. */
+    AddStashYarn: { template?: StashYarn } | undefined;
+    EditStashYarn: { yarnId: string };
+    UsedUpYarns: undefined;
+    /** With `yarnId`, asks about that yarn only. */
+    ConfirmColors: { yarnId?: string } | undefined;
+  }
+}
+
+const FORM_OPTIONS = { animation: 'slide_from_bottom' } as const;
+
+export const stashRoutes: StackRoute[] = [
+  { name: 'StashYarn', component: StashYarnScreen },
+  { name: 'AddStashYarn', component: AddYarnScreen, options: FORM_OPTIONS },
+  { name: 'EditStashYarn', component: EditYarnScreen, options: FORM_OPTIONS },
+  { name: 'UsedUpYarns', component: UsedUpScreen },
+  {
+    name: 'ConfirmColors',
+    component: ConfirmColorsScreen,
+    options: FORM_OPTIONS,
+  },
+];

@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { isUsedUp } from '@woolgather/domain/stash/quantity';
+import type { StashYarn } from '@woolgather/domain/stash/records';
+import { ArchiveIcon } from 'phosphor-react-native/src/icons/Archive';
+import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
+import { getYarnTitle } from '../../components/stash/stashText';
+import {
+  showErrorToast,
+  showUndoToast,
+  useActionMenu,
+} from '../../components/ui';
+import { t } from '../../i18n';
+import { getErrorMessage } from '../../services/errors';
+import {
+  useDeleteStashYarnMutation,
+  useImportStashYarnsMutation,
+  useMarkStashYarnUsedUpMutation,
+  useUpdateStashYarnMutation,
+} from '../../services/stashEndpoints';
+
+/** Returns a function that opens the menu of `yarn`. Each action can be undone from its toast. */
+export function useYarnMenu(yarn: StashYarn): () => void {
+  const navigation = useNavigation();
+  const showMenu = useActionMenu();
+  const [markUsedUp] = useMarkStashYarnUsedUpMutation();
+  const [updateYarn] = useUpdateStashYarnMutation();
+  const [deleteYarn] = useDeleteStashYarnMutation();
+  const [importYarns] = useImportStashYarnsMutation();
+  const title = getYarnTitle(yarn);
+
+  async function handleUseUp(): Promise<void> {
+    await markUsedUp(yarn.id).unwrap();
+    showUndoToast(t('{{title}} moved to Used up', { title }), () =>
+      updateYarn({ id: yarn.id, changes: { skeins: yarn.skeins } })
+        .unwrap()
+        .catch(showErrorToast),
+    );
+  }
+
+  function restoreYarn(): void {
+    importYarns([{ ...yarn, usedUp: isUsedUp(yarn) }])
+      .unwrap()
+      // This closure holds the only copy of the yarn, so a failure must offer the undo again.
+      .catch(error => showUndoToast(getErrorMessage(error), restoreYarn));
+  }
+
+  async function handleDelete(): Promise<void> {
+    navigation.goBack();
+    await deleteYarn(yarn.id).unwrap();
+    showUndoToast(t('{{title}} deleted', { title }), restoreYarn);
+  }
+
+  return () =>
+    showMenu({
+      title,
+      actions: [
+        !isUsedUp(yarn) && {
+          label: t('Mark as used up'),
+          icon: ArchiveIcon,
+          onPress: () => handleUseUp().catch(showErrorToast),
+        },
+        {
+          label: t('Delete yarn'),
+          icon: TrashIcon,
+          destructive: true,
+          onPress: () => handleDelete().catch(showErrorToast),
+        },
+      ],
+    });
+}

@@ -1,0 +1,125 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import {
+  Card,
+  Text,
+  ToggleRow,
+  Touchable,
+  type Tone,
+} from '../../components/ui';
+import { formatNumber, t } from '../../i18n';
+import type { PreviewedFile } from './ChooseFileStep';
+import type { ReviewedRow, RowGroup } from './useImportRows';
+
+type Groups = Record<RowGroup, ReviewedRow[]>;
+
+const GROUP_TEXTS: Record<
+  RowGroup,
+  { label: string; hint: string; tone: Tone }
+> = {
+  ready: {
+    label: 'Ready',
+    hint: 'Tap a yarn to change or skip it. You can confirm guessed colors afterwards.',
+    tone: 'good',
+  },
+  incomplete: {
+    label: 'Incomplete',
+    hint: 'Tap a row to fill in what’s missing, or to skip it.',
+    tone: 'danger',
+  },
+  used_up: {
+    label: 'Used up',
+    hint: 'The file says these are used up, traded, sold or given away.',
+    tone: 'ink',
+  },
+  duplicate: {
+    label: 'Already imported',
+    hint: 'These are in your stash, so they won’t be added again.',
+    tone: 'ink',
+  },
+  skipped: {
+    label: 'Skipped',
+    hint: 'These won’t be imported. Tap one to bring it back.',
+    tone: 'ink',
+  },
+};
+
+export function listNonEmptyGroups(groups: Groups): RowGroup[] {
+  return (Object.keys(GROUP_TEXTS) as RowGroup[]).filter(
+    group => groups[group].length > 0,
+  );
+}
+
+interface ReviewSummaryProps {
+  file: PreviewedFile;
+  groups: Groups;
+  selectedGroup: RowGroup;
+  keepsUsedUp: boolean;
+  onSelectGroup: (group: RowGroup) => void;
+  onKeepsUsedUpChange: (keepsUsedUp: boolean) => void;
+}
+
+export function ReviewSummary({
+  file: { rows, skippedSheets, skippedColumns },
+  groups,
+  selectedGroup,
+  keepsUsedUp,
+  onSelectGroup,
+  onKeepsUsedUpChange,
+}: ReviewSummaryProps): ReactElement {
+  const notices = [
+    skippedSheets.length > 0 &&
+      t('Sheets not read, as they have no yarn columns: {{names}}', {
+        names: skippedSheets.join(', '),
+      }),
+    skippedColumns.length > 0 &&
+      t('Columns not imported: {{names}}', {
+        names: skippedColumns.join(', '),
+      }),
+  ].filter(Boolean);
+
+  return (
+    <View className="gap-3 pb-3 pt-1">
+      <View
+        role="radiogroup"
+        aria-label={t('Rows to show')}
+        className="flex-row flex-wrap gap-2"
+      >
+        {listNonEmptyGroups(groups).map(group => (
+          <Touchable
+            key={group}
+            role="radio"
+            aria-checked={group === selectedGroup}
+            onPress={() => onSelectGroup(group)}
+            className={`min-w-[22%] grow rounded-lg border px-3 py-2 ${group === selectedGroup ? 'border-ink bg-card' : 'border-edge bg-transparent'}`}
+          >
+            <Text variant="title" tone={GROUP_TEXTS[group].tone}>
+              {formatNumber(groups[group].length)}
+            </Text>
+            <Text variant="caption" weight="medium">
+              {t(GROUP_TEXTS[group].label)}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+      {rows.length > 0 && (
+        <Text variant="label">{t(GROUP_TEXTS[selectedGroup].hint)}</Text>
+      )}
+      {notices.length > 0 && (
+        <Text variant="caption" tone="soft">
+          {notices.join('\n')}
+        </Text>
+      )}
+      {selectedGroup === 'used_up' && (
+        <Card>
+          <ToggleRow
+            title={t('Keep them as a record')}
+            subtitle={t('They go under Used up and count toward nothing.')}
+            checked={keepsUsedUp}
+            onChange={onKeepsUsedUpChange}
+          />
+        </Card>
+      )}
+    </View>
+  );
+}

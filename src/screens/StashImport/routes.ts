@@ -1,0 +1,12 @@
+import type { StackRoute } from '../../navigation/types';
+import { StashImportScreen } from './StashImportScreen';
+
+declare module '../../navigation/types' {
+  interface RouteParams {
+    StashImport: undefined;
+  }
+}
+
+export const stashImportRoutes: StackRoute[] = [
+  { name: 'StashImport', component: StashImportScreen, path: 'stash/import' },
+];
