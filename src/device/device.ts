@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { Billing } from './billing';
 import type { Connectivity } from './connectivity';
+import type { Documents } from './documents';
 import type { FileStore } from './files';
 import type { GradientProps } from './gradient';
 import type { Haptics } from './haptics';
@@ -12,12 +13,14 @@ import type { RemoteImageProps } from './remoteImage';
 import type { Sharing } from './sharing';
 import type { Splash } from './splash';
 import type { SystemNotifications } from './systemNotifications';
+import type { ViewCapture } from './viewCapture';
 
 /** The platform capabilities that an entry point passes to `App`. */
 export interface Device {
   /** Null in a build that has no store. */
   billing: Billing | null;
   connectivity: Connectivity;
+  documents: Documents;
   files: FileStore;
   haptics: Haptics;
   incomingLinks: IncomingLinks;
@@ -27,6 +30,7 @@ export interface Device {
   push: Push | null;
   sharing: Sharing;
   splash: Splash;
+  viewCapture: ViewCapture;
   Gradient: ComponentType<GradientProps>;
   Pager: ComponentType<PagerProps>;
   RemoteImage: ComponentType<RemoteImageProps>;

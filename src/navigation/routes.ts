@@ -1,5 +1,6 @@
 import { activityRoutes } from '../screens/Activity/routes';
 import { authRoutes } from '../screens/Auth/routes';
+import { colorSwapperRoutes } from '../screens/ColorSwapper/routes';
 import { photoViewerRoutes } from '../screens/PhotoViewer/routes';
 import { premiumRoutes } from '../screens/Premium/routes';
 import { messageRoutes } from '../screens/Messages/routes';
@@ -8,12 +9,15 @@ import { projectRoutes } from '../screens/Project/routes';
 import { publishRoutes } from '../screens/Publish/routes';
 import { savedPatternRoutes } from '../screens/SavedPatterns/routes';
 import { settingsRoutes } from '../screens/Settings/routes';
+import { stashRoutes } from '../screens/Stash/routes';
+import { stashImportRoutes } from '../screens/StashImport/routes';
 import type { StackRoute } from './types';
 
 /** The screens that stack above the tabs for a signed-in user. */
 export const memberRoutes: StackRoute[] = [
   ...activityRoutes,
   ...authRoutes,
+  ...colorSwapperRoutes,
   ...photoViewerRoutes,
   ...premiumRoutes,
   ...messageRoutes,
@@ -22,4 +26,6 @@ export const memberRoutes: StackRoute[] = [
   ...publishRoutes,
   ...savedPatternRoutes,
   ...settingsRoutes,
+  ...stashRoutes,
+  ...stashImportRoutes,
 ];

@@ -1,8 +1,10 @@
 import { HouseIcon } from 'phosphor-react-native/src/icons/House';
 import { UserIcon } from 'phosphor-react-native/src/icons/User';
+import { YarnIcon } from 'phosphor-react-native/src/icons/Yarn';
 import { t } from '../i18n';
 import { HomeScreen } from '../screens/Home/HomeScreen';
 import { MyProfileScreen } from '../screens/Profile/MyProfileScreen';
+import { StashScreen } from '../screens/Stash/StashScreen';
 import type { TabRoute } from './types';
 
 /** In the order of the tab bar. */
@@ -13,6 +15,13 @@ export const tabRoutes: TabRoute[] = [
     path: 'home',
     icon: HouseIcon,
     getLabel: () => t('Home'),
+  },
+  {
+    name: 'Stash',
+    component: StashScreen,
+    path: 'stash',
+    icon: YarnIcon,
+    getLabel: () => t('Stash'),
   },
   {
     name: 'MyProfile',

@@ -3,6 +3,7 @@ import { createLocalBilling } from '../../device/localBilling';
 import { createLocalPush } from '../../device/localPush';
 import { apiUrl } from '../apiUrl';
 import { browserConnectivity } from './airplaneMode';
+import { browserDocuments } from './browserDocuments';
 import { createBrowserFiles } from './browserFiles';
 import { BrowserGradient } from './BrowserGradient';
 import { createBrowserIncomingLinks } from './browserIncomingLinks';
@@ -11,6 +12,7 @@ import { browserNotifications } from './browserNotifications';
 import { BrowserPager } from './BrowserPager';
 import { BrowserRemoteImage } from './BrowserRemoteImage';
 import { browserSharing } from './browserSharing';
+import { browserViewCapture } from './browserViewCapture';
 import { showSystemDialog } from './systemDialog';
 
 export async function createBrowserDevice(
@@ -19,6 +21,7 @@ export async function createBrowserDevice(
   return {
     billing: createLocalBilling(apiUrl, showSystemDialog),
     connectivity: browserConnectivity,
+    documents: browserDocuments,
     files: await createBrowserFiles(),
     haptics: { trigger: effect => console.debug(`Haptic effect: ${effect}`) },
     incomingLinks: createBrowserIncomingLinks(launchPath),
@@ -28,6 +31,7 @@ export async function createBrowserDevice(
     sharing: browserSharing,
     // Browser tests wait for this attribute.
     splash: { hide: async () => document.body.setAttribute('data-ready', '') },
+    viewCapture: browserViewCapture,
     Gradient: BrowserGradient,
     Pager: BrowserPager,
     RemoteImage: BrowserRemoteImage,

@@ -1,6 +1,7 @@
 import BootSplash from 'react-native-bootsplash';
 import type { Device } from '../device';
 import { createNativeConnectivity } from './nativeConnectivity';
+import { nativeDocuments } from './nativeDocuments';
 import { nativeFiles } from './nativeFiles';
 import { NativeGradient } from './NativeGradient';
 import { nativeHaptics } from './nativeHaptics';
@@ -10,11 +11,13 @@ import { createNativeNotifications } from './nativeNotifications';
 import { NativePager } from './NativePager';
 import { NativeRemoteImage } from './NativeRemoteImage';
 import { nativeSharing } from './nativeSharing';
+import { nativeViewCapture } from './nativeViewCapture';
 
 export function createNativeDevice(apiUrl: string): Device {
   return {
     billing: null,
     connectivity: createNativeConnectivity(apiUrl),
+    documents: nativeDocuments,
     files: nativeFiles,
     haptics: nativeHaptics,
     incomingLinks: nativeIncomingLinks,
@@ -23,6 +26,7 @@ export function createNativeDevice(apiUrl: string): Device {
     push: null,
     sharing: nativeSharing,
     splash: { hide: () => BootSplash.hide({ fade: true }) },
+    viewCapture: nativeViewCapture,
     Gradient: NativeGradient,
     Pager: NativePager,
     RemoteImage: NativeRemoteImage,
