@@ -1,0 +1,60 @@
+import {
+  getRemainingSkeins,
+  getTotalYards,
+  sumUsedYards,
+} from '@woolgather/domain/stash/quantity';
+import type { StashYarn } from '@woolgather/domain/stash/records';
+import type { ReactElement } from 'react';
+import { getYarnTitle } from '../../components/stash/stashText';
+import { Card, ToggleRow } from '../../components/ui';
+import { useFormatLength } from '../../hooks/useFormatLength';
+import { useStash } from '../../hooks/useStash';
+import { t } from '../../i18n';
+import { draftChanged, type Draft } from '../../store/draftsSlice';
+import { useAppDispatch } from '../../store/hooks';
+
+/** Renders nothing unless a draft that is not yet published uses yarn from the stash. */
+export function DeductionToggle({
+  draft,
+}: {
+  draft: Draft;
+}): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const formatLength = useFormatLength();
+  const { yarns = [] } = useStash();
+  const usedIds = new Set(draft.yarns.flatMap(yarn => yarn.stashYarnId ?? []));
+  if (draft.stage === 'published' || usedIds.size === 0) {
+    return null;
+  }
+
+  function describeRemainder(yarn: StashYarn): string {
+    const title = getYarnTitle(yarn);
+    const skeins = getRemainingSkeins(yarn, sumUsedYards(draft.yarns, yarn.id));
+    return skeins > 0
+      ? t('Leaves {{length}} of {{title}}', {
+          title,
+          length: formatLength(getTotalYards({ ...yarn, skeins })),
+        })
+      : t('Uses up {{title}}', { title });
+  }
+
+  return (
+    <Card>
+      <ToggleRow
+        title={t('Deduct from my stash')}
+        subtitle={
+          draft.skipsDeduction
+            ? t('Your stash stays as it is')
+            : yarns
+                .filter(yarn => usedIds.has(yarn.id))
+                .map(describeRemainder)
+                .join('\n')
+        }
+        checked={!draft.skipsDeduction}
+        onChange={isChecked =>
+          dispatch(draftChanged(draft.id, { skipsDeduction: !isChecked }))
+        }
+      />
+    </Card>
+  );
+}
