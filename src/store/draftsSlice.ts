@@ -38,6 +38,8 @@ export interface Draft extends DraftDetails {
   createdAt: string;
   photos: DraftPhoto[];
   yarns: ProjectYarnInput[];
+  /** Publishing leaves the stash as it is, although `yarns` came from it. */
+  skipsDeduction?: boolean;
 }
 
 export type DraftChanges = Partial<

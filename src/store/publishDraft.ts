@@ -18,7 +18,13 @@ function sendDraft(
     const photoUrls = await Promise.all(
       draft.photos.map(photo => dispatch(uploadDraftPhoto(draft.id, photo))),
     );
-    const request = { ...details, id: draft.id, photoUrls, yarns: draft.yarns };
+    const request = {
+      ...details,
+      id: draft.id,
+      photoUrls,
+      yarns: draft.yarns,
+      deductFromStash: !draft.skipsDeduction,
+    };
 
     if (draft.stage !== 'published') {
       dispatch(draftChanged(draft.id, { stage: 'submitted' }));

@@ -42,10 +42,10 @@ function ActionMenu({
     <SheetModal title={title} onClose={onClose}>
       <ListGroup>
         {actions.map(
-          action =>
+          (action, index) =>
             action && (
               <ListRow
-                key={action.label}
+                key={index}
                 role={action.selected === undefined ? 'button' : 'radio'}
                 aria-checked={action.selected}
                 title={action.label}

@@ -3,6 +3,7 @@ import type {
   Project,
   ProjectSummary,
 } from '@woolgather/domain/projects/records';
+import { PaletteIcon } from 'phosphor-react-native/src/icons/Palette';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { useSafetyActions } from '../../components/safety/useSafetyActions';
@@ -60,6 +61,12 @@ export function useProjectMenu(
     }
   }
 
+  const swapAction = {
+    label: t('Color Swapper'),
+    icon: PaletteIcon,
+    onPress: () =>
+      navigation.navigate('ColorSwapper', { projectId: summary.id }),
+  };
   const ownerActions = [
     project && {
       label: t('Edit project'),
@@ -82,6 +89,6 @@ export function useProjectMenu(
   return () =>
     showMenu({
       title: summary.title,
-      actions: isOwner ? ownerActions : visitorActions,
+      actions: [swapAction, ...(isOwner ? ownerActions : visitorActions)],
     });
 }

@@ -10,6 +10,8 @@ import { ProjectYarnRow } from '../../components/projects/ProjectYarnRow';
 import { Button, Field, Icon, ListGroup } from '../../components/ui';
 import { t } from '../../i18n';
 import type { Draft } from '../../store/draftsSlice';
+import { DeductionToggle } from './DeductionToggle';
+import { StashYarnButton } from './StashYarnButton';
 import { useDraftItems } from './useDraftItems';
 import { YarnSheet } from './YarnSheet';
 
@@ -69,6 +71,9 @@ export function YarnsField({
       )}
       {yarns.length < MAX_PROJECT_YARNS && (
         <View className="flex-row flex-wrap gap-2">
+          <StashYarnButton
+            onPick={yarn => setEdited({ index: yarns.length, yarn })}
+          />
           <Button
             label={t('Type a yarn')}
             icon={PlusIcon}
@@ -79,6 +84,7 @@ export function YarnsField({
           />
         </View>
       )}
+      <DeductionToggle draft={draft} />
       {edited && (
         <YarnSheet
           initialYarn={edited.yarn}
