@@ -153,7 +153,7 @@ CREATE TABLE "kals" (
 	"name" text NOT NULL,
 	"description" text NOT NULL,
 	"search_text" text NOT NULL,
-	"craft" text NOT NULL,
+	"craft" "craft" NOT NULL,
 	"project_id" uuid,
 	"cover_key" text,
 	"start_date" date NOT NULL,
@@ -214,6 +214,18 @@ CREATE TABLE "milestones" (
 	"hidden" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "milestones_percent_range" CHECK ("milestones"."percent" between 0 and 100)
+);
+--> statement-breakpoint
+CREATE TABLE "kal_receipts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "milestone_receipts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "kal_steps" (
@@ -472,8 +484,11 @@ ALTER TABLE "comments" ADD CONSTRAINT "comments_author_id_users_id_fk" FOREIGN K
 ALTER TABLE "likes" ADD CONSTRAINT "likes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "project_search" ADD CONSTRAINT "project_search_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "kals" ADD CONSTRAINT "kals_host_id_users_id_fk" FOREIGN KEY ("host_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "kals" ADD CONSTRAINT "kals_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "kals" ADD CONSTRAINT "kals_cover_key_uploads_key_fk" FOREIGN KEY ("cover_key") REFERENCES "public"."uploads"("key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "kal_members" ADD CONSTRAINT "kal_members_kal_id_kals_id_fk" FOREIGN KEY ("kal_id") REFERENCES "public"."kals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "kal_members" ADD CONSTRAINT "kal_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "kal_members" ADD CONSTRAINT "kal_members_finished_project_id_projects_id_fk" FOREIGN KEY ("finished_project_id") REFERENCES "public"."projects"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "kal_removals" ADD CONSTRAINT "kal_removals_kal_id_kals_id_fk" FOREIGN KEY ("kal_id") REFERENCES "public"."kals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "kal_removals" ADD CONSTRAINT "kal_removals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "milestone_cheers" ADD CONSTRAINT "milestone_cheers_milestone_id_milestones_id_fk" FOREIGN KEY ("milestone_id") REFERENCES "public"."milestones"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -482,6 +497,9 @@ ALTER TABLE "milestone_reveals" ADD CONSTRAINT "milestone_reveals_milestone_id_m
 ALTER TABLE "milestone_reveals" ADD CONSTRAINT "milestone_reveals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "milestones" ADD CONSTRAINT "milestones_kal_id_kals_id_fk" FOREIGN KEY ("kal_id") REFERENCES "public"."kals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "milestones" ADD CONSTRAINT "milestones_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "milestones" ADD CONSTRAINT "milestones_photo_key_uploads_key_fk" FOREIGN KEY ("photo_key") REFERENCES "public"."uploads"("key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "kal_receipts" ADD CONSTRAINT "kal_receipts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "milestone_receipts" ADD CONSTRAINT "milestone_receipts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "kal_steps" ADD CONSTRAINT "kal_steps_kal_id_kals_id_fk" FOREIGN KEY ("kal_id") REFERENCES "public"."kals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "moderation_actions" ADD CONSTRAINT "moderation_actions_case_id_moderation_cases_id_fk" FOREIGN KEY ("case_id") REFERENCES "public"."moderation_cases"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -532,7 +550,8 @@ CREATE INDEX "comments_author_index" ON "comments" USING btree ("author_id");-->
 CREATE INDEX "likes_user_index" ON "likes" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "project_search_index" ON "project_search" USING gin ("keys","fibers","words") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "kals_created_index" ON "kals" USING btree ("created_at","id");--> statement-breakpoint
-CREATE INDEX "kals_host_index" ON "kals" USING btree ("host_id","created_at");--> statement-breakpoint
+CREATE INDEX "kals_host_index" ON "kals" USING btree ("host_id");--> statement-breakpoint
+CREATE INDEX "kals_cover_index" ON "kals" USING btree ("cover_key");--> statement-breakpoint
 CREATE INDEX "kals_project_index" ON "kals" USING btree ("project_id");--> statement-breakpoint
 CREATE INDEX "kals_unannounced_start_index" ON "kals" USING btree ("starts_at") WHERE not "kals"."start_announced";--> statement-breakpoint
 CREATE INDEX "kals_unannounced_end_index" ON "kals" USING btree ("ends_at") WHERE not "kals"."end_announced";--> statement-breakpoint
@@ -544,7 +563,10 @@ CREATE INDEX "kal_removals_user_index" ON "kal_removals" USING btree ("user_id")
 CREATE INDEX "milestone_cheers_user_index" ON "milestone_cheers" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "milestone_reveals_user_index" ON "milestone_reveals" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "milestones_kal_index" ON "milestones" USING btree ("kal_id","created_at","id");--> statement-breakpoint
-CREATE INDEX "milestones_user_index" ON "milestones" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "milestones_user_index" ON "milestones" USING btree ("user_id","kal_id");--> statement-breakpoint
+CREATE INDEX "milestones_photo_index" ON "milestones" USING btree ("photo_key");--> statement-breakpoint
+CREATE INDEX "kal_receipts_user_index" ON "kal_receipts" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "milestone_receipts_user_index" ON "milestone_receipts" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "kal_steps_kal_index" ON "kal_steps" USING btree ("kal_id","date");--> statement-breakpoint
 CREATE INDEX "kal_steps_unannounced_index" ON "kal_steps" USING btree ("releases_at") WHERE not "kal_steps"."release_announced";--> statement-breakpoint
 CREATE INDEX "uploads_owner_index" ON "uploads" USING btree ("owner_id");--> statement-breakpoint

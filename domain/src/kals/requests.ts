@@ -40,6 +40,10 @@ export const KAL_RATE_LIMITS = {
 
 export const END_BEFORE_START_MESSAGE = 'End on or after the start date';
 
+export function getLowerPercentMessage(progress: number): string {
+  return `You’re already at ${progress}%. To go back, delete a milestone`;
+}
+
 const DAY_PATTERN = /^2\d{3}-\d{2}-\d{2}$/;
 
 export const daySchema = Joi.string()
@@ -112,10 +116,12 @@ export type CreateKalRequest = Infer<typeof createKalSchema>;
 export const updateKalSchema = definePartial(kalFields);
 export type UpdateKalRequest = Infer<typeof updateKalSchema>;
 
+const searchSchema = makeOptional(defineText(MAX_KAL_SEARCH_LENGTH).empty(''));
+
 export const listKalsQuerySchema = defineObject({
   ...pageQueryFields,
   scope: setDefault(defineEnum(['mine', 'discover']), 'discover'),
-  q: makeOptional(defineText(MAX_KAL_SEARCH_LENGTH).empty('')),
+  q: searchSchema,
   /** Without it, `discover` leaves out closed KALs. */
   status: makeOptional(
     defineCommaList(defineEnum(KAL_STATUSES), KAL_STATUSES.length),
@@ -126,6 +132,18 @@ export const listKalsQuerySchema = defineObject({
   coveredByStash: makeOptional(booleanSchema),
 });
 export type ListKalsQuery = Infer<typeof listKalsQuerySchema>;
+
+export const listMembersQuerySchema = defineObject({
+  ...pageQueryFields,
+  q: searchSchema,
+});
+export type ListMembersQuery = Infer<typeof listMembersQuerySchema>;
+
+export const listMilestonesQuerySchema = defineObject({
+  ...pageQueryFields,
+  userId: makeOptional(uuidSchema),
+});
+export type ListMilestonesQuery = Infer<typeof listMilestonesQuerySchema>;
 
 export const announcementSchema = defineObject({
   body: defineText(MAX_ANNOUNCEMENT_LENGTH).messages({

@@ -1,3 +1,6 @@
+import type { Milestone } from './records.ts';
+import type { KalStatus } from './status.ts';
+
 interface SpoilerViewer {
   progress: number;
   showsSpoilers: boolean;
@@ -10,6 +13,23 @@ export function isSpoiler(
   viewer: SpoilerViewer,
 ): boolean {
   return kal.mystery && !viewer.showsSpoilers && percent > viewer.progress;
+}
+
+export function withholdSpoiler(milestone: Milestone): Milestone {
+  return {
+    ...milestone,
+    note: null,
+    photoUrl: null,
+    spoiler: milestone.note !== null || milestone.photoUrl !== null,
+  };
+}
+
+/** Published projects are public, so a mystery's finished ones wait until it closes. */
+export function isGalleryOpen(kal: {
+  mystery: boolean;
+  status: KalStatus;
+}): boolean {
+  return !kal.mystery || kal.status === 'closed';
 }
 
 /** A mystery's clue is released on its day. The steps of other KALs are always open. */

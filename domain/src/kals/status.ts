@@ -19,15 +19,18 @@ export function getKalStatus(period: KalPeriod, now: Date): KalStatus {
   return now >= period.startsAt ? 'active' : 'upcoming';
 }
 
-export type ReadOnlyReason = 'closed' | 'premium_lapsed';
+export type ReadOnlyReason = 'closed' | 'under_review' | 'premium_lapsed';
 
 /** Returns why a member of the KAL may only read it, or null if they may write. */
 export function getReadOnlyReason(
-  kal: { status: KalStatus; premiumOnly: boolean },
+  kal: { status: KalStatus; premiumOnly: boolean; hidden: boolean },
   viewer: { premium: boolean },
 ): ReadOnlyReason | null {
   if (kal.status === 'closed') {
     return 'closed';
+  }
+  if (kal.hidden) {
+    return 'under_review';
   }
   return kal.premiumOnly && !viewer.premium ? 'premium_lapsed' : null;
 }

@@ -1,5 +1,4 @@
 import type { ProgressHistogram } from '@woolgather/domain/kals/progress';
-import type { Craft } from '@woolgather/domain/projects/crafts';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -12,6 +11,8 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { defineTimestamp } from '../core/database/columns.ts';
+import { defineUploadKey } from '../media/uploads.table.ts';
+import { projectCraft, projects } from '../projects/projects.table.ts';
 import { users } from '../users/users.table.ts';
 
 export const kals = pgTable(
@@ -25,9 +26,9 @@ export const kals = pgTable(
     description: text().notNull(),
     /** `foldText` of the name and description. */
     searchText: text().notNull(),
-    craft: text().$type<Craft>().notNull(),
-    projectId: uuid(),
-    coverKey: text(),
+    craft: projectCraft().notNull(),
+    projectId: uuid().references(() => projects.id, { onDelete: 'set null' }),
+    coverKey: defineUploadKey(),
     startDate: date().notNull(),
     endDate: date().notNull(),
     timeZone: text().notNull(),
@@ -48,7 +49,8 @@ export const kals = pgTable(
   },
   table => [
     index('kals_created_index').on(table.createdAt, table.id),
-    index('kals_host_index').on(table.hostId, table.createdAt),
+    index('kals_host_index').on(table.hostId),
+    index('kals_cover_index').on(table.coverKey),
     index('kals_project_index').on(table.projectId),
     index('kals_unannounced_start_index')
       .on(table.startsAt)

@@ -9,6 +9,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { defineTimestamp } from '../core/database/columns.ts';
+import { projects } from '../projects/projects.table.ts';
 import { users } from '../users/users.table.ts';
 import { kals } from './kals.table.ts';
 
@@ -24,7 +25,9 @@ export const kalMembers = pgTable(
     /** The highest percent among the member's milestones. */
     progress: smallint().notNull().default(0),
     completedAt: defineTimestamp(),
-    finishedProjectId: uuid(),
+    finishedProjectId: uuid().references(() => projects.id, {
+      onDelete: 'set null',
+    }),
     showsSpoilers: boolean().notNull().default(false),
     joinedAt: defineTimestamp().notNull(),
   },

@@ -10,6 +10,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { defineTimestamp } from '../core/database/columns.ts';
+import { defineUploadKey } from '../media/uploads.table.ts';
 import { users } from '../users/users.table.ts';
 import { kals } from './kals.table.ts';
 
@@ -26,13 +27,14 @@ export const milestones = pgTable(
       .references(() => users.id, { onDelete: 'cascade' }),
     percent: smallint().notNull(),
     note: text().notNull(),
-    photoKey: text(),
+    photoKey: defineUploadKey(),
     hidden: boolean().notNull().default(false),
     createdAt: defineTimestamp().notNull(),
   },
   table => [
     index('milestones_kal_index').on(table.kalId, table.createdAt, table.id),
-    index('milestones_user_index').on(table.userId, table.createdAt),
+    index('milestones_user_index').on(table.userId, table.kalId),
+    index('milestones_photo_index').on(table.photoKey),
     check('milestones_percent_range', sql`${table.percent} between 0 and 100`),
   ],
 );

@@ -1,0 +1,141 @@
+import {
+  Body,
+  Controller,
+  Delete,
+  Get,
+  Patch,
+  Post,
+  Put,
+  Query,
+} from '@nestjs/common';
+import {
+  kalDetailSchema,
+  kalSummarySchema,
+  type KalDetail,
+  type KalSummary,
+} from '@woolgather/domain/kals/records';
+import {
+  announcementSchema,
+  createKalSchema,
+  listKalsQuerySchema,
+  transferKalSchema,
+  updateKalSchema,
+  type AnnouncementRequest,
+  type CreateKalRequest,
+  type ListKalsQuery,
+  type TransferKalRequest,
+  type UpdateKalRequest,
+} from '@woolgather/domain/kals/requests';
+import { definePage, type Page } from '@woolgather/domain/pagination';
+import { Access, CurrentViewer } from '../access/access.decorators.ts';
+import type { Viewer } from '../access/viewer.ts';
+import { IdParam, Returns, ReturnsNothing } from '../core/http/decorators.ts';
+import { HostingService } from './hosting.service.ts';
+import { KalReader } from './kal-reader.ts';
+import { KalsService } from './kals.service.ts';
+
+@Controller('kals')
+export class KalsController {
+  constructor(
+    private readonly reader: KalReader,
+    private readonly kals: KalsService,
+    private readonly hosting: HostingService,
+  ) {}
+
+  @Get()
+  @Access('member')
+  @Returns(definePage(kalSummarySchema))
+  listKals(
+    @CurrentViewer() viewer: Viewer,
+    @Query({ schema: listKalsQuerySchema }) query: ListKalsQuery,
+  ): Promise<Page<KalSummary>> {
+    return this.reader.listKals(viewer, query);
+  }
+
+  @Post()
+  @Access('verified')
+  @Returns(kalDetailSchema, 201)
+  async createKal(
+    @CurrentViewer() viewer: Viewer,
+    @Body({ schema: createKalSchema }) request: CreateKalRequest,
+  ): Promise<KalDetail> {
+    const kalId = await this.kals.createKal(viewer, request);
+    return this.reader.getKal(viewer, kalId);
+  }
+
+  @Get(':id')
+  @Access('member')
+  @Returns(kalDetailSchema)
+  getKal(
+    @CurrentViewer() viewer: Viewer,
+    @IdParam() kalId: string,
+  ): Promise<KalDetail> {
+    return this.reader.getKal(viewer, kalId);
+  }
+
+  @Patch(':id')
+  @Access('verified')
+  @Returns(kalDetailSchema)
+  async updateKal(
+    @CurrentViewer() viewer: Viewer,
+    @IdParam() kalId: string,
+    @Body({ schema: updateKalSchema }) request: UpdateKalRequest,
+  ): Promise<KalDetail> {
+    await this.kals.updateKal(viewer, kalId, request);
+    return this.reader.getKal(viewer, kalId);
+  }
+
+  @Delete(':id')
+  @Access('member')
+  @ReturnsNothing()
+  deleteKal(
+    @CurrentViewer() viewer: Viewer,
+    @IdParam() kalId: string,
+  ): Promise<void> {
+    return this.hosting.deleteKal(viewer, kalId);
+  }
+
+  @Post(':id/close')
+  @Access('member')
+  @Returns(kalDetailSchema)
+  async closeKal(
+    @CurrentViewer() viewer: Viewer,
+    @IdParam() kalId: string,
+  ): Promise<KalDetail> {
+    await this.hosting.closeKal(viewer, kalId);
+    return this.reader.getKal(viewer, kalId);
+  }
+
+  @Put(':id/host')
+  @Access('member')
+  @Returns(kalDetailSchema)
+  async transferKal(
+    @CurrentViewer() viewer: Viewer,
+    @IdParam() kalId: string,
+    @Body({ schema: transferKalSchema }) request: TransferKalRequest,
+  ): Promise<KalDetail> {
+    await this.hosting.transferKal(viewer, kalId, request.userId);
+    return this.reader.getKal(viewer, kalId);
+  }
+
+  @Put(':id/announcement')
+  @Access('verified')
+  @ReturnsNothing()
+  pinAnnouncement(
+    @CurrentViewer() viewer: Viewer,
+    @IdParam() kalId: string,
+    @Body({ schema: announcementSchema }) request: AnnouncementRequest,
+  ): Promise<void> {
+    return this.hosting.setAnnouncement(viewer, kalId, request.body);
+  }
+
+  @Delete(':id/announcement')
+  @Access('member')
+  @ReturnsNothing()
+  unpinAnnouncement(
+    @CurrentViewer() viewer: Viewer,
+    @IdParam() kalId: string,
+  ): Promise<void> {
+    return this.hosting.setAnnouncement(viewer, kalId, null);
+  }
+}

@@ -1,0 +1,143 @@
+import { randomUUID } from 'node:crypto';
+import { Injectable } from '@nestjs/common';
+import {
+  KAL_RATE_LIMITS,
+  type CreateKalRequest,
+  type UpdateKalRequest,
+} from '@woolgather/domain/kals/requests';
+import type { Viewer } from '../access/viewer.ts';
+import { ThreadsService } from '../chat/threads.service.ts';
+import { Clock } from '../core/clock.ts';
+import { Database, type Transaction } from '../core/database/database.ts';
+import { runTransaction } from '../core/database/transactions.ts';
+import { InvalidInputError } from '../core/errors.ts';
+import { MediaUrls } from '../core/media-urls.ts';
+import { recordCreate } from '../core/rate-limits/create-receipts.ts';
+import { UploadsService } from '../media/uploads.service.ts';
+import { KalAccess } from './kal-access.ts';
+import {
+  assertCanHost,
+  assertEditAllowed,
+  deriveKalColumns,
+} from './kal-changes.ts';
+import { KalRoster } from './kal-roster.ts';
+import { updateKal } from './kals.queries.ts';
+import { kals, type KalRow } from './kals.table.ts';
+import { findProjects } from './projects.queries.ts';
+import { rescheduleSteps } from './steps.queries.ts';
+import { kalReceipts } from './receipts.table.ts';
+
+@Injectable()
+export class KalsService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly mediaUrls: MediaUrls,
+    private readonly uploads: UploadsService,
+    private readonly threads: ThreadsService,
+    private readonly access: KalAccess,
+    private readonly roster: KalRoster,
+  ) {}
+
+  /** Returns the KAL's id. */
+  createKal(viewer: Viewer, request: CreateKalRequest): Promise<string> {
+    const { id = randomUUID(), coverUrl, ...fields } = request;
+    return runTransaction(this.database, async transaction => {
+      const now = this.clock.now();
+      const { isRetry } = await recordCreate(
+        transaction,
+        kalReceipts,
+        KAL_RATE_LIMITS.kals,
+        { id, userId: viewer.id, createdAt: now },
+      );
+      if (isRetry) {
+        return id;
+      }
+      assertCanHost(viewer, fields);
+      const derivedColumns = deriveKalColumns(fields, now);
+      await this.assertProjectVisible(transaction, viewer, fields.projectId);
+      await this.threads.createThread(transaction, { id, kind: 'kal' });
+      await transaction.insert(kals).values({
+        ...fields,
+        ...derivedColumns,
+        id,
+        hostId: viewer.id,
+        coverKey: await this.getCoverKey(transaction, viewer, coverUrl),
+        startAnnounced: derivedColumns.startsAt <= now,
+        createdAt: now,
+      });
+      await this.roster.addMember(transaction, id, viewer.id);
+      return id;
+    });
+  }
+
+  updateKal(
+    viewer: Viewer,
+    kalId: string,
+    { coverUrl, ...fields }: UpdateKalRequest,
+  ): Promise<void> {
+    return runTransaction(this.database, async transaction => {
+      const kal = await this.access.lockEditableKal(transaction, viewer, kalId);
+      const now = this.clock.now();
+      const derivedColumns = deriveKalColumns({ ...kal, ...fields }, now);
+      const changes: Partial<KalRow> = {
+        ...fields,
+        ...derivedColumns,
+        startAnnounced: kal.startAnnounced && derivedColumns.startsAt <= now,
+      };
+      // An unchanged cover may be a previous host's upload.
+      if (
+        coverUrl !== undefined &&
+        coverUrl !== this.mediaUrls.getOptionalUrl(kal.coverKey)
+      ) {
+        changes.coverKey = await this.getCoverKey(
+          transaction,
+          viewer,
+          coverUrl,
+        );
+      }
+      const updatedKal = { ...kal, ...changes };
+      assertCanHost(viewer, updatedKal);
+      await assertEditAllowed(transaction, kal, updatedKal, now);
+      await this.assertProjectVisible(transaction, viewer, fields.projectId);
+      await rescheduleSteps(transaction, updatedKal, now);
+      await updateKal(transaction, kalId, changes);
+      await this.roster.broadcastUpdate(transaction, kalId);
+    });
+  }
+
+  private async assertProjectVisible(
+    transaction: Transaction,
+    viewer: Viewer,
+    projectId: string | null = null,
+  ): Promise<void> {
+    const projects = await findProjects(
+      transaction,
+      viewer.id,
+      [projectId],
+      this.mediaUrls,
+    );
+    if (projectId && !projects.has(projectId)) {
+      throw new InvalidInputError({
+        projectId: 'This project isn’t available',
+      });
+    }
+  }
+
+  private async getCoverKey(
+    transaction: Transaction,
+    viewer: Viewer,
+    coverUrl: string | null,
+  ): Promise<string | null> {
+    if (!coverUrl) {
+      return null;
+    }
+    const { key } = await this.uploads.getOwnUpload(
+      transaction,
+      viewer.id,
+      coverUrl,
+      'coverUrl',
+    );
+    return key;
+  }
+}

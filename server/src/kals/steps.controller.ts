@@ -1,0 +1,58 @@
+import { Body, Controller, Delete, Patch, Post } from '@nestjs/common';
+import { kalStepSchema, type KalStep } from '@woolgather/domain/kals/records';
+import {
+  createStepSchema,
+  updateStepSchema,
+  type CreateStepRequest,
+  type UpdateStepRequest,
+} from '@woolgather/domain/kals/requests';
+import { Access, CurrentViewer } from '../access/access.decorators.ts';
+import type { Viewer } from '../access/viewer.ts';
+import { IdParam, Returns, ReturnsNothing } from '../core/http/decorators.ts';
+import { KalReader } from './kal-reader.ts';
+import { StepsService } from './steps.service.ts';
+
+/** Steps are listed inside `GET /kals/:id`. */
+@Controller('kals/:id/steps')
+export class KalStepsController {
+  constructor(
+    private readonly reader: KalReader,
+    private readonly steps: StepsService,
+  ) {}
+
+  @Post()
+  @Access('verified')
+  @Returns(kalStepSchema, 201)
+  async createStep(
+    @CurrentViewer() viewer: Viewer,
+    @IdParam() kalId: string,
+    @Body({ schema: createStepSchema }) request: CreateStepRequest,
+  ): Promise<KalStep> {
+    const stepId = await this.steps.createStep(viewer, kalId, request);
+    return this.reader.getStep(viewer, kalId, stepId);
+  }
+
+  @Patch(':stepId')
+  @Access('verified')
+  @Returns(kalStepSchema)
+  async updateStep(
+    @CurrentViewer() viewer: Viewer,
+    @IdParam() kalId: string,
+    @IdParam('stepId') stepId: string,
+    @Body({ schema: updateStepSchema }) request: UpdateStepRequest,
+  ): Promise<KalStep> {
+    await this.steps.updateStep(viewer, kalId, stepId, request);
+    return this.reader.getStep(viewer, kalId, stepId);
+  }
+
+  @Delete(':stepId')
+  @Access('member')
+  @ReturnsNothing()
+  deleteStep(
+    @CurrentViewer() viewer: Viewer,
+    @IdParam() kalId: string,
+    @IdParam('stepId') stepId: string,
+  ): Promise<void> {
+    return this.steps.deleteStep(viewer, kalId, stepId);
+  }
+}

@@ -1,0 +1,54 @@
+import { useEffect, useRef } from 'react';
+import { getKalTag, kalApi } from '../services/kalEndpoints';
+import { getMilestonesTag } from '../services/milestoneEndpoints';
+import { useAppDispatch } from '../store/hooks';
+import { receiveCheer, receiveMilestone } from '../store/milestoneCache';
+import { useRealtimeEvent } from './useRealtimeEvent';
+
+/** The events of one window share a refetch, so a rush of joins does not cost every member a request for each. */
+const BATCH_WINDOW_MS = 600;
+
+const { invalidateTags } = kalApi.util;
+type Tags = Parameters<typeof invalidateTags>[0];
+
+function listKalTags(kalId: string): Tags {
+  return [getKalTag(kalId), getMilestonesTag(kalId), 'KalList'];
+}
+
+/** Keeps the cached KALs and timelines current. */
+export function useKalSync(): void {
+  const dispatch = useAppDispatch();
+  const pendingTags = useRef<Tags>([]);
+  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  function scheduleRefetch(tags: Tags): void {
+    pendingTags.current.push(...tags);
+    timer.current ??= setTimeout(() => {
+      timer.current = undefined;
+      dispatch(invalidateTags(pendingTags.current.splice(0)));
+    }, BATCH_WINDOW_MS);
+  }
+
+  useRealtimeEvent('connect', () =>
+    dispatch(invalidateTags(['Kal', 'KalList', 'Milestones'])),
+  );
+  useRealtimeEvent('kal:closed', ({ kalId }) =>
+    dispatch(invalidateTags(listKalTags(kalId))),
+  );
+  useRealtimeEvent('kal:left', ({ kalId }) =>
+    dispatch(invalidateTags(listKalTags(kalId))),
+  );
+  useRealtimeEvent('kal:updated', ({ kalId }) =>
+    scheduleRefetch(listKalTags(kalId)),
+  );
+  useRealtimeEvent('milestone:deleted', ({ kalId }) =>
+    scheduleRefetch(listKalTags(kalId)),
+  );
+  useRealtimeEvent('milestone:cheer', cheer => dispatch(receiveCheer(cheer)));
+  useRealtimeEvent('milestone:new', milestone => {
+    dispatch(receiveMilestone(milestone));
+    scheduleRefetch([getKalTag(milestone.kalId), 'KalList']);
+  });
+
+  useEffect(() => () => clearTimeout(timer.current), []);
+}

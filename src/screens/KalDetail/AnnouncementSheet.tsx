@@ -1,0 +1,78 @@
+import type { KalDetail } from '@woolgather/domain/kals/records';
+import {
+  announcementSchema,
+  MAX_ANNOUNCEMENT_LENGTH,
+} from '@woolgather/domain/kals/requests';
+import type { ReactElement } from 'react';
+import {
+  Button,
+  FormTextField,
+  Sheet,
+  showErrorToast,
+  useSchemaForm,
+} from '../../components/ui';
+import { useSubmit } from '../../hooks/useSubmit';
+import { t } from '../../i18n';
+import {
+  usePinAnnouncementMutation,
+  useUnpinAnnouncementMutation,
+} from '../../services/kalEndpoints';
+
+interface AnnouncementSheetProps {
+  kal: KalDetail;
+  onClose: () => void;
+}
+
+export function AnnouncementSheet({
+  kal,
+  onClose,
+}: AnnouncementSheetProps): ReactElement {
+  const form = useSchemaForm(announcementSchema, {
+    body: kal.announcement?.body ?? '',
+  });
+  const [pinAnnouncement] = usePinAnnouncementMutation();
+  const [unpinAnnouncement, { isLoading: isUnpinning }] =
+    useUnpinAnnouncementMutation();
+  const { submit, isSubmitting } = useSubmit(form, ({ body }) =>
+    pinAnnouncement({ kalId: kal.id, body }).unwrap().then(onClose),
+  );
+
+  function handleUnpin(): void {
+    unpinAnnouncement({ kalId: kal.id }).unwrap().then(onClose, showErrorToast);
+  }
+
+  return (
+    <Sheet
+      visible
+      title={t('Pinned announcement')}
+      hasUnsavedChanges={form.formState.isDirty}
+      onClose={onClose}
+      footer={
+        <>
+          <Button
+            label={t('Pin and notify')}
+            loading={isSubmitting}
+            onPress={submit}
+          />
+          {kal.announcement && (
+            <Button
+              label={t('Unpin')}
+              variant="ghost"
+              loading={isUnpinning}
+              onPress={handleUnpin}
+            />
+          )}
+        </>
+      }
+    >
+      <FormTextField
+        control={form.control}
+        name="body"
+        label={t('Announcement')}
+        hint={t('It stays at the top of the KAL until you change it.')}
+        maxCharacters={MAX_ANNOUNCEMENT_LENGTH}
+        multiline
+      />
+    </Sheet>
+  );
+}

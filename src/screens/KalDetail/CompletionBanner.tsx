@@ -1,0 +1,131 @@
+import { isGalleryOpen } from '@woolgather/domain/kals/spoilers';
+import { ConfettiIcon } from 'phosphor-react-native/src/icons/Confetti';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { ProjectPickerSheet } from '../../components/kals/ProjectPickerSheet';
+import {
+  Button,
+  Card,
+  Icon,
+  showErrorToast,
+  showUndoToast,
+  Text,
+} from '../../components/ui';
+import { useStartDraft } from '../../hooks/useStartDraft';
+import { t } from '../../i18n';
+import { useSetFinishedProjectMutation } from '../../services/kalEndpoints';
+import { useKalPermissions, type JoinedKal } from './kalPermissions';
+
+function getGalleryMessage(kal: JoinedKal): string {
+  if (!isGalleryOpen(kal)) {
+    return t(
+      'Keep the secret a little longer. You can publish your project when the KAL closes.',
+    );
+  }
+  return kal.membership.finishedProjectId
+    ? t('Your project is in the Finished gallery.')
+    : t('Show what you made in the Finished gallery.');
+}
+
+function GalleryActions({
+  kal,
+  showsRemove,
+}: CompletionBannerProps): ReactElement | null {
+  const startDraft = useStartDraft();
+  const [setFinishedProject] = useSetFinishedProjectMutation();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { finishedProjectId } = kal.membership;
+
+  function setProject(projectId: string | null, onSuccess?: () => void): void {
+    setIsPickerOpen(false);
+    setFinishedProject({ kalId: kal.id, projectId })
+      .unwrap()
+      .then(onSuccess, showErrorToast);
+  }
+
+  function handlePublish(): void {
+    startDraft({
+      kal: { id: kal.id, name: kal.name },
+      craft: kal.craft,
+      difficulty: kal.project?.difficulty ?? null,
+    });
+  }
+
+  function handleRemove(): void {
+    setProject(null, () =>
+      showUndoToast(t('Removed from the gallery'), () =>
+        setProject(finishedProjectId),
+      ),
+    );
+  }
+
+  if (finishedProjectId) {
+    return showsRemove ? (
+      <Button
+        label={t('Remove from the gallery')}
+        variant="secondary"
+        size="small"
+        onPress={handleRemove}
+      />
+    ) : null;
+  }
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      <Button
+        label={t('Publish project')}
+        size="small"
+        className="grow"
+        onPress={handlePublish}
+      />
+      <Button
+        label={t('Pick from portfolio')}
+        variant="secondary"
+        size="small"
+        className="grow"
+        onPress={() => setIsPickerOpen(true)}
+      />
+      {isPickerOpen && (
+        <ProjectPickerSheet
+          isPortfolioOnly
+          onSelect={({ id }) => setProject(id)}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+interface CompletionBannerProps {
+  kal: JoinedKal;
+  /** Offers to take the viewer's project out of the gallery. */
+  showsRemove?: boolean;
+}
+
+/** Renders nothing until the viewer has finished. */
+export function CompletionBanner({
+  kal,
+  showsRemove,
+}: CompletionBannerProps): ReactElement | null {
+  const { canWrite } = useKalPermissions(kal);
+  if (!kal.membership.completedAt) {
+    return null;
+  }
+  const canChangeGallery =
+    isGalleryOpen(kal) && (canWrite || kal.status === 'closed');
+  return (
+    <Card variant="tinted" className="gap-3 p-3">
+      <View aria-live="polite" className="flex-row items-center gap-3">
+        <Icon icon={ConfettiIcon} size={32} tone="accent" weight="fill" />
+        <View className="flex-1">
+          <Text variant="lead">{t('Congratulations, you finished!')}</Text>
+          <Text variant="caption" tone="soft">
+            {getGalleryMessage(kal)}
+          </Text>
+        </View>
+      </View>
+      {canChangeGallery && (
+        <GalleryActions kal={kal} showsRemove={showsRemove} />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,103 @@
+import { useNavigation } from '@react-navigation/native';
+import type { KalFinisher } from '@woolgather/domain/kals/records';
+import { TrophyIcon } from 'phosphor-react-native/src/icons/Trophy';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { formatFinisherCount } from '../../components/kals/kalText';
+import {
+  COVER_STYLE,
+  ProjectCard,
+} from '../../components/projects/ProjectCard';
+import { CardGrid } from '../../components/projects/ProjectGrid';
+import {
+  Card,
+  EmptyState,
+  Icon,
+  Photo,
+  SectionLabel,
+  Text,
+  Touchable,
+} from '../../components/ui';
+import { usePagedList } from '../../hooks/usePagedList';
+import { t } from '../../i18n';
+import { formatDate } from '../../i18n/dates';
+import { useListKalFinishersInfiniteQuery } from '../../services/kalEndpoints';
+import { CompletionBanner } from './CompletionBanner';
+import type { JoinedKal } from './kalPermissions';
+
+/** A finisher who has no project in the gallery. */
+function FinisherCard({
+  user: { username },
+  thumbUrl,
+  completedAt,
+}: KalFinisher): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Card className="grow">
+      <Touchable
+        pressedScale={1}
+        className="grow"
+        onPress={() => navigation.navigate('Profile', { username })}
+      >
+        {thumbUrl ? (
+          <Photo aria-hidden uri={thumbUrl} style={COVER_STYLE} />
+        ) : (
+          <View
+            className="items-center justify-center bg-tint"
+            style={COVER_STYLE}
+          >
+            <Icon icon={TrophyIcon} size={48} tone="accent" weight="duotone" />
+          </View>
+        )}
+        <View className="p-2.5">
+          <Text variant="label" weight="semibold" numberOfLines={1}>
+            {username}
+          </Text>
+          <Text variant="caption" tone="soft">
+            {t('Finished {{date}}', { date: formatDate(completedAt) })}
+          </Text>
+        </View>
+      </Touchable>
+    </Card>
+  );
+}
+
+function renderFinisher(finisher: KalFinisher): ReactElement {
+  return finisher.project ? (
+    <ProjectCard project={finisher.project} />
+  ) : (
+    <FinisherCard {...finisher} />
+  );
+}
+
+export function FinishedSection({ kal }: { kal: JoinedKal }): ReactElement {
+  const list = usePagedList(useListKalFinishersInfiniteQuery(kal.id));
+  const isClosed = kal.status === 'closed';
+  return (
+    <CardGrid
+      list={list}
+      renderCard={renderFinisher}
+      header={
+        kal.finisherCount > 0 ? (
+          <View className="gap-4 pb-1">
+            <CompletionBanner kal={kal} showsRemove />
+            <SectionLabel>{formatFinisherCount(kal)}</SectionLabel>
+          </View>
+        ) : null
+      }
+      empty={
+        <EmptyState
+          icon={TrophyIcon}
+          title={
+            isClosed ? t('No one finished in time') : t('No finishers yet')
+          }
+          message={
+            isClosed
+              ? undefined
+              : t('Post a milestone at 100% to be the first in the gallery.')
+          }
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { PercentBar } from '../../components/kals/PercentBar';
+import { Button, Card, Divider, IconTile, Text } from '../../components/ui';
+import { useViewer } from '../../hooks/useViewer';
+import { t, tPlural } from '../../i18n';
+import { useListKalMembersInfiniteQuery } from '../../services/kalEndpoints';
+import type { JoinedKal } from './kalPermissions';
+import { MemberProgressRow } from './MemberProgressRow';
+import { useShareKal } from './useShareKal';
+
+const LEADER_COUNT = 3;
+
+export function GroupProgressCard({ kal }: { kal: JoinedKal }): ReactElement {
+  const navigation = useNavigation();
+  const viewer = useViewer();
+  const shareKal = useShareKal(kal);
+  const { data } = useListKalMembersInfiniteQuery({
+    kalId: kal.id,
+    limit: LEADER_COUNT + 1,
+  });
+  const leaders = data?.pages[0].items
+    .filter(member => member.userId !== viewer.id)
+    .slice(0, LEADER_COUNT);
+  const action =
+    kal.memberCount === 1 && kal.status !== 'closed'
+      ? { label: t('Invite makers'), onPress: shareKal }
+      : {
+          label: tPlural(
+            kal.memberCount,
+            'See {{count}} maker',
+            'See all {{count}} makers',
+          ),
+          onPress: () => navigation.navigate('KalMembers', { kalId: kal.id }),
+        };
+
+  return (
+    <Card>
+      <View className="flex-row items-center gap-2 px-3 py-2.5">
+        <IconTile icon={UsersThreeIcon} size={28} />
+        <Text variant="label" weight="semibold" className="w-[32%]">
+          {t('Together')}
+        </Text>
+        <PercentBar
+          percent={kal.groupProgress}
+          label={t('The group’s progress')}
+        />
+      </View>
+      <Divider />
+      <View className="gap-2 px-3 pt-3">
+        <MemberProgressRow user={viewer} progress={kal.membership.progress} />
+        {leaders?.map(({ user, progress }) => (
+          <MemberProgressRow key={user.id} user={user} progress={progress} />
+        ))}
+      </View>
+      <Button variant="link" size="small" className="self-start" {...action} />
+    </Card>
+  );
+}

@@ -1,0 +1,170 @@
+import { useNavigation } from '@react-navigation/native';
+import type { KalDetail } from '@woolgather/domain/kals/records';
+import { ArchiveIcon } from 'phosphor-react-native/src/icons/Archive';
+import { CalendarPlusIcon } from 'phosphor-react-native/src/icons/CalendarPlus';
+import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
+import { ListChecksIcon } from 'phosphor-react-native/src/icons/ListChecks';
+import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
+import { PushPinIcon } from 'phosphor-react-native/src/icons/PushPin';
+import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
+import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
+import { UserSwitchIcon } from 'phosphor-react-native/src/icons/UserSwitch';
+import { useState, type ReactElement } from 'react';
+import { DaySheet } from '../../components/kals/DaySheet';
+import { getStepLabels } from '../../components/kals/stepLabels';
+import { useConfirmedRequest } from '../../components/kals/useConfirmedRequest';
+import {
+  IconButton,
+  showErrorToast,
+  showToast,
+  useActionMenu,
+  type MenuAction,
+} from '../../components/ui';
+import { t } from '../../i18n';
+import { formatDate } from '../../i18n/dates';
+import {
+  useCloseKalMutation,
+  useDeleteKalMutation,
+  useUpdateKalMutation,
+} from '../../services/kalEndpoints';
+import { AnnouncementSheet } from './AnnouncementSheet';
+import { useKalPermissions } from './kalPermissions';
+
+/** The actions that end the viewer's hosting. They remain after Premium lapses. */
+function useEndingActions(kal: KalDetail): (MenuAction | false)[] {
+  const { id: kalId, name } = kal;
+  const navigation = useNavigation();
+  const sendConfirmed = useConfirmedRequest();
+  const { canTransfer } = useKalPermissions(kal);
+  const [closeKal] = useCloseKalMutation();
+  const [deleteKal] = useDeleteKalMutation();
+  const isAlone = kal.memberCount === 1;
+
+  function confirmClose(): void {
+    sendConfirmed(
+      {
+        title: t('Close {{name}}?', { name }),
+        message: t(
+          'It becomes a read-only keepsake for everyone, and can’t be reopened.',
+        ),
+        confirmLabel: t('Close for everyone'),
+      },
+      () => closeKal({ kalId }),
+    );
+  }
+
+  async function confirmDelete(): Promise<void> {
+    const question = {
+      title: t('Delete {{name}}?', { name }),
+      message: t('Its steps, milestones and chat are deleted for good.'),
+      confirmLabel: t('Delete'),
+    };
+    if (await sendConfirmed(question, () => deleteKal({ kalId }))) {
+      navigation.goBack();
+    }
+  }
+
+  return [
+    canTransfer &&
+      !isAlone && {
+        label: t('Hand over to another maker'),
+        icon: UserSwitchIcon,
+        onPress: () =>
+          navigation.navigate('KalMembers', { kalId, isChoosingHost: true }),
+      },
+    kal.status !== 'closed' && {
+      label: t('Close KAL'),
+      icon: ArchiveIcon,
+      destructive: true,
+      onPress: confirmClose,
+    },
+    isAlone && {
+      label: t('Delete KAL'),
+      icon: TrashIcon,
+      destructive: true,
+      onPress: confirmDelete,
+    },
+  ];
+}
+
+/** The host's menu button, with the sheets that it opens. */
+export function HostTools({ kal }: { kal: KalDetail }): ReactElement | null {
+  const kalId = kal.id;
+  const navigation = useNavigation();
+  const openMenu = useActionMenu();
+  const { canEdit } = useKalPermissions(kal);
+  const endingActions = useEndingActions(kal);
+  const [updateKal] = useUpdateKalMutation();
+  const [openSheet, setOpenSheet] = useState<'announcement' | 'endDate' | null>(
+    null,
+  );
+
+  function extendKal(endDate: string): void {
+    setOpenSheet(null);
+    updateKal({ kalId, endDate })
+      .unwrap()
+      .then(
+        () =>
+          showToast(
+            t('The KAL now ends on {{date}}', { date: formatDate(endDate) }),
+          ),
+        showErrorToast,
+      );
+  }
+
+  const editActions: MenuAction[] = [
+    {
+      label: kal.announcement
+        ? t('Edit announcement')
+        : t('Pin an announcement'),
+      icon: PushPinIcon,
+      onPress: () => setOpenSheet('announcement'),
+    },
+    {
+      label: getStepLabels(kal).list,
+      icon: ListChecksIcon,
+      onPress: () => navigation.navigate('KalSchedule', { kalId }),
+    },
+    {
+      label: t('Manage makers'),
+      icon: UsersThreeIcon,
+      onPress: () => navigation.navigate('KalMembers', { kalId }),
+    },
+    {
+      label: t('Edit KAL'),
+      icon: PencilSimpleIcon,
+      onPress: () => navigation.navigate('EditKal', { kalId }),
+    },
+    {
+      label: t('Extend the end date'),
+      icon: CalendarPlusIcon,
+      onPress: () => setOpenSheet('endDate'),
+    },
+  ];
+  const actions = [...(canEdit ? editActions : []), ...endingActions];
+
+  if (!actions.some(Boolean)) {
+    return null;
+  }
+  return (
+    <>
+      <IconButton
+        icon={GearSixIcon}
+        label={t('Host tools')}
+        onPress={() => openMenu({ title: t('Host tools'), actions })}
+      />
+      {openSheet === 'announcement' && (
+        <AnnouncementSheet kal={kal} onClose={() => setOpenSheet(null)} />
+      )}
+      {openSheet === 'endDate' && (
+        <DaySheet
+          title={t('New end date')}
+          day={kal.endDate}
+          minDay={kal.endDate}
+          onSelect={extendKal}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,104 @@
+import {
+  createMilestoneSchema,
+  getLowerPercentMessage,
+  MAX_MILESTONE_NOTE_LENGTH,
+} from '@woolgather/domain/kals/requests';
+import { useState, type ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { v4 as createUuid } from 'uuid';
+import { PhotoField } from '../../components/kals/PhotoField';
+import {
+  Button,
+  FormTextField,
+  Sheet,
+  useSchemaForm,
+} from '../../components/ui';
+import { usePhotoUpload } from '../../hooks/usePhotoUpload';
+import { useSubmit } from '../../hooks/useSubmit';
+import { t } from '../../i18n';
+import { useCreateMilestoneMutation } from '../../services/milestoneEndpoints';
+import type { JoinedKal } from './kalPermissions';
+import { PercentField } from './PercentField';
+
+interface MilestoneSheetProps {
+  kal: JoinedKal;
+  onPosted: (percent: number) => void;
+  onClose: () => void;
+}
+
+export function MilestoneSheet({
+  kal,
+  onPosted,
+  onClose,
+}: MilestoneSheetProps): ReactElement {
+  const { progress } = kal.membership;
+  const [id] = useState(() => createUuid());
+  const form = useSchemaForm(createMilestoneSchema, {
+    percent: progress,
+    note: '',
+    photoUrl: null,
+  });
+  const percent = useController({ control: form.control, name: 'percent' });
+  const photo = useController({ control: form.control, name: 'photoUrl' });
+  const upload = usePhotoUpload(({ url }) => photo.field.onChange(url));
+  const [createMilestone] = useCreateMilestoneMutation();
+  const { isDirty, dirtyFields } = form.formState;
+
+  const { submit, isSubmitting } = useSubmit(form, async values => {
+    if (values.percent < progress) {
+      form.setError('percent', { message: getLowerPercentMessage(progress) });
+      return;
+    }
+    const milestone = await createMilestone({
+      ...values,
+      id,
+      kalId: kal.id,
+    }).unwrap();
+    onPosted(milestone.percent);
+  });
+
+  return (
+    <Sheet
+      visible
+      title={t('New milestone')}
+      hasUnsavedChanges={dirtyFields.note || dirtyFields.photoUrl}
+      onClose={onClose}
+      footer={
+        <Button
+          label={t('Post milestone')}
+          disabled={!isDirty || upload.isUploading}
+          loading={isSubmitting}
+          onPress={submit}
+        />
+      }
+    >
+      <PercentField
+        kal={kal}
+        value={percent.field.value}
+        error={percent.fieldState.error?.message}
+        onChange={percent.field.onChange}
+      />
+      <FormTextField
+        control={form.control}
+        name="note"
+        label={t('Note')}
+        placeholder={t('How is it going?')}
+        maxCharacters={MAX_MILESTONE_NOTE_LENGTH}
+        multiline
+        optional
+      />
+      <PhotoField
+        label={t('Photo')}
+        hint={
+          kal.mystery
+            ? t('Your note and photo stay covered for anyone not this far yet.')
+            : undefined
+        }
+        url={photo.field.value}
+        error={photo.fieldState.error?.message}
+        upload={upload}
+        onRemove={() => photo.field.onChange(null)}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,132 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import type { KalDetail, Milestone } from '@woolgather/domain/kals/records';
+import { PushPinIcon } from 'phosphor-react-native/src/icons/PushPin';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import {
+  Card,
+  Chip,
+  Icon,
+  OfflineBanner,
+  PagedList,
+  SectionLabel,
+  SkeletonRows,
+  Text,
+} from '../../components/ui';
+import { usePagedList } from '../../hooks/usePagedList';
+import { useViewer } from '../../hooks/useViewer';
+import { t } from '../../i18n';
+import { formatRelativeTime } from '../../i18n/dates';
+import { useListMilestonesInfiniteQuery } from '../../services/milestoneEndpoints';
+import { CompletionBanner } from './CompletionBanner';
+import { GroupProgressCard } from './GroupProgressCard';
+import { KalAbout } from './KalAbout';
+import { useKalPermissions, type JoinedKal } from './kalPermissions';
+import { MilestoneCard } from './MilestoneCard';
+import { NextStepRow } from './NextStepRow';
+
+function AnnouncementCard({
+  body,
+  pinnedAt,
+}: NonNullable<KalDetail['announcement']>): ReactElement {
+  return (
+    <Card className="flex-row gap-3 p-3">
+      <Icon icon={PushPinIcon} size={22} tone="accent" weight="fill" />
+      <View className="flex-1 gap-0.5">
+        <Text variant="label" selectable>
+          {body}
+        </Text>
+        <Text variant="micro" tone="soft">
+          {t('Pinned by the host · {{time}}', {
+            time: formatRelativeTime(pinnedAt),
+          })}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+function EmptyTimeline({ kal }: { kal: KalDetail }): ReactElement {
+  if (kal.status === 'upcoming') {
+    return (
+      <View className="gap-5">
+        <KalAbout kal={kal} />
+      </View>
+    );
+  }
+  return (
+    <Card className="px-4 py-6">
+      <Text variant="label" tone="soft" className="text-center">
+        {kal.status === 'active'
+          ? t('No milestones yet. Casting on counts!')
+          : t('No milestones were posted.')}
+      </Text>
+    </Card>
+  );
+}
+
+export function ProgressSection({ kal }: { kal: JoinedKal }): ReactElement {
+  const viewer = useViewer();
+  const { canWrite, canEdit } = useKalPermissions(kal);
+  const listRef = useRef<FlashListRef<Milestone>>(null);
+  const [isOwnOnly, setIsOwnOnly] = useState(false);
+  const list = usePagedList(
+    useListMilestonesInfiniteQuery({
+      kalId: kal.id,
+      userId: isOwnOnly ? viewer.id : undefined,
+    }),
+  );
+  const { completedAt } = kal.membership;
+
+  // The completion banner is at the top.
+  useEffect(() => {
+    if (completedAt) {
+      listRef.current?.scrollToTop();
+    }
+  }, [completedAt]);
+
+  const header = (
+    <View className="gap-3 pb-2">
+      <OfflineBanner />
+      <CompletionBanner kal={kal} />
+      {kal.announcement && <AnnouncementCard {...kal.announcement} />}
+      {(kal.steps.length > 0 || canEdit) && (
+        <Card>
+          <NextStepRow kal={kal} />
+        </Card>
+      )}
+      <GroupProgressCard kal={kal} />
+      {kal.status === 'upcoming' ? (
+        <SectionLabel className="pt-2">{t('About')}</SectionLabel>
+      ) : (
+        <View className="flex-row items-center justify-between">
+          <SectionLabel>{t('Milestones')}</SectionLabel>
+          <Chip
+            label={t('Only mine')}
+            selected={isOwnOnly}
+            onPress={() => setIsOwnOnly(!isOwnOnly)}
+          />
+        </View>
+      )}
+    </View>
+  );
+
+  return (
+    <PagedList
+      ref={listRef}
+      list={list}
+      header={header}
+      empty={<EmptyTimeline kal={kal} />}
+      skeleton={<SkeletonRows count={3} />}
+      keyExtractor={milestone => milestone.id}
+      getItemType={milestone => (milestone.photoUrl ? 'photo' : 'text')}
+      renderItem={({ item: milestone }) => (
+        <MilestoneCard
+          milestone={milestone}
+          canWrite={canWrite}
+          canDeleteAny={canEdit}
+        />
+      )}
+    />
+  );
+}

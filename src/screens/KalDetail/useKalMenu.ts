@@ -1,0 +1,109 @@
+import { useNavigation } from '@react-navigation/native';
+import type { KalDetail, KalMembership } from '@woolgather/domain/kals/records';
+import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
+import { BellSlashIcon } from 'phosphor-react-native/src/icons/BellSlash';
+import { EyeIcon } from 'phosphor-react-native/src/icons/Eye';
+import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
+import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
+import { SignOutIcon } from 'phosphor-react-native/src/icons/SignOut';
+import { useConfirmedRequest } from '../../components/kals/useConfirmedRequest';
+import { useSafetyActions } from '../../components/safety/useSafetyActions';
+import {
+  showErrorToast,
+  showToast,
+  useActionMenu,
+  type MenuAction,
+} from '../../components/ui';
+import { t } from '../../i18n';
+import { useMuteThreadMutation } from '../../services/chatEndpoints';
+import {
+  useLeaveKalMutation,
+  useUpdateKalMembershipMutation,
+} from '../../services/kalEndpoints';
+import { useKalPermissions } from './kalPermissions';
+
+export function useKalMenu(kal: KalDetail): () => void {
+  const { id: kalId, host, membership } = kal;
+  const navigation = useNavigation();
+  const openMenu = useActionMenu();
+  const sendConfirmed = useConfirmedRequest();
+  const { createSafetyActions } = useSafetyActions();
+  const { isHost } = useKalPermissions(kal);
+  const [muteThread] = useMuteThreadMutation();
+  const [updateMembership] = useUpdateKalMembershipMutation();
+  const [leaveKal] = useLeaveKalMutation();
+
+  function setMuted(muted: boolean): void {
+    muteThread({ threadId: kalId, muted })
+      .unwrap()
+      .then(
+        () => showToast(muted ? t('KAL muted') : t('KAL unmuted')),
+        showErrorToast,
+      );
+  }
+
+  function confirmLeave(): void {
+    const message =
+      kal.status === 'closed'
+        ? t(
+            'Your milestones go with you, and a closed KAL can’t be joined again.',
+          )
+        : t(
+            'Your milestones go with you. Join again while it’s open and they come back.',
+          );
+    sendConfirmed(
+      {
+        title: t('Leave {{name}}?', { name: kal.name }),
+        message,
+        confirmLabel: t('Leave'),
+      },
+      () => leaveKal({ kalId }),
+    );
+  }
+
+  function createMemberActions({
+    muted,
+    showsSpoilers,
+  }: KalMembership): (MenuAction | false)[] {
+    return [
+      {
+        label: t('About this KAL'),
+        icon: InfoIcon,
+        onPress: () => navigation.navigate('KalAbout', { kalId }),
+      },
+      {
+        label: muted ? t('Unmute notifications') : t('Mute notifications'),
+        icon: muted ? BellIcon : BellSlashIcon,
+        onPress: () => setMuted(!muted),
+      },
+      kal.mystery && {
+        label: showsSpoilers ? t('Hide spoilers') : t('Show all spoilers'),
+        icon: showsSpoilers ? EyeSlashIcon : EyeIcon,
+        onPress: () =>
+          updateMembership({ kalId, showsSpoilers: !showsSpoilers })
+            .unwrap()
+            .catch(showErrorToast),
+      },
+      !isHost && {
+        label: t('Leave KAL'),
+        icon: SignOutIcon,
+        onPress: confirmLeave,
+      },
+    ];
+  }
+
+  return () =>
+    openMenu({
+      title: kal.name,
+      actions: [
+        ...(membership ? createMemberActions(membership) : []),
+        ...(host && !isHost
+          ? createSafetyActions({
+              target: { type: 'kal', id: kalId },
+              author: host,
+              onBlocked: navigation.goBack,
+            })
+          : []),
+      ],
+    });
+}

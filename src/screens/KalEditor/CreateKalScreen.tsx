@@ -1,0 +1,55 @@
+import { addDaysToDay, formatDay } from '@woolgather/domain/kals/calendar';
+import type { CreateKalRequest } from '@woolgather/domain/kals/requests';
+import { useState, type ReactElement } from 'react';
+import { v4 as createUuid } from 'uuid';
+import { t } from '../../i18n';
+import type { ScreenProps } from '../../navigation/types';
+import {
+  useCreateKalMutation,
+  useUpdateKalMutation,
+} from '../../services/kalEndpoints';
+import { KalForm } from './KalForm';
+
+const DEFAULT_DAY_COUNT = 28;
+
+export function CreateKalScreen({
+  route,
+  navigation,
+}: ScreenProps<'CreateKal'>): ReactElement {
+  const project = route.params?.project ?? null;
+  const [kalId] = useState(() => createUuid());
+  const [createKal, { isError: isRetry }] = useCreateKalMutation();
+  const [updateKal] = useUpdateKalMutation();
+  const today = formatDay(new Date());
+
+  async function saveKal(values: CreateKalRequest): Promise<void> {
+    await createKal({ ...values, id: kalId }).unwrap();
+    // If only the response was lost, the KAL exists as first sent, without the edits made since.
+    if (isRetry) {
+      await updateKal({ ...values, kalId }).unwrap();
+    }
+  }
+
+  return (
+    <KalForm
+      title={t('Start a KAL')}
+      submitLabel={t('Create KAL')}
+      initialProject={project}
+      initialValues={{
+        name: '',
+        description: '',
+        craft: project?.craft ?? 'knit',
+        projectId: project?.id ?? null,
+        coverUrl: null,
+        startDate: today,
+        endDate: addDaysToDay(today, DEFAULT_DAY_COUNT),
+        timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+        mystery: false,
+        premiumOnly: false,
+      }}
+      canRequirePremium
+      onSave={saveKal}
+      onSaved={() => navigation.replace('KalDetail', { kalId })}
+    />
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { KalLoader } from '../../components/kals/KalLoader';
+import { t } from '../../i18n';
+import type { ScreenProps } from '../../navigation/types';
+import { useUpdateKalMutation } from '../../services/kalEndpoints';
+import { KalForm } from './KalForm';
+
+export function EditKalScreen({
+  route,
+  navigation,
+}: ScreenProps<'EditKal'>): ReactElement {
+  const { kalId } = route.params;
+  const [updateKal] = useUpdateKalMutation();
+  return (
+    <KalLoader kalId={kalId}>
+      {kal => (
+        <KalForm
+          title={t('Edit KAL')}
+          submitLabel={t('Save changes')}
+          initialValues={kal}
+          initialProject={kal.project}
+          canRequirePremium={kal.premiumOnly || kal.memberCount === 1}
+          onSave={values => updateKal({ ...values, kalId }).unwrap()}
+          onSaved={navigation.goBack}
+        />
+      )}
+    </KalLoader>
+  );
+}

@@ -1,0 +1,83 @@
+import {
+  addDaysToDay,
+  getDayInTimeZone,
+} from '@woolgather/domain/kals/calendar';
+import { getBody, type TestUser } from './api-client.ts';
+import type { TestServer } from './create-test-server.ts';
+
+export const DAY_SECONDS = 86_400;
+
+/** The UTC day that is `dayOffset` days from the server's clock. */
+export function getDay(server: Pick<TestServer, 'clock'>, dayOffset: number) {
+  return addDaysToDay(getDayInTimeZone(server.clock.now(), 'UTC'), dayOffset);
+}
+
+/** The request for an active KAL. */
+export function buildKalRequest(
+  server: Pick<TestServer, 'clock'>,
+  overrides = {},
+) {
+  return {
+    name: 'Winter yoke-along',
+    description: 'A colorwork yoke, together',
+    startDate: getDay(server, -3),
+    endDate: getDay(server, 20),
+    timeZone: 'UTC',
+    ...overrides,
+  };
+}
+
+/** Creates a KAL with a host and one other member. Everyone in a Premium KAL has Premium. */
+export async function createKal(
+  server: TestServer,
+  overrides: Record<string, unknown> = {},
+) {
+  const premium = overrides.premiumOnly === true;
+  const host = await server.createUser({ premium });
+  const { id } = await getBody(
+    host.post('/kals', buildKalRequest(server, overrides)),
+  );
+  const path = `/kals/${id}`;
+
+  async function addMember(
+    options: Parameters<TestServer['createUser']>[0] = {},
+  ) {
+    const user = await server.createUser({ premium, ...options });
+    await getBody(user.post(`${path}/join`));
+    return user;
+  }
+
+  return {
+    id,
+    path,
+    host,
+    member: await addMember(),
+    addMember,
+    getDetail: (user: TestUser) => getBody(user.get(path)),
+    /** `list` is `members`, `milestones`, `messages` or `finishers`, with an optional query. */
+    listItems: async (user: TestUser, list: string) =>
+      (await getBody(user.get(`${path}/${list}`))).items,
+    postMilestone: (user: TestUser, percent: number, fields = {}) =>
+      getBody(user.post(`${path}/milestones`, { percent, ...fields })),
+    addStep: (dayOffset: number, fields = {}) =>
+      getBody(
+        host.post(`${path}/steps`, {
+          title: 'Clue 1',
+          notes: 'Cast on 96 stitches',
+          date: getDay(server, dayOffset),
+          targetPercent: 30,
+          ...fields,
+        }),
+      ),
+  };
+}
+
+export type TestKal = Awaited<ReturnType<typeof createKal>>;
+
+export async function listKalIds(
+  user: TestUser,
+  query: string,
+): Promise<string[]> {
+  const { items } = await getBody(user.get(`/kals?limit=100&${query}`));
+  return items.map((kal: { id: string }) => kal.id);
+}
