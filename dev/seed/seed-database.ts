@@ -6,6 +6,7 @@ import type { DevServer } from '../server/create-dev-server.ts';
 import type { DevEnvironment } from '../server/dev-environment.ts';
 import { seedPremium } from './premium.ts';
 import { seedConversations } from './conversations.ts';
+import { seedKals } from './kals.ts';
 import { seedNotifications } from './notifications.ts';
 import { seedProjects } from './projects.ts';
 import { SeedContext } from './seed-context.ts';
@@ -19,6 +20,7 @@ const SEED_STEPS: ((context: SeedContext) => Promise<void>)[] = [
   seedProjects,
   seedStashes,
   seedConversations,
+  seedKals,
   seedNotifications,
 ];
 

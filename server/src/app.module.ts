@@ -13,6 +13,7 @@ import { HealthController } from './health.controller.ts';
 import { ModerationModule } from './moderation/moderation.module.ts';
 import { NotificationsModule } from './notifications/notifications.module.ts';
 import { PlatformAuthModule } from './platform-auth/platform-auth.module.ts';
+import { KalsModule } from './kals/kals.module.ts';
 import { MediaModule } from './media/media.module.ts';
 import { ProfilesModule } from './profiles/profiles.module.ts';
 import { ProjectsModule } from './projects/projects.module.ts';
@@ -38,6 +39,7 @@ import { StashModule } from './stash/stash.module.ts';
     StashFilesModule,
     ChatModule,
     ConversationsModule,
+    KalsModule,
     BillingModule,
     AdsModule,
     SavedPatternsModule,

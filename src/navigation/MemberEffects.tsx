@@ -1,6 +1,7 @@
 import { useMembershipSync } from '../hooks/useMembershipSync';
 import { useChatSync } from '../hooks/useChatSync';
 import { useNotificationSync } from '../hooks/useNotificationSync';
+import { useKalSync } from '../hooks/useKalSync';
 import { useRefetchTriggers } from '../hooks/useRefetchTriggers';
 import { useUnfinishedPurchases } from '../hooks/useUnfinishedPurchases';
 import { useLibrarySync } from '../screens/SavedPatterns/useLibrarySync';
@@ -9,6 +10,7 @@ import { useGetViewerQuery } from '../services/userEndpoints';
 /** Runs the hooks that live as long as a user is signed in. */
 export function MemberEffects(): null {
   useChatSync();
+  useKalSync();
   useNotificationSync();
   useRefetchTriggers();
   useMembershipSync();

@@ -1,6 +1,7 @@
 import { activityRoutes } from '../screens/Activity/routes';
 import { authRoutes } from '../screens/Auth/routes';
 import { colorSwapperRoutes } from '../screens/ColorSwapper/routes';
+import { kalRoutes } from '../screens/Kals/routes';
 import { photoViewerRoutes } from '../screens/PhotoViewer/routes';
 import { premiumRoutes } from '../screens/Premium/routes';
 import { messageRoutes } from '../screens/Messages/routes';
@@ -18,6 +19,7 @@ export const memberRoutes: StackRoute[] = [
   ...activityRoutes,
   ...authRoutes,
   ...colorSwapperRoutes,
+  ...kalRoutes,
   ...photoViewerRoutes,
   ...premiumRoutes,
   ...messageRoutes,

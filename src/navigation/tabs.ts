@@ -3,6 +3,7 @@ import { UserIcon } from 'phosphor-react-native/src/icons/User';
 import { YarnIcon } from 'phosphor-react-native/src/icons/Yarn';
 import { t } from '../i18n';
 import { HomeScreen } from '../screens/Home/HomeScreen';
+import { kalsTab } from '../screens/Kals/routes';
 import { MyProfileScreen } from '../screens/Profile/MyProfileScreen';
 import { StashScreen } from '../screens/Stash/StashScreen';
 import type { TabRoute } from './types';
@@ -16,6 +17,7 @@ export const tabRoutes: TabRoute[] = [
     icon: HouseIcon,
     getLabel: () => t('Home'),
   },
+  kalsTab,
   {
     name: 'Stash',
     component: StashScreen,

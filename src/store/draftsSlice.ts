@@ -36,6 +36,8 @@ export interface Draft extends DraftDetails {
   /** Null until the member changes something. */
   updatedAt: string | null;
   createdAt: string;
+  /** The KAL whose Finished gallery will show the project. */
+  kal?: { id: string; name: string };
   photos: DraftPhoto[];
   yarns: ProjectYarnInput[];
   /** Publishing leaves the stash as it is, although `yarns` came from it. */

@@ -3,6 +3,7 @@ import type { Project } from '@woolgather/domain/projects/records';
 import type { ProjectDetails } from '@woolgather/domain/projects/requests';
 import { getFieldErrors } from '../services/errors';
 import { projectApi } from '../services/projectEndpoints';
+import { addToKalGallery } from './addToKalGallery';
 import type { AppThunk } from './createAppStore';
 import { draftChanged, type Draft } from './draftsSlice';
 import { deleteDraft } from './draftThunks';
@@ -71,6 +72,7 @@ export function publishDraft(
     await dispatch(
       projectApi.util.upsertQueryData('getProject', project.id, project),
     );
+    await dispatch(addToKalGallery(draft));
     dispatch(deleteDraft(draft.id));
     return project;
   };

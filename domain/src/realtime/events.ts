@@ -1,8 +1,9 @@
 import type { Message } from '../chat/records.ts';
 import type { ErrorBody } from '../errors.ts';
+import type { KalServerEvents } from '../kals/events.ts';
 
 /** The payload of each event that the server emits. */
-export interface ServerEvents {
+export interface ServerEvents extends KalServerEvents {
   /** A purchase, renewal, lapse or refund was applied to the member's account. */
   'billing:changed': { purchaseId: string };
   'message:new': Message;

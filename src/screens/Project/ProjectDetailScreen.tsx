@@ -2,6 +2,7 @@ import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { CommentsSheet } from '../../components/comments/CommentsSheet';
+import { ProjectKalsSection } from '../../components/kals/ProjectKalsSection';
 import {
   PhotoCarousel,
   useCarouselHeight,
@@ -125,6 +126,9 @@ export function ProjectDetailScreen({
         <>
           <YarnSection project={project} />
           <PatternSections project={project} />
+          {project.status === 'published' && (
+            <ProjectKalsSection project={project} />
+          )}
           <RecentComments
             project={project}
             onOpenComments={() => setAreCommentsOpen(true)}

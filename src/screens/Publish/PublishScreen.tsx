@@ -2,6 +2,7 @@ import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle
 import { useRef, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { KalDraftBanner } from '../../components/kals/KalDraftBanner';
 import {
   Banner,
   Button,
@@ -119,6 +120,7 @@ function DraftEditor({ draft }: { draft: Draft }): ReactElement {
       <OfflineBanner
         message={t('Keep writing. Your photos upload when you’re back online.')}
       />
+      {draft.kal && <KalDraftBanner name={draft.kal.name} />}
       <View className={`gap-5 ${isSubmitting ? 'pointer-events-none' : ''}`}>
         <PhotosField draft={draft} showsError={isSubmitted} />
         <DetailFields form={form} />
