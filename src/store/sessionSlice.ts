@@ -5,6 +5,7 @@ import {
   type PayloadAction,
 } from '@reduxjs/toolkit';
 import type { CurrentUser, Session } from '@woolgather/domain/users/records';
+import type { SendCodeRequest } from '@woolgather/domain/users/requests';
 import { getErrorCode, type ApiFailure } from '../services/errors';
 
 export interface SessionState {
