@@ -11,8 +11,13 @@ export interface Match {
   averageDeltaE: number | null;
 }
 
+/** Makes the same colors tie, whatever order they were summed in. */
+function discardFloatError(average: number): number {
+  return Math.round(average * 1e9) / 1e9;
+}
+
 /** The ΔE of the nearest supply that covers `need`, or Infinity. */
-export function getNearestDeltaE(inventory: Inventory, need: Need): number {
+function getNearestDeltaE(inventory: Inventory, need: Need): number {
   let nearest = Infinity;
   for (const supply of listSupplies(inventory, need.weight)) {
     if (supply.centiyards < need.centiyards) {
@@ -54,7 +59,9 @@ export function getAverageDeltaE(
     coveredCount > 0 &&
     coveredCount === needs.length - missingCount &&
     replacementCost < Infinity;
-  return isMatch ? (total + replacementCost) / coveredCount : null;
+  return isMatch
+    ? discardFloatError((total + replacementCost) / coveredCount)
+    : null;
 }
 
 /** A different supply fits each need. Within a weight that holds exactly when the nth longest supply fits the nth longest need. */

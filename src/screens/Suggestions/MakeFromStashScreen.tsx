@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import {
+  ErrorState,
+  Header,
+  ScrollScreen,
+  SkeletonRows,
+} from '../../components/ui';
+import { useInventory } from '../../hooks/useInventory';
+import { t } from '../../i18n';
+import type { ScreenProps } from '../../navigation/types';
+import { useGetProjectQuery } from '../../services/projectEndpoints';
+import { EmptyStash } from './EmptyStash';
+import { YarnProposal } from './YarnProposal';
+
+export function MakeFromStashScreen({
+  route,
+}: ScreenProps<'MakeFromStash'>): ReactElement {
+  const projectQuery = useGetProjectQuery(route.params.projectId);
+  const stash = useInventory(route.params.yarnId);
+  const project = projectQuery.currentData;
+  const error = projectQuery.error ?? stash.error;
+  const header = (
+    <Header title={t('Make it from my stash')} subtitle={project?.title} />
+  );
+
+  function handleRetry(): void {
+    projectQuery.refetch();
+    stash.refetch();
+  }
+
+  if (stash.inventory?.suppliesByWeight.size === 0) {
+    return (
+      <ScrollScreen header={header}>
+        <EmptyStash />
+      </ScrollScreen>
+    );
+  }
+  if (!project || !stash.inventory) {
+    return (
+      <ScrollScreen header={header}>
+        {error ? (
+          <ErrorState error={error} onRetry={handleRetry} />
+        ) : (
+          <SkeletonRows count={3} />
+        )}
+      </ScrollScreen>
+    );
+  }
+  return (
+    <YarnProposal
+      key={project.id}
+      header={header}
+      project={project}
+      inventory={stash.inventory}
+    />
+  );
+}
