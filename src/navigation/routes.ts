@@ -12,6 +12,7 @@ import { savedPatternRoutes } from '../screens/SavedPatterns/routes';
 import { settingsRoutes } from '../screens/Settings/routes';
 import { stashRoutes } from '../screens/Stash/routes';
 import { stashImportRoutes } from '../screens/StashImport/routes';
+import { suggestionRoutes } from '../screens/Suggestions/routes';
 import type { StackRoute } from './types';
 
 /** The screens that stack above the tabs for a signed-in user. */
@@ -25,6 +26,7 @@ export const memberRoutes: StackRoute[] = [
   ...messageRoutes,
   ...profileRoutes,
   ...projectRoutes,
+  ...suggestionRoutes,
   ...publishRoutes,
   ...savedPatternRoutes,
   ...settingsRoutes,

@@ -150,6 +150,7 @@ function PickerList({
 interface StashYarnPickerProps extends PickerListProps {
   visible: boolean;
   title: string;
+  footer?: ReactElement;
   onClose: () => void;
 }
 
@@ -157,11 +158,18 @@ interface StashYarnPickerProps extends PickerListProps {
 export function StashYarnPicker({
   visible,
   title,
+  footer,
   onClose,
   ...listProps
 }: StashYarnPickerProps): ReactElement {
   return (
-    <Sheet visible={visible} title={title} onClose={onClose} fullHeight>
+    <Sheet
+      visible={visible}
+      title={title}
+      footer={footer}
+      onClose={onClose}
+      fullHeight
+    >
       <PickerList {...listProps} />
     </Sheet>
   );

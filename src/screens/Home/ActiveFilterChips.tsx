@@ -1,4 +1,5 @@
 import { getColorName } from '@woolgather/domain/color/names';
+import { CRAFT_LABELS } from '@woolgather/domain/projects/crafts';
 import { DIFFICULTY_LABELS } from '@woolgather/domain/projects/difficulties';
 import type { ProjectFilters } from '@woolgather/domain/projects/filters';
 import { YARN_WEIGHT_LABELS } from '@woolgather/domain/yarn/weights';
@@ -11,19 +12,29 @@ import { hasFilters, toggleFilter } from './filterValues';
 
 interface ActiveFilterChipsProps {
   filters: ProjectFilters;
+  /** Home leaves the craft out, because its chips are always in the toolbar. */
+  includesCraft?: boolean;
   onChange: (filters: ProjectFilters) => void;
 }
 
-/** The craft is left out, because its chips are always in the toolbar. */
 export function ActiveFilterChips({
   filters,
+  includesCraft = false,
   onChange,
 }: ActiveFilterChipsProps): ReactElement | null {
-  if (!hasFilters({ ...filters, craft: undefined })) {
+  const craft = includesCraft ? filters.craft : undefined;
+  if (!hasFilters({ ...filters, craft })) {
     return null;
   }
   return (
     <ChipRow>
+      {craft?.map(value => (
+        <RemovableChip
+          key={value}
+          label={t(CRAFT_LABELS[value])}
+          onRemove={() => onChange(toggleFilter(filters, 'craft', value))}
+        />
+      ))}
       {filters.difficulty?.map(value => (
         <RemovableChip
           key={value}

@@ -27,12 +27,15 @@ import { hasFilters, toggleFilter } from './filterValues';
 
 interface FilterSheetProps {
   initialFilters: ProjectFilters;
+  /** Leaves out weight and palette, for a list where the stash decides them. */
+  omitsYarnFilters?: boolean;
   onApply: (filters: ProjectFilters) => void;
   onClose: () => void;
 }
 
 export function FilterSheet({
   initialFilters,
+  omitsYarnFilters = false,
   onApply,
   onClose,
 }: FilterSheetProps): ReactElement {
@@ -110,33 +113,39 @@ export function FilterSheet({
           ))}
         </ChipGroup>
       </Section>
-      <Section title={t('Yarn weight')}>
-        <WeightPicker
-          role="checkbox"
-          selectedWeights={weight}
-          onPress={value => setFilters(toggleFilter(filters, 'weight', value))}
-        />
-      </Section>
-      <Section
-        title={t('Palette')}
-        trailing={
-          <Text
-            variant="micro"
-            tone="soft"
-            aria-live="polite"
-            className="flex-1 text-right"
+      {!omitsYarnFilters && (
+        <>
+          <Section title={t('Yarn weight')}>
+            <WeightPicker
+              role="checkbox"
+              selectedWeights={weight}
+              onPress={value =>
+                setFilters(toggleFilter(filters, 'weight', value))
+              }
+            />
+          </Section>
+          <Section
+            title={t('Palette')}
+            trailing={
+              <Text
+                variant="micro"
+                tone="soft"
+                aria-live="polite"
+                className="flex-1 text-right"
+              >
+                {palette.map(hex => t(getColorName(hex))).join(', ') ||
+                  t('Up to {{limit}} colors', { limit: MAX_FILTER_SWATCHES })}
+              </Text>
+            }
           >
-            {palette.map(hex => t(getColorName(hex))).join(', ') ||
-              t('Up to {{limit}} colors', { limit: MAX_FILTER_SWATCHES })}
-          </Text>
-        }
-      >
-        <SwatchPicker
-          role="checkbox"
-          selectedHexes={palette}
-          onPress={toggleSwatch}
-        />
-      </Section>
+            <SwatchPicker
+              role="checkbox"
+              selectedHexes={palette}
+              onPress={toggleSwatch}
+            />
+          </Section>
+        </>
+      )}
       {!isJustUnlocked && advancedFields}
     </Sheet>
   );
