@@ -1,20 +1,20 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useDevice } from '../contexts/DeviceContext';
+import { useRealtime } from '../contexts/RealtimeContext';
 import { useAppDispatch } from '../store/hooks';
 import { creditTransactions } from '../store/purchaseThunks';
-import { useIsOnline } from './useIsOnline';
 import { useViewer } from './useViewer';
 
 /** Credits what was paid for and never finished: at launch, on reconnecting, in the foreground and when the store says so. */
 export function useUnfinishedPurchases(): void {
   const { billing } = useDevice();
   const viewerId = useViewer().id;
-  const isOnline = useIsOnline();
+  const realtime = useRealtime();
   const dispatch = useAppDispatch();
 
   useEffect(() => {
-    if (!billing || !isOnline) {
+    if (!billing) {
       return;
     }
     const creditUnfinished = () =>
@@ -23,6 +23,10 @@ export function useUnfinishedPurchases(): void {
         error => console.warn('Billing.getUnfinished failed', error),
       );
     const unsubscribeFromBilling = billing.subscribe(creditUnfinished);
+    const unsubscribeFromSocket = realtime.subscribe(
+      'connect',
+      creditUnfinished,
+    );
     const appStateSubscription = AppState.addEventListener(
       'change',
       status => status === 'active' && creditUnfinished(),
@@ -30,7 +34,8 @@ export function useUnfinishedPurchases(): void {
     creditUnfinished();
     return () => {
       unsubscribeFromBilling();
+      unsubscribeFromSocket();
       appStateSubscription.remove();
     };
-  }, [billing, viewerId, isOnline, dispatch]);
+  }, [billing, viewerId, realtime, dispatch]);
 }

@@ -1,11 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
-import { afterEach, describe, expect, test, vi } from 'vitest';
+import { afterAll, afterEach, describe, expect, test, vi } from 'vitest';
 import { LocalStore } from '../../dev/server/local-store/local-store.ts';
 import { PurchaseVerifier } from '../../server/src/billing/purchase-verifier.ts';
 import { runTransaction } from '../../server/src/core/database/transactions.ts';
+import { environmentSchema } from '../../server/src/environment.ts';
+import { createReleaseServer } from '../../server/src/release-server.ts';
 import { users } from '../../server/src/users/users.table.ts';
 import { WalletService } from '../../server/src/wallet/wallet.service.ts';
+import { registerUser } from '../support/api-client.ts';
+import { getReleaseEnvironment } from '../support/operator.ts';
 import {
   buyProduct,
   createStoreTransaction,
@@ -13,8 +17,8 @@ import {
 } from '../support/store.ts';
 import { startTestServer } from '../support/test-server.ts';
 
-const server = await startTestServer();
-const serverWithoutStore = await startTestServer({ purchaseVerifier: null });
+// One test causes an error that the server would log.
+const server = await startTestServer({ settings: { logLevel: 'silent' } });
 const store = server.app.get(LocalStore);
 const verifier = server.app.get(PurchaseVerifier);
 
@@ -37,6 +41,15 @@ function spendTokens(user, tokenCount, afterSpending = () => {}) {
     });
     afterSpending();
   });
+}
+
+async function expectRefusal(user, transactionId, code) {
+  expect(await submitPurchase(user, transactionId)).toMatchObject({
+    status: 409,
+    body: { code },
+  });
+  expect(await getBalance(user)).toBe(0);
+  expect((await user.get('/me')).body.premium).toBe(false);
 }
 
 /** Makes the verifier keep giving the store's present answer, with `changes` applied. */
@@ -114,14 +127,14 @@ describe('crediting a token pack', () => {
     expect(acknowledgeTransaction).toHaveBeenCalledWith(transactionId);
   });
 
-  test('a submission during a store outage succeeds when retried', async () => {
+  test('a submission during a store outage is credited afterwards', async () => {
     const user = await server.createUser();
     const transactionId = await createStoreTransaction(user, 'tokens_50');
     vi.spyOn(verifier, 'verifyTransaction').mockRejectedValueOnce(
       new Error('Simulated store outage'),
     );
     expect((await submitPurchase(user, transactionId)).status).toBe(503);
-    await submitPurchase(user, transactionId);
+    await server.runJobs();
     expect(await getBalance(user)).toBe(50);
   });
 });
@@ -129,15 +142,6 @@ describe('crediting a token pack', () => {
 describe.each(['tokens_50', 'premium_monthly'])(
   '%s earns nothing',
   productId => {
-    async function expectRefusal(user, transactionId, code) {
-      expect(await submitPurchase(user, transactionId)).toMatchObject({
-        status: 409,
-        body: { code },
-      });
-      expect(await getBalance(user)).toBe(0);
-      expect((await user.get('/me')).body.premium).toBe(false);
-    }
-
     test('with an invented id', async () => {
       await expectRefusal(
         await server.createUser(),
@@ -207,15 +211,34 @@ describe.each(['tokens_50', 'premium_monthly'])(
         'purchase_other_account',
       );
     });
-
-    test('on a server without a verifier', async () => {
-      const user = await serverWithoutStore.createUser();
-      const transactionId = await createStoreTransaction(user, productId);
-      await expectRefusal(user, transactionId, 'purchases_unavailable');
-      expect((await user.get('/membership')).body.acceptsPurchases).toBe(false);
-    });
   },
 );
+
+describe('the release server', async () => {
+  const { value: environment } = environmentSchema.validate({
+    ...getReleaseEnvironment(server),
+    LOG_LEVEL: 'silent',
+  });
+  const app = await createReleaseServer(environment);
+  await app.listen(0, '127.0.0.1');
+  afterAll(() => app.close());
+  const user = await registerUser(await app.getUrl(), { verified: false });
+
+  test('tells the app that buying is unavailable', async () => {
+    expect((await user.get('/membership')).body.acceptsPurchases).toBe(false);
+  });
+
+  test.each(['tokens_50', 'premium_monthly'])(
+    'credits nothing for %s from the local store',
+    async productId => {
+      await expectRefusal(
+        user,
+        await store.buyProduct(user.id, productId),
+        'purchases_unavailable',
+      );
+    },
+  );
+});
 
 describe('wallet', () => {
   test('simultaneous spending never overdraws it', async () => {

@@ -5,6 +5,7 @@ import { PurchaseVerifier } from '../../server/src/billing/purchase-verifier.ts'
 import { ApiClient } from '../support/api-client.ts';
 import { buyProduct, sendStoreEvent } from '../support/store.ts';
 import { startTestServer } from '../support/test-server.ts';
+import { connectSocket } from '../support/test-socket.ts';
 
 const server = await startTestServer();
 const store = server.app.get(LocalStore);
@@ -37,6 +38,17 @@ describe('subscribing', () => {
       premium: true,
       premiumUntil: await getStoreExpiry(transactionId),
     });
+  });
+
+  test('the buyer’s other devices are told', async () => {
+    const user = await server.createUser();
+    const socket = await connectSocket(user);
+    await buyProduct(user, 'premium_monthly');
+    const { items } = (await user.get('/purchases')).body;
+    expect(await socket.waitForEvent('billing:changed')).toEqual({
+      purchaseId: items[0].id,
+    });
+    socket.close();
   });
 
   test('restoring adds no time', async () => {

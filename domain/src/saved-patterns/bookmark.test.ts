@@ -11,6 +11,18 @@ test('splits on the line breaks of pasted text', () => {
   ]);
 });
 
+test('splits a long paragraph into sentences', () => {
+  const sentences = [
+    '2. Cast on 90 with 4.5 mm needles and work k2, p1 rib for approx. 4 cm.',
+    'Add four short rows at the back neck, then increase evenly to 140.',
+  ];
+  expect(splitLines(sentences.join(' '))).toEqual(sentences);
+});
+
+test('keeps a short row whole', () => {
+  expect(splitLines('Row 3: k2, p2. Turn.')).toHaveLength(1);
+});
+
 test('a bookmark keeps its line among identical ones', () => {
   const linesArbitrary = fc.array(
     fc.constantFrom('Knit', 'Purl', 'k2tog, '.repeat(40)),

@@ -63,7 +63,7 @@ export class BillingService {
       SUBMISSION_LIMIT,
     );
     const storeTransaction =
-      await this.storeSync.verifyTransaction(transactionId);
+      await this.storeSync.verifySubmission(transactionId);
     if (!storeTransaction) {
       throw createRefusal('purchase_unknown');
     }

@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
 import { lte } from 'drizzle-orm';
 import { Clock } from '../core/clock.ts';
@@ -60,10 +61,22 @@ export class StoreSyncService implements OnModuleInit {
     return this.verifier !== null;
   }
 
-  verifyTransaction(transactionId: string): Promise<StoreTransaction | null> {
-    return this.getVerifier()
-      .verifyTransaction(transactionId)
-      .catch(throwStoreUnavailable);
+  /** If the store is down, a job keeps asking, so the buyer is credited without submitting again. */
+  async verifySubmission(
+    transactionId: string,
+  ): Promise<StoreTransaction | null> {
+    const verifier = this.getVerifier();
+    try {
+      return await verifier.verifyTransaction(transactionId);
+    } catch (error) {
+      await this.jobs.enqueue(
+        this.database,
+        SYNC_JOB,
+        { transactionId },
+        { key: `sync:${hash('sha256', transactionId)}` },
+      );
+      throwStoreUnavailable(error);
+    }
   }
 
   /**
@@ -117,7 +130,9 @@ export class StoreSyncService implements OnModuleInit {
   }
 
   private async syncTransaction(transactionId: string): Promise<void> {
-    const storeTransaction = await this.verifyTransaction(transactionId);
+    const storeTransaction = await this.getVerifier()
+      .verifyTransaction(transactionId)
+      .catch(throwStoreUnavailable);
     if (
       storeTransaction?.state === 'purchased' ||
       storeTransaction?.state === 'refunded'

@@ -1,8 +1,12 @@
-import { and, eq, inArray, not, sql } from 'drizzle-orm';
+import { and, eq, inArray, not, or, sql } from 'drizzle-orm';
 import { isContentVisibleOrOwn } from '../blocks/content-visibility.ts';
 import { isUnblocked } from '../blocks/visibility.ts';
 import type { Executor } from '../core/database/database.ts';
-import { isHiddenByModerator } from '../moderation/moderation.queries.ts';
+import { isActiveAction } from '../moderation/moderation.queries.ts';
+import {
+  moderationActions,
+  moderationCases,
+} from '../moderation/moderation.table.ts';
 import {
   projectPhotos,
   projects,
@@ -46,17 +50,23 @@ export async function getRevisions(
   return new Map(rows.map(row => [row.id, row.revision]));
 }
 
+/** Returns those of `projectIds` that a moderator hid or suspended the maker for, even if they were deleted since. */
 export async function findModeratedProjectIds(
   executor: Executor,
   projectIds: string[],
 ): Promise<Set<string>> {
   const rows = await executor
-    .select({ id: projects.id })
-    .from(projects)
+    .select({ id: moderationCases.targetId })
+    .from(moderationCases)
+    .innerJoin(
+      moderationActions,
+      eq(moderationActions.caseId, moderationCases.id),
+    )
     .where(
       and(
-        inArray(projects.id, projectIds),
-        isHiddenByModerator('project', projects.id),
+        inArray(moderationCases.targetId, projectIds),
+        eq(moderationCases.targetType, 'project'),
+        or(isActiveAction('hide'), isActiveAction('suspend')),
       ),
     );
   return new Set(rows.map(row => row.id));

@@ -4,6 +4,7 @@ import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle
 import { useState, type ComponentProps } from 'react';
 import { useDevice } from '../../contexts/DeviceContext';
 import type { Billing } from '../../device/billing';
+import { useRealtimeEvent } from '../../hooks/useRealtimeEvent';
 import { useViewer } from '../../hooks/useViewer';
 import { t } from '../../i18n';
 import { getErrorMessage, getErrorStatus } from '../../services/errors';
@@ -50,6 +51,8 @@ export function usePurchase(): PurchaseFlow {
   const dispatch = useAppDispatch();
   const [activeProductId, setActiveProductId] = useState<ProductId>();
   const [notice, setNotice] = useState<Notice>();
+  // A pending or interrupted purchase has been credited.
+  useRealtimeEvent('billing:changed', () => setNotice(undefined));
 
   async function payAndCredit(
     store: Billing,

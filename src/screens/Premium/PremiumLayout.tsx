@@ -9,8 +9,9 @@ import { useDevice } from '../../contexts/DeviceContext';
 import { t } from '../../i18n';
 import { useTheme } from '../../theme/ThemeProvider';
 
-const HERO_HEIGHT = 124;
-const FADE_LOCATIONS = [0.35, 1];
+const HERO_HEIGHT = 136;
+const FADE_LOCATIONS = [0.6, 1];
+const SCRIM_HEIGHT_RATIO = 1.4;
 
 interface PremiumLayoutProps {
   subtitle: string;
@@ -27,12 +28,13 @@ export function PremiumLayout({
   const { top, left } = useSafeAreaInsets();
   const { Gradient } = useDevice();
   const { colors } = useTheme();
+  const transparentPage = `${colors.page}00`;
 
   const hero = (
     <View style={{ height: top + HERO_HEIGHT }}>
       <PremiumFabric columnCount={31} rowCount={18} />
       <Gradient
-        colors={[`${colors.page}00`, colors.page]}
+        colors={[transparentPage, colors.page]}
         locations={FADE_LOCATIONS}
         style={StyleSheet.absoluteFill}
       />
@@ -51,9 +53,9 @@ export function PremiumLayout({
         {children}
       </ScrollScreen>
       {/* Keeps the status bar legible over the fabric and over scrolled text. */}
-      <View
-        className="absolute inset-x-0 top-0 bg-page/70"
-        style={{ height: top }}
+      <Gradient
+        colors={[colors.page, transparentPage]}
+        style={[styles.statusBarScrim, { height: top * SCRIM_HEIGHT_RATIO }]}
       />
       <View className="absolute p-3" style={{ top, left }}>
         <IconButton
@@ -66,3 +68,7 @@ export function PremiumLayout({
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  statusBarScrim: { position: 'absolute', top: 0, left: 0, right: 0 },
+});

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { CrownSimpleIcon } from 'phosphor-react-native/src/icons/CrownSimple';
+import { DownloadSimpleIcon } from 'phosphor-react-native/src/icons/DownloadSimple';
 import { ReceiptIcon } from 'phosphor-react-native/src/icons/Receipt';
 import type { ReactElement } from 'react';
 import { ListGroup, ListRow } from '../../components/ui';
@@ -17,6 +18,11 @@ export function PremiumSettings(): ReactElement {
         title={t('Premium')}
         value={premium ? t('Active') : t('See plans')}
         onPress={() => navigation.navigate('Premium')}
+      />
+      <ListRow
+        icon={DownloadSimpleIcon}
+        title={t('Saved offline')}
+        onPress={() => navigation.navigate('SavedPatterns')}
       />
       <ListRow
         icon={ReceiptIcon}

@@ -1,0 +1,27 @@
+import { execaNode } from 'execa';
+import type { TestServer } from './create-test-server.ts';
+
+/** The settings of a release server that shares the database and media of `server`. */
+export function getReleaseEnvironment(server: TestServer) {
+  return {
+    DATABASE_URL: server.databaseUrl,
+    MEDIA_DIR: server.mediaDirectory,
+    PUBLIC_URL: server.url,
+    SIGNING_SECRET: 'test-signing-secret-of-32-or-more-characters',
+    // Required to start. Nothing here sends mail.
+    SMTP_URL: server.url.replace('http', 'smtp'),
+    MAIL_FROM: 'hello@example.com',
+  };
+}
+
+/** Runs the operator's command line in a child process. A failure is returned, not thrown. */
+export function runOperator(server: TestServer, commandArguments: string[]) {
+  return execaNode('server/src/cli.ts', commandArguments, {
+    nodeOptions: [
+      '--conditions=woolgather-source',
+      '--import=./dev/register-typescript.mjs',
+    ],
+    env: getReleaseEnvironment(server),
+    reject: false,
+  });
+}
