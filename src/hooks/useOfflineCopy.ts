@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { useAppSelector } from '../store/hooks';
 import {
   getOfflineCopyKey,
   type OfflineCopyOptions,
@@ -13,7 +14,7 @@ function logFailure(error: unknown): void {
 
 /**
  * Saves each defined `value` for the viewer, and returns the last one saved, also after a restart. `value` must keep
- * its reference between renders, and stay under Android's row limit of about 2 MB.
+ * its reference between renders.
  */
 export function useOfflineCopy<Value>(
   options: OfflineCopyOptions,
@@ -21,12 +22,19 @@ export function useOfflineCopy<Value>(
 ): Value | undefined {
   const key = getOfflineCopyKey(useViewer().id, options);
   const { version } = options;
+  const blockCount = useAppSelector(state => state.session.blockCount);
+  const hasValue = value !== undefined;
   const [saved, setSaved] = useState<{ key: string; value?: Value }>();
 
   useEffect(() => {
     if (value !== undefined) {
       setSaved({ key, value });
       writeVersioned(key, version, value).catch(logFailure);
+    }
+  }, [key, version, value]);
+
+  useEffect(() => {
+    if (hasValue) {
       return;
     }
     let isCurrent = true;
@@ -38,7 +46,7 @@ export function useOfflineCopy<Value>(
     return () => {
       isCurrent = false;
     };
-  }, [key, version, value]);
+  }, [key, version, hasValue, blockCount]);
 
   return value ?? (saved?.key === key ? saved.value : undefined);
 }

@@ -1,9 +1,11 @@
 import {
   getActionFromState,
   getStateFromPath,
+  StackActions,
   type NavigationAction,
 } from '@react-navigation/native';
 import { use, useEffect } from 'react';
+import { shallowEqual } from 'react-redux';
 import { PendingLinkContext, useOpenLink } from '../contexts/LinkContext';
 import { parseLinkPath } from './links';
 import { navigationRef } from './navigationRef';
@@ -31,7 +33,16 @@ function getLinkAction(url: string): NavigationAction | undefined {
   const state = path
     ? getStateFromPath<StackParamList>(path, linkingConfig)
     : undefined;
-  return state && getActionFromState(state);
+  if (!state) {
+    return undefined;
+  }
+  // Navigating to the current route would swap its parameters and keep the previous record's screen state.
+  const [{ name, params }] = state.routes;
+  const currentRoute = navigationRef.getCurrentRoute();
+  return name === currentRoute?.name &&
+    !shallowEqual(params, currentRoute.params)
+    ? StackActions.push(name, params)
+    : getActionFromState(state);
 }
 
 /** Opens the pending link as soon as `canNavigate`. A link that matches no route is dropped. */

@@ -14,7 +14,10 @@ export type Transport = (
   accessToken?: string,
 ) => Promise<unknown>;
 
+const MAX_UPLOAD_TOKEN_AGE_MS = 60_000;
+
 interface ActiveSession extends Credentials {
+  issuedAtMs: number;
   pendingRefresh?: Promise<string>;
 }
 
@@ -46,6 +49,7 @@ export function createAuthenticatedApi(transport: Transport): Api {
         body: { refreshToken: session.refreshToken },
       })) as Session;
       assertActive(session);
+      session.issuedAtMs = Date.now();
       session.accessToken = refreshed.accessToken;
       session.refreshToken = refreshed.refreshToken;
       emitEvent(session, { type: 'refreshed', session: refreshed });
@@ -78,7 +82,13 @@ export function createAuthenticatedApi(transport: Transport): Api {
     session: ActiveSession,
     request: ApiRequest,
   ): Promise<unknown> {
-    const accessToken = await getAccessToken(session);
+    // An upload refused for an expired token would have to be sent twice, so it starts with a recent one.
+    const shouldRefresh =
+      request.file && Date.now() - session.issuedAtMs > MAX_UPLOAD_TOKEN_AGE_MS;
+    const accessToken = await getAccessToken(
+      session,
+      shouldRefresh ? session.accessToken : undefined,
+    );
     try {
       return await transport(request, accessToken);
     } catch (error) {
@@ -107,7 +117,7 @@ export function createAuthenticatedApi(transport: Transport): Api {
       return response as Response;
     },
     setCredentials(credentials) {
-      activeSession = credentials && { ...credentials };
+      activeSession = credentials && { ...credentials, issuedAtMs: Date.now() };
     },
     getAccessToken: rejectedToken =>
       getAccessToken(activeSession, rejectedToken),

@@ -1,8 +1,9 @@
 import { safetyEndpoints } from '../services/safetyEndpoints';
 import { userBlocked } from './blockActions';
 import type { AppThunk } from './createAppStore';
-import { removeMemberContentCopies } from './offlineCopies';
+import { removeCopiesWithUser } from './offlineCopies';
 import { selectViewer } from './sessionSlice';
+import { reportStorageFailure } from './storageFailure';
 
 /** Stores the block, then clears that user from the data kept on the device. */
 export function blockUser(userId: string): AppThunk<Promise<void>> {
@@ -10,7 +11,9 @@ export function blockUser(userId: string): AppThunk<Promise<void>> {
     await dispatch(
       safetyEndpoints.endpoints.blockUser.initiate(userId, { track: false }),
     ).unwrap();
+    await removeCopiesWithUser(selectViewer(getState()).id, userId).catch(
+      reportStorageFailure,
+    );
     dispatch(userBlocked({ userId }));
-    await removeMemberContentCopies(selectViewer(getState()).id);
   };
 }

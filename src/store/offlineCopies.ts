@@ -1,10 +1,10 @@
-import { getAccountKeyPrefix, removeByKeyPrefix } from './storage';
+import { getAccountKeyPrefix, listKeys, readText, removeText } from './storage';
 
 export interface OfflineCopyOptions {
   name: string;
   /** Increment it when the value's shape changes. A copy of another version is ignored. */
   version: number;
-  /** Whether the value can contain other users' content. A block discards such copies. */
+  /** Whether the value can contain other users' content. Such a copy is discarded when a user in it is blocked. */
   hasMemberContent: boolean;
 }
 
@@ -19,6 +19,14 @@ export function getOfflineCopyKey(
   return getKeyPrefix(userId, options.hasMemberContent) + options.name;
 }
 
-export function removeMemberContentCopies(userId: string): Promise<void> {
-  return removeByKeyPrefix(getKeyPrefix(userId, true));
+/** Other copies are kept, because a refetch that changes nothing would not save them again. */
+export async function removeCopiesWithUser(
+  viewerId: string,
+  userId: string,
+): Promise<void> {
+  for (const key of await listKeys(getKeyPrefix(viewerId, true))) {
+    if ((await readText(key))?.includes(userId)) {
+      await removeText(key);
+    }
+  }
 }

@@ -7,6 +7,7 @@ import {
 import type { CurrentUser, Session } from '@woolgather/domain/users/records';
 import type { SendCodeRequest } from '@woolgather/domain/users/requests';
 import { getErrorCode, type ApiFailure } from '../services/errors';
+import { userBlocked } from './blockActions';
 
 export interface SessionState {
   /** `null` in the guest's store. Never changes identity, since each account has its own store. */
@@ -17,6 +18,8 @@ export interface SessionState {
   isPushRegistered?: boolean;
   /** The last verification code sent. Reopening Verify reuses it, since codes are rate limited. */
   sentCode?: { request: SendCodeRequest; expiresAtMs: number };
+  /** Blocks made since launch. Offline copies are read again after each. */
+  blockCount?: number;
   /** The refusal that ended the previous session. */
   revocation?: ApiFailure;
 }
@@ -49,13 +52,17 @@ export const sessionSlice = createSlice({
       state.isPushRegistered = true;
     },
   },
-  extraReducers: builder =>
+  extraReducers: builder => {
+    builder.addCase(userBlocked, state => {
+      state.blockCount = (state.blockCount ?? 0) + 1;
+    });
     // A refusal can be the first sign of a lapse.
     builder.addMatcher(isRejectedWithValue, (state, { payload }) => {
       if (state.viewer && getErrorCode(payload) === 'premium_required') {
         state.viewer.premium = false;
       }
-    }),
+    });
+  },
 });
 
 export const { viewerUpdated, sentCodeChanged, pushRegistered } =

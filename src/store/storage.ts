@@ -2,6 +2,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 
 // Android cannot read a row over about 2 MB, and a UTF-16 code unit takes up to 3 bytes.
 const MAX_CHUNK_LENGTH = 500_000;
+const CHUNK_SEPARATOR = '#';
 
 const HIGH_SURROGATE_PATTERN = /[\ud800-\udbff]/;
 
@@ -12,7 +13,7 @@ export function getAccountKeyPrefix(userId: string): string {
 }
 
 function getChunkKey(key: string, index: number): string {
-  return `${key}#${index}`;
+  return key + CHUNK_SEPARATOR + index;
 }
 
 /** Keeps surrogate pairs whole, since half of one cannot be stored as UTF-8. */
@@ -52,6 +53,14 @@ export async function readText(key: string): Promise<string | null> {
   return chunkKeys.map(chunkKey => chunksByKey[chunkKey]).join('');
 }
 
+/** The keys passed to `writeText` that start with `prefix`. */
+export async function listKeys(prefix: string): Promise<string[]> {
+  const keys = await storage.getAllKeys();
+  return keys.filter(
+    key => key.startsWith(prefix) && !key.includes(CHUNK_SEPARATOR),
+  );
+}
+
 export async function removeByKeyPrefix(prefix: string): Promise<void> {
   const keys = await storage.getAllKeys();
   await storage.removeMany(keys.filter(key => key.startsWith(prefix)));
@@ -59,7 +68,7 @@ export async function removeByKeyPrefix(prefix: string): Promise<void> {
 
 export async function removeText(key: string): Promise<void> {
   await storage.removeItem(key);
-  await removeByKeyPrefix(`${key}#`);
+  await removeByKeyPrefix(key + CHUNK_SEPARATOR);
 }
 
 /** Resolves to `undefined` if `key` is absent or was written with another `version`. */

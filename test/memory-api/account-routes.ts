@@ -1,5 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { createReportSchema } from '@woolgather/domain/moderation/reports';
+import { platformSignInSchema } from '@woolgather/domain/users/platform-sign-in';
 import {
   loginSchema,
   registerSchema,
@@ -31,12 +32,13 @@ function startSession(state, account) {
   return session;
 }
 
-function createAccount(state, { username, password }) {
+function createAccount(state, { username, password, identityToken }) {
   if (findAccount(state, username)) {
     throwError(409, 'username_taken', 'Username taken');
   }
   const account = {
     password,
+    identityToken,
     blockedIds: new Set(),
     user: {
       id: randomUUID(),
@@ -49,7 +51,7 @@ function createAccount(state, { username, password }) {
       premiumUntil: null,
       premium: false,
       email: null,
-      hasPassword: true,
+      hasPassword: password !== undefined,
     },
   };
   state.accounts.push(account);
@@ -66,6 +68,23 @@ export const guestRoutes = {
     return account?.password === password
       ? startSession(state, account)
       : throwUnauthorized('Wrong username or password');
+  },
+
+  // Any identity token is accepted, and identifies its user.
+  'POST /auth/platform': ({ state, body }) => {
+    const { identityToken, username } = parseInput(platformSignInSchema, body);
+    const account = state.accounts.find(
+      candidate => candidate.identityToken === identityToken,
+    );
+    if (!account && !username) {
+      throwError(409, 'username_required', 'Choose a username');
+    }
+    const session = startSession(
+      state,
+      account ?? createAccount(state, { username, identityToken }),
+    );
+    session.user.verified = true;
+    return session;
   },
 
   'POST /auth/refresh': ({ state, body }) =>

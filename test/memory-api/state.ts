@@ -8,6 +8,8 @@ export function createState() {
     uploads: [],
     projects: [],
     reports: [],
+    productIdsByTransaction: new Map(),
+    purchases: new Map(),
   };
 }
 

@@ -86,3 +86,32 @@ test('a shared profile link opens that profile', async () => {
     await screen.findByRole('heading', { name: 'yarnfox' }),
   ).toBeOnTheScreen();
 });
+
+test('reopening Verify waits for the code already sent', async () => {
+  await startEditingUnverified();
+  await fillField('Email address', 'new@example.com');
+  await pressControl('Send code');
+  await screen.findByLabelText('6-digit code');
+  await pressControl('Browse for now');
+  await pressControl('Verify');
+
+  expect(
+    await screen.findByText('We sent a code to new@example.com.'),
+  ).toBeOnTheScreen();
+});
+
+test('a link to a second profile stacks on the first', async () => {
+  server.createSession('fernloop');
+  server.createSession('oddskein');
+  const { device } = await launchApp(server, {
+    session,
+    path: 'users/fernloop',
+  });
+  act(() => device.incomingLinks.emit('woolgather://users/oddskein'));
+  await screen.findByRole('heading', { name: 'oddskein' });
+  await pressControl('Back');
+
+  expect(
+    await screen.findByRole('heading', { name: 'fernloop' }),
+  ).toBeOnTheScreen();
+});

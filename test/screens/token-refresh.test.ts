@@ -2,6 +2,7 @@ import { expect, jest, test } from '@jest/globals';
 import { createAuthenticatedApi } from '../../src/services/authenticatedApi';
 import { ApiError, NETWORK_ERROR_CODE } from '../../src/services/errors';
 import { MemoryServer } from '../memory-api/memory-server';
+import { PICKED_PHOTO } from './support/test-device';
 
 function createApiWithExpiredToken() {
   const server = new MemoryServer();
@@ -51,4 +52,19 @@ test('a request pending across a change of account is not retried as the new acc
     failure: { code: 'cancelled' },
   });
   expect(eventTypes).toEqual([]);
+});
+
+test('an upload with an old token is sent only once', async () => {
+  const server = new MemoryServer();
+  const transport = jest.fn(server.handleRequest);
+  const api = createAuthenticatedApi(transport);
+  api.setCredentials(server.createSession('yarnfox'));
+  jest.advanceTimersByTime(3_600_000);
+
+  await api.request({ url: '/media', method: 'POST', file: PICKED_PHOTO });
+
+  expect(transport.mock.calls.map(([{ url }]) => url)).toEqual([
+    '/auth/refresh',
+    '/media',
+  ]);
 });

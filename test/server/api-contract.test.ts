@@ -1,4 +1,5 @@
 import { randomInt, randomUUID } from 'node:crypto';
+import { purchaseSchema } from '@woolgather/domain/billing/records';
 import { definePage } from '@woolgather/domain/pagination';
 import {
   projectSchema,
@@ -13,8 +14,10 @@ import { createAuthenticatedApi } from '../../src/services/authenticatedApi.ts';
 import { createAxiosApi } from '../../src/services/axiosApi.ts';
 import { uploadPhoto } from '../../src/services/media.ts';
 import { MemoryServer } from '../memory-api/memory-server.ts';
-import { readCode, TEST_PASSWORD } from '../support/api-client.ts';
+import { readCode, TEST_PASSWORD, TestUser } from '../support/api-client.ts';
+import { obtainCredentials } from '../support/platform-credentials.ts';
 import { buildProjectYarn, createPhoto } from '../support/projects.ts';
+import { createStoreTransaction } from '../support/store.ts';
 import { startTestServer } from '../support/test-server.ts';
 
 const server = await startTestServer();
@@ -30,10 +33,19 @@ const BACKENDS = {
   'the server': {
     createApi: () => createAxiosApi({ baseUrl: server.url, createFormData }),
     readCode: email => readCode(server.url, email),
+    obtainCredentials: () => obtainCredentials(server),
+    createTransaction: (id, productId) =>
+      createStoreTransaction(
+        Object.assign(new TestUser(server.url), { id }),
+        productId,
+      ),
   },
   'the in-memory API': {
     createApi: () => createAuthenticatedApi(memoryServer.handleRequest),
     readCode: email => memoryServer.readCode(email),
+    obtainCredentials: () => ({ identityToken: randomUUID(), nonce: 'nonce' }),
+    createTransaction: (_id, productId) =>
+      memoryServer.createStoreTransaction(productId),
   },
 };
 
@@ -109,6 +121,38 @@ describe.each(Object.entries(BACKENDS))('%s', (_name, backend) => {
         password: TEST_PASSWORD,
       }),
       { status: 409, code: 'username_taken', message: 'Username taken' },
+    );
+  });
+
+  test('asks a first platform sign-in for a username', async () => {
+    const credentials = await backend.obtainCredentials();
+    const guest = createGuest();
+    await expectFailure(guest.post('/auth/platform', credentials), {
+      status: 409,
+      code: 'username_required',
+    });
+    const { user } = await guest.post('/auth/platform', {
+      ...credentials,
+      username: 'private_purl',
+    });
+    expect(user).toMatchObject({ verified: true, hasPassword: false });
+  });
+
+  test('credits a transaction once', async () => {
+    const user = await createUser();
+    const transactionId = await backend.createTransaction(user.id, 'tokens_50');
+    await user.post('/purchases', { transactionId });
+    expect(await user.post('/purchases', { transactionId })).toEqual(
+      expect.schemaMatching(purchaseSchema),
+    );
+    expect(await user.get('/wallet')).toEqual({ balance: 50 });
+  });
+
+  test('refuses an unknown transaction', async () => {
+    const user = await createUser();
+    await expectFailure(
+      user.post('/purchases', { transactionId: 'invented' }),
+      { status: 409, code: 'purchase_unknown' },
     );
   });
 
