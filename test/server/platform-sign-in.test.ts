@@ -1,5 +1,4 @@
-import { hash, randomUUID } from 'node:crypto';
-import { PLATFORM_REDIRECT_URL } from '@woolgather/domain/users/platform-sign-in';
+import { randomUUID } from 'node:crypto';
 import {
   decodeJwt,
   decodeProtectedHeader,
@@ -10,10 +9,15 @@ import {
 } from 'jose';
 import { beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createAppleProvider } from '../../server/src/platform-auth/apple-provider.ts';
+import {
+  authorizeApp,
+  CODE_VERIFIER,
+  getAuthorizeUrl,
+  obtainCredentials,
+} from '../support/platform-credentials.ts';
 import { startTestServer } from '../support/test-server.ts';
 
 const server = await startTestServer();
-const CODE_VERIFIER = 'a-code-verifier-of-at-least-forty-three-characters';
 
 let subject;
 beforeEach(() => {
@@ -23,43 +27,12 @@ server.identityService.on('beforeTokenSigning', token => {
   token.payload.sub = subject;
 });
 
-function getAuthorizeUrl(parameters) {
-  const query = new URLSearchParams({
-    redirect_uri: PLATFORM_REDIRECT_URL,
-    state: 'app-state',
-    nonce: randomUUID(),
-    code_challenge: hash('sha256', CODE_VERIFIER, 'base64url'),
-    code_challenge_method: 'S256',
-    ...parameters,
-  });
-  return `${server.url}/auth/platform/authorize?${query}`;
-}
-
-/** Follows redirects as the system browser does, and returns the query that reaches the app. */
-async function authorizeApp(parameters = {}) {
-  let url = getAuthorizeUrl(parameters);
-  while (!url.startsWith(PLATFORM_REDIRECT_URL)) {
-    url = (await fetch(url, { redirect: 'manual' })).headers.get('location');
-  }
-  return Object.fromEntries(new URL(url).searchParams);
-}
-
-async function obtainCredentials() {
-  const nonce = randomUUID();
-  const { code } = await authorizeApp({ nonce });
-  const { body } = await server.guest.post('/auth/platform/token', {
-    code,
-    codeVerifier: CODE_VERIFIER,
-  });
-  return { identityToken: body.identityToken, nonce };
-}
-
 const postSignIn = (credentials, username?) =>
   server.guest.post('/auth/platform', { ...credentials, username });
 
 describe('the relay', () => {
   test('returns the app’s state with the code', async () => {
-    expect(await authorizeApp()).toEqual({
+    expect(await authorizeApp(server)).toEqual({
       code: expect.any(String),
       state: 'app-state',
     });
@@ -67,7 +40,7 @@ describe('the relay', () => {
 
   test('refuses a redirect that is not the app’s', async () => {
     const response = await fetch(
-      getAuthorizeUrl({ redirect_uri: 'other.app://callback' }),
+      getAuthorizeUrl(server, { redirect_uri: 'other.app://callback' }),
       { redirect: 'manual' },
     );
     expect(response.status).toBe(400);
@@ -77,14 +50,14 @@ describe('the relay', () => {
     server.identityService.once('beforeAuthorizeRedirect', ({ url }) =>
       url.searchParams.delete('code'),
     );
-    expect(await authorizeApp()).toEqual({
+    expect(await authorizeApp(server)).toEqual({
       error: 'access_denied',
       state: 'app-state',
     });
   });
 
   test('refuses a code with the wrong PKCE verifier', async () => {
-    const { code } = await authorizeApp();
+    const { code } = await authorizeApp(server);
     expect(
       (
         await server.guest.post('/auth/platform/token', {
@@ -97,7 +70,7 @@ describe('the relay', () => {
 
   test('exchanges a code only once', async () => {
     const request = {
-      code: (await authorizeApp()).code,
+      code: (await authorizeApp(server)).code,
       codeVerifier: CODE_VERIFIER,
     };
     expect(
@@ -111,7 +84,7 @@ describe('the relay', () => {
 
 describe('signing in', () => {
   test('a first sign-in asks for a username, then creates a verified account', async () => {
-    const credentials = await obtainCredentials();
+    const credentials = await obtainCredentials(server);
     expect((await postSignIn(credentials)).body.code).toBe('username_required');
     expect(
       (await postSignIn(credentials, 'apple_first')).body.user,
@@ -120,7 +93,7 @@ describe('signing in', () => {
 
   test('a taken username can be corrected with the same token', async () => {
     const existing = await server.createUser();
-    const credentials = await obtainCredentials();
+    const credentials = await obtainCredentials(server);
     expect((await postSignIn(credentials, existing.username)).body.code).toBe(
       'username_taken',
     );
@@ -128,14 +101,17 @@ describe('signing in', () => {
   });
 
   test('a later sign-in finds the same account', async () => {
-    const first = await postSignIn(await obtainCredentials(), 'apple_again');
-    expect((await postSignIn(await obtainCredentials())).body.user.id).toBe(
-      first.body.user.id,
+    const first = await postSignIn(
+      await obtainCredentials(server),
+      'apple_again',
     );
+    expect(
+      (await postSignIn(await obtainCredentials(server))).body.user.id,
+    ).toBe(first.body.user.id);
   });
 
   test('an identity token cannot be replayed', async () => {
-    const credentials = await obtainCredentials();
+    const credentials = await obtainCredentials(server);
     await postSignIn(credentials, 'apple_replay');
     expect((await postSignIn(credentials)).status).toBe(401);
   });
@@ -149,7 +125,7 @@ describe('signing in', () => {
   ])(
     'a token signed by the provider with %s',
     async (_description, claims, expectedStatus) => {
-      const { identityToken, nonce } = await obtainCredentials();
+      const { identityToken, nonce } = await obtainCredentials(server);
       const changedToken = await server.identityService.issuer.buildToken({
         scopesOrTransform: (_header, payload) =>
           Object.assign(payload, decodeJwt(identityToken), claims),
@@ -166,7 +142,7 @@ describe('signing in', () => {
   );
 
   test('refuses a token signed with another key', async () => {
-    const { identityToken, nonce } = await obtainCredentials();
+    const { identityToken, nonce } = await obtainCredentials(server);
     const { privateKey } = await generateKeyPair('ES256');
     const forgedToken = await new SignJWT(decodeJwt(identityToken))
       .setProtectedHeader(decodeProtectedHeader(identityToken))
