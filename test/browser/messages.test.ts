@@ -66,7 +66,7 @@ test('two members find each other by username and chat live', async ({
   await peerPhone
     .getButton('Notification: yarnfox. Which cast-on did you use?')
     .click();
-  await expect(peerPhone.getText('New messages')).toBeVisible();
+  await expect(peerPhone.getText('Today · New messages')).toBeVisible();
   await sendMessage(peerPhone, 'German twisted');
   await expect(phone.getButton(/^German twisted/)).toBeVisible();
   await phone.expectAccessible();
@@ -151,7 +151,7 @@ test('the outbox, the draft and recent history survive a restart offline', async
   await phone.page.clock.install();
   await phone.launchApp(viewer, 'messages');
   await phone.getButton(/^fernloop/).click();
-  await expect(phone.getText('Today')).toBeVisible();
+  await expect(phone.getText('Today · New messages')).toBeVisible();
   await phone.goOffline();
   await sendMessage(phone, 'Nearly done');
   await phone.getField('Message').fill('And the second');

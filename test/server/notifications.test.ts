@@ -51,7 +51,11 @@ describe('Activity', () => {
       read: false,
     };
     expect(await listActivity(owner)).toMatchObject([
-      { ...common, body: `${actor.username} commented: Which needles?` },
+      {
+        ...common,
+        body: `${actor.username} commented: Which needles?`,
+        path: `${common.path}/comments`,
+      },
       { ...common, body: `${actor.username} liked your project` },
     ]);
   });

@@ -6,7 +6,8 @@ import type { NotificationRow } from './notifications.queries.ts';
 const MAX_EXCERPT_CODE_POINTS = 160;
 const MAX_DIGEST_LINES = 3;
 
-const KAL_SUBPATHS: Partial<Record<NotificationKind, string>> = {
+const SUBPATHS: Partial<Record<NotificationKind, string>> = {
+  comment: '/comments',
   clue: '/schedule',
   finisher: '/finished',
   kal_ended: '/finished',
@@ -53,18 +54,19 @@ function describeEvent(row: NotificationRow): string {
 
 export function describeNotification(row: NotificationRow): NotificationText {
   const body = createExcerpt(describeEvent(row));
+  const subpath = SUBPATHS[row.kind] ?? '';
   if (row.kal) {
     return {
       title: row.kal.name,
       body,
-      path: `kals/${row.kal.id}${KAL_SUBPATHS[row.kind] ?? ''}`,
+      path: `kals/${row.kal.id}${subpath}`,
     };
   }
   if (row.project) {
     return {
       title: row.project.title,
       body,
-      path: `projects/${row.project.id}`,
+      path: `projects/${row.project.id}${subpath}`,
     };
   }
   throw new Error(`Notification ${row.id} has no subject`);

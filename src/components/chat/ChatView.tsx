@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import type { FlashListRef } from '@shopify/flash-list';
 import type { ThreadReference } from '@woolgather/domain/chat/threads';
 import { ChatsCircleIcon } from 'phosphor-react-native/src/icons/ChatsCircle';
 import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
@@ -19,9 +18,9 @@ import {
   Skeleton,
   SkeletonGroup,
 } from '../ui';
-import { buildChatRows, type ChatRow } from './chatRows';
+import { buildChatRows } from './chatRows';
 import { MessageComposer } from './MessageComposer';
-import { MessageList } from './MessageList';
+import { MessageList, type MessageListHandle } from './MessageList';
 import { useChatHistory, type ChatHistory } from './useChatHistory';
 
 interface ChatViewProps {
@@ -77,7 +76,7 @@ function ThreadChat({
 }: ChatViewProps): ReactElement {
   const { id: viewerId, verified } = useViewer();
   const bottomInset = useBottomInset();
-  const listRef = useRef<FlashListRef<ChatRow>>(null);
+  const listRef = useRef<MessageListHandle>(null);
   const history = useChatHistory(thread);
   const { items, firstUnreadId } = history;
   const outbox = useAppSelector(
@@ -93,7 +92,7 @@ function ThreadChat({
   const composer = verified ? (
     <MessageComposer
       thread={thread}
-      onSend={() => listRef.current?.scrollToEnd({ animated: false })}
+      onSend={() => listRef.current?.scrollToLatest()}
     />
   ) : (
     <VerifyNotice />
@@ -105,7 +104,7 @@ function ThreadChat({
         <MessageList
           // The position is chosen on mount, and the saved copy can be far behind the server's history.
           key={history.isOfflineCopy ? 'offline' : 'server'}
-          listRef={listRef}
+          ref={listRef}
           rows={rows}
           history={history}
           isGroupChat={thread.kind === 'kal'}

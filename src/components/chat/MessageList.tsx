@@ -1,8 +1,12 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { FlashList } from '@shopify/flash-list';
 import { ArrowDownIcon } from 'phosphor-react-native/src/icons/ArrowDown';
-import { useState, type ReactElement, type RefObject } from 'react';
-import { View, type NativeScrollEvent } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import {
+  useImperativeHandle,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
+import { View } from 'react-native';
 import { useResponsive } from '../../hooks/useResponsive';
 import { t } from '../../i18n';
 import { SCREEN_PADDING } from '../../theme/tokens';
@@ -10,23 +14,13 @@ import { Button, IconButton } from '../ui';
 import type { ChatRow } from './chatRows';
 import { MessageRow } from './MessageRow';
 import type { ChatHistory } from './useChatHistory';
+import { useFollowEnd } from './useFollowEnd';
 import { useMessageMenu } from './useMessageMenu';
 
-/** Within this fraction of the list's height from the end, the list follows new messages. */
-const FOLLOW_THRESHOLD = 0.25;
 /** With more unread messages than this, the list opens at the first of them. */
 const MAX_UNREAD_ROWS_AT_END = 6;
 
-function isNearEnd({
-  contentOffset,
-  contentSize,
-  layoutMeasurement,
-}: NativeScrollEvent): boolean {
-  return (
-    contentSize.height - contentOffset.y <=
-    layoutMeasurement.height * (1 + FOLLOW_THRESHOLD)
-  );
-}
+const BOTTOM_ANCHOR = { startRenderingFromBottom: true };
 
 function getInitialIndex(rows: ChatRow[]): number | undefined {
   const index = rows.findIndex(row => row.startsUnread);
@@ -35,8 +29,12 @@ function getInitialIndex(rows: ChatRow[]): number | undefined {
     : undefined;
 }
 
+export interface MessageListHandle {
+  scrollToLatest(): void;
+}
+
 interface MessageListProps {
-  listRef: RefObject<FlashListRef<ChatRow> | null>;
+  ref: Ref<MessageListHandle>;
   rows: ChatRow[];
   history: ChatHistory;
   isGroupChat: boolean;
@@ -44,20 +42,28 @@ interface MessageListProps {
 }
 
 export function MessageList({
-  listRef,
+  ref,
   rows,
   history,
   isGroupChat,
   canDeleteAny,
 }: MessageListProps): ReactElement {
   const { columnPadding } = useResponsive();
-  const isAnimated = !useReducedMotion();
   const openMenu = useMessageMenu(canDeleteAny);
   const [initialIndex] = useState(() => getInitialIndex(rows));
-  const [isAtEnd, setIsAtEnd] = useState(true);
+  const { listRef, isFollowing, startFollowing, handleScroll, handleResize } =
+    useFollowEnd<ChatRow>(initialIndex === undefined);
+  useImperativeHandle(ref, () => ({ scrollToLatest: startFollowing }));
+
+  /** If all the unread messages fit on screen, no scroll event says that the list is at its end. */
+  function handleLoad(): void {
+    if (listRef.current?.computeVisibleIndices().endIndex === rows.length - 1) {
+      startFollowing();
+    }
+  }
 
   return (
-    <View className="flex-1">
+    <View className="flex-1" onLayout={handleResize}>
       <FlashList
         ref={listRef}
         data={rows}
@@ -84,27 +90,24 @@ export function MessageList({
           </View>
         }
         initialScrollIndex={initialIndex}
-        maintainVisibleContentPosition={{
-          startRenderingFromBottom: true,
-          autoscrollToBottomThreshold: FOLLOW_THRESHOLD,
-          animateAutoScrollToBottom: false,
-        }}
+        maintainVisibleContentPosition={BOTTOM_ANCHOR}
         onStartReached={history.loadMore}
         onStartReachedThreshold={1}
-        onScroll={event => setIsAtEnd(isNearEnd(event.nativeEvent))}
-        keyboardDismissMode="on-drag"
+        onLoad={handleLoad}
+        onScroll={handleScroll}
+        onContentSizeChange={handleResize}
         contentContainerStyle={{
           paddingHorizontal: columnPadding,
           paddingBottom: SCREEN_PADDING,
         }}
       />
-      {!isAtEnd && (
+      {!isFollowing && (
         <IconButton
           icon={ArrowDownIcon}
           label={t('Go to the latest message')}
           variant="floating"
           className="absolute bottom-3 self-center border border-edge"
-          onPress={() => listRef.current?.scrollToEnd({ animated: isAnimated })}
+          onPress={startFollowing}
         />
       )}
     </View>

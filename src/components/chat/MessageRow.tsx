@@ -11,22 +11,24 @@ import { Avatar, Icon, Text, Touchable } from '../ui';
 import type { ChatMessage, ChatRow } from './chatRows';
 
 function Separator({
-  label,
-  isAccented = false,
+  row: { message, startsDay, startsUnread },
 }: {
-  label: string;
-  isAccented?: boolean;
+  row: ChatRow;
 }): ReactElement {
-  const lineClass = `h-px flex-1 ${isAccented ? 'bg-accent' : 'bg-line'}`;
+  const labels = [
+    startsDay && formatRelativeDay(message.createdAt),
+    startsUnread && t('New messages'),
+  ];
+  const lineClass = `h-px flex-1 ${startsUnread ? 'bg-accent' : 'bg-line'}`;
   return (
     <View className="flex-row items-center gap-3 pb-1 pt-4">
       <View className={lineClass} />
       <Text
         variant="micro"
         weight="semibold"
-        tone={isAccented ? 'accent' : 'soft'}
+        tone={startsUnread ? 'accent' : 'soft'}
       >
-        {label}
+        {labels.filter(Boolean).join(' · ')}
       </Text>
       <View className={lineClass} />
     </View>
@@ -95,10 +97,7 @@ export function MessageRow({
 
   return (
     <View>
-      {row.startsDay && (
-        <Separator label={formatRelativeDay(message.createdAt)} />
-      )}
-      {row.startsUnread && <Separator label={t('New messages')} isAccented />}
+      {(row.startsDay || row.startsUnread) && <Separator row={row} />}
       <View
         className={`flex-row items-start ${isOwn ? 'justify-end pl-12' : 'pr-10'} ${startsGroup ? 'pt-2.5' : 'pt-1'}`}
       >

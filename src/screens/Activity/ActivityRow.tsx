@@ -50,7 +50,7 @@ export function ActivityRow({
   return (
     <Touchable
       pressedScale={0.99}
-      className={`flex-row items-center gap-3 p-3 ${isNew ? 'bg-tint' : 'bg-card'}`}
+      className="flex-row items-center gap-3 p-3"
       onPress={() => openLink(createLink(notification.path))}
     >
       <ActivityIcon notification={notification} />
@@ -63,6 +63,7 @@ export function ActivityRow({
         </Text>
         <Text
           variant="micro"
+          weight={isNew ? 'semibold' : 'regular'}
           tone={isNew ? 'accent' : 'soft'}
           className="mt-0.5"
         >

@@ -1,7 +1,7 @@
 import { ChatsCircleIcon } from 'phosphor-react-native/src/icons/ChatsCircle';
 import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
 import { NotePencilIcon } from 'phosphor-react-native/src/icons/NotePencil';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import {
   EmptyState,
   Header,
@@ -19,7 +19,6 @@ import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { useListConversationsInfiniteQuery } from '../../services/chatEndpoints';
 import { ConversationRow } from './ConversationRow';
-import { NewConversationSheet } from './NewConversationSheet';
 
 function ConversationList({
   onCompose,
@@ -65,8 +64,7 @@ export function MessagesScreen({
   navigation,
 }: ScreenProps<'Messages'>): ReactElement {
   const { verified } = useViewer();
-  const [isComposing, setIsComposing] = useState(false);
-  const handleCompose = () => setIsComposing(true);
+  const handleCompose = () => navigation.navigate('NewConversation');
 
   if (!verified) {
     return (
@@ -101,9 +99,6 @@ export function MessagesScreen({
       }
     >
       <ConversationList onCompose={handleCompose} />
-      {isComposing && (
-        <NewConversationSheet onClose={() => setIsComposing(false)} />
-      )}
     </Screen>
   );
 }

@@ -1,22 +1,20 @@
-import { useNavigation } from '@react-navigation/native';
 import { startConversationSchema } from '@woolgather/domain/chat/requests';
 import type { ReactElement } from 'react';
 import {
   Button,
   FormTextField,
-  Sheet,
+  Header,
+  ScrollScreen,
   useSchemaForm,
 } from '../../components/ui';
 import { t } from '../../i18n';
+import type { ScreenProps } from '../../navigation/types';
 import { useStartConversationMutation } from '../../services/chatEndpoints';
 import { getErrorMessage } from '../../services/errors';
 
-export function NewConversationSheet({
-  onClose,
-}: {
-  onClose: () => void;
-}): ReactElement {
-  const navigation = useNavigation();
+export function NewConversationScreen({
+  navigation,
+}: ScreenProps<'NewConversation'>): ReactElement {
   const form = useSchemaForm(
     startConversationSchema,
     { username: '' },
@@ -27,18 +25,15 @@ export function NewConversationSheet({
   const handleSubmit = form.handleSubmit(async request => {
     const { data, error } = await startConversation(request);
     if (data) {
-      onClose();
-      navigation.navigate('Conversation', { conversationId: data.id });
+      navigation.replace('Conversation', { conversationId: data.id });
     } else {
       form.setError('username', { message: getErrorMessage(error) });
     }
   });
 
   return (
-    <Sheet
-      visible
-      title={t('New message')}
-      onClose={onClose}
+    <ScrollScreen
+      header={<Header title={t('New message')} />}
       footer={
         <Button
           label={t('Start conversation')}
@@ -51,14 +46,16 @@ export function NewConversationSheet({
         control={form.control}
         name="username"
         label={t('Username')}
-        hint={t('Enter a verified member’s exact username.')}
+        hint={t(
+          'Enter a verified member’s exact username. You can also message a maker from their profile.',
+        )}
         autoFocus
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
-        returnKeyType="go"
+        enterKeyHint="next"
         onSubmitEditing={() => handleSubmit()}
       />
-    </Sheet>
+    </ScrollScreen>
   );
 }

@@ -1,0 +1,136 @@
+import { expect, test } from 'vitest';
+import { getBody } from '../support/api-client.ts';
+import { createKal, DAY_SECONDS, getDay } from '../support/kal-fixtures.ts';
+import { createNotificationFixtures } from '../support/notification-fixtures.ts';
+import { startTestServer } from '../support/test-server.ts';
+
+const server = await startTestServer();
+const { createRecipient, listActivity, listPushes } =
+  createNotificationFixtures(server);
+
+/** The recipient has Premium, so each push is sent at once. */
+async function createScenario(overrides = {}) {
+  const kal = await createKal(server, overrides);
+  const recipient = await createRecipient({ premium: true });
+  await getBody(recipient.post(`${kal.path}/join`));
+  return {
+    ...kal,
+    recipient,
+    pinAnnouncement: body =>
+      getBody(kal.host.put(`${kal.path}/announcement`, { body })),
+  };
+}
+
+async function advanceDays(dayCount, ...users) {
+  await server.advanceClock(dayCount * DAY_SECONDS, ...users);
+  await server.runSweeps();
+}
+
+const listKinds = async user =>
+  (await listActivity(user)).map(item => item.kind);
+
+test('an announcement reaches every member but its author', async () => {
+  const { id, host, member, recipient, pinAnnouncement } =
+    await createScenario();
+  await pinAnnouncement('Errata in row 12');
+  expect(await listPushes(recipient)).toMatchObject([
+    {
+      title: 'Winter yoke-along',
+      body: `${host.username} announced: Errata in row 12`,
+      data: { path: `kals/${id}` },
+    },
+  ]);
+  expect(await listKinds(member)).toEqual(['announcement']);
+  expect(await listKinds(host)).toEqual([]);
+});
+
+test('a new announcement replaces the old one in Activity', async () => {
+  const { member, pinAnnouncement } = await createScenario();
+  await pinAnnouncement('First');
+  await pinAnnouncement('Second');
+  expect(await listActivity(member)).toMatchObject([
+    { body: expect.stringContaining('Second') },
+  ]);
+});
+
+test('the start and the end are each announced once', async () => {
+  const { member } = await createScenario({
+    startDate: getDay(server, 2),
+    endDate: getDay(server, 5),
+  });
+  await advanceDays(2);
+  await advanceDays(1);
+  await advanceDays(4, member);
+  expect(await listKinds(member)).toEqual(['kal_ended', 'kal_started']);
+});
+
+test('a mystery’s notifications hold no clue notes and no milestone note', async () => {
+  const { member, recipient, addStep, postMilestone } = await createScenario({
+    mystery: true,
+  });
+  await addStep(2, { title: 'Clue 2', notes: 'SPOILER bobbles' });
+  await advanceDays(2, member, recipient);
+  await postMilestone(member, 100, { note: 'SPOILER it is a fox' });
+
+  const pushes = await listPushes(recipient);
+  expect(pushes.map(push => push.body)).toEqual([
+    `${member.username} finished!`,
+    'A new clue is out: Clue 2',
+  ]);
+  expect(JSON.stringify([pushes, await listActivity(recipient)])).not.toContain(
+    'SPOILER',
+  );
+});
+
+test('finishing again after deleting the milestone repeats no push', async () => {
+  const { path, member, recipient, postMilestone } = await createScenario();
+  const milestone = await postMilestone(member, 100);
+  await server.runJobs();
+  await getBody(member.delete(`${path}/milestones/${milestone.id}`));
+  expect(await listKinds(recipient)).toEqual([]);
+
+  await postMilestone(member, 100);
+  expect(await listPushes(recipient)).toHaveLength(1);
+});
+
+test('a cheer notifies only the milestone’s author', async () => {
+  const { path, host, member, recipient, postMilestone } =
+    await createScenario();
+  const milestone = await postMilestone(recipient, 40);
+  await getBody(member.put(`${path}/milestones/${milestone.id}/cheer`));
+  expect(await listPushes(recipient)).toMatchObject([
+    { body: `${member.username} cheered your 40% milestone` },
+  ]);
+  expect(await listKinds(host)).toEqual([]);
+});
+
+test('a blocked member’s finish is not announced to the blocker', async () => {
+  const { host, member, recipient, postMilestone } = await createScenario();
+  await recipient.put(`/blocks/${member.id}`);
+  await postMilestone(member, 100);
+  expect(await listKinds(host)).toEqual(['finisher']);
+  expect(await listKinds(recipient)).toEqual([]);
+  expect(await listPushes(recipient)).toEqual([]);
+});
+
+test('a muted KAL reaches only Activity', async () => {
+  const { id, recipient, pinAnnouncement } = await createScenario();
+  await recipient.put(`/threads/${id}/mute`, { muted: true });
+  await pinAnnouncement('Hello');
+  expect(await listPushes(recipient)).toEqual([]);
+  expect(await listKinds(recipient)).toEqual(['announcement']);
+});
+
+test('a removed member loses the KAL’s entries', async () => {
+  const { path, host, recipient, pinAnnouncement } = await createScenario();
+  await pinAnnouncement('Members only');
+  await server.runJobs();
+  await getBody(host.delete(`${path}/members/${recipient.id}`));
+  expect(await listKinds(recipient)).toEqual([]);
+});
+
+test('a new host is told', async () => {
+  const { path, host, recipient } = await createScenario();
+  await getBody(host.put(`${path}/host`, { userId: recipient.id }));
+  expect(await listKinds(recipient)).toEqual(['kal_host']);
+});
