@@ -56,7 +56,9 @@ export function ProjectDetailScreen({
   const summary = project ?? route.params.summary;
   const carouselHeight = useCarouselHeight(summary?.cover);
   const [isPastPhotos, setIsPastPhotos] = useState(false);
-  const [areCommentsOpen, setAreCommentsOpen] = useState(false);
+  const [areCommentsOpen, setAreCommentsOpen] = useState(
+    route.params.section === 'comments',
+  );
   const errorState =
     error && !isFetching ? (
       <ErrorState error={error} onRetry={refetch} />

@@ -5,7 +5,11 @@ import { ProjectDetailScreen } from './ProjectDetailScreen';
 declare module '../../navigation/types' {
   interface RouteParams {
     /** `summary` shows until the project has loaded. */
-    ProjectDetail: { projectId: string; summary?: ProjectSummary };
+    ProjectDetail: {
+      projectId: string;
+      summary?: ProjectSummary;
+      section?: 'comments';
+    };
   }
 }
 
@@ -13,6 +17,6 @@ export const projectRoutes: StackRoute[] = [
   {
     name: 'ProjectDetail',
     component: ProjectDetailScreen,
-    path: 'projects/:projectId',
+    path: 'projects/:projectId/:section(comments)?',
   },
 ];
