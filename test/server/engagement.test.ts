@@ -2,15 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { commentSchema } from '@woolgather/domain/engagement/records';
 import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { runTransaction } from '../../server/src/core/database/transactions.ts';
-import { EventBus } from '../../server/src/core/event-bus.ts';
 import {
   comments,
   likes,
 } from '../../server/src/engagement/engagement.table.ts';
 import { projects } from '../../server/src/projects/projects.table.ts';
-import { UserPurgingEvent } from '../../server/src/users/users.events.ts';
-import { users } from '../../server/src/users/users.table.ts';
 import { getBody } from '../support/api-client.ts';
 import { publishProject } from '../support/projects.ts';
 import { startTestServer } from '../support/test-server.ts';
@@ -53,11 +49,9 @@ async function getStoredProject() {
   return row;
 }
 
-function purgeUser({ id }) {
-  return runTransaction(server.database, async transaction => {
-    await server.app.get(EventBus).emit(transaction, new UserPurgingEvent(id));
-    await transaction.delete(users).where(eq(users.id, id));
-  });
+async function purgeUser(user) {
+  await getBody(user.delete('/me', { password: user.password }));
+  await server.runSweeps();
 }
 
 describe('likes', () => {

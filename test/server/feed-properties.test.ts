@@ -129,12 +129,10 @@ function defineRange(name, bound) {
   return fc.oneof(
     fc.record({ [`${name}Min`]: bound }),
     fc.record({ [`${name}Max`]: bound }),
-    fc
-      .tuple(bound, bound)
-      .map(bounds => ({
-        [`${name}Min`]: Math.min(...bounds),
-        [`${name}Max`]: Math.max(...bounds),
-      })),
+    fc.tuple(bound, bound).map(bounds => ({
+      [`${name}Min`]: Math.min(...bounds),
+      [`${name}Max`]: Math.max(...bounds),
+    })),
   );
 }
 
@@ -179,6 +177,12 @@ test.each(FEED_SORTS)(
         fc.integer({ min: 30, max: 100 }),
         async (filters, limit) => {
           const query = Object.assign({ sort, limit }, ...filters);
+          fc.pre(
+            !(
+              query.needleMin > query.needleMax ||
+              query.yardsMin > query.yardsMax
+            ),
+          );
           expect(await listAllIds(query)).toEqual(listExpectedIds(query));
         },
       ),

@@ -1,5 +1,4 @@
 import { getHexDeltaE } from '@woolgather/domain/color/distance';
-import { FEED_SORTS } from '@woolgather/domain/projects/filters';
 import { projectSummarySchema } from '@woolgather/domain/projects/records';
 import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';

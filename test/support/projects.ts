@@ -1,15 +1,17 @@
 import sharp from 'sharp';
 import { getBody, type ApiClient } from './api-client.ts';
 
-/** A JPEG of one color. */
-export function createPhoto({
+export function createImage({
   color = '#1F4E79',
   width = 96,
   height = 120,
 } = {}) {
-  return sharp({ create: { width, height, channels: 3, background: color } })
-    .jpeg()
-    .toBuffer();
+  return sharp({ create: { width, height, channels: 3, background: color } });
+}
+
+/** A JPEG of one color. */
+export function createPhoto(options = {}) {
+  return createImage(options).jpeg().toBuffer();
 }
 
 export async function uploadPhoto(user: ApiClient, options = {}) {
