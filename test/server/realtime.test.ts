@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 import { runTransaction } from '../../server/src/core/database/transactions.ts';
 import { EventBus } from '../../server/src/core/event-bus.ts';
 import { RealtimeGateway } from '../../server/src/realtime/realtime.gateway.ts';
@@ -75,23 +75,17 @@ test('a socket is closed when its token expires', async () => {
   expect(await socket.waitForDisconnect()).toBe('io server disconnect');
 });
 
-test('losing the relay’s connection drops the sockets, and delivery then resumes', async () => {
-  const listenerRows = sql`from pg_stat_activity where datname = current_database() and query like 'LISTEN "socket.io%'`;
+test('after the relay reconnects, sockets are dropped to catch up and delivery resumes', async () => {
   const [sender, recipient] = [
     await server.createUser(),
     await server.createUser(),
   ];
   const droppedSocket = await connectSocket(recipient);
   await server.database.execute(
-    sql`select pg_terminate_backend(pid) ${listenerRows}`,
+    sql`select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and query like 'LISTEN "socket.io%'`,
   );
   expect(await droppedSocket.waitForDisconnect()).toBe('transport close');
 
-  await vi.waitUntil(
-    async () =>
-      (await server.database.execute(sql`select ${listenerRows}`)).rowCount,
-    { timeout: 15_000 },
-  );
   const socket = await connectSocket(recipient);
   await sendDirectMessage(sender, recipient, 'Back again');
   expect((await socket.waitForEvent('message:new')).body).toBe('Back again');

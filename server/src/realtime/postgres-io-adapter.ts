@@ -2,34 +2,17 @@ import { Logger, type INestApplication } from '@nestjs/common';
 import { IoAdapter } from '@nestjs/platform-socket.io';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import { MAX_JSON_BODY_BYTES } from '@woolgather/domain/limits';
-import type pg from 'pg';
 import type { Server, ServerOptions } from 'socket.io';
-import { createPool } from '../core/database/database.ts';
+import { createRelayPool, type RelayPool } from './relay-pool.ts';
 
-// One connection listens. The other publishes, so packets leave in the order that they were emitted.
-const POOL_SIZE = 2;
 const MAX_WAITING_EVENTS_PER_SOCKET = 200;
 
 const logger = new Logger('Realtime');
 
-/** The library never releases a listening connection that has ended, so a database restart would exhaust `pool`. */
-function releaseEndedClients(pool: pg.Pool, onRelease: () => void): void {
-  const acquiredClients = new WeakSet<pg.PoolClient>();
-  pool.on('acquire', client => acquiredClients.add(client));
-  pool.on('release', (_error, client) => acquiredClients.delete(client));
-  pool.on('connect', client =>
-    client.once('end', () => {
-      if (acquiredClients.has(client)) {
-        client.release(true);
-        onRelease();
-      }
-    }),
-  );
-}
-
 /** Serves socket.io on the HTTP port, and relays packets between processes through PostgreSQL. */
 export class PostgresIoAdapter extends IoAdapter {
-  private readonly pool: pg.Pool;
+  private readonly relay: RelayPool;
+  private server?: Server;
 
   constructor(app: INestApplication, databaseUrl: string) {
     super(app, {
@@ -38,7 +21,7 @@ export class PostgresIoAdapter extends IoAdapter {
       maxWaitingMessages: MAX_WAITING_EVENTS_PER_SOCKET,
       gracefulShutdown: true,
     });
-    this.pool = createPool(databaseUrl, POOL_SIZE);
+    this.relay = createRelayPool(databaseUrl, () => this.closeTransports());
   }
 
   override createIOServer(port: number, options?: ServerOptions): Server {
@@ -47,18 +30,25 @@ export class PostgresIoAdapter extends IoAdapter {
       transports: ['websocket'],
       serveClient: false,
       maxHttpBufferSize: MAX_JSON_BODY_BYTES,
-      adapter: createAdapter(this.pool, {
+      adapter: createAdapter(this.relay.pool, {
         errorHandler: error => logger.warn('Packet relay failed', error),
       }),
     } as ServerOptions);
-    // This process is now missing packets. Reconnecting makes each app rejoin its rooms and catch up.
-    releaseEndedClients(this.pool, () =>
-      server.sockets.sockets.forEach(socket => socket.conn.close()),
-    );
+    this.server = server;
     return server;
   }
 
+  override async close(server: Server): Promise<void> {
+    await this.relay.waitUntilListening();
+    await super.close(server);
+  }
+
   override async dispose(): Promise<void> {
-    await this.pool.end();
+    await this.relay.pool.end();
+  }
+
+  /** After this process has missed packets, reconnecting makes each app rejoin its rooms and catch up. */
+  private closeTransports(): void {
+    this.server?.sockets.sockets.forEach(socket => socket.conn.close());
   }
 }
