@@ -130,6 +130,7 @@ test('acceptance check 1: messaging is locked until a new account confirms its c
     phone.page.getByRole('heading', { name: 'Verify' }),
   ).toBeVisible();
   const codePush = phone.getButton(/^Notification: .*\d{6}/);
+  const [code] = (await codePush.getAttribute('aria-label')).match(/\d{6}/);
   await codePush.click();
 
   await phone.getButton('Browse for now').click();
@@ -138,7 +139,6 @@ test('acceptance check 1: messaging is locked until a new account confirms its c
   await phone.expectAccessible();
 
   await phone.getButton('Verify my account').click();
-  const [code] = (await codePush.getAttribute('aria-label')).match(/\d{6}/);
   await phone.getField('6-digit code').fill(code);
   await phone.expectAccessible();
   await phone.getButton('Confirm code').click();
