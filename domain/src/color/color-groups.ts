@@ -41,7 +41,10 @@ function classifyColor(lab: Lab): ColorGroup {
     }
     return chroma < 24 ? 'natural' : group;
   }
-  return group === 'red' && lab.l > 62 ? 'pink' : group;
+  if (group === 'red' && lab.l > 62) {
+    return 'pink';
+  }
+  return group === 'red' && chroma < 24 ? 'brown' : group;
 }
 
 export function getColorGroup(hex: string): ColorGroup {

@@ -21,7 +21,7 @@ const BORDER_RATIO = 0.06;
 const CENTER_SPREAD = 0.3;
 
 /** A color with this part of its samples on the border is as likely background as not. */
-const EVEN_ODDS_BORDER_SHARE = 0.17;
+const EVEN_ODDS_BORDER_SHARE = 0.14;
 
 /** A color of this chroma scores twice as high as a gray. */
 const DOUBLING_CHROMA = 50;

@@ -90,6 +90,8 @@ export const importPreviewSchema = defineObject({
   skippedSheets: defineArray(stringSchema),
   /** Headers of the columns that were not read. */
   skippedColumns: defineArray(stringSchema),
+  /** Rows of units, totals or repeated headers. */
+  skippedLines: defineArray(countSchema),
 });
 export type ImportPreview = Infer<typeof importPreviewSchema>;
 

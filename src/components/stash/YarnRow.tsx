@@ -35,34 +35,42 @@ export function YarnRow({
   const formatLength = useFormatLength();
   const { hasLargeText } = useResponsive();
   const productName = getProductName(yarn);
+  const facts = getYarnFacts(yarn);
+  const maxLineCount = hasLargeText ? 3 : 1;
   const yards = (yarn.yardsPerSkein ?? 0) * (yarn.skeins ?? 0);
 
   const content = (
     <>
       <StashSwatch yarn={yarn} size={44} />
-      <View
-        className={`flex-1 gap-x-3 ${hasLargeText ? '' : 'flex-row items-center'}`}
-      >
-        <View className="shrink grow">
-          <Text weight="semibold" numberOfLines={hasLargeText ? 3 : 1}>
-            {getYarnTitle(yarn)}
-            {productName ? (
-              <Text variant="caption" tone="soft">{`  ${productName}`}</Text>
-            ) : null}
-          </Text>
-          <Text variant="caption" tone="soft">
-            {getYarnFacts(yarn)}
-          </Text>
-          {note}
-        </View>
-        <View className={hasLargeText ? 'items-start' : 'items-end'}>
-          {yards > 0 && (
-            <Text variant="label" weight="semibold">
-              {formatLength(yards)}
+      <View className="flex-1">
+        <View className={hasLargeText ? '' : 'flex-row items-center gap-3'}>
+          <View className="shrink grow">
+            <Text weight="semibold" numberOfLines={maxLineCount}>
+              {getYarnTitle(yarn)}
             </Text>
-          )}
-          {status}
+            <Text
+              variant="caption"
+              tone="soft"
+              numberOfLines={productName ? maxLineCount : undefined}
+            >
+              {productName || facts}
+            </Text>
+          </View>
+          <View className={hasLargeText ? 'items-start' : 'items-end'}>
+            {yards > 0 && (
+              <Text variant="label" weight="semibold">
+                {formatLength(yards)}
+              </Text>
+            )}
+            {status}
+          </View>
         </View>
+        {productName ? (
+          <Text variant="caption" tone="soft">
+            {facts}
+          </Text>
+        ) : null}
+        {note}
       </View>
     </>
   );

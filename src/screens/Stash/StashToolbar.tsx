@@ -99,7 +99,7 @@ export function StashToolbar({
         aria-label={t('Search your stash')}
         value={filter.query}
         onChangeText={query => onFilterChange({ ...filter, query })}
-        className="grow-[99] basis-[120px]"
+        className={`grow-[99] ${filter.query === '' ? 'basis-[120px]' : 'basis-full'}`}
       />
       <View className="max-w-full grow flex-row flex-wrap gap-2">
         <DropdownButton

@@ -3,6 +3,7 @@ import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { PhotoField } from '../../components/kals/PhotoField';
 import {
   YarnFields,
   type YarnFormValues,
@@ -17,7 +18,6 @@ import {
 } from '../../components/ui';
 import { usePhotoUpload } from '../../hooks/usePhotoUpload';
 import { t } from '../../i18n';
-import { YarnPhotoField } from './YarnPhotoField';
 
 interface SubmitAction extends Pick<ButtonProps, 'label' | 'variant'> {
   onSubmit: (yarn: CreateStashYarnRequest) => Promise<void>;
@@ -82,8 +82,9 @@ export function YarnForm({
     >
       <OfflineBanner message={t('You can save once you’re back online.')} />
       <YarnFields form={form} />
-      <YarnPhotoField
-        url={photo.field.value}
+      <PhotoField
+        label={t('Photo')}
+        url={photo.field.value ?? null}
         error={photo.fieldState.error?.message}
         upload={upload}
         onRemove={() => photo.field.onChange(null)}

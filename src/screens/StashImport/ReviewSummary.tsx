@@ -60,7 +60,7 @@ interface ReviewSummaryProps {
 }
 
 export function ReviewSummary({
-  file: { rows, skippedSheets, skippedColumns },
+  file: { rows, skippedSheets, skippedColumns, skippedLines },
   groups,
   selectedGroup,
   keepsUsedUp,
@@ -75,6 +75,10 @@ export function ReviewSummary({
     skippedColumns.length > 0 &&
       t('Columns not imported: {{names}}', {
         names: skippedColumns.join(', '),
+      }),
+    skippedLines.length > 0 &&
+      t('Rows left out as headings or totals: {{lines}}', {
+        lines: skippedLines.join(', '),
       }),
   ].filter(Boolean);
 

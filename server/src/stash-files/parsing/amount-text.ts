@@ -16,6 +16,11 @@ export type ParsedAmount =
   | { amount: number; problem?: undefined }
   | { amount?: undefined; problem: string };
 
+interface AmountFormat {
+  defaultUnit: Unit | undefined;
+  hasDecimalCommas: boolean;
+}
+
 interface Term {
   digits: string;
   unitWord: string;
@@ -23,7 +28,8 @@ interface Term {
 
 const MAX_AMOUNT_LENGTH = 60;
 const FRACTION_PATTERN = /^(?:(\d+)[ -])?(\d)\/([2-8])$/;
-const TERM_PATTERN = /^(-?[\d.,'’ /-]*\d\.?) ?([a-z]*)\.?$/;
+const ACCOUNTING_NEGATIVE_PATTERN = /^\(([\d.,]+)\)$|^([\d.,]+)-$/;
+const TERM_PATTERN = /^([\d.,'’ /-]*\d\.?(?:e[+-]\d+)?) ?([a-z]*)\.?$/;
 const TERM_SEPARATOR_PATTERN = /(?<=[a-z]\.?) ?(?:[/,(]|per) ?(?=\d)/;
 
 const UNIT_CHOICES: Record<Measure, string> = {
@@ -40,8 +46,9 @@ function splitTerms(text: string): Term[] {
     .toLowerCase()
     .replace('⁄', '/')
     .replace('−', '-')
+    .replace(ACCOUNTING_NEGATIVE_PATTERN, '-$1$2')
     .replace(/\s+/g, ' ')
-    .replace(/^(['~≈x×]|approx\.?|about|ca?\.) ?/, '')
+    .replace(/^(['~≈x×+]|approx\.?|about|ca?\.) ?/, '')
     .replace(/\)$| each$| ?(\/|per) ?(skein|ball|hank)$/, '')
     .split(TERM_SEPARATOR_PATTERN)
     .map(part => TERM_PATTERN.exec(part));
@@ -50,7 +57,18 @@ function splitTerms(text: string): Term[] {
     : [];
 }
 
+/** In a sheet with decimal commas, "1.100" is 1100 and "87,489" is about 87. A skein of "1,094" is 1094 anywhere. */
+function resolveSeparators(digits: string): string {
+  return isAmbiguousLength(digits)
+    ? digits.replace('.', '')
+    : digits.replace(/^\d{2,3},\d{3}$/, '$&0');
+}
+
 function parseDigits(digits: string, measure: Measure): number | null {
+  if (digits.includes('e')) {
+    const amount = Number(digits.replace(',', '.'));
+    return Number.isFinite(amount) ? amount : null;
+  }
   const fraction = FRACTION_PATTERN.exec(digits);
   if (fraction) {
     const [, whole = 0, numerator, denominator] = fraction;
@@ -74,10 +92,14 @@ function findTerm(cell: Cell, measure: Measure): Term | undefined {
 export function parseAmount(
   cell: Cell,
   measure: Measure,
-  defaultUnit: Unit | undefined,
+  { defaultUnit, hasDecimalCommas }: AmountFormat,
 ): ParsedAmount {
   const { digits = '', unitWord = '' } = findTerm(cell, measure) ?? {};
-  const amount = cell.value ?? parseDigits(digits, measure);
+  const resolvedDigits =
+    hasDecimalCommas && measure !== 'count'
+      ? resolveSeparators(digits)
+      : digits;
+  const amount = cell.value ?? parseDigits(resolvedDigits, measure);
   if (amount === null) {
     return {
       problem: isAmbiguousLength(digits)
@@ -89,4 +111,12 @@ export function parseAmount(
   return unit && UNIT_MEASURES[unit] === measure
     ? { amount: convertToBaseUnit(amount, unit) }
     : { problem: `${quoteCell(cell)} needs a unit (${UNIT_CHOICES[measure]})` };
+}
+
+/** True if some of `texts` use a decimal comma and none uses a decimal point. */
+export function detectDecimalCommas(texts: string[]): boolean {
+  const marks = new Set(
+    texts.map(text => /\d([.,])(?:\d{1,2}|\d{4,})(?!\d)/.exec(text)?.[1]),
+  );
+  return marks.has(',') && !marks.has('.');
 }

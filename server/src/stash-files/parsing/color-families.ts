@@ -28,10 +28,10 @@ export const FAMILY_COLORS = new Map([
 ]);
 
 const MAX_NEUTRAL_CHROMA = 15;
-const MAX_NEUTRAL_LIGHTNESS_DIFFERENCE = 35;
+const MAX_NEUTRAL_LIGHTNESS_DIFFERENCE = 32;
 const MIN_CHROMA_WITH_HUE = 8;
 const MAX_HUE_DIFFERENCE_DEGREES = 40;
-const MAX_FAMILY_DELTA_E = 55;
+const MAX_FAMILY_DELTA_E = 40;
 
 /** Whether a knitter could file `color` under the family: navy is a blue, but tangerine is no blue-green. */
 export function isInFamily(color: Lab, familyHex: string): boolean {

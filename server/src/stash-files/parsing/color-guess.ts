@@ -1,6 +1,7 @@
 import { convertHexToLab, type Lab } from '@woolgather/domain/color/distance';
 import { convertLabToHex, getChroma } from '@woolgather/domain/color/lab';
 import { NAMED_COLORS, type NamedColor } from '@woolgather/domain/color/names';
+import { getMeanColor } from '@woolgather/domain/color/pixels';
 import { foldText } from '@woolgather/domain/validation/text';
 import { colornames } from 'color-name-list';
 import { FAMILY_COLORS, isInFamily } from './color-families.ts';
@@ -8,9 +9,10 @@ import { FAMILY_COLORS, isInFamily } from './color-families.ts';
 const MAX_NAME_LENGTH = 120;
 const MAX_PHRASE_WORDS = 3;
 
-/** The list holds screen colors, which are more vivid than dyed fiber. */
-const LISTED_CHROMA_SCALE = 0.85;
-const MAX_LISTED_CHROMA = 60;
+/** The list holds screen colors, which are lighter and more vivid than dyed fiber. */
+const LISTED_CHROMA_SCALE = 0.8;
+const MAX_LISTED_CHROMA = 55;
+const LISTED_LIGHTNESS_SCALE = 0.93;
 
 /** Words that describe how a yarn is dyed or sold. Some are also names in the list. */
 const NON_COLOR_PATTERN =
@@ -52,7 +54,20 @@ function indexByName(colors: readonly NamedColor[]): Map<string, string> {
   );
 }
 
-const YARN_COLORS = new Map([...indexByName(NAMED_COLORS), ...FAMILY_COLORS]);
+/** Common on ball bands, and missing from the list. */
+const TRADE_COLORS: NamedColor[] = [
+  { name: 'Aran', hex: '#E9E0C9' },
+  { name: 'Duck egg', hex: '#A9C6C2' },
+  { name: 'Jeans', hex: '#4F6A8F' },
+  { name: 'Peacock', hex: '#16697A' },
+  { name: 'Seafoam', hex: '#A3CDBD' },
+  { name: 'Undyed', hex: '#E6DCC8' },
+];
+
+const YARN_COLORS = new Map([
+  ...indexByName([...NAMED_COLORS, ...TRADE_COLORS]),
+  ...FAMILY_COLORS,
+]);
 const LISTED_COLORS = indexByName(colornames);
 
 function scaleChroma({ l, a, b }: Lab, scale: number): Lab {
@@ -71,7 +86,7 @@ function findListedColor(phrase: string): Lab | undefined {
   }
   const color = convertHexToLab(hex);
   return scaleChroma(
-    color,
+    { ...color, l: color.l * LISTED_LIGHTNESS_SCALE },
     Math.min(LISTED_CHROMA_SCALE, MAX_LISTED_CHROMA / getChroma(color)),
   );
 }
@@ -117,10 +132,13 @@ function listCandidates(name: string): Lab[] {
     return [];
   }
   const wholeName = words.join(' ');
+  const listedColor = findListedColor(wholeName);
+  const yarnColors = findPhraseColors(words, findYarnColor);
   return [
     findYarnColor(wholeName),
-    findListedColor(wholeName),
-    ...findPhraseColors(words, findYarnColor),
+    // For "Sage Green", the list and the plain color word each err, and their mean errs less.
+    listedColor && getMeanColor([listedColor, ...yarnColors.slice(-1)]),
+    ...yarnColors,
     ...findPhraseColors(words, findListedColor),
   ].filter(color => color !== undefined);
 }

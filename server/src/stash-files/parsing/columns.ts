@@ -55,7 +55,7 @@ const AMOUNT_WORD_PATTERNS = [
 
 /** "Colour_Name" and "colorName" both become ["color", "name"]. */
 function splitWords(header: string): string[] {
-  const text = foldText(header.replace(/([a-z]{2})([A-Z][a-z])/g, '$1 $2'))
+  const text = foldText(header.replace(/(?<=[a-z])(?=[A-Z][a-z])/g, ' '))
     .replaceAll('colour', 'color')
     .replaceAll('fibre', 'fiber');
   return text.match(/[\p{L}\p{N}]+/gu) ?? [];

@@ -60,6 +60,7 @@ export function parseStashFile(bytes: Buffer): ParsedFile {
     skippedSheets: sheets
       .flatMap(sheet => sheet.name ?? [])
       .filter(name => !readSheetNames.has(name)),
+    skippedLines: tables.flatMap(table => table.skippedLines),
     skippedColumns: [...new Set(tables.flatMap(listSkippedHeaders))],
   };
 }

@@ -29,13 +29,18 @@ function readAmount(
   scope: AmountScope,
   measure: Measure,
 ): Amount {
-  const [value] = row.listValues(`${scope} ${measure}`);
+  const values = row.listValues(`${scope} ${measure}`);
+  // Yards win over meters, so that the result does not depend on the order of the columns.
+  const value = values.find(({ column }) => column.unit === 'yd') ?? values[0];
   if (!value) {
     return undefined;
   }
   const { cell, column } = value;
-  const unit = column.unit ?? parseUnit(row.getText('lengthUnit'));
-  const { amount, problem } = parseAmount(cell, measure, unit);
+
+  const { amount, problem } = parseAmount(cell, measure, {
+    defaultUnit: column.unit ?? parseUnit(row.getText('lengthUnit')),
+    hasDecimalCommas: row.format.hasDecimalCommas,
+  });
   if (problem) {
     row.problems.push(`${column.header}: ${problem}`);
   }

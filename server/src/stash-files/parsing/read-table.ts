@@ -1,16 +1,19 @@
+import { detectDecimalCommas } from './amount-text.ts';
 import {
   countRecognizedColumns,
   matchColumns,
   type Column,
 } from './columns.ts';
 import { readYarn, type ParsedRow } from './read-yarn.ts';
-import { RowReader } from './row-reader.ts';
+import { RowReader, type TableFormat } from './row-reader.ts';
 import {
   hasContent,
+  hasValue,
   MAX_HEADER_ROWS,
   type Sheet,
   type SheetRow,
 } from './sheet.ts';
+import { parseUnit } from './units.ts';
 import { detectWeightScale } from './weight-text.ts';
 
 /** The part of a sheet from its header down. */
@@ -19,12 +22,38 @@ export interface Table {
   headers: string[];
   columns: Column[];
   rows: SheetRow[];
+  skippedLines: number[];
 }
 
 const MIN_RECOGNIZED_COLUMNS = 3;
 
 function listTexts(row: SheetRow): string[] {
   return row.cells.map(cell => cell.text);
+}
+
+/** Such as "(m)" under "Length". */
+function isUnitRow(row: SheetRow): boolean {
+  return row.cells.every(
+    cell =>
+      !hasValue(cell) ||
+      /^[([].*[)\]]$/.test(cell.text) ||
+      parseUnit(cell.text),
+  );
+}
+
+function isRepeatedHeader({ cells }: SheetRow, columns: Column[]): boolean {
+  return columns.every(column => cells[column.index]?.text === column.header);
+}
+
+/** A row with a yarn weight is a yarn, whatever it is called. */
+function isTotalRow(row: SheetRow, columns: Column[]): boolean {
+  const label = listTexts(row).find(text => text !== '') ?? '';
+  return (
+    /^((grand |sub)?totals?|sum):?$/i.test(label) &&
+    columns
+      .filter(({ field }) => field === 'weight' || field === 'ply')
+      .every(({ index }) => [label, ''].includes(row.cells[index]?.text ?? ''))
+  );
 }
 
 /** Takes the row with the most recognized columns as the header, so a title or summary above it is passed over. */
@@ -36,18 +65,26 @@ export function findTable(sheet: Sheet): Table | null {
   if (bestScore < MIN_RECOGNIZED_COLUMNS) {
     return null;
   }
-  const headerIndex = scores.indexOf(bestScore);
-  const headers = listTexts(sheet.rows[headerIndex]);
-  const columns = matchColumns(headers);
-  const isRepeatedHeader = ({ cells }: SheetRow) =>
-    columns.every(column => cells[column.index]?.text === column.header);
+  const [headerRow, ...bodyRows] = sheet.rows.slice(scores.indexOf(bestScore));
+  const unitRow =
+    bodyRows[0] && isUnitRow(bodyRows[0]) ? bodyRows[0] : undefined;
+  const headers = listTexts(headerRow);
+  const columns = matchColumns(headers).map(column => ({
+    ...column,
+    unit:
+      column.unit ??
+      parseUnit(unitRow?.cells[column.index]?.text.replace(/\W/g, '') ?? ''),
+  }));
+  const isYarnRow = (row: SheetRow) =>
+    row !== unitRow &&
+    !isRepeatedHeader(row, columns) &&
+    !isTotalRow(row, columns);
   return {
     sheetName: sheet.name,
     headers,
     columns,
-    rows: sheet.rows
-      .slice(headerIndex + 1)
-      .filter(row => !isRepeatedHeader(row)),
+    rows: bodyRows.filter(isYarnRow),
+    skippedLines: bodyRows.filter(row => !isYarnRow(row)).map(row => row.line),
   };
 }
 
@@ -86,22 +123,33 @@ function markAsShifted(row: ParsedRow): ParsedRow {
   };
 }
 
-export function readTable(table: Table): ParsedRow[] {
-  const readers = table.rows.map(
-    row => new RowReader(table.columns, row.cells),
-  );
-  const context = {
-    sheetName: table.sheetName ?? '',
-    weightScale: detectWeightScale(
-      readers.map(reader => reader.getText('weight')),
+function detectFormat({ sheetName, columns, rows }: Table): TableFormat {
+  function listColumnTexts(fieldPattern: RegExp): string[] {
+    return columns
+      .filter(column => fieldPattern.test(column.field))
+      .flatMap(({ index }) =>
+        rows.flatMap(row => row.cells[index]?.text ?? []),
+      );
+  }
+
+  return {
+    sheetName: sheetName ?? '',
+    columns,
+    weightScale: detectWeightScale(listColumnTexts(/^weight$/)),
+    hasDecimalCommas: detectDecimalCommas(
+      listColumnTexts(/ (length|mass|count)$/),
     ),
   };
+}
+
+export function readTable(table: Table): ParsedRow[] {
+  const format = detectFormat(table);
   const shiftedRows = findShiftedRows(table);
-  return table.rows.map((row, index) => {
+  return table.rows.map(row => {
     const parsedRow = {
-      sheet: context.sheetName,
+      sheet: format.sheetName,
       line: row.line,
-      ...readYarn(readers[index], context),
+      ...readYarn(new RowReader(format, row.cells)),
     };
     return shiftedRows.has(row) ? markAsShifted(parsedRow) : parsedRow;
   });

@@ -1,6 +1,11 @@
+import { crc32 } from 'node:zlib';
 import { read, type CellObject, type WorkSheet } from '@e965/xlsx';
 import { unzipSync, zipSync } from 'fflate';
-import { FileRefusedError, TOO_MUCH_CONTENT } from './file-errors.ts';
+import {
+  FileRefusedError,
+  TOO_MUCH_CONTENT,
+  UNREADABLE_FILE,
+} from './file-errors.ts';
 import {
   createCell,
   hasContent,
@@ -24,6 +29,13 @@ export function isWorkbook(bytes: Buffer): boolean {
   return [XLS_SIGNATURE, ZIP_SIGNATURE].includes(getSignature(bytes));
 }
 
+/** Neither library verifies or exposes the CRC that `archive` stores, and a damaged sheet would just lose rows. */
+function hasChecksum(archive: Buffer, entry: Uint8Array): boolean {
+  const checksum = Buffer.alloc(4);
+  checksum.writeUInt32LE(crc32(entry));
+  return archive.lastIndexOf(checksum) >= 0;
+}
+
 /**
  * Returns the archive with its entries uncompressed. SheetJS would inflate them without a limit, into buffers that a
  * worker's heap limit does not count, whereas fflate allocates only the size that an entry declares.
@@ -39,6 +51,9 @@ function decompressArchive(bytes: Buffer): Buffer {
       return true;
     },
   });
+  if (!Object.values(entries).every(entry => hasChecksum(bytes, entry))) {
+    throw new FileRefusedError(UNREADABLE_FILE);
+  }
   return Buffer.from(zipSync(entries, { level: 0 }));
 }
 

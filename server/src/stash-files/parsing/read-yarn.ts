@@ -12,15 +12,10 @@ import { parseFiber } from './fiber-text.ts';
 import { readQuantity } from './read-quantity.ts';
 import type { RowReader } from './row-reader.ts';
 import { quoteCell } from './sheet.ts';
-import { parseWeights, type WeightScale } from './weight-text.ts';
+import { parseWeights } from './weight-text.ts';
 
 export type ParsedYarn = Omit<PreviewYarn, 'id'>;
 export type ParsedRow = Omit<ImportRow, 'yarn'> & { yarn: ParsedYarn };
-
-export interface SheetContext {
-  sheetName: string;
-  weightScale: WeightScale;
-}
 
 /** Matches Ravelry's "All used up" and "Traded, sold, gifted", but not "Will trade or sell" or "Gifted to me". */
 const NOT_OWNED_PATTERN =
@@ -38,11 +33,14 @@ const FIELD_LABELS: Record<string, string> = {
   notes: 'Notes',
 };
 
-function readWeight(row: RowReader, scale: WeightScale): YarnWeight | null {
+function readWeight(row: RowReader): YarnWeight | null {
   const readings = [...row.listValues('weight'), ...row.listValues('ply')].map(
     ({ cell, column }) => ({
       label: `${column.header}: ${quoteCell(cell)}`,
-      weights: parseWeights(cell.text, column.field === 'ply' ? 'ply' : scale),
+      weights: parseWeights(
+        cell.text,
+        column.field === 'ply' ? 'ply' : row.format.weightScale,
+      ),
     }),
   );
   const clearReading = readings.find(({ weights }) => weights.length === 1);
@@ -130,12 +128,13 @@ function readExportedValue(
 
 export function readYarn(
   row: RowReader,
-  { sheetName, weightScale }: SheetContext,
 ): Pick<ParsedRow, 'status' | 'yarn' | 'problems'> {
-  const weight = readWeight(row, weightScale);
+  const weight = readWeight(row);
   const quantity = readQuantity(row);
   const usedUp =
-    NOT_OWNED_PATTERN.test(row.getText('status') || sheetName.trim()) ||
+    NOT_OWNED_PATTERN.test(
+      row.getText('status') || row.format.sheetName.trim(),
+    ) ||
     (quantity.skeins !== null && quantity.skeins <= 0);
   const yarn: ParsedYarn = {
     brand: row.getText('brand'),

@@ -1,7 +1,16 @@
 import type { Column, Field } from './columns.ts';
 import { hasValue, type Cell } from './sheet.ts';
+import type { WeightScale } from './weight-text.ts';
 
-export interface FieldValue {
+/** What holds for every row of a table. */
+export interface TableFormat {
+  sheetName: string;
+  columns: Column[];
+  weightScale: WeightScale;
+  hasDecimalCommas: boolean;
+}
+
+interface FieldValue {
   cell: Cell;
   column: Column;
 }
@@ -11,7 +20,7 @@ export class RowReader {
   readonly problems: string[] = [];
 
   constructor(
-    private readonly columns: Column[],
+    readonly format: TableFormat,
     private readonly cells: Cell[],
   ) {}
 
@@ -30,7 +39,7 @@ export class RowReader {
   }
 
   private listCells(field: Field): FieldValue[] {
-    return this.columns
+    return this.format.columns
       .filter(
         column => column.field === field && this.cells[column.index]?.text,
       )

@@ -24,7 +24,9 @@ export const MAX_HEADER_ROWS = 50;
 const FORMULA_ESCAPE_PATTERN = /^'(?='*[=+\-@])/;
 
 export function createCell(text: string, value?: number): Cell {
-  return { text: text.trim().replace(FORMULA_ESCAPE_PATTERN, ''), value };
+  // Pasting from the web leaves no-break spaces, and fixed-width exports pad with NUL.
+  const plainText = text.replaceAll('\u00A0', ' ').replaceAll('\0', '').trim();
+  return { text: plainText.replace(FORMULA_ESCAPE_PATTERN, ''), value };
 }
 
 export function normalizeLineBreaks(text: string): string {
