@@ -8,6 +8,7 @@ import type { Haptics } from './haptics';
 import type { IncomingLinks } from './incomingLinks';
 import type { MediaPicker } from './mediaPicker';
 import type { PagerProps } from './pager';
+import type { PlatformAuth } from './platformAuth';
 import type { Push } from './push';
 import type { RemoteImageProps } from './remoteImage';
 import type { Sharing } from './sharing';
@@ -26,6 +27,7 @@ export interface Device {
   incomingLinks: IncomingLinks;
   mediaPicker: MediaPicker;
   notifications: SystemNotifications;
+  platformAuth: PlatformAuth;
   /** Null in a build that has no push service. */
   push: Push | null;
   sharing: Sharing;

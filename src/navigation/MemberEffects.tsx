@@ -2,7 +2,6 @@ import { useMembershipSync } from '../hooks/useMembershipSync';
 import { useChatSync } from '../hooks/useChatSync';
 import { useNotificationSync } from '../hooks/useNotificationSync';
 import { useKalSync } from '../hooks/useKalSync';
-import { useRefetchTriggers } from '../hooks/useRefetchTriggers';
 import { useUnfinishedPurchases } from '../hooks/useUnfinishedPurchases';
 import { useLibrarySync } from '../screens/SavedPatterns/useLibrarySync';
 import { useGetViewerQuery } from '../services/userEndpoints';
@@ -12,7 +11,6 @@ export function MemberEffects(): null {
   useChatSync();
   useKalSync();
   useNotificationSync();
-  useRefetchTriggers();
   useMembershipSync();
   useUnfinishedPurchases();
   useLibrarySync();

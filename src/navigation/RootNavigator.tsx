@@ -8,6 +8,7 @@ import { StatusBar } from 'react-native';
 import { OverlayProvider } from '../components/ui';
 import { useDevice } from '../contexts/DeviceContext';
 import { usePreferences } from '../hooks/usePreferences';
+import { useRefetchTriggers } from '../hooks/useRefetchTriggers';
 import { useAppSelector } from '../store/hooks';
 import { ThemeProvider, useTheme } from '../theme/ThemeProvider';
 import { GuestEffects } from './GuestEffects';
@@ -46,6 +47,7 @@ function ThemedNavigator(): ReactElement {
   );
   const [isReady, setIsReady] = useState(false);
   const [isVerifyOpen, setIsVerifyOpen] = useState(startsOnVerify);
+  useRefetchTriggers();
   usePendingLink(isReady && isSignedIn && !isVerifyOpen);
 
   function handleReady(): void {

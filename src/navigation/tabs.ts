@@ -4,6 +4,7 @@ import { YarnIcon } from 'phosphor-react-native/src/icons/Yarn';
 import { t } from '../i18n';
 import { HomeScreen } from '../screens/Home/HomeScreen';
 import { kalsTab } from '../screens/Kals/routes';
+import { moderationTab } from '../screens/Moderation/routes';
 import { MyProfileScreen } from '../screens/Profile/MyProfileScreen';
 import { StashScreen } from '../screens/Stash/StashScreen';
 import type { TabRoute } from './types';
@@ -25,6 +26,7 @@ export const tabRoutes: TabRoute[] = [
     icon: YarnIcon,
     getLabel: () => t('Stash'),
   },
+  moderationTab,
   {
     name: 'MyProfile',
     component: MyProfileScreen,

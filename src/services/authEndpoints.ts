@@ -1,4 +1,10 @@
 import type {
+  ExchangeCodeRequest,
+  IdentityTokenResponse,
+  PlatformAvailability,
+  PlatformSignInRequest,
+} from '@woolgather/domain/users/platform-sign-in';
+import type {
   CodeDelivery,
   CurrentUser,
   Session,
@@ -16,6 +22,13 @@ import type {
 import { signedIn, viewerUpdated } from '../store/sessionSlice';
 import { baseApi } from './baseApi';
 import { dispatchOnSuccess } from './dispatchOnSuccess';
+import type { ApiFailure } from './errors';
+
+function addUsernameFieldError(failure: ApiFailure): ApiFailure {
+  return failure.code === 'username_taken'
+    ? { ...failure, fields: { username: failure.message } }
+    : failure;
+}
 
 const authEndpoints = baseApi.injectEndpoints({
   endpoints: build => ({
@@ -25,6 +38,18 @@ const authEndpoints = baseApi.injectEndpoints({
     }),
     registerUser: build.mutation<Session, RegisterRequest>({
       query: body => ({ url: '/auth/register', method: 'POST', body }),
+      transformErrorResponse: addUsernameFieldError,
+      onQueryStarted: dispatchOnSuccess(signedIn),
+    }),
+    getPlatformAvailability: build.query<PlatformAvailability, void>({
+      query: () => ({ url: '/auth/platform' }),
+    }),
+    exchangeCode: build.mutation<IdentityTokenResponse, ExchangeCodeRequest>({
+      query: body => ({ url: '/auth/platform/token', method: 'POST', body }),
+    }),
+    signInWithPlatform: build.mutation<Session, PlatformSignInRequest>({
+      query: body => ({ url: '/auth/platform', method: 'POST', body }),
+      transformErrorResponse: addUsernameFieldError,
       onQueryStarted: dispatchOnSuccess(signedIn),
     }),
     sendCode: build.mutation<CodeDelivery, SendCodeRequest>({
@@ -58,6 +83,9 @@ const authEndpoints = baseApi.injectEndpoints({
 export const {
   useSignInMutation,
   useRegisterUserMutation,
+  useGetPlatformAvailabilityQuery,
+  useExchangeCodeMutation,
+  useSignInWithPlatformMutation,
   useSendCodeMutation,
   useConfirmCodeMutation,
   useChangeEmailMutation,

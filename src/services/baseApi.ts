@@ -23,7 +23,7 @@ const sendRequest: BaseQueryFn<ApiRequest, unknown, ApiFailure> = async (
  */
 export const baseApi = createApi({
   baseQuery: sendRequest,
-  tagTypes: ['MemberContent', 'Viewer', 'Profile'],
+  tagTypes: ['MemberContent', 'Viewer', 'Profile', 'Reports'],
   refetchOnReconnect: true,
   refetchOnMountOrArgChange: STALE_AFTER_SECONDS,
   endpoints: () => ({}),

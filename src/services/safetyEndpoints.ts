@@ -20,6 +20,7 @@ export const safetyEndpoints = baseApi.injectEndpoints({
     }),
     createReport: build.mutation<unknown, CreateReportRequest>({
       query: body => ({ url: '/reports', method: 'POST', body }),
+      invalidatesTags: ['Reports'],
     }),
   }),
 });

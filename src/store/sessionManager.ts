@@ -1,4 +1,5 @@
 import type { Middleware } from '@reduxjs/toolkit';
+import { t } from '../i18n';
 import type { Credentials, SessionEvent } from '../services/api';
 import type { ApiFailure } from '../services/errors';
 import {
@@ -8,11 +9,13 @@ import {
 } from './createAppStore';
 import type { AppDependencies } from './dependencies';
 import {
+  accountDeleted,
   signedIn,
   signedOut,
   viewerUpdated,
   type SessionState,
 } from './sessionSlice';
+import { getAccountKeyPrefix, removeByKeyPrefix } from './storage';
 import { reportStorageFailure } from './storageFailure';
 import {
   readStoredSession,
@@ -29,7 +32,7 @@ export function startSessionManager(
   dependencies: AppDependencies,
   onStoreReady: (store: AppStore) => void,
 ): () => void {
-  const { api } = dependencies;
+  const { api, device } = dependencies;
   let session: StoredSession | undefined;
   let current: PersistedStore | undefined;
 
@@ -54,22 +57,28 @@ export function startSessionManager(
     replaceStore({ viewer: nextSession.user, isNewSignIn });
   }
 
-  function endSession(revocation?: ApiFailure): void {
-    const refreshToken = session?.refreshToken;
+  function endSession(revocation?: ApiFailure): Promise<void> {
     session = undefined;
     api.setCredentials(null);
     removeStoredSession().catch(reportStorageFailure);
-    replaceStore({ viewer: null, revocation });
-    if (!revocation) {
-      // Signing out must work offline. The discarded token then expires on its own.
-      api
-        .request({
-          url: '/auth/logout',
-          method: 'POST',
-          body: { refreshToken },
-        })
-        .catch(error => console.warn('POST /auth/logout failed', error));
-    }
+    return replaceStore({ viewer: null, revocation });
+  }
+
+  function signOut({ refreshToken }: StoredSession): void {
+    endSession();
+    // Signing out must work offline. The discarded token then expires on its own.
+    api
+      .request({ url: '/auth/logout', method: 'POST', body: { refreshToken } })
+      .catch(error => console.warn('POST /auth/logout failed', error));
+  }
+
+  async function eraseAccount({ user }: StoredSession): Promise<void> {
+    await endSession({
+      code: 'account_deleted',
+      message: t('Your account has been deleted'),
+    });
+    await removeByKeyPrefix(getAccountKeyPrefix(user.id));
+    await device.files.remove(user.id);
   }
 
   function handleSessionEvent(event: SessionEvent): void {
@@ -86,7 +95,9 @@ export function startSessionManager(
     if (signedIn.match(action)) {
       startSession(action.payload, true);
     } else if (session && signedOut.match(action)) {
-      endSession();
+      signOut(session);
+    } else if (session && accountDeleted.match(action)) {
+      eraseAccount(session).catch(reportStorageFailure);
     } else if (
       viewerUpdated.match(action) &&
       session?.user.id === action.payload.id

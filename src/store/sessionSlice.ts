@@ -32,6 +32,9 @@ export const signedIn = createAction<Session>('session/signedIn');
 /** Replaces the store with the guest's. The account's local data stays for its next sign-in. */
 export const signedOut = createAction('session/signedOut');
 
+/** Signs out and erases the account's local data. */
+export const accountDeleted = createAction('session/accountDeleted');
+
 export const sessionSlice = createSlice({
   name: 'session',
   initialState,

@@ -70,6 +70,8 @@ export const guestRoutes = {
       : throwUnauthorized('Wrong username or password');
   },
 
+  'GET /auth/platform': () => ({ available: false }),
+
   // Any identity token is accepted, and identifies its user.
   'POST /auth/platform': ({ state, body }) => {
     const { identityToken, username } = parseInput(platformSignInSchema, body);

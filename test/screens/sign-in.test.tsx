@@ -1,4 +1,4 @@
-import { beforeEach, expect, test } from '@jest/globals';
+import { beforeEach, expect, jest, test } from '@jest/globals';
 import { act, screen } from '@testing-library/react-native';
 import { MemoryServer } from '../memory-api/memory-server';
 import { throwError } from '../memory-api/state';
@@ -52,7 +52,7 @@ test('Register names the rule beside each invalid field', async () => {
   await pressControl('Create account');
   await fillField('Username', 'yarn fox');
   await fillField('Password', 'short');
-  await pressControl('I accept the community guidelines', 'checkbox');
+  await pressControl('I accept the guidelines and terms', 'checkbox');
   await pressControl('Create account');
 
   expect(
@@ -114,5 +114,21 @@ test.each(['nowhere/1', 'users/%E0%A4%A', '//', 'users'])(
     await launchApp(server, { session, path });
 
     expect(screen.getAllByRole('tab')[0]).toBeSelected();
+  },
+);
+
+test.each([
+  [true, 1],
+  [false, 0],
+])(
+  'with a platform provider available: %s, Sign in has %i Apple buttons',
+  async (available, count) => {
+    server.routes['GET /auth/platform'] = () => ({ available });
+    await launchApp(server);
+    await act(() => jest.runOnlyPendingTimersAsync());
+
+    expect(
+      screen.queryAllByRole('button', { name: 'Sign in with Apple' }),
+    ).toHaveLength(count);
   },
 );

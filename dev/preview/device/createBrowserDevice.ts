@@ -10,6 +10,7 @@ import { createBrowserIncomingLinks } from './browserIncomingLinks';
 import { browserMediaPicker } from './browserMediaPicker';
 import { browserNotifications } from './browserNotifications';
 import { BrowserPager } from './BrowserPager';
+import { browserPlatformAuth } from './browserPlatformAuth';
 import { BrowserRemoteImage } from './BrowserRemoteImage';
 import { browserSharing } from './browserSharing';
 import { browserViewCapture } from './browserViewCapture';
@@ -27,6 +28,7 @@ export async function createBrowserDevice(
     incomingLinks: createBrowserIncomingLinks(launchPath),
     mediaPicker: browserMediaPicker,
     notifications: browserNotifications,
+    platformAuth: browserPlatformAuth,
     push: createLocalPush(apiUrl),
     sharing: browserSharing,
     // Browser tests wait for this attribute.

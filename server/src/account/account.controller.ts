@@ -1,4 +1,12 @@
-import { Body, Controller, Delete } from '@nestjs/common';
+import {
+  Body,
+  Controller,
+  Delete,
+  Get,
+  Header,
+  StreamableFile,
+} from '@nestjs/common';
+import { ApiOkResponse } from '@nestjs/swagger';
 import {
   deleteAccountSchema,
   type DeleteAccountRequest,
@@ -7,10 +15,27 @@ import { Access, CurrentViewer } from '../access/access.decorators.ts';
 import type { Viewer } from '../access/viewer.ts';
 import { ReturnsNothing } from '../core/http/decorators.ts';
 import { AccountDeletionService } from './account-deletion.service.ts';
+import { AccountExportService } from './account-export.service.ts';
 
 @Controller('me')
 export class AccountController {
-  constructor(private readonly deletion: AccountDeletionService) {}
+  constructor(
+    private readonly deletion: AccountDeletionService,
+    private readonly exporter: AccountExportService,
+  ) {}
+
+  @Get('export')
+  @Access('member')
+  @Header('Cache-Control', 'no-store')
+  @ApiOkResponse({ description: 'All of the member’s own records, as JSON' })
+  async exportAccount(
+    @CurrentViewer() viewer: Viewer,
+  ): Promise<StreamableFile> {
+    return new StreamableFile(await this.exporter.exportAccount(viewer.id), {
+      type: 'application/json; charset=utf-8',
+      disposition: 'attachment; filename="woolgather-export.json"',
+    });
+  }
 
   @Delete()
   @Access('member')

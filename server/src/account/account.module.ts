@@ -2,11 +2,12 @@ import { Module } from '@nestjs/common';
 import { AccessModule } from '../access/access.module.ts';
 import { AuthModule } from '../auth/auth.module.ts';
 import { AccountDeletionService } from './account-deletion.service.ts';
+import { AccountExportService } from './account-export.service.ts';
 import { AccountController } from './account.controller.ts';
 
 @Module({
   imports: [AccessModule, AuthModule],
   controllers: [AccountController],
-  providers: [AccountDeletionService],
+  providers: [AccountDeletionService, AccountExportService],
 })
 export class AccountModule {}

@@ -2,17 +2,14 @@ import type { UserRole } from '@woolgather/domain/users/records';
 import { Command } from 'commander';
 import type { RunWithApp } from '../core/commands.ts';
 import { Database } from '../core/database/database.ts';
-import { NotFoundError } from '../core/errors.ts';
-import { findUserByUsername, updateUser } from '../users/users.queries.ts';
+import { getUserArgument } from '../users/user-argument.ts';
+import { updateUser } from '../users/users.queries.ts';
 
 export function createModeratorsCommand(runWithApp: RunWithApp): Command {
   function setRole(username: string, role: UserRole): Promise<void> {
     return runWithApp(async app => {
       const database = app.get(Database);
-      const user = await findUserByUsername(database, username);
-      if (!user) {
-        throw new NotFoundError(`No account has the username "${username}"`);
-      }
+      const user = await getUserArgument(database, username);
       await updateUser(database, user.id, { role });
       console.log(`${user.username} is now a ${role}`);
     });

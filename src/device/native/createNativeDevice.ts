@@ -9,6 +9,7 @@ import { nativeIncomingLinks } from './nativeIncomingLinks';
 import { nativeMediaPicker } from './nativeMediaPicker';
 import { createNativeNotifications } from './nativeNotifications';
 import { NativePager } from './NativePager';
+import { createNativePlatformAuth } from './nativePlatformAuth';
 import { NativeRemoteImage } from './NativeRemoteImage';
 import { nativeSharing } from './nativeSharing';
 import { nativeViewCapture } from './nativeViewCapture';
@@ -23,6 +24,7 @@ export function createNativeDevice(apiUrl: string): Device {
     incomingLinks: nativeIncomingLinks,
     mediaPicker: nativeMediaPicker,
     notifications: createNativeNotifications(),
+    platformAuth: createNativePlatformAuth(apiUrl),
     push: null,
     sharing: nativeSharing,
     splash: { hide: () => BootSplash.hide({ fade: true }) },

@@ -1,59 +1,27 @@
 import { registerSchema } from '@woolgather/domain/users/requests';
-import { useState, type ReactElement } from 'react';
-import {
-  Button,
-  FormTextField,
-  Header,
-  ScrollScreen,
-  useSchemaForm,
-} from '../../components/ui';
+import type { ReactElement } from 'react';
+import { useSchemaForm } from '../../components/ui';
 import { useSubmit } from '../../hooks/useSubmit';
 import { t } from '../../i18n';
 import { useRegisterUserMutation } from '../../services/authEndpoints';
-import { getErrorCode, getErrorMessage } from '../../services/errors';
-import { GuidelinesCheckbox, GuidelinesSection } from './GuidelinesConsent';
-import { NEXT_FIELD_INPUT, USERNAME_INPUT } from './inputProps';
+import { NEXT_FIELD_INPUT } from './inputProps';
 import { NewPasswordField } from './NewPasswordField';
+import { NewUsernameField } from './NewUsernameField';
+import { RegistrationLayout } from './RegistrationLayout';
 
 export function RegisterScreen(): ReactElement {
   const [registerUser] = useRegisterUserMutation();
-  const [hasAccepted, setHasAccepted] = useState(false);
   const form = useSchemaForm(registerSchema, { username: '', password: '' });
-  const { submit, isSubmitting } = useSubmit(form, async request => {
-    const { error } = await registerUser(request);
-    if (getErrorCode(error) === 'username_taken') {
-      form.setError(
-        'username',
-        { message: getErrorMessage(error) },
-        { shouldFocus: true },
-      );
-    } else if (error) {
-      throw error;
-    }
-  });
+  const { submit, isSubmitting } = useSubmit(form, request =>
+    registerUser(request).unwrap(),
+  );
 
   return (
-    <ScrollScreen
-      header={<Header title={t('Join Woolgather')} />}
-      footer={
-        <>
-          <GuidelinesCheckbox checked={hasAccepted} onChange={setHasAccepted} />
-          <Button
-            label={t('Create account')}
-            disabled={!hasAccepted}
-            loading={isSubmitting}
-            onPress={submit}
-          />
-        </>
-      }
-    >
-      <FormTextField
+    <RegistrationLayout isSubmitting={isSubmitting} onSubmit={submit}>
+      <NewUsernameField
         control={form.control}
         name="username"
-        label={t('Username')}
-        hint={t('3–20 letters, digits or underscores')}
         onSubmitEditing={() => form.setFocus('password')}
-        {...USERNAME_INPUT}
         {...NEXT_FIELD_INPUT}
       />
       <NewPasswordField
@@ -61,7 +29,6 @@ export function RegisterScreen(): ReactElement {
         name="password"
         label={t('Password')}
       />
-      <GuidelinesSection />
-    </ScrollScreen>
+    </RegistrationLayout>
   );
 }

@@ -14,13 +14,18 @@ import { useSubmit } from '../../hooks/useSubmit';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { useSignInMutation } from '../../services/authEndpoints';
-import { getErrorMessage, type ApiFailure } from '../../services/errors';
+import {
+  getErrorCode,
+  getErrorMessage,
+  type ApiFailure,
+} from '../../services/errors';
 import { useAppSelector } from '../../store/hooks';
 import {
   CURRENT_PASSWORD_INPUT,
   NEXT_FIELD_INPUT,
   USERNAME_INPUT,
 } from './inputProps';
+import { PlatformSignInButton } from './PlatformSignInButton';
 import { WelcomeArt } from './WelcomeArt';
 
 function describeRevocation(revocation: ApiFailure): string {
@@ -40,6 +45,13 @@ export function SignInScreen({
     'onSubmit',
   );
   const { submit, isSubmitting } = useSubmit(form, signIn);
+  const appealAction =
+    getErrorCode(error ?? revocation) === 'suspended'
+      ? {
+          label: t('Contact us'),
+          onPress: () => navigation.navigate('Contact'),
+        }
+      : undefined;
 
   return (
     <ScrollScreen hero={<WelcomeArt />}>
@@ -55,6 +67,7 @@ export function SignInScreen({
         <Banner
           icon={WarningCircleIcon}
           title={describeRevocation(revocation)}
+          action={appealAction}
         />
       )}
       <View className="gap-4">
@@ -79,11 +92,13 @@ export function SignInScreen({
             tone="danger"
             icon={WarningCircleIcon}
             title={getErrorMessage(error)}
+            action={appealAction}
           />
         )}
       </View>
       <View className="gap-2">
         <Button label={t('Sign in')} loading={isSubmitting} onPress={submit} />
+        <PlatformSignInButton />
         <View className="-mx-3 flex-row flex-wrap justify-between">
           <Button
             label={t('Create account')}

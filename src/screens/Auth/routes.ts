@@ -1,5 +1,7 @@
 import type { StackRoute } from '../../navigation/types';
+import { legalRoutes } from '../Settings/routes';
 import { ChangePasswordScreen } from './ChangePasswordScreen';
+import { ChooseUsernameScreen } from './ChooseUsernameScreen';
 import { ForgotPasswordScreen } from './ForgotPasswordScreen';
 import { RecoveryAddressScreen } from './RecoveryAddressScreen';
 import { RegisterScreen } from './RegisterScreen';
@@ -11,6 +13,7 @@ declare module '../../navigation/types' {
   interface RouteParams {
     SignIn: undefined;
     Register: undefined;
+    ChooseUsername: { identityToken: string; nonce: string };
     ForgotPassword: { username: string };
     ResetPassword: { username: string };
     Verify: undefined;
@@ -23,8 +26,10 @@ declare module '../../navigation/types' {
 export const guestRoutes: StackRoute[] = [
   { name: 'SignIn', component: SignInScreen },
   { name: 'Register', component: RegisterScreen },
+  { name: 'ChooseUsername', component: ChooseUsernameScreen },
   { name: 'ForgotPassword', component: ForgotPasswordScreen },
   { name: 'ResetPassword', component: ResetPasswordScreen },
+  ...legalRoutes,
 ];
 
 export const authRoutes: StackRoute[] = [

@@ -3,9 +3,11 @@ import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimp
 import { FileTextIcon } from 'phosphor-react-native/src/icons/FileText';
 import { HandHeartIcon } from 'phosphor-react-native/src/icons/HandHeart';
 import { KeyIcon } from 'phosphor-react-native/src/icons/Key';
+import { LifebuoyIcon } from 'phosphor-react-native/src/icons/Lifebuoy';
 import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
 import { SealCheckIcon } from 'phosphor-react-native/src/icons/SealCheck';
 import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
+import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import type { ReactElement } from 'react';
 import {
   Header,
@@ -18,6 +20,7 @@ import { useViewer } from '../../hooks/useViewer';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { PremiumSettings } from '../Premium/PremiumSettings';
+import { ExportDataRow } from './ExportDataRow';
 import { PreferenceFields } from './PreferenceFields';
 import { SignOutRow } from './SignOutRow';
 
@@ -82,12 +85,25 @@ export function SettingsScreen({
           <ListRow
             icon={ShieldCheckIcon}
             title={t('Privacy policy')}
+            subtitle={t('We never sell your data')}
             onPress={() => navigation.navigate('Privacy')}
           />
+          <ListRow
+            icon={LifebuoyIcon}
+            title={t('Contact us')}
+            onPress={() => navigation.navigate('Contact')}
+          />
+          <ExportDataRow />
         </ListGroup>
       </Section>
       <ListGroup>
         <SignOutRow />
+        <ListRow
+          icon={TrashIcon}
+          title={t('Delete account')}
+          tone="danger"
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
       </ListGroup>
     </ScrollScreen>
   );

@@ -1,5 +1,7 @@
 import type { StackRoute } from '../../navigation/types';
 import { BlockedMembersScreen } from './BlockedMembersScreen';
+import { ContactScreen } from './ContactScreen';
+import { DeleteAccountScreen } from './DeleteAccountScreen';
 import { LegalScreen } from './LegalScreen';
 import { SettingsScreen } from './SettingsScreen';
 
@@ -10,8 +12,18 @@ declare module '../../navigation/types' {
     Guidelines: undefined;
     Terms: undefined;
     Privacy: undefined;
+    Contact: undefined;
+    DeleteAccount: undefined;
   }
 }
+
+/** Also open to a guest, who accepts them when registering. */
+export const legalRoutes: StackRoute[] = [
+  { name: 'Guidelines', component: LegalScreen, path: 'guidelines' },
+  { name: 'Terms', component: LegalScreen, path: 'terms' },
+  { name: 'Privacy', component: LegalScreen, path: 'privacy' },
+  { name: 'Contact', component: ContactScreen, path: 'contact' },
+];
 
 export const settingsRoutes: StackRoute[] = [
   { name: 'Settings', component: SettingsScreen, path: 'settings' },
@@ -20,7 +32,6 @@ export const settingsRoutes: StackRoute[] = [
     component: BlockedMembersScreen,
     path: 'settings/blocked',
   },
-  { name: 'Guidelines', component: LegalScreen, path: 'guidelines' },
-  { name: 'Terms', component: LegalScreen, path: 'terms' },
-  { name: 'Privacy', component: LegalScreen, path: 'privacy' },
+  { name: 'DeleteAccount', component: DeleteAccountScreen },
+  ...legalRoutes,
 ];

@@ -1,0 +1,156 @@
+import { not } from 'drizzle-orm';
+import { sessions } from '../access/sessions.table.ts';
+import { purchases, subscriptions } from '../billing/billing.table.ts';
+import { blocks } from '../blocks/blocks.table.ts';
+import { messages } from '../chat/messages.table.ts';
+import { threadMembers } from '../chat/threads.table.ts';
+import { comments, likes } from '../engagement/engagement.table.ts';
+import { kals } from '../kals/kals.table.ts';
+import { kalMembers } from '../kals/members.table.ts';
+import { milestoneCheers, milestones } from '../kals/milestones.table.ts';
+import { kalSteps } from '../kals/steps.table.ts';
+import { reports } from '../moderation/moderation.table.ts';
+import { notificationOptOuts } from '../notifications/notifications.table.ts';
+import { platformIdentities } from '../platform-auth/platform-auth.table.ts';
+import {
+  projectPhotos,
+  projects,
+  projectYarns,
+} from '../projects/projects.table.ts';
+import { stashYarns } from '../stash/stash.table.ts';
+import { users } from '../users/users.table.ts';
+import { ledgerEntries } from '../wallet/wallet.table.ts';
+import { defineSection, type ExportSection } from './export-query.ts';
+
+// Fields are listed one by one, so that a column added later is not exported by accident.
+
+export const ACCOUNT_SECTION = defineSection(users, 'id', {
+  fields: [
+    'id',
+    'username',
+    'bio',
+    'email',
+    'verified',
+    'role',
+    'premiumUntil',
+    'createdAt',
+  ],
+  media: { avatarUrl: 'avatarKey' },
+});
+
+export const LIST_SECTIONS: Record<string, ExportSection> = {
+  projects: defineSection(projects, 'ownerId', {
+    fields: [
+      'createdAt',
+      'id',
+      'title',
+      'craft',
+      'difficulty',
+      'needleMm',
+      'status',
+      'patternName',
+      'patternDesigner',
+      'patternUrl',
+      'patternNotes',
+    ],
+    children: {
+      photos: defineSection(projectPhotos, 'projectId', {
+        fields: ['position'],
+        media: { url: 'key' },
+      }),
+      yarns: defineSection(projectYarns, 'projectId', {
+        fields: [
+          'position',
+          'name',
+          'weight',
+          'colorName',
+          'colorHex',
+          'fiber',
+          'yardsNeeded',
+        ],
+      }),
+    },
+  }),
+  stash: defineSection(stashYarns, 'ownerId', {
+    fields: [
+      'createdAt',
+      'id',
+      'brand',
+      'name',
+      'weight',
+      'colorName',
+      'colorHex',
+      'dyeLot',
+      'fiber',
+      'yardsPerSkein',
+      'gramsPerSkein',
+      'skeins',
+      'location',
+      'notes',
+    ],
+    media: { photoUrl: 'photoKey' },
+  }),
+  comments: defineSection(comments, 'authorId', {
+    fields: ['createdAt', 'targetType', 'targetId', 'body'],
+  }),
+  likes: defineSection(likes, 'userId', { fields: ['targetType', 'targetId'] }),
+  hostedKals: defineSection(kals, 'hostId', {
+    fields: [
+      'createdAt',
+      'id',
+      'name',
+      'description',
+      'announcement',
+      'craft',
+      'projectId',
+      'startDate',
+      'endDate',
+      'timeZone',
+      'premiumOnly',
+      'mystery',
+    ],
+    media: { coverUrl: 'coverKey' },
+    children: {
+      steps: defineSection(kalSteps, 'kalId', {
+        fields: ['date', 'title', 'notes', 'targetPercent'],
+      }),
+    },
+  }),
+  kalMemberships: defineSection(kalMembers, 'userId', {
+    fields: ['joinedAt', 'kalId', 'progress', 'completedAt'],
+  }),
+  milestones: defineSection(milestones, 'userId', {
+    fields: ['createdAt', 'kalId', 'percent', 'note'],
+    media: { photoUrl: 'photoKey' },
+  }),
+  cheers: defineSection(milestoneCheers, 'userId', { fields: ['milestoneId'] }),
+  threads: defineSection(threadMembers, 'userId', {
+    fields: ['threadId', 'muted'],
+  }),
+  sentMessages: defineSection(messages, 'senderId', {
+    fields: ['createdAt', 'threadId', 'body'],
+    condition: not(messages.deleted),
+  }),
+  purchases: defineSection(purchases, 'userId', {
+    fields: ['createdAt', 'productId', 'transactionId', 'refunded'],
+  }),
+  subscriptions: defineSection(subscriptions, 'userId', {
+    fields: ['expiresAt', 'planId', 'renewalPlanId', 'state'],
+  }),
+  tokenLedger: defineSection(ledgerEntries, 'userId', {
+    fields: ['createdAt', 'amount', 'reason'],
+  }),
+  blocks: defineSection(blocks, 'blockerId', {
+    fields: ['createdAt', 'blockedId'],
+  }),
+  reports: defineSection(reports, 'reporterId', {
+    fields: ['createdAt', 'reason', 'note'],
+  }),
+  notificationOptOuts: defineSection(notificationOptOuts, 'userId', {
+    fields: ['category'],
+  }),
+  sessions: defineSection(sessions, 'userId', { fields: ['expiresAt'] }),
+  appleIdentities: defineSection(platformIdentities, 'userId', {
+    fields: ['subject'],
+  }),
+};

@@ -1,0 +1,45 @@
+import { platformSignInSchema } from '@woolgather/domain/users/platform-sign-in';
+import type { ReactElement } from 'react';
+import { Text, useSchemaForm } from '../../components/ui';
+import { useSubmit } from '../../hooks/useSubmit';
+import { t } from '../../i18n';
+import type { ScreenProps } from '../../navigation/types';
+import { useSignInWithPlatformMutation } from '../../services/authEndpoints';
+import { getErrorStatus } from '../../services/errors';
+import { NewUsernameField } from './NewUsernameField';
+import { RegistrationLayout } from './RegistrationLayout';
+
+export function ChooseUsernameScreen({
+  navigation,
+  route,
+}: ScreenProps<'ChooseUsername'>): ReactElement {
+  const [signInWithPlatform] = useSignInWithPlatformMutation();
+  const form = useSchemaForm(platformSignInSchema, {
+    ...route.params,
+    username: '',
+  });
+  const { submit, isSubmitting } = useSubmit(form, async request => {
+    try {
+      await signInWithPlatform(request).unwrap();
+    } catch (error) {
+      // The identity token has expired, and only the previous screen can get another.
+      if (getErrorStatus(error) === 401) {
+        navigation.goBack();
+      }
+      throw error;
+    }
+  });
+
+  return (
+    <RegistrationLayout isSubmitting={isSubmitting} onSubmit={submit}>
+      <Text tone="soft">
+        {t('Choose the name that other makers will see.')}
+      </Text>
+      <NewUsernameField
+        control={form.control}
+        name="username"
+        enterKeyHint="done"
+      />
+    </RegistrationLayout>
+  );
+}

@@ -1,0 +1,104 @@
+import { useNavigation } from '@react-navigation/native';
+import type {
+  ReportedContent,
+  ReportGroup,
+} from '@woolgather/domain/moderation/records';
+import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
+import { useState, type ReactElement } from 'react';
+import { Linking, View } from 'react-native';
+import {
+  Button,
+  Photo,
+  SectionLabel,
+  showErrorToast,
+  Text,
+  Touchable,
+} from '../../components/ui';
+import { t } from '../../i18n';
+
+const COLLAPSED_LINE_COUNT = 4;
+const MAX_UNCOLLAPSED_LENGTH = 240;
+
+function ExpandableText({ text }: { text: string }): ReactElement | null {
+  const [isExpanded, setIsExpanded] = useState(
+    text.length <= MAX_UNCOLLAPSED_LENGTH,
+  );
+  if (!text) {
+    return null;
+  }
+  return (
+    <View>
+      <Text
+        selectable
+        variant="label"
+        numberOfLines={isExpanded ? undefined : COLLAPSED_LINE_COUNT}
+      >
+        {text}
+      </Text>
+      {!isExpanded && (
+        <Button
+          label={t('Read all')}
+          variant="link"
+          size="small"
+          className="-mb-2 -ml-3 self-start"
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </View>
+  );
+}
+
+function ContentMedia({ photoUrls, videoUrl }: ReportedContent): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <>
+      {photoUrls.length > 0 && (
+        <View className="flex-row flex-wrap gap-2">
+          {photoUrls.map((uri, index) => (
+            <Touchable
+              key={index}
+              aria-label={t('View photo {{number}}', { number: index + 1 })}
+              onPress={() =>
+                navigation.navigate('PhotoViewer', {
+                  uris: photoUrls,
+                  initialIndex: index,
+                })
+              }
+            >
+              <Photo uri={uri} className="h-[72px] w-[72px] rounded-sm" />
+            </Touchable>
+          ))}
+        </View>
+      )}
+      {videoUrl && (
+        <Button
+          label={t('Play video')}
+          icon={PlayIcon}
+          variant="secondary"
+          size="small"
+          onPress={() => Linking.openURL(videoUrl).catch(showErrorToast)}
+        />
+      )}
+    </>
+  );
+}
+
+/** Shows the text as it was reported, and also as it is now if its owner has since changed it. */
+export function ReportedContentView({
+  content,
+  reportedText,
+}: Pick<ReportGroup, 'content' | 'reportedText'>): ReactElement {
+  const isChanged = content?.text !== reportedText;
+  return (
+    <View className="gap-2 rounded-md bg-well p-3">
+      <ExpandableText text={reportedText} />
+      {isChanged && (
+        <SectionLabel role="none">
+          {content ? t('Since edited to') : t('Since deleted')}
+        </SectionLabel>
+      )}
+      {isChanged && content && <ExpandableText text={content.text} />}
+      {content && <ContentMedia {...content} />}
+    </View>
+  );
+}

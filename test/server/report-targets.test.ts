@@ -1,0 +1,171 @@
+import { describe, expect, test } from 'vitest';
+import { AdsService } from '../../server/src/ads/ads.service.ts';
+import { getBody } from '../support/api-client.ts';
+import { sendDirectMessage } from '../support/conversation-fixtures.ts';
+import { createKal } from '../support/kal-fixtures.ts';
+import { createPhoto, publishProject } from '../support/projects.ts';
+import { startTestServer } from '../support/test-server.ts';
+import { connectSocket } from '../support/test-socket.ts';
+
+const TEXT = 'Buy followers here';
+
+const server = await startTestServer();
+const moderator = await server.createUser({ moderator: true });
+const reporters = await Promise.all([1, 2, 3].map(() => server.createUser()));
+
+async function createKalWithReporters() {
+  const kal = await createKal(server);
+  await Promise.all(
+    reporters.map(user => getBody(user.post(`${kal.path}/join`))),
+  );
+  return kal;
+}
+
+/** Each returns a target that contains `TEXT`, and the path of a list in which the reporters see it. */
+const TARGET_FACTORIES = {
+  async project() {
+    const { id } = await publishProject(await server.createUser(), {
+      title: TEXT,
+    });
+    return { id, listPath: '/projects' };
+  },
+  async comment() {
+    const author = await server.createUser();
+    const listPath = `/projects/${(await publishProject(author)).id}/comments`;
+    const { id } = await getBody(author.post(listPath, { body: TEXT }));
+    return { id, listPath };
+  },
+  async message() {
+    const kal = await createKalWithReporters();
+    const socket = await connectSocket(kal.member);
+    const { message } = await socket.sendMessage({ kalId: kal.id, body: TEXT });
+    socket.close();
+    return {
+      id: message.id,
+      listPath: `${kal.path}/messages`,
+      owner: kal.member,
+      kal,
+    };
+  },
+  async kal() {
+    const { id, host } = await createKal(server, { description: TEXT });
+    return {
+      id,
+      listPath: '/kals?scope=discover',
+      owner: host,
+      ownerListPath: '/kals?scope=mine',
+    };
+  },
+  async milestone() {
+    const kal = await createKalWithReporters();
+    const { id } = await kal.postMilestone(kal.member, 20, { note: TEXT });
+    return { id, listPath: `${kal.path}/milestones`, owner: kal.member };
+  },
+  async ad() {
+    const id = await server.app
+      .get(AdsService)
+      .addSponsorAd(
+        { sponsor: 'Yarn Deals', title: TEXT, linkUrl: 'https://example.com' },
+        await createPhoto(),
+      );
+    return { id, listPath: '/ads' };
+  },
+};
+
+const postReport = (user, targetType, { id }) =>
+  user.post('/reports', { targetType, targetId: id, reason: 'spam' });
+const postDecision = (report, action) =>
+  moderator.post(`/moderation/reports/${report.id}`, { action });
+
+async function createReportedTarget(type, reportCount) {
+  const target = await TARGET_FACTORIES[type]();
+  const [report] = await Promise.all(
+    reporters
+      .slice(0, reportCount)
+      .map(user => getBody(postReport(user, type, target))),
+  );
+  return { ...target, report };
+}
+
+async function findInList(user, listPath, id) {
+  return (await getBody(user.get(listPath))).items.find(item => item.id === id);
+}
+
+const isListed = async ({ id, listPath }) =>
+  (await findInList(reporters[0], listPath, id)) !== undefined;
+
+describe.each(Object.keys(TARGET_FACTORIES))('a reported %s', type => {
+  test('shows its text in the queue', async () => {
+    const { report } = await createReportedTarget(type, 1);
+    const group = await findInList(
+      moderator,
+      '/moderation/reports?limit=100',
+      report.id,
+    );
+    expect(group.content.text).toContain(TEXT);
+  });
+
+  test('is hidden by three reports until they are dismissed', async () => {
+    const target = await createReportedTarget(type, 3);
+    expect(await isListed(target)).toBe(false);
+    await getBody(postDecision(target.report, 'dismiss'));
+    expect(await isListed(target)).toBe(true);
+  });
+
+  test('is hidden by a moderator until that is undone', async () => {
+    const target = await createReportedTarget(type, 1);
+    const action = await getBody(postDecision(target.report, 'hide'));
+    expect(await isListed(target)).toBe(false);
+    await getBody(moderator.post(`/moderation/actions/${action.id}/undo`));
+    expect(await isListed(target)).toBe(true);
+  });
+});
+
+test.each(['message', 'kal', 'milestone'])(
+  'the owner of a hidden %s sees that it is under review',
+  async type => {
+    const {
+      id,
+      owner,
+      listPath,
+      ownerListPath = listPath,
+    } = await createReportedTarget(type, 3);
+    expect(await findInList(owner, ownerListPath, id)).toMatchObject({
+      hidden: true,
+    });
+  },
+);
+
+test.each(['message', 'milestone'])(
+  'a %s cannot be reported from outside its KAL',
+  async type => {
+    const response = await postReport(
+      await server.createUser(),
+      type,
+      await TARGET_FACTORIES[type](),
+    );
+    expect(response.status).toBe(404);
+  },
+);
+
+test('a member removed from a KAL can still report its messages', async () => {
+  const target = await TARGET_FACTORIES.message();
+  await getBody(
+    target.kal.host.delete(`${target.kal.path}/members/${reporters[0].id}`),
+  );
+  expect((await postReport(reporters[0], 'message', target)).status).toBe(201);
+});
+
+test('a direct message can be reported after its sender blocks the recipient', async () => {
+  const sender = await server.createUser();
+  const message = await sendDirectMessage(sender, reporters[0], TEXT);
+  await getBody(sender.put(`/blocks/${reporters[0].id}`));
+  expect((await postReport(reporters[0], 'message', message)).status).toBe(201);
+});
+
+test('an ad has no member to suspend', async () => {
+  const { report } = await createReportedTarget('ad', 1);
+  expect((await postDecision(report, 'suspend')).body.code).toBe(
+    'cannot_suspend',
+  );
+});
