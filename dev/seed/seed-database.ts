@@ -9,6 +9,7 @@ import { seedConversations } from './conversations.ts';
 import { seedKals } from './kals.ts';
 import { seedNotifications } from './notifications.ts';
 import { seedProjects } from './projects.ts';
+import { seedReports } from './reports.ts';
 import { SeedContext } from './seed-context.ts';
 import { seedStashes } from './stash.ts';
 import { seedUsers } from './users.ts';
@@ -21,6 +22,7 @@ const SEED_STEPS: ((context: SeedContext) => Promise<void>)[] = [
   seedStashes,
   seedConversations,
   seedKals,
+  seedReports,
   seedNotifications,
 ];
 

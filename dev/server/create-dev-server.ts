@@ -44,6 +44,7 @@ function createDevSettings(environment: DevEnvironment): Settings {
     signingSecret: 'development-signing-secret-not-for-release',
     publicUrl:
       environment.PUBLIC_URL ?? `http://${publicHost}:${environment.PORT}`,
+    contactEmail: 'hello@woolgather.example',
     trustedProxies: [],
     allowedOrigins: [PREVIEW_ORIGIN_PATTERN],
     guestRequestsPerMinute: null,

@@ -14,6 +14,7 @@ import { ModerationModule } from './moderation/moderation.module.ts';
 import { NotificationsModule } from './notifications/notifications.module.ts';
 import { PlatformAuthModule } from './platform-auth/platform-auth.module.ts';
 import { KalsModule } from './kals/kals.module.ts';
+import { LegalModule } from './legal/legal.module.ts';
 import { MediaModule } from './media/media.module.ts';
 import { ProfilesModule } from './profiles/profiles.module.ts';
 import { ProjectsModule } from './projects/projects.module.ts';
@@ -47,6 +48,7 @@ import { StashModule } from './stash/stash.module.ts';
     NotificationsModule,
     ProfilesModule,
     AccountModule,
+    LegalModule,
   ],
   controllers: [HealthController],
 })

@@ -1,4 +1,5 @@
 import { Command } from 'commander';
+import { createAccountsCommand } from './account/accounts.commands.ts';
 import { createAdsCommand } from './ads/ads.commands.ts';
 import type { RunWithApp } from './core/commands.ts';
 import { ApiError } from './core/errors.ts';
@@ -14,6 +15,7 @@ const runWithApp: RunWithApp = async work => {
 
 const program: Command = new Command('operator')
   .description('Administers Woolgather. Reads the same settings as the server.')
+  .addCommand(createAccountsCommand(runWithApp))
   .addCommand(createAdsCommand(runWithApp))
   .addCommand(createModeratorsCommand(runWithApp));
 

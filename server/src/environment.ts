@@ -9,6 +9,7 @@ import {
   type Schema,
 } from '@woolgather/domain/validation/schema';
 import Joi from 'joi';
+import parseAddresses from 'nodemailer/lib/addressparser';
 import type { Settings } from './core/settings.ts';
 
 export const environmentSchema = defineObject({
@@ -22,6 +23,7 @@ export const environmentSchema = defineObject({
     .replace(/\/+$/, ''),
   SMTP_URL: Joi.string().uri({ scheme: ['smtp', 'smtps'] }),
   MAIL_FROM: Joi.string(),
+  CONTACT_EMAIL: makeOptional(Joi.string().email({ tlds: false })),
   MEDIA_DIR: setDefault(Joi.string(), '.data/media'),
   APPLE_CLIENT_ID: makeOptional(Joi.string()),
   APPLE_TEAM_ID: makeOptional(Joi.string()),
@@ -67,6 +69,9 @@ export function toSettings(environment: Environment): Settings {
     databasePoolSize: environment.DATABASE_POOL_SIZE,
     signingSecret: environment.SIGNING_SECRET,
     publicUrl: environment.PUBLIC_URL,
+    contactEmail:
+      environment.CONTACT_EMAIL ??
+      parseAddresses(environment.MAIL_FROM, { flatten: true })[0].address,
     trustedProxies: environment.TRUSTED_PROXIES,
     allowedOrigins: [],
     guestRequestsPerMinute: environment.GUEST_REQUESTS_PER_MINUTE,

@@ -7,6 +7,8 @@ export abstract class Settings {
   abstract readonly signingSecret: string;
   /** The origin that phones reach this server at, without a trailing slash. */
   abstract readonly publicUrl: string;
+  /** Published in the app and on the legal pages. */
+  abstract readonly contactEmail: string;
   /** Addresses or CIDR ranges of the proxies whose X-Forwarded-For header is trusted. */
   abstract readonly trustedProxies: string[];
   /** Browser origins allowed by CORS. Phones need none. */

@@ -18,6 +18,7 @@ import { t } from '../../i18n';
 import { useDeleteProjectMutation } from '../../services/projectEndpoints';
 import { deleteDraft, startProjectEdit } from '../../store/draftThunks';
 import { useAppDispatch } from '../../store/hooks';
+import { useFeatureAction } from '../Moderation/useFeatureAction';
 
 /** Returns a function that opens the project's menu. Editing needs the loaded `project`. */
 export function useProjectMenu(
@@ -30,6 +31,7 @@ export function useProjectMenu(
   const showMenu = useActionMenu();
   const confirm = useConfirm();
   const { createSafetyActions } = useSafetyActions();
+  const featureAction = useFeatureAction(summary);
   const [deleteProject] = useDeleteProjectMutation();
 
   function handleEdit(loadedProject: Project): void {
@@ -89,6 +91,10 @@ export function useProjectMenu(
   return () =>
     showMenu({
       title: summary.title,
-      actions: [swapAction, ...(isOwner ? ownerActions : visitorActions)],
+      actions: [
+        swapAction,
+        featureAction,
+        ...(isOwner ? ownerActions : visitorActions),
+      ],
     });
 }
