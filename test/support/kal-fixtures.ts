@@ -2,21 +2,19 @@ import {
   addDaysToDay,
   getDayInTimeZone,
 } from '@woolgather/domain/kals/calendar';
+import type { Clock } from '../../server/src/core/clock.ts';
 import { getBody, type TestUser } from './api-client.ts';
 import type { TestServer } from './create-test-server.ts';
 
 export const DAY_SECONDS = 86_400;
 
 /** The UTC day that is `dayOffset` days from the server's clock. */
-export function getDay(server: Pick<TestServer, 'clock'>, dayOffset: number) {
+export function getDay(server: { clock: Clock }, dayOffset: number) {
   return addDaysToDay(getDayInTimeZone(server.clock.now(), 'UTC'), dayOffset);
 }
 
 /** The request for an active KAL. */
-export function buildKalRequest(
-  server: Pick<TestServer, 'clock'>,
-  overrides = {},
-) {
+export function buildKalRequest(server: { clock: Clock }, overrides = {}) {
   return {
     name: 'Winter yoke-along',
     description: 'A colorwork yoke, together',

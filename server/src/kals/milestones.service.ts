@@ -127,9 +127,11 @@ export class MilestonesService {
         assertHost(kal, viewer);
       }
       assertWritable(kal, viewer);
-      await transaction
+      const [{ photoKey }] = await transaction
         .delete(milestones)
-        .where(eq(milestones.id, milestoneId));
+        .where(eq(milestones.id, milestoneId))
+        .returning();
+      await this.uploads.releaseUploads(transaction, [photoKey]);
       await this.roster.refreshProgress(transaction, kalId, userId);
       await this.broadcaster.emitToThread(
         transaction,

@@ -4,7 +4,8 @@ import { UserBlockedEvent } from '../blocks/blocks.events.ts';
 import { Clock } from '../core/clock.ts';
 import type { Transaction } from '../core/database/database.ts';
 import { EventBus } from '../core/event-bus.ts';
-import { UserDeletedEvent } from '../users/users.events.ts';
+import { uploads } from '../media/uploads.table.ts';
+import { UserDeletedEvent, UserPurgingEvent } from '../users/users.events.ts';
 import { KalLifecycle } from './kal-lifecycle.ts';
 import { KalRoster } from './kal-roster.ts';
 import { lockKals, updateKal } from './kals.queries.ts';
@@ -26,9 +27,12 @@ export class KalUserListeners implements OnModuleInit {
     this.events.subscribe(UserBlockedEvent, (event, transaction) =>
       this.removeBlockedMembers(transaction, event),
     );
-    this.events.subscribe(UserDeletedEvent, ({ userId }, transaction) =>
-      this.removeUser(transaction, userId),
-    );
+    // The purge catches a join that was in flight during the deletion.
+    for (const eventClass of [UserDeletedEvent, UserPurgingEvent]) {
+      this.events.subscribe(eventClass, ({ userId }, transaction) =>
+        this.removeUser(transaction, userId),
+      );
+    }
   }
 
   /** Locks every KAL that either user hosts, so that a join cannot race the block. */
@@ -63,6 +67,14 @@ export class KalUserListeners implements OnModuleInit {
         await this.replaceHost(transaction, kal);
       }
     }
+    const uploadKeys = transaction
+      .select({ key: uploads.key })
+      .from(uploads)
+      .where(eq(uploads.ownerId, userId));
+    await transaction
+      .update(kals)
+      .set({ coverKey: null })
+      .where(inArray(kals.coverKey, uploadKeys));
   }
 
   private async replaceHost(
@@ -72,12 +84,10 @@ export class KalUserListeners implements OnModuleInit {
     if (!hasSeveralMembers(kal)) {
       return this.lifecycle.deleteKal(transaction, kal.id);
     }
-    // The announcement and the cover photo are the departing host's own content.
     await updateKal(transaction, kal.id, {
       hostId: null,
       announcement: null,
       announcedAt: null,
-      coverKey: null,
     });
     const successorId = await findEligibleHostId(
       transaction,

@@ -11,10 +11,10 @@ import {
   showUndoToast,
   Text,
 } from '../../components/ui';
-import { useStartDraft } from '../../hooks/useStartDraft';
 import { t } from '../../i18n';
 import { useSetFinishedProjectMutation } from '../../services/kalEndpoints';
 import { useKalPermissions, type JoinedKal } from './kalPermissions';
+import { usePublishFinishedProject } from './usePublishFinishedProject';
 
 function getGalleryMessage(kal: JoinedKal): string {
   if (!isGalleryOpen(kal)) {
@@ -31,7 +31,7 @@ function GalleryActions({
   kal,
   showsRemove,
 }: CompletionBannerProps): ReactElement | null {
-  const startDraft = useStartDraft();
+  const { isLoading, openPublish } = usePublishFinishedProject(kal);
   const [setFinishedProject] = useSetFinishedProjectMutation();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { finishedProjectId } = kal.membership;
@@ -41,14 +41,6 @@ function GalleryActions({
     setFinishedProject({ kalId: kal.id, projectId })
       .unwrap()
       .then(onSuccess, showErrorToast);
-  }
-
-  function handlePublish(): void {
-    startDraft({
-      kal: { id: kal.id, name: kal.name },
-      craft: kal.craft,
-      difficulty: kal.project?.difficulty ?? null,
-    });
   }
 
   function handleRemove(): void {
@@ -75,7 +67,8 @@ function GalleryActions({
         label={t('Publish project')}
         size="small"
         className="grow"
-        onPress={handlePublish}
+        loading={isLoading}
+        onPress={openPublish}
       />
       <Button
         label={t('Pick from portfolio')}

@@ -2,9 +2,11 @@ import {
   createMilestoneSchema,
   getLowerPercentMessage,
   MAX_MILESTONE_NOTE_LENGTH,
+  type CreateMilestoneRequest,
 } from '@woolgather/domain/kals/requests';
-import { useState, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
+import { shallowEqual } from 'react-redux';
 import { v4 as createUuid } from 'uuid';
 import { PhotoField } from '../../components/kals/PhotoField';
 import {
@@ -32,7 +34,7 @@ export function MilestoneSheet({
   onClose,
 }: MilestoneSheetProps): ReactElement {
   const { progress } = kal.membership;
-  const [id] = useState(() => createUuid());
+  const lastAttempt = useRef<CreateMilestoneRequest>(undefined);
   const form = useSchemaForm(createMilestoneSchema, {
     percent: progress,
     note: '',
@@ -49,9 +51,13 @@ export function MilestoneSheet({
       form.setError('percent', { message: getLowerPercentMessage(progress) });
       return;
     }
+    // Only an unchanged retry reuses its id, since the server would ignore the changes.
+    const retry = { ...values, id: lastAttempt.current?.id };
+    lastAttempt.current = shallowEqual(retry, lastAttempt.current)
+      ? retry
+      : { ...values, id: createUuid() };
     const milestone = await createMilestone({
-      ...values,
-      id,
+      ...lastAttempt.current,
       kalId: kal.id,
     }).unwrap();
     onPosted(milestone.percent);

@@ -43,6 +43,7 @@ export function PercentField({
   onChange,
 }: PercentFieldProps): ReactElement {
   const { colors } = useTheme();
+  const sliderValue = Math.min(value || 0, COMPLETE_PERCENT);
   return (
     <View className="gap-1">
       <NumberField
@@ -59,10 +60,13 @@ export function PercentField({
       />
       <Slider
         aria-label={t('Adjust progress')}
+        aria-valuemin={0}
+        aria-valuemax={COMPLETE_PERCENT}
+        aria-valuenow={sliderValue}
         maximumValue={COMPLETE_PERCENT}
         step={SLIDER_STEP}
         tapToSeek
-        value={Math.min(value || 0, COMPLETE_PERCENT)}
+        value={sliderValue}
         onValueChange={onChange}
         minimumTrackTintColor={colors.accent}
         maximumTrackTintColor={colors.edge}

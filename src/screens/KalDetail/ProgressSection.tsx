@@ -1,12 +1,10 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import type { KalDetail, Milestone } from '@woolgather/domain/kals/records';
-import { PushPinIcon } from 'phosphor-react-native/src/icons/PushPin';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import {
   Card,
   Chip,
-  Icon,
   OfflineBanner,
   PagedList,
   SectionLabel,
@@ -16,35 +14,14 @@ import {
 import { usePagedList } from '../../hooks/usePagedList';
 import { useViewer } from '../../hooks/useViewer';
 import { t } from '../../i18n';
-import { formatRelativeTime } from '../../i18n/dates';
 import { useListMilestonesInfiniteQuery } from '../../services/milestoneEndpoints';
+import { AnnouncementCard } from './AnnouncementCard';
 import { CompletionBanner } from './CompletionBanner';
 import { GroupProgressCard } from './GroupProgressCard';
 import { KalAbout } from './KalAbout';
 import { useKalPermissions, type JoinedKal } from './kalPermissions';
 import { MilestoneCard } from './MilestoneCard';
 import { NextStepRow } from './NextStepRow';
-
-function AnnouncementCard({
-  body,
-  pinnedAt,
-}: NonNullable<KalDetail['announcement']>): ReactElement {
-  return (
-    <Card className="flex-row gap-3 p-3">
-      <Icon icon={PushPinIcon} size={22} tone="accent" weight="fill" />
-      <View className="flex-1 gap-0.5">
-        <Text variant="label" selectable>
-          {body}
-        </Text>
-        <Text variant="micro" tone="soft">
-          {t('Pinned by the host · {{time}}', {
-            time: formatRelativeTime(pinnedAt),
-          })}
-        </Text>
-      </View>
-    </Card>
-  );
-}
 
 function EmptyTimeline({ kal }: { kal: KalDetail }): ReactElement {
   if (kal.status === 'upcoming') {

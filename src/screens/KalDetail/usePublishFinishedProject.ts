@@ -1,0 +1,58 @@
+import type { KalSummary } from '@woolgather/domain/kals/records';
+import type { Project } from '@woolgather/domain/projects/records';
+import { useStartDraft } from '../../hooks/useStartDraft';
+import { projectApi } from '../../services/projectEndpoints';
+import type { DraftChanges } from '../../store/draftsSlice';
+
+function copyProjectDetails(project: Project): DraftChanges {
+  const {
+    craft,
+    difficulty,
+    needleMm,
+    patternName,
+    patternDesigner,
+    patternUrl,
+  } = project;
+  const yarns = project.yarns.map(yarn => ({
+    ...yarn,
+    stashYarnId: undefined,
+  }));
+  return {
+    craft,
+    difficulty,
+    needleMm,
+    patternName,
+    patternDesigner,
+    patternUrl,
+    yarns,
+  };
+}
+
+interface FinishedProjectPublisher {
+  isLoading: boolean;
+  /** Opens Publish on a draft for the KAL's gallery, filled in from the target project if that can be loaded. */
+  openPublish: () => Promise<void>;
+}
+
+export function usePublishFinishedProject({
+  id,
+  name,
+  craft,
+  projectId,
+}: KalSummary): FinishedProjectPublisher {
+  const startDraft = useStartDraft();
+  const [getProject, { isFetching }] = projectApi.useLazyGetProjectQuery();
+
+  async function openPublish(): Promise<void> {
+    const project = projectId
+      ? (await getProject(projectId, true)).data
+      : undefined;
+    startDraft({
+      kal: { id, name },
+      craft,
+      ...(project && copyProjectDetails(project)),
+    });
+  }
+
+  return { isLoading: isFetching, openPublish };
+}

@@ -1,0 +1,265 @@
+import { getBody } from '../support/api-client.ts';
+import { createKal, DAY_SECONDS, listKalIds } from '../support/kal-fixtures.ts';
+import { publishProject } from '../support/projects.ts';
+import { buyProduct, sendStoreEvent } from '../support/store.ts';
+import { expect, test } from './support/fixtures.ts';
+import type { Phone } from './support/phone.ts';
+
+function getSegment(phone: Phone, name: string) {
+  return phone.page.getByRole('radio', { name });
+}
+
+async function postMilestone(phone: Phone, percent: number) {
+  await phone.getButton('Post a milestone').click();
+  await phone.getField('Progress').fill(String(percent));
+  await phone.getButton('Post milestone').click();
+}
+
+async function chooseHostTool(phone: Phone, name: string) {
+  await phone.getButton('Host tools').click();
+  await phone.getButton(name).click();
+}
+
+async function buyPremium(phone: Phone) {
+  await phone.getButton(/^Subscribe for/).click();
+  await phone.getButton('Approve').click();
+}
+
+test('acceptance check 7: a lower milestone is rejected, and 100 % shows the completion banner', async ({
+  server,
+  phone,
+}) => {
+  const kal = await createKal(server);
+  await kal.postMilestone(kal.member, 40);
+  await phone.launchApp(kal.member, `kals/${kal.id}`);
+
+  await postMilestone(phone, 30);
+  await expect(phone.getText(/You’re already at 40%/)).toBeVisible();
+  expect(await kal.listItems(kal.member, 'milestones')).toHaveLength(1);
+  await phone.expectAccessible();
+
+  await phone.getField('Progress').fill('100');
+  await phone.getButton('Post milestone').click();
+  await expect(
+    phone.getText('Congratulations, you finished!'),
+  ).toBeInViewport();
+  await expect(phone.getButton('Publish project')).toBeVisible();
+  await phone.expectAccessible();
+});
+
+test('acceptance check 8: a Premium KAL opens the Premium screen instead of joining', async ({
+  server,
+  phone,
+  page,
+}) => {
+  await createKal(server, { name: 'Lace circle', premiumOnly: true });
+  const user = await server.createUser();
+  await phone.launchApp(user, 'kals');
+  await phone.getButton('Find a KAL').click();
+  await expect(phone.getButton(/^Lace circle.*Premium/)).toBeVisible();
+  await phone.expectAccessible();
+
+  await phone.getButton(/^Lace circle/).click();
+  await expect(
+    page.getByRole('heading', { name: 'Woolgather Premium' }),
+  ).toBeVisible();
+  await expect(phone.getText('Lace circle is a Premium KAL.')).toBeVisible();
+  expect(await listKalIds(user, 'scope=mine')).toEqual([]);
+
+  await buyPremium(phone);
+  await phone.getButton('Join this KAL').click();
+  await expect(phone.getButton('Post a milestone')).toBeVisible();
+});
+
+test('a Premium KAL is read-only from a lapse until the member renews', async ({
+  server,
+  phone,
+}) => {
+  const kal = await createKal(server, { premiumOnly: true });
+  const user = await server.createUser();
+  const transactionId = await buyProduct(user, 'premium_monthly');
+  await getBody(user.post(`${kal.path}/join`));
+  await phone.launchApp(user, `kals/${kal.id}/chat`);
+  await expect(phone.getField('Message')).toBeVisible();
+
+  await sendStoreEvent(user, transactionId, 'expire');
+  await expect(phone.getText('Your Premium has ended')).toBeVisible();
+  await expect(phone.getField('Message')).toBeHidden();
+
+  await phone.getButton('Renew').click();
+  await buyPremium(phone);
+  await expect(phone.getField('Message')).toBeVisible();
+});
+
+test('two phones see each other’s chat, milestone, cheer and closing live', async ({
+  server,
+  addPhone,
+}) => {
+  const kal = await createKal(server);
+  const [hostPhone, memberPhone] = [await addPhone(), await addPhone()];
+  await hostPhone.launchApp(kal.host, `kals/${kal.id}`);
+  await memberPhone.launchApp(kal.member, `kals/${kal.id}`);
+
+  await postMilestone(memberPhone, 42);
+  await expect(
+    hostPhone.getText(`${kal.member.username} reached 42%`),
+  ).toBeVisible();
+  await expect(
+    hostPhone.page.getByRole('progressbar', { name: 'The group’s progress' }),
+  ).toHaveAttribute('aria-valuenow', '21');
+  await hostPhone.page.getByRole('checkbox', { name: 'Cheer' }).click();
+  for (const { page } of [memberPhone, hostPhone]) {
+    await expect(
+      page.getByRole('checkbox', { name: 'Cheer, 1 cheer' }),
+    ).toBeVisible();
+  }
+
+  await getSegment(memberPhone, 'Chat').click();
+  await memberPhone.getField('Message').fill('Is a steek scary?');
+  await memberPhone.getButton('Send').click();
+  await getSegment(hostPhone, 'Chat · 1').click();
+  await expect(hostPhone.getText('Is a steek scary?')).toBeVisible();
+
+  await chooseHostTool(hostPhone, 'Close KAL');
+  await hostPhone.getButton('Close for everyone').click();
+  await expect(memberPhone.getText('This KAL is closed')).toBeVisible();
+  await expect(memberPhone.getField('Message')).toBeHidden();
+});
+
+test('a host runs a mystery KAL', async ({ server, phone, page, addPhone }) => {
+  const [host, member] = [await server.createUser(), await server.createUser()];
+  await phone.launchApp(host, 'kals');
+  await phone.getButton('Start a KAL').click();
+  await phone.getField('Name').fill('Lantern mystery');
+  await page.getByRole('switch', { name: 'Mystery KAL' }).click();
+  await phone.expectAccessible();
+  await phone.getButton('Create KAL').click();
+
+  await chooseHostTool(phone, 'Clues');
+  for (const [index, notes] of ['Cast on three', 'Work the owls'].entries()) {
+    await phone.getButton('Add a clue').click();
+    await phone.getField('Notes').fill(notes);
+    await phone.getButton('Save').click();
+    await expect(phone.getButton(`Edit Clue ${index + 1}`)).toBeVisible();
+  }
+  await phone.expectAccessible();
+
+  const [kalId] = await listKalIds(host, 'scope=mine');
+  await getBody(
+    host.post(`/kals/${kalId}/milestones`, {
+      percent: 50,
+      note: 'It has ears',
+    }),
+  );
+  const memberPhone = await addPhone();
+  await memberPhone.launchApp(member, `kals/${kalId}`);
+  await memberPhone.getButton('Join this KAL').click();
+  await postMilestone(memberPhone, 25);
+  await expect(phone.getText('2 of 2 reached this')).toBeVisible();
+
+  await expect(memberPhone.getText('It has ears')).toBeHidden();
+  await memberPhone.getButton('Spoiler · tap to show').click();
+  await expect(memberPhone.getText('It has ears')).toBeVisible();
+
+  await memberPhone.getButton(/^Next: Clue 2.*you’re all caught up/).click();
+  await memberPhone.getButton(/^Clue 1/).click();
+  await expect(memberPhone.getText('Cast on three')).toBeVisible();
+  await expect(memberPhone.getText('Work the owls')).toBeHidden();
+  await server.advanceClock(7 * DAY_SECONDS);
+  await server.runSweeps();
+  await expect(memberPhone.getText('Work the owls')).toBeVisible();
+});
+
+test('a host pins an announcement, removes a member and hands over', async ({
+  server,
+  phone,
+}) => {
+  const kal = await createKal(server);
+  const successor = await kal.addMember();
+  await phone.launchApp(kal.host, `kals/${kal.id}`);
+
+  await chooseHostTool(phone, 'Pin an announcement');
+  await phone.getField('Announcement').fill('Sleeve week');
+  await phone.getButton('Pin and notify').click();
+  await expect(phone.getText(/^Pinned by the host/)).toBeVisible();
+
+  await chooseHostTool(phone, 'Manage makers');
+  await phone.getText(kal.member.username).click();
+  await phone.getButton('Remove from KAL').click();
+  await phone.getButton('Remove').click();
+  await expect(phone.getText('2 makers')).toBeVisible();
+  await phone.expectAccessible();
+
+  await phone.getText(successor.username).click();
+  await phone.getButton('Make host').click();
+  await phone.getButton('Hand over').click();
+  await expect(phone.getText('Sleeve week')).toBeVisible();
+  await expect(phone.getButton('Host tools')).toBeHidden();
+});
+
+test('a KAL started from a project keeps the picked day and time zone', async ({
+  server,
+  addPhone,
+}) => {
+  const host = await server.createUser();
+  const project = await publishProject(host);
+  const phone = await addPhone({ timezoneId: 'Pacific/Auckland' });
+  await phone.launchApp(host, `projects/${project.id}`);
+  await phone.getButton(/^Start a KAL/).click();
+  await phone.getField('Name').fill('Hat-along');
+  await phone.getButton(/^Ends/).click();
+  await phone.getButton('Next').click();
+  await phone.getButton('15').click();
+  await phone.getButton('Time zone: Auckland').click();
+  await phone.page.getByRole('searchbox').fill('norway');
+  await phone.getButton(/^Oslo/).click();
+  await phone.getButton('Create KAL').click();
+  await expect(phone.getButton('Host tools')).toBeVisible();
+
+  await phone.getButton('Back').click();
+  await expect(phone.getButton(/^Hat-along/)).toBeVisible();
+  expect((await getBody(host.get('/kals?scope=mine'))).items).toMatchObject([
+    {
+      projectId: project.id,
+      timeZone: 'Europe/Oslo',
+      endDate: expect.stringMatching(/-15$/),
+    },
+  ]);
+});
+
+test('a finisher publishes into the Finished gallery', async ({
+  server,
+  phone,
+}) => {
+  const project = await publishProject(await server.createUser());
+  const kal = await createKal(server, { projectId: project.id });
+  await kal.postMilestone(kal.member, 100);
+  await phone.launchApp(kal.member, `kals/${kal.id}/finished`);
+
+  await phone.getButton('Publish project').click();
+  await phone.getButton(/^Add photos/).click();
+  await phone.pickPhotos(phone.getButton(/library/));
+  await phone.getField('Title').fill('My first hat');
+  await phone.getButton('Publish').click();
+  await phone.getButton('Back').click();
+  await expect(phone.getButton(/^My first hat by/)).toBeVisible();
+  await phone.expectAccessible();
+});
+
+test('a shared link opens the KAL after signing in, and its steps then open offline', async ({
+  server,
+  phone,
+}) => {
+  const kal = await createKal(server);
+  const step = await kal.addStep(2);
+  await phone.launchApp(undefined, `kals/${kal.id}`);
+  await phone.getField('Username').fill(kal.member.username);
+  await phone.getField('Password').fill(kal.member.password);
+  await phone.getButton('Sign in').click();
+  await expect(phone.getButton('Post a milestone')).toBeVisible();
+
+  await phone.goOffline();
+  await phone.restartApp();
+  await phone.openLink(`kals/${kal.id}/schedule`);
+  await expect(phone.getText(step.notes)).toBeVisible();
+});
