@@ -18,7 +18,7 @@ import { SHAWLS } from './content/shawls.ts';
 import { SWEATERS } from './content/sweaters.ts';
 import { COLORWAYS, YARN_LINES, type Colorway } from './content/yarns.ts';
 import { getNoise } from './pictures/noise.ts';
-import { CROCHET_TEXTURES } from './pictures/textures.ts';
+import { CROCHET_TEXTURES } from './pictures/crochet-textures.ts';
 import type { SeedContext } from './seed-context.ts';
 import { TEST_USERNAMES } from './test-logins.ts';
 
@@ -67,7 +67,7 @@ function buildRequest(
   return Joi.attempt(
     {
       title: sample.title,
-      craft: CROCHET_TEXTURES.includes(texture) ? 'crochet' : 'knit',
+      craft: texture in CROCHET_TEXTURES ? 'crochet' : 'knit',
       difficulty: sample.difficulty,
       needleMm: sample.needleMm,
       patternNotes: sample.notes.join('\n\n'),

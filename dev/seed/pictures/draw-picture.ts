@@ -1,5 +1,6 @@
 import sharp from 'sharp';
-import type { Fabric, GarmentName } from './garments.ts';
+import type { GarmentName } from './garments.ts';
+import type { Fabric } from './pieces.ts';
 import {
   createSvg,
   getLayout,
@@ -9,7 +10,8 @@ import {
 } from './layouts.ts';
 import { MOTIFS, type Motif, type MotifName } from './motifs.ts';
 import { getGrain } from './noise.ts';
-import { CROCHET_TEXTURES, type TextureName } from './textures.ts';
+import { CROCHET_TEXTURES } from './crochet-textures.ts';
+import type { TextureName } from './textures.ts';
 import { getBlurredTile, getTile, NEUTRAL_SHADE, type Tile } from './tiles.ts';
 
 const BACKDROPS = {
@@ -42,9 +44,8 @@ async function getMaterial(
   picture: Picture,
   fabric: Fabric,
 ): Promise<Material> {
-  const plainTexture = CROCHET_TEXTURES.includes(picture.texture)
-    ? 'singleCrochet'
-    : 'stockinette';
+  const plainTexture =
+    picture.texture in CROCHET_TEXTURES ? 'singleCrochet' : 'stockinette';
   const materials: Record<Fabric, [TextureName, Motif]> = {
     pattern: [picture.texture, MOTIFS[picture.motif]],
     plain: [plainTexture, MOTIFS.solid],

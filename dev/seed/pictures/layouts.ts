@@ -1,12 +1,11 @@
 import sharp, { type Sharp } from 'sharp';
+import { GARMENTS, type GarmentName } from './garments.ts';
 import {
   CANVAS_SIZE,
-  GARMENTS,
   type Garment,
-  type GarmentName,
   type Piece,
   type Placement,
-} from './garments.ts';
+} from './pieces.ts';
 import { memoize } from './memoize.ts';
 import { getGrain } from './noise.ts';
 import { TEXELS_PER_STITCH } from './tiles.ts';

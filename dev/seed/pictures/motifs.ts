@@ -1,5 +1,5 @@
 import { getNoise, wrapValue } from './noise.ts';
-import { GRANNY_ROUND_COUNT } from './textures.ts';
+import { GRANNY_ROUND_COUNT } from './crochet-textures.ts';
 
 /** Gives the index of the color for a chart cell. Index 0 is the main color. */
 export type Motif = (column: number, row: number, colorCount: number) => number;

@@ -38,15 +38,18 @@ export function getAverageDeltaE(
   missingCount: number = 0,
 ): number | null {
   const { requiredSupply } = inventory;
-  let coveredCount = 0;
+  let uncoveredCount = 0;
   let total = 0;
   let replacementCost = requiredSupply ? Infinity : 0;
   for (const need of needs) {
     const deltaE = getNearestDeltaE(inventory, need);
     if (deltaE === Infinity) {
+      uncoveredCount += 1;
+      if (uncoveredCount > missingCount) {
+        return null;
+      }
       continue;
     }
-    coveredCount += 1;
     total += deltaE;
     if (requiredSupply) {
       replacementCost = Math.min(
@@ -55,9 +58,10 @@ export function getAverageDeltaE(
       );
     }
   }
+  const coveredCount = needs.length - uncoveredCount;
   const isMatch =
     coveredCount > 0 &&
-    coveredCount === needs.length - missingCount &&
+    uncoveredCount === missingCount &&
     replacementCost < Infinity;
   return isMatch
     ? discardFloatError((total + replacementCost) / coveredCount)

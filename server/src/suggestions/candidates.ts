@@ -13,15 +13,12 @@ import {
   isAfterPosition,
   type FeedPosition,
 } from '../feed/feed-order.ts';
-import { matchesFilters } from '../feed/filter-conditions.ts';
 import { findMatchingProjects } from '../feed/filtered-feed.ts';
 import { isProjectVisible } from '../projects/projects.queries.ts';
 import { projects } from '../projects/projects.table.ts';
 import { users } from '../users/users.table.ts';
 import { projectNeeds } from './project-needs.table.ts';
-import type { Search } from './search.ts';
-
-const BATCH_SIZE = 2000;
+import { MAX_BATCH_SIZE, type Search } from './search.ts';
 
 /** A project that may match. The rules in `domain` decide whether it does. */
 export interface Candidate {
@@ -29,6 +26,8 @@ export interface Candidate {
   publishedMs: number;
   needs: Need[];
 }
+
+export type FeedCandidate = Candidate & FeedPosition;
 
 type PackedYarn = [weight: YarnWeight, colorHex: string, yardsNeeded: number];
 
@@ -61,7 +60,7 @@ export async function readCandidates(
   let hasMore = true;
   while (hasMore) {
     const { rows } = await transaction.execute<Record<string, string>>(
-      sql.raw(`fetch ${BATCH_SIZE} from candidates`),
+      sql.raw(`fetch ${MAX_BATCH_SIZE} from candidates`),
     );
     await handleBatch(
       rows.map(row => ({
@@ -70,7 +69,7 @@ export async function readCandidates(
         needs: unpackNeeds(row.packed_yarns),
       })),
     );
-    hasMore = rows.length === BATCH_SIZE;
+    hasMore = rows.length === MAX_BATCH_SIZE;
   }
   await transaction.execute(sql`close candidates`);
 }
@@ -91,7 +90,7 @@ export async function listFeedCandidates(
   { transaction, viewerId, query }: Search,
   after: FeedPosition,
   rowCount: number,
-): Promise<(Candidate & FeedPosition)[]> {
+): Promise<FeedCandidate[]> {
   const order = FEED_ORDERS.curated;
   const fetchRows = (condition: SQL | undefined, limit: number) =>
     transaction
@@ -122,44 +121,4 @@ export async function listFeedCandidates(
     publishedMs: createdAt.getTime(),
     needs: unpackNeeds(packedYarns),
   }));
-}
-
-/** Keeps the matches that the viewer may see and that pass the filters, and adds their scores in the curated feed. */
-export async function filterEligibleMatches<Item extends { id: string }>(
-  { transaction, viewerId, query }: Search,
-  matches: Item[],
-): Promise<(Item & FeedPosition)[]> {
-  if (matches.length === 0) {
-    return [];
-  }
-  const rows = await transaction
-    .select({ id: projects.id, score: projects.curatedScore })
-    .from(projects)
-    .innerJoin(users, eq(users.id, projects.ownerId))
-    .where(
-      and(
-        sql`${projects.id} = any(${sql.param(matches.map(match => match.id))})`,
-        isProjectVisible(viewerId),
-        matchesFilters(query),
-      ),
-    );
-  const scoresById = new Map(rows.map(row => [row.id, row.score]));
-  return matches.flatMap(match => {
-    const score = scoresById.get(match.id);
-    return score === undefined ? [] : [{ ...match, score }];
-  });
-}
-
-export function removeRepeats<Item extends { id: string }>(
-  items: Item[],
-): Item[] {
-  return [...new Map(items.map(item => [item.id, item])).values()];
-}
-
-/** Orders as PostgreSQL's `order by id desc`. */
-export function compareIds(
-  first: { id: string },
-  second: { id: string },
-): number {
-  return Number(first.id < second.id) - Number(first.id > second.id);
 }

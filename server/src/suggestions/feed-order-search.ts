@@ -1,21 +1,22 @@
+import { MAX_CURATED_BONUS_MS } from '@woolgather/domain/projects/curated-score';
 import { matchProject, type Match } from '@woolgather/domain/suggestions/rules';
 import type { SQL } from 'drizzle-orm';
 import { buildPage } from '../core/database/pagination.ts';
 import { decodeFeedCursor, type FeedPosition } from '../feed/feed-order.ts';
 import {
-  compareIds,
-  filterEligibleMatches,
   hasAtMostRows,
   listFeedCandidates,
   readCandidates,
-  removeRepeats,
-  type Candidate,
+  type FeedCandidate,
 } from './candidates.ts';
 import { selectCoveredNeeds, selectFittingNeeds } from './need-queries.ts';
-import type { MatchPage, Search } from './search.ts';
-
-const BATCH_GROWTH_FACTOR = 4;
-const MAX_BATCH_SIZE = 2000;
+import { compareIds, Ranking } from './ranking.ts';
+import {
+  BATCH_GROWTH_FACTOR,
+  MAX_BATCH_SIZE,
+  type MatchPage,
+  type Search,
+} from './search.ts';
 
 /** The index takes over once it has at most this many candidates for each project read in feed order. */
 const SHORTLIST_FACTOR = 2;
@@ -26,34 +27,39 @@ function comparePositions(first: FeedPosition, second: FeedPosition): number {
   return second.score - first.score || compareIds(first, second);
 }
 
-function matchCandidates<Item extends Candidate>(
+function matchCandidates(
   { query, inventory }: Search,
-  candidates: Item[],
-): (Item & Match)[] {
-  return candidates.flatMap(candidate => {
-    const match = matchProject(query.mode, inventory, candidate.needs);
-    return match ? [{ ...candidate, ...match }] : [];
+  candidates: FeedCandidate[],
+): FeedMatch[] {
+  return candidates.flatMap(({ id, score, needs }) => {
+    const match = matchProject(query.mode, inventory, needs);
+    return match ? [{ id, score, averageDeltaE: match.averageDeltaE }] : [];
   });
 }
 
+/** The index holds no scores, since likes change them. A score lies between the publishing time and that plus the largest bonus. */
 async function findInShortlist(
   search: Search,
   shortlist: SQL,
   after: FeedPosition,
-  rowCount: number,
 ): Promise<FeedMatch[]> {
-  let best: FeedMatch[] = [];
-  await readCandidates(search.transaction, shortlist, async candidates => {
-    const eligible = await filterEligibleMatches(
-      search,
-      matchCandidates(search, candidates),
-    );
-    best = removeRepeats([...best, ...eligible])
-      .filter(match => comparePositions(after, match) < 0)
-      .sort(comparePositions)
-      .slice(0, rowCount);
+  const ranking = new Ranking<FeedMatch>(
+    search,
+    comparePositions,
+    match => comparePositions(after, match) < 0,
+  );
+  await readCandidates(search.transaction, shortlist, candidates => {
+    const withHighestScores = candidates
+      .filter(({ publishedMs }) => publishedMs <= after.score)
+      .map(({ id, publishedMs, needs }) => ({
+        id,
+        publishedMs,
+        needs,
+        score: publishedMs + MAX_CURATED_BONUS_MS,
+      }));
+    return ranking.addMatches(matchCandidates(search, withHighestScores));
   });
-  return best;
+  return ranking.matches;
 }
 
 /**
@@ -61,11 +67,11 @@ async function findInShortlist(
  * the length index has few candidates, and the search switches to testing all of those.
  */
 export async function findPageInFeedOrder(search: Search): Promise<MatchPage> {
-  const { transaction, inventory, query } = search;
+  const { transaction, query } = search;
   const shortlist =
     query.mode === 'one_short'
-      ? selectCoveredNeeds(inventory)
-      : selectFittingNeeds(inventory);
+      ? selectCoveredNeeds(search)
+      : selectFittingNeeds(search);
   const rowCount = query.limit + 1;
   const matches: FeedMatch[] = [];
   let position = decodeFeedCursor(query.cursor);
@@ -81,9 +87,7 @@ export async function findPageInFeedOrder(search: Search): Promise<MatchPage> {
         readCount * SHORTLIST_FACTOR,
       ))
     ) {
-      matches.push(
-        ...(await findInShortlist(search, shortlist, position, rowCount)),
-      );
+      matches.push(...(await findInShortlist(search, shortlist, position)));
       break;
     }
     batchSize = Math.min(batchSize * BATCH_GROWTH_FACTOR, MAX_BATCH_SIZE);

@@ -11,7 +11,7 @@ import { packYarns } from './candidates.ts';
 import { projectNeeds, type NewProjectNeed } from './project-needs.table.ts';
 
 export function buildNeedRows(
-  project: Pick<ProjectRow, 'id' | 'createdAt'>,
+  project: Pick<ProjectRow, 'id' | 'createdAt' | 'craft' | 'difficulty'>,
   yarns: NeededYarn[],
 ): NewProjectNeed[] {
   const packedYarns = packYarns(yarns);
@@ -21,6 +21,8 @@ export function buildNeedRows(
   return needs.map(({ weight, centiyards, lab }, lengthRank) => ({
     projectId: project.id,
     publishedMs: project.createdAt.getTime(),
+    craft: project.craft,
+    difficulty: project.difficulty,
     lengthRank,
     needCount: needs.length,
     weight,

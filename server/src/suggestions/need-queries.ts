@@ -5,9 +5,10 @@ import {
   type Inventory,
 } from '@woolgather/domain/suggestions/supplies';
 import type { YarnWeight } from '@woolgather/domain/yarn/weights';
-import { sql, type SQL } from 'drizzle-orm';
+import { and, sql, type SQL } from 'drizzle-orm';
 import type { Candidate } from './candidates.ts';
 import { CELL_SIZE, projectNeeds } from './project-needs.table.ts';
+import type { Search } from './search.ts';
 
 // These queries only narrow: each returns a superset of the needs that it describes.
 // `offset 0` keeps a lateral subquery as one index lookup for each outer row.
@@ -48,7 +49,14 @@ function unnestAnchors(anchors: Anchor[]): SQL {
   ) as anchor(weight, centiyards, l, a, b)`;
 }
 
-const FITS_ANCHOR = sql`need.weight = anchor.weight and need.centiyards <= anchor.centiyards`;
+/** The anchor fits the need, and the project passes the filters that the index holds. */
+function fitsAnchor({ craft, difficulty }: Search['query']): SQL | undefined {
+  return and(
+    sql`need.weight = anchor.weight and need.centiyards <= anchor.centiyards`,
+    craft && sql`craft in ${craft}`,
+    difficulty && sql`difficulty in ${difficulty}`,
+  );
+}
 
 const ANCHOR_DELTA_E = sql`sqrt((lab_l - anchor.l) ^ 2 + (lab_a - anchor.a) ^ 2 + (lab_b - anchor.b) ^ 2)`;
 
@@ -86,7 +94,7 @@ function getRankCount(inventory: Inventory, needCount: number): number {
 
 /** The newest `rowCount` needs, published before `after`, that have exactly an anchor's color. */
 export function selectExactNeeds(
-  inventory: Inventory,
+  { inventory, query }: Search,
   anchors: Anchor[],
   after: Pick<Candidate, 'id' | 'publishedMs'> | undefined,
   rowCount: number,
@@ -96,7 +104,7 @@ export function selectExactNeeds(
     select needs.* from ${unnestAnchors(anchors)}
     cross join lateral (
       select * from ${projectNeeds} as need
-      where ${FITS_ANCHOR}
+      where ${fitsAnchor(query)}
         and cell_a = floor(anchor.a / ${CELL_SIZE})::integer and cell_b = floor(anchor.b / ${CELL_SIZE})::integer
         and lab_l = anchor.l and lab_a = anchor.a and lab_b = anchor.b
         and length_rank < ${getRankCount(inventory, 1)}
@@ -113,7 +121,7 @@ export function selectExactNeeds(
  * times its number of needs of that one supply, since the others may all be exact.
  */
 export function selectNeedsInRing(
-  inventory: Inventory,
+  { inventory, query }: Search,
   anchors: Anchor[],
   innerRadius: number | undefined,
   outerRadius: number,
@@ -132,7 +140,7 @@ export function selectNeedsInRing(
     cross join ${generateCells(sql`anchor.b`, cubeRadius)} as searched_b
     cross join lateral (
       select * from ${projectNeeds} as need
-      where ${FITS_ANCHOR} and cell_a = searched_a and cell_b = searched_b
+      where ${fitsAnchor(query)} and cell_a = searched_a and cell_b = searched_b
         and ${isInColorCube(cubeRadius)}
         and ${isWithinStashLength(inventory)}
         and ${isWithin(outerRadius)}
@@ -142,7 +150,7 @@ export function selectNeedsInRing(
 }
 
 /** Finds every project whose needs all fit the stash by weight and length. */
-export function selectFittingNeeds(inventory: Inventory): SQL {
+export function selectFittingNeeds({ inventory, query }: Search): SQL {
   const { requiredSupply, suppliesByWeight } = inventory;
   const supplies = requiredSupply
     ? [requiredSupply]
@@ -154,19 +162,19 @@ export function selectFittingNeeds(inventory: Inventory): SQL {
     ) as anchor(weight, centiyards)
     cross join generate_series(0, ${getRankCount(inventory, 1) - 1}) as searched_rank
     cross join lateral (
-      select * from ${projectNeeds} as need where length_rank = searched_rank and ${FITS_ANCHOR} offset 0
+      select * from ${projectNeeds} as need where length_rank = searched_rank and ${fitsAnchor(query)} offset 0
     ) as needs`;
 }
 
 /** Finds every project with two or more needs of which the stash covers all but one. */
-export function selectCoveredNeeds(inventory: Inventory): SQL {
+export function selectCoveredNeeds({ inventory, query }: Search): SQL {
   const radius = SIMILAR_DELTA_E + ROUNDING_MARGIN;
   return sql`
     select needs.* from ${unnestAnchors(listAnchors(inventory))}
     cross join generate_series(0, ${getRankCount(inventory, 2) - 1}) as searched_rank
     cross join lateral (
       select * from ${projectNeeds} as need
-      where length_rank = searched_rank and ${FITS_ANCHOR} and need_count > 1
+      where length_rank = searched_rank and ${fitsAnchor(query)} and need_count > 1
         and ${isInColorCube(radius)} and ${ANCHOR_DELTA_E} <= ${radius}
       offset 0
     ) as needs`;

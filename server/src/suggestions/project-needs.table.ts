@@ -10,7 +10,11 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { projects } from '../projects/projects.table.ts';
+import {
+  projectCraft,
+  projectDifficulty,
+  projects,
+} from '../projects/projects.table.ts';
 import { yarnWeight } from '../stash/stash.table.ts';
 
 /** The width of a color cell on the a* and b* axes. */
@@ -25,6 +29,8 @@ export const projectNeeds = pgTable(
       .references(() => projects.id, { onDelete: 'cascade' }),
     /** The project's `createdAt`, in milliseconds since the epoch. */
     publishedMs: bigint({ mode: 'number' }).notNull(),
+    craft: projectCraft().notNull(),
+    difficulty: projectDifficulty().notNull(),
     /** 0 for the project's longest yarn. */
     lengthRank: smallint().notNull(),
     needCount: smallint().notNull(),
@@ -59,6 +65,8 @@ export const projectNeeds = pgTable(
       table.longestCentiyards,
       table.lengthRank,
       table.needCount,
+      table.craft,
+      table.difficulty,
       table.packedYarns,
     ),
     index('project_needs_length_index').on(
@@ -69,6 +77,8 @@ export const projectNeeds = pgTable(
       table.labA,
       table.labB,
       table.needCount,
+      table.craft,
+      table.difficulty,
     ),
   ],
 );

@@ -11,13 +11,11 @@ import type { SQL } from 'drizzle-orm';
 import { buildPage, decodeCursor } from '../core/database/pagination.ts';
 import { decodeFeedCursor } from '../feed/feed-order.ts';
 import {
-  compareIds,
-  filterEligibleMatches,
   hasAtMostRows,
   listFeedCandidates,
   readCandidates,
-  removeRepeats,
   type Candidate,
+  type FeedCandidate,
 } from './candidates.ts';
 import {
   listAnchors,
@@ -27,10 +25,18 @@ import {
   type Anchor,
 } from './need-queries.ts';
 import { CELL_SIZE } from './project-needs.table.ts';
-import type { MatchPage, Search } from './search.ts';
+import { compareIds, Ranking } from './ranking.ts';
+import { BATCH_GROWTH_FACTOR, type MatchPage, type Search } from './search.ts';
 
-const FIRST_RADIUS_STEP = 0.25;
-const BATCH_GROWTH_FACTOR = 4;
+/** About the distance between neighboring hex colors. */
+const MIN_RADIUS = 0.4;
+
+// The number of projects grows with the cube of the radius, so it doubles only while almost none is in reach.
+const SPARSE_RADIUS_FACTOR = 2;
+const RADIUS_FACTOR = 1.25;
+
+/** Up to this cost, widening further is cheaper than looking for a shortlist. */
+const MIN_SHORTLIST_COST = 200;
 
 const readyMatchSchema = defineObject({
   averageDeltaE: numberSchema.min(0),
@@ -60,28 +66,30 @@ function compareMatches(first: ReadyMatch, second: ReadyMatch): number {
 export class ReadySearch {
   private readonly anchors: Anchor[];
   private readonly after: ReadyMatch | undefined;
-  /** One more than a page, which shows whether another page follows. */
-  private readonly rowCount: number;
-  /** The best `rowCount` eligible matches read so far, in order. */
-  private best: ReadyMatch[] = [];
+  private readonly ranking: Ranking<ReadyMatch>;
+  private filteredFeed: FeedCandidate[] = [];
   private candidateCount = 0;
   private lookupCount = 0;
 
   constructor(private readonly search: Search) {
-    const { cursor, limit } = search.query;
+    const { cursor } = search.query;
     this.anchors = listAnchors(search.inventory);
     this.after = cursor ? decodeCursor(cursor, readyMatchSchema) : undefined;
-    this.rowCount = limit + 1;
+    this.ranking = new Ranking(search, compareMatches, match =>
+      this.isAfterCursor(match),
+    );
   }
 
   async findPage(): Promise<MatchPage> {
-    const startRadius = this.after?.averageDeltaE ?? 0;
-    const isFinished = startRadius === 0 && (await this.readExactColors());
+    const cursorAverage = this.after?.averageDeltaE ?? 0;
+    const isFinished = cursorAverage === 0 && (await this.readExactColors());
     if (!isFinished) {
-      await this.widenRadius(startRadius);
+      await this.widenRadius(
+        Math.max(cursorAverage * RADIUS_FACTOR, MIN_RADIUS),
+      );
     }
     return buildPage(
-      this.best,
+      this.ranking.matches,
       this.search.query.limit,
       ({ averageDeltaE, publishedMs, id }) => ({
         averageDeltaE,
@@ -91,106 +99,95 @@ export class ReadySearch {
     );
   }
 
+  private async widenRadius(firstRadius: number): Promise<void> {
+    let innerRadius: number | undefined;
+    let radius = firstRadius;
+    while (innerRadius !== SIMILAR_DELTA_E) {
+      radius = Math.min(radius, this.getWorstAverage(), SIMILAR_DELTA_E);
+      this.lookupCount +=
+        this.anchors.length * Math.round((1 + (2 * radius) / CELL_SIZE) ** 2);
+      if (await this.readShortlist()) {
+        return;
+      }
+      await this.readNeeds(
+        selectNeedsInRing(this.search, this.anchors, innerRadius, radius),
+      );
+      if (this.getWorstAverage() <= radius) {
+        return;
+      }
+      innerRadius = radius;
+      radius *=
+        this.candidateCount < this.search.query.limit
+          ? SPARSE_RADIUS_FACTOR
+          : RADIUS_FACTOR;
+    }
+  }
+
   /**
    * Thousands of projects can tie at ΔE 0, because members pick the same preset swatches. Reading them newest first,
    * which is their order in the results, lets the search stop at a full page. Returns whether the page is final.
    */
   private async readExactColors(): Promise<boolean> {
-    const { transaction, inventory } = this.search;
     let position: Pick<Candidate, 'id' | 'publishedMs'> | undefined =
       this.after;
-    for (
-      let batchSize = 2 * this.rowCount;
-      ;
-      batchSize *= BATCH_GROWTH_FACTOR
-    ) {
-      const expectedCount = this.candidateCount + batchSize;
+    let batchSize = this.search.query.limit;
+    do {
+      batchSize *= BATCH_GROWTH_FACTOR;
+      const countAfterFullBatch = this.candidateCount + batchSize;
       await readCandidates(
-        transaction,
-        selectExactNeeds(inventory, this.anchors, position, batchSize),
+        this.search.transaction,
+        selectExactNeeds(this.search, this.anchors, position, batchSize),
         candidates => {
           position = candidates.at(-1) ?? position;
           return this.addCandidates(candidates);
         },
       );
-      if (await this.finishPage(0)) {
+      if (this.getWorstAverage() === 0) {
         return true;
       }
-      if (this.candidateCount < expectedCount) {
+      if (this.candidateCount < countAfterFullBatch) {
         return false;
       }
-    }
-  }
-
-  private async widenRadius(startRadius: number): Promise<void> {
-    let innerRadius: number | undefined;
-    for (
-      let step = FIRST_RADIUS_STEP;
-      innerRadius !== SIMILAR_DELTA_E;
-      step *= 2
-    ) {
-      const radius = Math.min(
-        startRadius + step,
-        this.getWorstMatch()?.averageDeltaE ?? Infinity,
-        SIMILAR_DELTA_E,
-      );
-      await this.readNeeds(
-        selectNeedsInRing(
-          this.search.inventory,
-          this.anchors,
-          innerRadius,
-          radius,
-        ),
-      );
-      this.lookupCount +=
-        this.anchors.length * Math.round((1 + (2 * radius) / CELL_SIZE) ** 2);
-      if (await this.finishPage(radius)) {
-        return;
-      }
-      innerRadius = radius;
-    }
-  }
-
-  /** Returns whether the page is final, given that no unread project averages less than `radius`. */
-  private async finishPage(radius: number): Promise<boolean> {
-    const worstMatch = this.getWorstMatch();
-    return (
-      (worstMatch !== undefined && worstMatch.averageDeltaE <= radius) ||
-      this.readShortlist()
-    );
+    } while (!(await this.readShortlist()));
+    return true;
   }
 
   /**
    * A stash of scraps, or a narrow filter, rejects nearly every project of a similar color, so the radius would grow
-   * very wide. Once scoring every project that passes costs no more than the search has so far, this does that instead.
-   * Returns whether it did.
+   * very wide. Once scoring every project that passes costs no more than the search itself, this does that instead.
+   * Returns whether it did, which makes the page final.
    */
   private async readShortlist(): Promise<boolean> {
-    const { transaction, inventory, query } = this.search;
-    const fittingNeeds = selectFittingNeeds(inventory);
-    if (
-      await hasAtMostRows(
-        transaction,
-        fittingNeeds,
-        this.candidateCount + this.lookupCount,
-      )
-    ) {
+    const cost = this.candidateCount + this.lookupCount;
+    if (cost < MIN_SHORTLIST_COST) {
+      return false;
+    }
+    const fittingNeeds = selectFittingNeeds(this.search);
+    if (await hasAtMostRows(this.search.transaction, fittingNeeds, cost)) {
       await this.readNeeds(fittingNeeds);
       return true;
     }
-    if (!hasAdvancedFilters(query) || this.getWorstMatch()) {
+    return hasAdvancedFilters(this.search.query) && this.readFilteredFeed();
+  }
+
+  /** Advances through the filtered feed at a fraction of the search's pace, and scores all of it on reaching its end. */
+  private async readFilteredFeed(): Promise<boolean> {
+    const rowCount =
+      Math.floor(this.candidateCount / BATCH_GROWTH_FACTOR) -
+      this.filteredFeed.length;
+    if (rowCount <= this.search.query.limit) {
       return false;
     }
-    const maxCount = this.candidateCount;
-    const filtered = await listFeedCandidates(
+    const candidates = await listFeedCandidates(
       this.search,
-      decodeFeedCursor(undefined),
-      maxCount + 1,
+      this.filteredFeed.at(-1) ?? decodeFeedCursor(undefined),
+      rowCount,
     );
-    if (filtered.length > maxCount) {
+    this.filteredFeed = this.filteredFeed.concat(candidates);
+    if (candidates.length === rowCount) {
       return false;
     }
-    await this.addCandidates(filtered);
+    await this.addCandidates(this.filteredFeed);
     return true;
   }
 
@@ -200,46 +197,22 @@ export class ReadySearch {
     );
   }
 
-  /** Scores `candidates`, and asks the database about only as many of the best as it takes to fill the page. */
-  private async addCandidates(candidates: Candidate[]): Promise<void> {
+  private addCandidates(candidates: Candidate[]): Promise<void> {
     this.candidateCount += candidates.length;
-    let contenders = removeRepeats(candidates)
-      .flatMap(({ id, publishedMs, needs }) => {
-        const averageDeltaE = getAverageDeltaE(this.search.inventory, needs);
-        return averageDeltaE === null
-          ? []
-          : [{ id, publishedMs, averageDeltaE }];
-      })
-      .filter(match => this.improvesPage(match))
-      .sort(compareMatches);
-    for (
-      let batchSize = this.rowCount;
-      contenders.length > 0;
-      batchSize *= BATCH_GROWTH_FACTOR
-    ) {
-      const eligible = await filterEligibleMatches(
-        this.search,
-        contenders.slice(0, batchSize),
-      );
-      this.best = removeRepeats([...this.best, ...eligible])
-        .sort(compareMatches)
-        .slice(0, this.rowCount);
-      contenders = contenders
-        .slice(batchSize)
-        .filter(match => this.improvesPage(match));
-    }
-  }
-
-  private improvesPage(match: ReadyMatch): boolean {
-    const worstMatch = this.getWorstMatch();
-    return (
-      (!this.after || compareMatches(this.after, match) < 0) &&
-      (!worstMatch || compareMatches(match, worstMatch) < 0)
+    const matches = candidates.flatMap(({ id, publishedMs, needs }) => {
+      const averageDeltaE = getAverageDeltaE(this.search.inventory, needs);
+      return averageDeltaE === null ? [] : [{ id, publishedMs, averageDeltaE }];
+    });
+    return this.ranking.addMatches(
+      matches.filter(match => this.isAfterCursor(match)),
     );
   }
 
-  /** Undefined until `best` is full. */
-  private getWorstMatch(): ReadyMatch | undefined {
-    return this.best.at(this.rowCount - 1);
+  private isAfterCursor(match: ReadyMatch): boolean {
+    return !this.after || compareMatches(this.after, match) < 0;
+  }
+
+  private getWorstAverage(): number {
+    return this.ranking.getWorstMatch()?.averageDeltaE ?? Infinity;
   }
 }

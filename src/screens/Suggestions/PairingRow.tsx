@@ -85,7 +85,7 @@ function PairStatus({
 function PairDescription({ projectYarn, stashYarn }: PairProps): ReactElement {
   const formatLength = useFormatLength();
   const needed = formatLength(projectYarn.yardsNeeded);
-  const facts = stashYarn
+  const lines = stashYarn
     ? [
         t('Uses {{needed}} of your {{total}}', {
           needed,
@@ -94,13 +94,15 @@ function PairDescription({ projectYarn, stashYarn }: PairProps): ReactElement {
         getColorCaveat(stashYarn),
       ]
     : [
-        needed,
-        t(YARN_WEIGHT_LABELS[projectYarn.weight].name),
-        projectYarn.name,
+        joinFacts([
+          needed,
+          t(YARN_WEIGHT_LABELS[projectYarn.weight].name),
+          projectYarn.name,
+        ]),
       ];
   return (
     <Text variant="caption" tone="soft">
-      {joinFacts(facts)}
+      {lines.filter(Boolean).join('\n')}
     </Text>
   );
 }
