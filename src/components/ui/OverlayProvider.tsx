@@ -8,7 +8,11 @@ import {
   type ReactNode,
 } from 'react';
 import { View } from 'react-native';
-import { OverlayHostContext, type OverlayHost } from './overlayContexts';
+import {
+  OverlayHostContext,
+  TopSheetIdContext,
+  type OverlayHost,
+} from './overlayContexts';
 import { ToastHost } from './ToastHost';
 
 interface Dialog {
@@ -22,15 +26,15 @@ export function OverlayProvider({
 }: {
   children: ReactNode;
 }): ReactElement {
-  const [openSheetCount, setOpenSheetCount] = useState(0);
+  const [openSheetIds, setOpenSheetIds] = useState<string[]>([]);
   const [dialog, setDialog] = useState<Dialog | null>(null);
   const nextDialogId = useRef(0);
 
   const host = useMemo<OverlayHost>(
     () => ({
-      registerSheet() {
-        setOpenSheetCount(count => count + 1);
-        return () => setOpenSheetCount(count => count - 1);
+      registerSheet(sheetId) {
+        setOpenSheetIds(ids => [...ids, sheetId]);
+        return () => setOpenSheetIds(ids => ids.filter(id => id !== sheetId));
       },
       showDialog(render) {
         const id = nextDialogId.current++;
@@ -44,16 +48,18 @@ export function OverlayProvider({
 
   return (
     <OverlayHostContext value={host}>
-      <BottomSheetModalProvider>
-        <View
-          aria-hidden={openSheetCount > 0}
-          collapsable={false}
-          className="flex-1"
-        >
-          {children}
-        </View>
-        {dialog && <Fragment key={dialog.id}>{dialog.element}</Fragment>}
-      </BottomSheetModalProvider>
+      <TopSheetIdContext value={openSheetIds.at(-1)}>
+        <BottomSheetModalProvider>
+          <View
+            aria-hidden={openSheetIds.length > 0}
+            collapsable={false}
+            className="flex-1"
+          >
+            {children}
+          </View>
+          {dialog && <Fragment key={dialog.id}>{dialog.element}</Fragment>}
+        </BottomSheetModalProvider>
+      </TopSheetIdContext>
       <ToastHost />
     </OverlayHostContext>
   );

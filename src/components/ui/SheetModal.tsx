@@ -2,13 +2,13 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
-  type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import {
   useCallback,
   useContext,
   useEffect,
+  useId,
   useLayoutEffect,
   useMemo,
   useRef,
@@ -16,24 +16,15 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import {
-  BackHandler,
-  Keyboard,
-  Pressable,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
-import Animated, {
-  interpolate,
-  useAnimatedStyle,
-} from 'react-native-reanimated';
+import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
 import { SPRINGS } from '../../animations/springs';
 import { useResponsive } from '../../hooks/useResponsive';
 import { t } from '../../i18n';
 import { IconButton } from './IconButton';
-import { IsInSheetContext, OverlayHostContext } from './overlayContexts';
+import { OverlayHostContext } from './overlayContexts';
+import { SheetBackdrop, SheetBackground, SheetDialog } from './SheetLayers';
 import { Text } from './Text';
 
 const TOP_MARGIN = 24;
@@ -52,33 +43,6 @@ export interface SheetModalProps {
   children?: ReactNode;
 }
 
-function SheetBackdrop({
-  animatedIndex,
-  onPress,
-}: BottomSheetBackdropProps & { onPress: () => void }): ReactElement {
-  const fadeStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(animatedIndex.get(), [-1, 0], [0, 1], 'clamp'),
-  }));
-  return (
-    <Animated.View aria-hidden style={[StyleSheet.absoluteFill, fadeStyle]}>
-      <Pressable
-        tabIndex={-1}
-        className="flex-1 bg-black/50"
-        onPress={onPress}
-      />
-    </Animated.View>
-  );
-}
-
-function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
-  return (
-    <View
-      style={style}
-      className="rounded-t-sheet border border-b-0 border-line bg-page"
-    />
-  );
-}
-
 /** A sheet that is open while it is mounted. After unmounting, the library slides its last content out. */
 export function SheetModal({
   title,
@@ -89,6 +53,7 @@ export function SheetModal({
   children,
 }: SheetModalProps): ReactElement {
   const { registerSheet } = useContext(OverlayHostContext);
+  const sheetId = useId();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const { windowWidth, columnWidth } = useResponsive();
@@ -109,12 +74,14 @@ export function SheetModal({
 
   useLayoutEffect(() => {
     const modal = modalRef.current;
+    // Either would cover the sheet's footer.
     Keyboard.dismiss();
+    Toast.hide();
     modal?.present();
     return () => modal?.dismiss();
   }, []);
 
-  useEffect(registerSheet, [registerSheet]);
+  useEffect(() => registerSheet(sheetId), [registerSheet, sheetId]);
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener(
@@ -167,63 +134,59 @@ export function SheetModal({
       style={{ marginHorizontal: (windowWidth - columnWidth) / 2 }}
       onDismiss={requestClose}
     >
-      <IsInSheetContext value>
+      <SheetDialog
+        sheetId={sheetId}
+        aria-label={title}
+        onAccessibilityEscape={requestClose}
+      >
         <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          onAccessibilityEscape={requestClose}
-          className="flex-1"
+          className="flex-row items-center gap-2 pb-1 pl-4 pr-1.5 pt-3"
+          onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}
         >
-          <View
-            className="flex-row items-center gap-2 pb-1 pl-4 pr-1.5 pt-3"
-            onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}
+          <Text
+            role="heading"
+            variant="heading"
+            numberOfLines={3}
+            className="flex-1"
           >
-            <Text
-              role="heading"
-              variant="heading"
-              numberOfLines={3}
-              className="flex-1"
-            >
-              {title}
-            </Text>
-            <IconButton
-              icon={XIcon}
-              label={t('Close')}
-              size={20}
-              tone="soft"
-              onPress={requestClose}
-            />
-          </View>
-          {fullHeight ? (
-            <View className="flex-1">{children}</View>
-          ) : (
-            <BottomSheetScrollView
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-            >
-              <View
-                className="gap-5 px-4 pb-4 pt-1"
-                onLayout={event =>
-                  setContentHeight(event.nativeEvent.layout.height)
-                }
-              >
-                {children}
-              </View>
-            </BottomSheetScrollView>
-          )}
-          <View
-            style={{ paddingBottom: insets.bottom }}
-            onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
-          >
-            {footer ? (
-              <View className="gap-2 border-t border-line px-4 py-3">
-                {footer}
-              </View>
-            ) : null}
-          </View>
+            {title}
+          </Text>
+          <IconButton
+            icon={XIcon}
+            label={t('Close')}
+            size={20}
+            tone="soft"
+            onPress={requestClose}
+          />
         </View>
-      </IsInSheetContext>
+        {fullHeight ? (
+          <View className="flex-1">{children}</View>
+        ) : (
+          <BottomSheetScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+          >
+            <View
+              className="gap-5 px-4 pb-4 pt-1"
+              onLayout={event =>
+                setContentHeight(event.nativeEvent.layout.height)
+              }
+            >
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        )}
+        <View
+          style={{ paddingBottom: insets.bottom }}
+          onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+        >
+          {footer ? (
+            <View className="gap-2 border-t border-line px-4 py-3">
+              {footer}
+            </View>
+          ) : null}
+        </View>
+      </SheetDialog>
     </BottomSheetModal>
   );
 }

@@ -2,6 +2,7 @@ import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, {
   type ToastConfig,
@@ -14,6 +15,7 @@ import { Touchable } from './Touchable';
 
 /** Clears the tab bar and a screen's footer. */
 const BOTTOM_OFFSET = 84;
+const SLIDE_DURATION_MS = 180;
 
 const TONE_ICONS = {
   neutral: null,
@@ -76,11 +78,16 @@ const TOAST_CONFIG: ToastConfig = { message: renderToast };
 
 export function ToastHost(): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   return (
     <Toast
       config={TOAST_CONFIG}
       type="message"
       position="bottom"
+      animationConfig={{
+        type: 'timing',
+        duration: isMotionReduced ? 0 : SLIDE_DURATION_MS,
+      }}
       bottomOffset={bottom + BOTTOM_OFFSET}
       keyboardOffset={BOTTOM_OFFSET}
     />

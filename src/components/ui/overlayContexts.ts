@@ -2,7 +2,7 @@ import { createContext, type ReactElement } from 'react';
 
 export interface OverlayHost {
   /** Counts a sheet as open until the returned function is called. */
-  registerSheet: () => () => void;
+  registerSheet: (sheetId: string) => () => void;
   /** Mounts the sheet that `render` returns until that sheet calls `close`. */
   showDialog: (render: (close: () => void) => ReactElement) => void;
 }
@@ -17,3 +17,6 @@ export const OverlayHostContext = createContext<OverlayHost>({
 });
 
 export const IsInSheetContext = createContext(false);
+
+/** The sheet that was opened last and is still open. */
+export const TopSheetIdContext = createContext<string | undefined>(undefined);

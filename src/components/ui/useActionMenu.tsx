@@ -1,5 +1,5 @@
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
-import { useCallback, useContext, useRef, type ReactElement } from 'react';
+import { useCallback, useContext, type ReactElement } from 'react';
 import { ListGroup } from './Card';
 import { Icon, type IconComponent } from './Icon';
 import { ListRow } from './ListRow';
@@ -27,15 +27,9 @@ function ActionMenu({
   actions,
   onClose,
 }: MenuOptions & { onClose: () => void }): ReactElement {
-  // The rows stay pressable while the sheet slides out.
-  const hasChosen = useRef(false);
-
   function handlePress(action: MenuAction): void {
-    if (!hasChosen.current) {
-      hasChosen.current = true;
-      onClose();
-      action.onPress();
-    }
+    onClose();
+    action.onPress();
   }
 
   return (

@@ -14,6 +14,7 @@ import type { FileStore } from '../../device/files';
 import { t } from '../../i18n';
 import { selectUploadStatus, type DraftPhoto } from '../../store/draftsSlice';
 import { useAppSelector } from '../../store/hooks';
+import { LONG_PRESS_DELAY_MS } from './DraggableTile';
 
 export function getDraftPhotoUri(
   files: FileStore,
@@ -35,7 +36,7 @@ export function DraftPhotoTile({
   isCover,
   onPress,
 }: DraftPhotoTileProps): ReactElement {
-  const { files } = useDevice();
+  const { files, haptics } = useDevice();
   const status = useAppSelector(state => selectUploadStatus(state, photo.id));
 
   return (
@@ -44,6 +45,8 @@ export function DraftPhotoTile({
         status?.failure ? t('{{label}}, not uploaded', { label }) : label
       }
       onPress={onPress}
+      delayLongPress={LONG_PRESS_DELAY_MS}
+      onLongPress={() => haptics.trigger('selection')}
       className="grow"
     >
       <Photo uri={getDraftPhotoUri(files, photo)} className="grow rounded-md">

@@ -27,17 +27,18 @@ import { startDraftUploads } from '../../store/draftUploads';
 import { useAppDispatch, useAppSelector, useAppStore } from '../../store/hooks';
 import { SCREEN_PADDING } from '../../theme/tokens';
 import { DraftPhotoTile } from './DraftPhotoTile';
+import { DraggableTile } from './DraggableTile';
 import { useDraftItems } from './useDraftItems';
 
 const TILE_GAP = 8;
 
-function useTileSize(): number {
+function useTileGrid(): { columnCount: number; tileSize: number } {
   const { columnWidth, isWide } = useResponsive();
   const columnCount = isWide ? 5 : 3;
-  return (
-    Math.floor((columnWidth - 2 * SCREEN_PADDING + TILE_GAP) / columnCount) -
-    TILE_GAP
+  const cellSize = Math.floor(
+    (columnWidth - 2 * SCREEN_PADDING + TILE_GAP) / columnCount,
   );
+  return { columnCount, tileSize: cellSize - TILE_GAP };
 }
 
 export function PhotosField({
@@ -53,8 +54,7 @@ export function PhotosField({
   const pickPhotos = usePhotoPicker();
   const showMenu = useActionMenu();
   const { moveItem, removeItem } = useDraftItems(draftId, 'photos');
-  const tileSize = useTileSize();
-  const tileStyle = { width: tileSize, minHeight: tileSize };
+  const { columnCount, tileSize } = useTileGrid();
   const failure = useAppSelector(state =>
     photos
       .map(({ id }) => selectUploadStatus(state, id)?.failure)
@@ -79,6 +79,20 @@ export function PhotosField({
           ),
         ),
     });
+  }
+
+  function handleDrop(
+    index: number,
+    translationX: number,
+    translationY: number,
+  ): void {
+    const cellSize = tileSize + TILE_GAP;
+    const indexChange =
+      Math.round(translationX / cellSize) +
+      Math.round(translationY / cellSize) * columnCount;
+    if (indexChange !== 0) {
+      moveItem(index, Math.max(0, index + indexChange));
+    }
   }
 
   function openPhotoMenu(index: number): void {
@@ -126,26 +140,32 @@ export function PhotosField({
       }
       hint={
         photos.length > 1
-          ? t('Tap a photo to move it or make it the cover.')
+          ? t('Hold and drag to reorder. Tap a photo for more.')
           : undefined
       }
     >
       <View className="flex-row flex-wrap" style={{ gap: TILE_GAP }}>
         {photos.map((photo, index) => (
-          <View key={photo.id} style={tileStyle}>
+          <DraggableTile
+            key={photo.id}
+            size={tileSize}
+            onDrop={(translationX, translationY) =>
+              handleDrop(index, translationX, translationY)
+            }
+          >
             <DraftPhotoTile
               photo={photo}
               label={formatPhotoLabel(index, photos.length)}
               isCover={index === 0}
               onPress={() => openPhotoMenu(index)}
             />
-          </View>
+          </DraggableTile>
         ))}
         {photos.length < MAX_PROJECT_PHOTOS && (
           <Touchable
             aria-label={t('Add photos')}
             onPress={handleAdd}
-            style={tileStyle}
+            style={{ width: tileSize, minHeight: tileSize }}
             className={`items-center justify-center gap-1 rounded-md border border-dashed p-2 ${isMissing ? 'border-danger' : 'border-edge'} ${photos.length === 0 ? 'grow' : ''}`}
           >
             <Icon icon={CameraPlusIcon} size={26} tone="soft" />

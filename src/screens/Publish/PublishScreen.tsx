@@ -1,6 +1,6 @@
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import { useRef, type ReactElement } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { KalDraftBanner } from '../../components/kals/KalDraftBanner';
 import {
@@ -121,7 +121,7 @@ function DraftEditor({ draft }: { draft: Draft }): ReactElement {
         message={t('Keep writing. Your photos upload when you’re back online.')}
       />
       {draft.kal && <KalDraftBanner name={draft.kal.name} />}
-      <View className={`gap-5 ${isSubmitting ? 'pointer-events-none' : ''}`}>
+      <View className="gap-5" style={isSubmitting && styles.locked}>
         <PhotosField draft={draft} showsError={isSubmitted} />
         <DetailFields form={form} />
         <YarnsField draft={draft} showsError={isSubmitted} />
@@ -150,3 +150,5 @@ export function PublishScreen({ route }: ScreenProps<'Publish'>): ReactElement {
     <Screen header={<Header variant="close" />} />
   );
 }
+
+const styles = StyleSheet.create({ locked: { pointerEvents: 'none' } });
