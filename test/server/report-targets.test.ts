@@ -169,3 +169,15 @@ test('an ad has no member to suspend', async () => {
     'cannot_suspend',
   );
 });
+
+test('a hidden KAL can be restored after its host has deleted their account', async () => {
+  const kal = await createKal(server);
+  const report = await getBody(postReport(reporters[0], 'kal', kal));
+  const action = await getBody(postDecision(report, 'hide'));
+  await getBody(kal.host.delete('/me', { password: kal.host.password }));
+  await server.runJobs();
+
+  await getBody(moderator.post(`/moderation/actions/${action.id}/undo`));
+
+  expect((await reporters[0].get(kal.path)).status).toBe(200);
+});

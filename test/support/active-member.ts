@@ -24,7 +24,10 @@ export async function createActiveMember(server) {
   const mediaUrls: string[] = [];
 
   const member = await server.createUser({ moderator: true });
-  const otherKal = await createKal(server, { description: otherText });
+  const otherKal = await createKal(server, {
+    description: otherText,
+    mystery: true,
+  });
   const other = otherKal.host;
   const otherProject = await publishProject(other, { title: otherText });
 
@@ -124,7 +127,12 @@ export async function createActiveMember(server) {
   await getBody(member.post(`/moderation/actions/${action.id}/undo`));
 
   await server.runJobs();
-  await getBody(member.patch('/notifications/settings', { likes: false }));
+  await getBody(
+    member.patch('/notifications/settings', {
+      category: 'likes',
+      enabled: false,
+    }),
+  );
 
   return {
     member,

@@ -100,6 +100,32 @@ export class CasesService {
     }
   }
 
+  /**
+   * Deletes the cases against a user who is being purged. A KAL outlives its host, so its case stays, without an owner:
+   * otherwise a hidden KAL could never be restored.
+   */
+  async releaseUserCases(
+    transaction: Transaction,
+    userId: string,
+  ): Promise<void> {
+    const isOwnedByUser = eq(moderationCases.ownerId, userId);
+    const kalCases = await transaction
+      .select()
+      .from(moderationCases)
+      .where(and(isOwnedByUser, eq(moderationCases.targetType, 'kal')));
+    for (const kalCase of kalCases) {
+      const content = await findTargetContent(transaction, kalCase);
+      if (content) {
+        await transaction
+          .update(moderationCases)
+          .set({ ownerId: null, reportedText: content.text })
+          .where(eq(moderationCases.id, kalCase.id));
+      }
+    }
+    // Not left to the cascade, which fails on an action that refers to the user twice.
+    await transaction.delete(moderationCases).where(isOwnedByUser);
+  }
+
   private async shouldHideTarget(
     transaction: Transaction,
     { id, targetType }: CaseRow,

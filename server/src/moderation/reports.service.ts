@@ -85,13 +85,14 @@ export class ReportsService implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    // The report stays in the queue, without its author's words.
-    this.events.subscribe(UserPurgingEvent, ({ userId }, transaction) =>
-      transaction
+    this.events.subscribe(UserPurgingEvent, async ({ userId }, transaction) => {
+      await this.cases.releaseUserCases(transaction, userId);
+      // The user's own reports stay in the queue, without their words.
+      await transaction
         .update(reports)
         .set({ note: '' })
-        .where(eq(reports.reporterId, userId)),
-    );
+        .where(eq(reports.reporterId, userId));
+    });
   }
 
   /** Reporting a target again while the viewer's report is open returns that report. */

@@ -51,7 +51,7 @@ export function DecisionButtons({
       />
       {canHide && (
         <Button
-          label={t('Hide')}
+          label={group.hidden ? t('Keep hidden') : t('Hide')}
           onPress={() => sendDecision('hide')}
           {...buttonProps}
         />
