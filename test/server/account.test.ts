@@ -211,9 +211,10 @@ describe('after the purge', () => {
   });
 
   test('no row of any table holds a trace of the member', async () => {
+    // local_store stands in for the App Store, whose records are its own.
     const tables = await selectRows(`
       select format('%I.%I', schemaname, tablename) as name
-      from pg_tables where schemaname not in ('pg_catalog', 'information_schema')`);
+      from pg_tables where schemaname not in ('pg_catalog', 'information_schema', 'local_store')`);
     for (const { name } of tables) {
       const rows = await selectRows(
         `select * from ${name} record where record::text ~* $1`,
