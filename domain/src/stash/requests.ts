@@ -26,10 +26,11 @@ export const MAX_STASH_NOTES_LENGTH = 2000;
 
 const SKEINS_MESSAGE = `Enter more than 0 and at most ${MAX_SKEINS} skeins`;
 
-const skeinsSchema = Joi.number().greater(0).max(MAX_SKEINS).messages({
-  'number.greater': SKEINS_MESSAGE,
-  'number.max': SKEINS_MESSAGE,
-});
+const skeinsSchema = Joi.number()
+  .greater(0)
+  .message(SKEINS_MESSAGE)
+  .max(MAX_SKEINS)
+  .message(SKEINS_MESSAGE);
 
 const gramsSchema = Joi.number().min(0.1).max(100_000);
 

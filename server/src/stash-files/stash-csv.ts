@@ -1,8 +1,11 @@
+import { setImmediate } from 'node:timers/promises';
 import type { StashYarn } from '@woolgather/domain/stash/records';
 import { isAmbiguousLength } from '@woolgather/domain/validation/numbers';
 import { YARN_WEIGHT_LABELS } from '@woolgather/domain/yarn/weights';
 import Papa from 'papaparse';
 import { serializeFiber } from './parsing/fiber-text.ts';
+
+const BATCH_SIZE = 200;
 
 /** Excel reads a CSV file as UTF-8 only if it starts with this. */
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -41,13 +44,27 @@ const COLUMNS: Record<string, (yarn: StashYarn) => string | null> = {
   'Added (UTC)': yarn => yarn.createdAt,
 };
 
-export function formatStashCsv(yarns: StashYarn[]): string {
-  const getters = Object.values(COLUMNS);
-  const rows = yarns.map(yarn => getters.map(getValue => getValue(yarn)));
-  const csv = Papa.unparse([Object.keys(COLUMNS), ...rows], {
+function formatRows(rows: (string | null)[][]): string {
+  const csv = Papa.unparse(rows, {
     escapeFormulae: FORMULA_PATTERN,
     // A spreadsheet may split on semicolons and tabs too.
     quotes: (text: string) => /[;\t]/.test(text),
   });
-  return `${BYTE_ORDER_MARK}${csv}\r\n`;
+  return `${csv}\r\n`;
+}
+
+/** Yields to the event loop between batches, so that a large export does not stall other requests. */
+export async function* generateStashCsv(
+  yarns: StashYarn[],
+): AsyncGenerator<string> {
+  const getters = Object.values(COLUMNS);
+  yield BYTE_ORDER_MARK + formatRows([Object.keys(COLUMNS)]);
+  for (let start = 0; start < yarns.length; start += BATCH_SIZE) {
+    await setImmediate();
+    yield formatRows(
+      yarns
+        .slice(start, start + BATCH_SIZE)
+        .map(yarn => getters.map(getValue => getValue(yarn))),
+    );
+  }
 }

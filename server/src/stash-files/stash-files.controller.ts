@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import {
   Body,
   Controller,
@@ -32,7 +33,7 @@ import { AcceptsFile, readUploadedFile } from '../core/http/multipart.ts';
 import { StashService } from '../stash/stash.service.ts';
 import { validateImportedYarns } from './import-validation.ts';
 import { PreviewService } from './preview.service.ts';
-import { formatStashCsv } from './stash-csv.ts';
+import { generateStashCsv } from './stash-csv.ts';
 
 @Controller('stash')
 export class StashFilesController {
@@ -73,8 +74,8 @@ export class StashFilesController {
   @ApiProduces('text/csv')
   @Returns(stringSchema)
   async exportStash(@CurrentViewer() viewer: Viewer): Promise<StreamableFile> {
-    const csv = formatStashCsv(await this.stash.listAllYarns(viewer));
-    return new StreamableFile(Buffer.from(csv), {
+    const yarns = await this.stash.listAllYarns(viewer);
+    return new StreamableFile(Readable.from(generateStashCsv(yarns)), {
       type: 'text/csv; charset=utf-8',
       disposition: 'attachment; filename="woolgather-stash.csv"',
     });

@@ -5,6 +5,7 @@ import {
   formatFiber,
   type FiberContent,
 } from '@woolgather/domain/yarn/fiber';
+import { LRUCache } from 'lru-cache';
 
 // "Merino wool" is merino and "bamboo viscose" is bamboo, so each match is removed before the next pattern runs.
 const FIBER_PATTERNS = Object.entries({
@@ -83,11 +84,7 @@ function parseFreeParts(text: string): FiberPart[] {
     : [];
 }
 
-/** Returns null unless `text` gives parts that total 100. */
-export function parseFiber(text: string): FiberContent | null {
-  if (text.length > MAX_FIBER_TEXT_LENGTH) {
-    return null;
-  }
+function parseUncachedFiber(text: string): FiberContent | null {
   const verbatimParts = parseVerbatimParts(text);
   const parts =
     verbatimParts.length > 0
@@ -100,6 +97,19 @@ export function parseFiber(text: string): FiberContent | null {
   return percents.size > 0
     ? (validateInput(fiberSchema, Object.fromEntries(percents)).value ?? null)
     : null;
+}
+
+// A stash repeats a few blends many times.
+const parsedFibers = new LRUCache<string, { fiber: FiberContent | null }>({
+  max: 500,
+  memoMethod: text => ({ fiber: parseUncachedFiber(text) }),
+});
+
+/** Returns null unless `text` gives parts that total 100. */
+export function parseFiber(text: string): FiberContent | null {
+  return text.length > MAX_FIBER_TEXT_LENGTH
+    ? null
+    : parsedFibers.memo(text).fiber;
 }
 
 /** The inverse of `parseFiber`. Quotes the names if any would be read as another, as lambswool is read as wool. */
