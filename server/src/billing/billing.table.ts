@@ -59,7 +59,7 @@ export const subscriptions = pgTable(
     renewalPlanId: text().$type<PlanId>(),
     state: subscriptionState().notNull(),
     expiresAt: defineTimestamp().notNull(),
-    /** When to ask the store about a renewal whose notification has not arrived. */
+    /** When to ask the store again, in case its notification does not arrive. */
     recheckAt: defineTimestamp(),
     signedAt: defineTimestamp().notNull(),
   },

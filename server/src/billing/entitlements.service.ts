@@ -5,7 +5,6 @@ import {
   PACK_TOKEN_COUNTS,
 } from '@woolgather/domain/billing/products';
 import { addMinutes } from 'date-fns/addMinutes';
-import { max } from 'date-fns/max';
 import { eq, lte } from 'drizzle-orm';
 import { Clock } from '../core/clock.ts';
 import type { Transaction } from '../core/database/database.ts';
@@ -20,9 +19,22 @@ import type {
   StoreTransaction,
 } from './purchase-verifier.ts';
 
-const MIN_RECHECK_INTERVAL_MINUTES = 15;
+const RECHECK_INTERVAL_MINUTES = 15;
 
 type TokenCounts = Pick<PurchaseRow, 'tokensGranted' | 'tokensRevoked'>;
+
+/** A subscription is checked when it expires, and repeatedly while the store has yet to decide on its renewal. */
+function getRecheckTime(
+  subscription: StoreSubscription,
+  now: Date,
+): Date | null {
+  if (subscription.expiresAt > now) {
+    return subscription.expiresAt;
+  }
+  return isRenewing(subscription)
+    ? addMinutes(now, RECHECK_INTERVAL_MINUTES)
+    : null;
+}
 
 /** Brings a user's tokens and `premiumUntil` in line with what the store says. Applying one answer twice changes nothing. */
 @Injectable()
@@ -66,13 +78,7 @@ export class EntitlementsService {
     subscription: StoreSubscription,
     { id: transactionId, signedAt }: StoreTransaction,
   ): Promise<void> {
-    const earliestRecheck = addMinutes(
-      this.clock.now(),
-      MIN_RECHECK_INTERVAL_MINUTES,
-    );
-    const recheckAt = isRenewing(subscription)
-      ? max([subscription.expiresAt, earliestRecheck])
-      : null;
+    const recheckAt = getRecheckTime(subscription, this.clock.now());
     const values = {
       ...subscription,
       userId,

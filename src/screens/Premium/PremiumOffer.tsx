@@ -1,11 +1,13 @@
 import { PLAN_IDS, type PlanId } from '@woolgather/domain/billing/products';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { StoreStatus } from '../../components/premium/StoreStatus';
 import { usePurchase } from '../../components/premium/usePurchase';
 import { useStoreProducts } from '../../components/premium/useStoreProducts';
 import { Banner, Button, Text } from '../../components/ui';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { PremiumPrompt } from '../../hooks/usePremiumAction';
+import { useResponsive } from '../../hooks/useResponsive';
 import { useViewer } from '../../hooks/useViewer';
 import { t } from '../../i18n';
 import { formatLongDate } from '../../i18n/dates';
@@ -39,6 +41,7 @@ export function PremiumOffer({
 }): ReactElement {
   const { premiumUntil } = useViewer();
   const isOnline = useIsOnline();
+  const { hasLargeText } = useResponsive();
   const { data: membership } = useGetMembershipQuery();
   const store = useStoreProducts(PLAN_IDS);
   const { buyProduct, activeProductId, notice } = usePurchase();
@@ -49,23 +52,29 @@ export function PremiumOffer({
     plans.find(plan => plan.id === selectedId) ?? plans.at(0);
   const benefits = listBenefits(prompt?.benefit);
 
-  const footer = (
-    <>
-      {notice && <Banner {...notice} />}
+  const terms = (
+    <View className="gap-2">
       {selectedPlan && (
-        <>
-          <Button
-            label={getSubscribeLabel(selectedPlan)}
-            loading={activeProductId !== undefined}
-            disabled={!isOnline}
-            onPress={() => buyProduct(selectedPlan.id)}
-          />
-          <Text variant="caption" tone="soft" className="text-center">
-            {t('Renews until you cancel in your store account.')}
-          </Text>
-        </>
+        <Text variant="caption" tone="soft" className="text-center">
+          {t('Renews until you cancel in your store account.')}
+        </Text>
       )}
       <StoreLinks />
+    </View>
+  );
+  // With large text, pinned terms would cover most of the screen.
+  const areTermsPinned = selectedPlan !== undefined && !hasLargeText;
+
+  const footer = selectedPlan && (
+    <>
+      {notice && <Banner {...notice} />}
+      <Button
+        label={getSubscribeLabel(selectedPlan)}
+        loading={activeProductId !== undefined}
+        disabled={!isOnline}
+        onPress={() => buyProduct(selectedPlan.id)}
+      />
+      {areTermsPinned && terms}
     </>
   );
 
@@ -88,6 +97,7 @@ export function PremiumOffer({
           onSelect={setSelectedId}
         />
       )}
+      {!areTermsPinned && terms}
     </PremiumLayout>
   );
 }

@@ -46,7 +46,6 @@ function UpdateBanner({
       tone="accent"
       icon={ArrowsClockwiseIcon}
       title={t('This pattern has changed')}
-      message={t('Updating keeps your row counts.')}
       className="mx-4 mb-2"
       action={getButtonProps(t('Update'))}
     />
