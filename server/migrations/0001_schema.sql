@@ -552,6 +552,7 @@ CREATE INDEX "comments_author_index" ON "comments" USING btree ("author_id");-->
 CREATE INDEX "likes_user_index" ON "likes" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "project_search_index" ON "project_search" USING gin ("keys","fibers","words") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "kals_created_index" ON "kals" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "kals_ends_index" ON "kals" USING btree ("ends_at");--> statement-breakpoint
 CREATE INDEX "kals_host_index" ON "kals" USING btree ("host_id");--> statement-breakpoint
 CREATE INDEX "kals_cover_index" ON "kals" USING btree ("cover_key");--> statement-breakpoint
 CREATE INDEX "kals_project_index" ON "kals" USING btree ("project_id");--> statement-breakpoint

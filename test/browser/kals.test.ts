@@ -4,6 +4,7 @@ import { publishProject } from '../support/projects.ts';
 import { buyProduct, sendStoreEvent } from '../support/store.ts';
 import { expect, test } from './support/fixtures.ts';
 import type { Phone } from './support/phone.ts';
+import { addPhotos } from './support/publish-form.ts';
 
 function getSegment(phone: Phone, name: string) {
   return phone.page.getByRole('radio', { name });
@@ -237,8 +238,7 @@ test('a finisher publishes into the Finished gallery', async ({
   await phone.launchApp(kal.member, `kals/${kal.id}/finished`);
 
   await phone.getButton('Publish project').click();
-  await phone.getButton(/^Add photos/).click();
-  await phone.pickPhotos(phone.getButton(/library/));
+  await addPhotos(phone, 1);
   await phone.getField('Title').fill('My first hat');
   await phone.getButton('Publish').click();
   await phone.getButton('Back').click();

@@ -43,12 +43,13 @@ export const kals = pgTable(
     hidden: boolean().notNull().default(false),
     announcement: text(),
     announcedAt: defineTimestamp(),
-    /** Gives every count and average without reading the members. */
+    /** The source of every count and average. */
     progressHistogram: jsonb().$type<ProgressHistogram>().notNull().default({}),
     createdAt: defineTimestamp().notNull(),
   },
   table => [
     index('kals_created_index').on(table.createdAt, table.id),
+    index('kals_ends_index').on(table.endsAt),
     index('kals_host_index').on(table.hostId),
     index('kals_cover_index').on(table.coverKey),
     index('kals_project_index').on(table.projectId),

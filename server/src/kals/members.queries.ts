@@ -8,8 +8,7 @@ import {
   type SQL,
   type SQLWrapper,
 } from 'drizzle-orm';
-import { blocks } from '../blocks/blocks.table.ts';
-import { isUserActive } from '../blocks/visibility.ts';
+import { isUnblocked, isUserActive } from '../blocks/visibility.ts';
 import type { Transaction } from '../core/database/database.ts';
 import { users } from '../users/users.table.ts';
 import { kals, type KalRow } from './kals.table.ts';
@@ -43,18 +42,15 @@ export async function refreshProgressHistogram(
 }
 
 /**
- * The progress of each member of the selected KAL whom the viewer may not see. It starts from those few users, so its
- * cost does not grow with the KAL.
+ * The progress of each member of the selected KAL whom the viewer may not see. Under `or`, PostgreSQL hashes both sets
+ * once. A join would be planned for a KAL of average size, and take seconds for a full one.
  */
 export function selectInvisibleProgress(viewerId: string): SQL<number[]> {
   return sql`array(
-    select invisible.progress from ${kalMembers} invisible
-    where invisible.kal_id = ${kals.id} and invisible.user_id in (
-      select blocked_id from ${blocks} where blocker_id = ${viewerId}
-      union all
-      select blocker_id from ${blocks} where blocked_id = ${viewerId}
-      union all
-      select inactive.id from ${users} inactive where inactive.suspended or inactive.deleted_at is not null))`;
+    select ${kalMembers.progress} from ${kalMembers}
+    where ${kalMembers.kalId} = ${kals.id} and (
+      not (${isUnblocked(viewerId, kalMembers.userId)})
+      or ${kalMembers.userId} in (select ${users.id} from ${users} where not ${isUserActive()})))`;
 }
 
 export function hasSeveralMembers(kal: KalRow): boolean {

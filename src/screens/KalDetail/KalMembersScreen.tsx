@@ -54,7 +54,7 @@ function MemberList({
         />
       }
     >
-      <Column className="px-4 pb-3">
+      <Column className="px-4 pb-3 pt-2">
         <SearchField
           placeholder={t('Search by username')}
           maxLength={MAX_KAL_SEARCH_LENGTH}

@@ -115,7 +115,7 @@ function MilestoneBody({ milestone }: { milestone: Milestone }): ReactElement {
   return (
     <>
       {note && (
-        <Text variant="label" selectable className="px-3 pb-3">
+        <Text variant="label" className="px-3 pb-3">
           {note}
         </Text>
       )}

@@ -1,32 +1,7 @@
 import type { KalSummary } from '@woolgather/domain/kals/records';
-import type { Project } from '@woolgather/domain/projects/records';
 import { useStartDraft } from '../../hooks/useStartDraft';
 import { projectApi } from '../../services/projectEndpoints';
-import type { DraftChanges } from '../../store/draftsSlice';
-
-function copyProjectDetails(project: Project): DraftChanges {
-  const {
-    craft,
-    difficulty,
-    needleMm,
-    patternName,
-    patternDesigner,
-    patternUrl,
-  } = project;
-  const yarns = project.yarns.map(yarn => ({
-    ...yarn,
-    stashYarnId: undefined,
-  }));
-  return {
-    craft,
-    difficulty,
-    needleMm,
-    patternName,
-    patternDesigner,
-    patternUrl,
-    yarns,
-  };
-}
+import { createDraftFromProject } from '../Suggestions/draftFromProject';
 
 interface FinishedProjectPublisher {
   isLoading: boolean;
@@ -50,7 +25,7 @@ export function usePublishFinishedProject({
     startDraft({
       kal: { id, name },
       craft,
-      ...(project && copyProjectDetails(project)),
+      ...(project && createDraftFromProject(project, [])),
     });
   }
 
