@@ -12,15 +12,17 @@ import { ProjectLikeButton } from './ProjectLikeButton';
 /** Other cards in the grid use it too, so that their pictures line up. */
 export const COVER_STYLE = { aspectRatio: 0.92 };
 
+/** Each dot overflows its slot, so the dots overlap, and more so on a narrow card. */
 function PaletteDots({ palette }: { palette: string[] }): ReactElement {
   return (
-    <View className="flex-row pl-2">
+    <View className="flex-1 flex-row justify-end pr-2">
       {palette.map(hex => (
-        <View
-          key={hex}
-          className="-ml-2 h-[18px] w-[18px] rounded-full border border-line"
-          style={{ backgroundColor: hex }}
-        />
+        <View key={hex} className="w-2.5 shrink">
+          <View
+            className="h-[18px] w-[18px] rounded-full border border-line"
+            style={{ backgroundColor: hex }}
+          />
+        </View>
       ))}
     </View>
   );
@@ -84,7 +86,7 @@ export const ProjectCard = memo(function ProjectCardContent({
           <Text variant="label" weight="semibold" numberOfLines={2}>
             {title}
           </Text>
-          <View className="mt-auto flex-row flex-wrap items-center justify-between gap-y-1 pt-1.5">
+          <View className="mt-auto flex-row items-center gap-1 pt-1.5">
             <Tag label={difficulty} />
             <PaletteDots palette={palette} />
           </View>

@@ -45,7 +45,10 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { tone: enabledTone, enabledClass, disabledClass } = VARIANTS[variant];
   const tone = disabled ? 'soft' : enabledTone;
-  const sizeClass = size === 'small' ? 'min-h-touch px-3' : 'min-h-12 px-4';
+  const sizeClass =
+    size === 'small'
+      ? 'min-h-touch px-3'
+      : `min-h-12 ${icon ? 'px-2.5' : 'px-4'}`;
 
   return (
     <Touchable

@@ -1,5 +1,5 @@
 import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { CommentsSheet } from '../../components/comments/CommentsSheet';
 import { ProjectKalsSection } from '../../components/kals/ProjectKalsSection';
@@ -59,6 +59,8 @@ export function ProjectDetailScreen({
   const [areCommentsOpen, setAreCommentsOpen] = useState(
     route.params.section === 'comments',
   );
+  // The first frame shows the summary alone, also for a cached project, so that the screen opens at once.
+  const isBodyReady = useDeferredValue(true, false);
   const errorState =
     error && !isFetching ? (
       <ErrorState error={error} onRetry={refetch} />
@@ -124,7 +126,7 @@ export function ProjectDetailScreen({
           )}
         />
       )}
-      {project ? (
+      {isBodyReady && project && (
         <>
           <YarnSection project={project} />
           <PatternSections project={project} />
@@ -136,9 +138,10 @@ export function ProjectDetailScreen({
             onOpenComments={() => setAreCommentsOpen(true)}
           />
         </>
-      ) : (
-        (errorState ?? <SkeletonRows count={summary.palette.length} />)
       )}
+      {isBodyReady &&
+        !project &&
+        (errorState ?? <SkeletonRows count={summary.palette.length} />)}
       {areCommentsOpen && (
         <CommentsSheet
           target={{ type: 'project', id: summary.id }}

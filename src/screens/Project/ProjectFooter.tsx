@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ProjectLikeButton } from '../../components/projects/ProjectLikeButton';
 import { Button } from '../../components/ui';
+import { useResponsive } from '../../hooks/useResponsive';
 import { formatNumber, tPlural } from '../../i18n';
 import { SaveOfflineButton } from '../SavedPatterns/SaveOfflineButton';
 
@@ -16,6 +17,8 @@ export function ProjectFooter({
   summary,
   onOpenComments,
 }: ProjectFooterProps): ReactElement {
+  const { hasLargeText } = useResponsive();
+
   return (
     <View className="flex-row flex-wrap gap-2">
       <ProjectLikeButton project={summary} variant="footer" />
@@ -31,7 +34,9 @@ export function ProjectFooter({
         onPress={onOpenComments}
         className="grow"
       />
-      <SaveOfflineButton projectId={summary.id} className="grow-[8]" />
+      <View className={hasLargeText ? 'grow' : 'grow-[8] basis-28'}>
+        <SaveOfflineButton projectId={summary.id} className="grow" />
+      </View>
     </View>
   );
 }
