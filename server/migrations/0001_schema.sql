@@ -423,6 +423,9 @@ CREATE TABLE "project_needs" (
 	"published_ms" bigint NOT NULL,
 	"craft" "craft" NOT NULL,
 	"difficulty" "difficulty" NOT NULL,
+	"needle_mm" real NOT NULL,
+	"total_yards" real NOT NULL,
+	"fiber_mask" integer NOT NULL,
 	"length_rank" smallint NOT NULL,
 	"need_count" smallint NOT NULL,
 	"weight" "yarn_weight" NOT NULL,
@@ -606,8 +609,8 @@ CREATE INDEX "projects_owner_index" ON "projects" USING btree ("owner_id","creat
 CREATE INDEX "publish_receipts_user_index" ON "publish_receipts" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "stash_yarns_owner_index" ON "stash_yarns" USING btree ("owner_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "stash_yarns_photo_index" ON "stash_yarns" USING btree ("photo_key") WHERE "stash_yarns"."photo_key" is not null;--> statement-breakpoint
-CREATE INDEX "project_needs_color_index" ON "project_needs" USING btree ("weight","cell_a","cell_b","lab_l","published_ms","project_id","lab_a","lab_b","centiyards","longest_centiyards","length_rank","need_count","craft","difficulty","packed_yarns");--> statement-breakpoint
-CREATE INDEX "project_needs_length_index" ON "project_needs" USING btree ("length_rank","weight","centiyards","lab_l","lab_a","lab_b","need_count","craft","difficulty");--> statement-breakpoint
+CREATE INDEX "project_needs_color_index" ON "project_needs" USING btree ("weight","cell_a","cell_b","lab_l","published_ms","project_id","centiyards","length_rank","lab_a","lab_b","longest_centiyards","need_count","craft","difficulty","needle_mm","total_yards","fiber_mask","packed_yarns");--> statement-breakpoint
+CREATE INDEX "project_needs_length_index" ON "project_needs" USING btree ("length_rank","weight","centiyards","lab_l","published_ms","project_id","lab_a","lab_b","longest_centiyards","need_count","craft","difficulty","needle_mm","total_yards","fiber_mask","packed_yarns");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_username_index" ON "users" USING btree (lower("username"));--> statement-breakpoint
 CREATE INDEX "users_inactive_index" ON "users" USING btree ("id") WHERE "users"."suspended" or "users"."deleted_at" is not null;--> statement-breakpoint
 CREATE INDEX "ledger_entries_user_index" ON "ledger_entries" USING btree ("user_id","created_at","id");

@@ -39,7 +39,12 @@ const projectFields = fc.record({
     fc.record({
       weight,
       colorHex,
-      fiber: fc.constant({}),
+      fiber: fc.constantFrom(
+        {},
+        { cotton: 100 },
+        { yak: 100 },
+        { possum: 100 },
+      ),
       yardsNeeded: fc.constantFrom(20, 110, 110.01, 200 / 0.9144, 400),
     }),
     { minLength: 1, maxLength: 4 },
@@ -146,7 +151,7 @@ function listExpected(
   mode,
   stash,
   requiredYarn,
-  { craft, difficulty, needleMin = 0 },
+  { craft, difficulty, fiber, needleMin = 0, yardsMax = Infinity },
 ) {
   return projects
     .filter(project => (craft ?? project.craft) === project.craft)
@@ -154,6 +159,8 @@ function listExpected(
       project => (difficulty ?? project.difficulty) === project.difficulty,
     )
     .filter(project => project.needleMm >= needleMin)
+    .filter(project => project.totalYards <= yardsMax)
+    .filter(({ yarns }) => !fiber || yarns.some(yarn => fiber in yarn.fiber))
     .sort(
       (first, second) =>
         second.curatedScore - first.curatedScore ||
@@ -178,8 +185,12 @@ test.each(['ready', 'one_short', 'any_color'])(
       filters: fc.constantFrom(
         {},
         {},
+        {},
+        {},
         { craft: 'crochet', difficulty: 'easy' },
         { needleMin: 24 },
+        { fiber: 'cotton', yardsMax: 110 },
+        { fiber: 'yak' },
       ),
       limit: fc.integer({ min: 2, max: 25 }),
     });

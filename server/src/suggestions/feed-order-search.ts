@@ -19,7 +19,7 @@ import {
 } from './search.ts';
 
 /** The index takes over once it has at most this many candidates for each project read in feed order. */
-const SHORTLIST_FACTOR = 2;
+const SHORTLIST_FACTOR = 5;
 
 type FeedMatch = Match & FeedPosition;
 

@@ -1,20 +1,26 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import {
-  createNeed,
-  type NeededYarn,
-} from '@woolgather/domain/suggestions/supplies';
+import type { ProjectYarnInput } from '@woolgather/domain/projects/requests';
+import { createNeed } from '@woolgather/domain/suggestions/supplies';
 import { eq } from 'drizzle-orm';
 import { EventBus } from '../core/event-bus.ts';
+import { getFiberTerms } from '../feed/search-terms.ts';
 import { ProjectSavedEvent } from '../projects/projects.events.ts';
 import type { ProjectRow } from '../projects/projects.table.ts';
 import { packYarns } from './candidates.ts';
+import { getFiberMask } from './indexed-filters.ts';
 import { projectNeeds, type NewProjectNeed } from './project-needs.table.ts';
 
 export function buildNeedRows(
-  project: Pick<ProjectRow, 'id' | 'createdAt' | 'craft' | 'difficulty'>,
-  yarns: NeededYarn[],
+  project: Pick<
+    ProjectRow,
+    'id' | 'createdAt' | 'craft' | 'difficulty' | 'needleMm' | 'totalYards'
+  >,
+  yarns: ProjectYarnInput[],
 ): NewProjectNeed[] {
   const packedYarns = packYarns(yarns);
+  const fiberMask = getFiberMask(
+    getFiberTerms(yarns.flatMap(yarn => Object.keys(yarn.fiber))),
+  );
   const needs = yarns
     .map(createNeed)
     .sort((first, second) => second.centiyards - first.centiyards);
@@ -23,6 +29,9 @@ export function buildNeedRows(
     publishedMs: project.createdAt.getTime(),
     craft: project.craft,
     difficulty: project.difficulty,
+    needleMm: project.needleMm,
+    totalYards: project.totalYards,
+    fiberMask,
     lengthRank,
     needCount: needs.length,
     weight,

@@ -7,6 +7,7 @@ import {
 import type { YarnWeight } from '@woolgather/domain/yarn/weights';
 import { and, sql, type SQL } from 'drizzle-orm';
 import type { Candidate } from './candidates.ts';
+import { mayPassFilters } from './indexed-filters.ts';
 import { CELL_SIZE, projectNeeds } from './project-needs.table.ts';
 import type { Search } from './search.ts';
 
@@ -49,16 +50,18 @@ function unnestAnchors(anchors: Anchor[]): SQL {
   ) as anchor(weight, centiyards, l, a, b)`;
 }
 
-/** The anchor fits the need, and the project passes the filters that the index holds. */
-function fitsAnchor({ craft, difficulty }: Search['query']): SQL | undefined {
+/** The anchor fits the need, and the project may pass the filters. */
+function fitsAnchor(query: Search['query']): SQL | undefined {
   return and(
     sql`need.weight = anchor.weight and need.centiyards <= anchor.centiyards`,
-    craft && sql`craft in ${craft}`,
-    difficulty && sql`difficulty in ${difficulty}`,
+    mayPassFilters(query),
   );
 }
 
-const ANCHOR_DELTA_E = sql`sqrt((lab_l - anchor.l) ^ 2 + (lab_a - anchor.a) ^ 2 + (lab_b - anchor.b) ^ 2)`;
+const ANCHOR_DELTA_E = sql`sqrt(
+  (lab_l - anchor.l) * (lab_l - anchor.l) +
+  (lab_a - anchor.a) * (lab_a - anchor.a) +
+  (lab_b - anchor.b) * (lab_b - anchor.b))`;
 
 /** The cube around the anchor's color, which an index can test without computing a distance. */
 function isInColorCube(radius: number): SQL {
@@ -162,7 +165,9 @@ export function selectFittingNeeds({ inventory, query }: Search): SQL {
     ) as anchor(weight, centiyards)
     cross join generate_series(0, ${getRankCount(inventory, 1) - 1}) as searched_rank
     cross join lateral (
-      select * from ${projectNeeds} as need where length_rank = searched_rank and ${fitsAnchor(query)} offset 0
+      select * from ${projectNeeds} as need
+      where length_rank = searched_rank and ${fitsAnchor(query)} and ${isWithinStashLength(inventory)}
+      offset 0
     ) as needs`;
 }
 

@@ -31,6 +31,9 @@ export const projectNeeds = pgTable(
     publishedMs: bigint({ mode: 'number' }).notNull(),
     craft: projectCraft().notNull(),
     difficulty: projectDifficulty().notNull(),
+    needleMm: real().notNull(),
+    totalYards: real().notNull(),
+    fiberMask: integer().notNull(),
     /** 0 for the project's longest yarn. */
     lengthRank: smallint().notNull(),
     needCount: smallint().notNull(),
@@ -49,38 +52,44 @@ export const projectNeeds = pgTable(
     /** All of the project's yarns, so that any one row is enough to score the project. */
     packedYarns: text().notNull(),
   },
-  table => [
-    primaryKey({ columns: [table.projectId, table.lengthRank] }),
-    // The columns after `projectId` are there so that a search never reads the table itself.
-    index('project_needs_color_index').on(
-      table.weight,
-      table.cellA,
-      table.cellB,
-      table.labL,
-      table.publishedMs,
-      table.projectId,
+  table => {
+    // Both indexes end with the remaining columns, so that a search never reads the table itself.
+    const coveredColumns = [
       table.labA,
       table.labB,
-      table.centiyards,
       table.longestCentiyards,
-      table.lengthRank,
       table.needCount,
       table.craft,
       table.difficulty,
+      table.needleMm,
+      table.totalYards,
+      table.fiberMask,
       table.packedYarns,
-    ),
-    index('project_needs_length_index').on(
-      table.lengthRank,
-      table.weight,
-      table.centiyards,
-      table.labL,
-      table.labA,
-      table.labB,
-      table.needCount,
-      table.craft,
-      table.difficulty,
-    ),
-  ],
+    ];
+    return [
+      primaryKey({ columns: [table.projectId, table.lengthRank] }),
+      index('project_needs_color_index').on(
+        table.weight,
+        table.cellA,
+        table.cellB,
+        table.labL,
+        table.publishedMs,
+        table.projectId,
+        table.centiyards,
+        table.lengthRank,
+        ...coveredColumns,
+      ),
+      index('project_needs_length_index').on(
+        table.lengthRank,
+        table.weight,
+        table.centiyards,
+        table.labL,
+        table.publishedMs,
+        table.projectId,
+        ...coveredColumns,
+      ),
+    ];
+  },
 );
 
 export type NewProjectNeed = typeof projectNeeds.$inferInsert;

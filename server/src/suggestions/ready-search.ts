@@ -1,5 +1,4 @@
 import { SIMILAR_DELTA_E } from '@woolgather/domain/color/distance';
-import { hasAdvancedFilters } from '@woolgather/domain/projects/filters';
 import { getAverageDeltaE } from '@woolgather/domain/suggestions/rules';
 import {
   countSchema,
@@ -9,14 +8,7 @@ import {
 import { defineObject, type Infer } from '@woolgather/domain/validation/schema';
 import type { SQL } from 'drizzle-orm';
 import { buildPage, decodeCursor } from '../core/database/pagination.ts';
-import { decodeFeedCursor } from '../feed/feed-order.ts';
-import {
-  hasAtMostRows,
-  listFeedCandidates,
-  readCandidates,
-  type Candidate,
-  type FeedCandidate,
-} from './candidates.ts';
+import { hasAtMostRows, readCandidates, type Candidate } from './candidates.ts';
 import {
   listAnchors,
   selectExactNeeds,
@@ -31,7 +23,7 @@ import { BATCH_GROWTH_FACTOR, type MatchPage, type Search } from './search.ts';
 /** About the distance between neighboring hex colors. */
 const MIN_RADIUS = 0.4;
 
-// The number of projects grows with the cube of the radius, so it doubles only while almost none is in reach.
+// The number of projects grows with the cube of the radius, so it doubles only while no match is within it.
 const SPARSE_RADIUS_FACTOR = 2;
 const RADIUS_FACTOR = 1.25;
 
@@ -67,9 +59,9 @@ export class ReadySearch {
   private readonly anchors: Anchor[];
   private readonly after: ReadyMatch | undefined;
   private readonly ranking: Ranking<ReadyMatch>;
-  private filteredFeed: FeedCandidate[] = [];
   private candidateCount = 0;
   private lookupCount = 0;
+  private nextShortlistCost = MIN_SHORTLIST_COST;
 
   constructor(private readonly search: Search) {
     const { cursor } = search.query;
@@ -116,10 +108,8 @@ export class ReadySearch {
         return;
       }
       innerRadius = radius;
-      radius *=
-        this.candidateCount < this.search.query.limit
-          ? SPARSE_RADIUS_FACTOR
-          : RADIUS_FACTOR;
+      const bestAverage = this.ranking.matches.at(0)?.averageDeltaE ?? Infinity;
+      radius *= bestAverage > radius ? SPARSE_RADIUS_FACTOR : RADIUS_FACTOR;
     }
   }
 
@@ -159,36 +149,20 @@ export class ReadySearch {
    */
   private async readShortlist(): Promise<boolean> {
     const cost = this.candidateCount + this.lookupCount;
-    if (cost < MIN_SHORTLIST_COST) {
+    if (cost < this.nextShortlistCost) {
       return false;
     }
-    const fittingNeeds = selectFittingNeeds(this.search);
-    if (await hasAtMostRows(this.search.transaction, fittingNeeds, cost)) {
-      await this.readNeeds(fittingNeeds);
-      return true;
-    }
-    return hasAdvancedFilters(this.search.query) && this.readFilteredFeed();
-  }
-
-  /** Advances through the filtered feed at a fraction of the search's pace, and scores all of it on reaching its end. */
-  private async readFilteredFeed(): Promise<boolean> {
-    const rowCount =
-      Math.floor(this.candidateCount / BATCH_GROWTH_FACTOR) -
-      this.filteredFeed.length;
-    if (rowCount <= this.search.query.limit) {
-      return false;
-    }
-    const candidates = await listFeedCandidates(
-      this.search,
-      this.filteredFeed.at(-1) ?? decodeFeedCursor(undefined),
-      rowCount,
+    this.nextShortlistCost = cost * BATCH_GROWTH_FACTOR;
+    const shortlist = selectFittingNeeds(this.search);
+    const isCheaper = await hasAtMostRows(
+      this.search.transaction,
+      shortlist,
+      cost,
     );
-    this.filteredFeed = this.filteredFeed.concat(candidates);
-    if (candidates.length === rowCount) {
-      return false;
+    if (isCheaper) {
+      await this.readNeeds(shortlist);
     }
-    await this.addCandidates(this.filteredFeed);
-    return true;
+    return isCheaper;
   }
 
   private readNeeds(needQuery: SQL): Promise<void> {
