@@ -43,7 +43,13 @@ export function YarnRow({
     <>
       <StashSwatch yarn={yarn} size={44} />
       <View className="flex-1">
-        <View className={hasLargeText ? '' : 'flex-row items-center gap-3'}>
+        <View
+          className={
+            hasLargeText
+              ? ''
+              : `flex-row gap-3 ${productName ? 'items-start' : 'items-center'}`
+          }
+        >
           <View className="shrink grow">
             <Text weight="semibold" numberOfLines={maxLineCount}>
               {getYarnTitle(yarn)}

@@ -59,7 +59,9 @@ export function ColorSwapperScreen({
         header={header}
         photoUris={photoUris}
         project={project}
-        initialHex={colorHex}
+        // The maker's yarn colors are truer than a photo's, in which fine colorwork blends.
+        knownPalette={ownPhotoUri ? undefined : project?.palette}
+        initialHex={ownPhotoUri ? undefined : colorHex}
       />
     );
   }

@@ -18,6 +18,8 @@ interface SwapEditorProps {
   header: ReactNode;
   photoUris: string[];
   project?: Project;
+  /** Replaces the colors extracted from the photo. */
+  knownPalette?: string[];
   initialHex?: string;
 }
 
@@ -25,11 +27,12 @@ export function SwapEditor({
   header,
   photoUris,
   project,
+  knownPalette,
   initialHex,
 }: SwapEditorProps): ReactElement {
   const saveSwapNote = useSaveSwapNote(project);
   const [photoIndex, setPhotoIndex] = useState(0);
-  const [palette, setPalette] = useState<string[]>([]);
+  const [palette, setPalette] = useState(knownPalette ?? []);
   const [pickedHex, setPickedHex] = useState(initialHex);
   const [selectedHex, setSelectedHex] = useState(initialHex);
   const [chosenTargetHex, setChosenTargetHex] = useState<string>();
@@ -100,7 +103,9 @@ export function SwapEditor({
           <PhotoSampler
             key={photoUris[photoIndex]}
             uri={photoUris[photoIndex]}
-            onCapture={pixels => setPalette(extractPalette(pixels))}
+            onCapture={pixels =>
+              setPalette(knownPalette ?? extractPalette(pixels))
+            }
             onPick={handlePhotoPick}
           />
           {photoUris.length > 1 && (

@@ -119,7 +119,11 @@ export function StashScreen(): ReactElement {
         header={
           yarns.length > 0 ? (
             <View className="gap-3 pb-3">
-              <StashSummary yarns={yarns} matchingYarns={matchingYarns} />
+              <StashSummary
+                yarns={yarns}
+                matchingYarns={matchingYarns}
+                isCompact={filter.query !== ''}
+              />
               <StashToolbar
                 filter={filter}
                 sort={sort}

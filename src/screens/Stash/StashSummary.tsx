@@ -6,13 +6,17 @@ import {
 } from '@woolgather/domain/stash/listing';
 import type { StashYarn } from '@woolgather/domain/stash/records';
 import { EyedropperIcon } from 'phosphor-react-native/src/icons/Eyedropper';
+import { PaletteIcon } from 'phosphor-react-native/src/icons/Palette';
 import { SparkleIcon } from 'phosphor-react-native/src/icons/Sparkle';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Banner, Button, Card, Text } from '../../components/ui';
+import { Banner, Button, Card, IconButton, Text } from '../../components/ui';
 import { useFormatLength } from '../../hooks/useFormatLength';
+import { useResponsive } from '../../hooks/useResponsive';
 import { formatNumber, t, tPlural } from '../../i18n';
 import { useTheme } from '../../theme/ThemeProvider';
+
+const MIN_WIDTH_FOR_BOTH_LABELS = 370;
 
 function ColorStrip({ yarns }: { yarns: StashYarn[] }): ReactElement {
   const { colors } = useTheme();
@@ -36,18 +40,66 @@ function ColorStrip({ yarns }: { yarns: StashYarn[] }): ReactElement {
   );
 }
 
+function StashActions(): ReactElement {
+  const navigation = useNavigation();
+  const isNarrow = useResponsive().windowWidth < MIN_WIDTH_FOR_BOTH_LABELS;
+  const swapperProps = {
+    label: t('Color Swapper'),
+    onPress: () => navigation.navigate('ColorSwapper', {}),
+  };
+
+  return (
+    <View className="flex-row flex-wrap items-center gap-2">
+      <Button
+        label={t('Suggest projects')}
+        icon={SparkleIcon}
+        className="max-w-full grow-[8]"
+        onPress={() => navigation.navigate('Suggestions')}
+      />
+      {isNarrow ? (
+        <IconButton icon={PaletteIcon} variant="outlined" {...swapperProps} />
+      ) : (
+        <Button variant="secondary" className="grow" {...swapperProps} />
+      )}
+    </View>
+  );
+}
+
+function UnconfirmedColorsBanner({
+  yarns,
+}: {
+  yarns: StashYarn[];
+}): ReactElement | null {
+  const navigation = useNavigation();
+  const count = yarns.filter(hasUnconfirmedColor).length;
+  return count === 0 ? null : (
+    <Banner
+      tone="accent"
+      icon={EyedropperIcon}
+      title={tPlural(
+        count,
+        '{{count}} color to confirm',
+        '{{count}} colors to confirm',
+      )}
+      action={{
+        label: t('Review'),
+        onPress: () => navigation.navigate('ConfirmColors'),
+      }}
+    />
+  );
+}
+
 interface StashSummaryProps {
   yarns: StashYarn[];
   /** Those of `yarns` that the search and the filter keep. The totals describe these. */
   matchingYarns: StashYarn[];
+  /** Shows only the totals, which leaves room for search results above the keyboard. */
+  isCompact: boolean;
 }
 
 export const StashSummary = memo(
-  ({ yarns, matchingYarns }: StashSummaryProps) => {
-    const navigation = useNavigation();
+  ({ yarns, matchingYarns, isCompact }: StashSummaryProps) => {
     const formatLength = useFormatLength();
-    const unconfirmedCount = yarns.filter(hasUnconfirmedColor).length;
-
     return (
       <>
         <Card className="gap-3 p-3">
@@ -69,38 +121,9 @@ export const StashSummary = memo(
             </Text>
           </View>
           <ColorStrip yarns={matchingYarns} />
-          <View className="flex-row flex-wrap gap-2">
-            <Button
-              label={t('Suggest projects')}
-              icon={SparkleIcon}
-              className="grow-[8]"
-              onPress={() => navigation.navigate('Suggestions', {})}
-            />
-            <Button
-              label={t('Color Swapper')}
-              variant="secondary"
-              size="small"
-              className="grow"
-              onPress={() => navigation.navigate('ColorSwapper', {})}
-            />
-          </View>
+          {!isCompact && <StashActions />}
         </Card>
-        {unconfirmedCount > 0 && (
-          <Banner
-            tone="accent"
-            icon={EyedropperIcon}
-            title={tPlural(
-              unconfirmedCount,
-              '{{count}} color to confirm',
-              '{{count}} colors to confirm',
-            )}
-            message={t('True colors make better suggestions.')}
-            action={{
-              label: t('Review'),
-              onPress: () => navigation.navigate('ConfirmColors'),
-            }}
-          />
-        )}
+        {!isCompact && <UnconfirmedColorsBanner yarns={yarns} />}
       </>
     );
   },

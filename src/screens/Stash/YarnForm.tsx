@@ -1,6 +1,12 @@
 import type { CreateStashYarnRequest } from '@woolgather/domain/stash/requests';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { useController, type UseFormReturn } from 'react-hook-form';
+import {
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { useController, useWatch, type UseFormReturn } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { PhotoField } from '../../components/kals/PhotoField';
@@ -41,6 +47,12 @@ export function YarnForm({
   const [pendingLabel, setPendingLabel] = useState<string>();
   const photo = useController({ control: form.control, name: 'photoUrl' });
   const upload = usePhotoUpload(({ url }) => photo.field.onChange(url));
+
+  // A new id means that the form has started on another yarn.
+  const yarnId = useWatch({ control: form.control, name: 'id' });
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0 });
+  }, [yarnId]);
 
   async function runAction({ label, onSubmit }: SubmitAction): Promise<void> {
     Keyboard.dismiss();

@@ -14,6 +14,7 @@ import {
   useDiscardGuard,
 } from '../../components/ui';
 import { useDevice } from '../../contexts/DeviceContext';
+import { useStash } from '../../hooks/useStash';
 import { t, tPlural } from '../../i18n';
 import { useImportStashYarnsMutation } from '../../services/stashEndpoints';
 import type { PreviewedFile } from './ChooseFileStep';
@@ -43,7 +44,9 @@ export function ReviewStep({ file }: { file: PreviewedFile }): ReactElement {
   const navigation = useNavigation();
   const { haptics } = useDevice();
   const confirm = useConfirm();
-  const [importYarns, { isLoading }] = useImportStashYarnsMutation();
+  const stash = useStash();
+  const [isImporting, setIsImporting] = useState(false);
+  const [importYarns] = useImportStashYarnsMutation();
   const { groups, readyYarns, usedUpYarns, hasEdits, saveRow, skipRow } =
     useImportRows(file.rows);
   const allowLeaving = useDiscardGuard(hasEdits);
@@ -80,7 +83,12 @@ export function ReviewStep({ file }: { file: PreviewedFile }): ReactElement {
       setChosenGroup('incomplete');
       return;
     }
+    setIsImporting(true);
     await importYarns([...readyYarns, ...keptUsedUpYarns]).unwrap();
+    // Otherwise the Stash tab would show its old contents for a moment.
+    if (navigation.isFocused()) {
+      await stash.refetch();
+    }
     haptics.trigger('success');
     showToast(t('Your yarn is in your stash'), { tone: 'success' });
     if (navigation.isFocused()) {
@@ -96,8 +104,12 @@ export function ReviewStep({ file }: { file: PreviewedFile }): ReactElement {
         <Button
           label={getImportLabel(readyYarns.length, keptUsedUpYarns.length)}
           disabled={readyYarns.length + keptUsedUpYarns.length === 0}
-          loading={isLoading}
-          onPress={() => handleImport().catch(showErrorToast)}
+          loading={isImporting}
+          onPress={() =>
+            handleImport()
+              .catch(showErrorToast)
+              .finally(() => setIsImporting(false))
+          }
         />
       }
     >
