@@ -142,9 +142,9 @@ CREATE TABLE "likes" (
 CREATE TABLE "project_search" (
 	"project_id" uuid PRIMARY KEY NOT NULL,
 	"palette_labs" double precision[] NOT NULL,
-	"keys" integer[] NOT NULL,
 	"fibers" text[] NOT NULL,
-	"words" "tsvector" NOT NULL
+	"words" text NOT NULL,
+	"keys" integer[] NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "kals" (
@@ -553,7 +553,7 @@ CREATE INDEX "comment_receipts_user_index" ON "comment_receipts" USING btree ("u
 CREATE INDEX "comments_target_index" ON "comments" USING btree ("target_id","target_type","created_at","id");--> statement-breakpoint
 CREATE INDEX "comments_author_index" ON "comments" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "likes_user_index" ON "likes" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "project_search_index" ON "project_search" USING gin ("keys","fibers","words") WITH (fastupdate=false);--> statement-breakpoint
+CREATE INDEX "project_search_keys_index" ON "project_search" USING gin ("keys") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "kals_created_index" ON "kals" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "kals_ends_index" ON "kals" USING btree ("ends_at");--> statement-breakpoint
 CREATE INDEX "kals_host_index" ON "kals" USING btree ("host_id");--> statement-breakpoint

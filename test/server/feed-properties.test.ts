@@ -1,5 +1,5 @@
 import { convertHexToLab, getDeltaE } from '@woolgather/domain/color/distance';
-import { SWATCH_COLORS } from '@woolgather/domain/color/names';
+import { NAMED_COLORS, SWATCH_COLORS } from '@woolgather/domain/color/names';
 import { CRAFTS } from '@woolgather/domain/projects/crafts';
 import { DIFFICULTIES } from '@woolgather/domain/projects/difficulties';
 import { FEED_SORTS } from '@woolgather/domain/projects/filters';
@@ -144,6 +144,11 @@ const filterArbitrary = fc.oneof(
     'palette',
     SWATCH_COLORS.map(color => color.hex),
     3,
+  ),
+  defineSubset(
+    'palette',
+    NAMED_COLORS.map(color => color.hex),
+    2,
   ),
   defineSubset('fiber', ['cotton', 'silk', 'cashmere', 'linen', 'yak'], 2),
   defineRange(

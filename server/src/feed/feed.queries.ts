@@ -14,19 +14,16 @@ export function buildFeedQuery(
   rowCount: number,
 ): ProjectSummaryQuery {
   const viewerId = sql.placeholder('viewerId');
+  // PostgreSQL reuses a plan only if knowing the parameters gives no cheaper one. So the position is hidden in a
+  // subquery, and the LIMIT is a literal, which `limit()` cannot write.
+  const afterValue = sql`(select ${sql.placeholder('afterValue')}::${sql.raw(order.column.getSQLType())})`;
+  const limitClause = sql.raw(`limit ${rowCount}`);
   return selectProjectSummaries(database, viewerId)
     .where(
       and(
         isProjectVisible(viewerId),
-        isAfterValues(
-          order,
-          sql.placeholder('afterValue'),
-          sql.placeholder('afterId'),
-        ),
+        isAfterValues(order, afterValue, sql.placeholder('afterId')),
       ),
     )
-    .orderBy(
-      // PostgreSQL plans a statement again on every run if its LIMIT is a parameter, and `limit()` always sends one.
-      sql`${sql.join(getOrderTerms(order), sql`, `)} limit ${sql.raw(String(rowCount))}`,
-    );
+    .orderBy(sql`${sql.join(getOrderTerms(order), sql`, `)} ${limitClause}`);
 }

@@ -6,15 +6,14 @@ import {
   hasAdvancedFilters,
   type ProjectFilters,
 } from '@woolgather/domain/projects/filters';
-import { MAX_PALETTE_COLORS } from '@woolgather/domain/projects/yarn-summary';
 import { foldText } from '@woolgather/domain/validation/text';
 import { convertToCentiyards } from '@woolgather/domain/yarn/length';
 import {
   and,
+  arrayOverlaps,
   gte,
   inArray,
   lte,
-  or,
   sql,
   type Column,
   type SQL,
@@ -57,39 +56,32 @@ function isWithinBounds(
 }
 
 /** Repeats the operations of `getDeltaE` in the same order, so both give the same result at the threshold. */
-function hasSimilarColor(swatchHex: string): SQL | undefined {
+function hasSimilarColor(swatchHex: string): SQL {
   const { l, a, b } = convertHexToLab(swatchHex);
   const labs = projectSearch.paletteLabs;
-  const colorConditions = Array.from(
-    { length: MAX_PALETTE_COLORS },
-    (_value, colorIndex) => {
-      const squares = [l, a, b].map((coordinate, axis) => {
-        const delta = sql`(${labs}[${colorIndex * 3 + axis + 1}] - ${coordinate})`;
-        return sql`${delta} * ${delta}`;
-      });
-      return sql`(cardinality(${labs}) > ${colorIndex * 3} and sqrt(${sql.join(squares, sql` + `)}) <= ${SIMILAR_DELTA_E})`;
-    },
-  );
-  return or(...colorConditions);
+  return sql`exists (
+    select from (
+      select ${labs}[start] - ${l} as l, ${labs}[start + 1] - ${a} as a, ${labs}[start + 2] - ${b} as b
+      from generate_series(1, cardinality(${labs}), 3) as start
+    ) as deltas
+    where sqrt(l * l + a * a + b * b) <= ${SIMILAR_DELTA_E})`;
 }
 
-// The three conditions on the inverted index pass their value through a subquery. The planner then cannot estimate it,
-// and uses the index instead of misjudging a long list of keys as matching most of the table.
-
+/** The subquery hides `keys` from the planner, which misjudges a long list as matching most of the table. */
 function hasAnyKey(keys: number[]): SQL {
   return sql`${projectSearch.keys} && (select ${sql.param(keys)}::integer[])`;
 }
 
 function hasAnyFiber(fiberNames: string[]): SQL {
-  return sql`${projectSearch.fibers} && (select ${sql.param(fiberNames.map(foldText))}::text[])`;
+  return arrayOverlaps(projectSearch.fibers, fiberNames.map(foldText));
 }
 
 /** Each word of `searchText` starts a word of the project. Text without a word matches nothing. */
 function hasAllWords(searchText: string): SQL {
-  const prefixes = splitWords(searchText).map(word => `'${word}':*`);
-  return prefixes.length === 0
-    ? sql`false`
-    : sql`${projectSearch.words} @@ (select ${prefixes.join(' & ')}::tsquery)`;
+  const conditions = splitWords(searchText).map(
+    word => sql`strpos(${projectSearch.words}, ${` ${word}`}) > 0`,
+  );
+  return and(...conditions) ?? sql`false`;
 }
 
 function matchesProjectColumns(filters: ProjectFilters): SQL | undefined {

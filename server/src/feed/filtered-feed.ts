@@ -17,8 +17,12 @@ import { matchesFilters, matchesFiltersInIndex } from './filter-conditions.ts';
 /** How many projects are tested in feed order before the inverted index takes over. */
 export const SCAN_ROW_COUNT = 1000;
 
-/** The lengths of the successive periods that are looked up in the inverted index. */
-const PERIOD_DAYS = [10, 60, 360, Infinity];
+const FIRST_PERIOD_DAYS = 10;
+const MIN_PERIOD_GROWTH = 1.5;
+const MAX_PERIOD_GROWTH = 12;
+
+/** A search that would reach back further than this takes all the remaining projects. */
+const MAX_PERIOD_DAYS = 730;
 
 export interface FeedSearch {
   viewerId: string;
@@ -50,6 +54,21 @@ async function findLowestScannedScore(
   return Number(row?.value ?? 0);
 }
 
+/** How many days to search in all, given that the first `dayCount` days held `foundCount` of `neededCount` matches. */
+function extendPeriod(
+  dayCount: number,
+  foundCount: number,
+  neededCount: number,
+): number {
+  const growth = Math.min(
+    MIN_PERIOD_GROWTH * (neededCount / foundCount),
+    MAX_PERIOD_GROWTH,
+  );
+  return dayCount * growth > MAX_PERIOD_DAYS
+    ? Infinity
+    : Math.ceil(dayCount * growth);
+}
+
 /**
  * Finds the next matches in feed order. Reading in that order is fast when many projects match, and the inverted index
  * is fast when few do. So this scans a fixed number of projects, then looks up ever longer periods in the index.
@@ -66,18 +85,26 @@ export async function findMatchingProjects<Row>(
       sql`${order.column} >= ${order.toColumnValue(lowestScore)}`,
     );
 
-  let lowestScore = await findLowestScannedScore(executor, order, after);
-  const rows = await fetchRows(
-    and(isVisibleInRange(after, lowestScore), matchesFilters(filters)),
+  const lowestScannedScore = await findLowestScannedScore(
+    executor,
+    order,
+    after,
+  );
+  const scannedRows = await fetchRows(
+    and(isVisibleInRange(after, lowestScannedScore), matchesFilters(filters)),
     rowCount,
   );
 
-  for (const dayCount of PERIOD_DAYS) {
-    if (rows.length === rowCount || lowestScore === 0) {
-      break;
-    }
+  const neededCount = rowCount - scannedRows.length;
+  const rows: Row[] = [];
+  let lowestScore = lowestScannedScore;
+  let dayCount = FIRST_PERIOD_DAYS;
+  while (rows.length < neededCount && lowestScore > 0) {
     const start = getPositionBelow(lowestScore);
-    lowestScore = Math.max(lowestScore - dayCount * millisecondsInDay, 0);
+    lowestScore = Math.max(
+      lowestScannedScore - dayCount * millisecondsInDay,
+      0,
+    );
     const condition = and(
       matchesFiltersInIndex(
         filters,
@@ -87,7 +114,8 @@ export async function findMatchingProjects<Row>(
       // IS TRUE hides the range from the planner, which could otherwise scan it in feed order.
       sql`${isVisibleInRange(start, lowestScore)} is true`,
     );
-    rows.push(...(await fetchRows(condition, rowCount - rows.length)));
+    rows.push(...(await fetchRows(condition, neededCount - rows.length)));
+    dayCount = extendPeriod(dayCount, rows.length, neededCount);
   }
-  return rows;
+  return [...scannedRows, ...rows];
 }

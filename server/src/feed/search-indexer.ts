@@ -8,11 +8,14 @@ import {
   projectSearch,
   type ProjectSearchRow,
 } from './project-search.table.ts';
-import { getProjectKeys, type IndexedAttributes } from './search-keys.ts';
+import { getProjectKeys, type IndexedColumns } from './search-keys.ts';
 import { getFiberTerms, getSearchableWords } from './search-terms.ts';
 
-type IndexedProject = IndexedAttributes &
-  Pick<ProjectRow, 'id' | 'title' | 'patternName' | 'patternDesigner'>;
+type IndexedProject = IndexedColumns &
+  Pick<
+    ProjectRow,
+    'id' | 'title' | 'palette' | 'patternName' | 'patternDesigner'
+  >;
 
 export function buildSearchRow(
   project: IndexedProject,
@@ -26,16 +29,15 @@ export function buildSearchRow(
     ...yarns.flatMap(yarn => [yarn.name, yarn.colorName]),
     ...fiberNames,
   ].join(' ');
+  const words = getSearchableWords(text);
+  const fibers = getFiberTerms(fiberNames);
+  const colors = project.palette.map(convertHexToLab);
   return {
     projectId: project.id,
-    paletteLabs: project.palette
-      .map(convertHexToLab)
-      .flatMap(({ l, a, b }) => [l, a, b]),
-    keys: getProjectKeys(project),
-    fibers: getFiberTerms(fiberNames),
-    words: getSearchableWords(text)
-      .map(word => `'${word}'`)
-      .join(' '),
+    paletteLabs: colors.flatMap(({ l, a, b }) => [l, a, b]),
+    fibers,
+    words: ` ${words.join(' ')}`,
+    keys: getProjectKeys(project, { words, fibers, colors }),
   };
 }
 

@@ -1,8 +1,10 @@
+import { hash } from 'node:crypto';
 import {
   convertHexToLab,
   getDeltaE,
   SIMILAR_DELTA_E,
 } from '@woolgather/domain/color/distance';
+import { SWATCH_COLORS } from '@woolgather/domain/color/names';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { getColorCell, listNearbyColorCells } from './color-cells.ts';
@@ -59,17 +61,23 @@ test('the cells near a swatch hold every similar color', () => {
   );
 });
 
-test('the keys that are stored for a project do not change', () => {
-  const keys = getProjectKeys({
-    craft: 'crochet',
-    difficulty: 'advanced',
-    yarnWeight: 'super_bulky',
-    palette: ['#1F4E79'],
-    needleMm: 4.5,
-    totalYards: 350,
-    createdAt: new Date('2026-01-01'),
-  });
-  expect(keys.join(' ')).toMatchInlineSnapshot(
-    `"1000001 2000003 3000007 4024833 5000000 5065537 5131100 5197058 6000000 6065537 6131093 6196958 7000004 7065615 7132350 7217062"`,
+test('stored keys and preset swatches do not change without a migration', () => {
+  const keys = getProjectKeys(
+    {
+      craft: 'crochet',
+      difficulty: 'advanced',
+      yarnWeight: 'super_bulky',
+      needleMm: 4.5,
+      totalYards: 350,
+      createdAt: new Date('2026-01-01'),
+    },
+    {
+      words: ['mittens'],
+      fibers: ['wool'],
+      colors: SWATCH_COLORS.map(color => convertHexToLab(color.hex)),
+    },
+  );
+  expect(hash('sha1', keys.join())).toMatchInlineSnapshot(
+    `"1f402f1de3b2f2aa9e798eca4c1586c42aefec3a"`,
   );
 });

@@ -1,104 +1,149 @@
-import { convertHexToLab } from '@woolgather/domain/color/distance';
+import { crc32 } from 'node:zlib';
+import {
+  convertHexToLab,
+  getDeltaE,
+  SIMILAR_DELTA_E,
+  type Lab,
+} from '@woolgather/domain/color/distance';
+import { SWATCH_COLORS } from '@woolgather/domain/color/names';
 import { CRAFTS } from '@woolgather/domain/projects/crafts';
 import { DIFFICULTIES } from '@woolgather/domain/projects/difficulties';
 import type { ProjectFilters } from '@woolgather/domain/projects/filters';
+import { MAX_NEEDLE_MM } from '@woolgather/domain/projects/needles';
+import { foldText } from '@woolgather/domain/validation/text';
 import { YARN_WEIGHTS } from '@woolgather/domain/yarn/weights';
 import { millisecondsInDay } from 'date-fns/constants';
 import type { ProjectRow } from '../projects/projects.table.ts';
 import { getColorCell, listNearbyColorCells } from './color-cells.ts';
 import { getRangeKeys, getValueKeys } from './range-keys.ts';
+import { getLongestPrefix, getPrefixes, splitWords } from './search-terms.ts';
 
-// A key is its attribute's offset plus a value. Keys are stored, so a change to these offsets, to the order of an
-// enum, or to the color cells or range blocks needs a migration that rewrites `project_search`.
-const KEY_OFFSETS = {
-  craft: 1e6,
-  difficulty: 2e6,
-  weight: 3e6,
-  color: 4e6,
-  needle: 5e6,
-  yards: 6e6,
-  day: 7e6,
-};
+// Keys are stored, so changing how any is made, or adding a preset swatch, needs a migration of `project_search`.
 
 const NEEDLE_STEPS_PER_MM = 100;
 
-export type IndexedAttributes = Pick<
+const PRESET_SWATCHES = SWATCH_COLORS.map(({ hex }) => ({
+  hex,
+  lab: convertHexToLab(hex),
+}));
+
+type Attribute =
+  | 'category'
+  | 'prefix'
+  | 'fiber'
+  | 'swatch'
+  | 'cell'
+  | 'needle'
+  | 'yards'
+  | 'day';
+
+export type IndexedColumns = Pick<
   ProjectRow,
   | 'craft'
   | 'difficulty'
   | 'yarnWeight'
-  | 'palette'
   | 'needleMm'
   | 'totalYards'
   | 'createdAt'
 >;
 
-function toKeys(
-  attribute: keyof typeof KEY_OFFSETS,
-  values: number[],
-): number[] {
-  return values.map(value => KEY_OFFSETS[attribute] + value);
+interface IndexedTerms {
+  words: string[];
+  fibers: string[];
+  colors: Lab[];
 }
 
-function getIndexes<Value>(
-  allValues: readonly Value[],
-  values: Value[] = [],
-): number[] {
-  return values.map(value => allValues.indexOf(value));
+/** A hash collision only adds a candidate, which the exact conditions then reject. */
+function toKeys(attribute: Attribute, values: (string | number)[]): number[] {
+  return values.map(value => crc32(`${attribute} ${value}`) - 2 ** 31);
 }
 
-function getEnumKeyGroups({
-  craft,
-  difficulty,
-  weight,
-}: ProjectFilters): number[][] {
+/** One key for each combination, since each of the three alone is shared by too many projects to narrow a search. */
+function getCategoryKeys(filters: ProjectFilters): number[] {
+  return (filters.craft ?? CRAFTS).flatMap(craft =>
+    (filters.difficulty ?? DIFFICULTIES).flatMap(difficulty =>
+      toKeys(
+        'category',
+        (filters.weight ?? YARN_WEIGHTS).map(
+          weight => `${craft} ${difficulty} ${weight}`,
+        ),
+      ),
+    ),
+  );
+}
+
+/** A preset swatch has a key of its own, which is much faster to look up than the cells around it. */
+function getSwatchKeys(hex: string): number[] {
+  return PRESET_SWATCHES.some(swatch => swatch.hex === hex)
+    ? toKeys('swatch', [hex])
+    : toKeys('cell', listNearbyColorCells(convertHexToLab(hex)));
+}
+
+export function getProjectKeys(
+  project: IndexedColumns,
+  { words, fibers, colors }: IndexedTerms,
+): number[] {
+  const similarSwatches = PRESET_SWATCHES.filter(swatch =>
+    colors.some(color => getDeltaE(color, swatch.lab) <= SIMILAR_DELTA_E),
+  );
   return [
-    toKeys('craft', getIndexes(CRAFTS, craft)),
-    toKeys('difficulty', getIndexes(DIFFICULTIES, difficulty)),
-    toKeys('weight', getIndexes(YARN_WEIGHTS, weight)),
-  ];
-}
-
-/** Empty when neither bound is set. */
-function getBoundKeys(
-  minimum: number | undefined,
-  maximum: number | undefined,
-  scale: number = 1,
-): number[] {
-  return minimum === undefined && maximum === undefined
-    ? []
-    : getRangeKeys((minimum ?? 0) * scale, (maximum ?? Infinity) * scale);
-}
-
-export function getProjectKeys(project: IndexedAttributes): number[] {
-  return [
-    ...getEnumKeyGroups({
+    ...getCategoryKeys({
       craft: [project.craft],
       difficulty: [project.difficulty],
       weight: [project.yarnWeight],
     }),
-    toKeys('color', project.palette.map(convertHexToLab).map(getColorCell)),
-    toKeys('needle', getValueKeys(project.needleMm * NEEDLE_STEPS_PER_MM)),
-    toKeys('yards', getValueKeys(project.totalYards)),
-    toKeys(
+    ...toKeys('prefix', getPrefixes(words)),
+    ...toKeys('fiber', fibers),
+    ...toKeys(
+      'swatch',
+      similarSwatches.map(swatch => swatch.hex),
+    ),
+    ...toKeys('cell', colors.map(getColorCell)),
+    ...toKeys('needle', getValueKeys(project.needleMm * NEEDLE_STEPS_PER_MM)),
+    ...toKeys('yards', getValueKeys(project.totalYards)),
+    ...toKeys(
       'day',
       getValueKeys(project.createdAt.getTime() / millisecondsInDay),
     ),
-  ].flat();
+  ];
 }
 
-/** A project that matches `filters` has at least one key of each group. */
+/** A project that matches `filters` has at least one key of each group. Small groups, which are cheaper, come first. */
 export function getFilterKeyGroups(filters: ProjectFilters): number[][] {
-  const swatches = (filters.palette ?? []).map(convertHexToLab);
-  return [
-    ...getEnumKeyGroups(filters),
-    toKeys(
-      'needle',
-      getBoundKeys(filters.needleMin, filters.needleMax, NEEDLE_STEPS_PER_MM),
-    ),
-    toKeys('yards', getBoundKeys(filters.yardsMin, filters.yardsMax)),
-    ...swatches.map(swatch => toKeys('color', listNearbyColorCells(swatch))),
-  ].filter(keys => keys.length > 0);
+  const {
+    q = '',
+    palette = [],
+    fiber,
+    needleMin = 0,
+    needleMax = MAX_NEEDLE_MM,
+    yardsMin = 0,
+    yardsMax = Infinity,
+  } = filters;
+  const groups = [
+    ...splitWords(q).map(word => toKeys('prefix', [getLongestPrefix(word)])),
+    ...palette.map(getSwatchKeys),
+  ];
+  if (filters.craft || filters.difficulty || filters.weight) {
+    groups.push(getCategoryKeys(filters));
+  }
+  if (fiber) {
+    groups.push(toKeys('fiber', fiber.map(foldText)));
+  }
+  if (needleMin > 0 || needleMax < MAX_NEEDLE_MM) {
+    groups.push(
+      toKeys(
+        'needle',
+        getRangeKeys(
+          needleMin * NEEDLE_STEPS_PER_MM,
+          needleMax * NEEDLE_STEPS_PER_MM,
+        ),
+      ),
+    );
+  }
+  if (yardsMin > 0 || yardsMax < Infinity) {
+    groups.push(toKeys('yards', getRangeKeys(yardsMin, yardsMax)));
+  }
+  return groups.sort((first, second) => first.length - second.length);
 }
 
 /** A project published between the two times has one of these keys. */

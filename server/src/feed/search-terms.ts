@@ -1,6 +1,6 @@
 import { foldText } from '@woolgather/domain/validation/text';
 
-const MAX_WORD_CODE_POINTS = 40;
+const MAX_PREFIX_LENGTH = 12;
 
 // Chinese and Japanese are written without spaces, so each of their characters is a word, as is each emoji.
 const SINGLE_CHARACTER_WORD_PATTERN =
@@ -18,17 +18,29 @@ const BROADER_FIBERS = new Map([
   ['rayon', 'viscose'],
 ]);
 
-/** Splits `text` into distinct words without case or accents. A word holds no quote, backslash or space. */
+/** Splits `text` into distinct words without case or accents. */
 export function splitWords(text: string): string[] {
-  const words =
-    foldText(text)
-      .replace(SINGLE_CHARACTER_WORD_PATTERN, ' $& ')
-      .match(WORD_PATTERN) ?? [];
-  return [
-    ...new Set(
-      words.map(word => [...word].slice(0, MAX_WORD_CODE_POINTS).join('')),
-    ),
-  ];
+  const spacedText = foldText(text).replace(
+    SINGLE_CHARACTER_WORD_PATTERN,
+    ' $& ',
+  );
+  return [...new Set(spacedText.match(WORD_PATTERN))];
+}
+
+/** The longest beginning of `word` that is indexed. */
+export function getLongestPrefix(word: string): string {
+  return word.slice(0, MAX_PREFIX_LENGTH);
+}
+
+/** The distinct beginnings of `words` that are indexed. */
+export function getPrefixes(words: string[]): string[] {
+  const prefixes = new Set<string>();
+  for (const word of words.map(getLongestPrefix)) {
+    for (let length = 1; length <= word.length; length++) {
+      prefixes.add(word.slice(0, length));
+    }
+  }
+  return [...prefixes];
 }
 
 /** The words that find `text`: "t-shirt" and "tshirt" both find "T-shirt". */
