@@ -25,6 +25,11 @@ export const environmentSchema = defineObject({
   MAIL_FROM: Joi.string(),
   CONTACT_EMAIL: makeOptional(Joi.string().email({ tlds: false })),
   MEDIA_DIR: setDefault(Joi.string(), '.data/media'),
+  S3_BUCKET: makeOptional(Joi.string()),
+  S3_ACCESS_KEY_ID: makeOptional(Joi.string()),
+  S3_SECRET_ACCESS_KEY: makeOptional(Joi.string()),
+  S3_ENDPOINT: makeOptional(Joi.string().uri({ scheme: ['http', 'https'] })),
+  S3_REGION: setDefault(Joi.string(), 'us-east-1'),
   APPLE_CLIENT_ID: makeOptional(Joi.string()),
   APPLE_TEAM_ID: makeOptional(Joi.string()),
   APPLE_KEY_ID: makeOptional(Joi.string()),
@@ -41,6 +46,8 @@ export const environmentSchema = defineObject({
   ),
 })
   .and('APPLE_CLIENT_ID', 'APPLE_TEAM_ID', 'APPLE_KEY_ID', 'APPLE_KEY_FILE')
+  .and('S3_BUCKET', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY')
+  .with('S3_ENDPOINT', 'S3_BUCKET')
   .label('environment');
 
 export type Environment = Infer<typeof environmentSchema>;

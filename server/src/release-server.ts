@@ -5,6 +5,8 @@ import { createServer } from './create-server.ts';
 import { toSettings, type Environment } from './environment.ts';
 import { createSmtpMailer } from './mail/smtp-mailer.ts';
 import { createDiskMediaStore } from './media/disk-media-store.ts';
+import type { MediaStore } from './media/media-store.ts';
+import { createS3MediaStore } from './media/s3-media-store.ts';
 import { createAppleProvider } from './platform-auth/apple-provider.ts';
 import type { IdentityProvider } from './platform-auth/identity-provider.ts';
 
@@ -28,6 +30,26 @@ async function createIdentityProvider(
   });
 }
 
+function createMediaStore(environment: Environment): MediaStore {
+  const {
+    S3_BUCKET: bucket,
+    S3_ACCESS_KEY_ID: accessKeyId,
+    S3_SECRET_ACCESS_KEY: secretAccessKey,
+    S3_ENDPOINT: endpoint,
+    S3_REGION: region,
+  } = environment;
+  if (!bucket || !accessKeyId || !secretAccessKey) {
+    return createDiskMediaStore(environment.MEDIA_DIR);
+  }
+  return createS3MediaStore({
+    bucket,
+    region,
+    endpoint,
+    accessKeyId,
+    secretAccessKey,
+  });
+}
+
 /** The application as the server and the operator's commands run it. */
 export async function createReleaseServer(
   environment: Environment,
@@ -37,7 +59,7 @@ export async function createReleaseServer(
     clock: systemClock,
     mailer: createSmtpMailer(environment.SMTP_URL, environment.MAIL_FROM),
     identityProvider: await createIdentityProvider(environment),
-    mediaStore: createDiskMediaStore(environment.MEDIA_DIR),
+    mediaStore: createMediaStore(environment),
     pushSender: null,
     purchaseVerifier: null,
   });
