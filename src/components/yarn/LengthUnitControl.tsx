@@ -9,11 +9,15 @@ import { createOptions, SegmentedControl } from '../ui';
 const UNIT_LABELS: Record<LengthUnit, string> = { yd: 'Yards', m: 'Meters' };
 
 /** Sets the unit in which the whole app shows and takes lengths. */
-export function LengthUnitControl(): ReactElement {
+export function LengthUnitControl({
+  label = t('Unit'),
+}: {
+  label?: string;
+}): ReactElement {
   const dispatch = useAppDispatch();
   return (
     <SegmentedControl
-      label={t('Unit')}
+      label={label}
       options={createOptions(UNIT_LABELS)}
       value={usePreferences().lengthUnit}
       onChange={lengthUnit => dispatch(preferencesChanged({ lengthUnit }))}
