@@ -7,6 +7,9 @@ import {
 import { readVersioned, writeVersioned } from '../store/storage';
 import { useViewer } from './useViewer';
 
+// Several screens can show one value, and serializing a large one again would delay each of them.
+const writtenValues = new WeakSet<object>();
+
 // The server still has the data, so a failure is not worth interrupting the user.
 function logFailure(error: unknown): void {
   console.warn('Offline copy failed', error);
@@ -16,7 +19,7 @@ function logFailure(error: unknown): void {
  * Saves each defined `value` for the viewer, and returns the last one saved, also after a restart. `value` must keep
  * its reference between renders.
  */
-export function useOfflineCopy<Value>(
+export function useOfflineCopy<Value extends object>(
   options: OfflineCopyOptions,
   value: Value | undefined,
 ): Value | undefined {
@@ -29,7 +32,10 @@ export function useOfflineCopy<Value>(
   useEffect(() => {
     if (value !== undefined) {
       setSaved({ key, value });
-      writeVersioned(key, version, value).catch(logFailure);
+      if (!writtenValues.has(value)) {
+        writtenValues.add(value);
+        writeVersioned(key, version, value).catch(logFailure);
+      }
     }
   }, [key, version, value]);
 

@@ -2,16 +2,13 @@ import {
   projectYarnInputSchema,
   type ProjectYarnInput,
 } from '@woolgather/domain/projects/requests';
-import type { LengthUnit } from '@woolgather/domain/yarn/length';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import {
   Button,
-  createOptions,
   Field,
   FieldRow,
   FormTextField,
-  SegmentedControl,
   Sheet,
   useSchemaForm,
 } from '../../components/ui';
@@ -22,12 +19,8 @@ import {
   FormLengthField,
   FormWeightField,
 } from '../../components/yarn/FormYarnFields';
-import { usePreferences } from '../../hooks/usePreferences';
+import { LengthUnitControl } from '../../components/yarn/LengthUnitControl';
 import { t } from '../../i18n';
-import { useAppDispatch } from '../../store/hooks';
-import { preferencesChanged } from '../../store/preferencesSlice';
-
-const UNIT_LABELS: Record<LengthUnit, string> = { yd: 'Yards', m: 'Meters' };
 
 interface YarnSheetProps {
   initialYarn: Partial<ProjectYarnInput>;
@@ -43,8 +36,6 @@ export function YarnSheet({
   onRemove,
   onClose,
 }: YarnSheetProps): ReactElement {
-  const dispatch = useAppDispatch();
-  const { lengthUnit } = usePreferences();
   const { control, formState, getValues, setValue, handleSubmit } =
     useSchemaForm(projectYarnInputSchema, {
       name: '',
@@ -110,14 +101,7 @@ export function YarnSheet({
       <FormWeightField control={control} name="weight" />
       <FieldRow>
         <Field label={t('Unit')}>
-          <SegmentedControl
-            label={t('Unit')}
-            options={createOptions(UNIT_LABELS)}
-            value={lengthUnit}
-            onChange={unit =>
-              dispatch(preferencesChanged({ lengthUnit: unit }))
-            }
-          />
+          <LengthUnitControl />
         </Field>
         <FormLengthField
           control={control}

@@ -1,6 +1,6 @@
-import type { LengthUnit } from '@woolgather/domain/yarn/length';
 import type { ReactElement } from 'react';
 import { createOptions, Section, SegmentedControl } from '../../components/ui';
+import { LengthUnitControl } from '../../components/yarn/LengthUnitControl';
 import { usePreferences } from '../../hooks/usePreferences';
 import { t } from '../../i18n';
 import { useAppDispatch } from '../../store/hooks';
@@ -8,8 +8,6 @@ import {
   preferencesChanged,
   type Preferences,
 } from '../../store/preferencesSlice';
-
-const UNIT_LABELS: Record<LengthUnit, string> = { yd: 'Yards', m: 'Meters' };
 
 const THEME_LABELS: Record<Preferences['theme'], string> = {
   system: 'Automatic',
@@ -23,12 +21,7 @@ export function PreferenceFields(): ReactElement {
   return (
     <>
       <Section title={t('Yarn length')}>
-        <SegmentedControl
-          label={t('Yarn length')}
-          options={createOptions(UNIT_LABELS)}
-          value={preferences.lengthUnit}
-          onChange={lengthUnit => dispatch(preferencesChanged({ lengthUnit }))}
-        />
+        <LengthUnitControl label={t('Yarn length')} />
       </Section>
       <Section title={t('Theme')}>
         <SegmentedControl
