@@ -149,6 +149,12 @@ describe('a refused file', async () => {
       413,
       /10,000 rows/,
     ],
+    [
+      'exceeds 256 columns',
+      () => HEADER + ',x'.repeat(300),
+      413,
+      /256 columns/,
+    ],
     ['unpacks to 30 MB', createOversizedArchive, 413, /too large/],
   ])(
     'that %s gets a message that names the cause',

@@ -26,10 +26,7 @@ const WORKER_URL = new URL(
 );
 
 const MAX_QUEUED_FILES = 32;
-const LIMIT_ERROR_CODES = [
-  'ERR_WORKER_OUT_OF_MEMORY',
-  'ERR_SCRIPT_EXECUTION_TIMEOUT',
-];
+const PARSE_TIMEOUT_MS = 10_000;
 
 function toApiError({ reason, message }: FileRefusal): ApiError {
   switch (reason) {
@@ -72,6 +69,7 @@ export class PreviewService implements OnModuleDestroy {
       bytes,
       ownerId: viewer.id,
       stash: await this.listYarnIdentities(viewer),
+      timeoutMs: PARSE_TIMEOUT_MS,
     });
     if ('refusal' in outcome) {
       throw toApiError(outcome.refusal);
@@ -86,8 +84,9 @@ export class PreviewService implements OnModuleDestroy {
     try {
       return await this.pool.run(task);
     } catch (error) {
-      const { code = '' } = error as NodeJS.ErrnoException;
-      if (LIMIT_ERROR_CODES.includes(code)) {
+      if (
+        (error as NodeJS.ErrnoException).code === 'ERR_WORKER_OUT_OF_MEMORY'
+      ) {
         return { refusal: TOO_MUCH_CONTENT };
       }
       throw error;

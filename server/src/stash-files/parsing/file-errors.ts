@@ -1,4 +1,5 @@
 import { MAX_STASH_FILE_ROWS } from '@woolgather/domain/stash/requests';
+import { MAX_COLUMNS } from './sheet.ts';
 
 export interface FileRefusal {
   reason: 'invalid' | 'too_large' | 'unsupported';
@@ -28,6 +29,11 @@ export const MISSING_HEADER: FileRefusal = {
 export const TOO_MANY_ROWS: FileRefusal = {
   reason: 'too_large',
   message: `A stash file can have at most ${MAX_STASH_FILE_ROWS.toLocaleString('en-US')} rows`,
+};
+
+export const TOO_MANY_COLUMNS: FileRefusal = {
+  reason: 'too_large',
+  message: `A stash file can have at most ${MAX_COLUMNS} columns`,
 };
 
 export const TOO_MUCH_CONTENT: FileRefusal = {

@@ -6,17 +6,22 @@ import { countRecognizedColumns } from './columns.ts';
 import {
   FileRefusedError,
   MISSING_HEADER,
+  TOO_MANY_COLUMNS,
   TOO_MANY_ROWS,
   UNREADABLE_FILE,
 } from './file-errors.ts';
 import {
   createCell,
   hasContent,
+  MAX_COLUMNS,
   MAX_HEADER_ROWS,
   normalizeLineBreaks,
   type Sheet,
   type SheetRow,
 } from './sheet.ts';
+
+/** Includes empty rows, which do not count toward `MAX_STASH_FILE_ROWS`. */
+const MAX_LINES = 100_000;
 
 const DELIMITERS = [',', ';', '\t', '|'];
 
@@ -27,7 +32,12 @@ function findDelimiter(text: string): string {
       delimiter,
       preview: MAX_HEADER_ROWS,
     });
-    return Math.max(0, ...data.map(countRecognizedColumns));
+    return Math.max(
+      0,
+      ...data.map(fields =>
+        countRecognizedColumns(fields.slice(0, MAX_COLUMNS)),
+      ),
+    );
   });
   const bestScore = Math.max(...scores);
   if (bestScore === 0) {
@@ -54,11 +64,17 @@ export function readCsv(bytes: Buffer): Sheet {
           message: `Row ${line} has a quotation mark (") that is out of place or never closed. Fix it and try again`,
         });
       }
-      const cells = data.map(field => createCell(field));
+      if (data.findLastIndex(field => field !== '') >= MAX_COLUMNS) {
+        throw new FileRefusedError(TOO_MANY_COLUMNS);
+      }
+      const cells = data.slice(0, MAX_COLUMNS).map(field => createCell(field));
       if (hasContent(cells)) {
         rows.push({ line, cells });
       }
-      if (rows.length > MAX_STASH_FILE_ROWS + MAX_HEADER_ROWS) {
+      if (
+        line > MAX_LINES ||
+        rows.length > MAX_STASH_FILE_ROWS + MAX_HEADER_ROWS
+      ) {
         throw new FileRefusedError(TOO_MANY_ROWS);
       }
     },

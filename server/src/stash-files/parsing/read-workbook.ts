@@ -3,12 +3,14 @@ import { read, type CellObject, type WorkSheet } from '@e965/xlsx';
 import { unzipSync, zipSync } from 'fflate';
 import {
   FileRefusedError,
+  TOO_MANY_COLUMNS,
   TOO_MUCH_CONTENT,
   UNREADABLE_FILE,
 } from './file-errors.ts';
 import {
   createCell,
   hasContent,
+  MAX_COLUMNS,
   normalizeLineBreaks,
   type Cell,
   type Sheet,
@@ -18,8 +20,8 @@ import {
 const XLS_SIGNATURE = 'd0cf11e0';
 const ZIP_SIGNATURE = '504b0304';
 
-/** About twice what 10,000 rows of a Ravelry export unpack to. */
-const MAX_UNPACKED_BYTES = 24 * 1024 * 1024;
+/** Well above what 10,000 rows of a Ravelry export unpack to. */
+const MAX_UNPACKED_BYTES = 16 * 1024 * 1024;
 
 function getSignature(bytes: Buffer): string {
   return bytes.toString('hex', 0, 4);
@@ -76,6 +78,9 @@ function readRows(worksheet: WorkSheet): SheetRow[] {
     });
   }
   return grid.flatMap((row, index) => {
+    if (row.length > MAX_COLUMNS) {
+      throw new FileRefusedError(TOO_MANY_COLUMNS);
+    }
     const cells = Array.from(row, toCell);
     return hasContent(cells) ? { line: index + 1, cells } : [];
   });

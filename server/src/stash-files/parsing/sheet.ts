@@ -20,6 +20,8 @@ export interface Sheet {
 /** How many rows with content may precede the header, itself included. */
 export const MAX_HEADER_ROWS = 50;
 
+export const MAX_COLUMNS = 256;
+
 /** Matches the apostrophe that stops a spreadsheet from running a cell as a formula. */
 const FORMULA_ESCAPE_PATTERN = /^'(?='*[=+\-@])/;
 
