@@ -132,7 +132,8 @@ export function matchesFiltersInIndex(
   latestMs: number,
 ): SQL | undefined {
   const keyGroups = [
-    getDayKeys(earliestMs, latestMs),
+    // A period with no start holds most projects, so its keys would cost more than they save.
+    ...(earliestMs > 0 ? [getDayKeys(earliestMs, latestMs)] : []),
     ...getFilterKeyGroups(roundYardBounds(filters)),
   ];
   const isCandidate = and(
