@@ -31,11 +31,12 @@ import { selectViewer } from './sessionSlice';
 /** Keeps the whole library within one storage row. */
 const MAX_SEARCH_TEXT_LENGTH = 600;
 
-const fetchMembership = () =>
-  billingEndpoints.endpoints.getMembership.initiate(undefined, {
+function fetchMembership() {
+  return billingEndpoints.endpoints.getMembership.initiate(undefined, {
     subscribe: false,
     forceRefetch: true,
   });
+}
 
 function getPatternDirectory(state: RootState, projectId: string): string {
   return `${selectViewer(state).id}/patterns/${projectId}`;

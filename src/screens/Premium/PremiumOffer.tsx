@@ -1,10 +1,10 @@
 import { PLAN_IDS, type PlanId } from '@woolgather/domain/billing/products';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { StoreStatus } from '../../components/premium/StoreStatus';
 import { usePurchase } from '../../components/premium/usePurchase';
 import { useStoreProducts } from '../../components/premium/useStoreProducts';
-import { Banner, Button, Text } from '../../components/ui';
+import { Banner, Button, Section, Text } from '../../components/ui';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { PremiumPrompt } from '../../hooks/usePremiumAction';
 import { useResponsive } from '../../hooks/useResponsive';
@@ -18,6 +18,9 @@ import { PaymentProblemBanner } from './PaymentProblemBanner';
 import { PlanPicker, type Plan } from './PlanPicker';
 import { PremiumLayout } from './PremiumLayout';
 import { StoreLinks } from './StoreLinks';
+
+/** The window height that shows all five benefits and both plans without scrolling. */
+const FULL_OFFER_HEIGHT = 800;
 
 function getSubscribeLabel({ id, displayPrice }: Plan): string {
   return id === 'premium_yearly'
@@ -42,6 +45,7 @@ export function PremiumOffer({
   const { premiumUntil } = useViewer();
   const isOnline = useIsOnline();
   const { hasLargeText } = useResponsive();
+  const { height } = useWindowDimensions();
   const { data: membership } = useGetMembershipQuery();
   const store = useStoreProducts(PLAN_IDS);
   const { buyProduct, activeProductId, notice } = usePurchase();
@@ -51,6 +55,8 @@ export function PremiumOffer({
   const selectedPlan =
     plans.find(plan => plan.id === selectedId) ?? plans.at(0);
   const benefits = listBenefits(prompt?.benefit);
+  // The plans then follow the first benefit, so that no one subscribes without having seen both.
+  const isCompact = hasLargeText || height < FULL_OFFER_HEIGHT;
 
   const terms = (
     <View className="gap-2">
@@ -88,7 +94,7 @@ export function PremiumOffer({
       footer={footer}
     >
       <PaymentProblemBanner subscription={membership?.subscription} />
-      <BenefitList benefits={benefits} />
+      <BenefitList benefits={isCompact ? benefits.slice(0, 1) : benefits} />
       <StoreStatus {...store} />
       {selectedPlan && (
         <PlanPicker
@@ -96,6 +102,11 @@ export function PremiumOffer({
           selectedId={selectedPlan.id}
           onSelect={setSelectedId}
         />
+      )}
+      {isCompact && (
+        <Section title={t('Also included')}>
+          <BenefitList benefits={benefits.slice(1)} />
+        </Section>
       )}
       {!areTermsPinned && terms}
     </PremiumLayout>
