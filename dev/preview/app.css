@@ -28,7 +28,7 @@ textarea {
 }
 
 /* Stand-ins for the sheets that a phone's system draws. */
-dialog {
+dialog[open] {
   width: calc(100% - 32px);
   margin: auto auto 16px;
   padding: 20px;
