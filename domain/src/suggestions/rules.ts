@@ -1,3 +1,4 @@
+import { getDeltaE, SIMILAR_DELTA_E } from '../color/distance.ts';
 import type { SuggestionMode } from './requests.ts';
 import {
   fitsNeed,
@@ -19,13 +20,16 @@ function discardFloatError(average: number): number {
 /** The ΔE of the nearest supply that covers `need`, or Infinity. */
 function getNearestDeltaE(inventory: Inventory, need: Need): number {
   let nearest = Infinity;
-  for (const supply of listSupplies(inventory, need.weight)) {
-    if (supply.centiyards < need.centiyards) {
+  for (const { centiyards, lab } of listSupplies(inventory, need.weight)) {
+    if (centiyards < need.centiyards) {
       break;
     }
-    nearest = Math.min(nearest, getCoveringDeltaE(supply, need));
+    const deltaE = lab ? getDeltaE(lab, need.lab) : Infinity;
+    if (deltaE < nearest) {
+      nearest = deltaE;
+    }
   }
-  return nearest;
+  return nearest <= SIMILAR_DELTA_E ? nearest : Infinity;
 }
 
 /**

@@ -79,8 +79,10 @@ export async function findPageInFeedOrder(search: Search): Promise<MatchPage> {
   let readCount = 0;
 
   while (matches.length < rowCount) {
+    const areMatchesRare =
+      readCount > 0 && matches.length * BATCH_GROWTH_FACTOR < rowCount;
     if (
-      readCount > 0 &&
+      areMatchesRare &&
       (await hasAtMostRows(
         transaction,
         shortlist,
