@@ -29,6 +29,8 @@ interface Term {
 const MAX_AMOUNT_LENGTH = 60;
 const FRACTION_PATTERN = /^(?:(\d+)[ -])?(\d)\/([2-8])$/;
 const ACCOUNTING_NEGATIVE_PATTERN = /^\(([\d.,]+)\)$|^([\d.,]+)-$/;
+const FILLER_PREFIX_PATTERN = /^(['~≈x×+]|approx\.?|about|ca?\.) ?/;
+const FILLER_SUFFIX_PATTERN = /\)$| each$| ?(\/|per) ?(skein|ball|hank)$/;
 const TERM_PATTERN = /^([\d.,'’ /-]*\d\.?(?:e[+-]\d+)?) ?([a-z]*)\.?$/;
 const TERM_SEPARATOR_PATTERN = /(?<=[a-z]\.?) ?(?:[/,(]|per) ?(?=\d)/;
 
@@ -41,6 +43,7 @@ const UNIT_CHOICES: Record<Measure, string> = {
 /** Splits "approx. 220 yds (200 m)" into its amounts. Returns nothing if any part is not an amount. */
 function splitTerms(text: string): Term[] {
   const matches = text
+    // Normalizing alone would turn 2½ into 21/2.
     .replace(/(\d)([¼-¾⅓-⅞])/, '$1 $2')
     .normalize('NFKC')
     .toLowerCase()
@@ -48,8 +51,8 @@ function splitTerms(text: string): Term[] {
     .replace('−', '-')
     .replace(ACCOUNTING_NEGATIVE_PATTERN, '-$1$2')
     .replace(/\s+/g, ' ')
-    .replace(/^(['~≈x×+]|approx\.?|about|ca?\.) ?/, '')
-    .replace(/\)$| each$| ?(\/|per) ?(skein|ball|hank)$/, '')
+    .replace(FILLER_PREFIX_PATTERN, '')
+    .replace(FILLER_SUFFIX_PATTERN, '')
     .split(TERM_SEPARATOR_PATTERN)
     .map(part => TERM_PATTERN.exec(part));
   return matches.every(match => match !== null)
@@ -59,6 +62,7 @@ function splitTerms(text: string): Term[] {
 
 /** In a sheet with decimal commas, "1.100" is 1100 and "87,489" is about 87. A skein of "1,094" is 1094 anywhere. */
 function resolveSeparators(digits: string): string {
+  // A fourth decimal stops `parseLength` from reading the comma as grouping.
   return isAmbiguousLength(digits)
     ? digits.replace('.', '')
     : digits.replace(/^\d{2,3},\d{3}$/, '$&0');
