@@ -1,6 +1,10 @@
 import { useEffect, useRef } from 'react';
-import { getKalTag, kalApi } from '../services/kalEndpoints';
-import { getMilestonesTag } from '../services/milestoneEndpoints';
+import {
+  getKalTag,
+  kalApi,
+  listKalTags,
+  type KalTag,
+} from '../services/kalEndpoints';
 import { useAppDispatch } from '../store/hooks';
 import { receiveCheer, receiveMilestone } from '../store/milestoneCache';
 import { useRealtimeEvent } from './useRealtimeEvent';
@@ -9,19 +13,14 @@ import { useRealtimeEvent } from './useRealtimeEvent';
 const BATCH_WINDOW_MS = 600;
 
 const { invalidateTags } = kalApi.util;
-type Tags = Parameters<typeof invalidateTags>[0];
-
-function listKalTags(kalId: string): Tags {
-  return [getKalTag(kalId), getMilestonesTag(kalId), 'KalList'];
-}
 
 /** Keeps the cached KALs and timelines current. */
 export function useKalSync(): void {
   const dispatch = useAppDispatch();
-  const pendingTags = useRef<Tags>([]);
+  const pendingTags = useRef<KalTag[]>([]);
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
-  function scheduleRefetch(tags: Tags): void {
+  function scheduleRefetch(tags: KalTag[]): void {
     pendingTags.current.push(...tags);
     timer.current ??= setTimeout(() => {
       timer.current = undefined;

@@ -25,14 +25,24 @@ import { createPagedQuery, type Cursor } from './pagination';
 
 export type KalListQuery = Partial<Omit<ListKalsQuery, 'cursor'>>;
 export type WithKalId<Fields = object> = Fields & { kalId: string };
+export type KalTag = 'KalList' | { type: 'Kal' | 'Milestones'; id: string };
 type MemberListQuery = WithKalId<Partial<Omit<ListMembersQuery, 'cursor'>>>;
 
 export function getKalUrl(kalId: string, path: string = ''): string {
   return `/kals/${encodeURIComponent(kalId)}${path}`;
 }
 
-export function getKalTag(kalId: string): { type: 'Kal'; id: string } {
+export function getKalTag(kalId: string): KalTag {
   return { type: 'Kal', id: kalId };
+}
+
+export function getMilestonesTag(kalId: string): KalTag {
+  return { type: 'Milestones', id: kalId };
+}
+
+/** Includes the timeline, because membership, progress and settings decide which milestones show, and as what. */
+export function listKalTags(kalId: string): KalTag[] {
+  return [getKalTag(kalId), getMilestonesTag(kalId), 'KalList'];
 }
 
 /** A refusal invalidates the KAL too, since it often means that the KAL has changed. */
@@ -50,7 +60,7 @@ function defineKalMutation<Argument extends WithKalId>(
       };
     },
     invalidatesTags: (_result: unknown, _error: unknown, { kalId }: Argument) =>
-      [getKalTag(kalId), 'KalList'] as const,
+      listKalTags(kalId),
   };
 }
 

@@ -2,29 +2,19 @@ import type { MilestoneKey } from '@woolgather/domain/kals/events';
 import type { Milestone } from '@woolgather/domain/kals/records';
 import type { CreateMilestoneRequest } from '@woolgather/domain/kals/requests';
 import type { Page } from '@woolgather/domain/pagination';
-import { getKalTag, getKalUrl, kalApi, type WithKalId } from './kalEndpoints';
+import {
+  getKalUrl,
+  getMilestonesTag,
+  kalApi,
+  listKalTags,
+  type WithKalId,
+} from './kalEndpoints';
 import { createPagedQuery, type Cursor } from './pagination';
 
 export type MilestoneListQuery = WithKalId<{ userId?: string }>;
 
-export function getMilestonesTag(kalId: string): {
-  type: 'Milestones';
-  id: string;
-} {
-  return { type: 'Milestones', id: kalId };
-}
-
 function getMilestoneUrl({ kalId, milestoneId }: MilestoneKey): string {
   return getKalUrl(kalId, `/milestones/${milestoneId}`);
-}
-
-/** The whole timeline reloads, because the viewer's progress decides which milestones are spoilers. */
-function listProgressTags(
-  _result: unknown,
-  _error: unknown,
-  { kalId }: WithKalId,
-) {
-  return [getKalTag(kalId), getMilestonesTag(kalId), 'KalList'] as const;
 }
 
 export const milestoneApi = kalApi.injectEndpoints({
@@ -52,11 +42,11 @@ export const milestoneApi = kalApi.injectEndpoints({
         method: 'POST',
         body,
       }),
-      invalidatesTags: listProgressTags,
+      invalidatesTags: (_result, _error, { kalId }) => listKalTags(kalId),
     }),
     deleteMilestone: build.mutation<null, MilestoneKey>({
       query: key => ({ url: getMilestoneUrl(key), method: 'DELETE' }),
-      invalidatesTags: listProgressTags,
+      invalidatesTags: (_result, _error, { kalId }) => listKalTags(kalId),
     }),
     setCheered: build.mutation<null, MilestoneKey & { cheered: boolean }>({
       query: ({ cheered, ...key }) => ({

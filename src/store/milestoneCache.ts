@@ -4,8 +4,8 @@ import type {
 } from '@woolgather/domain/kals/events';
 import type { Milestone } from '@woolgather/domain/kals/records';
 import type { Page } from '@woolgather/domain/pagination';
+import { getMilestonesTag } from '../services/kalEndpoints';
 import {
-  getMilestonesTag,
   milestoneApi,
   type MilestoneListQuery,
 } from '../services/milestoneEndpoints';

@@ -81,15 +81,17 @@ export const KalCard = memo(function KalCardContent({
         <View className="flex-row items-start gap-3">
           <KalCover kal={kal} size={COVER_SIZE} />
           <View className="flex-1">
-            <Text variant="lead" numberOfLines={2}>
-              {kal.name}
-            </Text>
+            <View className="flex-row items-start gap-2">
+              <Text variant="lead" numberOfLines={2} className="flex-1">
+                {kal.name}
+              </Text>
+              {unreadCount > 0 && <UnreadBadge unreadCount={unreadCount} />}
+            </View>
             <Text variant="caption" tone="soft" className="mb-1.5">
               {formatKalFacts(kal)}
             </Text>
             <KalTags kal={kal} />
           </View>
-          {unreadCount > 0 && <UnreadBadge unreadCount={unreadCount} />}
         </View>
         <CardDetails kal={kal} />
       </Card>

@@ -96,7 +96,9 @@ export function JoinedKalView({
           onChange={onChangeSection}
         />
       </Column>
-      {section === 'progress' && <ProgressSection kal={kal} />}
+      {section === 'progress' && (
+        <ProgressSection kal={kal} showsTags={isCompact} />
+      )}
       {section === 'chat' && (
         <ChatView
           thread={thread}

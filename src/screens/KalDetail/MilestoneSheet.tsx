@@ -48,7 +48,11 @@ export function MilestoneSheet({
 
   const { submit, isSubmitting } = useSubmit(form, async values => {
     if (values.percent < progress) {
-      form.setError('percent', { message: getLowerPercentMessage(progress) });
+      form.setError(
+        'percent',
+        { message: getLowerPercentMessage(progress) },
+        { shouldFocus: true },
+      );
       return;
     }
     // Only an unchanged retry reuses its id, since the server would ignore the changes.
@@ -79,6 +83,7 @@ export function MilestoneSheet({
       }
     >
       <PercentField
+        ref={percent.field.ref}
         kal={kal}
         value={percent.field.value}
         error={percent.fieldState.error?.message}

@@ -4,7 +4,12 @@ import { isStepReleased } from '@woolgather/domain/kals/spoilers';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatPercent } from '../../components/kals/kalText';
-import { Chip, ChipGroup, NumberField } from '../../components/ui';
+import {
+  Chip,
+  ChipGroup,
+  NumberField,
+  type NumberFieldProps,
+} from '../../components/ui';
 import { t } from '../../i18n';
 import { useTheme } from '../../theme/ThemeProvider';
 import { MIN_TOUCH_SIZE } from '../../theme/tokens';
@@ -28,7 +33,7 @@ function listShortcuts(
   ];
 }
 
-interface PercentFieldProps {
+interface PercentFieldProps extends Pick<NumberFieldProps, 'ref'> {
   kal: JoinedKal;
   value: number | null;
   error?: string;
@@ -37,6 +42,7 @@ interface PercentFieldProps {
 
 /** One percent, which can be typed, dragged, or taken from the schedule. */
 export function PercentField({
+  ref,
   kal,
   value,
   error,
@@ -47,6 +53,7 @@ export function PercentField({
   return (
     <View className="gap-1">
       <NumberField
+        ref={ref}
         label={t('Progress')}
         hint={t('You’re at {{percent}}% now.', {
           percent: kal.membership.progress,

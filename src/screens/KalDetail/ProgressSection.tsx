@@ -2,6 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import type { KalDetail, Milestone } from '@woolgather/domain/kals/records';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { KalTags } from '../../components/kals/KalTags';
 import {
   Card,
   Chip,
@@ -42,7 +43,16 @@ function EmptyTimeline({ kal }: { kal: KalDetail }): ReactElement {
   );
 }
 
-export function ProgressSection({ kal }: { kal: JoinedKal }): ReactElement {
+interface ProgressSectionProps {
+  kal: JoinedKal;
+  /** For a screen with no room for the heading that holds them. */
+  showsTags: boolean;
+}
+
+export function ProgressSection({
+  kal,
+  showsTags,
+}: ProgressSectionProps): ReactElement {
   const viewer = useViewer();
   const { canWrite, canEdit } = useKalPermissions(kal);
   const listRef = useRef<FlashListRef<Milestone>>(null);
@@ -64,6 +74,7 @@ export function ProgressSection({ kal }: { kal: JoinedKal }): ReactElement {
 
   const header = (
     <View className="gap-3 pb-2">
+      {showsTags && <KalTags kal={kal} />}
       <OfflineBanner />
       <CompletionBanner kal={kal} />
       {kal.announcement && <AnnouncementCard {...kal.announcement} />}
