@@ -42,8 +42,8 @@ export function useChatSync(): void {
     dispatch(removeMessage(message));
     dispatch(invalidateTags(['Conversations', 'Threads']));
   });
-  useRealtimeEvent('thread:read', () =>
-    dispatch(invalidateTags(['Conversations', 'Threads'])),
+  useRealtimeEvent('thread:read', ({ kind }) =>
+    dispatch(invalidateTags([kind === 'kal' ? 'Threads' : 'Conversations'])),
   );
 
   useEffect(() => () => clearTimeout(kalCountTimer.current), []);

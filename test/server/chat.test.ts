@@ -271,6 +271,17 @@ describe('unread counts', () => {
     expect((await chat.getConversation(chat.sender)).unreadCount).toBe(0);
   });
 
+  test('the reader’s other devices hear of the read mark', async () => {
+    const chat = await createChat();
+    await chat.sendMessage('Hi');
+    await markRead(chat, 1);
+    expect(await chat.recipientSocket.waitForEvent('thread:read')).toEqual({
+      kind: 'conversation',
+      id: chat.conversationId,
+    });
+    expect(await chat.senderSocket.listEvents('thread:read')).toEqual([]);
+  });
+
   test('the read mark never moves back', async () => {
     const chat = await createChat();
     await sendMessages(chat, 3);
@@ -339,6 +350,20 @@ describe('conversations', () => {
     const { sender, recipient } = await createChat();
     expect((await sender.get('/conversations')).body.items).toHaveLength(1);
     expect((await recipient.get('/conversations')).body.items).toEqual([]);
+  });
+
+  test('deleting an account removes its conversations with both sides’ messages', async () => {
+    const chat = await createChat();
+    await chat.sendMessage('Goodbye');
+    await chat.recipient.delete('/me', { password: chat.recipient.password });
+    await server.advanceClock(30 * 24 * 3600);
+    await server.runSweeps();
+    expect(
+      await server.database.$count(
+        messages,
+        eq(messages.threadId, chat.conversationId),
+      ),
+    ).toBe(0);
   });
 
   test('the list pages by the latest message', async () => {

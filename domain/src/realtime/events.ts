@@ -1,4 +1,5 @@
 import type { Message } from '../chat/records.ts';
+import type { ThreadReference } from '../chat/threads.ts';
 import type { ErrorBody } from '../errors.ts';
 import type { KalServerEvents } from '../kals/events.ts';
 
@@ -11,7 +12,7 @@ export interface ServerEvents extends KalServerEvents {
   /** The member's Activity has a new entry, or was read. */
   'notifications:changed': null;
   /** The member's own read mark moved, perhaps on another device. */
-  'thread:read': { threadId: string };
+  'thread:read': ThreadReference;
 }
 
 export type ServerEventName = keyof ServerEvents;

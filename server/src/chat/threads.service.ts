@@ -99,7 +99,7 @@ export class ThreadsService implements OnModuleInit {
     sequence: number,
   ): Promise<void> {
     await runTransaction(this.database, async transaction => {
-      const { lastSequence } = await getThreadMembership(
+      const { kind, lastSequence } = await getThreadMembership(
         transaction,
         threadId,
         viewer.id,
@@ -116,7 +116,8 @@ export class ThreadsService implements OnModuleInit {
         );
       if (rowCount) {
         this.broadcaster.emitToUsers(transaction, [viewer.id], 'thread:read', {
-          threadId,
+          kind,
+          id: threadId,
         });
       }
     });
