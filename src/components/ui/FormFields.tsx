@@ -35,6 +35,14 @@ export function FormTextField<Values extends FieldValues, Output>({
   );
 }
 
+export function useNumberBinding<Values extends FieldValues, Output>(
+  binding: FormBinding<Values, Output>,
+): Omit<NumberFieldProps, 'label'> {
+  const { field, fieldState } = useController(binding);
+  const { ref, value, onChange, onBlur } = field;
+  return { ref, value, onChange, onBlur, error: fieldState.error?.message };
+}
+
 /** An empty field holds null, so the schema of an optional number needs `.allow(null)` or `.empty(null)`. */
 export function FormNumberField<Values extends FieldValues, Output>({
   control,
@@ -42,17 +50,8 @@ export function FormNumberField<Values extends FieldValues, Output>({
   ...props
 }: FormBinding<Values, Output> &
   Omit<NumberFieldProps, 'value' | 'onChange' | 'ref'>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
-  return (
-    <NumberField
-      ref={field.ref}
-      value={field.value}
-      onChange={field.onChange}
-      onBlur={field.onBlur}
-      error={fieldState.error?.message}
-      {...props}
-    />
-  );
+  const fieldProps = useNumberBinding({ control, name });
+  return <NumberField {...fieldProps} {...props} />;
 }
 
 export function FormSegmentedField<Values extends FieldValues, Output>({

@@ -11,6 +11,7 @@ export {
   FormNumberField,
   FormSegmentedField,
   FormTextField,
+  useNumberBinding,
   type FormBinding,
 } from './FormFields';
 export { Header } from './Header';

@@ -3,7 +3,7 @@ import { fiberSchema } from '@woolgather/domain/yarn/fiber';
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { t } from '../../i18n';
-import type { FormBinding } from '../ui';
+import { useNumberBinding, type FormBinding } from '../ui';
 import { ColorField, type ColorFieldProps } from './ColorField';
 import { FiberField } from './FiberField';
 import { LengthField, type LengthFieldProps } from './LengthField';
@@ -73,15 +73,6 @@ export function FormLengthField<Values extends FieldValues, Output>({
   ...props
 }: FormBinding<Values, Output> &
   Omit<LengthFieldProps, 'value' | 'onChange' | 'ref'>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
-  return (
-    <LengthField
-      ref={field.ref}
-      value={field.value}
-      onChange={field.onChange}
-      onBlur={field.onBlur}
-      error={fieldState.error?.message}
-      {...props}
-    />
-  );
+  const fieldProps = useNumberBinding({ control, name });
+  return <LengthField {...fieldProps} {...props} />;
 }

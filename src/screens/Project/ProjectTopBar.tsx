@@ -8,7 +8,7 @@ import { DotsThreeIcon } from 'phosphor-react-native/src/icons/DotsThree';
 import { ShareNetworkIcon } from 'phosphor-react-native/src/icons/ShareNetwork';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { IconButton, showErrorToast, Text } from '../../components/ui';
+import { Column, IconButton, showErrorToast, Text } from '../../components/ui';
 import { useDevice } from '../../contexts/DeviceContext';
 import { t } from '../../i18n';
 import { createLink } from '../../navigation/links';
@@ -46,7 +46,7 @@ export function ProjectTopBar({
   }
 
   return (
-    <View
+    <Column
       className={`flex-row items-center gap-2 border-b px-3 ${isSolid ? 'border-line bg-page' : 'border-line/0 bg-page/0'}`}
       style={{ height: TOP_BAR_HEIGHT }}
     >
@@ -76,6 +76,6 @@ export function ProjectTopBar({
         onPress={openMenu}
         {...buttonProps}
       />
-    </View>
+    </Column>
   );
 }
