@@ -30,8 +30,8 @@ export function Preview(): ReactElement {
         </header>
         <TestLoginsSection onSignIn={session => launchApp({ session })} />
         <InboxSection />
-        <StoreSection />
         <DeviceSection onRestart={() => launchApp({})} onOpenLink={openLink} />
+        <StoreSection />
       </aside>
       <button
         className="panel-toggle"

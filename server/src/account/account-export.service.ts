@@ -66,14 +66,14 @@ export class AccountExportService {
   ): AsyncGenerator<string> {
     const query = selectRecords(section, userId, this.mediaUrls.getUrl(''));
     await transaction.execute(
-      sql`declare records no scroll cursor for ${query}`,
+      sql`declare records no scroll cursor for select record::text from (${query}) as section`,
     );
     for (let separator = ''; ; separator = ',') {
       const { rows } = await transaction.execute(sql`fetch 500 from records`);
       if (rows.length === 0) {
         break;
       }
-      yield separator + rows.map(row => JSON.stringify(row.record)).join(',');
+      yield separator + rows.map(row => row.record).join(',');
     }
     await transaction.execute(sql`close records`);
   }
