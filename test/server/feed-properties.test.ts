@@ -195,3 +195,17 @@ test.each(FEED_SORTS)(
     );
   },
 );
+
+test('a filter that excludes nothing finds the oldest project past years of blocked ones', async () => {
+  const user = await server.createUser({ premium: true });
+  const oldestId = listExpectedIds({ sort: 'newest' }).at(-1);
+  await server.database.execute(
+    sql`update projects set owner_id = ${user.id} where id = ${oldestId}`,
+  );
+  await server.database.execute(sql`
+    insert into blocks (blocker_id, blocked_id, created_at)
+    select ${user.id}, id, created_at from users where id not in (${user.id}, ${viewer.id})`);
+  expect((await user.get('/projects?yardsMin=0')).body.items).toMatchObject([
+    { id: oldestId },
+  ]);
+});

@@ -12,6 +12,7 @@ import {
   type PgIntegerBuilderInitial,
 } from 'drizzle-orm/pg-core';
 import { defineTimestamp } from '../core/database/columns.ts';
+import { defineReceiptTable } from '../users/receipt-table.ts';
 import { users } from '../users/users.table.ts';
 
 export const engagementTargetType = pgEnum(
@@ -73,16 +74,4 @@ export const comments = pgTable(
   ],
 );
 
-export const commentReceipts = pgTable(
-  'comment_receipts',
-  {
-    id: uuid().primaryKey(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
-    createdAt: defineTimestamp().notNull(),
-  },
-  table => [
-    index('comment_receipts_user_index').on(table.userId, table.createdAt),
-  ],
-);
+export const commentReceipts = defineReceiptTable('comment_receipts');

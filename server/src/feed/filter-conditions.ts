@@ -125,17 +125,17 @@ export function matchesFilters(filters: ProjectFilters): SQL | undefined {
   );
 }
 
-/** Finds the matching projects that were published on the days from `earliestMs` to `latestMs` in the inverted index. */
+/** Finds matching projects in the inverted index: at least all those published from `earliestMs` to `latestMs`. */
 export function matchesFiltersInIndex(
   filters: ProjectFilters,
   earliestMs: number,
   latestMs: number,
 ): SQL | undefined {
-  const keyGroups = [
-    // A period with no start holds most projects, so its keys would cost more than they save.
-    ...(earliestMs > 0 ? [getDayKeys(earliestMs, latestMs)] : []),
-    ...getFilterKeyGroups(roundYardBounds(filters)),
-  ];
+  const keyGroups = getFilterKeyGroups(roundYardBounds(filters));
+  // A period with no start holds most projects, so its keys would only slow down those of the filters.
+  if (earliestMs > 0 || keyGroups.length === 0) {
+    keyGroups.unshift(getDayKeys(earliestMs, latestMs));
+  }
   const isCandidate = and(
     ...keyGroups.map(hasAnyKey),
     matchesSearchColumns(filters),

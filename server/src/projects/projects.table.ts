@@ -27,6 +27,7 @@ import { defineTimestamp } from '../core/database/columns.ts';
 import { defineEngagementCounters } from '../engagement/engagement.table.ts';
 import { defineUploadKey } from '../media/uploads.table.ts';
 import { yarnWeight } from '../stash/stash.table.ts';
+import { defineReceiptTable } from '../users/receipt-table.ts';
 import { users } from '../users/users.table.ts';
 
 export const projectCraft = pgEnum('craft', CRAFTS);
@@ -125,16 +126,4 @@ export const projectYarns = pgTable(
 
 export type ProjectYarnRow = typeof projectYarns.$inferSelect;
 
-export const publishReceipts = pgTable(
-  'publish_receipts',
-  {
-    id: uuid().primaryKey(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
-    createdAt: defineTimestamp().notNull(),
-  },
-  table => [
-    index('publish_receipts_user_index').on(table.userId, table.createdAt),
-  ],
-);
+export const publishReceipts = defineReceiptTable('publish_receipts');
