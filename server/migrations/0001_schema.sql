@@ -13,6 +13,7 @@ CREATE TYPE "public"."difficulty" AS ENUM('beginner', 'easy', 'intermediate', 'a
 CREATE TYPE "public"."project_status" AS ENUM('published', 'hidden');--> statement-breakpoint
 CREATE TYPE "public"."yarn_weight" AS ENUM('lace', 'fingering', 'sport', 'dk', 'worsted', 'aran', 'bulky', 'super_bulky');--> statement-breakpoint
 CREATE TYPE "public"."user_role" AS ENUM('member', 'moderator');--> statement-breakpoint
+CREATE TYPE "public"."video_status" AS ENUM('processing', 'failed', 'published', 'hidden');--> statement-breakpoint
 CREATE TYPE "public"."ledger_reason" AS ENUM('purchase', 'gift', 'refund', 'refund_reversal');--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
@@ -145,6 +146,18 @@ CREATE TABLE "project_search" (
 	"fibers" text[] NOT NULL,
 	"words" text NOT NULL,
 	"keys" integer[] NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "gift_sends" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"from_id" uuid,
+	"to_id" uuid,
+	"video_id" uuid,
+	"gift_item_id" text NOT NULL,
+	"tokens" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "gift_sends_not_to_self" CHECK ("gift_sends"."from_id" <> "gift_sends"."to_id"),
+	CONSTRAINT "gift_sends_tokens_positive" CHECK ("gift_sends"."tokens" > 0)
 );
 --> statement-breakpoint
 CREATE TABLE "kals" (
@@ -455,6 +468,27 @@ CREATE TABLE "users" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "videos" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"status" "video_status" NOT NULL,
+	"caption" text NOT NULL,
+	"clip_key" text,
+	"transcode_at" timestamp (3) with time zone,
+	"transcode_attempt_count" integer DEFAULT 0 NOT NULL,
+	"key" text,
+	"width" integer DEFAULT 0 NOT NULL,
+	"height" integer DEFAULT 0 NOT NULL,
+	"duration_sec" integer DEFAULT 0 NOT NULL,
+	"like_count" integer DEFAULT 0 NOT NULL,
+	"comment_count" integer DEFAULT 0 NOT NULL,
+	"engagement_count" integer DEFAULT 0 NOT NULL,
+	"gift_token_total" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "videos_playable_has_key" CHECK (("videos"."status" in ('published', 'hidden')) = ("videos"."key" is not null)),
+	CONSTRAINT "videos_processing_has_clip" CHECK (num_nonnulls("videos"."clip_key", "videos"."transcode_at") = case when "videos"."status" = 'processing' then 2 else 0 end)
+);
+--> statement-breakpoint
 CREATE TABLE "ledger_entries" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -488,6 +522,9 @@ ALTER TABLE "comment_receipts" ADD CONSTRAINT "comment_receipts_user_id_users_id
 ALTER TABLE "comments" ADD CONSTRAINT "comments_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "likes" ADD CONSTRAINT "likes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "project_search" ADD CONSTRAINT "project_search_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "gift_sends" ADD CONSTRAINT "gift_sends_from_id_users_id_fk" FOREIGN KEY ("from_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "gift_sends" ADD CONSTRAINT "gift_sends_to_id_users_id_fk" FOREIGN KEY ("to_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "gift_sends" ADD CONSTRAINT "gift_sends_video_id_videos_id_fk" FOREIGN KEY ("video_id") REFERENCES "public"."videos"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "kals" ADD CONSTRAINT "kals_host_id_users_id_fk" FOREIGN KEY ("host_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "kals" ADD CONSTRAINT "kals_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "kals" ADD CONSTRAINT "kals_cover_key_uploads_key_fk" FOREIGN KEY ("cover_key") REFERENCES "public"."uploads"("key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -533,6 +570,9 @@ ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk"
 ALTER TABLE "stash_yarns" ADD CONSTRAINT "stash_yarns_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stash_yarns" ADD CONSTRAINT "stash_yarns_photo_key_uploads_key_fk" FOREIGN KEY ("photo_key") REFERENCES "public"."uploads"("key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "project_needs" ADD CONSTRAINT "project_needs_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "videos" ADD CONSTRAINT "videos_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "videos" ADD CONSTRAINT "videos_clip_key_uploads_key_fk" FOREIGN KEY ("clip_key") REFERENCES "public"."uploads"("key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "videos" ADD CONSTRAINT "videos_key_uploads_key_fk" FOREIGN KEY ("key") REFERENCES "public"."uploads"("key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wallets" ADD CONSTRAINT "wallets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -554,6 +594,9 @@ CREATE INDEX "comments_target_index" ON "comments" USING btree ("target_id","tar
 CREATE INDEX "comments_author_index" ON "comments" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "likes_user_index" ON "likes" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "project_search_keys_index" ON "project_search" USING gin ("keys") WITH (fastupdate=false);--> statement-breakpoint
+CREATE INDEX "gift_sends_from_index" ON "gift_sends" USING btree ("from_id");--> statement-breakpoint
+CREATE INDEX "gift_sends_to_index" ON "gift_sends" USING btree ("to_id");--> statement-breakpoint
+CREATE INDEX "gift_sends_video_index" ON "gift_sends" USING btree ("video_id");--> statement-breakpoint
 CREATE INDEX "kals_created_index" ON "kals" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "kals_ends_index" ON "kals" USING btree ("ends_at");--> statement-breakpoint
 CREATE INDEX "kals_host_index" ON "kals" USING btree ("host_id");--> statement-breakpoint
@@ -613,4 +656,9 @@ CREATE INDEX "project_needs_color_index" ON "project_needs" USING btree ("weight
 CREATE INDEX "project_needs_length_index" ON "project_needs" USING btree ("length_rank","weight","centiyards","lab_l","published_ms","project_id","lab_a","lab_b","longest_centiyards","need_count","craft","difficulty","needle_mm","total_yards","fiber_mask","packed_yarns");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_username_index" ON "users" USING btree (lower("username"));--> statement-breakpoint
 CREATE INDEX "users_inactive_index" ON "users" USING btree ("id") WHERE "users"."suspended" or "users"."deleted_at" is not null;--> statement-breakpoint
+CREATE INDEX "videos_newest_index" ON "videos" USING btree ("created_at","id") WHERE "videos"."status" = 'published';--> statement-breakpoint
+CREATE INDEX "videos_owner_index" ON "videos" USING btree ("owner_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "videos_transcode_index" ON "videos" USING btree ("transcode_at") WHERE "videos"."transcode_at" is not null;--> statement-breakpoint
+CREATE INDEX "videos_clip_key_index" ON "videos" USING btree ("clip_key");--> statement-breakpoint
+CREATE INDEX "videos_key_index" ON "videos" USING btree ("key");--> statement-breakpoint
 CREATE INDEX "ledger_entries_user_index" ON "ledger_entries" USING btree ("user_id","created_at","id");

@@ -1,0 +1,80 @@
+import { createReadStream } from 'node:fs';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { MAX_CLIP_BYTES, type RateLimit } from '@woolgather/domain/limits';
+import {
+  CLIP_TOO_LARGE_MESSAGE,
+  CLIP_TOO_LONG_MESSAGE,
+  isClipTooLong,
+  roundDuration,
+} from '@woolgather/domain/videos/clip-limits';
+import type { Clip } from '@woolgather/domain/videos/records';
+import pLimit from 'p-limit';
+import { Database } from '../core/database/database.ts';
+import {
+  ForbiddenError,
+  TooLargeError,
+  UnavailableError,
+} from '../core/errors.ts';
+import { MediaUrls } from '../core/media-urls.ts';
+import { RateLimiter } from '../core/rate-limits/rate-limiter.ts';
+import { createMediaKey } from '../media/media-keys.ts';
+import { UploadReceiver } from '../media/upload-receiver.ts';
+import { UploadsService } from '../media/uploads.service.ts';
+import { getUser } from '../users/users.queries.ts';
+import { probeClip, UnreadableClipError } from './ffmpeg.ts';
+
+const CLIP_TYPE_PATTERN = /^video\/(mp4|quicktime|x-m4v|3gpp2?|webm|matroska)$/;
+const CLIP_RATE_LIMIT: RateLimit = { maxCount: 30, windowSeconds: 3600 };
+const PROBE_CONCURRENCY = 2;
+
+/** Measures and stores the clips sent to `POST /media`. */
+@Injectable()
+export class ClipReceiver implements OnModuleInit {
+  private readonly limitProbes = pLimit(PROBE_CONCURRENCY);
+
+  constructor(
+    private readonly database: Database,
+    private readonly rateLimiter: RateLimiter,
+    private readonly receiver: UploadReceiver,
+    private readonly uploads: UploadsService,
+    private readonly mediaUrls: MediaUrls,
+  ) {}
+
+  onModuleInit(): void {
+    this.receiver.registerHandler({
+      typePattern: CLIP_TYPE_PATTERN,
+      maxBytes: MAX_CLIP_BYTES,
+      tooLargeMessage: CLIP_TOO_LARGE_MESSAGE,
+      storeFile: (ownerId, path) => this.storeClip(ownerId, path),
+    });
+  }
+
+  private async storeClip(ownerId: string, path: string): Promise<Clip> {
+    const owner = await getUser(this.database, ownerId);
+    if (!owner.verified) {
+      throw new ForbiddenError('Verify your account to upload videos');
+    }
+    await this.rateLimiter.consumeAttempt(`clips:${ownerId}`, CLIP_RATE_LIMIT);
+    const { width, height, durationSeconds } = await this.limitProbes(
+      probeClip,
+      path,
+    ).catch(error => {
+      throw error instanceof UnreadableClipError
+        ? error
+        : new UnavailableError('Video upload isn’t available right now', error);
+    });
+    if (isClipTooLong(durationSeconds)) {
+      throw new TooLargeError(CLIP_TOO_LONG_MESSAGE);
+    }
+    // The original may hold a location, and this extension is never served.
+    const key = createMediaKey('clip');
+    await this.uploads.storeUpload(
+      { key, ownerId, kind: 'clip', width, height },
+      createReadStream(path),
+    );
+    return {
+      url: this.mediaUrls.getUrl(key),
+      durationSec: roundDuration(durationSeconds),
+    };
+  }
+}
