@@ -9,6 +9,7 @@ import { ChatModule } from './chat/chat.module.ts';
 import { ConversationsModule } from './conversations/conversations.module.ts';
 import { CoreModule } from './core/core.module.ts';
 import { FeedModule } from './feed/feed.module.ts';
+import { GiftsModule } from './gifts/gifts.module.ts';
 import { HealthController } from './health.controller.ts';
 import { ModerationModule } from './moderation/moderation.module.ts';
 import { NotificationsModule } from './notifications/notifications.module.ts';
@@ -23,6 +24,7 @@ import { SavedPatternsModule } from './saved-patterns/saved-patterns.module.ts';
 import { SuggestionsModule } from './suggestions/suggestions.module.ts';
 import { StashFilesModule } from './stash-files/stash-files.module.ts';
 import { StashModule } from './stash/stash.module.ts';
+import { VideosModule } from './videos/videos.module.ts';
 
 @Module({
   imports: [
@@ -43,6 +45,8 @@ import { StashModule } from './stash/stash.module.ts';
     KalsModule,
     BillingModule,
     AdsModule,
+    VideosModule,
+    GiftsModule,
     SavedPatternsModule,
     ModerationModule,
     NotificationsModule,

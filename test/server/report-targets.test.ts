@@ -6,6 +6,7 @@ import { createKal } from '../support/kal-fixtures.ts';
 import { createPhoto, publishProject } from '../support/projects.ts';
 import { startTestServer } from '../support/test-server.ts';
 import { connectSocket } from '../support/test-socket.ts';
+import { createVideo } from '../support/video-fixtures.ts';
 
 const TEXT = 'Buy followers here';
 
@@ -28,6 +29,10 @@ const TARGET_FACTORIES = {
       title: TEXT,
     });
     return { id, listPath: '/projects' };
+  },
+  async video() {
+    const { id } = await createVideo(server, await server.createUser(), TEXT);
+    return { id, listPath: '/videos' };
   },
   async comment() {
     const author = await server.createUser();

@@ -5,6 +5,7 @@ import { buildKalRequest, createKal, getDay } from './kal-fixtures.ts';
 import { publishProject, uploadPhoto } from './projects.ts';
 import { createStashYarn } from './stash-fixtures.ts';
 import { buyProduct } from './store.ts';
+import { createVideo, sendGift } from './video-fixtures.ts';
 
 /** Lists each foreign key to `users` as `table.column`. */
 export async function listUserReferences(server): Promise<string[]> {
@@ -64,6 +65,12 @@ export async function createActiveMember(server) {
   await getBody(
     other.post(`/projects/${project.id}/comments`, { body: otherText }),
   );
+
+  const video = await createVideo(server, member, ownText);
+  mediaUrls.push(video.url);
+  await buyProduct(other, 'tokens_50');
+  await getBody(sendGift(other, video));
+  await getBody(sendGift(member, await createVideo(server, other, otherText)));
 
   await sendDirectMessage(member, other, ownText);
   await sendDirectMessage(otherKal.member, member, otherText);

@@ -5,6 +5,7 @@ import { blocks } from '../blocks/blocks.table.ts';
 import { messages } from '../chat/messages.table.ts';
 import { threadMembers } from '../chat/threads.table.ts';
 import { comments, likes } from '../engagement/engagement.table.ts';
+import { giftSends } from '../gifts/gifts.table.ts';
 import { kals } from '../kals/kals.table.ts';
 import { kalMembers } from '../kals/members.table.ts';
 import { milestoneCheers, milestones } from '../kals/milestones.table.ts';
@@ -19,6 +20,7 @@ import {
 } from '../projects/projects.table.ts';
 import { stashYarns } from '../stash/stash.table.ts';
 import { users } from '../users/users.table.ts';
+import { videos } from '../videos/videos.table.ts';
 import { ledgerEntries } from '../wallet/wallet.table.ts';
 import { defineSection, type ExportSection } from './export-query.ts';
 
@@ -89,6 +91,16 @@ export const LIST_SECTIONS: Record<string, ExportSection> = {
       'notes',
     ],
     media: { photoUrl: 'photoKey' },
+  }),
+  videos: defineSection(videos, 'ownerId', {
+    fields: ['createdAt', 'id', 'caption', 'durationSec', 'status'],
+    media: { url: 'key' },
+  }),
+  sentGifts: defineSection(giftSends, 'fromId', {
+    fields: ['createdAt', 'videoId', 'giftItemId', 'tokens'],
+  }),
+  receivedGifts: defineSection(giftSends, 'toId', {
+    fields: ['createdAt', 'videoId', 'giftItemId', 'tokens'],
   }),
   comments: defineSection(comments, 'authorId', {
     fields: ['createdAt', 'targetType', 'targetId', 'body'],

@@ -3,6 +3,7 @@ import {
   and,
   eq,
   inArray,
+  isNotNull,
   not,
   sql,
   type SQL,
@@ -17,6 +18,7 @@ import { kals } from '../kals/kals.table.ts';
 import { milestones } from '../kals/milestones.table.ts';
 import { projectPhotos, projects } from '../projects/projects.table.ts';
 import { users } from '../users/users.table.ts';
+import { videos } from '../videos/videos.table.ts';
 
 /** Where a type of target keeps what a moderator reviews. */
 interface TargetColumns {
@@ -33,7 +35,7 @@ interface TargetColumns {
   exists?: SQL;
 }
 
-const TARGET_COLUMNS: Partial<Record<ReportTargetType, TargetColumns>> = {
+const TARGET_COLUMNS: Record<ReportTargetType, TargetColumns> = {
   user: {
     id: users.id,
     ownerId: users.id,
@@ -52,6 +54,14 @@ const TARGET_COLUMNS: Partial<Record<ReportTargetType, TargetColumns>> = {
     ],
     photoKeys: sql`array(select key from ${projectPhotos} where project_id = ${projects.id} order by position)`,
     status: projects.status,
+  },
+  video: {
+    id: videos.id,
+    ownerId: videos.ownerId,
+    texts: [videos.caption],
+    videoKey: videos.key,
+    status: videos.status,
+    exists: isNotNull(videos.key),
   },
   comment: {
     id: comments.id,
@@ -107,7 +117,7 @@ export async function findTargetContent(
   executor: Executor,
   { targetType, targetId }: TargetReference,
 ): Promise<TargetContent | undefined> {
-  const columns = TARGET_COLUMNS[targetType]!;
+  const columns = TARGET_COLUMNS[targetType];
   const [content] = await executor
     .select({
       ownerId: selectOrNull(columns.ownerId),
@@ -128,7 +138,7 @@ export async function setTargetHidden(
   { targetType, targetId }: TargetReference,
   hidden: boolean,
 ): Promise<void> {
-  const { id, status } = TARGET_COLUMNS[targetType]!;
+  const { id, status } = TARGET_COLUMNS[targetType];
   await executor
     .update(id.table)
     .set(status ? { status: hidden ? 'hidden' : 'published' } : { hidden })
