@@ -1,17 +1,13 @@
 import 'react-native-get-random-values';
 import { AppRegistry } from 'react-native';
-import Config from 'react-native-config';
 import { App } from './App';
 import { name as appName } from './app.json';
+import { getApiUrl } from './src/device/native/apiUrl';
 import { createNativeDevice } from './src/device/native/createNativeDevice';
 import { createAxiosApi } from './src/services/axiosApi';
 import { createSocketRealtime } from './src/services/socketRealtime';
 
-const apiUrl = Config.API_URL;
-if (!apiUrl) {
-  throw new Error('API_URL is not set in the build’s environment file.');
-}
-
+const apiUrl = getApiUrl();
 const api = createAxiosApi({ baseUrl: apiUrl });
 const realtime = createSocketRealtime(apiUrl, api);
 const device = createNativeDevice(apiUrl);

@@ -1,9 +1,9 @@
 import 'react-native-get-random-values';
 import { AppRegistry } from 'react-native';
-import Config from 'react-native-config';
 import { App } from '../../App';
 import { name as appName } from '../../app.json';
 import type { Device } from '../../src/device/device';
+import { getApiUrl } from '../../src/device/native/apiUrl';
 import { createNativeDevice } from '../../src/device/native/createNativeDevice';
 import { createAxiosApi } from '../../src/services/axiosApi';
 import { createSocketRealtime } from '../../src/services/socketRealtime';
@@ -11,9 +11,7 @@ import { createLocalBilling } from '../device/localBilling';
 import { createLocalPush } from '../device/localPush';
 import { showStoreSheet } from './storeSheet';
 
-// The iOS simulator shares the host's loopback; `npm run android` forwards the port with adb.
-const apiUrl = Config.API_URL ?? 'http://localhost:3000';
-
+const apiUrl = getApiUrl();
 const api = createAxiosApi({ baseUrl: apiUrl });
 const realtime = createSocketRealtime(apiUrl, api);
 const device: Device = {

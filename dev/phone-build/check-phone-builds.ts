@@ -1,0 +1,19 @@
+import { mkdir, rm } from 'node:fs/promises';
+import { checkAutolinking, checkCodegen } from './native-modules.ts';
+import { checkReleaseBundle } from './release-bundle.ts';
+
+const OUTPUT_DIRECTORY = '.cache/phone';
+
+await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
+await mkdir(OUTPUT_DIRECTORY, { recursive: true });
+
+const libraries = await checkAutolinking();
+await checkCodegen(libraries, OUTPUT_DIRECTORY);
+console.log(`Autolinking and codegen: ${libraries.length} native libraries`);
+
+for (const platform of ['android', 'ios'] as const) {
+  const byteCount = await checkReleaseBundle(platform, OUTPUT_DIRECTORY);
+  console.log(
+    `Release bundle for ${platform}: ${(byteCount / 1e6).toFixed(2)} MB`,
+  );
+}

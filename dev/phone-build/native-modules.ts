@@ -1,0 +1,56 @@
+import assert from 'node:assert/strict';
+import { existsSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { $ } from 'execa';
+
+interface LinkedLibrary {
+  name: string;
+  root: string;
+  platforms: Record<'android' | 'ios', object | null>;
+}
+
+/** Asserts that every native library links on both platforms, and returns the libraries. */
+export async function checkAutolinking(): Promise<LinkedLibrary[]> {
+  const { stdout } = await $`react-native config`;
+  const { project, dependencies } = JSON.parse(stdout);
+  assert(
+    project.android && project.ios,
+    'react-native config did not find both android/ and ios/',
+  );
+
+  const libraries = Object.values<LinkedLibrary>(dependencies);
+  assert(libraries.length > 0, 'react-native config found no native library');
+  for (const { name, platforms } of libraries) {
+    assert(platforms.android, `${name} does not autolink on Android`);
+    assert(platforms.ios, `${name} does not autolink on iOS`);
+  }
+  return libraries;
+}
+
+/** Asserts that codegen generates both platforms' interfaces for every library that declares a spec. */
+export async function checkCodegen(
+  libraries: LinkedLibrary[],
+  outputDirectory: string,
+): Promise<void> {
+  await $`react-native codegen --platform all --outputPath ${outputDirectory}`;
+
+  for (const { name, root } of libraries) {
+    const { codegenConfig } = JSON.parse(
+      await readFile(join(root, 'package.json'), 'utf8'),
+    );
+    if (!codegenConfig || codegenConfig.includesGeneratedCode) {
+      continue;
+    }
+    const expectedPaths = [
+      `android/app/build/generated/source/codegen/jni/${codegenConfig.name}.h`,
+      `build/generated/ios/ReactCodegen/${codegenConfig.type === 'components' ? 'react/renderer/components/' : ''}${codegenConfig.name}`,
+    ];
+    for (const path of expectedPaths) {
+      assert(
+        existsSync(join(outputDirectory, path)),
+        `Codegen did not generate ${path} for ${name}`,
+      );
+    }
+  }
+}

@@ -1,0 +1,50 @@
+import assert from 'node:assert/strict';
+import { readFile, stat } from 'node:fs/promises';
+import { join, relative } from 'node:path';
+import { $ } from 'execa';
+
+const MAX_BUNDLE_BYTES = 6_000_000;
+const FORBIDDEN_SOURCE_PATTERN = /^(dev|test|bench|server)[\\/]/;
+
+// The paths that React Native's own build scripts use.
+const HERMESC_DIRECTORY = 'node_modules/hermes-compiler/hermesc';
+const HERMESC_PATHS: Record<string, string> = {
+  darwin: 'osx-bin/hermesc',
+  linux: 'linux64-bin/hermesc',
+  win32: 'win64-bin/hermesc.exe',
+};
+
+/** Bundles the release entry, compiles it to bytecode and asserts on its contents. Returns its size in bytes. */
+export async function checkReleaseBundle(
+  platform: 'android' | 'ios',
+  outputDirectory: string,
+): Promise<number> {
+  const bundlePath = join(outputDirectory, `${platform}.js`);
+  const sourceMapPath = `${bundlePath}.map`;
+  await $`react-native bundle --platform ${platform} --dev false --entry-file index.js
+    --bundle-output ${bundlePath} --sourcemap-output ${sourceMapPath}`;
+
+  const { sources }: { sources: string[] } = JSON.parse(
+    await readFile(sourceMapPath, 'utf8'),
+  );
+  const sourcePaths = sources.map(source => relative('.', source));
+  assert(
+    sourcePaths.includes('App.tsx'),
+    `${sourceMapPath} does not list App.tsx`,
+  );
+  assert.deepEqual(
+    sourcePaths.filter(path => FORBIDDEN_SOURCE_PATTERN.test(path)),
+    [],
+    `The ${platform} bundle contains development or server code`,
+  );
+
+  const { size } = await stat(bundlePath);
+  assert(
+    size <= MAX_BUNDLE_BYTES,
+    `The ${platform} bundle has ${size} bytes, over the limit of ${MAX_BUNDLE_BYTES}`,
+  );
+
+  const hermesc = join(HERMESC_DIRECTORY, HERMESC_PATHS[process.platform]);
+  await $`${hermesc} -O -w -emit-binary -out ${bundlePath}.hbc ${bundlePath}`;
+  return size;
+}
