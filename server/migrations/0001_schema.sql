@@ -111,6 +111,11 @@ CREATE TABLE "conversations" (
 	CONSTRAINT "conversations_not_self" CHECK ("conversations"."starter_id" <> "conversations"."recipient_id")
 );
 --> statement-breakpoint
+CREATE TABLE "job_leases" (
+	"job_id" bigint PRIMARY KEY NOT NULL,
+	"renewed_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key_hash" text PRIMARY KEY NOT NULL,
 	"count" integer NOT NULL,

@@ -71,7 +71,7 @@ export async function createServer(
   );
   app.useGlobalPipes(new ValidationPipe());
   app.useGlobalFilters(new ErrorFilter());
-  app.useWebSocketAdapter(new PostgresIoAdapter(app, settings.databaseUrl));
+  app.useWebSocketAdapter(new PostgresIoAdapter(app));
   if (settings.allowedOrigins.length > 0) {
     app.enableCors({
       origin: settings.allowedOrigins,

@@ -38,6 +38,10 @@ export const environmentSchema = defineObject({
   PORT: setDefault(Joi.number().port(), 3000),
   RUN_API: setDefault(booleanSchema, true),
   RUN_WORKER: setDefault(booleanSchema, true),
+  SHUTDOWN_TIMEOUT_SECONDS: setDefault(
+    Joi.number().integer().min(1).max(3600),
+    60,
+  ),
   TRUSTED_PROXIES: setDefault(defineCommaList(Joi.string().ip(), 100), []),
   GUEST_REQUESTS_PER_MINUTE: setDefault(Joi.number().integer().min(1), 300),
   LOG_LEVEL: setDefault(

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import type { NestFastifyApplication } from '@nestjs/platform-fastify';
 import { systemClock } from './core/clock.ts';
-import { createServer } from './create-server.ts';
+import { createServer, type ServerDependencies } from './create-server.ts';
 import { toSettings, type Environment } from './environment.ts';
 import { createSmtpMailer } from './mail/smtp-mailer.ts';
 import { createDiskMediaStore } from './media/disk-media-store.ts';
@@ -50,9 +50,15 @@ function createMediaStore(environment: Environment): MediaStore {
   });
 }
 
+type VendorAdapters = Pick<
+  ServerDependencies,
+  'pushSender' | 'purchaseVerifier'
+>;
+
 /** The application as the server and the operator's commands run it. */
 export async function createReleaseServer(
   environment: Environment,
+  vendorAdapters: VendorAdapters = { pushSender: null, purchaseVerifier: null },
 ): Promise<NestFastifyApplication> {
   return createServer({
     settings: toSettings(environment),
@@ -60,7 +66,6 @@ export async function createReleaseServer(
     mailer: createSmtpMailer(environment.SMTP_URL, environment.MAIL_FROM),
     identityProvider: await createIdentityProvider(environment),
     mediaStore: createMediaStore(environment),
-    pushSender: null,
-    purchaseVerifier: null,
+    ...vendorAdapters,
   });
 }

@@ -5,6 +5,7 @@ import {
   DatabaseShutdown,
 } from './database/database.ts';
 import { EventBus } from './event-bus.ts';
+import { JobLeases } from './jobs/job-leases.ts';
 import { JobQueue } from './jobs/job-queue.ts';
 import { JobWorker } from './jobs/job-worker.ts';
 import { MediaUrls } from './media-urls.ts';
@@ -18,6 +19,7 @@ const services = [EventBus, JobQueue, JobWorker, MediaUrls, RateLimiter];
   providers: [
     { provide: Database, useFactory: createDatabase, inject: [Settings] },
     DatabaseShutdown,
+    JobLeases,
     ...services,
   ],
   exports: [Database, ...services],

@@ -9,6 +9,7 @@ import type { Transaction } from '../core/database/database.ts';
 import { runAfterCommit } from '../core/database/transactions.ts';
 import { RealtimeGateway } from './realtime.gateway.ts';
 import { getThreadRoom, getUserRoom } from './rooms.ts';
+import { SocketCommands } from './socket-commands.ts';
 
 export interface BroadcastOptions<Payload> {
   /** Users with a block to or from this user receive nothing. */
@@ -37,7 +38,10 @@ async function listBlockedRooms(
 /** Reaches sockets on every process. Each call takes effect once `transaction` commits. */
 @Injectable()
 export class Broadcaster {
-  constructor(private readonly gateway: RealtimeGateway) {}
+  constructor(
+    private readonly gateway: RealtimeGateway,
+    private readonly commands: SocketCommands,
+  ) {}
 
   async emitToThread<Name extends ServerEventName>(
     transaction: Transaction,
@@ -70,31 +74,37 @@ export class Broadcaster {
     );
   }
 
-  joinThread(transaction: Transaction, threadId: string, userId: string): void {
-    runAfterCommit(transaction, () =>
-      this.gateway.server
-        .in(getUserRoom(userId))
-        .socketsJoin(getThreadRoom(threadId)),
-    );
+  joinThread(
+    transaction: Transaction,
+    threadId: string,
+    userId: string,
+  ): Promise<void> {
+    return this.commands.sendCommand(transaction, {
+      action: 'join',
+      targetRoom: getUserRoom(userId),
+      room: getThreadRoom(threadId),
+    });
   }
 
   leaveThread(
     transaction: Transaction,
     threadId: string,
     userId: string,
-  ): void {
-    runAfterCommit(transaction, () =>
-      this.gateway.server
-        .in(getUserRoom(userId))
-        .socketsLeave(getThreadRoom(threadId)),
-    );
+  ): Promise<void> {
+    return this.commands.sendCommand(transaction, {
+      action: 'leave',
+      targetRoom: getUserRoom(userId),
+      room: getThreadRoom(threadId),
+    });
   }
 
-  clearThread(transaction: Transaction, threadId: string): void {
+  clearThread(transaction: Transaction, threadId: string): Promise<void> {
     const room = getThreadRoom(threadId);
-    runAfterCommit(transaction, () =>
-      this.gateway.server.in(room).socketsLeave(room),
-    );
+    return this.commands.sendCommand(transaction, {
+      action: 'leave',
+      targetRoom: room,
+      room,
+    });
   }
 
   private emitToRooms(

@@ -3,7 +3,7 @@ import { IoAdapter } from '@nestjs/platform-socket.io';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import { MAX_JSON_BODY_BYTES } from '@woolgather/domain/limits';
 import type { Server, ServerOptions } from 'socket.io';
-import { createRelayPool, type RelayPool } from './relay-pool.ts';
+import { Relay } from './relay.ts';
 
 const MAX_WAITING_EVENTS_PER_SOCKET = 200;
 
@@ -11,21 +11,20 @@ const logger = new Logger('Realtime');
 
 /** Serves socket.io on the HTTP port, and relays packets between processes through PostgreSQL. */
 export class PostgresIoAdapter extends IoAdapter {
-  private readonly relay: RelayPool;
-  private server?: Server;
+  private readonly relay: Relay;
 
-  constructor(app: INestApplication, databaseUrl: string) {
+  constructor(app: INestApplication) {
     super(app, {
       // Stores one socket's messages in the order that it sent them.
       maxConcurrentMessages: 1,
       maxWaitingMessages: MAX_WAITING_EVENTS_PER_SOCKET,
       gracefulShutdown: true,
     });
-    this.relay = createRelayPool(databaseUrl, () => this.closeTransports());
+    this.relay = app.get(Relay);
   }
 
   override createIOServer(port: number, options?: ServerOptions): Server {
-    const server: Server = super.createIOServer(port, {
+    return super.createIOServer(port, {
       ...options,
       transports: ['websocket'],
       serveClient: false,
@@ -34,21 +33,15 @@ export class PostgresIoAdapter extends IoAdapter {
         errorHandler: error => logger.warn('Packet relay failed', error),
       }),
     } as ServerOptions);
-    this.server = server;
-    return server;
   }
 
   override async close(server: Server): Promise<void> {
+    // The adapter would keep a listening connection that it acquires after closing.
     await this.relay.waitUntilListening();
     await super.close(server);
   }
 
   override async dispose(): Promise<void> {
-    await this.relay.pool.end();
-  }
-
-  /** After this process has missed packets, reconnecting makes each app rejoin its rooms and catch up. */
-  private closeTransports(): void {
-    this.server?.sockets.sockets.forEach(socket => socket.conn.close());
+    await this.relay.close();
   }
 }

@@ -10,7 +10,9 @@ import { getHandshakeToken } from '../access/handshake-token.ts';
 import { Authenticator } from '../access/authenticator.ts';
 import { TokenSigner } from '../access/token-signer.ts';
 import { Clock } from '../core/clock.ts';
+import { UnavailableError } from '../core/errors.ts';
 import { resolveApiError } from '../core/http/error-conversion.ts';
+import { Relay } from './relay.ts';
 import { getSessionRoom, getThreadRoom, getUserRoom } from './rooms.ts';
 
 const EXPIRY_CHECK_INTERVAL_MS = 5000;
@@ -23,7 +25,10 @@ function toHandshakeError(thrown: unknown): Error {
   return Object.assign(new Error(data.message), { data });
 }
 
-/** Admits signed-in sockets, puts them in their rooms, and closes them when their access token expires. */
+/**
+ * Admits signed-in sockets, puts them in their rooms, and closes them when their access token expires. A process
+ * whose relay is down would miss removals, so it holds no sockets. Each app then reconnects and catches up.
+ */
 @WebSocketGateway()
 export class RealtimeGateway
   implements OnGatewayInit, OnGatewayConnection, OnModuleDestroy
@@ -36,6 +41,7 @@ export class RealtimeGateway
     private readonly authenticator: Authenticator,
     private readonly tokens: TokenSigner,
     private readonly clock: Clock,
+    private readonly relay: Relay,
   ) {}
 
   registerThreadIdLoader(loader: ThreadIdLoader): void {
@@ -49,6 +55,9 @@ export class RealtimeGateway
         error => next(toHandshakeError(error)),
       );
     });
+    this.relay.on('disconnect', () =>
+      server.sockets.sockets.forEach(socket => socket.conn.close()),
+    );
     // Not a sweep, which runs in one process: each process holds its own sockets.
     this.expiryTimer = setInterval(
       () => this.disconnectExpiredSockets(),
@@ -59,13 +68,16 @@ export class RealtimeGateway
   /** A join, removal or sign-out does not reach a socket that is still in its handshake, so read them again. */
   async handleConnection(socket: Socket): Promise<void> {
     try {
+      this.assertRelayListening();
+      const admittedRooms = new Set(socket.rooms);
       const rooms = new Set([socket.id, ...(await this.listRooms(socket))]);
-      for (const room of socket.rooms) {
+      // Applying only the difference keeps the effect of a command that arrived during the query.
+      for (const room of admittedRooms) {
         if (!rooms.has(room)) {
           socket.leave(room);
         }
       }
-      socket.join([...rooms]);
+      socket.join([...rooms].filter(room => !admittedRooms.has(room)));
     } catch {
       // The app reconnects, and that handshake reports the cause.
       socket.disconnect(true);
@@ -91,7 +103,17 @@ export class RealtimeGateway
       getHandshakeToken(socket),
     );
     socket.data.expiresAtMs = exp * 1000;
+    await this.relay.waitUntilListening();
+    this.assertRelayListening();
     socket.join(await this.listRooms(socket));
+  }
+
+  private assertRelayListening(): void {
+    if (!this.relay.isListening) {
+      throw new UnavailableError(
+        'Chat is unavailable right now. Try again in a moment',
+      );
+    }
   }
 
   private async listRooms(socket: Socket): Promise<string[]> {

@@ -1,18 +1,17 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { SessionsEndedEvent } from '../access/access.events.ts';
 import type { Transaction } from '../core/database/database.ts';
-import { runAfterCommit } from '../core/database/transactions.ts';
 import { EventBus } from '../core/event-bus.ts';
 import { UserDeletedEvent, UserSuspendedEvent } from '../users/users.events.ts';
-import { RealtimeGateway } from './realtime.gateway.ts';
 import { getSessionRoom, getUserRoom } from './rooms.ts';
+import { SocketCommands } from './socket-commands.ts';
 
 /** Closes the open sockets of a session or an account that has lost access. */
 @Injectable()
 export class SocketRevoker implements OnModuleInit {
   constructor(
     private readonly events: EventBus,
-    private readonly gateway: RealtimeGateway,
+    private readonly commands: SocketCommands,
   ) {}
 
   onModuleInit(): void {
@@ -26,9 +25,15 @@ export class SocketRevoker implements OnModuleInit {
     }
   }
 
-  private disconnectRooms(transaction: Transaction, rooms: string[]): void {
-    runAfterCommit(transaction, () =>
-      this.gateway.server.in(rooms).disconnectSockets(true),
-    );
+  private async disconnectRooms(
+    transaction: Transaction,
+    rooms: string[],
+  ): Promise<void> {
+    for (const targetRoom of rooms) {
+      await this.commands.sendCommand(transaction, {
+        action: 'disconnect',
+        targetRoom,
+      });
+    }
   }
 }

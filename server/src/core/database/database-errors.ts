@@ -1,7 +1,10 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import pg from 'pg';
 
-function getDriverError(error: unknown): unknown {
+const NETWORK_ERROR_PATTERN =
+  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN)$/;
+
+export function getDriverError(error: unknown): unknown {
   return error instanceof DrizzleQueryError ? error.cause : error;
 }
 
@@ -24,7 +27,7 @@ export function isTransientDatabaseError(error: unknown): boolean {
   const { code, message } = (getDriverError(error) ??
     {}) as NodeJS.ErrnoException;
   return (
-    /^(ECONNREFUSED|ECONNRESET|EPIPE)$/.test(code ?? '') ||
+    NETWORK_ERROR_PATTERN.test(code ?? '') ||
     /Connection terminated|not queryable|trying to connect/.test(message)
   );
 }

@@ -3,7 +3,7 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { runMigrations } from 'graphile-worker';
 import { jobLogger } from '../jobs/job-logger.ts';
-import { createPool } from './database.ts';
+import { ConnectionPool } from './connection-pool.ts';
 
 export const MIGRATIONS_DIRECTORY = fileURLToPath(
   new URL('../../../migrations', import.meta.url),
@@ -11,7 +11,7 @@ export const MIGRATIONS_DIRECTORY = fileURLToPath(
 
 /** Applies pending migrations. A session lock makes it safe for several processes to start at once. */
 export async function migrateDatabase(databaseUrl: string): Promise<void> {
-  const pool = createPool(databaseUrl, 2);
+  const pool = new ConnectionPool(databaseUrl, 2);
   const client = await pool.connect();
   try {
     await client.query(`select pg_advisory_lock(hashtext('migrations'))`);

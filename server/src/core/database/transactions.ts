@@ -1,20 +1,43 @@
 import { Logger } from '@nestjs/common';
 import { sql } from 'drizzle-orm';
-import type { Database, Transaction } from './database.ts';
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import type { PgTransactionConfig } from 'drizzle-orm/pg-core';
+import type pg from 'pg';
+import {
+  DRIZZLE_OPTIONS,
+  type Database,
+  type Transaction,
+} from './database.ts';
 
 const logger = new Logger('Transactions');
 const commitCallbacks = new WeakMap<Transaction, (() => unknown)[]>();
+const drizzleClients = new WeakMap<pg.PoolClient, NodePgDatabase>();
 
-/** Runs `work` in a transaction, then the callbacks that it registered with `runAfterCommit`. */
+/** Cached, because each Drizzle client builds its own table of column names. */
+function getDrizzleClient(connection: pg.PoolClient): NodePgDatabase {
+  const client =
+    drizzleClients.get(connection) ?? drizzle(connection, DRIZZLE_OPTIONS);
+  drizzleClients.set(connection, client);
+  return client;
+}
+
+/**
+ * Runs `work` in a transaction, then the callbacks that it registered with `runAfterCommit`. Use it instead of
+ * `database.transaction`, which never returns its connection to the pool if BEGIN fails.
+ */
 export async function runTransaction<Result>(
   database: Database,
   work: (transaction: Transaction) => Promise<Result>,
+  config?: PgTransactionConfig,
 ): Promise<Result> {
   const callbacks: (() => unknown)[] = [];
-  const result = await database.transaction(transaction => {
-    commitCallbacks.set(transaction, callbacks);
-    return work(transaction);
-  });
+  const connection = await database.$client.connect();
+  const result = await getDrizzleClient(connection)
+    .transaction(transaction => {
+      commitCallbacks.set(transaction, callbacks);
+      return work(transaction);
+    }, config)
+    .finally(() => connection.release());
   for (const callback of callbacks) {
     try {
       await callback();

@@ -1,4 +1,9 @@
-import { Injectable, Logger, type OnModuleDestroy } from '@nestjs/common';
+import {
+  Injectable,
+  Logger,
+  type OnApplicationShutdown,
+  type OnModuleDestroy,
+} from '@nestjs/common';
 import {
   parseCronItems,
   run,
@@ -7,24 +12,29 @@ import {
   type RunnerOptions,
   type Task,
 } from 'graphile-worker';
+import { isTransientDatabaseError } from '../database/database-errors.ts';
 import { Database } from '../database/database.ts';
+import { JobLeases } from './job-leases.ts';
 import { jobLogger } from './job-logger.ts';
 import { JobQueue, type JobHandler } from './job-queue.ts';
 
 const JOB_CONCURRENCY = 4;
 
 @Injectable()
-export class JobWorker implements OnModuleDestroy {
+export class JobWorker implements OnModuleDestroy, OnApplicationShutdown {
   private readonly logger = new Logger(JobWorker.name);
   private runner?: Runner;
 
   constructor(
     private readonly database: Database,
     private readonly queue: JobQueue,
+    private readonly leases: JobLeases,
   ) {}
 
   /** Runs jobs as they arrive, and every sweep each minute, until the application closes. */
   async start(): Promise<void> {
+    process.on('unhandledRejection', this.handleRejection);
+    this.leases.start();
     this.runner = await run({
       ...this.getRunnerOptions(),
       concurrency: JOB_CONCURRENCY,
@@ -55,7 +65,23 @@ export class JobWorker implements OnModuleDestroy {
 
   async onModuleDestroy(): Promise<void> {
     await this.runner?.stop();
+    await this.leases.stop();
   }
+
+  onApplicationShutdown(): void {
+    process.off('unhandledRejection', this.handleRejection);
+  }
+
+  /**
+   * graphile-worker does not await the query that records a job's outcome, so a database outage would end the
+   * process. The job stays locked until its lease expires, and then runs again.
+   */
+  private readonly handleRejection = (reason: unknown): void => {
+    if (!isTransientDatabaseError(reason)) {
+      throw reason;
+    }
+    this.logger.warn('The outcome of a job was not recorded', reason);
+  };
 
   private getRunnerOptions(): RunnerOptions {
     const tasks = [...this.queue.handlers].map(([name, handler]) => [
@@ -73,9 +99,11 @@ export class JobWorker implements OnModuleDestroy {
   private createTask(name: string, handler: JobHandler<never>): Task {
     return async (payload, { job }) => {
       try {
-        await handler(payload as never, {
-          isLastAttempt: job.attempts >= job.max_attempts,
-        });
+        await this.leases.runWithLease(job.id, () =>
+          handler(payload as never, {
+            isLastAttempt: job.attempts >= job.max_attempts,
+          }),
+        );
       } catch (error) {
         this.logger.error(`Job ${name} failed`, error);
         // The queue stores and logs the message, and the original may hold query parameters.
