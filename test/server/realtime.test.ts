@@ -75,14 +75,14 @@ test('a socket is closed when its token expires', async () => {
   expect(await socket.waitForDisconnect()).toBe('io server disconnect');
 });
 
-test('after the relay reconnects, sockets are dropped to catch up and delivery resumes', async () => {
+test('losing the relay drops the sockets, and delivery resumes once they reconnect', async () => {
   const [sender, recipient] = [
     await server.createUser(),
     await server.createUser(),
   ];
   const droppedSocket = await connectSocket(recipient);
   await server.database.execute(
-    sql`select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and query like 'LISTEN "socket.io%'`,
+    sql`select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and query like 'LISTEN %'`,
   );
   expect(await droppedSocket.waitForDisconnect()).toBe('transport close');
 

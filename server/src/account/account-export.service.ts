@@ -8,6 +8,7 @@ import type { RateLimit } from '@woolgather/domain/limits';
 import { sql } from 'drizzle-orm';
 import { Clock } from '../core/clock.ts';
 import { Database, type Transaction } from '../core/database/database.ts';
+import { runTransaction } from '../core/database/transactions.ts';
 import { MediaUrls } from '../core/media-urls.ts';
 import { RateLimiter } from '../core/rate-limits/rate-limiter.ts';
 import { selectRecords, type ExportSection } from './export-query.ts';
@@ -33,7 +34,8 @@ export class AccountExportService {
     try {
       // The data then lasts only until the stream closes the handle, even after a crash.
       await unlink(path);
-      await this.database.transaction(
+      await runTransaction(
+        this.database,
         transaction => writeFile(file, this.generateJson(transaction, userId)),
         { isolationLevel: 'repeatable read', accessMode: 'read only' },
       );

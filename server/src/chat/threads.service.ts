@@ -61,7 +61,7 @@ export class ThreadsService implements OnModuleInit {
     threadId: string,
   ): Promise<void> {
     await transaction.delete(threads).where(eq(threads.id, threadId));
-    this.broadcaster.clearThread(transaction, threadId);
+    await this.broadcaster.clearThread(transaction, threadId);
   }
 
   /** Earlier messages are readable, but do not count as unread. */
@@ -78,7 +78,7 @@ export class ThreadsService implements OnModuleInit {
         lastReadSequence: sql`(select ${threads.lastSequence} from ${threads} where ${threads.id} = ${threadId})`,
       })
       .onConflictDoNothing();
-    this.broadcaster.joinThread(transaction, threadId, userId);
+    await this.broadcaster.joinThread(transaction, threadId, userId);
   }
 
   async removeMember(
@@ -89,7 +89,7 @@ export class ThreadsService implements OnModuleInit {
     await transaction
       .delete(threadMembers)
       .where(isMembership(threadId, userId));
-    this.broadcaster.leaveThread(transaction, threadId, userId);
+    await this.broadcaster.leaveThread(transaction, threadId, userId);
   }
 
   /** The read mark never moves back, nor past the last message. */

@@ -7,6 +7,7 @@ import type { Page, PageQuery } from '@woolgather/domain/pagination';
 import { and, eq, getTableColumns, isNotNull, sql } from 'drizzle-orm';
 import { Database, type Transaction } from '../core/database/database.ts';
 import { createTimeKeyset } from '../core/database/pagination.ts';
+import { runTransaction } from '../core/database/transactions.ts';
 import { MediaUrls } from '../core/media-urls.ts';
 import {
   toUserSummary,
@@ -34,7 +35,8 @@ export class ReportQueueService {
       query,
       'oldest_first',
     );
-    return this.database.transaction(
+    return runTransaction(
+      this.database,
       async transaction => {
         const rows = await transaction
           .select({

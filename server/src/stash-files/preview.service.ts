@@ -1,5 +1,5 @@
 import { extname } from 'node:path';
-import { Injectable, type OnModuleDestroy } from '@nestjs/common';
+import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
 import { RATE_LIMITS } from '@woolgather/domain/limits';
 import type { ImportPreview } from '@woolgather/domain/stash/records';
 import { eq } from 'drizzle-orm';
@@ -41,7 +41,7 @@ function toApiError({ reason, message }: FileRefusal): ApiError {
 
 /** Parses files on worker threads, so that a large or damaged one can neither stall nor exhaust the server. */
 @Injectable()
-export class PreviewService implements OnModuleDestroy {
+export class PreviewService implements OnApplicationShutdown {
   private readonly pool = new Piscina<PreviewTask, PreviewOutcome>({
     filename: WORKER_URL.href,
     name: 'buildPreview',
@@ -56,7 +56,7 @@ export class PreviewService implements OnModuleDestroy {
     private readonly rateLimiter: RateLimiter,
   ) {}
 
-  async onModuleDestroy(): Promise<void> {
+  async onApplicationShutdown(): Promise<void> {
     await this.pool.destroy();
   }
 

@@ -9,6 +9,7 @@ import {
 import { eq, inArray } from 'drizzle-orm';
 import type { Viewer } from '../access/viewer.ts';
 import { Database, type Executor } from '../core/database/database.ts';
+import { runTransaction } from '../core/database/transactions.ts';
 import { NotFoundError } from '../core/errors.ts';
 import { MediaUrls } from '../core/media-urls.ts';
 import { assertFiltersAllowed } from '../feed/filter-conditions.ts';
@@ -55,7 +56,8 @@ export class SuggestionsService {
   ): Promise<Page<Suggestion>> {
     assertFiltersAllowed(viewer, query);
     // A search takes several queries, and all of them must see the same projects.
-    return this.database.transaction(
+    return runTransaction(
+      this.database,
       async transaction => {
         const inventory = await loadInventory(
           transaction,
