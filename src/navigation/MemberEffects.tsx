@@ -1,9 +1,9 @@
-import { useMembershipSync } from '../hooks/useMembershipSync';
 import { useChatSync } from '../hooks/useChatSync';
-import { useNotificationSync } from '../hooks/useNotificationSync';
 import { useKalSync } from '../hooks/useKalSync';
+import { useLibrarySync } from '../hooks/useLibrarySync';
+import { useMembershipSync } from '../hooks/useMembershipSync';
+import { useNotificationSync } from '../hooks/useNotificationSync';
 import { useUnfinishedPurchases } from '../hooks/useUnfinishedPurchases';
-import { useLibrarySync } from '../screens/SavedPatterns/useLibrarySync';
 import { useGetViewerQuery } from '../services/userEndpoints';
 
 /** Runs the hooks that live as long as a user is signed in. */

@@ -1,0 +1,42 @@
+import {
+  ADVANCED_FILTER_NAMES,
+  projectFiltersSchema,
+  type AdvancedFilterName,
+  type ProjectFilters,
+} from '@woolgather/domain/projects/filters';
+import { validateInput } from '@woolgather/domain/validation/validate';
+import { t } from '../../i18n';
+
+export interface AdvancedFilterProps {
+  filters: ProjectFilters;
+  onChange: (filters: ProjectFilters) => void;
+}
+
+export function getFiberLabel(fiber: string): string {
+  return t(fiber[0].toUpperCase() + fiber.slice(1));
+}
+
+export function removeFilters(
+  filters: ProjectFilters,
+  names: AdvancedFilterName[] = ADVANCED_FILTER_NAMES,
+): ProjectFilters {
+  return {
+    ...filters,
+    ...Object.fromEntries(names.map(name => [name, undefined])),
+  };
+}
+
+/** Returns a message for each invalid range bound, or undefined if all are valid. */
+export function getRangeErrors({
+  needleMin,
+  needleMax,
+  yardsMin,
+  yardsMax,
+}: ProjectFilters): Record<string, string> | undefined {
+  return validateInput(projectFiltersSchema, {
+    needleMin,
+    needleMax,
+    yardsMin,
+    yardsMax,
+  }).fields;
+}
