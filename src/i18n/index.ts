@@ -44,3 +44,10 @@ export function tPlural(
     count: formatNumber(count),
   });
 }
+
+/** "Worsted · 2 skeins". Skips the empty entries of `facts`. */
+export function joinFacts(
+  facts: (string | false | null | undefined)[],
+): string {
+  return facts.filter(Boolean).join(' · ');
+}

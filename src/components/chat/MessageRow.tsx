@@ -3,7 +3,7 @@ import type { UserSummary } from '@woolgather/domain/users/records';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { t } from '../../i18n';
+import { joinFacts, t } from '../../i18n';
 import { formatRelativeDay, formatTime } from '../../i18n/dates';
 import { useAppDispatch } from '../../store/hooks';
 import { outboxMessageQueued } from '../../store/outboxSlice';
@@ -28,7 +28,7 @@ function Separator({
         weight="semibold"
         tone={startsUnread ? 'accent' : 'soft'}
       >
-        {labels.filter(Boolean).join(' · ')}
+        {joinFacts(labels)}
       </Text>
       <View className={lineClass} />
     </View>

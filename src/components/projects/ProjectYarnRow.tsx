@@ -3,7 +3,7 @@ import { formatFiber } from '@woolgather/domain/yarn/fiber';
 import { YARN_WEIGHT_LABELS } from '@woolgather/domain/yarn/weights';
 import type { ReactElement } from 'react';
 import { useFormatLength } from '../../hooks/useFormatLength';
-import { t } from '../../i18n';
+import { joinFacts, t } from '../../i18n';
 import { ListRow, type ListRowProps } from '../ui';
 import { YarnSwatch } from '../yarn/YarnSwatch';
 import { getYarnColorName } from './projectText';
@@ -30,9 +30,7 @@ export function ProjectYarnRow({
     <ListRow
       leading={<YarnSwatch color={yarn.colorHex} />}
       title={getYarnColorName(yarn)}
-      subtitle={[yarn.name, facts.filter(Boolean).join(' · ')]
-        .filter(Boolean)
-        .join('\n')}
+      subtitle={[yarn.name, joinFacts(facts)].filter(Boolean).join('\n')}
       {...props}
     />
   );

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useFormatLength } from '../../hooks/useFormatLength';
 import { useSubmit } from '../../hooks/useSubmit';
-import { t } from '../../i18n';
+import { joinFacts, t } from '../../i18n';
 import {
   Button,
   Card,
@@ -16,7 +16,7 @@ import {
   Text,
   useSchemaForm,
 } from '../ui';
-import { formatSkeins, joinFacts } from './stashText';
+import { formatSkeins } from './stashText';
 
 export interface WeighedQuantity {
   gramsPerSkein: number;

@@ -1,7 +1,7 @@
 import { getColorName } from '@woolgather/domain/color/names';
 import type { PreviewYarn } from '@woolgather/domain/stash/records';
 import { YARN_WEIGHT_LABELS } from '@woolgather/domain/yarn/weights';
-import { t, tPlural } from '../../i18n';
+import { joinFacts, t, tPlural } from '../../i18n';
 
 /** What a row shows of a stash yarn, or of one that is about to be imported. */
 export type YarnDescription = Pick<
@@ -49,12 +49,6 @@ export function getColorCaveat({
     return t('No color yet');
   }
   return colorGuessed ? t('Color guessed') : undefined;
-}
-
-export function joinFacts(
-  facts: (string | false | null | undefined)[],
-): string {
-  return facts.filter(Boolean).join(' · ');
 }
 
 export function getYarnFacts(yarn: YarnDescription): string {

@@ -6,11 +6,11 @@ import type {
 import { SlidersHorizontalIcon } from 'phosphor-react-native/src/icons/SlidersHorizontal';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { ActiveFilterChips } from '../../components/filters/ActiveFilterChips';
+import { FilterSheet } from '../../components/filters/FilterSheet';
+import { toggleFilter } from '../../components/filters/filterValues';
 import { Chip, ChipRow, createOptions } from '../../components/ui';
 import { t } from '../../i18n';
-import { ActiveFilterChips } from './ActiveFilterChips';
-import { FilterSheet } from './FilterSheet';
-import { toggleFilter } from './filterValues';
 
 const SORT_LABELS: Record<FeedSort, string> = {
   curated: 'Curated',

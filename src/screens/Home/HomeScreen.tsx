@@ -9,7 +9,8 @@ import { PlusSquareIcon } from 'phosphor-react-native/src/icons/PlusSquare';
 import { YarnIcon } from 'phosphor-react-native/src/icons/Yarn';
 import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useAdvancedFilterLapse } from '../../components/premium/useAdvancedFilterLapse';
+import { hasFilters } from '../../components/filters/filterValues';
+import { useAdvancedFilterLapse } from '../../components/filters/useAdvancedFilterLapse';
 import {
   EmptyState,
   Header,
@@ -28,7 +29,6 @@ import { MessagesButton } from '../Messages/MessagesButton';
 import { useSavedPatternsAction } from '../SavedPatterns/useSavedPatternsAction';
 import { FeedGrid } from './FeedGrid';
 import { FeedToolbar } from './FeedToolbar';
-import { hasFilters } from './filterValues';
 import { useFeed } from './useFeed';
 
 export function HomeScreen(): ReactElement {

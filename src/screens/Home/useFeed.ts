@@ -1,12 +1,12 @@
 import type { ProjectSummary } from '@woolgather/domain/projects/records';
 import { useMemo } from 'react';
+import { hasFilters } from '../../components/filters/filterValues';
 import { useOfflineCopy } from '../../hooks/useOfflineCopy';
 import { usePagedList, type PagedList } from '../../hooks/usePagedList';
 import {
   useListProjectsInfiniteQuery,
   type ProjectListQuery,
 } from '../../services/projectEndpoints';
-import { hasFilters } from './filterValues';
 
 const MAX_OFFLINE_PROJECTS = 100;
 

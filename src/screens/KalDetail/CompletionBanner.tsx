@@ -2,7 +2,7 @@ import { isGalleryOpen } from '@woolgather/domain/kals/spoilers';
 import { ConfettiIcon } from 'phosphor-react-native/src/icons/Confetti';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { ProjectPickerSheet } from '../../components/kals/ProjectPickerSheet';
+import { ProjectPickerSheet } from '../../components/projects/ProjectPickerSheet';
 import {
   Button,
   Card,

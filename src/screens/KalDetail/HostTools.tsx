@@ -12,7 +12,6 @@ import { UserSwitchIcon } from 'phosphor-react-native/src/icons/UserSwitch';
 import { useState, type ReactElement } from 'react';
 import { DaySheet } from '../../components/kals/DaySheet';
 import { getStepLabels } from '../../components/kals/stepLabels';
-import { useConfirmedRequest } from '../../components/kals/useConfirmedRequest';
 import {
   IconButton,
   showErrorToast,
@@ -20,6 +19,7 @@ import {
   useActionMenu,
   type MenuAction,
 } from '../../components/ui';
+import { useConfirmedRequest } from '../../hooks/useConfirmedRequest';
 import { t } from '../../i18n';
 import { formatDate } from '../../i18n/dates';
 import {

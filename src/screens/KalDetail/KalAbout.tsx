@@ -7,8 +7,8 @@ import {
   formatDateRange,
   getTimeZoneCity,
 } from '../../components/kals/kalText';
-import { ProjectRow } from '../../components/kals/ProjectPickerSheet';
 import { StashCoverageLabel } from '../../components/kals/StashCoverageLabel';
+import { ProjectRow } from '../../components/projects/ProjectRow';
 import {
   Avatar,
   Card,

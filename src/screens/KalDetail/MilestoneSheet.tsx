@@ -8,7 +8,7 @@ import { useRef, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { shallowEqual } from 'react-redux';
 import { v4 as createUuid } from 'uuid';
-import { PhotoField } from '../../components/kals/PhotoField';
+import { PhotoField } from '../../components/PhotoField';
 import {
   Button,
   FormTextField,

@@ -11,7 +11,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatPercent } from '../../components/kals/kalText';
 import { Button, Icon, ListRow, ProgressBar, Text } from '../../components/ui';
-import { formatNumber, t } from '../../i18n';
+import { formatNumber, joinFacts, t } from '../../i18n';
 import { formatDate } from '../../i18n/dates';
 
 const STATE_ICONS = {
@@ -110,7 +110,7 @@ export function StepItem(props: StepItemProps): ReactElement {
       <ListRow
         leading={<Icon size={22} {...STATE_ICONS[state]} />}
         title={step.title}
-        subtitle={facts.filter(Boolean).join(' · ')}
+        subtitle={joinFacts(facts)}
         {...(step.notes && {
           'aria-expanded': isExpanded,
           trailing: (

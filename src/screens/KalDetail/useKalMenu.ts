@@ -6,7 +6,6 @@ import { EyeIcon } from 'phosphor-react-native/src/icons/Eye';
 import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
 import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import { SignOutIcon } from 'phosphor-react-native/src/icons/SignOut';
-import { useConfirmedRequest } from '../../components/kals/useConfirmedRequest';
 import { useSafetyActions } from '../../components/safety/useSafetyActions';
 import {
   showErrorToast,
@@ -14,6 +13,7 @@ import {
   useActionMenu,
   type MenuAction,
 } from '../../components/ui';
+import { useConfirmedRequest } from '../../hooks/useConfirmedRequest';
 import { t } from '../../i18n';
 import { useMuteThreadMutation } from '../../services/chatEndpoints';
 import {

@@ -4,8 +4,8 @@ import type { UserSummary } from '@woolgather/domain/users/records';
 import { UserIcon } from 'phosphor-react-native/src/icons/User';
 import { UserMinusIcon } from 'phosphor-react-native/src/icons/UserMinus';
 import { UserSwitchIcon } from 'phosphor-react-native/src/icons/UserSwitch';
-import { useConfirmedRequest } from '../../components/kals/useConfirmedRequest';
 import { showToast, useActionMenu } from '../../components/ui';
+import { useConfirmedRequest } from '../../hooks/useConfirmedRequest';
 import { t } from '../../i18n';
 import {
   useRemoveKalMemberMutation,

@@ -1,7 +1,7 @@
 import type { KalSummary } from '@woolgather/domain/kals/records';
 import { useStartDraft } from '../../hooks/useStartDraft';
 import { projectApi } from '../../services/projectEndpoints';
-import { createDraftFromProject } from '../Suggestions/draftFromProject';
+import { createDraftFromProject } from '../../store/draftFromProject';
 
 interface FinishedProjectPublisher {
   isLoading: boolean;

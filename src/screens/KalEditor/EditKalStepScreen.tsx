@@ -13,7 +13,6 @@ import { useState, type ReactElement } from 'react';
 import { v4 as createUuid } from 'uuid';
 import { KalLoader } from '../../components/kals/KalLoader';
 import { getStepLabels } from '../../components/kals/stepLabels';
-import { useConfirmedRequest } from '../../components/kals/useConfirmedRequest';
 import {
   Button,
   FieldRow,
@@ -26,6 +25,7 @@ import {
   useDiscardGuard,
   useSchemaForm,
 } from '../../components/ui';
+import { useConfirmedRequest } from '../../hooks/useConfirmedRequest';
 import { useSubmit } from '../../hooks/useSubmit';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';

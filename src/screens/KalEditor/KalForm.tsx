@@ -12,7 +12,7 @@ import { CRAFT_LABELS } from '@woolgather/domain/projects/crafts';
 import type { ProjectSummary } from '@woolgather/domain/projects/records';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { PhotoField } from '../../components/kals/PhotoField';
+import { PhotoField } from '../../components/PhotoField';
 import {
   Button,
   createOptions,

@@ -2,10 +2,8 @@ import type { ProjectSummary } from '@woolgather/domain/projects/records';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { useState, type ReactElement } from 'react';
-import {
-  ProjectPickerSheet,
-  ProjectRow,
-} from '../../components/kals/ProjectPickerSheet';
+import { ProjectPickerSheet } from '../../components/projects/ProjectPickerSheet';
+import { ProjectRow } from '../../components/projects/ProjectRow';
 import {
   Card,
   Field,

@@ -12,7 +12,7 @@ import {
   Text,
 } from '../../components/ui';
 import { usePagedList } from '../../hooks/usePagedList';
-import { t } from '../../i18n';
+import { joinFacts, t } from '../../i18n';
 import { formatRelativeTime } from '../../i18n/dates';
 import {
   useListModerationLogInfiniteQuery,
@@ -44,7 +44,7 @@ function LogRow({ entry }: { entry: ModerationLogEntry }): ReactElement {
       <View accessible className="flex-1 gap-0.5">
         <Text weight="semibold">{action}</Text>
         <Text variant="label" numberOfLines={2}>
-          {subject.filter(Boolean).join(' · ')}
+          {joinFacts(subject)}
         </Text>
         <Text variant="caption" tone="soft">
           {t(

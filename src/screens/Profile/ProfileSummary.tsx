@@ -3,7 +3,7 @@ import { format } from 'date-fns/format';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Avatar, Text } from '../../components/ui';
-import { t, tPlural } from '../../i18n';
+import { joinFacts, t, tPlural } from '../../i18n';
 
 interface ProfileSummaryProps {
   user: Omit<UserProfile, 'projectCount'>;
@@ -31,7 +31,7 @@ export function ProfileSummary({
             {user.username}
           </Text>
           <Text variant="label" tone="soft">
-            {facts.filter(Boolean).join(' · ')}
+            {joinFacts(facts)}
           </Text>
         </View>
       </View>

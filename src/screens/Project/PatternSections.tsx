@@ -1,57 +1,8 @@
 import type { Project } from '@woolgather/domain/projects/records';
-import { ArrowSquareOutIcon } from 'phosphor-react-native/src/icons/ArrowSquareOut';
-import { BookOpenTextIcon } from 'phosphor-react-native/src/icons/BookOpenText';
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
-import {
-  Card,
-  Icon,
-  IconTile,
-  ListRow,
-  Section,
-  showErrorToast,
-  Text,
-} from '../../components/ui';
+import { PatternCredit } from '../../components/projects/PatternCredit';
+import { Section, Text } from '../../components/ui';
 import { t } from '../../i18n';
-
-export function PatternCredit({
-  project: { patternName, patternDesigner, patternUrl },
-}: {
-  project: Project;
-}): ReactElement | null {
-  // The host is shown so that a member knows where the link leads before opening it.
-  const [title, ...details] = [
-    patternName,
-    patternDesigner && t('By {{patternDesigner}}', { patternDesigner }),
-    patternUrl && new URL(patternUrl).hostname,
-  ].filter(Boolean);
-  if (!title) {
-    return null;
-  }
-
-  return (
-    <Section title={t('Pattern')}>
-      <Card>
-        <ListRow
-          role="link"
-          leading={<IconTile icon={BookOpenTextIcon} />}
-          title={title}
-          subtitle={details.join(' · ')}
-          trailing={
-            patternUrl ? (
-              <Icon icon={ArrowSquareOutIcon} size={18} tone="soft" />
-            ) : null
-          }
-          onPress={
-            patternUrl
-              ? () => Linking.openURL(patternUrl).catch(showErrorToast)
-              : undefined
-          }
-        />
-      </Card>
-    </Section>
-  );
-}
 
 export function PatternSections({
   project,

@@ -2,7 +2,6 @@ import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle
 import { useRef, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
-import { KalDraftBanner } from '../../components/kals/KalDraftBanner';
 import {
   Banner,
   Button,
@@ -23,6 +22,7 @@ import {
 } from '../../store/draftsSlice';
 import { useAppSelector } from '../../store/hooks';
 import { DetailFields } from './DetailFields';
+import { KalDraftBanner } from './KalDraftBanner';
 import { PatternFields } from './PatternFields';
 import { PhotosField } from './PhotosField';
 import { usePublishForm } from './usePublishForm';

@@ -3,6 +3,7 @@ import { ArrowsClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowsClock
 import { useRef, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { PatternCredit } from '../../components/projects/PatternCredit';
 import { ProjectTags } from '../../components/projects/ProjectTags';
 import { ProjectYarnRow } from '../../components/projects/ProjectYarnRow';
 import {
@@ -13,19 +14,18 @@ import {
   Section,
   Text,
 } from '../../components/ui';
-import { t } from '../../i18n';
-import { formatDate } from '../../i18n/dates';
-import type { SavedPattern } from '../../store/savedPatternsSlice';
-import { PatternCredit } from '../Project/PatternSections';
-import { CounterBar } from './CounterBar';
-import { PatternLines } from './PatternLines';
-import { PatternPhotos } from './PatternPhotos';
-import { TextSizeButtons } from './TextSizeButtons';
 import {
   findStatus,
   hasUpdate,
   usePatternStatuses,
-} from './usePatternStatuses';
+} from '../../hooks/usePatternStatuses';
+import { t } from '../../i18n';
+import { formatDate } from '../../i18n/dates';
+import type { SavedPattern } from '../../store/savedPatternsSlice';
+import { CounterBar } from './CounterBar';
+import { PatternLines } from './PatternLines';
+import { PatternPhotos } from './PatternPhotos';
+import { TextSizeButtons } from './TextSizeButtons';
 import { useSavePattern } from './useSavePattern';
 
 /** How far down the window the bookmarked line is when the reader opens. */

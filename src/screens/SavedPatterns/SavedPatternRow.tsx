@@ -15,6 +15,7 @@ import {
 } from '../../components/ui';
 import { YarnSwatch } from '../../components/yarn/YarnSwatch';
 import { useDevice } from '../../contexts/DeviceContext';
+import { hasUpdate } from '../../hooks/usePatternStatuses';
 import { t } from '../../i18n';
 import { getThumbnailPath } from '../../services/patternFiles';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -23,7 +24,6 @@ import type { SavedPattern } from '../../store/savedPatternsSlice';
 import { removePattern } from '../../store/savedPatternThunks';
 import { formatCounter } from './CounterBar';
 import { formatFileSize } from './formatFileSize';
-import { hasUpdate } from './usePatternStatuses';
 import { useSavePattern } from './useSavePattern';
 
 interface SavedPatternRowProps {

@@ -13,6 +13,7 @@ import {
   Screen,
   SearchField,
 } from '../../components/ui';
+import { findStatus, usePatternStatuses } from '../../hooks/usePatternStatuses';
 import { usePremiumAction } from '../../hooks/usePremiumAction';
 import { useViewer } from '../../hooks/useViewer';
 import { t, tPlural } from '../../i18n';
@@ -24,7 +25,6 @@ import {
 } from '../../store/savedPatternsSlice';
 import { formatFileSize } from './formatFileSize';
 import { SavedPatternRow } from './SavedPatternRow';
-import { findStatus, usePatternStatuses } from './usePatternStatuses';
 
 function searchPatterns(
   patterns: SavedPattern[],

@@ -7,15 +7,11 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ColorChoices } from '../../components/color/ColorChoices';
 import { createPhotoColorSource } from '../../components/color/photoColorSource';
-import {
-  getProductName,
-  getYarnTitle,
-  joinFacts,
-} from '../../components/stash/stashText';
+import { getProductName, getYarnTitle } from '../../components/stash/stashText';
 import { Button, Section, Text } from '../../components/ui';
 import { ColorSheet } from '../../components/yarn/ColorSheet';
 import { SwatchPicker } from '../../components/yarn/SwatchPicker';
-import { t } from '../../i18n';
+import { joinFacts, t } from '../../i18n';
 import { YarnPicture } from './YarnPicture';
 
 const ALTERNATIVE_COUNT = 9;

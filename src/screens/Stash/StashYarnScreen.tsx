@@ -16,7 +16,6 @@ import {
   getColorCaveat,
   getProductName,
   getYarnTitle,
-  joinFacts,
 } from '../../components/stash/stashText';
 import { WeighLeftoverSheet } from '../../components/stash/WeighLeftoverSheet';
 import {
@@ -33,7 +32,7 @@ import {
 } from '../../components/ui';
 import { useFormatLength } from '../../hooks/useFormatLength';
 import { useStash } from '../../hooks/useStash';
-import { formatNumber, t } from '../../i18n';
+import { formatNumber, joinFacts, t } from '../../i18n';
 import { formatLongDate } from '../../i18n/dates';
 import type { ScreenProps } from '../../navigation/types';
 import { useUpdateStashYarnMutation } from '../../services/stashEndpoints';

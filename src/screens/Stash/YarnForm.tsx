@@ -9,7 +9,7 @@ import {
 import { useController, useWatch, type UseFormReturn } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
-import { PhotoField } from '../../components/kals/PhotoField';
+import { PhotoField } from '../../components/PhotoField';
 import {
   YarnFields,
   type YarnFormValues,

@@ -5,13 +5,13 @@ import {
 import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { getProductName, joinFacts } from '../../components/stash/stashText';
+import { getProductName } from '../../components/stash/stashText';
 import {
   YarnFields,
   type YarnFormValues,
 } from '../../components/stash/YarnFields';
 import { Banner, Button, Sheet, useSchemaForm } from '../../components/ui';
-import { t } from '../../i18n';
+import { joinFacts, t } from '../../i18n';
 import type { ReviewedRow } from './useImportRows';
 
 interface RowSheetProps {

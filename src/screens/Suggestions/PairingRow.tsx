@@ -12,16 +12,12 @@ import { View } from 'react-native';
 import { getYarnColorName } from '../../components/projects/projectText';
 import { ColorMatchLabel } from '../../components/stash/ColorMatchLabel';
 import { StashSwatch } from '../../components/stash/StashSwatch';
-import {
-  getColorCaveat,
-  getYarnTitle,
-  joinFacts,
-} from '../../components/stash/stashText';
+import { getColorCaveat, getYarnTitle } from '../../components/stash/stashText';
 import { Icon, Text, Touchable } from '../../components/ui';
 import { YarnSwatch } from '../../components/yarn/YarnSwatch';
 import { useFormatLength } from '../../hooks/useFormatLength';
 import { useResponsive } from '../../hooks/useResponsive';
-import { t } from '../../i18n';
+import { joinFacts, t } from '../../i18n';
 
 const SWATCH_SIZE = 28;
 const ROW_CLASS = 'min-h-[56px] flex-row items-center gap-3 px-3 py-2';

@@ -11,8 +11,7 @@ import { YARN_WEIGHT_LABELS } from '@woolgather/domain/yarn/weights';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { joinFacts } from '../../components/stash/stashText';
-import { SharedYarnNote } from '../../components/suggestions/SharedYarnNote';
+import { SharedYarnNote } from '../../components/stash/SharedYarnNote';
 import {
   Button,
   Icon,
@@ -24,7 +23,7 @@ import {
   Touchable,
 } from '../../components/ui';
 import { useOpenProject } from '../../hooks/useOpenProject';
-import { t } from '../../i18n';
+import { joinFacts, t } from '../../i18n';
 import { PairingRow } from './PairingRow';
 
 function CardHeading({ project }: { project: SuggestedProject }): ReactElement {

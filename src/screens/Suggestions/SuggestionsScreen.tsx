@@ -5,7 +5,10 @@ import type {
 } from '@woolgather/domain/suggestions/requests';
 import { SlidersHorizontalIcon } from 'phosphor-react-native/src/icons/SlidersHorizontal';
 import { useState, type ReactElement } from 'react';
-import { useAdvancedFilterLapse } from '../../components/premium/useAdvancedFilterLapse';
+import { ActiveFilterChips } from '../../components/filters/ActiveFilterChips';
+import { FilterSheet } from '../../components/filters/FilterSheet';
+import { hasFilters } from '../../components/filters/filterValues';
+import { useAdvancedFilterLapse } from '../../components/filters/useAdvancedFilterLapse';
 import { StashSwatch } from '../../components/stash/StashSwatch';
 import { getYarnTitle } from '../../components/stash/stashText';
 import {
@@ -27,9 +30,6 @@ import { usePagedList } from '../../hooks/usePagedList';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { useListSuggestionsInfiniteQuery } from '../../services/suggestionEndpoints';
-import { ActiveFilterChips } from '../Home/ActiveFilterChips';
-import { FilterSheet } from '../Home/FilterSheet';
-import { hasFilters } from '../Home/filterValues';
 import { EmptyStash } from './EmptyStash';
 import { MODE_LABELS, MODE_TEXTS } from './modes';
 import { NoSuggestions } from './NoSuggestions';

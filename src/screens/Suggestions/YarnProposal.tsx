@@ -10,8 +10,8 @@ import { CircleHalfIcon } from 'phosphor-react-native/src/icons/CircleHalf';
 import { ShoppingBagIcon } from 'phosphor-react-native/src/icons/ShoppingBag';
 import { useMemo, useState, type ReactElement } from 'react';
 import { getYarnColorName } from '../../components/projects/projectText';
+import { SharedYarnNote } from '../../components/stash/SharedYarnNote';
 import { StashYarnPicker } from '../../components/stash/StashYarnPicker';
-import { SharedYarnNote } from '../../components/suggestions/SharedYarnNote';
 import {
   Banner,
   Button,
@@ -22,7 +22,7 @@ import {
 } from '../../components/ui';
 import { useStartDraft } from '../../hooks/useStartDraft';
 import { t } from '../../i18n';
-import { createDraftFromProject } from './draftFromProject';
+import { createDraftFromProject } from '../../store/draftFromProject';
 import { PairingRow } from './PairingRow';
 import { PaletteComparison } from './PaletteComparison';
 
