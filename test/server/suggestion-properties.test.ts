@@ -15,22 +15,23 @@ import {
 import { startTestServer } from '../support/test-server.ts';
 
 // Few distinct values, so that colors, lengths and publishing times tie often.
-const weight = fc.constantFrom('dk', 'worsted');
-const colorHex = fc.oneof(
-  fc.constantFrom(
-    BLUE,
-    BLUE,
-    JUST_INSIDE_BLUE,
-    JUST_OUTSIDE_BLUE,
-    '#224F7A',
-    '#000000',
-    '#404040',
-    '#C0222F',
-  ),
-  fc
-    .uint8Array({ minLength: 3, maxLength: 3, min: 30, max: 110 })
-    .map(channels => `#${Buffer.from(channels).toString('hex')}`),
+const weight = fc.constantFrom('dk', 'dk', 'dk', 'worsted');
+const presetColor = fc.constantFrom(
+  JUST_INSIDE_BLUE,
+  JUST_OUTSIDE_BLUE,
+  '#224F7A',
+  '#000000',
+  '#404040',
+  '#C0222F',
 );
+const colorNearBlue = fc
+  .tuple(
+    fc.integer({ min: 0, max: 70 }),
+    fc.integer({ min: 58, max: 98 }),
+    fc.integer({ min: 95, max: 145 }),
+  )
+  .map(channels => `#${Buffer.from(channels).toString('hex')}`);
+const colorHex = fc.oneof(fc.constant(BLUE), presetColor, colorNearBlue);
 const projectFields = fc.record({
   craft: fc.constantFrom('knit', 'crochet'),
   difficulty: fc.constantFrom('easy', 'advanced'),
@@ -78,7 +79,7 @@ async function publishProjects(count) {
   const photoUrls = [(await uploadPhoto(maker)).url];
   const published = [];
   for (const fields of fc.sample(fc.noBias(projectFields), count)) {
-    currentTime += published.length % 4 === 0 ? 3_600_000 : 0;
+    currentTime += published.length % 10 === 0 ? 3_600_000 : 0;
     published.push(
       await server.app
         .get(ProjectsService)
@@ -192,14 +193,18 @@ test.each(['ready', 'one_short', 'any_color'])(
         { fiber: 'cotton', yardsMax: 110 },
         { fiber: 'yak' },
       ),
-      limit: fc.integer({ min: 2, max: 25 }),
+      // Short pages end the search at a small radius, and put cursors inside ties.
+      pageSizes: fc.array(fc.integer({ min: 1, max: 4 }), {
+        minLength: 6,
+        maxLength: 6,
+      }),
     });
     let resultCount = 0;
 
     await fc.assert(
       fc.asyncProperty(
         fc.noBias(scenario),
-        async ({ yarns, hasRequiredYarn, filters, limit }) => {
+        async ({ yarns, hasRequiredYarn, filters, pageSizes }) => {
           await server.database.delete(stashYarns);
           await getBody(
             viewer.post('/stash/import', {
@@ -214,12 +219,15 @@ test.each(['ready', 'one_short', 'any_color'])(
             yarn => hasRequiredYarn && yarn.name === 'Yarn 0',
           );
 
-          const suggestions = await listAllSuggestions(viewer, {
-            mode,
-            limit,
-            yarnId: requiredYarn?.id,
-            ...filters,
-          });
+          const suggestions = await listAllSuggestions(
+            viewer,
+            {
+              mode,
+              yarnId: requiredYarn?.id,
+              ...filters,
+            },
+            pageSizes,
+          );
 
           expect(
             suggestions.map(({ project, averageDeltaE }) => ({

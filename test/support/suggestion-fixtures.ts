@@ -5,19 +5,24 @@ export const BLUE = '#1F4E79';
 export const JUST_INSIDE_BLUE = '#4D606F';
 export const JUST_OUTSIDE_BLUE = '#0D5AA5';
 
-/** Follows the cursor to the end. */
+/** Follows the cursor to the end. `pageSizes` are those of the first pages. */
 export async function listAllSuggestions(
   user: ApiClient,
   query: Record<string, unknown> = {},
+  pageSizes: number[] = [],
 ) {
   const parameters = Object.entries(query)
     .filter(([, value]) => value !== undefined)
     .map(([name, value]) => `${name}=${value}`);
   const suggestions = [];
+  const remainingSizes = [...pageSizes];
   let cursor = '';
   do {
+    const limit = remainingSizes.shift() ?? 60;
     const page = await getBody(
-      user.get(`/stash/suggestions?cursor=${cursor}&${parameters.join('&')}`),
+      user.get(
+        `/stash/suggestions?cursor=${cursor}&limit=${limit}&${parameters.join('&')}`,
+      ),
     );
     suggestions.push(...page.items);
     cursor = page.nextCursor;

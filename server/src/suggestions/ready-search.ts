@@ -23,12 +23,14 @@ import { BATCH_GROWTH_FACTOR, type MatchPage, type Search } from './search.ts';
 /** About the distance between neighboring hex colors. */
 const MIN_RADIUS = 0.4;
 
-// The number of projects grows with the cube of the radius, so it doubles only while no match is within it.
-const SPARSE_RADIUS_FACTOR = 2;
-const RADIUS_FACTOR = 1.25;
+/** The first radius for a stash of one yarn. More yarns share the same volume of color space. */
+const SINGLE_ANCHOR_RADIUS = 2.7;
+
+const MIN_RADIUS_FACTOR = 1.25;
+const MAX_RADIUS_FACTOR = 2;
 
 /** Up to this cost, widening further is cheaper than looking for a shortlist. */
-const MIN_SHORTLIST_COST = 200;
+const MIN_SHORTLIST_COST = 400;
 
 const readyMatchSchema = defineObject({
   averageDeltaE: numberSchema.min(0),
@@ -73,12 +75,10 @@ export class ReadySearch {
   }
 
   async findPage(): Promise<MatchPage> {
-    const cursorAverage = this.after?.averageDeltaE ?? 0;
-    const isFinished = cursorAverage === 0 && (await this.readExactColors());
-    if (!isFinished) {
-      await this.widenRadius(
-        Math.max(cursorAverage * RADIUS_FACTOR, MIN_RADIUS),
-      );
+    const isPastExactColors = Boolean(this.after?.averageDeltaE);
+    const isFinal = !isPastExactColors && (await this.readExactColors());
+    if (!isFinal) {
+      await this.widenRadius();
     }
     return buildPage(
       this.ranking.matches,
@@ -91,9 +91,9 @@ export class ReadySearch {
     );
   }
 
-  private async widenRadius(firstRadius: number): Promise<void> {
+  private async widenRadius(): Promise<void> {
     let innerRadius: number | undefined;
-    let radius = firstRadius;
+    let radius = this.getFirstRadius();
     while (innerRadius !== SIMILAR_DELTA_E) {
       radius = Math.min(radius, this.getWorstAverage(), SIMILAR_DELTA_E);
       this.lookupCount +=
@@ -108,9 +108,28 @@ export class ReadySearch {
         return;
       }
       innerRadius = radius;
-      const bestAverage = this.ranking.matches.at(0)?.averageDeltaE ?? Infinity;
-      radius *= bestAverage > radius ? SPARSE_RADIUS_FACTOR : RADIUS_FACTOR;
+      radius = this.getNextRadius(radius);
     }
+  }
+
+  // The choice of radii affects only the speed. The result is the same for any growing sequence.
+  private getFirstRadius(): number {
+    const cursorRadius = (this.after?.averageDeltaE ?? 0) * MIN_RADIUS_FACTOR;
+    // A required supply already reaches several times as far as the radius.
+    const stashRadius = this.search.inventory.requiredSupply
+      ? 0
+      : SINGLE_ANCHOR_RADIUS / Math.cbrt(this.anchors.length);
+    return Math.max(cursorRadius, stashRadius, MIN_RADIUS);
+  }
+
+  /** Estimates the radius that fills the page, since the number of matches grows with its cube. */
+  private getNextRadius(radius: number): number {
+    const matchCount = this.ranking.matches.filter(
+      match => match.averageDeltaE <= radius,
+    ).length;
+    const factor =
+      MIN_RADIUS_FACTOR * Math.cbrt(this.search.query.limit / matchCount);
+    return radius * Math.min(factor, MAX_RADIUS_FACTOR);
   }
 
   /**
