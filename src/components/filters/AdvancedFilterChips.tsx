@@ -3,11 +3,8 @@ import type { ReactElement } from 'react';
 import { useFormatLength } from '../../hooks/useFormatLength';
 import { t } from '../../i18n';
 import { RemovableChip } from '../ui';
-import {
-  getFiberLabel,
-  removeFilters,
-  type AdvancedFilterProps,
-} from './advancedFilters';
+import { formatFiberName } from '../yarn/FiberField';
+import { removeFilters, type AdvancedFilterProps } from './advancedFilters';
 import { toggleFilter } from './filterValues';
 
 function formatRange(
@@ -52,7 +49,7 @@ export function AdvancedFilterChips({
       {filters.fiber?.map(fiber => (
         <RemovableChip
           key={fiber}
-          label={getFiberLabel(fiber)}
+          label={formatFiberName(fiber)}
           onRemove={() => onChange(toggleFilter(filters, 'fiber', fiber))}
         />
       ))}

@@ -15,12 +15,9 @@ import {
   Section,
   type NumberFieldProps,
 } from '../ui';
+import { formatFiberName } from '../yarn/FiberField';
 import { LengthField } from '../yarn/LengthField';
-import {
-  getFiberLabel,
-  getRangeErrors,
-  type AdvancedFilterProps,
-} from './advancedFilters';
+import { getRangeErrors, type AdvancedFilterProps } from './advancedFilters';
 import { toggleFilter } from './filterValues';
 
 type BoundName = 'needleMin' | 'needleMax' | 'yardsMin' | 'yardsMax';
@@ -83,7 +80,7 @@ export function AdvancedFilterFields({
           {COMMON_FIBERS.map(fiber => (
             <Chip
               key={fiber}
-              label={getFiberLabel(fiber)}
+              label={formatFiberName(fiber)}
               selected={filters.fiber?.includes(fiber) ?? false}
               onPress={() => onChange(toggleFilter(filters, 'fiber', fiber))}
             />

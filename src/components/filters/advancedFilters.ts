@@ -5,15 +5,10 @@ import {
   type ProjectFilters,
 } from '@woolgather/domain/projects/filters';
 import { validateInput } from '@woolgather/domain/validation/validate';
-import { t } from '../../i18n';
 
 export interface AdvancedFilterProps {
   filters: ProjectFilters;
   onChange: (filters: ProjectFilters) => void;
-}
-
-export function getFiberLabel(fiber: string): string {
-  return t(fiber[0].toUpperCase() + fiber.slice(1));
 }
 
 export function removeFilters(

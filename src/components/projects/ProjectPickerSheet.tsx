@@ -1,3 +1,4 @@
+import { MAX_SEARCH_LENGTH } from '@woolgather/domain/projects/filters';
 import type { ProjectSummary } from '@woolgather/domain/projects/records';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { useState, type ReactElement } from 'react';
@@ -43,6 +44,7 @@ function ProjectSearch({
       <View className="flex-row items-center gap-2 px-4 pb-3 pt-1">
         <SearchField
           placeholder={t('Search projects')}
+          maxLength={MAX_SEARCH_LENGTH}
           value={searchText}
           onChangeText={setSearchText}
           className="flex-1"

@@ -1,0 +1,33 @@
+import {
+  StackActions,
+  useNavigation,
+  type StackActionType,
+} from '@react-navigation/native';
+import type { RouteName, RouteParams } from '../navigation/types';
+
+interface ScreenCloser {
+  closeScreen: () => void;
+  replaceScreen: <Name extends RouteName>(
+    name: Name,
+    params: RouteParams[Name],
+  ) => void;
+}
+
+/**
+ * Acts on the calling screen, and does nothing once it has closed. Use it after an `await`: `goBack` and `replace` act
+ * on whichever screen is on top by then.
+ */
+export function useCloseScreen(): ScreenCloser {
+  const navigation = useNavigation();
+
+  function dispatchToOwnRoute(action: StackActionType): void {
+    // With a `target`, the stack applies the action to the route that dispatched it.
+    navigation.dispatch({ ...action, target: navigation.getState()?.key });
+  }
+
+  return {
+    closeScreen: () => dispatchToOwnRoute(StackActions.pop()),
+    replaceScreen: (name, params) =>
+      dispatchToOwnRoute(StackActions.replace(name, params)),
+  };
+}
