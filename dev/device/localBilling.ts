@@ -1,5 +1,5 @@
 import type { ProductId } from '@woolgather/domain/billing/products';
-import { getProductName } from '../../src/components/premium/productNames';
+import { getStoreProductName } from '../../src/components/premium/productNames';
 import type {
   Billing,
   PurchaseOutcome,
@@ -114,7 +114,7 @@ export function createLocalBilling(
     async purchase(productId, userId) {
       const choice = await showSheet({
         title: 'Local store',
-        message: `${getProductName(productId)} for ${getProduct(productId).displayPrice}. No money is charged.`,
+        message: `${getStoreProductName(productId)} for ${getProduct(productId).displayPrice}. No money is charged.`,
         choices: Object.keys(PURCHASE_CHOICES),
       });
       const status = PURCHASE_CHOICES[choice ?? 'Cancel'];
@@ -161,7 +161,7 @@ export function createLocalBilling(
       const choice = await showSheet({
         title: 'Local store',
         message: current
-          ? getProductName(current.productId)
+          ? getStoreProductName(current.productId)
           : 'You have no subscription.',
         choices: [...(current ? listSettingsChoices(current) : []), 'Done'],
       });

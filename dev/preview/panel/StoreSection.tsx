@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { getProductName } from '../../../src/components/premium/productNames';
+import { getStoreProductName } from '../../../src/components/premium/productNames';
 import { formatLongDate } from '../../../src/i18n/dates';
 import type {
   ListedTransaction,
@@ -64,7 +64,7 @@ export function StoreSection(): ReactElement {
             <div>
               <strong>
                 {list.usernames[transaction.accountId] ?? 'Deleted account'}:{' '}
-                {getProductName(transaction.productId)}
+                {getStoreProductName(transaction.productId)}
               </strong>
               <p>{describeState(transaction)}</p>
               <div className="controls">

@@ -4,21 +4,13 @@ import { DotsThreeIcon } from 'phosphor-react-native/src/icons/DotsThree';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useConfirmedRequest } from '../../hooks/useConfirmedRequest';
 import { useViewer } from '../../hooks/useViewer';
 import { t } from '../../i18n';
 import { formatRelativeTime } from '../../i18n/dates';
 import { useDeleteCommentMutation } from '../../services/engagementEndpoints';
 import { useSafetyActions } from '../safety/useSafetyActions';
-import {
-  Avatar,
-  IconButton,
-  showErrorToast,
-  Tag,
-  Text,
-  Touchable,
-  useActionMenu,
-  useConfirm,
-} from '../ui';
+import { Avatar, IconButton, Tag, Text, Touchable, useActionMenu } from '../ui';
 
 interface CommentRowProps {
   comment: Comment;
@@ -37,19 +29,17 @@ export function CommentRow({
   const navigation = useNavigation();
   const viewer = useViewer();
   const showMenu = useActionMenu();
-  const confirm = useConfirm();
+  const sendConfirmed = useConfirmedRequest();
   const { createSafetyActions } = useSafetyActions();
   const [deleteComment] = useDeleteCommentMutation();
 
   async function handleDelete(): Promise<void> {
-    if (
-      await confirm({
-        title: t('Delete this comment?'),
-        confirmLabel: t('Delete'),
-        destructive: true,
-      })
-    ) {
-      await deleteComment(comment).unwrap().then(onDeleted, showErrorToast);
+    const question = {
+      title: t('Delete this comment?'),
+      confirmLabel: t('Delete'),
+    };
+    if (await sendConfirmed(question, () => deleteComment(comment))) {
+      onDeleted?.();
     }
   }
 

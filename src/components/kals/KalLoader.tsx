@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { KalDetail } from '@woolgather/domain/kals/records';
 import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
 import { Fragment, type ReactElement } from 'react';
@@ -6,7 +5,8 @@ import { useOfflineCopy } from '../../hooks/useOfflineCopy';
 import { t } from '../../i18n';
 import { getErrorStatus, isConnectionError } from '../../services/errors';
 import { useGetKalQuery } from '../../services/kalEndpoints';
-import { Column, EmptyState, ErrorState, Header, Screen } from '../ui';
+import { NotFoundState } from '../NotFoundState';
+import { Column, ErrorState, Header, Screen } from '../ui';
 import { KalCardSkeletons } from './KalCard';
 
 interface KalLoaderProps {
@@ -16,7 +16,6 @@ interface KalLoaderProps {
 
 /** Renders a screen's loading and error states. Offline it gives the KAL as last seen, so its steps stay readable. */
 export function KalLoader({ kalId, children }: KalLoaderProps): ReactElement {
-  const navigation = useNavigation();
   const { currentData, error, refetch } = useGetKalQuery(kalId, {
     refetchOnFocus: true,
   });
@@ -29,15 +28,10 @@ export function KalLoader({ kalId, children }: KalLoaderProps): ReactElement {
   if (getErrorStatus(error) === 404) {
     return (
       <Screen header={<Header />}>
-        <EmptyState
+        <NotFoundState
           icon={EyeSlashIcon}
           title={t('This KAL isn’t available')}
           message={t('Its host may have removed it.')}
-          action={{
-            label: t('Go back'),
-            variant: 'secondary',
-            onPress: navigation.goBack,
-          }}
         />
       </Screen>
     );

@@ -14,7 +14,7 @@ export function getPlanName(planId: PlanId): string {
   return planId === 'premium_yearly' ? t('Yearly') : t('Monthly');
 }
 
-export function getProductName(productId: ProductId): string {
+export function getStoreProductName(productId: ProductId): string {
   if (!isPlanId(productId)) {
     return formatTokenCount(PACK_TOKEN_COUNTS[productId]);
   }

@@ -4,9 +4,9 @@ import { YARN_WEIGHT_LABELS } from '@woolgather/domain/yarn/weights';
 import type { ReactElement } from 'react';
 import { useFormatLength } from '../../hooks/useFormatLength';
 import { joinFacts, t } from '../../i18n';
+import { getYarnTitle } from '../stash/stashText';
 import { ListRow, type ListRowProps } from '../ui';
 import { YarnSwatch } from '../yarn/YarnSwatch';
-import { getYarnColorName } from './projectText';
 
 interface ProjectYarnRowProps extends Pick<
   ListRowProps,
@@ -29,7 +29,7 @@ export function ProjectYarnRow({
   return (
     <ListRow
       leading={<YarnSwatch color={yarn.colorHex} />}
-      title={getYarnColorName(yarn)}
+      title={getYarnTitle(yarn)}
       subtitle={[yarn.name, joinFacts(facts)].filter(Boolean).join('\n')}
       {...props}
     />

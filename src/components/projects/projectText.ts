@@ -1,10 +1,8 @@
-import { getColorName } from '@woolgather/domain/color/names';
 import type { Craft } from '@woolgather/domain/projects/crafts';
 import {
   formatMillimeters,
   getUsSize,
 } from '@woolgather/domain/projects/needles';
-import type { ProjectYarnInput } from '@woolgather/domain/projects/requests';
 import { t } from '../../i18n';
 
 /** "4.5 mm · US 7", or the metric size alone where no US size matches. */
@@ -14,11 +12,4 @@ export function formatNeedleSize(craft: Craft, needleMm: number): string {
   return usSize
     ? t('{{metricSize}} · US {{usSize}}', { metricSize, usSize })
     : metricSize;
-}
-
-export function getYarnColorName({
-  colorName,
-  colorHex,
-}: Pick<ProjectYarnInput, 'colorName' | 'colorHex'>): string {
-  return colorName || t(getColorName(colorHex));
 }

@@ -21,7 +21,7 @@ const MIN_DISPLAYED_SKEINS = 0.01;
 export function getYarnTitle({
   colorName,
   colorHex,
-}: Pick<YarnDescription, 'colorName' | 'colorHex'>): string {
+}: Partial<Pick<YarnDescription, 'colorName' | 'colorHex'>>): string {
   return colorName || t(colorHex ? getColorName(colorHex) : 'Unnamed color');
 }
 

@@ -9,16 +9,15 @@ import {
   Text,
   useSchemaForm,
 } from '../../components/ui';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useSubmit } from '../../hooks/useSubmit';
 import { t } from '../../i18n';
-import type { ScreenProps } from '../../navigation/types';
 import { useChangePasswordMutation } from '../../services/authEndpoints';
 import { CURRENT_PASSWORD_INPUT, NEXT_FIELD_INPUT } from './inputProps';
 import { NewPasswordField } from './NewPasswordField';
 
-export function ChangePasswordScreen({
-  navigation,
-}: ScreenProps<'ChangePassword'>): ReactElement {
+export function ChangePasswordScreen(): ReactElement {
+  const { closeScreen } = useCloseScreen();
   const [changePassword] = useChangePasswordMutation();
   const form = useSchemaForm(changePasswordSchema, {
     currentPassword: '',
@@ -27,7 +26,7 @@ export function ChangePasswordScreen({
   const { submit, isSubmitting } = useSubmit(form, async request => {
     await changePassword(request).unwrap();
     showToast(t('Password changed'), { tone: 'success' });
-    navigation.goBack();
+    closeScreen();
   });
 
   return (

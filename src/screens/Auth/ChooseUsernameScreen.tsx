@@ -1,6 +1,7 @@
 import { platformSignInSchema } from '@woolgather/domain/users/platform-sign-in';
 import type { ReactElement } from 'react';
 import { Text, useSchemaForm } from '../../components/ui';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useSubmit } from '../../hooks/useSubmit';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
@@ -10,9 +11,9 @@ import { NewUsernameField } from './NewUsernameField';
 import { RegistrationLayout } from './RegistrationLayout';
 
 export function ChooseUsernameScreen({
-  navigation,
   route,
 }: ScreenProps<'ChooseUsername'>): ReactElement {
+  const { closeScreen } = useCloseScreen();
   const [signInWithPlatform] = useSignInWithPlatformMutation();
   const form = useSchemaForm(platformSignInSchema, {
     ...route.params,
@@ -24,7 +25,7 @@ export function ChooseUsernameScreen({
     } catch (error) {
       // The identity token has expired, and only the previous screen can get another.
       if (getErrorStatus(error) === 401) {
-        navigation.goBack();
+        closeScreen();
       }
       throw error;
     }

@@ -11,16 +11,15 @@ import {
   Header,
   ListRow,
   ScrollScreen,
-  showErrorToast,
   showToast,
   Text,
-  useConfirm,
   useSchemaForm,
 } from '../../components/ui';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
+import { useConfirmedRequest } from '../../hooks/useConfirmedRequest';
 import { useSubmit } from '../../hooks/useSubmit';
 import { useViewer } from '../../hooks/useViewer';
 import { t } from '../../i18n';
-import type { ScreenProps } from '../../navigation/types';
 import {
   useChangeEmailMutation,
   useRemoveEmailMutation,
@@ -33,19 +32,18 @@ import {
 } from './inputProps';
 
 function CurrentAddress({ email }: { email: string }): ReactElement {
-  const confirm = useConfirm();
+  const sendConfirmed = useConfirmedRequest();
   const [removeEmail, { isLoading }] = useRemoveEmailMutation();
 
-  async function handleRemove(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('Remove this address?'),
-      message: t('Without one, a lost password can’t be reset.'),
-      confirmLabel: t('Remove address'),
-      destructive: true,
-    });
-    if (isConfirmed) {
-      await removeEmail().unwrap().catch(showErrorToast);
-    }
+  function handleRemove(): void {
+    sendConfirmed(
+      {
+        title: t('Remove this address?'),
+        message: t('Without one, a lost password can’t be reset.'),
+        confirmLabel: t('Remove address'),
+      },
+      removeEmail,
+    );
   }
 
   return (
@@ -67,9 +65,8 @@ function CurrentAddress({ email }: { email: string }): ReactElement {
   );
 }
 
-export function RecoveryAddressScreen({
-  navigation,
-}: ScreenProps<'RecoveryAddress'>): ReactElement {
+export function RecoveryAddressScreen(): ReactElement {
+  const { closeScreen } = useCloseScreen();
   const { email } = useViewer();
   const [changeEmail] = useChangeEmailMutation();
   const [sentRequest, setSentRequest] = useState<ChangeEmailRequest>();
@@ -81,7 +78,7 @@ export function RecoveryAddressScreen({
 
   function handleConfirmed(): void {
     showToast(t('Recovery address saved'), { tone: 'success' });
-    navigation.goBack();
+    closeScreen();
   }
 
   const header = <Header title={t('Recovery address')} />;

@@ -13,9 +13,9 @@ import {
   Spinner,
   useSchemaForm,
 } from '../../components/ui';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useSubmit } from '../../hooks/useSubmit';
 import { t } from '../../i18n';
-import type { ScreenProps } from '../../navigation/types';
 import { ConfirmCodeStep } from './ConfirmCodeStep';
 import { EMAIL_INPUT } from './inputProps';
 import { StepIntroduction } from './StepIntroduction';
@@ -26,9 +26,8 @@ const addressFormSchema = defineObject({
   keepEmail: booleanSchema,
 });
 
-export function VerifyScreen({
-  navigation,
-}: ScreenProps<'Verify'>): ReactElement {
+export function VerifyScreen(): ReactElement {
+  const { closeScreen } = useCloseScreen();
   const { sentRequest, isPushPending, sendCode, discardCode } =
     useVerificationCode();
   const form = useSchemaForm(
@@ -40,7 +39,7 @@ export function VerifyScreen({
 
   function handleConfirmed(): void {
     showToast(t('You’re verified'), { tone: 'success' });
-    navigation.goBack();
+    closeScreen();
   }
 
   const header = <Header title={t('Verify')} variant="close" />;
@@ -49,7 +48,7 @@ export function VerifyScreen({
       label={t('Browse for now')}
       variant="ghost"
       size="small"
-      onPress={navigation.goBack}
+      onPress={closeScreen}
     />
   );
 

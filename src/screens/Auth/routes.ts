@@ -1,3 +1,4 @@
+import { MODAL_OPTIONS } from '../../navigation/routeOptions';
 import type { StackRoute } from '../../navigation/types';
 import { legalRoutes } from '../Settings/routes';
 import { ChangePasswordScreen } from './ChangePasswordScreen';
@@ -36,7 +37,7 @@ export const authRoutes: StackRoute[] = [
   {
     name: 'Verify',
     component: VerifyScreen,
-    options: { animation: 'slide_from_bottom' },
+    options: MODAL_OPTIONS,
   },
   { name: 'ChangePassword', component: ChangePasswordScreen },
   { name: 'RecoveryAddress', component: RecoveryAddressScreen },

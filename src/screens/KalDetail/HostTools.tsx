@@ -19,6 +19,7 @@ import {
   useActionMenu,
   type MenuAction,
 } from '../../components/ui';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useConfirmedRequest } from '../../hooks/useConfirmedRequest';
 import { t } from '../../i18n';
 import { formatDate } from '../../i18n/dates';
@@ -34,6 +35,7 @@ import { useKalPermissions } from './kalPermissions';
 function useEndingActions(kal: KalDetail): (MenuAction | false)[] {
   const { id: kalId, name } = kal;
   const navigation = useNavigation();
+  const { closeScreen } = useCloseScreen();
   const sendConfirmed = useConfirmedRequest();
   const { canTransfer } = useKalPermissions(kal);
   const [closeKal] = useCloseKalMutation();
@@ -60,7 +62,7 @@ function useEndingActions(kal: KalDetail): (MenuAction | false)[] {
       confirmLabel: t('Delete'),
     };
     if (await sendConfirmed(question, () => deleteKal({ kalId }))) {
-      navigation.goBack();
+      closeScreen();
     }
   }
 

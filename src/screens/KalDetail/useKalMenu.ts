@@ -13,6 +13,7 @@ import {
   useActionMenu,
   type MenuAction,
 } from '../../components/ui';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useConfirmedRequest } from '../../hooks/useConfirmedRequest';
 import { t } from '../../i18n';
 import { useMuteThreadMutation } from '../../services/chatEndpoints';
@@ -25,6 +26,7 @@ import { useKalPermissions } from './kalPermissions';
 export function useKalMenu(kal: KalDetail): () => void {
   const { id: kalId, host, membership } = kal;
   const navigation = useNavigation();
+  const { closeScreen } = useCloseScreen();
   const openMenu = useActionMenu();
   const sendConfirmed = useConfirmedRequest();
   const { createSafetyActions } = useSafetyActions();
@@ -101,7 +103,7 @@ export function useKalMenu(kal: KalDetail): () => void {
           ? createSafetyActions({
               target: { type: 'kal', id: kalId },
               author: host,
-              onBlocked: navigation.goBack,
+              onBlocked: closeScreen,
             })
           : []),
       ],

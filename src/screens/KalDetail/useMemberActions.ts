@@ -5,6 +5,7 @@ import { UserIcon } from 'phosphor-react-native/src/icons/User';
 import { UserMinusIcon } from 'phosphor-react-native/src/icons/UserMinus';
 import { UserSwitchIcon } from 'phosphor-react-native/src/icons/UserSwitch';
 import { showToast, useActionMenu } from '../../components/ui';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useConfirmedRequest } from '../../hooks/useConfirmedRequest';
 import { t } from '../../i18n';
 import {
@@ -21,6 +22,7 @@ interface MemberActions {
 
 export function useMemberActions(kal: KalDetail): MemberActions {
   const navigation = useNavigation();
+  const { closeScreen } = useCloseScreen();
   const openMenu = useActionMenu();
   const sendConfirmed = useConfirmedRequest();
   const { canEdit, canTransfer } = useKalPermissions(kal);
@@ -43,7 +45,7 @@ export function useMemberActions(kal: KalDetail): MemberActions {
       )
     ) {
       showToast(t('{{username}} is now the host', { username }));
-      navigation.goBack();
+      closeScreen();
     }
   }
 

@@ -1,14 +1,9 @@
 import type { KalSummary } from '@woolgather/domain/kals/records';
-import { showErrorToast } from '../../components/ui';
-import { useDevice } from '../../contexts/DeviceContext';
+import { useShareLink } from '../../hooks/useShareLink';
 import { t } from '../../i18n';
-import { createLink } from '../../navigation/links';
 
 export function useShareKal({ id, name }: KalSummary): () => void {
-  const { sharing } = useDevice();
-  const title = t('Join {{name}} on Woolgather', { name });
+  const shareLink = useShareLink();
   return () =>
-    sharing
-      .shareLink({ title, url: createLink(`kals/${id}`) })
-      .catch(showErrorToast);
+    shareLink(t('Join {{name}} on Woolgather', { name }), `kals/${id}`);
 }

@@ -2,6 +2,7 @@ import { addDaysToDay, formatDay } from '@woolgather/domain/kals/calendar';
 import type { CreateKalRequest } from '@woolgather/domain/kals/requests';
 import { useState, type ReactElement } from 'react';
 import { v4 as createUuid } from 'uuid';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import {
@@ -14,8 +15,8 @@ const DEFAULT_DAY_COUNT = 28;
 
 export function CreateKalScreen({
   route,
-  navigation,
 }: ScreenProps<'CreateKal'>): ReactElement {
+  const { replaceScreen } = useCloseScreen();
   const project = route.params?.project ?? null;
   const [kalId] = useState(() => createUuid());
   const [createKal, { isError: isRetry }] = useCreateKalMutation();
@@ -49,7 +50,7 @@ export function CreateKalScreen({
       }}
       canRequirePremium
       onSave={saveKal}
-      onSaved={() => navigation.replace('KalDetail', { kalId })}
+      onSaved={() => replaceScreen('KalDetail', { kalId })}
     />
   );
 }

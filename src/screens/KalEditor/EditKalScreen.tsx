@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { KalLoader } from '../../components/kals/KalLoader';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { useUpdateKalMutation } from '../../services/kalEndpoints';
 import { KalForm } from './KalForm';
 
-export function EditKalScreen({
-  route,
-  navigation,
-}: ScreenProps<'EditKal'>): ReactElement {
+export function EditKalScreen({ route }: ScreenProps<'EditKal'>): ReactElement {
+  const { closeScreen } = useCloseScreen();
   const { kalId } = route.params;
   const [updateKal] = useUpdateKalMutation();
   return (
@@ -21,7 +20,7 @@ export function EditKalScreen({
           initialProject={kal.project}
           canRequirePremium={kal.premiumOnly || kal.memberCount === 1}
           onSave={values => updateKal({ ...values, kalId }).unwrap()}
-          onSaved={navigation.goBack}
+          onSaved={closeScreen}
         />
       )}
     </KalLoader>

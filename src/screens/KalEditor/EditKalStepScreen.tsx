@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { addDaysToDay } from '@woolgather/domain/kals/calendar';
 import { COMPLETE_PERCENT } from '@woolgather/domain/kals/progress';
 import type { KalDetail, KalStep } from '@woolgather/domain/kals/records';
@@ -25,6 +24,7 @@ import {
   useDiscardGuard,
   useSchemaForm,
 } from '../../components/ui';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useConfirmedRequest } from '../../hooks/useConfirmedRequest';
 import { useSubmit } from '../../hooks/useSubmit';
 import { t } from '../../i18n';
@@ -64,7 +64,7 @@ function StepForm({
   kal: KalDetail;
   step?: KalStep;
 }): ReactElement {
-  const navigation = useNavigation();
+  const { closeScreen } = useCloseScreen();
   const labels = getStepLabels(kal);
   const [key] = useState(() => ({
     kalId: kal.id,
@@ -82,7 +82,7 @@ function StepForm({
 
   function closeForm(): void {
     allowLeaving();
-    navigation.goBack();
+    closeScreen();
   }
 
   const { submit, isSubmitting } = useSubmit(form, async values => {

@@ -1,6 +1,7 @@
 import type { ProjectSummary } from '@woolgather/domain/projects/records';
 import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
 import { t } from '../../i18n';
+import { MODAL_OPTIONS } from '../../navigation/routeOptions';
 import type { StackRoute, TabRoute } from '../../navigation/types';
 import { KalAboutScreen } from '../KalDetail/KalAboutScreen';
 import { KalDetailScreen } from '../KalDetail/KalDetailScreen';
@@ -25,8 +26,6 @@ declare module '../../navigation/types' {
   }
 }
 
-const FORM_OPTIONS = { animation: 'slide_from_bottom' } as const;
-
 export const kalsTab: TabRoute = {
   name: 'Kals',
   component: KalsScreen,
@@ -48,7 +47,7 @@ export const kalRoutes: StackRoute[] = [
     path: 'kals/:kalId/schedule',
   },
   { name: 'KalMembers', component: KalMembersScreen },
-  { name: 'CreateKal', component: CreateKalScreen, options: FORM_OPTIONS },
-  { name: 'EditKal', component: EditKalScreen, options: FORM_OPTIONS },
-  { name: 'EditKalStep', component: EditKalStepScreen, options: FORM_OPTIONS },
+  { name: 'CreateKal', component: CreateKalScreen, options: MODAL_OPTIONS },
+  { name: 'EditKal', component: EditKalScreen, options: MODAL_OPTIONS },
+  { name: 'EditKalStep', component: EditKalStepScreen, options: MODAL_OPTIONS },
 ];

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { Conversation } from '@woolgather/domain/chat/records';
 import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
 import { BellSlashIcon } from 'phosphor-react-native/src/icons/BellSlash';
@@ -6,6 +5,7 @@ import { DotsThreeIcon } from 'phosphor-react-native/src/icons/DotsThree';
 import type { ReactElement } from 'react';
 import { useSafetyActions } from '../../components/safety/useSafetyActions';
 import { IconButton, showErrorToast, useActionMenu } from '../../components/ui';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { t } from '../../i18n';
 import { useMuteThreadMutation } from '../../services/chatEndpoints';
 
@@ -14,7 +14,7 @@ export function ConversationMenuButton({
 }: {
   conversation: Conversation;
 }): ReactElement {
-  const navigation = useNavigation();
+  const { closeScreen } = useCloseScreen();
   const openMenu = useActionMenu();
   const { createSafetyActions } = useSafetyActions();
   const [muteThread] = useMuteThreadMutation();
@@ -34,7 +34,7 @@ export function ConversationMenuButton({
         ...createSafetyActions({
           target: { type: 'user', id: peer.id },
           author: peer,
-          onBlocked: navigation.goBack,
+          onBlocked: closeScreen,
         }),
       ],
     });

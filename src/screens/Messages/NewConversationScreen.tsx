@@ -7,25 +7,25 @@ import {
   ScrollScreen,
   useSchemaForm,
 } from '../../components/ui';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
+import { useSubmit } from '../../hooks/useSubmit';
 import { t } from '../../i18n';
-import type { ScreenProps } from '../../navigation/types';
 import { useStartConversationMutation } from '../../services/chatEndpoints';
 import { getErrorMessage } from '../../services/errors';
 
-export function NewConversationScreen({
-  navigation,
-}: ScreenProps<'NewConversation'>): ReactElement {
+export function NewConversationScreen(): ReactElement {
+  const { replaceScreen } = useCloseScreen();
   const form = useSchemaForm(
     startConversationSchema,
     { username: '' },
     'onSubmit',
   );
-  const [startConversation, { isLoading }] = useStartConversationMutation();
+  const [startConversation] = useStartConversationMutation();
 
-  const handleSubmit = form.handleSubmit(async request => {
+  const { submit, isSubmitting } = useSubmit(form, async request => {
     const { data, error } = await startConversation(request);
     if (data) {
-      navigation.replace('Conversation', { conversationId: data.id });
+      replaceScreen('Conversation', { conversationId: data.id });
     } else {
       form.setError('username', { message: getErrorMessage(error) });
     }
@@ -37,8 +37,8 @@ export function NewConversationScreen({
       footer={
         <Button
           label={t('Start conversation')}
-          loading={isLoading}
-          onPress={handleSubmit}
+          loading={isSubmitting}
+          onPress={submit}
         />
       }
     >
@@ -54,7 +54,7 @@ export function NewConversationScreen({
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="next"
-        onSubmitEditing={() => handleSubmit()}
+        onSubmitEditing={submit}
       />
     </ScrollScreen>
   );

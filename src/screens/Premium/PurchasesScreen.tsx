@@ -5,7 +5,7 @@ import { ReceiptIcon } from 'phosphor-react-native/src/icons/Receipt';
 import { useState, type ReactElement } from 'react';
 import {
   formatTokenCount,
-  getProductName,
+  getStoreProductName,
 } from '../../components/premium/productNames';
 import { TokenPackSheet } from '../../components/premium/TokenPackSheet';
 import {
@@ -32,7 +32,7 @@ function PurchaseRow({ purchase }: { purchase: Purchase }): ReactElement {
   return (
     <ListRow
       icon={purchase.kind === 'tokens' ? CoinsIcon : CrownSimpleIcon}
-      title={getProductName(purchase.productId)}
+      title={getStoreProductName(purchase.productId)}
       subtitle={formatLongDate(purchase.createdAt)}
       trailing={purchase.refunded && <Tag label={t('Refunded')} />}
     />

@@ -5,7 +5,7 @@ import { CrownSimpleIcon } from 'phosphor-react-native/src/icons/CrownSimple';
 import { ReceiptIcon } from 'phosphor-react-native/src/icons/Receipt';
 import { StorefrontIcon } from 'phosphor-react-native/src/icons/Storefront';
 import { useState, type ReactElement } from 'react';
-import { getProductName } from '../../components/premium/productNames';
+import { getStoreProductName } from '../../components/premium/productNames';
 import {
   IconTile,
   ListGroup,
@@ -41,7 +41,7 @@ function describePeriod(
   return renewalPlanId === planId
     ? t('Renews on {{date}}', { date })
     : t('Changes to {{plan}} on {{date}}', {
-        plan: getProductName(renewalPlanId),
+        plan: getStoreProductName(renewalPlanId),
         date,
       });
 }
@@ -66,7 +66,9 @@ export function SubscriptionOverview(): ReactElement {
         <ListRow
           leading={<IconTile icon={CrownSimpleIcon} />}
           title={
-            subscription ? getProductName(subscription.planId) : t('Premium')
+            subscription
+              ? getStoreProductName(subscription.planId)
+              : t('Premium')
           }
           subtitle={
             premiumUntil

@@ -1,4 +1,5 @@
 import type { PremiumPrompt } from '../../hooks/usePremiumAction';
+import { MODAL_OPTIONS } from '../../navigation/routeOptions';
 import type { StackRoute } from '../../navigation/types';
 import { PremiumScreen } from './PremiumScreen';
 import { PurchasesScreen } from './PurchasesScreen';
@@ -15,7 +16,7 @@ export const premiumRoutes: StackRoute[] = [
   {
     name: 'Premium',
     component: PremiumScreen,
-    options: { animation: 'slide_from_bottom' },
+    options: MODAL_OPTIONS,
   },
   { name: 'Purchases', component: PurchasesScreen },
 ];

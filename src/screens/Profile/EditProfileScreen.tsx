@@ -15,16 +15,15 @@ import {
   useSchemaForm,
   ErrorText,
 } from '../../components/ui';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { usePhotoUpload } from '../../hooks/usePhotoUpload';
 import { useSubmit } from '../../hooks/useSubmit';
 import { useViewer } from '../../hooks/useViewer';
 import { t } from '../../i18n';
-import type { ScreenProps } from '../../navigation/types';
 import { useUpdateProfileMutation } from '../../services/userEndpoints';
 
-export function EditProfileScreen({
-  navigation,
-}: ScreenProps<'EditProfile'>): ReactElement {
+export function EditProfileScreen(): ReactElement {
+  const { closeScreen } = useCloseScreen();
   const { username, bio, avatarUrl } = useViewer();
   const [updateProfile] = useUpdateProfileMutation();
   const form = useSchemaForm(updateProfileSchema, { bio, avatarUrl });
@@ -39,7 +38,7 @@ export function EditProfileScreen({
       values.avatarUrl === avatarUrl ? { bio: values.bio } : values,
     ).unwrap();
     allowLeaving();
-    navigation.goBack();
+    closeScreen();
   });
 
   return (

@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import type { UserSummary } from '@woolgather/domain/users/records';
 import { DotsThreeIcon } from 'phosphor-react-native/src/icons/DotsThree';
 import { ShareNetworkIcon } from 'phosphor-react-native/src/icons/ShareNetwork';
 import type { ReactElement } from 'react';
 import { useSafetyActions } from '../../components/safety/useSafetyActions';
 import { IconButton, useActionMenu } from '../../components/ui';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { t } from '../../i18n';
 import { useShareProfile } from './useShareProfile';
 
@@ -13,7 +13,7 @@ export function ProfileMenuButton({
 }: {
   user: UserSummary;
 }): ReactElement {
-  const navigation = useNavigation();
+  const { closeScreen } = useCloseScreen();
   const openMenu = useActionMenu();
   const shareProfile = useShareProfile();
   const { createSafetyActions } = useSafetyActions();
@@ -30,7 +30,7 @@ export function ProfileMenuButton({
         ...createSafetyActions({
           target: { type: 'user', id: user.id },
           author: user,
-          onBlocked: navigation.goBack,
+          onBlocked: closeScreen,
         }),
       ],
     });

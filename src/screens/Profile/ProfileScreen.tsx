@@ -1,9 +1,9 @@
 import { UserCircleDashedIcon } from 'phosphor-react-native/src/icons/UserCircleDashed';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { NotFoundState } from '../../components/NotFoundState';
 import {
   Column,
-  EmptyState,
   ErrorState,
   Header,
   Screen,
@@ -33,10 +33,7 @@ function ProfileSkeleton(): ReactElement {
   );
 }
 
-export function ProfileScreen({
-  navigation,
-  route,
-}: ScreenProps<'Profile'>): ReactElement {
+export function ProfileScreen({ route }: ScreenProps<'Profile'>): ReactElement {
   const { username } = route.params;
   const isOwn = useViewer().username.toLowerCase() === username.toLowerCase();
   const { currentData, error, isFetching, refetch } =
@@ -56,15 +53,10 @@ export function ProfileScreen({
       return <ProfileSkeleton />;
     }
     return isMissing ? (
-      <EmptyState
+      <NotFoundState
         icon={UserCircleDashedIcon}
         title={t('This profile isn’t available')}
         message={t('The member may have left, or the link may be wrong.')}
-        action={{
-          label: t('Go back'),
-          variant: 'secondary',
-          onPress: navigation.goBack,
-        }}
       />
     ) : (
       <ErrorState error={error} onRetry={refetch} />

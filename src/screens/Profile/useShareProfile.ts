@@ -1,15 +1,11 @@
-import { showErrorToast } from '../../components/ui';
-import { useDevice } from '../../contexts/DeviceContext';
+import { useShareLink } from '../../hooks/useShareLink';
 import { t } from '../../i18n';
-import { createLink } from '../../navigation/links';
 
 export function useShareProfile(): (username: string) => void {
-  const { sharing } = useDevice();
+  const shareLink = useShareLink();
   return username =>
-    sharing
-      .shareLink({
-        title: t('{{username}} on Woolgather', { username }),
-        url: createLink(`users/${username}`),
-      })
-      .catch(showErrorToast);
+    shareLink(
+      t('{{username}} on Woolgather', { username }),
+      `users/${username}`,
+    );
 }

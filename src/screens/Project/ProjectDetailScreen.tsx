@@ -3,6 +3,7 @@ import { useDeferredValue, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { CommentsSheet } from '../../components/comments/CommentsSheet';
 import { ProjectKalsSection } from '../../components/kals/ProjectKalsSection';
+import { NotFoundState } from '../../components/NotFoundState';
 import {
   PhotoCarousel,
   useCarouselHeight,
@@ -10,7 +11,6 @@ import {
 import {
   Banner,
   Column,
-  EmptyState,
   ErrorState,
   Header,
   Screen,
@@ -56,9 +56,7 @@ export function ProjectDetailScreen({
   const summary = project ?? route.params.summary;
   const carouselHeight = useCarouselHeight(summary?.cover);
   const [isPastPhotos, setIsPastPhotos] = useState(false);
-  const [areCommentsOpen, setAreCommentsOpen] = useState(
-    route.params.section === 'comments',
-  );
+
   // The first frame shows the summary alone, also for a cached project, so that the screen opens at once.
   const isBodyReady = useDeferredValue(true, false);
   const errorState =
@@ -66,18 +64,17 @@ export function ProjectDetailScreen({
       <ErrorState error={error} onRetry={refetch} />
     ) : null;
 
+  function openComments(): void {
+    navigation.setParams({ section: 'comments' });
+  }
+
   if (getErrorStatus(error) === 404) {
     return (
       <Screen header={<Header />}>
-        <EmptyState
+        <NotFoundState
           icon={EyeSlashIcon}
           title={t('This project isn’t available')}
           message={t('Its maker may have removed it.')}
-          action={{
-            label: t('Go back'),
-            variant: 'secondary',
-            onPress: navigation.goBack,
-          }}
         />
       </Screen>
     );
@@ -104,12 +101,7 @@ export function ProjectDetailScreen({
           placeholderColor={summary.palette[0]}
         />
       }
-      footer={
-        <ProjectFooter
-          summary={summary}
-          onOpenComments={() => setAreCommentsOpen(true)}
-        />
-      }
+      footer={<ProjectFooter summary={summary} onOpenComments={openComments} />}
       onScroll={event =>
         setIsPastPhotos(
           event.nativeEvent.contentOffset.y > carouselHeight - TOP_BAR_HEIGHT,
@@ -133,20 +125,17 @@ export function ProjectDetailScreen({
           {project.status === 'published' && (
             <ProjectKalsSection project={project} />
           )}
-          <RecentComments
-            project={project}
-            onOpenComments={() => setAreCommentsOpen(true)}
-          />
+          <RecentComments project={project} onOpenComments={openComments} />
         </>
       )}
       {isBodyReady &&
         !project &&
         (errorState ?? <SkeletonRows count={summary.palette.length} />)}
-      {areCommentsOpen && (
+      {route.params.section === 'comments' && (
         <CommentsSheet
           target={{ type: 'project', id: summary.id }}
           ownerId={summary.ownerId}
-          onClose={() => setAreCommentsOpen(false)}
+          onClose={() => navigation.setParams({ section: undefined })}
         />
       )}
     </ScrollScreen>

@@ -8,10 +8,9 @@ import { DotsThreeIcon } from 'phosphor-react-native/src/icons/DotsThree';
 import { ShareNetworkIcon } from 'phosphor-react-native/src/icons/ShareNetwork';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Column, IconButton, showErrorToast, Text } from '../../components/ui';
-import { useDevice } from '../../contexts/DeviceContext';
+import { Column, IconButton, Text } from '../../components/ui';
+import { useShareLink } from '../../hooks/useShareLink';
 import { t } from '../../i18n';
-import { createLink } from '../../navigation/links';
 import { useProjectMenu } from './useProjectMenu';
 
 export const TOP_BAR_HEIGHT = 60;
@@ -29,21 +28,12 @@ export function ProjectTopBar({
   isSolid,
 }: ProjectTopBarProps): ReactElement {
   const navigation = useNavigation();
-  const { sharing } = useDevice();
+  const shareLink = useShareLink();
   const openMenu = useProjectMenu(summary, project);
   const buttonProps = {
     variant: isSolid ? 'plain' : 'floating',
     size: 22,
   } as const;
-
-  function handleShare(): void {
-    sharing
-      .shareLink({
-        title: summary.title,
-        url: createLink(`projects/${summary.id}`),
-      })
-      .catch(showErrorToast);
-  }
 
   return (
     <Column
@@ -66,7 +56,7 @@ export function ProjectTopBar({
       <IconButton
         icon={ShareNetworkIcon}
         label={t('Share')}
-        onPress={handleShare}
+        onPress={() => shareLink(summary.title, `projects/${summary.id}`)}
         {...buttonProps}
       />
       <IconButton

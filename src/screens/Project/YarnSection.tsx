@@ -6,10 +6,9 @@ import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { YarnIcon } from 'phosphor-react-native/src/icons/Yarn';
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { getYarnColorName } from '../../components/projects/projectText';
 import { ProjectYarnRow } from '../../components/projects/ProjectYarnRow';
 import { SharedYarnNote } from '../../components/stash/SharedYarnNote';
-import { getColorCaveat } from '../../components/stash/stashText';
+import { getColorCaveat, getYarnTitle } from '../../components/stash/stashText';
 import { Button, Icon, ListGroup, Section, Text } from '../../components/ui';
 import { useInventory } from '../../hooks/useInventory';
 import { t } from '../../i18n';
@@ -51,7 +50,7 @@ export function YarnSection({ project }: { project: Project }): ReactElement {
             <Button
               label={t('Swap')}
               aria-label={t('Swap {{color}}', {
-                color: getYarnColorName(yarn),
+                color: getYarnTitle(yarn),
               })}
               variant="link"
               size="small"

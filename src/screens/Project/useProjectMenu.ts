@@ -7,12 +7,9 @@ import { PaletteIcon } from 'phosphor-react-native/src/icons/Palette';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { useSafetyActions } from '../../components/safety/useSafetyActions';
-import {
-  showErrorToast,
-  showToast,
-  useActionMenu,
-  useConfirm,
-} from '../../components/ui';
+import { showToast, useActionMenu } from '../../components/ui';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
+import { useConfirmedRequest } from '../../hooks/useConfirmedRequest';
 import { useViewer } from '../../hooks/useViewer';
 import { t } from '../../i18n';
 import { useDeleteProjectMutation } from '../../services/projectEndpoints';
@@ -26,10 +23,11 @@ export function useProjectMenu(
   project: Project | undefined,
 ): () => void {
   const navigation = useNavigation();
+  const { closeScreen } = useCloseScreen();
   const dispatch = useAppDispatch();
   const isOwner = useViewer().id === summary.ownerId;
   const showMenu = useActionMenu();
-  const confirm = useConfirm();
+  const sendConfirmed = useConfirmedRequest();
   const { createSafetyActions } = useSafetyActions();
   const featureAction = useFeatureAction(summary);
   const [deleteProject] = useDeleteProjectMutation();
@@ -40,26 +38,17 @@ export function useProjectMenu(
   }
 
   async function handleDelete(): Promise<void> {
-    const isConfirmed = await confirm({
+    const question = {
       title: t('Delete this project?'),
       message: t(
         'Its photos, likes and comments go with it. This can’t be undone.',
       ),
       confirmLabel: t('Delete'),
-      destructive: true,
-    });
-    if (!isConfirmed) {
-      return;
-    }
-    try {
-      await deleteProject(summary.id).unwrap();
+    };
+    if (await sendConfirmed(question, () => deleteProject(summary.id))) {
       dispatch(deleteDraft(summary.id));
       showToast(t('Project deleted'));
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
-    } catch (error) {
-      showErrorToast(error);
+      closeScreen();
     }
   }
 
@@ -85,7 +74,7 @@ export function useProjectMenu(
   const visitorActions = createSafetyActions({
     target: { type: 'project', id: summary.id },
     author: summary.owner,
-    onBlocked: navigation.goBack,
+    onBlocked: closeScreen,
   });
 
   return () =>

@@ -1,3 +1,4 @@
+import { MODAL_OPTIONS } from '../../navigation/routeOptions';
 import type { StackRoute } from '../../navigation/types';
 import { PublishScreen } from './PublishScreen';
 
@@ -12,6 +13,6 @@ export const publishRoutes: StackRoute[] = [
   {
     name: 'Publish',
     component: PublishScreen,
-    options: { animation: 'slide_from_bottom' },
+    options: MODAL_OPTIONS,
   },
 ];

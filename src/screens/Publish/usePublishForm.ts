@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import {
   projectDetailsSchema,
   type ProjectDetails,
@@ -13,6 +13,7 @@ import {
   useSchemaForm,
 } from '../../components/ui';
 import { useDevice } from '../../contexts/DeviceContext';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { t } from '../../i18n';
 import {
   draftChanged,
@@ -51,6 +52,7 @@ function useDraftCleanup(draftId: string): void {
 /** Binds the form to `draft`, which stores each change as it is typed. */
 export function usePublishForm(draft: Draft): PublishForm {
   const navigation = useNavigation();
+  const { closeScreen, replaceScreen } = useCloseScreen();
   const dispatch = useAppDispatch();
   const { haptics } = useDevice();
   const form = useSchemaForm<ProjectDetails, DraftDetails>(
@@ -93,12 +95,10 @@ export function usePublishForm(draft: Draft): PublishForm {
       tone: 'success',
     });
     allowLeaving();
-    if (navigation.isFocused()) {
-      navigation.dispatch(
-        isEdit
-          ? StackActions.pop()
-          : StackActions.replace('ProjectDetail', { projectId: draft.id }),
-      );
+    if (isEdit) {
+      closeScreen();
+    } else {
+      replaceScreen('ProjectDetail', { projectId: draft.id });
     }
   }
 

@@ -10,10 +10,9 @@ import {
   ListRow,
   PagedList,
   Screen,
-  showErrorToast,
   showToast,
-  useConfirm,
 } from '../../components/ui';
+import { useConfirmedRequest } from '../../hooks/useConfirmedRequest';
 import { usePagedList } from '../../hooks/usePagedList';
 import { t } from '../../i18n';
 import {
@@ -22,23 +21,19 @@ import {
 } from '../../services/safetyEndpoints';
 
 function BlockedMemberRow({ user }: { user: UserSummary }): ReactElement {
-  const confirm = useConfirm();
+  const sendConfirmed = useConfirmedRequest();
   const [unblockUser, { isLoading }] = useUnblockUserMutation();
   const { username } = user;
 
   async function handleUnblock(): Promise<void> {
-    const isConfirmed = await confirm({
+    const question = {
       title: t('Unblock {{username}}?', { username }),
       message: t('You’ll be able to see and message each other again.'),
       confirmLabel: t('Unblock'),
-    });
-    if (isConfirmed) {
-      await unblockUser(user.id)
-        .unwrap()
-        .then(
-          () => showToast(t('You unblocked {{username}}', { username })),
-          showErrorToast,
-        );
+      destructive: false,
+    };
+    if (await sendConfirmed(question, () => unblockUser(user.id))) {
+      showToast(t('You unblocked {{username}}', { username }));
     }
   }
 

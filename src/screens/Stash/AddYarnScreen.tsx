@@ -8,6 +8,7 @@ import { v4 as createUuid } from 'uuid';
 import type { YarnFormValues } from '../../components/stash/YarnFields';
 import { showToast, useDiscardGuard, useSchemaForm } from '../../components/ui';
 import { useDevice } from '../../contexts/DeviceContext';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useStash } from '../../hooks/useStash';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
@@ -42,9 +43,9 @@ function createFormValues(
 }
 
 export function AddYarnScreen({
-  navigation,
   route,
 }: ScreenProps<'AddStashYarn'>): ReactElement {
+  const { closeScreen } = useCloseScreen();
   const { haptics } = useDevice();
   const { yarns = [] } = useStash();
   const [createYarn] = useCreateStashYarnMutation();
@@ -88,9 +89,9 @@ export function AddYarnScreen({
   }
 
   async function saveAndClose(yarn: CreateStashYarnRequest): Promise<void> {
-    if ((await saveYarn(yarn)) && navigation.isFocused()) {
+    if (await saveYarn(yarn)) {
       allowLeaving();
-      navigation.goBack();
+      closeScreen();
     }
   }
 

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { StashYarn } from '@woolgather/domain/stash/records';
 import {
   defineYarnEditSchema,
@@ -7,6 +6,7 @@ import {
 import { useState, type ReactElement } from 'react';
 import type { YarnFormValues } from '../../components/stash/YarnFields';
 import { useDiscardGuard, useSchemaForm } from '../../components/ui';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useStash } from '../../hooks/useStash';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
@@ -15,7 +15,7 @@ import { StashPlaceholder } from './StashPlaceholder';
 import { YarnForm } from './YarnForm';
 
 function YarnEditor({ yarn }: { yarn: StashYarn }): ReactElement {
-  const navigation = useNavigation();
+  const { closeScreen } = useCloseScreen();
   const [updateYarn] = useUpdateStashYarnMutation();
   const [schema] = useState(() => defineYarnEditSchema(yarn));
   const form = useSchemaForm<CreateStashYarnRequest, YarnFormValues>(
@@ -35,10 +35,8 @@ function YarnEditor({ yarn }: { yarn: StashYarn }): ReactElement {
       Object.entries(values).filter(([field]) => changedFields[field]),
     );
     await updateYarn({ id: yarn.id, changes }).unwrap();
-    if (navigation.isFocused()) {
-      allowLeaving();
-      navigation.goBack();
-    }
+    allowLeaving();
+    closeScreen();
   }
 
   return (

@@ -1,8 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { YarnIcon } from 'phosphor-react-native/src/icons/Yarn';
 import type { ReactElement } from 'react';
+import { NotFoundState } from '../../components/NotFoundState';
 import {
-  EmptyState,
   ErrorState,
   Header,
   ScrollScreen,
@@ -17,7 +16,6 @@ export function StashPlaceholder({
 }: {
   stash: StashState;
 }): ReactElement {
-  const navigation = useNavigation();
   const pendingState = stash.error ? (
     <ErrorState error={stash.error} onRetry={stash.refetch} />
   ) : (
@@ -27,14 +25,9 @@ export function StashPlaceholder({
   return (
     <ScrollScreen header={<Header />}>
       {stash.yarns ? (
-        <EmptyState
+        <NotFoundState
           icon={YarnIcon}
           title={t('This yarn isn’t in your stash')}
-          action={{
-            label: t('Go back'),
-            variant: 'secondary',
-            onPress: navigation.goBack,
-          }}
         />
       ) : (
         pendingState

@@ -1,4 +1,5 @@
 import type { StashYarn } from '@woolgather/domain/stash/records';
+import { MODAL_OPTIONS } from '../../navigation/routeOptions';
 import type { StackRoute } from '../../navigation/types';
 import { AddYarnScreen } from './AddYarnScreen';
 import { ConfirmColorsScreen } from './ConfirmColorsScreen';
@@ -18,16 +19,14 @@ declare module '../../navigation/types' {
   }
 }
 
-const FORM_OPTIONS = { animation: 'slide_from_bottom' } as const;
-
 export const stashRoutes: StackRoute[] = [
   { name: 'StashYarn', component: StashYarnScreen },
-  { name: 'AddStashYarn', component: AddYarnScreen, options: FORM_OPTIONS },
-  { name: 'EditStashYarn', component: EditYarnScreen, options: FORM_OPTIONS },
+  { name: 'AddStashYarn', component: AddYarnScreen, options: MODAL_OPTIONS },
+  { name: 'EditStashYarn', component: EditYarnScreen, options: MODAL_OPTIONS },
   { name: 'UsedUpYarns', component: UsedUpScreen },
   {
     name: 'ConfirmColors',
     component: ConfirmColorsScreen,
-    options: FORM_OPTIONS,
+    options: MODAL_OPTIONS,
   },
 ];

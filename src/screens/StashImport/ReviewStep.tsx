@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { TableIcon } from 'phosphor-react-native/src/icons/Table';
 import { useState, type ReactElement } from 'react';
 import {
@@ -14,6 +13,7 @@ import {
   useDiscardGuard,
 } from '../../components/ui';
 import { useDevice } from '../../contexts/DeviceContext';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useStash } from '../../hooks/useStash';
 import { t, tPlural } from '../../i18n';
 import { useImportStashYarnsMutation } from '../../services/stashEndpoints';
@@ -41,7 +41,7 @@ function getImportLabel(readyCount: number, usedUpCount: number): string {
 }
 
 export function ReviewStep({ file }: { file: PreviewedFile }): ReactElement {
-  const navigation = useNavigation();
+  const { closeScreen } = useCloseScreen();
   const { haptics } = useDevice();
   const confirm = useConfirm();
   const stash = useStash();
@@ -86,15 +86,11 @@ export function ReviewStep({ file }: { file: PreviewedFile }): ReactElement {
     setIsImporting(true);
     await importYarns([...readyYarns, ...keptUsedUpYarns]).unwrap();
     // Otherwise the Stash tab would show its old contents for a moment.
-    if (navigation.isFocused()) {
-      await stash.refetch();
-    }
+    await stash.refetch();
     haptics.trigger('success');
     showToast(t('Your yarn is in your stash'), { tone: 'success' });
-    if (navigation.isFocused()) {
-      allowLeaving();
-      navigation.goBack();
-    }
+    allowLeaving();
+    closeScreen();
   }
 
   return (
@@ -136,7 +132,7 @@ export function ReviewStep({ file }: { file: PreviewedFile }): ReactElement {
             action={{
               label: t('Go back'),
               variant: 'secondary',
-              onPress: navigation.goBack,
+              onPress: closeScreen,
             }}
           />
         }

@@ -9,7 +9,6 @@ import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { ShoppingBagIcon } from 'phosphor-react-native/src/icons/ShoppingBag';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { getYarnColorName } from '../../components/projects/projectText';
 import { ColorMatchLabel } from '../../components/stash/ColorMatchLabel';
 import { StashSwatch } from '../../components/stash/StashSwatch';
 import { getColorCaveat, getYarnTitle } from '../../components/stash/stashText';
@@ -126,7 +125,7 @@ export function PairingRow({
           >
             {pair.stashYarn
               ? getYarnTitle(pair.stashYarn)
-              : getYarnColorName(pair.projectYarn)}
+              : getYarnTitle(pair.projectYarn)}
           </Text>
           <PairStatus {...pair} />
         </View>
@@ -138,7 +137,7 @@ export function PairingRow({
   return onPress ? (
     <Touchable
       accessibilityHint={t('Chooses the yarn for {{color}}', {
-        color: getYarnColorName(pair.projectYarn),
+        color: getYarnTitle(pair.projectYarn),
       })}
       pressedScale={0.99}
       className={ROW_CLASS}

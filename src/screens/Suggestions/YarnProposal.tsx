@@ -9,8 +9,8 @@ import type { Inventory } from '@woolgather/domain/suggestions/supplies';
 import { CircleHalfIcon } from 'phosphor-react-native/src/icons/CircleHalf';
 import { ShoppingBagIcon } from 'phosphor-react-native/src/icons/ShoppingBag';
 import { useMemo, useState, type ReactElement } from 'react';
-import { getYarnColorName } from '../../components/projects/projectText';
 import { SharedYarnNote } from '../../components/stash/SharedYarnNote';
+import { getYarnTitle } from '../../components/stash/stashText';
 import { StashYarnPicker } from '../../components/stash/StashYarnPicker';
 import {
   Banner,
@@ -62,7 +62,7 @@ export function YarnProposal({
       <StashYarnPicker
         visible
         title={t('Yarn for {{color}}', {
-          color: getYarnColorName(projectYarn),
+          color: getYarnTitle(projectYarn),
         })}
         weight={projectYarn.weight}
         targetHex={projectYarn.colorHex}
