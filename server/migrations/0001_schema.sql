@@ -314,6 +314,8 @@ CREATE TABLE "notifications" (
 	"event_key" text NOT NULL,
 	"actor_id" uuid,
 	"project_id" uuid,
+	"video_id" uuid,
+	"gift_send_id" uuid,
 	"comment_id" uuid,
 	"kal_id" uuid,
 	"step_id" uuid,
@@ -561,6 +563,8 @@ ALTER TABLE "notification_opt_outs" ADD CONSTRAINT "notification_opt_outs_user_i
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_recipient_id_users_id_fk" FOREIGN KEY ("recipient_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_project_id_projects_id_fk" FOREIGN KEY ("project_id") REFERENCES "public"."projects"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_video_id_videos_id_fk" FOREIGN KEY ("video_id") REFERENCES "public"."videos"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_gift_send_id_gift_sends_id_fk" FOREIGN KEY ("gift_send_id") REFERENCES "public"."gift_sends"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_comment_id_comments_id_fk" FOREIGN KEY ("comment_id") REFERENCES "public"."comments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_kal_id_kals_id_fk" FOREIGN KEY ("kal_id") REFERENCES "public"."kals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_step_id_kal_steps_id_fk" FOREIGN KEY ("step_id") REFERENCES "public"."kal_steps"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -644,6 +648,8 @@ CREATE INDEX "notifications_due_index" ON "notifications" USING btree ("priority
 CREATE INDEX "notifications_created_index" ON "notifications" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "notifications_actor_index" ON "notifications" USING btree ("actor_id") WHERE "notifications"."actor_id" is not null;--> statement-breakpoint
 CREATE INDEX "notifications_project_index" ON "notifications" USING btree ("project_id") WHERE "notifications"."project_id" is not null;--> statement-breakpoint
+CREATE INDEX "notifications_video_index" ON "notifications" USING btree ("video_id") WHERE "notifications"."video_id" is not null;--> statement-breakpoint
+CREATE INDEX "notifications_gift_send_index" ON "notifications" USING btree ("gift_send_id") WHERE "notifications"."gift_send_id" is not null;--> statement-breakpoint
 CREATE INDEX "notifications_comment_index" ON "notifications" USING btree ("comment_id") WHERE "notifications"."comment_id" is not null;--> statement-breakpoint
 CREATE INDEX "notifications_kal_index" ON "notifications" USING btree ("kal_id") WHERE "notifications"."kal_id" is not null;--> statement-breakpoint
 CREATE INDEX "notifications_step_index" ON "notifications" USING btree ("step_id") WHERE "notifications"."step_id" is not null;--> statement-breakpoint

@@ -23,7 +23,7 @@ import {
   uploadClip,
 } from '../support/video-fixtures.ts';
 
-const server = await startTestServer();
+const server = await startTestServer({ settings: { logLevel: 'silent' } });
 const store = server.app.get(MediaStore);
 
 afterEach(() => {

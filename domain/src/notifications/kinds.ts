@@ -15,6 +15,7 @@ export type NotificationCategory = (typeof NOTIFICATION_CATEGORIES)[number];
 export const CATEGORIES_BY_KIND = {
   like: 'likes',
   comment: 'comments',
+  gift: 'gifts',
   cheer: 'cheers',
   announcement: 'announcements',
   clue: 'clues',

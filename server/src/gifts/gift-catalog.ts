@@ -1,5 +1,5 @@
 export interface CatalogItem {
-  /** Stored with sent gifts, so it must not change. */
+  /** Stored with sent gifts, so an item is never removed and its id never changes. */
   id: string;
   name: string;
   tokenCost: number;

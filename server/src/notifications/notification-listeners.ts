@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
+import type { EngagementTarget } from '@woolgather/domain/engagement/targets';
 import { EventBus } from '../core/event-bus.ts';
 import {
   CommentAddedEvent,
   LikeAddedEvent,
 } from '../engagement/engagement.events.ts';
+import { GiftSentEvent } from '../gifts/gifts.events.ts';
 import {
   KalAnnouncementPinnedEvent,
   KalEndedEvent,
@@ -14,7 +16,14 @@ import {
   KalStepReleasedEvent,
   MilestoneCheeredEvent,
 } from '../kals/kals.events.ts';
-import { Notifier } from './notifier.ts';
+import { Notifier, type NotificationEvent } from './notifier.ts';
+
+function getTargetReference({
+  type,
+  id,
+}: EngagementTarget): Pick<NotificationEvent, 'projectId' | 'videoId'> {
+  return type === 'project' ? { projectId: id } : { videoId: id };
+}
 
 /** Decides who is notified of each event. */
 @Injectable()
@@ -31,25 +40,31 @@ export class NotificationListeners implements OnModuleInit {
 
   private subscribeToPersonalEvents(): void {
     const { events, notifier } = this;
-    events.subscribe(
-      LikeAddedEvent,
-      ({ target, userId }, transaction) =>
-        target.type === 'project' &&
-        notifier.notifyUser(transaction, target.ownerId, {
-          kind: 'like',
-          actorId: userId,
-          projectId: target.id,
-        }),
+    events.subscribe(LikeAddedEvent, ({ target, userId }, transaction) =>
+      notifier.notifyUser(transaction, target.ownerId, {
+        kind: 'like',
+        actorId: userId,
+        ...getTargetReference(target),
+      }),
     );
     events.subscribe(
       CommentAddedEvent,
       ({ target, commentId, authorId }, transaction) =>
-        target.type === 'project' &&
         notifier.notifyUser(transaction, target.ownerId, {
           kind: 'comment',
           actorId: authorId,
           commentId,
-          projectId: target.id,
+          ...getTargetReference(target),
+        }),
+    );
+    events.subscribe(
+      GiftSentEvent,
+      ({ giftSendId, fromId, toId, videoId }, transaction) =>
+        notifier.notifyUser(transaction, toId, {
+          kind: 'gift',
+          actorId: fromId,
+          videoId,
+          giftSendId,
         }),
     );
     events.subscribe(

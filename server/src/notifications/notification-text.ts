@@ -1,5 +1,6 @@
 import type { NotificationKind } from '@woolgather/domain/notifications/kinds';
 import type { PushContent } from '@woolgather/domain/notifications/push';
+import { findCatalogItem } from '../gifts/gift-catalog.ts';
 import type { NotificationRow } from './notifications.queries.ts';
 
 // Push services limit a payload to 4 kB.
@@ -14,7 +15,7 @@ const SUBPATHS: Partial<Record<NotificationKind, string>> = {
 };
 
 interface NotificationText {
-  /** Names the project or KAL. */
+  /** Names the project, video or KAL. */
   title: string;
   body: string;
   path: string;
@@ -30,9 +31,13 @@ function describeEvent(row: NotificationRow): string {
   const actorName = row.actor?.username;
   switch (row.kind) {
     case 'like':
-      return `${actorName} liked your project`;
+      return row.video
+        ? `${actorName} liked your video`
+        : `${actorName} liked your project`;
     case 'comment':
       return `${actorName} commented: ${row.commentBody}`;
+    case 'gift':
+      return `${actorName} sent you a gift: ${findCatalogItem(row.giftItemId ?? '')?.name}`;
     case 'cheer':
       return `${actorName} cheered your ${row.milestonePercent}% milestone`;
     case 'announcement':
@@ -67,6 +72,13 @@ export function describeNotification(row: NotificationRow): NotificationText {
       title: row.project.title,
       body,
       path: `projects/${row.project.id}${subpath}`,
+    };
+  }
+  if (row.video) {
+    return {
+      title: createExcerpt(row.video.caption) || 'Your video',
+      body,
+      path: `videos/${row.video.id}${subpath}`,
     };
   }
   throw new Error(`Notification ${row.id} has no subject`);

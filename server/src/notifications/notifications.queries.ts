@@ -20,6 +20,7 @@ import { isMembership } from '../chat/threads.queries.ts';
 import { threadMembers } from '../chat/threads.table.ts';
 import type { Executor } from '../core/database/database.ts';
 import { comments, likes } from '../engagement/engagement.table.ts';
+import { giftSends } from '../gifts/gifts.table.ts';
 import { kals } from '../kals/kals.table.ts';
 import { kalMembers } from '../kals/members.table.ts';
 import { milestoneCheers, milestones } from '../kals/milestones.table.ts';
@@ -30,6 +31,7 @@ import {
   type UserSummaryRow,
 } from '../users/user-mappers.ts';
 import { users } from '../users/users.table.ts';
+import { videos } from '../videos/videos.table.ts';
 import { notificationOptOuts, notifications } from './notifications.table.ts';
 
 /** Has no field for a clue's notes or a milestone's note or photo, so a notification cannot reveal a spoiler. */
@@ -41,6 +43,8 @@ export interface NotificationRow {
   createdAt: Date;
   actor: UserSummaryRow | null;
   project: { id: string; title: string } | null;
+  video: { id: string; caption: string } | null;
+  giftItemId: string | null;
   kal: {
     id: string;
     name: string;
@@ -59,10 +63,11 @@ type RecipientId = string | SQLWrapper;
 
 /** False once the event has been undone or replaced. A deleted record removes its rows by cascade. */
 function isEventCurrent(): SQL {
-  const { actorId } = notifications;
+  const { actorId, projectId, videoId } = notifications;
   return sql`case ${notifications.kind}
     when 'like' then exists (select from ${likes}
-      where ${likes.targetId} = ${notifications.projectId} and ${likes.targetType} = 'project'
+      where ${likes.targetId} = coalesce(${projectId}, ${videoId})
+        and (${likes.targetType} = 'video') = (${videoId} is not null)
         and ${likes.userId} = ${actorId})
     when 'comment' then not ${comments.hidden}
     when 'cheer' then not ${milestones.hidden} and exists (select from ${milestoneCheers}
@@ -79,6 +84,7 @@ function isNotificationVisible(recipientId: RecipientId): SQL | undefined {
   return and(
     or(isNull(notifications.actorId), isUserVisible(recipientId)),
     or(isNull(notifications.projectId), eq(projects.status, 'published')),
+    or(isNull(notifications.videoId), eq(videos.status, 'published')),
     or(
       isNull(notifications.kalId),
       and(not(kals.hidden), isNotNull(threadMembers.userId)),
@@ -103,6 +109,8 @@ export function listVisibleNotifications(
       createdAt: notifications.createdAt,
       actor: userSummaryColumns,
       project: { id: projects.id, title: projects.title },
+      video: { id: videos.id, caption: videos.caption },
+      giftItemId: giftSends.giftItemId,
       kal: {
         id: kals.id,
         name: kals.name,
@@ -114,12 +122,14 @@ export function listVisibleNotifications(
       milestonePercent: milestones.percent,
       photoKey: sql<
         string | null
-      >`coalesce(${projects.coverKey}, ${kals.coverKey})`,
+      >`coalesce(${projects.coverKey}, ${videos.key}, ${kals.coverKey})`,
       isKalMuted: threadMembers.muted,
     })
     .from(notifications)
     .leftJoin(users, eq(users.id, notifications.actorId))
     .leftJoin(projects, eq(projects.id, notifications.projectId))
+    .leftJoin(videos, eq(videos.id, notifications.videoId))
+    .leftJoin(giftSends, eq(giftSends.id, notifications.giftSendId))
     .leftJoin(comments, eq(comments.id, notifications.commentId))
     .leftJoin(kals, eq(kals.id, notifications.kalId))
     .leftJoin(kalSteps, eq(kalSteps.id, notifications.stepId))

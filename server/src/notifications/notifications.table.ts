@@ -15,11 +15,13 @@ import {
 } from 'drizzle-orm/pg-core';
 import { defineTimestamp } from '../core/database/columns.ts';
 import { comments } from '../engagement/engagement.table.ts';
+import { giftSends } from '../gifts/gifts.table.ts';
 import { kals } from '../kals/kals.table.ts';
 import { milestones } from '../kals/milestones.table.ts';
 import { kalSteps } from '../kals/steps.table.ts';
 import { projects } from '../projects/projects.table.ts';
 import { users } from '../users/users.table.ts';
+import { videos } from '../videos/videos.table.ts';
 
 function defineReference(target: AnyPgColumn) {
   return uuid().references(() => target, { onDelete: 'cascade' });
@@ -36,6 +38,8 @@ export const notifications = pgTable(
     eventKey: text().notNull(),
     actorId: defineReference(users.id),
     projectId: defineReference(projects.id),
+    videoId: defineReference(videos.id),
+    giftSendId: defineReference(giftSends.id),
     commentId: defineReference(comments.id),
     kalId: defineReference(kals.id),
     stepId: defineReference(kalSteps.id),
@@ -67,6 +71,8 @@ export const notifications = pgTable(
     ...Object.entries({
       actor: table.actorId,
       project: table.projectId,
+      video: table.videoId,
+      gift_send: table.giftSendId,
       comment: table.commentId,
       kal: table.kalId,
       step: table.stepId,

@@ -23,6 +23,8 @@ export interface NotificationEvent {
   /** Is never notified, and nor is anyone with a block to or from them. */
   actorId?: string | null;
   projectId?: string;
+  videoId?: string;
+  giftSendId?: string;
   commentId?: string;
   kalId?: string;
   stepId?: string;
@@ -142,6 +144,8 @@ export class Notifier implements OnModuleInit {
       kind,
       actorId = null,
       projectId = null,
+      videoId = null,
+      giftSendId = null,
       commentId = null,
       kalId = null,
       stepId = null,
@@ -155,10 +159,10 @@ export class Notifier implements OnModuleInit {
     const { rows } = await transaction.execute<{ priority: boolean }>(sql`
       insert into ${notifications} (
         recipient_id, kind, event_key, actor_id, project_id, comment_id, kal_id, step_id, milestone_id,
-        created_at, priority, push_due_at)
+        video_id, gift_send_id, created_at, priority, push_due_at)
       select
         ${users.id}, ${kind}, ${getEventKey(event)}, ${actorId}, ${projectId}, ${commentId}, ${kalId}, ${stepId},
-        ${milestoneId}, ${createdAt}, ${hasPriority},
+        ${milestoneId}, ${videoId}, ${giftSendId}, ${createdAt}, ${hasPriority},
         case when ${hasPriority} then ${createdAt}::timestamptz else ${digestDueAt} end
       from ${users} where ${and(isRecipient, isEligible)}
       on conflict do nothing

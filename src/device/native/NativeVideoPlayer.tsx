@@ -1,0 +1,29 @@
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Video, ViewType } from 'react-native-video';
+import type { VideoPlayerProps } from '../videoPlayer';
+
+export function NativeVideoPlayer({
+  uri,
+  onBufferingChange,
+  onInterrupt,
+  ...props
+}: VideoPlayerProps): ReactElement {
+  const source = useMemo(() => ({ uri }), [uri]);
+  return (
+    <Video
+      source={source}
+      repeat
+      // Otherwise the sound button would do nothing on a silenced iPhone.
+      ignoreSilentSwitch="ignore"
+      // Android's default surface lags behind a moving pager and ignores rounded corners.
+      viewType={ViewType.TEXTURE}
+      shutterColor="transparent"
+      style={StyleSheet.absoluteFill}
+      onBuffer={({ isBuffering }) => onBufferingChange(isBuffering)}
+      onReadyForDisplay={() => onBufferingChange(false)}
+      onAudioBecomingNoisy={onInterrupt}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,92 @@
+import {
+  MAX_CAPTION_LENGTH,
+  videoDetailsSchema,
+} from '@woolgather/domain/videos/requests';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { v4 as createUuid } from 'uuid';
+import {
+  Button,
+  FormTextField,
+  Header,
+  ScrollScreen,
+  Text,
+  useDiscardGuard,
+  useSchemaForm,
+} from '../../components/ui';
+import { useSubmit } from '../../hooks/useSubmit';
+import { t } from '../../i18n';
+import type { ScreenProps } from '../../navigation/types';
+import { useCreateVideoMutation } from '../../services/videoEndpoints';
+import { ThemeProvider } from '../../theme/ThemeProvider';
+import { ClipPlayer } from './ClipPlayer';
+import { UploadStatus } from './UploadStatus';
+import { useClipPicker } from './useClipPicker';
+import { useClipUpload } from './useClipUpload';
+
+export function UploadVideoScreen({
+  route,
+  navigation,
+}: ScreenProps<'UploadVideo'>): ReactElement {
+  const { clip } = route.params;
+  const [videoId] = useState(() => createUuid());
+  const { upload, retryUpload } = useClipUpload(clip);
+  const replaceClip = useClipPicker(newClip =>
+    navigation.setParams({ clip: newClip }),
+  );
+  const form = useSchemaForm(videoDetailsSchema, { caption: '' });
+  const allowLeaving = useDiscardGuard(true);
+  const [createVideo] = useCreateVideoMutation();
+  const { submit, isSubmitting } = useSubmit(form, async ({ caption }) => {
+    if (upload.status === 'uploaded') {
+      await createVideo({
+        id: videoId,
+        url: upload.clip.url,
+        caption,
+      }).unwrap();
+      allowLeaving();
+      navigation.replace('VideoDetail', { videoId });
+    }
+  });
+
+  return (
+    <ScrollScreen
+      header={<Header title={t('Upload video')} variant="close" />}
+      footer={
+        <Button
+          label={t('Publish')}
+          disabled={upload.status !== 'uploaded'}
+          loading={isSubmitting}
+          onPress={submit}
+        />
+      }
+    >
+      <View className="gap-3">
+        <View className="h-72 overflow-hidden rounded-lg">
+          <ThemeProvider preference="dark">
+            <ClipPlayer key={clip.uri} uri={clip.uri} isMuted />
+          </ThemeProvider>
+        </View>
+        <UploadStatus
+          upload={upload}
+          onRetry={retryUpload}
+          onReplace={replaceClip}
+        />
+      </View>
+      <FormTextField
+        control={form.control}
+        name="caption"
+        label={t('Caption')}
+        placeholder={t('What are you making?')}
+        optional
+        multiline
+        maxCharacters={MAX_CAPTION_LENGTH}
+      />
+      <Text variant="caption" tone="soft">
+        {t(
+          'We remove the location from your video before anyone else sees it.',
+        )}
+      </Text>
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,148 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Video } from '@woolgather/domain/videos/records';
+import { FilmStripIcon } from 'phosphor-react-native/src/icons/FilmStrip';
+import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
+import { useState, type ReactElement } from 'react';
+import {
+  Button,
+  EmptyState,
+  ErrorState,
+  Header,
+  Screen,
+  Spinner,
+} from '../../components/ui';
+import { t } from '../../i18n';
+import type { ScreenProps } from '../../navigation/types';
+import { getErrorStatus } from '../../services/errors';
+import { useGetVideoQuery } from '../../services/videoEndpoints';
+import { PlayerFrame } from './PlayerFrame';
+import { useProcessingPoll } from './useProcessingPoll';
+import { useDeleteVideoAction } from './useVideoMenu';
+import { VideoPage } from './VideoPage';
+import { VideoSheet, type OpenSheet } from './VideoSheet';
+import { VideoSkeleton } from './VideoSkeleton';
+
+function UnplayableVideo({
+  video,
+  onDeleted,
+}: {
+  video: Video;
+  onDeleted: () => void;
+}): ReactElement {
+  const { label, onPress } = useDeleteVideoAction(video, onDeleted);
+  return (
+    <Screen
+      header={<Header title={t('Your video')} />}
+      footer={<Button label={label} variant="secondary" onPress={onPress} />}
+    >
+      {video.status === 'processing' ? (
+        <EmptyState
+          icon={FilmStripIcon}
+          title={t('Getting your video ready')}
+          message={t(
+            'This can take a minute or two. You can leave: it goes live by itself.',
+          )}
+        >
+          <Spinner />
+        </EmptyState>
+      ) : (
+        <EmptyState
+          icon={WarningCircleIcon}
+          title={t('This video couldn’t be prepared')}
+          message={t(
+            'No one else can see it. Delete it and upload the clip again.',
+          )}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function VideoDetail({
+  video,
+  initialSheetName,
+}: {
+  video: Video;
+  initialSheetName?: OpenSheet['name'];
+}): ReactElement {
+  const navigation = useNavigation();
+  const [sheetName, setSheetName] = useState(initialSheetName);
+  useProcessingPoll(video);
+
+  function handleRemoved(): void {
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
+  if (!video.url) {
+    return <UnplayableVideo video={video} onDeleted={handleRemoved} />;
+  }
+  return (
+    <>
+      <PlayerFrame>
+        {isMuted => (
+          <VideoPage
+            video={video}
+            isMuted={isMuted}
+            onOpenSheet={({ name }) => setSheetName(name)}
+            onRemoved={handleRemoved}
+          />
+        )}
+      </PlayerFrame>
+      {sheetName && (
+        <VideoSheet
+          name={sheetName}
+          video={video}
+          onClose={() => setSheetName(undefined)}
+        />
+      )}
+    </>
+  );
+}
+
+export function VideoDetailScreen({
+  route,
+  navigation,
+}: ScreenProps<'VideoDetail'>): ReactElement {
+  const { videoId, section } = route.params;
+  const {
+    currentData: video,
+    error,
+    isFetching,
+    refetch,
+  } = useGetVideoQuery(videoId, { refetchOnMountOrArgChange: true });
+  const header = <Header title={t('Video')} />;
+
+  if (error && getErrorStatus(error) === 404) {
+    return (
+      <Screen header={header}>
+        <EmptyState
+          icon={FilmStripIcon}
+          title={t('This video isn’t available')}
+          message={t('Its maker may have deleted it.')}
+          action={{
+            label: t('Browse videos'),
+            onPress: () => navigation.popTo('Tabs', { screen: 'Videos' }),
+          }}
+        />
+      </Screen>
+    );
+  }
+  if (video) {
+    return (
+      <VideoDetail
+        key={`${videoId}/${section}`}
+        video={video}
+        initialSheetName={section}
+      />
+    );
+  }
+  return error && !isFetching ? (
+    <Screen header={header}>
+      <ErrorState error={error} onRetry={refetch} />
+    </Screen>
+  ) : (
+    <PlayerFrame>{() => <VideoSkeleton />}</PlayerFrame>
+  );
+}

@@ -1,0 +1,43 @@
+import { PlayCircleIcon } from 'phosphor-react-native/src/icons/PlayCircle';
+import type { LocalClip } from '../../device/mediaPicker';
+import { t } from '../../i18n';
+import type { StackRoute, TabRoute } from '../../navigation/types';
+import { ClipViewerScreen } from './ClipViewerScreen';
+import { UploadVideoScreen } from './UploadVideoScreen';
+import { VideoDetailScreen } from './VideoDetailScreen';
+import { VideosScreen } from './VideosScreen';
+
+declare module '../../navigation/types' {
+  interface RouteParams {
+    VideoDetail: { videoId: string; section?: 'comments' };
+    UploadVideo: { clip: LocalClip };
+    /** Plays a file without loading its record, so a moderator can watch a hidden video. */
+    ClipViewer: { uri: string };
+  }
+}
+
+export const videosTab: TabRoute = {
+  name: 'Videos',
+  component: VideosScreen,
+  path: 'videos',
+  icon: PlayCircleIcon,
+  getLabel: () => t('Videos'),
+};
+
+export const videoRoutes: StackRoute[] = [
+  {
+    name: 'VideoDetail',
+    component: VideoDetailScreen,
+    path: 'videos/:videoId/:section(comments)?',
+  },
+  {
+    name: 'UploadVideo',
+    component: UploadVideoScreen,
+    options: { animation: 'slide_from_bottom' },
+  },
+  {
+    name: 'ClipViewer',
+    component: ClipViewerScreen,
+    options: { animation: 'fade' },
+  },
+];
