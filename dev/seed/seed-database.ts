@@ -13,6 +13,7 @@ import { seedReports } from './reports.ts';
 import { SeedContext } from './seed-context.ts';
 import { seedStashes } from './stash.ts';
 import { seedUsers } from './users.ts';
+import { seedVideos } from './videos.ts';
 
 /** Each step may use what the earlier ones created. */
 const SEED_STEPS: ((context: SeedContext) => Promise<void>)[] = [
@@ -22,6 +23,7 @@ const SEED_STEPS: ((context: SeedContext) => Promise<void>)[] = [
   seedStashes,
   seedConversations,
   seedKals,
+  seedVideos,
   seedReports,
   seedNotifications,
 ];

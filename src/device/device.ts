@@ -14,6 +14,7 @@ import type { RemoteImageProps } from './remoteImage';
 import type { Sharing } from './sharing';
 import type { Splash } from './splash';
 import type { SystemNotifications } from './systemNotifications';
+import type { VideoPlayerProps } from './videoPlayer';
 import type { ViewCapture } from './viewCapture';
 
 /** The platform capabilities that an entry point passes to `App`. */
@@ -36,4 +37,5 @@ export interface Device {
   Gradient: ComponentType<GradientProps>;
   Pager: ComponentType<PagerProps>;
   RemoteImage: ComponentType<RemoteImageProps>;
+  VideoPlayer: ComponentType<VideoPlayerProps>;
 }

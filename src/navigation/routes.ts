@@ -13,6 +13,7 @@ import { settingsRoutes } from '../screens/Settings/routes';
 import { stashRoutes } from '../screens/Stash/routes';
 import { stashImportRoutes } from '../screens/StashImport/routes';
 import { suggestionRoutes } from '../screens/Suggestions/routes';
+import { videoRoutes } from '../screens/Videos/routes';
 import type { StackRoute } from './types';
 
 /** The screens that stack above the tabs for a signed-in user. */
@@ -32,4 +33,5 @@ export const memberRoutes: StackRoute[] = [
   ...settingsRoutes,
   ...stashRoutes,
   ...stashImportRoutes,
+  ...videoRoutes,
 ];

@@ -7,6 +7,7 @@ import { kalsTab } from '../screens/Kals/routes';
 import { moderationTab } from '../screens/Moderation/routes';
 import { MyProfileScreen } from '../screens/Profile/MyProfileScreen';
 import { StashScreen } from '../screens/Stash/StashScreen';
+import { videosTab } from '../screens/Videos/routes';
 import type { TabRoute } from './types';
 
 /** In the order of the tab bar. */
@@ -18,6 +19,7 @@ export const tabRoutes: TabRoute[] = [
     icon: HouseIcon,
     getLabel: () => t('Home'),
   },
+  videosTab,
   kalsTab,
   {
     name: 'Stash',

@@ -4,6 +4,7 @@ import {
   sendDirectMessage,
   startConversation,
 } from '../support/conversation-fixtures.ts';
+import { createVideo } from '../support/video-fixtures.ts';
 import { expect, test } from './support/fixtures.ts';
 
 const FAILED_CAPTION = 'Failed to send · Tap to retry';
@@ -196,19 +197,28 @@ test('a thread of 5,000 messages pages back with few mounted rows', async ({
   await expect(phone.getText('Row 5000')).toBeInViewport();
 });
 
-test('acceptance check 10: a blocked member cannot start a conversation', async ({
+test('acceptance check 10: a blocked member’s videos disappear, and they cannot start a conversation', async ({
   server,
   phone,
   addPhone,
 }) => {
   const { viewer, peer } = await createConversation(server);
   await sendDirectMessage(peer, viewer, 'Buy my destash');
-  await phone.launchApp(viewer, 'messages');
+  await createVideo(server, await server.createUser(), 'Turning the heel');
+  await createVideo(server, peer, 'Destash tour');
+  await phone.launchApp(viewer, 'videos');
+  await expect(phone.getText('Destash tour')).toBeInViewport();
+
+  await phone.openLink('messages');
   await phone.getButton(/^fernloop/).click();
   await phone.getButton('Conversation options').click();
   await phone.getButton('Block fernloop').click();
   await phone.getButton('Block').click();
   await expect(phone.getText('No conversations yet')).toBeVisible();
+
+  await phone.getButton('Back').click();
+  await expect(phone.getText('Turning the heel')).toBeInViewport();
+  await expect(phone.getText('Destash tour')).toHaveCount(0);
 
   const peerPhone = await addPhone();
   await peerPhone.launchApp(peer, 'messages');

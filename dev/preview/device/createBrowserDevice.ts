@@ -13,6 +13,7 @@ import { BrowserPager } from './BrowserPager';
 import { browserPlatformAuth } from './browserPlatformAuth';
 import { BrowserRemoteImage } from './BrowserRemoteImage';
 import { browserSharing } from './browserSharing';
+import { BrowserVideoPlayer } from './BrowserVideoPlayer';
 import { browserViewCapture } from './browserViewCapture';
 import { showSystemDialog } from './systemDialog';
 
@@ -37,5 +38,6 @@ export async function createBrowserDevice(
     Gradient: BrowserGradient,
     Pager: BrowserPager,
     RemoteImage: BrowserRemoteImage,
+    VideoPlayer: BrowserVideoPlayer,
   };
 }

@@ -12,6 +12,7 @@ import { NativePager } from './NativePager';
 import { createNativePlatformAuth } from './nativePlatformAuth';
 import { NativeRemoteImage } from './NativeRemoteImage';
 import { nativeSharing } from './nativeSharing';
+import { NativeVideoPlayer } from './NativeVideoPlayer';
 import { nativeViewCapture } from './nativeViewCapture';
 
 export function createNativeDevice(apiUrl: string): Device {
@@ -32,5 +33,6 @@ export function createNativeDevice(apiUrl: string): Device {
     Gradient: NativeGradient,
     Pager: NativePager,
     RemoteImage: NativeRemoteImage,
+    VideoPlayer: NativeVideoPlayer,
   };
 }

@@ -5,12 +5,11 @@ import type {
 } from '@woolgather/domain/moderation/records';
 import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
 import { useState, type ReactElement } from 'react';
-import { Linking, View } from 'react-native';
+import { View } from 'react-native';
 import {
   Button,
   Photo,
   SectionLabel,
-  showErrorToast,
   Text,
   Touchable,
 } from '../../components/ui';
@@ -76,7 +75,7 @@ function ContentMedia({ photoUrls, videoUrl }: ReportedContent): ReactElement {
           icon={PlayIcon}
           variant="secondary"
           size="small"
-          onPress={() => Linking.openURL(videoUrl).catch(showErrorToast)}
+          onPress={() => navigation.navigate('ClipViewer', { uri: videoUrl })}
         />
       )}
     </>

@@ -6,6 +6,7 @@ import { t } from '../../i18n';
 import { baseApi } from '../../services/baseApi';
 import { useListProjectsInfiniteQuery } from '../../services/projectEndpoints';
 import { useAppDispatch } from '../../store/hooks';
+import { ProfileVideos } from '../Videos/ProfileVideos';
 
 interface PortfolioProps {
   ownerId: string;
@@ -34,6 +35,7 @@ export function Portfolio({
       header={
         <>
           {header}
+          <ProfileVideos ownerId={ownerId} />
           {list.items?.length !== 0 && (
             <SectionLabel className="pb-0.5 pt-1">{t('Projects')}</SectionLabel>
           )}

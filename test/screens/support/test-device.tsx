@@ -72,5 +72,6 @@ export function createTestDevice() {
     Gradient: View,
     Pager: View,
     RemoteImage,
+    VideoPlayer: View,
   };
 }
