@@ -1,8 +1,10 @@
 // First, because libraries capture WebSocket when they load.
 import './device/airplaneMode';
+import './device/largeText';
 import './reactNativeWebGaps';
 import { createRoot } from 'react-dom/client';
 import { App } from '../../App';
+import { navigationRef } from '../../src/navigation/navigationRef';
 import { createAxiosApi } from '../../src/services/axiosApi';
 import { createSocketRealtime } from '../../src/services/socketRealtime';
 import { writeStoredSession } from '../../src/store/storedSession';
@@ -17,6 +19,9 @@ history.replaceState(null, '', location.pathname);
 if (session) {
   await writeStoredSession(session);
 }
+
+// The screen catalog opens routes through this.
+Object.assign(window, { navigationRef });
 
 const api = createAxiosApi({
   baseUrl: apiUrl,

@@ -2,6 +2,7 @@
 export type DeviceSetting =
   | 'airplaneMode'
   | 'cameraDenied'
+  | 'largeText'
   | 'libraryDenied'
   | 'notificationsDenied'
   | 'storageFull';

@@ -46,6 +46,7 @@ export function DeviceSection({
       <h2>Phone</h2>
       <ul>
         <SettingSwitch name="airplaneMode" label="Airplane mode" />
+        <SettingSwitch name="largeText" label="Text at 200%" />
         <SettingSwitch name="cameraDenied" label="Deny camera access" />
         <SettingSwitch name="libraryDenied" label="Deny photo library access" />
         <SettingSwitch name="notificationsDenied" label="Deny notifications" />

@@ -1,0 +1,69 @@
+import {
+  pressButton,
+  selectRadio,
+  type CatalogScreen,
+} from '../catalog-screen.ts';
+
+export const GUEST_SCREENS: CatalogScreen[] = [
+  { name: 'sign-in', route: 'SignIn' },
+  { name: 'sign-in-invalid', route: 'SignIn', steps: [pressButton('Sign in')] },
+  { name: 'register', route: 'Register' },
+  {
+    name: 'choose-username',
+    route: 'ChooseUsername',
+    params: { identityToken: 'unused', nonce: 'unused' },
+  },
+  {
+    name: 'forgot-password',
+    route: 'ForgotPassword',
+    params: { username: 'yarnfox' },
+  },
+  {
+    name: 'reset-password',
+    route: 'ResetPassword',
+    params: { username: 'yarnfox' },
+  },
+  { name: 'guidelines', route: 'Guidelines' },
+  { name: 'terms', route: 'Terms' },
+  { name: 'privacy', route: 'Privacy' },
+  { name: 'contact', route: 'Contact' },
+];
+
+export const UNVERIFIED_SCREENS: CatalogScreen[] = [
+  { name: 'messages', route: 'Messages' },
+  { name: 'own-profile', route: 'MyProfile' },
+  { name: 'verify', route: 'Verify' },
+];
+
+const MAKER_PROFILE = { route: 'Profile', params: { username: 'fernloop' } };
+const openProfileMenu = pressButton('Share, report or block');
+
+export const ACCOUNT_SCREENS: CatalogScreen[] = [
+  { name: 'own-profile', route: 'MyProfile' },
+  { name: 'edit-profile', route: 'EditProfile' },
+  { name: 'profile', ...MAKER_PROFILE },
+  {
+    name: 'profile-report',
+    ...MAKER_PROFILE,
+    steps: [openProfileMenu, pressButton('Report member')],
+  },
+  {
+    name: 'profile-block',
+    ...MAKER_PROFILE,
+    steps: [openProfileMenu, pressButton('Block fernloop')],
+  },
+  { name: 'settings', route: 'Settings' },
+  { name: 'notification-settings', route: 'NotificationSettings' },
+  { name: 'change-password', route: 'ChangePassword' },
+  { name: 'recovery-address', route: 'RecoveryAddress' },
+  { name: 'delete-account', route: 'DeleteAccount' },
+];
+
+export const MODERATOR_SCREENS: CatalogScreen[] = [
+  { name: 'reports', route: 'Moderation' },
+  {
+    name: 'action-log',
+    route: 'Moderation',
+    steps: [selectRadio('Action log')],
+  },
+];

@@ -1,0 +1,45 @@
+import type { CatalogScreen } from '../catalog-screen.ts';
+import type { Community } from '../community.ts';
+
+/** The lists that are empty for a new account. */
+export const OWN_LIST_SCREENS: CatalogScreen[] = [
+  { name: 'kals', route: 'Kals' },
+  { name: 'stash', route: 'Stash' },
+  { name: 'suggestions', route: 'Suggestions' },
+  { name: 'own-profile', route: 'MyProfile' },
+  { name: 'activity', route: 'Activity' },
+  { name: 'messages', route: 'Messages' },
+  { name: 'saved-patterns', route: 'SavedPatterns' },
+  { name: 'purchases', route: 'Purchases' },
+  { name: 'blocked-members', route: 'BlockedMembers' },
+];
+
+/** The screens whose content comes from a request. */
+export function listRemoteScreens({
+  getConversationId,
+  getKalId,
+  getProjectId,
+}: Community): CatalogScreen[] {
+  return [
+    { name: 'home', route: 'Home' },
+    {
+      name: 'project',
+      route: 'ProjectDetail',
+      params: { projectId: getProjectId('Harbor yoke') },
+    },
+    {
+      name: 'kal',
+      route: 'KalDetail',
+      params: { kalId: getKalId('Winter yoke-along') },
+    },
+    {
+      name: 'conversation',
+      route: 'Conversation',
+      params: { conversationId: getConversationId('fernloop') },
+    },
+    { name: 'profile', route: 'Profile', params: { username: 'fernloop' } },
+    { name: 'notification-settings', route: 'NotificationSettings' },
+    { name: 'paywall', route: 'Premium' },
+    ...OWN_LIST_SCREENS,
+  ];
+}

@@ -1,0 +1,74 @@
+import type { TestUser } from '../support/api-client.ts';
+import type { NetworkState } from './catalog-phone.ts';
+import type { CatalogScreen } from './catalog-screen.ts';
+import type { Community } from './community.ts';
+import {
+  ACCOUNT_SCREENS,
+  GUEST_SCREENS,
+  MODERATOR_SCREENS,
+  UNVERIFIED_SCREENS,
+} from './screens/accounts.ts';
+import { listHostScreens, listKalScreens } from './screens/kals.ts';
+import { createLongNamesSession } from './screens/long-names.ts';
+import { listMessageScreens } from './screens/messages.ts';
+import { listSubscriberScreens, STORE_SCREENS } from './screens/premium.ts';
+import { listProjectScreens } from './screens/projects.ts';
+import { listStashScreens } from './screens/stash.ts';
+import { listRemoteScreens, OWN_LIST_SCREENS } from './screens/states.ts';
+
+/** The screens that one launch of the app shows. */
+export interface CatalogSession {
+  user?: TestUser;
+  network?: NetworkState;
+  screens: CatalogScreen[];
+}
+
+type SessionFactory = (community: Community) => Promise<CatalogSession>;
+
+function defineNetworkSession(network: NetworkState): SessionFactory {
+  return async community => ({
+    user: await community.signIn('member'),
+    network,
+    screens: listRemoteScreens(community),
+  });
+}
+
+/** Every screen and sheet of the app, for `npm run screenshots` and the accessibility test. */
+export const SESSION_FACTORIES: Record<string, SessionFactory> = {
+  guest: async () => ({ screens: GUEST_SCREENS }),
+  member: async community => ({
+    user: await community.signIn('member'),
+    screens: [
+      ...listProjectScreens(community),
+      ...listKalScreens(community),
+      ...listStashScreens(community),
+      ...listMessageScreens(community),
+      ...STORE_SCREENS,
+      ...ACCOUNT_SCREENS,
+    ],
+  }),
+  premium: async community => ({
+    user: await community.signIn('premium'),
+    screens: [
+      ...listHostScreens(community),
+      ...listSubscriberScreens(community),
+    ],
+  }),
+  moderator: async ({ signIn }) => ({
+    user: await signIn('moderator'),
+    screens: MODERATOR_SCREENS,
+  }),
+  unverified: async ({ server }) => ({
+    user: await server.createUser({ verified: false }),
+    screens: UNVERIFIED_SCREENS,
+  }),
+  empty: async ({ server }) => ({
+    user: await server.createUser(),
+    screens: OWN_LIST_SCREENS,
+  }),
+  loading: defineNetworkSession('stalled'),
+  error: defineNetworkSession('failing'),
+  offline: defineNetworkSession('offline'),
+  // Last, because what it publishes would show in the other sessions.
+  long: createLongNamesSession,
+};
