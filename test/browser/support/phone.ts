@@ -1,4 +1,3 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import {
   expect,
   type Browser,
@@ -12,9 +11,8 @@ import {
 } from '../../../dev/preview/device/deviceSettings.ts';
 import { createLaunchUrl } from '../../../dev/preview/launchUrl.ts';
 import { getBody, type TestUser } from '../../support/api-client.ts';
+import { listViolations } from './axe.ts';
 import { createPhotoFiles } from './photo-files.ts';
-
-const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
 /** One device with its own storage, running the app. */
 export class Phone {
@@ -119,17 +117,7 @@ export class Phone {
   }
 
   async expectAccessible() {
-    const { violations } = await new AxeBuilder({ page: this.page })
-      .options({ resultTypes: ['violations'] })
-      .withTags(WCAG_TAGS)
-      // Skips opening a second page, which only cross-origin frames need.
-      .setLegacyMode()
-      .analyze();
-    expect(
-      violations.flatMap(({ id, nodes }) =>
-        nodes.map(node => `${id}: ${node.failureSummary}\n${node.html}`),
-      ),
-    ).toEqual([]);
+    expect(await listViolations(this.page)).toEqual([]);
   }
 
   private waitForLaunch() {
