@@ -108,7 +108,10 @@ export function getProjectKeys(
   ];
 }
 
-/** A project that matches `filters` has at least one key of each group. Small groups, which are cheaper, come first. */
+/**
+ * A project that matches `filters` has at least one key of each group. PostgreSQL reads a group only where the earlier
+ * ones agree, so fibers (most projects are wool) and colors (over a hundred cells each) come last.
+ */
 export function getFilterKeyGroups(filters: ProjectFilters): number[][] {
   const {
     q = '',
@@ -119,15 +122,11 @@ export function getFilterKeyGroups(filters: ProjectFilters): number[][] {
     yardsMin = 0,
     yardsMax = Infinity,
   } = filters;
-  const groups = [
-    ...splitWords(q).map(word => toKeys('prefix', [getLongestPrefix(word)])),
-    ...palette.map(getSwatchKeys),
-  ];
+  const groups = splitWords(q).map(word =>
+    toKeys('prefix', [getLongestPrefix(word)]),
+  );
   if (filters.craft || filters.difficulty || filters.weight) {
     groups.push(getCategoryKeys(filters));
-  }
-  if (fiber) {
-    groups.push(toKeys('fiber', fiber.map(foldText)));
   }
   if (needleMin > 0 || needleMax < MAX_NEEDLE_MM) {
     groups.push(
@@ -143,7 +142,10 @@ export function getFilterKeyGroups(filters: ProjectFilters): number[][] {
   if (yardsMin > 0 || yardsMax < Infinity) {
     groups.push(toKeys('yards', getRangeKeys(yardsMin, yardsMax)));
   }
-  return groups.sort((first, second) => first.length - second.length);
+  if (fiber) {
+    groups.push(toKeys('fiber', fiber.map(foldText)));
+  }
+  return [...groups, ...palette.map(getSwatchKeys)];
 }
 
 /** A project published between the two times has one of these keys. */

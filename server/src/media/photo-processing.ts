@@ -1,25 +1,14 @@
 import { readFile } from 'node:fs/promises';
-import {
-  MAX_PHOTO_EDGE_PIXELS,
-  MAX_PHOTO_PIXELS,
-} from '@woolgather/domain/limits';
+import { MAX_PHOTO_PIXELS } from '@woolgather/domain/limits';
 import pLimit from 'p-limit';
-import sharp, { type ResizeOptions } from 'sharp';
+import sharp from 'sharp';
 import {
   ApiError,
   TooLargeError,
   UnsupportedFileError,
 } from '../core/errors.ts';
 import { convertHeicToPng } from './heic-decoding.ts';
-
-const THUMBNAIL_SHORT_EDGE_PIXELS = 440;
-
-const FULL_SIZE: ResizeOptions = {
-  width: MAX_PHOTO_EDGE_PIXELS,
-  height: MAX_PHOTO_EDGE_PIXELS,
-  fit: 'inside',
-  withoutEnlargement: true,
-};
+import { FULL_SIZE, THUMBNAIL_SIZE } from './photo-sizes.ts';
 
 // Bounds memory, and leaves two of libuv's four threads for file reads and password hashes.
 const limitConcurrency = pLimit(2);
@@ -39,16 +28,13 @@ export interface ProcessedPhoto {
 /** `image` must be upright. */
 export function createThumbnail(image: Buffer): Promise<Buffer> {
   return sharp(image)
-    .resize(THUMBNAIL_SHORT_EDGE_PIXELS, THUMBNAIL_SHORT_EDGE_PIXELS, {
-      fit: 'outside',
-      withoutEnlargement: true,
-    })
+    .resize(THUMBNAIL_SIZE)
     .webp({ quality: 65, effort: 2 })
     .toBuffer();
 }
 
 async function convertPhoto(source: Buffer | string): Promise<ProcessedPhoto> {
-  const { width, height, compression, icc } = await sharp(source, {
+  const { width, height, compression } = await sharp(source, {
     limitInputPixels: false,
     failOn: 'error',
   }).metadata();
@@ -57,10 +43,10 @@ async function convertPhoto(source: Buffer | string): Promise<ProcessedPhoto> {
       `Photos can be up to ${MAX_PHOTO_PIXELS / 1e6} megapixels`,
     );
   }
-  let decodableSource = source;
+  let decodableSource: Uint8Array | string = source;
   if (compression === 'hevc') {
     const heic = Buffer.isBuffer(source) ? source : await readFile(source);
-    decodableSource = await convertHeicToPng(heic, icc, FULL_SIZE);
+    decodableSource = await convertHeicToPng(heic);
   }
   // Some cameras write JPEGs that decode completely but with warnings.
   const { data: image, info } = await sharp(decodableSource, {
