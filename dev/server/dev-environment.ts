@@ -35,5 +35,7 @@ export function readDevEnvironment(): DevEnvironment {
   if (existsSync('.env')) {
     process.loadEnvFile();
   }
+  // For a URL without a role, pg falls back on $USER, which containers often leave unset.
+  process.env.PGUSER ??= userInfo().username;
   return readEnvironment(devEnvironmentSchema);
 }

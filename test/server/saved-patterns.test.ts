@@ -162,5 +162,5 @@ test('a check of more than 500 patterns names the limit', async () => {
   });
   expect(
     (await subscriber.post('/saved-patterns/check', { patterns })).body.fields,
-  ).toEqual({ patterns: 'Add at most 500' });
+  ).toEqual({ patterns: 'Check at most 500 patterns at a time' });
 });

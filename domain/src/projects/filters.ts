@@ -39,15 +39,18 @@ function defineLowerBound(limit: number): Joi.NumberSchema {
   return Joi.number().min(0).max(limit);
 }
 
+/** A bound past `limit` excludes nothing, so it is lowered to `limit`. */
 function defineUpperBound(
   limit: number,
   lowerBoundField: string,
 ): Joi.NumberSchema {
-  return defineLowerBound(limit).custom((value: number, helpers) =>
-    value < (helpers.state.ancestors[0][lowerBoundField] ?? 0)
-      ? helpers.message({ custom: 'The maximum can’t be below the minimum' })
-      : value,
-  );
+  return Joi.number()
+    .min(0)
+    .custom((value: number, helpers) =>
+      value < (helpers.state.ancestors[0][lowerBoundField] ?? 0)
+        ? helpers.message({ custom: 'The maximum can’t be below the minimum' })
+        : Math.min(value, limit),
+    );
 }
 
 /** These need Premium. Ranges include their bounds, and yards are a project's total. */

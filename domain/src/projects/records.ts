@@ -22,7 +22,6 @@ import { difficultySchema } from './difficulties.ts';
 
 /** Drafts stay on the phone. A hidden project is under review, and only its owner receives it. */
 export const PROJECT_STATUSES = ['published', 'hidden'] as const;
-export type ProjectStatus = (typeof PROJECT_STATUSES)[number];
 
 export const projectYarnSchema = defineObject({
   weight: yarnWeightSchema,

@@ -9,6 +9,7 @@ import {
   defineArray,
   defineObject,
   definePartial,
+  limitEntries,
   makeNullable,
   makeOptional,
   setDefault,
@@ -84,20 +85,20 @@ const detailFields = {
 
 const listFields = {
   /** The first is the cover. */
-  photoUrls: defineArray(opaqueStringSchema)
-    .min(1)
-    .max(MAX_PROJECT_PHOTOS)
-    .messages({
-      'array.min': 'Add at least one photo',
-      'array.max': 'Add at most {#limit} photos',
-    }),
-  yarns: defineArray(projectYarnInputSchema)
-    .min(1)
-    .max(MAX_PROJECT_YARNS)
-    .messages({
-      'array.min': 'Add at least one yarn',
-      'array.max': 'Add at most {#limit} yarns',
-    }),
+  photoUrls: limitEntries(
+    defineArray(opaqueStringSchema)
+      .min(1)
+      .messages({ 'array.min': 'Add at least one photo' }),
+    MAX_PROJECT_PHOTOS,
+    `Add at most ${MAX_PROJECT_PHOTOS} photos`,
+  ),
+  yarns: limitEntries(
+    defineArray(projectYarnInputSchema)
+      .min(1)
+      .messages({ 'array.min': 'Add at least one yarn' }),
+    MAX_PROJECT_YARNS,
+    `Add at most ${MAX_PROJECT_YARNS} yarns`,
+  ),
 };
 
 /** The Publish form without its photos and yarns. */

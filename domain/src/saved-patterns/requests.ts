@@ -1,5 +1,10 @@
 import { countSchema, uuidSchema } from '../validation/scalars.ts';
-import { defineArray, defineObject, type Infer } from '../validation/schema.ts';
+import {
+  defineArray,
+  defineObject,
+  limitEntries,
+  type Infer,
+} from '../validation/schema.ts';
 import { defineText } from '../validation/text.ts';
 
 export const MAX_SAVED_PATTERNS = 500;
@@ -14,7 +19,11 @@ const patternReferenceSchema = defineObject({
 export type PatternReference = Infer<typeof patternReferenceSchema>;
 
 export const checkPatternsSchema = defineObject({
-  patterns: defineArray(patternReferenceSchema).max(MAX_SAVED_PATTERNS),
+  patterns: limitEntries(
+    defineArray(patternReferenceSchema),
+    MAX_SAVED_PATTERNS,
+    `Check at most ${MAX_SAVED_PATTERNS} patterns at a time`,
+  ),
 });
 export type CheckPatternsRequest = Infer<typeof checkPatternsSchema>;
 

@@ -1,10 +1,11 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { countSchema, uuidSchema } from './scalars.ts';
 import {
   defineArray,
   defineCommaList,
   defineEnum,
   defineObject,
+  limitEntries,
   makeOptional,
   setDefault,
 } from './schema.ts';
@@ -35,6 +36,12 @@ describe('validateInput', () => {
     });
   });
 
+  test('words an infinite number for the member', () => {
+    expect(validateInput(schema, { rows: [], limit: Infinity }).fields).toEqual(
+      { limit: 'Enter a smaller number' },
+    );
+  });
+
   test('bounds the number of reported fields', () => {
     expect(
       Object.keys(validateInput(schema, { rows: Array(500).fill({}) }).fields),
@@ -51,5 +58,26 @@ describe('defineCommaList', () => {
 
   test.each(['dk,rope', 'dk,', 'dk,lace,aran'])('refuses "%s"', text => {
     expect(validateInput(schema, text)).toHaveProperty('fields');
+  });
+});
+
+describe('limitEntries', () => {
+  const validateItem = vi.fn(value => value);
+  const schema = limitEntries(
+    defineArray(countSchema.custom(validateItem)),
+    2,
+    'Add at most 2',
+  );
+
+  test('refuses an oversized list without validating its items', () => {
+    validateItem.mockClear();
+    expect(validateInput(schema, [1, 2, 3]).fields).toEqual({
+      '': 'Add at most 2',
+    });
+    expect(validateItem).not.toHaveBeenCalled();
+  });
+
+  test('accepts a list at the limit', () => {
+    expect(validateInput(schema, [1, 2]).value).toEqual([1, 2]);
   });
 });

@@ -49,6 +49,23 @@ export function defineArray<Item extends Joi.AnySchema>(
   return Joi.array().items(item as Joi.AnySchema);
 }
 
+/**
+ * Bounds the items of an array or the keys of an object. joi applies `max` only after validating every entry, which
+ * for a body full of them blocks the process for seconds.
+ */
+export function limitEntries<Source extends Joi.ArraySchema | Joi.ObjectSchema>(
+  schema: Source,
+  maxCount: number,
+  message: string,
+): Source {
+  const oversizedSchema = (schema.type === 'array' ? Joi.array() : Joi.object())
+    .min(maxCount + 1)
+    .required();
+  return schema.when(oversizedSchema, {
+    then: Joi.forbidden().messages({ 'any.unknown': message }),
+  }) as Source;
+}
+
 /** A query parameter whose values are joined by commas. */
 export function defineCommaList<Item extends Joi.AnySchema>(
   item: Item,

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { defineText, foldText } from './text.ts';
+import { validateInput } from './validate.ts';
 
 describe('defineText', () => {
   const isAccepted = text => !defineText(5).validate(text).error;
@@ -53,5 +54,11 @@ describe('foldText', () => {
           foldText(text.normalize('NFC')) === foldText(text.normalize('NFD')),
       ),
     );
+  });
+});
+
+test('text of only invisible characters counts as empty', () => {
+  expect(validateInput(defineText(10), '\u200b \u3164').fields).toEqual({
+    '': 'This is required',
   });
 });

@@ -8,6 +8,10 @@ const MAX_CODE_UNITS_PER_CHARACTER = 16;
 const UNSTORABLE_PATTERN =
   /\0|[\ud800-\udbff](?![\udc00-\udfff])|(?<![\ud800-\udbff])[\udc00-\udfff]/;
 
+// Spaces, zero-width characters, direction marks and blank fillers. `trim` removes only the first.
+const BLANK_PATTERN =
+  /^[\s\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\u2800\u3164]+$/;
+
 /** Counts characters as a person sees them: a family emoji is one. */
 export function countCharacters(text: string): number {
   return countGraphemes(text);
@@ -27,6 +31,7 @@ function isWithinLimit(text: string, maxCharacters: number): boolean {
 export function defineText(maxCharacters: number): Joi.StringSchema {
   return Joi.string()
     .trim()
+    .replace(BLANK_PATTERN, '')
     .custom((text: string, helpers) => {
       if (!isWithinLimit(text, maxCharacters)) {
         return helpers.error('string.max', { limit: maxCharacters });

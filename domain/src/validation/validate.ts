@@ -1,6 +1,8 @@
 import type Joi from 'joi';
 import type { Schema } from './schema.ts';
 
+const INVALID_VALUE_MESSAGE = 'This isn’t a valid value';
+
 /** Shared by the forms and the server, so both show the same message beside a field. */
 export const VALIDATION_OPTIONS: Joi.ValidationOptions = {
   abortEarly: false,
@@ -8,11 +10,13 @@ export const VALIDATION_OPTIONS: Joi.ValidationOptions = {
   errors: { wrap: { array: false } },
   messages: {
     'any.required': 'This is required',
-    'any.invalid': 'This isn’t a valid value',
+    'any.invalid': INVALID_VALUE_MESSAGE,
+    'any.custom': INVALID_VALUE_MESSAGE,
     'any.only': 'Choose one of: {#valids}',
     'array.base': 'Send a list',
     'array.min': 'Add at least {#limit}',
     'array.max': 'Add at most {#limit}',
+    'array.sparse': 'This is required',
     'array.unique': 'This is already in the list',
     'boolean.base': 'Choose yes or no',
     'number.base': 'Enter a number',
@@ -20,13 +24,15 @@ export const VALIDATION_OPTIONS: Joi.ValidationOptions = {
     'number.greater': 'Enter more than {#limit}',
     'number.min': 'Enter at least {#limit}',
     'number.max': 'Enter at most {#limit}',
+    'number.infinity': 'Enter a smaller number',
     'number.unsafe': 'Enter a smaller number',
     'object.base': 'Send a JSON object',
     'string.base': 'Enter text',
     'string.empty': 'This is required',
+    'string.isoDate': 'Enter a time such as 2030-01-31T09:00:00Z',
     'string.min': 'Use at least {#limit} characters',
     'string.max': 'Use at most {#limit} characters',
-    'string.pattern.base': 'This isn’t a valid value',
+    'string.pattern.base': INVALID_VALUE_MESSAGE,
   },
 };
 

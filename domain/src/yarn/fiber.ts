@@ -1,5 +1,5 @@
 import Joi from 'joi';
-import type { Schema } from '../validation/schema.ts';
+import { limitEntries, type Schema } from '../validation/schema.ts';
 import { defineText } from '../validation/text.ts';
 
 /** Percent by lowercase fiber name. Empty when the content is unknown. */
@@ -41,9 +41,13 @@ function normalizeFiberNames(fiber: FiberContent): FiberContent {
   return Object.fromEntries(percents);
 }
 
-export const fiberSchema: Schema<FiberContent> = Joi.object()
+export const fiberSchema: Schema<FiberContent> = limitEntries(
+  Joi.object(),
+  MAX_FIBER_COUNT,
+  `List at most ${MAX_FIBER_COUNT} fibers`,
+)
   .pattern(fiberNameSchema, Joi.number().greater(0).max(100))
-  .max(MAX_FIBER_COUNT)
+
   .unknown(false)
   .empty(null)
   .custom((fiber: FiberContent, helpers) => {
@@ -52,10 +56,7 @@ export const fiberSchema: Schema<FiberContent> = Joi.object()
       ? normalizeFiberNames(fiber)
       : helpers.message({ custom: 'Fiber percentages must total 100' });
   })
-  .messages({
-    'object.max': 'List at most {#limit} fibers',
-    'object.unknown': 'Name each fiber in 1–30 characters',
-  });
+  .messages({ 'object.unknown': 'Name each fiber in 1–30 characters' });
 
 /** Formats as "80% wool, 20% nylon", largest part first. Empty when unknown. */
 export function formatFiber(fiber: FiberContent): string {

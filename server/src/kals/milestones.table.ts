@@ -39,8 +39,6 @@ export const milestones = pgTable(
   ],
 );
 
-export type MilestoneRow = typeof milestones.$inferSelect;
-
 function defineMilestoneUserTable<Name extends string>(name: Name) {
   return pgTable(
     name,
