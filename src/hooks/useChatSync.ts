@@ -1,16 +1,15 @@
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { useRealtime } from '../contexts/RealtimeContext';
-import { chatEndpoints } from '../services/chatEndpoints';
+import { invalidateTags } from '../services/baseApi';
 import { useAppDispatch, useAppStore } from '../store/hooks';
 import { receiveMessage, removeMessage } from '../store/messageCache';
 import { startOutboxSender } from '../store/outboxSender';
+import { useBatchedInvalidation } from './useBatchedInvalidation';
 import { useIsOnline } from './useIsOnline';
 import { useRealtimeEvent } from './useRealtimeEvent';
 
 /** Every member of a busy KAL hears each message, so they refetch their unread counts at most this often. */
 const KAL_COUNT_INTERVAL_MS = 2000;
-
-const { invalidateTags } = chatEndpoints.util;
 
 /** Holds the realtime connection, sends the outbox, and keeps cached threads and unread counts current. */
 export function useChatSync(): void {
@@ -18,14 +17,7 @@ export function useChatSync(): void {
   const store = useAppStore();
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
-  const kalCountTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
-
-  function scheduleKalCountRefetch(): void {
-    kalCountTimer.current ??= setTimeout(() => {
-      kalCountTimer.current = undefined;
-      dispatch(invalidateTags(['Threads']));
-    }, KAL_COUNT_INTERVAL_MS);
-  }
+  const scheduleRefetch = useBatchedInvalidation(KAL_COUNT_INTERVAL_MS);
 
   useRealtimeEvent('connect', () =>
     dispatch(invalidateTags(['Conversations', 'Messages', 'Threads'])),
@@ -33,7 +25,7 @@ export function useChatSync(): void {
   useRealtimeEvent('message:new', message => {
     dispatch(receiveMessage(message));
     if (message.kalId) {
-      scheduleKalCountRefetch();
+      scheduleRefetch(['Threads']);
     } else {
       dispatch(invalidateTags(['Conversations']));
     }
@@ -46,7 +38,6 @@ export function useChatSync(): void {
     dispatch(invalidateTags([kind === 'kal' ? 'Threads' : 'Conversations'])),
   );
 
-  useEffect(() => () => clearTimeout(kalCountTimer.current), []);
   useEffect(() => startOutboxSender(store, realtime), [store, realtime]);
   useEffect(() => {
     // Following the device's state skips the backoff when the network returns.

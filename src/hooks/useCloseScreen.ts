@@ -1,6 +1,7 @@
 import {
   StackActions,
   useNavigation,
+  useRoute,
   type StackActionType,
 } from '@react-navigation/native';
 import type { RouteName, RouteParams } from '../navigation/types';
@@ -19,10 +20,14 @@ interface ScreenCloser {
  */
 export function useCloseScreen(): ScreenCloser {
   const navigation = useNavigation();
+  const { key } = useRoute();
 
   function dispatchToOwnRoute(action: StackActionType): void {
-    // With a `target`, the stack applies the action to the route that dispatched it.
-    navigation.dispatch({ ...action, target: navigation.getState()?.key });
+    const stack = navigation.getState();
+    if (stack?.routes.some(route => route.key === key)) {
+      // With a `target`, the stack applies the action to the route that dispatched it.
+      navigation.dispatch({ ...action, target: stack.key });
+    }
   }
 
   return {

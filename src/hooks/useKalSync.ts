@@ -1,32 +1,17 @@
-import { useEffect, useRef } from 'react';
-import {
-  getKalTag,
-  kalApi,
-  listKalTags,
-  type KalTag,
-} from '../services/kalEndpoints';
+import { invalidateTags } from '../services/baseApi';
+import { getKalTag, listKalTags } from '../services/kalEndpoints';
 import { useAppDispatch } from '../store/hooks';
 import { receiveCheer, receiveMilestone } from '../store/milestoneCache';
+import { useBatchedInvalidation } from './useBatchedInvalidation';
 import { useRealtimeEvent } from './useRealtimeEvent';
 
 /** The events of one window share a refetch, so a rush of joins does not cost every member a request for each. */
 const BATCH_WINDOW_MS = 600;
 
-const { invalidateTags } = kalApi.util;
-
 /** Keeps the cached KALs and timelines current. */
 export function useKalSync(): void {
   const dispatch = useAppDispatch();
-  const pendingTags = useRef<KalTag[]>([]);
-  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
-
-  function scheduleRefetch(tags: KalTag[]): void {
-    pendingTags.current.push(...tags);
-    timer.current ??= setTimeout(() => {
-      timer.current = undefined;
-      dispatch(invalidateTags(pendingTags.current.splice(0)));
-    }, BATCH_WINDOW_MS);
-  }
+  const scheduleRefetch = useBatchedInvalidation(BATCH_WINDOW_MS);
 
   useRealtimeEvent('connect', () =>
     dispatch(invalidateTags(['Kal', 'KalList', 'Milestones'])),
@@ -48,6 +33,4 @@ export function useKalSync(): void {
     dispatch(receiveMilestone(milestone));
     scheduleRefetch([getKalTag(milestone.kalId), 'KalList']);
   });
-
-  useEffect(() => () => clearTimeout(timer.current), []);
 }

@@ -1,5 +1,6 @@
 import { useEffect, useRef } from 'react';
-import { BILLING_TAGS, billingEndpoints } from '../services/billingEndpoints';
+import { invalidateTags } from '../services/baseApi';
+import { BILLING_TAGS } from '../services/billingEndpoints';
 import { useAppDispatch } from '../store/hooks';
 import { useRealtimeEvent } from './useRealtimeEvent';
 import { useViewer } from './useViewer';
@@ -11,7 +12,7 @@ export function useMembershipSync(): void {
   const wasPremiumRef = useRef(premium);
 
   function refetchBilling(): void {
-    dispatch(billingEndpoints.util.invalidateTags([...BILLING_TAGS]));
+    dispatch(invalidateTags(BILLING_TAGS));
   }
   useRealtimeEvent('billing:changed', refetchBilling);
   useRealtimeEvent('connect', refetchBilling);
@@ -19,13 +20,7 @@ export function useMembershipSync(): void {
   useEffect(() => {
     if (wasPremiumRef.current !== premium) {
       wasPremiumRef.current = premium;
-      dispatch(
-        billingEndpoints.util.invalidateTags([
-          'Viewer',
-          'Membership',
-          'MemberContent',
-        ]),
-      );
+      dispatch(invalidateTags(['Viewer', 'Membership', 'MemberContent']));
     }
   }, [premium, dispatch]);
 }

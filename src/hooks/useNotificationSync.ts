@@ -5,10 +5,8 @@ import { useDevice } from '../contexts/DeviceContext';
 import type { NotificationChannel } from '../device/systemNotifications';
 import { createLink } from '../navigation/links';
 import { navigationRef } from '../navigation/navigationRef';
-import {
-  notificationEndpoints,
-  useRegisterPushTokenMutation,
-} from '../services/notificationEndpoints';
+import { invalidateTags } from '../services/baseApi';
+import { useRegisterPushTokenMutation } from '../services/notificationEndpoints';
 import { useAppDispatch } from '../store/hooks';
 import { pushRegistered } from '../store/sessionSlice';
 import { useIsOnline } from './useIsOnline';
@@ -62,8 +60,9 @@ function usePushRegistration(): void {
 export function useNotificationSync(): void {
   const { notifications, push } = useDevice();
   const dispatch = useAppDispatch();
+  // A notification of a comment opens the comments, which must then include it.
   const refetchActivity = () =>
-    dispatch(notificationEndpoints.util.invalidateTags(['Notifications']));
+    dispatch(invalidateTags(['Notifications', 'Comments', 'CommentCount']));
 
   usePushRegistration();
   useRealtimeEvent('connect', refetchActivity);

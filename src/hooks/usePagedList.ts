@@ -1,6 +1,7 @@
-import { useCallback, useMemo, useState } from 'react';
 import type { Page } from '@woolgather/domain/pagination';
+import { useCallback, useMemo, useState } from 'react';
 import { flattenPages } from '../services/pagination';
+import { useRetryOnConnect } from './useRetryOnConnect';
 
 interface InfiniteQueryResult<Item> {
   currentData?: { pages: Page<Item>[] };
@@ -45,6 +46,8 @@ export function usePagedList<Item>(
   const { currentData, isFetching, hasNextPage, fetchNextPage, refetch } =
     query;
   const [isRefreshing, setIsRefreshing] = useState(false);
+
+  useRetryOnConnect(query.error, () => refetch({ refetchCachedPages: true }));
 
   const items = useMemo(
     () => currentData && flattenPages(currentData.pages, getId),

@@ -1,6 +1,7 @@
 import type { StashYarn } from '@woolgather/domain/stash/records';
 import { useGetStashQuery } from '../services/stashEndpoints';
 import { useOfflineCopy } from './useOfflineCopy';
+import { useRetryOnConnect } from './useRetryOnConnect';
 
 export interface StashState {
   /** Newest first, used-up yarns included. Undefined until loaded. */
@@ -17,5 +18,6 @@ export function useStash(): StashState {
     // Many screens read the stash, and this device's own edits keep the cache current.
     refetchOnMountOrArgChange: false,
   });
+  useRetryOnConnect(error, refetch);
   return { yarns: useOfflineCopy(OFFLINE_COPY, data), error, refetch };
 }

@@ -1,6 +1,7 @@
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import type { AppDependencies } from '../store/dependencies';
 import type { ApiRequest } from './api';
+import { CACHE_TAG_TYPES } from './cacheTags';
 import { convertToFailure, type ApiFailure } from './errors';
 
 const STALE_AFTER_SECONDS = 30;
@@ -17,14 +18,13 @@ const sendRequest: BaseQueryFn<ApiRequest, unknown, ApiFailure> = async (
   }
 };
 
-/**
- * Each area adds its endpoints with `injectEndpoints`. A query whose result can contain other users or their content
- * provides the tag `MemberContent`, which blocking and unblocking invalidate.
- */
+/** Each area adds its endpoints with `injectEndpoints`. */
 export const baseApi = createApi({
   baseQuery: sendRequest,
-  tagTypes: ['MemberContent', 'Viewer', 'Profile', 'Reports'],
+  tagTypes: CACHE_TAG_TYPES,
   refetchOnReconnect: true,
   refetchOnMountOrArgChange: STALE_AFTER_SECONDS,
   endpoints: () => ({}),
 });
+
+export const { invalidateTags } = baseApi.util;

@@ -11,7 +11,6 @@ export function getTargetPath({ type, id }: EngagementTarget): string {
   return `${COLLECTION_PATHS[type]}/${id}`;
 }
 
-/** A query whose result holds a target's `commentCount` provides the tag `CommentCount` with the target's id. */
 function getCommentTags(id: string) {
   return [
     { type: 'Comments', id },
@@ -23,39 +22,33 @@ export const {
   useListCommentsInfiniteQuery,
   useCreateCommentMutation,
   useDeleteCommentMutation,
-} = baseApi
-  .enhanceEndpoints({ addTagTypes: ['Comments', 'CommentCount'] })
-  .injectEndpoints({
-    endpoints: build => ({
-      listComments: build.infiniteQuery<
-        Page<Comment>,
-        EngagementTarget,
-        Cursor
-      >({
-        ...createPagedQuery((target: EngagementTarget) => ({
-          url: `${getTargetPath(target)}/comments`,
-        })),
-        providesTags: (_pages, _error, { id }) => [
-          { type: 'Comments', id },
-          'MemberContent',
-        ],
-      }),
-      createComment: build.mutation<
-        Comment,
-        CreateCommentRequest & { target: EngagementTarget }
-      >({
-        query: ({ target, ...body }) => ({
-          url: `${getTargetPath(target)}/comments`,
-          method: 'POST',
-          body,
-        }),
-        invalidatesTags: (_comment, error, { target }) =>
-          error ? [] : getCommentTags(target.id),
-      }),
-      deleteComment: build.mutation<void, Comment>({
-        query: ({ id }) => ({ url: `/comments/${id}`, method: 'DELETE' }),
-        invalidatesTags: (_result, _error, { targetId }) =>
-          getCommentTags(targetId),
-      }),
+} = baseApi.injectEndpoints({
+  endpoints: build => ({
+    listComments: build.infiniteQuery<Page<Comment>, EngagementTarget, Cursor>({
+      ...createPagedQuery((target: EngagementTarget) => ({
+        url: `${getTargetPath(target)}/comments`,
+      })),
+      providesTags: (_pages, _error, { id }) => [
+        { type: 'Comments', id },
+        'MemberContent',
+      ],
     }),
-  });
+    createComment: build.mutation<
+      Comment,
+      CreateCommentRequest & { target: EngagementTarget }
+    >({
+      query: ({ target, ...body }) => ({
+        url: `${getTargetPath(target)}/comments`,
+        method: 'POST',
+        body,
+      }),
+      invalidatesTags: (_comment, error, { target }) =>
+        error ? [] : getCommentTags(target.id),
+    }),
+    deleteComment: build.mutation<void, Comment>({
+      query: ({ id }) => ({ url: `/comments/${id}`, method: 'DELETE' }),
+      invalidatesTags: (_result, _error, { targetId }) =>
+        getCommentTags(targetId),
+    }),
+  }),
+});

@@ -13,62 +13,49 @@ import { createPagedQuery, type Cursor } from './pagination';
 
 export type ProjectListQuery = Partial<Omit<FeedQuery, 'cursor'>>;
 
-const LIST_TAGS = ['ProjectList', 'Profile', 'Suggestions'] as const;
-
-export const projectApi = baseApi
-  .enhanceEndpoints({
-    addTagTypes: [
-      'Project',
-      'ProjectList',
-      'CommentCount',
-      'Stash',
-      'Suggestions',
-    ],
-  })
-  .injectEndpoints({
-    endpoints: build => ({
-      listProjects: build.infiniteQuery<
-        Page<ProjectSummary>,
-        ProjectListQuery,
-        Cursor
-      >({
-        ...createPagedQuery((params: ProjectListQuery) => ({
-          url: '/projects',
-          params,
-        })),
-        providesTags: ['ProjectList', 'MemberContent'],
-      }),
-      getProject: build.query<Project, string>({
-        query: id => ({ url: `/projects/${encodeURIComponent(id)}` }),
-        providesTags: (_project, _error, id) => [
-          { type: 'Project', id },
-          { type: 'CommentCount', id },
-          'MemberContent',
-        ],
-      }),
-      createProject: build.mutation<Project, CreateProjectRequest>({
-        query: body => ({ url: '/projects', method: 'POST', body }),
-        invalidatesTags: (_project, error) =>
-          error ? [] : [...LIST_TAGS, 'Stash'],
-      }),
-      updateProject: build.mutation<
-        Project,
-        UpdateProjectRequest & { id: string }
-      >({
-        query: ({ id, ...body }) => ({
-          url: `/projects/${id}`,
-          method: 'PATCH',
-          body,
-        }),
-        invalidatesTags: (_project, error) => (error ? [] : LIST_TAGS),
-      }),
-      deleteProject: build.mutation<void, string>({
-        query: id => ({ url: `/projects/${id}`, method: 'DELETE' }),
-        invalidatesTags: (_result, error) =>
-          error ? [] : [...LIST_TAGS, 'MemberContent'],
-      }),
+export const projectApi = baseApi.injectEndpoints({
+  endpoints: build => ({
+    listProjects: build.infiniteQuery<
+      Page<ProjectSummary>,
+      ProjectListQuery,
+      Cursor
+    >({
+      ...createPagedQuery((params: ProjectListQuery) => ({
+        url: '/projects',
+        params,
+      })),
+      providesTags: ['ProjectList', 'MemberContent'],
     }),
-  });
+    getProject: build.query<Project, string>({
+      query: id => ({ url: `/projects/${encodeURIComponent(id)}` }),
+      providesTags: (_project, _error, id) => [
+        { type: 'CommentCount', id },
+        'MemberContent',
+      ],
+    }),
+    createProject: build.mutation<Project, CreateProjectRequest>({
+      query: body => ({ url: '/projects', method: 'POST', body }),
+      invalidatesTags: (_project, error) =>
+        error ? [] : ['ProjectList', 'Profile', 'Stash', 'Suggestions'],
+    }),
+    updateProject: build.mutation<
+      Project,
+      UpdateProjectRequest & { id: string }
+    >({
+      query: ({ id, ...body }) => ({
+        url: `/projects/${id}`,
+        method: 'PATCH',
+        body,
+      }),
+      // KALs, suggestions and saved patterns show the project too.
+      invalidatesTags: (_project, error) => (error ? [] : ['MemberContent']),
+    }),
+    deleteProject: build.mutation<void, string>({
+      query: id => ({ url: `/projects/${id}`, method: 'DELETE' }),
+      invalidatesTags: (_result, error) => (error ? [] : ['MemberContent']),
+    }),
+  }),
+});
 
 export const {
   useListProjectsInfiniteQuery,

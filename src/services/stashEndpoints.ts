@@ -12,7 +12,7 @@ import type {
 } from '@woolgather/domain/stash/requests';
 import type { LocalFile } from '../device/files';
 import type { Api } from './api';
-import { baseApi } from './baseApi';
+import { baseApi, invalidateTags } from './baseApi';
 
 /** A full stash is several megabytes. */
 const WHOLE_STASH_TIMEOUT_MS = 120_000;
@@ -22,17 +22,15 @@ interface StashYarnUpdate {
   changes: UpdateStashYarnRequest;
 }
 
-const stashQueries = baseApi
-  .enhanceEndpoints({ addTagTypes: ['Stash', 'Suggestions'] })
-  .injectEndpoints({
-    endpoints: build => ({
-      getStash: build.query<StashYarn[], void>({
-        query: () => ({ url: '/stash/all', timeoutMs: WHOLE_STASH_TIMEOUT_MS }),
-        transformResponse: (stash: Stash) => stash.items,
-        providesTags: ['Stash'],
-      }),
+const stashQueries = baseApi.injectEndpoints({
+  endpoints: build => ({
+    getStash: build.query<StashYarn[], void>({
+      query: () => ({ url: '/stash/all', timeoutMs: WHOLE_STASH_TIMEOUT_MS }),
+      transformResponse: (stash: Stash) => stash.items,
+      providesTags: ['Stash'],
     }),
-  });
+  }),
+});
 
 type ApiState = { api: ReturnType<typeof stashQueries.reducer> };
 
@@ -59,7 +57,7 @@ async function editCachedStash<Result>(
     );
   } else {
     // A failure may mean that the cache is stale, and a download in progress may predate this change.
-    dispatch(util.invalidateTags(['Stash']));
+    dispatch(invalidateTags(['Stash']));
   }
 }
 

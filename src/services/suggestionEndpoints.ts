@@ -6,22 +6,20 @@ import { createPagedQuery, type Cursor } from './pagination';
 
 type SuggestionListQuery = Omit<SuggestionQuery, 'cursor' | 'limit'>;
 
-const suggestionApi = baseApi
-  .enhanceEndpoints({ addTagTypes: ['Suggestions'] })
-  .injectEndpoints({
-    endpoints: build => ({
-      listSuggestions: build.infiniteQuery<
-        Page<Suggestion>,
-        SuggestionListQuery,
-        Cursor
-      >({
-        ...createPagedQuery((params: SuggestionListQuery) => ({
-          url: '/stash/suggestions',
-          params,
-        })),
-        providesTags: ['Suggestions', 'MemberContent'],
-      }),
+const suggestionApi = baseApi.injectEndpoints({
+  endpoints: build => ({
+    listSuggestions: build.infiniteQuery<
+      Page<Suggestion>,
+      SuggestionListQuery,
+      Cursor
+    >({
+      ...createPagedQuery((params: SuggestionListQuery) => ({
+        url: '/stash/suggestions',
+        params,
+      })),
+      providesTags: ['Suggestions', 'MemberContent'],
     }),
-  });
+  }),
+});
 
 export const { useListSuggestionsInfiniteQuery } = suggestionApi;

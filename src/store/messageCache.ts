@@ -3,6 +3,7 @@ import {
   THREAD_KINDS,
   type ThreadReference,
 } from '@woolgather/domain/chat/threads';
+import { invalidateTags } from '../services/baseApi';
 import { chatEndpoints } from '../services/chatEndpoints';
 import type { AppThunk } from './createAppStore';
 import { outboxMessageRemoved } from './outboxSlice';
@@ -63,7 +64,7 @@ export function receiveMessage(message: Message): AppThunk<Promise<void>> {
     dispatch(outboxMessageRemoved(message.id));
     await insertion;
     if (!isComplete) {
-      dispatch(util.invalidateTags([{ type: 'Messages', id: thread.id }]));
+      dispatch(invalidateTags([{ type: 'Messages', id: thread.id }]));
     }
   };
 }

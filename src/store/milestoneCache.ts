@@ -4,6 +4,7 @@ import type {
 } from '@woolgather/domain/kals/events';
 import type { Milestone } from '@woolgather/domain/kals/records';
 import type { Page } from '@woolgather/domain/pagination';
+import { invalidateTags } from '../services/baseApi';
 import { getMilestonesTag } from '../services/kalEndpoints';
 import {
   milestoneApi,
@@ -28,7 +29,7 @@ function updateTimelines(
       );
       // A response that is under way may predate this change, and would overwrite it.
       if (dispatch(util.getRunningQueryThunk('listMilestones', query))) {
-        dispatch(util.invalidateTags([getMilestonesTag(kalId)]));
+        dispatch(invalidateTags([getMilestonesTag(kalId)]));
       }
     }
   };

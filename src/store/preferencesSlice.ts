@@ -6,11 +6,19 @@ export interface Preferences {
   theme: 'system' | 'light' | 'dark';
 }
 
-const initialState: Preferences = { lengthUnit: 'yd', theme: 'system' };
+/** Yarn is sold by the meter everywhere but in the United States. */
+function getRegionalLengthUnit(): LengthUnit {
+  const { locale } = Intl.DateTimeFormat().resolvedOptions();
+  return locale.split('-').includes('US') ? 'yd' : 'm';
+}
+
+function createInitialState(): Preferences {
+  return { lengthUnit: getRegionalLengthUnit(), theme: 'system' };
+}
 
 export const preferencesSlice = createSlice({
   name: 'preferences',
-  initialState,
+  initialState: createInitialState,
   reducers: {
     preferencesChanged(
       state,

@@ -1,9 +1,9 @@
 import { MISSING_UPLOAD_MESSAGE } from '@woolgather/domain/media/uploads';
 import type { Project } from '@woolgather/domain/projects/records';
 import type { ProjectDetails } from '@woolgather/domain/projects/requests';
-import { getFieldErrors } from '../services/errors';
+import { getFieldErrors, isConnectionError } from '../services/errors';
+import { kalApi } from '../services/kalEndpoints';
 import { projectApi } from '../services/projectEndpoints';
-import { addToKalGallery } from './addToKalGallery';
 import type { AppThunk } from './createAppStore';
 import { draftChanged, type Draft } from './draftsSlice';
 import { deleteDraft } from './draftThunks';
@@ -57,6 +57,27 @@ function removeExpiredUrls(draft: Draft, error: unknown): Draft {
     photos: draft.photos.map(photo =>
       expiredPhotos.includes(photo) ? { ...photo, url: undefined } : photo,
     ),
+  };
+}
+
+/**
+ * Adds a published draft to the gallery of the KAL that it was started from. Only a lost connection rejects: a refusal,
+ * as after leaving the KAL, would never succeed on retry, and the project is published regardless.
+ */
+function addToKalGallery({ id, kal }: Draft): AppThunk<Promise<void>> {
+  return async dispatch => {
+    if (!kal) {
+      return;
+    }
+    const { error } = await dispatch(
+      kalApi.endpoints.setFinishedProject.initiate(
+        { kalId: kal.id, projectId: id },
+        { track: false },
+      ),
+    );
+    if (isConnectionError(error)) {
+      throw error;
+    }
   };
 }
 
