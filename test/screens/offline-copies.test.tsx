@@ -1,6 +1,8 @@
-import { beforeEach, expect, test } from '@jest/globals';
+import { beforeEach, expect, jest, test } from '@jest/globals';
 import { act, screen } from '@testing-library/react-native';
 import { createLink } from '../../src/navigation/links';
+import { ApiError, NETWORK_ERROR_CODE } from '../../src/services/errors';
+import { MemoryRealtime } from '../memory-api/memory-realtime';
 import { MemoryServer } from '../memory-api/memory-server';
 import { launchApp, pressControl } from './support/launch-app';
 import { createTestDevice } from './support/test-device';
@@ -12,9 +14,12 @@ beforeEach(async () => {
   await server.publishProject(server.createSession('oddskein'), {
     title: 'Tidewater blanket',
   });
+  await server.publishProject(server.createSession('fernloop'), {
+    title: 'Ember beanie',
+  });
 });
 
-async function blockThenRestartOffline(username) {
+async function blockWithoutRefetch(username) {
   const { device } = await launchApp(server, {
     session: server.createSession('yarnfox'),
   });
@@ -26,22 +31,52 @@ async function blockThenRestartOffline(username) {
   server.routes['GET /projects'] = () => new Promise(() => {});
   await pressControl('Block');
   await screen.findByText(`You blocked ${username}`);
+}
 
+async function restartOffline() {
   screen.unmount();
   const offlineDevice = createTestDevice();
   offlineDevice.connectivity.setOnline(false);
   await launchApp(server, { device: offlineDevice });
 }
 
-test('a block removes that member from the offline feed', async () => {
-  await blockThenRestartOffline('oddskein');
+test('a block removes that member from the feed before it is refetched', async () => {
+  await blockWithoutRefetch('oddskein');
 
-  await screen.findByText('No connection');
+  await screen.findByText('Ember beanie');
+  expect(screen.queryByText('Tidewater blanket')).toBeNull();
+});
+
+test('a block removes that member from the offline feed', async () => {
+  await blockWithoutRefetch('oddskein');
+  await restartOffline();
+
+  await screen.findByText('Ember beanie');
   expect(screen.queryByText('Tidewater blanket')).toBeNull();
 });
 
 test('blocking a member who is not in the offline feed keeps it', async () => {
-  await blockThenRestartOffline('lurker');
+  await blockWithoutRefetch('lurker');
+  await restartOffline();
+
+  expect(await screen.findByText('Tidewater blanket')).toBeOnTheScreen();
+});
+
+test('a feed that could not be reached loads when the socket connects', async () => {
+  const realtime = new MemoryRealtime();
+  const listProjects = jest
+    .spyOn(server.routes, 'GET /projects')
+    .mockRejectedValue(
+      new ApiError({ code: NETWORK_ERROR_CODE, message: 'Timeout' }),
+    );
+  await launchApp(server, {
+    session: server.createSession('yarnfox'),
+    realtime,
+  });
+  await screen.findByText('No connection');
+
+  listProjects.mockRestore();
+  act(() => realtime.connect());
 
   expect(await screen.findByText('Tidewater blanket')).toBeOnTheScreen();
 });

@@ -115,3 +115,18 @@ test('a link to a second profile stacks on the first', async () => {
     await screen.findByRole('heading', { name: 'fernloop' }),
   ).toBeOnTheScreen();
 });
+
+test('a save that ends after its screen was left closes no other screen', async () => {
+  let finishSave;
+  server.routes['PATCH /me'] = () =>
+    new Promise(resolve => (finishSave = resolve));
+  await launchApp(server, { session, path: 'profile' });
+  await pressControl('Edit profile');
+  await pressControl('Save');
+  await pressControl('Back');
+  await pressControl('Settings');
+
+  await act(async () => finishSave(session.user));
+
+  expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+});

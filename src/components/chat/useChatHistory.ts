@@ -3,13 +3,10 @@ import type { Message, MessagePage } from '@woolgather/domain/chat/records';
 import type { ThreadReference } from '@woolgather/domain/chat/threads';
 import { useEffect, useMemo, useState } from 'react';
 import { useIsAppActive } from '../../hooks/useIsAppActive';
-import { useOfflineCopy } from '../../hooks/useOfflineCopy';
+import { useOfflineList } from '../../hooks/useOfflineList';
 import { usePagedList, type PagedList } from '../../hooks/usePagedList';
 import { useViewer } from '../../hooks/useViewer';
-import {
-  MESSAGE_PAGE_SIZE,
-  useListMessagesInfiniteQuery,
-} from '../../services/chatEndpoints';
+import { useListMessagesInfiniteQuery } from '../../services/chatEndpoints';
 import { getErrorStatus } from '../../services/errors';
 import { useAppDispatch } from '../../store/hooks';
 import { markThreadRead } from '../../store/messageCache';
@@ -64,15 +61,15 @@ export function useChatHistory(thread: ThreadReference): ChatHistory {
       .pop()?.id;
   }, [list.items, pageAtOpening, viewerId]);
 
-  const offlineCopy = useOfflineCopy(
-    { name: `messages:${thread.id}`, version: 1, hasMemberContent: true },
-    useMemo(() => list.items?.slice(0, MESSAGE_PAGE_SIZE), [list.items]),
-  );
+  const { items } = useOfflineList(list, {
+    name: `messages:${thread.id}`,
+    version: 1,
+  });
   const isRefused = getErrorStatus(list.error) === 404;
 
   return {
     ...list,
-    items: isRefused ? undefined : (list.items ?? offlineCopy),
+    items: isRefused ? undefined : items,
     isOfflineCopy: !list.items,
     firstUnreadId,
   };

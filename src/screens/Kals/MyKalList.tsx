@@ -5,12 +5,10 @@ import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { KalCard, KalCardSkeletons } from '../../components/kals/KalCard';
 import { EmptyState, PagedList, SectionLabel } from '../../components/ui';
-import { useOfflineCopy } from '../../hooks/useOfflineCopy';
+import { useOfflineList } from '../../hooks/useOfflineList';
 import { usePagedList } from '../../hooks/usePagedList';
 import { t } from '../../i18n';
 import { useListKalsInfiniteQuery } from '../../services/kalEndpoints';
-
-const OFFLINE_COPY = { name: 'my-kals', version: 1, hasMemberContent: true };
 
 /** In display order. */
 const GROUP_TITLES: Record<KalStatus, string> = {
@@ -34,12 +32,11 @@ export function MyKalList({
     { scope: 'mine' },
     { refetchOnFocus: true },
   );
-  const list = usePagedList(query);
-  const offlineCopy = useOfflineCopy(
-    OFFLINE_COPY,
-    query.currentData?.pages[0].items,
-  );
-  const kals = list.items ?? offlineCopy;
+  const list = useOfflineList(usePagedList(query), {
+    name: 'my-kals',
+    version: 1,
+  });
+  const kals = list.items;
   const items = useMemo(() => kals && groupByStatus(kals), [kals]);
 
   return (

@@ -12,7 +12,7 @@ import {
   Screen,
   ScrollScreen,
 } from '../../components/ui';
-import { useOfflineCopy } from '../../hooks/useOfflineCopy';
+import { useOfflineList } from '../../hooks/useOfflineList';
 import { usePagedList } from '../../hooks/usePagedList';
 import { useViewer } from '../../hooks/useViewer';
 import { t } from '../../i18n';
@@ -25,23 +25,20 @@ function ConversationList({
 }: {
   onCompose: () => void;
 }): ReactElement {
-  const query = useListConversationsInfiniteQuery();
-  const list = usePagedList(query);
-  const offlineCopy = useOfflineCopy(
-    { name: 'conversations', version: 1, hasMemberContent: true },
-    query.currentData?.pages[0].items,
+  const list = useOfflineList(
+    usePagedList(useListConversationsInfiniteQuery()),
+    { name: 'conversations', version: 1 },
   );
-  const items = list.items ?? offlineCopy;
 
   return (
     <PagedList
-      list={{ ...list, items }}
+      list={list}
       keyExtractor={conversation => conversation.id}
       header={<OfflineBanner className="mb-3" />}
       renderItem={({ item, index }) => (
         <ListGroupItem
           isFirst={index === 0}
-          isLast={index + 1 === items?.length}
+          isLast={index + 1 === list.items?.length}
         >
           <ConversationRow conversation={item} />
         </ListGroupItem>

@@ -4,10 +4,8 @@ import { useDevice } from '../../contexts/DeviceContext';
 import type { Billing } from '../../device/billing';
 import { useViewer } from '../../hooks/useViewer';
 import { t } from '../../i18n';
-import {
-  BILLING_TAGS,
-  billingEndpoints,
-} from '../../services/billingEndpoints';
+import { invalidateTags } from '../../services/baseApi';
+import { BILLING_TAGS } from '../../services/billingEndpoints';
 import { useAppDispatch } from '../../store/hooks';
 import { creditTransactions } from '../../store/purchaseThunks';
 
@@ -42,7 +40,7 @@ export function useStoreAccount(): StoreAccountActions {
 
   async function manageSubscription(store: Billing): Promise<void> {
     await store.openSubscriptionSettings(viewerId);
-    dispatch(billingEndpoints.util.invalidateTags([...BILLING_TAGS]));
+    dispatch(invalidateTags(BILLING_TAGS));
   }
 
   async function runWithStore(

@@ -3,7 +3,7 @@ import { ProjectGrid } from '../../components/projects/ProjectGrid';
 import { SectionLabel } from '../../components/ui';
 import { usePagedList } from '../../hooks/usePagedList';
 import { t } from '../../i18n';
-import { baseApi } from '../../services/baseApi';
+import { invalidateTags } from '../../services/baseApi';
 import { useListProjectsInfiniteQuery } from '../../services/projectEndpoints';
 import { useAppDispatch } from '../../store/hooks';
 import { ProfileVideos } from '../Videos/ProfileVideos';
@@ -25,7 +25,7 @@ export function Portfolio({
   );
 
   function refreshProfile(): void {
-    dispatch(baseApi.util.invalidateTags(['Profile']));
+    dispatch(invalidateTags(['Profile']));
     list.refresh();
   }
 

@@ -6,7 +6,7 @@ import {
 import { useDevice } from '../../contexts/DeviceContext';
 import { usePremiumAction } from '../../hooks/usePremiumAction';
 import { t } from '../../i18n';
-import { baseApi } from '../../services/baseApi';
+import { invalidateTags } from '../../services/baseApi';
 import { getErrorCode } from '../../services/errors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectDownloadPercent } from '../../store/savedPatternsSlice';
@@ -39,7 +39,7 @@ export function useSavePattern(projectId: string): PatternSaving {
     } catch (error) {
       showErrorToast(error);
       if (getErrorCode(error) === 'premium_required') {
-        dispatch(baseApi.util.invalidateTags(['Viewer']));
+        dispatch(invalidateTags(['Viewer']));
       }
     }
   }
