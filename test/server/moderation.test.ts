@@ -164,6 +164,16 @@ describe('decisions', () => {
     expect((await owner.get('/me')).status).toBe(200);
   });
 
+  test('one undo reverses a suspension that was sent twice', async () => {
+    const { project, report } = await createReportedProject(1);
+    const [{ body: action }] = await Promise.all([
+      postDecision(report, 'suspend'),
+      postDecision(report, 'suspend'),
+    ]);
+    await getBody(postUndo(action));
+    expect(await isProjectVisible(project)).toBe(true);
+  });
+
   test('a moderator cannot be suspended', async () => {
     const report = await getBody(
       postReport(reporters[0], 'user', moderator.id),

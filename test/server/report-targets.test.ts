@@ -3,7 +3,11 @@ import { AdsService } from '../../server/src/ads/ads.service.ts';
 import { getBody } from '../support/api-client.ts';
 import { sendDirectMessage } from '../support/conversation-fixtures.ts';
 import { createKal } from '../support/kal-fixtures.ts';
-import { createPhoto, publishProject } from '../support/projects.ts';
+import {
+  buildProjectYarn,
+  createPhoto,
+  publishProject,
+} from '../support/projects.ts';
 import { startTestServer } from '../support/test-server.ts';
 import { connectSocket } from '../support/test-socket.ts';
 import { createVideo } from '../support/video-fixtures.ts';
@@ -186,3 +190,43 @@ test('a hidden KAL can be restored after its host has deleted their account', as
 
   expect((await reporters[0].get(kal.path)).status).toBe(200);
 });
+
+async function getQueuedText(targetType, target) {
+  const report = await getBody(postReport(reporters[0], targetType, target));
+  return (
+    await findInList(moderator, '/moderation/reports?limit=100', report.id)
+  ).reportedText;
+}
+
+test('the queue shows a reported KAL’s steps', async () => {
+  const kal = await createKal(server);
+  await kal.addStep(1, { title: 'Clue 1', notes: TEXT });
+  expect(await getQueuedText('kal', kal)).toContain(`Clue 1: ${TEXT}`);
+});
+
+test('the queue shows a reported project’s yarn names', async () => {
+  const project = await publishProject(await server.createUser(), {
+    yarns: [buildProjectYarn({ name: TEXT })],
+  });
+  expect(await getQueuedText('project', project)).toContain(TEXT);
+});
+
+test('suspending the host of a reported KAL hides it from its members', async () => {
+  const kal = await createKal(server);
+  const report = await getBody(postReport(kal.member, 'kal', kal));
+  await getBody(postDecision(report, 'suspend'));
+  expect((await kal.member.get(kal.path)).status).toBe(404);
+});
+
+test.each(['kal', 'milestone'])(
+  'hiding a %s tells the KAL’s open sockets',
+  async type => {
+    const kal = await createKal(server);
+    const target = type === 'kal' ? kal : await kal.postMilestone(kal.host, 20);
+    const report = await getBody(postReport(kal.member, type, target));
+    const socket = await connectSocket(kal.member);
+    await getBody(postDecision(report, 'hide'));
+    expect(await socket.waitForEvent('kal:updated')).toEqual({ kalId: kal.id });
+    socket.close();
+  },
+);

@@ -4,7 +4,7 @@ import { and, eq, ne, sql } from 'drizzle-orm';
 import type { Transaction } from '../core/database/database.ts';
 import { NotFoundError } from '../core/errors.ts';
 import { Broadcaster } from '../realtime/broadcaster.ts';
-import { isActiveAction } from './moderation.queries.ts';
+import { isActiveAction, isHidingAction } from './moderation.queries.ts';
 import {
   moderationActions,
   moderationCases,
@@ -94,9 +94,7 @@ export class CasesService {
       .where(eq(moderationCases.id, id));
     if (hidden !== moderationCase.hidden) {
       await setTargetHidden(transaction, moderationCase, hidden);
-      if (hidden && moderationCase.targetType === 'message') {
-        await this.removeMessageFromOpenThreads(transaction, moderationCase);
-      }
+      await this.broadcastVisibility(transaction, moderationCase, hidden);
     }
   }
 
@@ -141,23 +139,41 @@ export class CasesService {
         ne(reports.status, 'dismissed'),
       ),
     );
-    return (
-      reportCount >= REPORT_THRESHOLD ||
-      (await this.findActiveAction(transaction, id, 'hide')) !== undefined
+    // Suspending its owner does not by itself hide a KAL from the members.
+    const decisionCount = await transaction.$count(
+      moderationActions,
+      and(eq(moderationActions.caseId, id), isHidingAction()),
     );
+    return reportCount >= REPORT_THRESHOLD || decisionCount > 0;
   }
 
-  private async removeMessageFromOpenThreads(
+  /** Updates the open screens of those who share a conversation or a KAL with the target. */
+  private async broadcastVisibility(
     transaction: Transaction,
     target: TargetReference,
+    hidden: boolean,
   ): Promise<void> {
-    const threadId = (await findTargetContent(transaction, target))?.threadId;
-    if (threadId) {
+    const { targetType, targetId } = target;
+    const threadId =
+      targetType === 'kal'
+        ? targetId
+        : (await findTargetContent(transaction, target))?.threadId;
+    if (!threadId) {
+      return;
+    }
+    if (targetType !== 'message') {
+      await this.broadcaster.emitToThread(
+        transaction,
+        threadId,
+        'kal:updated',
+        { kalId: threadId },
+      );
+    } else if (hidden) {
       await this.broadcaster.emitToThread(
         transaction,
         threadId,
         'message:deleted',
-        { id: target.targetId, threadId },
+        { id: targetId, threadId },
       );
     }
   }

@@ -1,10 +1,15 @@
+import type { ReportDecision } from '@woolgather/domain/moderation/actions';
 import type { ModerationLogEntry } from '@woolgather/domain/moderation/records';
 import type { Page, PageQuery } from '@woolgather/domain/pagination';
-import { eq, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type Column, type SQL } from 'drizzle-orm';
 import type { Executor } from '../core/database/database.ts';
 import { createTimeKeyset, mapPage } from '../core/database/pagination.ts';
 import { users } from '../users/users.table.ts';
-import { moderationActions, moderationCases } from './moderation.table.ts';
+import {
+  moderationActions,
+  moderationCases,
+  reports,
+} from './moderation.table.ts';
 
 function selectUsername(userId: Column): SQL<string | null> {
   return sql`(select ${users.username} from ${users} where ${users.id} = ${userId})`;
@@ -61,4 +66,20 @@ export async function getLogEntry(
     eq(moderationActions.id, actionId),
   );
   return toLogEntry(row);
+}
+
+/** Returns the id of the action that closed the report, if that action was `decision`. */
+export async function findClosingActionId(
+  executor: Executor,
+  reportId: string,
+  decision: ReportDecision,
+): Promise<string | undefined> {
+  const [action] = await executor
+    .select({ id: moderationActions.id })
+    .from(reports)
+    .innerJoin(moderationActions, eq(moderationActions.id, reports.actionId))
+    .where(
+      and(eq(reports.id, reportId), eq(moderationActions.action, decision)),
+    );
+  return action?.id;
 }

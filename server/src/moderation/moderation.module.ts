@@ -6,6 +6,7 @@ import { ModerationController } from './moderation.controller.ts';
 import { ModeratorActionsService } from './moderator-actions.service.ts';
 import { ReportQueueService } from './report-queue.service.ts';
 import { ReportsService } from './reports.service.ts';
+import { SuspensionsService } from './suspensions.service.ts';
 
 @Module({
   imports: [AccessModule, RealtimeModule],
@@ -15,6 +16,7 @@ import { ReportsService } from './reports.service.ts';
     ModeratorActionsService,
     ReportQueueService,
     ReportsService,
+    SuspensionsService,
   ],
 })
 export class ModerationModule {}

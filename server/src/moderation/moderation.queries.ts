@@ -12,6 +12,11 @@ export function isActiveAction(action: ModerationAction): SQL {
   return sql`${moderationActions.action} = ${action} and ${moderationActions.undoneAt} is null`;
 }
 
+/** The `moderation_actions` row is a standing decision against its target. */
+export function isHidingAction(): SQL {
+  return sql`(${isActiveAction('hide')} or ${isActiveAction('suspend')})`;
+}
+
 export function toReport(
   { id, reason, note, status, createdAt }: ReportRow,
   { targetType, targetId }: CaseRow,

@@ -5,19 +5,14 @@ import type {
 } from '@woolgather/domain/moderation/actions';
 import type { ModerationLogEntry } from '@woolgather/domain/moderation/records';
 import { and, eq, isNull } from 'drizzle-orm';
-import { SessionsService } from '../access/sessions.service.ts';
 import type { Viewer } from '../access/viewer.ts';
 import { Clock } from '../core/clock.ts';
 import { Database, type Transaction } from '../core/database/database.ts';
 import { runTransaction } from '../core/database/transactions.ts';
 import { ConflictError, NotFoundError } from '../core/errors.ts';
-import { EventBus } from '../core/event-bus.ts';
 import { projects } from '../projects/projects.table.ts';
-import { UserSuspendedEvent } from '../users/users.events.ts';
-import { getUser, updateUser } from '../users/users.queries.ts';
 import { CasesService } from './cases.service.ts';
-import { getLogEntry } from './moderation-log.queries.ts';
-import { isActiveAction } from './moderation.queries.ts';
+import { findClosingActionId, getLogEntry } from './moderation-log.queries.ts';
 import {
   moderationActions,
   reports,
@@ -25,6 +20,7 @@ import {
   type CaseRow,
 } from './moderation.table.ts';
 import { findTargetContent, type TargetReference } from './report-targets.ts';
+import { SuspensionsService } from './suspensions.service.ts';
 
 async function updateFeatured(
   transaction: Transaction,
@@ -43,12 +39,11 @@ export class ModeratorActionsService {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
-    private readonly events: EventBus,
     private readonly cases: CasesService,
-    private readonly sessions: SessionsService,
+    private readonly suspensions: SuspensionsService,
   ) {}
 
-  /** The decision closes every open report on the same target. */
+  /** The decision closes every open report on the same target. Repeating it returns its first log entry. */
   resolveReport(
     viewer: Viewer,
     reportId: string,
@@ -63,6 +58,12 @@ export class ModeratorActionsService {
         transaction,
         report?.caseId,
       );
+      const repeatedActionId =
+        moderationCase.openedAt === null &&
+        (await findClosingActionId(transaction, reportId, decision));
+      if (repeatedActionId) {
+        return getLogEntry(transaction, repeatedActionId);
+      }
       await this.applyDecision(transaction, viewer, moderationCase, decision);
       const actionId = await this.logAction(
         transaction,
@@ -143,7 +144,7 @@ export class ModeratorActionsService {
     decision: ReportDecision,
   ): Promise<void> {
     if (decision === 'suspend') {
-      await this.suspendUser(transaction, moderationCase.ownerId);
+      await this.suspensions.suspendUser(transaction, moderationCase.ownerId);
       return;
     }
     if (decision === 'hide' && moderationCase.targetType === 'user') {
@@ -183,42 +184,9 @@ export class ModeratorActionsService {
       .set({ status: 'open', actionId: null })
       .where(eq(reports.actionId, id));
     if (action === 'suspend' && ownerId) {
-      await this.reinstateUser(transaction, ownerId);
+      await this.suspensions.reinstateUser(transaction, ownerId);
     } else if (action === 'feature' || action === 'unfeature') {
       await updateFeatured(transaction, targetId, action === 'unfeature');
-    }
-  }
-
-  private async suspendUser(
-    transaction: Transaction,
-    userId: string | null,
-  ): Promise<void> {
-    if (!userId) {
-      throw new ConflictError('cannot_suspend', 'No member owns this');
-    }
-    const user = await getUser(transaction, userId);
-    if (user.role === 'moderator') {
-      throw new ConflictError(
-        'cannot_suspend',
-        'A moderator can’t be suspended',
-      );
-    }
-    await updateUser(transaction, userId, { suspended: true });
-    await this.events.emit(transaction, new UserSuspendedEvent(userId));
-  }
-
-  /** Sessions outlive a suspension only so that requests can answer `suspended`. They end here. */
-  private async reinstateUser(
-    transaction: Transaction,
-    userId: string,
-  ): Promise<void> {
-    const suspensionCount = await transaction.$count(
-      moderationActions,
-      and(eq(moderationActions.ownerId, userId), isActiveAction('suspend')),
-    );
-    if (suspensionCount === 0) {
-      await updateUser(transaction, userId, { suspended: false });
-      await this.sessions.endUserSessions(transaction, userId);
     }
   }
 

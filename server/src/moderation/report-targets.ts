@@ -16,7 +16,12 @@ import type { Executor } from '../core/database/database.ts';
 import { comments } from '../engagement/engagement.table.ts';
 import { kals } from '../kals/kals.table.ts';
 import { milestones } from '../kals/milestones.table.ts';
-import { projectPhotos, projects } from '../projects/projects.table.ts';
+import { kalSteps } from '../kals/steps.table.ts';
+import {
+  projectPhotos,
+  projects,
+  projectYarns,
+} from '../projects/projects.table.ts';
 import { users } from '../users/users.table.ts';
 import { videos } from '../videos/videos.table.ts';
 
@@ -24,7 +29,7 @@ import { videos } from '../videos/videos.table.ts';
 interface TargetColumns {
   id: PgColumn;
   ownerId?: PgColumn;
-  texts: PgColumn[];
+  texts: SQLWrapper[];
   /** A text array of media keys. */
   photoKeys?: SQL;
   videoKey?: PgColumn;
@@ -51,6 +56,8 @@ const TARGET_COLUMNS: Record<ReportTargetType, TargetColumns> = {
       projects.patternDesigner,
       projects.patternUrl,
       projects.patternNotes,
+      sql`(select string_agg(nullif(trim(name || ' ' || color_name), ''), chr(10) order by position)
+        from ${projectYarns} where project_id = ${projects.id})`,
     ],
     photoKeys: sql`array(select key from ${projectPhotos} where project_id = ${projects.id} order by position)`,
     status: projects.status,
@@ -78,7 +85,13 @@ const TARGET_COLUMNS: Record<ReportTargetType, TargetColumns> = {
   kal: {
     id: kals.id,
     ownerId: kals.hostId,
-    texts: [kals.name, kals.description, kals.announcement],
+    texts: [
+      kals.name,
+      kals.description,
+      kals.announcement,
+      sql`(select string_agg(concat_ws(': ', title, nullif(notes, '')), chr(10) order by date, id)
+        from ${kalSteps} where kal_id = ${kals.id})`,
+    ],
     photoKeys: sql`array[${kals.coverKey}]`,
   },
   milestone: {

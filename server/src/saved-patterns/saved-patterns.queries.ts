@@ -1,8 +1,8 @@
-import { and, eq, inArray, not, or, sql } from 'drizzle-orm';
+import { and, eq, inArray, not, sql } from 'drizzle-orm';
 import { isContentVisibleOrOwn } from '../blocks/content-visibility.ts';
 import { isUnblocked } from '../blocks/visibility.ts';
 import type { Executor } from '../core/database/database.ts';
-import { isActiveAction } from '../moderation/moderation.queries.ts';
+import { isHidingAction } from '../moderation/moderation.queries.ts';
 import {
   moderationActions,
   moderationCases,
@@ -66,7 +66,7 @@ export async function findModeratedProjectIds(
       and(
         inArray(moderationCases.targetId, projectIds),
         eq(moderationCases.targetType, 'project'),
-        or(isActiveAction('hide'), isActiveAction('suspend')),
+        isHidingAction(),
       ),
     );
   return new Set(rows.map(row => row.id));
