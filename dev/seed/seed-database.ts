@@ -1,6 +1,9 @@
 import { sql } from 'drizzle-orm';
 import { Database } from '../../server/src/core/database/database.ts';
-import { acquireLock } from '../../server/src/core/database/transactions.ts';
+import {
+  acquireLock,
+  runTransaction,
+} from '../../server/src/core/database/transactions.ts';
 import { users } from '../../server/src/users/users.table.ts';
 import type { DevServer } from '../server/create-dev-server.ts';
 import type { DevEnvironment } from '../server/dev-environment.ts';
@@ -50,7 +53,7 @@ export async function seedDatabase(
 ): Promise<void> {
   const database = server.app.get(Database);
   // The services commit as they go. This transaction only holds the lock that keeps a second process waiting.
-  await database.transaction(async transaction => {
+  await runTransaction(database, async transaction => {
     await acquireLock(transaction, 'seed');
     await discardUnfinishedSeed(database);
     if (mode === 'none' || (await database.$count(users)) > 0) {

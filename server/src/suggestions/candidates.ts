@@ -41,7 +41,7 @@ export function packYarns(yarns: NeededYarn[]): string {
   );
 }
 
-export function unpackNeeds(packedYarns: string): Need[] {
+function unpackNeeds(packedYarns: string): Need[] {
   const yarns: PackedYarn[] = JSON.parse(packedYarns);
   return yarns.map(([weight, colorHex, yardsNeeded]) =>
     createNeed({ weight, colorHex, yardsNeeded }),

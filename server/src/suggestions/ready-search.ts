@@ -8,6 +8,7 @@ import {
 import { defineObject, type Infer } from '@woolgather/domain/validation/schema';
 import type { SQL } from 'drizzle-orm';
 import { buildPage, decodeCursor } from '../core/database/pagination.ts';
+import { ConflictError } from '../core/errors.ts';
 import { hasAtMostRows, readCandidates, type Candidate } from './candidates.ts';
 import {
   listAnchors,
@@ -31,6 +32,9 @@ const MAX_RADIUS_FACTOR = 2;
 
 /** Up to this cost, widening further is cheaper than looking for a shortlist. */
 const MIN_SHORTLIST_COST = 400;
+
+/** A page reads everything nearer than its cursor, so a very deep one is refused. */
+const MAX_CANDIDATE_COUNT = 200_000;
 
 const readyMatchSchema = defineObject({
   averageDeltaE: numberSchema.min(0),
@@ -192,6 +196,12 @@ export class ReadySearch {
 
   private addCandidates(candidates: Candidate[]): Promise<void> {
     this.candidateCount += candidates.length;
+    if (this.after && this.candidateCount > MAX_CANDIDATE_COUNT) {
+      throw new ConflictError(
+        'list_too_deep',
+        'That’s as far as this list goes. Use a filter to see other projects',
+      );
+    }
     const matches = candidates.flatMap(({ id, publishedMs, needs }) => {
       const averageDeltaE = getAverageDeltaE(this.search.inventory, needs);
       return averageDeltaE === null ? [] : [{ id, publishedMs, averageDeltaE }];
