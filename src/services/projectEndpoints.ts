@@ -26,6 +26,11 @@ export const projectApi = baseApi.injectEndpoints({
       })),
       providesTags: ['ProjectList', 'MemberContent'],
     }),
+    listLikedProjects: build.infiniteQuery<Page<ProjectSummary>, void, Cursor>({
+      ...createPagedQuery(() => ({ url: '/me/liked-projects' })),
+      providesTags: ['MemberContent'],
+    }),
+
     getProject: build.query<Project, string>({
       query: id => ({ url: `/projects/${encodeURIComponent(id)}` }),
       providesTags: (_project, _error, id) => [
@@ -59,6 +64,7 @@ export const projectApi = baseApi.injectEndpoints({
 
 export const {
   useListProjectsInfiniteQuery,
+  useListLikedProjectsInfiniteQuery,
   useGetProjectQuery,
   useDeleteProjectMutation,
 } = projectApi;

@@ -1,5 +1,6 @@
-import { beforeEach, expect, test } from '@jest/globals';
+import { beforeEach, expect, jest, test } from '@jest/globals';
 import { act, configure, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { createLink } from '../../src/navigation/links';
 import { MemoryRealtime } from '../memory-api/memory-realtime';
 import { MemoryServer } from '../memory-api/memory-server';
@@ -43,4 +44,29 @@ test('a second link to the comments opens them again', async () => {
   act(() => device.incomingLinks.emit(createLink(path)));
 
   expect(await screen.findByLabelText('Add a comment')).toBeOnTheScreen();
+});
+
+async function openProjectWithNotes(patternNotes) {
+  const { id } = await server.publishProject(session, { patternNotes });
+  await launchApp(server, { session, path: `projects/${id}` });
+}
+
+test('a web link in the notes opens without the punctuation after it', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await openProjectWithNotes('Tubular cast-on (https://example.com/a?b=1).');
+
+  await pressControl('https://example.com/a?b=1', 'link');
+
+  expect(openUrl).toHaveBeenCalledWith('https://example.com/a?b=1');
+});
+
+test('a shared link in the notes opens in the app', async () => {
+  server.createSession('fernloop');
+  await openProjectWithNotes('Dyed by woolgather://users/fernloop');
+
+  await pressControl('woolgather://users/fernloop', 'link');
+
+  expect(
+    await screen.findByRole('heading', { name: 'fernloop' }),
+  ).toBeOnTheScreen();
 });

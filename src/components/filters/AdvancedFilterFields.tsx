@@ -101,10 +101,10 @@ export function AdvancedFilterFields({
         />
       </FieldRow>
       <FieldRow>
-        <LengthField label={t('Yardage from')} {...bindBound('yardsMin')} />
+        <LengthField label={t('Length from')} {...bindBound('yardsMin')} />
         <LengthField
           label={t('Up to')}
-          aria-label={t('Yardage up to')}
+          aria-label={t('Length up to')}
           {...bindBound('yardsMax')}
         />
       </FieldRow>

@@ -1,0 +1,13 @@
+import { Linking } from 'react-native';
+import { showErrorToast } from '../components/ui';
+import { useOpenLink } from '../contexts/LinkContext';
+import { parseLinkPath } from '../navigation/links';
+
+/** Returns a function that opens a `woolgather://` link in the app, and any other URL through the system. */
+export function useOpenUrl(): (url: string) => void {
+  const openLink = useOpenLink();
+  return url =>
+    parseLinkPath(url) === undefined
+      ? Linking.openURL(url).catch(showErrorToast)
+      : openLink(url);
+}
