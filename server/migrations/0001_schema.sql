@@ -142,6 +142,7 @@ CREATE TABLE "likes" (
 	"user_id" uuid NOT NULL,
 	"target_id" uuid NOT NULL,
 	"target_type" "engagement_target_type" NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "likes_target_id_target_type_user_id_pk" PRIMARY KEY("target_id","target_type","user_id")
 );
 --> statement-breakpoint
@@ -601,7 +602,7 @@ CREATE INDEX "conversations_recipient_index" ON "conversations" USING btree ("re
 CREATE INDEX "comment_receipts_user_index" ON "comment_receipts" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "comments_target_index" ON "comments" USING btree ("target_id","target_type","created_at","id");--> statement-breakpoint
 CREATE INDEX "comments_author_index" ON "comments" USING btree ("author_id");--> statement-breakpoint
-CREATE INDEX "likes_user_index" ON "likes" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "likes_user_index" ON "likes" USING btree ("user_id","created_at","target_id");--> statement-breakpoint
 CREATE INDEX "project_search_keys_index" ON "project_search" USING gin ("keys") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "gift_sends_from_index" ON "gift_sends" USING btree ("from_id");--> statement-breakpoint
 CREATE INDEX "gift_sends_to_index" ON "gift_sends" USING btree ("to_id");--> statement-breakpoint

@@ -121,6 +121,17 @@ test('deleting a draft removes its photo files', async () => {
   );
 });
 
+test('an empty form offers to continue a draft', async () => {
+  await fillField('Title', 'Ember beanie');
+  await pressControl('Close');
+  await pressControl('Publish a project');
+
+  await pressControl('Drafts');
+  await pressControl(/^Ember beanie/);
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Ember beanie');
+});
+
 describe('the yarn sheet', () => {
   beforeEach(async () => {
     // The bottom sheet's mock has no portal, so the sheet renders inside the screen that it hides.

@@ -105,7 +105,9 @@ export const LIST_SECTIONS: Record<string, ExportSection> = {
   comments: defineSection(comments, 'authorId', {
     fields: ['createdAt', 'targetType', 'targetId', 'body'],
   }),
-  likes: defineSection(likes, 'userId', { fields: ['targetType', 'targetId'] }),
+  likes: defineSection(likes, 'userId', {
+    fields: ['targetType', 'targetId', 'createdAt'],
+  }),
   hostedKals: defineSection(kals, 'hostId', {
     fields: [
       'createdAt',

@@ -43,10 +43,11 @@ export const likes = pgTable(
       .references(() => users.id, { onDelete: 'cascade' }),
     targetId: uuid().notNull(),
     targetType: engagementTargetType().notNull(),
+    createdAt: defineTimestamp().notNull(),
   },
   table => [
     primaryKey({ columns: [table.targetId, table.targetType, table.userId] }),
-    index('likes_user_index').on(table.userId),
+    index('likes_user_index').on(table.userId, table.createdAt, table.targetId),
   ],
 );
 

@@ -3,6 +3,7 @@ import type { LikeState } from '@woolgather/domain/engagement/records';
 import type { EngagementTarget } from '@woolgather/domain/engagement/targets';
 import { and, eq } from 'drizzle-orm';
 import type { Viewer } from '../access/viewer.ts';
+import { Clock } from '../core/clock.ts';
 import { Database } from '../core/database/database.ts';
 import { runTransaction } from '../core/database/transactions.ts';
 import { EventBus } from '../core/event-bus.ts';
@@ -15,6 +16,7 @@ import { likes } from './engagement.table.ts';
 export class LikesService {
   constructor(
     private readonly database: Database,
+    private readonly clock: Clock,
     private readonly events: EventBus,
     private readonly targets: EngagementTargets,
   ) {}
@@ -31,7 +33,12 @@ export class LikesService {
       );
       const { rowCount } = await transaction
         .insert(likes)
-        .values({ userId, targetType: target.type, targetId: target.id })
+        .values({
+          userId,
+          targetType: target.type,
+          targetId: target.id,
+          createdAt: this.clock.now(),
+        })
         .onConflictDoNothing();
       if (rowCount === 0) {
         return { liked: true, likeCount };

@@ -1,10 +1,12 @@
 import { Module } from '@nestjs/common';
 import { FeedController } from './feed.controller.ts';
 import { FeedService } from './feed.service.ts';
+import { LikedProjectsController } from './liked-projects.controller.ts';
+import { LikedProjectsService } from './liked-projects.service.ts';
 import { SearchIndexer } from './search-indexer.ts';
 
 @Module({
-  controllers: [FeedController],
-  providers: [FeedService, SearchIndexer],
+  controllers: [FeedController, LikedProjectsController],
+  providers: [FeedService, LikedProjectsService, SearchIndexer],
 })
 export class FeedModule {}

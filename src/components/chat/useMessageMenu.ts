@@ -2,9 +2,10 @@ import type { Message } from '@woolgather/domain/chat/records';
 import { ArrowClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowClockwise';
 import { ArrowSquareOutIcon } from 'phosphor-react-native/src/icons/ArrowSquareOut';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
-import { Linking } from 'react-native';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useViewer } from '../../hooks/useViewer';
 import { t } from '../../i18n';
+import { listUrls } from '../../navigation/links';
 import { useDeleteMessageMutation } from '../../services/chatEndpoints';
 import { useAppDispatch } from '../../store/hooks';
 import { removeMessage } from '../../store/messageCache';
@@ -21,17 +22,18 @@ import {
 } from '../ui';
 import type { ChatMessage } from './chatRows';
 
-// Leaves out the punctuation that ends the surrounding sentence.
-const LINK_PATTERN = /https?:\/\/\S*[^\s.,;:!?)'"’”]/g;
 const MAX_LINK_ACTIONS = 3;
 
-function createLinkActions({ body }: Message): MenuAction[] {
-  return [...new Set(body.match(LINK_PATTERN))]
+function createLinkActions(
+  { body }: Message,
+  openUrl: (url: string) => void,
+): MenuAction[] {
+  return listUrls(body)
     .slice(0, MAX_LINK_ACTIONS)
     .map(url => ({
       label: t('Open {{url}}', { url }),
       icon: ArrowSquareOutIcon,
-      onPress: () => Linking.openURL(url).catch(showErrorToast),
+      onPress: () => openUrl(url),
     }));
 }
 
@@ -42,6 +44,7 @@ export function useMessageMenu(
   const viewerId = useViewer().id;
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
+  const openUrl = useOpenUrl();
   const openMenu = useActionMenu();
   const { createSafetyActions } = useSafetyActions();
   const [deleteMessage] = useDeleteMessageMutation();
@@ -90,7 +93,7 @@ export function useMessageMenu(
     } else if (message.senderId === viewerId) {
       openMenu({
         title: t('Your message'),
-        actions: [...createLinkActions(message), deleteAction],
+        actions: [...createLinkActions(message, openUrl), deleteAction],
       });
     } else {
       openMenu({
@@ -98,7 +101,7 @@ export function useMessageMenu(
           username: message.sender.username,
         }),
         actions: [
-          ...createLinkActions(message),
+          ...createLinkActions(message, openUrl),
           ...createSafetyActions({
             target: { type: 'message', id: message.id },
             author: message.sender,

@@ -9,6 +9,7 @@ import { useViewer } from '../../hooks/useViewer';
 import { t } from '../../i18n';
 import { formatRelativeTime } from '../../i18n/dates';
 import { useDeleteCommentMutation } from '../../services/engagementEndpoints';
+import { LinkedText } from '../LinkedText';
 import { useSafetyActions } from '../safety/useSafetyActions';
 import { Avatar, IconButton, Tag, Text, Touchable, useActionMenu } from '../ui';
 
@@ -88,7 +89,7 @@ export function CommentRow({
           </Text>
           {comment.hidden && <Tag label={t('Under review')} />}
         </View>
-        <Text selectable>{comment.body}</Text>
+        <LinkedText>{comment.body}</LinkedText>
       </View>
       <IconButton
         icon={DotsThreeIcon}

@@ -1,16 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { getPatternDetails } from '@woolgather/domain/projects/pattern-details';
 import type { Project } from '@woolgather/domain/projects/records';
-import { NotePencilIcon } from 'phosphor-react-native/src/icons/NotePencil';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { useState } from 'react';
+import { createDraftActions } from '../../components/projects/draftActions';
 import { showToast, useActionMenu } from '../../components/ui';
 import { t } from '../../i18n';
-import { formatRelativeTime } from '../../i18n/dates';
 import {
   draftAdded,
   draftChanged,
-  getDraftTimestamp,
   selectDrafts,
   type Draft,
 } from '../../store/draftsSlice';
@@ -66,12 +64,7 @@ export function useSaveSwapNote(
       showMenu({
         title: t('Note this swap in'),
         actions: [
-          ...drafts.map(draft => ({
-            label: draft.title.trim() || t('Untitled project'),
-            description: formatRelativeTime(getDraftTimestamp(draft)),
-            icon: NotePencilIcon,
-            onPress: () => saveToDraft(draft, note),
-          })),
+          ...createDraftActions(drafts, draft => saveToDraft(draft, note)),
           {
             label: t('A new draft'),
             icon: PlusIcon,

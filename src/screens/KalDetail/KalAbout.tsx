@@ -8,6 +8,7 @@ import {
   getTimeZoneCity,
 } from '../../components/kals/kalText';
 import { StashCoverageLabel } from '../../components/kals/StashCoverageLabel';
+import { LinkedText } from '../../components/LinkedText';
 import { ProjectRow } from '../../components/projects/ProjectRow';
 import {
   Avatar,
@@ -16,7 +17,6 @@ import {
   ListGroup,
   ListRow,
   Section,
-  Text,
 } from '../../components/ui';
 import { useOpenProject } from '../../hooks/useOpenProject';
 import { t } from '../../i18n';
@@ -28,7 +28,7 @@ export function KalAbout({ kal }: { kal: KalDetail }): ReactElement {
 
   return (
     <>
-      {kal.description !== '' && <Text selectable>{kal.description}</Text>}
+      {kal.description !== '' && <LinkedText>{kal.description}</LinkedText>}
       {project && (
         <Section
           title={t('We’re making')}

@@ -36,7 +36,7 @@ function EmptyTimeline({ kal }: { kal: KalDetail }): ReactElement {
     <Card className="px-4 py-6">
       <Text variant="label" tone="soft" className="text-center">
         {kal.status === 'active'
-          ? t('No milestones yet. Casting on counts!')
+          ? t('No milestones yet. The first stitch counts!')
           : t('No milestones were posted.')}
       </Text>
     </Card>

@@ -10,6 +10,7 @@ import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatPercent } from '../../components/kals/kalText';
+import { LinkedText } from '../../components/LinkedText';
 import { Button, Icon, ListRow, ProgressBar, Text } from '../../components/ui';
 import { formatNumber, joinFacts, t } from '../../i18n';
 import { formatDate } from '../../i18n/dates';
@@ -124,9 +125,7 @@ export function StepItem(props: StepItemProps): ReactElement {
         })}
       />
       {isExpanded && step.notes ? (
-        <Text selectable className="pb-4 pl-[46px] pr-3">
-          {step.notes}
-        </Text>
+        <LinkedText className="pb-4 pl-[46px] pr-3">{step.notes}</LinkedText>
       ) : null}
       <HostSummary {...props} />
     </View>

@@ -48,7 +48,7 @@ function ConversationList({
           icon={ChatsCircleIcon}
           title={t('No conversations yet')}
           message={t(
-            'Ask a maker about their yarn, or a friend about their next cast-on.',
+            'Ask a maker about their yarn, or a friend about their next project.',
           )}
           action={{ label: t('Write a message'), onPress: onCompose }}
         />

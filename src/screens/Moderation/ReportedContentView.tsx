@@ -4,48 +4,11 @@ import type {
   ReportGroup,
 } from '@woolgather/domain/moderation/records';
 import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { View } from 'react-native';
-import {
-  Button,
-  Photo,
-  SectionLabel,
-  Text,
-  Touchable,
-} from '../../components/ui';
+import { ExpandableText } from '../../components/ExpandableText';
+import { Button, Photo, SectionLabel, Touchable } from '../../components/ui';
 import { t } from '../../i18n';
-
-const COLLAPSED_LINE_COUNT = 4;
-const MAX_UNCOLLAPSED_LENGTH = 240;
-
-function ExpandableText({ text }: { text: string }): ReactElement | null {
-  const [isExpanded, setIsExpanded] = useState(
-    text.length <= MAX_UNCOLLAPSED_LENGTH,
-  );
-  if (!text) {
-    return null;
-  }
-  return (
-    <View>
-      <Text
-        selectable
-        variant="label"
-        numberOfLines={isExpanded ? undefined : COLLAPSED_LINE_COUNT}
-      >
-        {text}
-      </Text>
-      {!isExpanded && (
-        <Button
-          label={t('Read all')}
-          variant="link"
-          size="small"
-          className="-mb-2 -ml-3 self-start"
-          onPress={() => setIsExpanded(true)}
-        />
-      )}
-    </View>
-  );
-}
 
 function ContentMedia({ photoUrls, videoUrl }: ReportedContent): ReactElement {
   const navigation = useNavigation();

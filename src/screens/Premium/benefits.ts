@@ -37,8 +37,8 @@ export function listBenefits(firstId?: PremiumBenefit): Benefit[] {
       id: 'filters',
       icon: SlidersHorizontalIcon,
       title: t('Advanced filters'),
-      description: t('Fiber, needle size and yardage'),
-      reason: t('Find what fits the yarn and needles you have.'),
+      description: t('Fiber, yardage, needle or hook size'),
+      reason: t('Find what fits the yarn, needles and hooks you have.'),
     },
     {
       id: 'notifications',

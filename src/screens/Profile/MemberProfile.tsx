@@ -23,7 +23,7 @@ export function MemberProfile({
       empty={
         <EmptyState
           icon={YarnIcon}
-          title={t('Still on the needles')}
+          title={t('Still in the making')}
           message={t('{{username}} hasn’t published a project yet.', {
             username: profile.username,
           })}

@@ -2,6 +2,7 @@ import type { UserProfile } from '@woolgather/domain/users/records';
 import { format } from 'date-fns/format';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { LinkedText } from '../../components/LinkedText';
 import { Avatar, Text } from '../../components/ui';
 import { joinFacts, t, tPlural } from '../../i18n';
 
@@ -35,7 +36,7 @@ export function ProfileSummary({
           </Text>
         </View>
       </View>
-      {user.bio ? <Text selectable>{user.bio}</Text> : null}
+      {user.bio ? <LinkedText>{user.bio}</LinkedText> : null}
       {children}
     </View>
   );

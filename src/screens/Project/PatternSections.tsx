@@ -1,7 +1,8 @@
 import type { Project } from '@woolgather/domain/projects/records';
 import type { ReactElement } from 'react';
+import { LinkedText } from '../../components/LinkedText';
 import { PatternCredit } from '../../components/projects/PatternCredit';
-import { Section, Text } from '../../components/ui';
+import { Section } from '../../components/ui';
 import { t } from '../../i18n';
 
 export function PatternSections({
@@ -14,7 +15,7 @@ export function PatternSections({
       <PatternCredit project={project} />
       {project.patternNotes ? (
         <Section title={t('Pattern notes')}>
-          <Text selectable>{project.patternNotes}</Text>
+          <LinkedText>{project.patternNotes}</LinkedText>
         </Section>
       ) : null}
     </>

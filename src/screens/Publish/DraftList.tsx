@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { getDraftTitle } from '../../components/projects/draftActions';
 import {
   IconButton,
   ListGroup,
@@ -29,7 +30,7 @@ function DraftRow({ draft }: { draft: Draft }): ReactElement {
   const { files } = useDevice();
   const confirm = useConfirm();
   const [cover] = draft.photos;
-  const title = draft.title.trim() || t('Untitled project');
+  const title = getDraftTitle(draft);
   const time = formatRelativeTime(getDraftTimestamp(draft));
 
   async function handleDelete(): Promise<void> {

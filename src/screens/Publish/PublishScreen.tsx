@@ -15,42 +15,15 @@ import { useVerifiedAction } from '../../hooks/useVerifiedAction';
 import { t, tPlural } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { getErrorMessage, getFieldErrors } from '../../services/errors';
-import {
-  hasDraftContent,
-  selectDraft,
-  type Draft,
-} from '../../store/draftsSlice';
+import { selectDraft, type Draft } from '../../store/draftsSlice';
 import { useAppSelector } from '../../store/hooks';
 import { DetailFields } from './DetailFields';
 import { KalDraftBanner } from './KalDraftBanner';
 import { PatternFields } from './PatternFields';
 import { PhotosField } from './PhotosField';
+import { PublishHeader } from './PublishHeader';
 import { usePublishForm } from './usePublishForm';
 import { YarnsField } from './YarnsField';
-
-function PublishHeader({ draft }: { draft: Draft }): ReactElement {
-  if (draft.stage === 'published') {
-    return <Header variant="close" title={t('Edit project')} />;
-  }
-  return (
-    <Header
-      variant="close"
-      title={t('Publish project')}
-      actions={
-        hasDraftContent(draft) && (
-          <Text
-            variant="caption"
-            tone="soft"
-            maxFontSizeMultiplier={1.2}
-            className="pr-2.5"
-          >
-            {t('Draft saved')}
-          </Text>
-        )
-      }
-    />
-  );
-}
 
 function DraftEditor({ draft }: { draft: Draft }): ReactElement {
   const { form, publishError, publish } = usePublishForm(draft);

@@ -44,7 +44,7 @@ function FirstYarnPrompt(): ReactElement {
       icon={YarnIcon}
       title={t('Log your first yarn')}
       message={t(
-        'Tell us what’s on your shelves and we’ll find projects you can cast on tonight. Only you see your stash.',
+        'Tell us what’s on your shelves and we’ll find projects you can start tonight. Only you see your stash.',
       )}
       action={{
         label: t('Log a yarn'),

@@ -11,6 +11,7 @@ import { ScalesIcon } from 'phosphor-react-native/src/icons/Scales';
 import { SparkleIcon } from 'phosphor-react-native/src/icons/Sparkle';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { LinkedText } from '../../components/LinkedText';
 import {
   formatSkeins,
   getColorCaveat,
@@ -170,7 +171,7 @@ function YarnDetails({ yarn }: { yarn: StashYarn }): ReactElement {
       </View>
       {yarn.notes ? (
         <Section title={t('Notes')}>
-          <Text selectable>{yarn.notes}</Text>
+          <LinkedText>{yarn.notes}</LinkedText>
         </Section>
       ) : null}
     </ScrollScreen>

@@ -43,17 +43,18 @@ export function SuggestionsScreen({
   route,
   navigation,
 }: ScreenProps<'Suggestions'>): ReactElement {
-  const yarnId = route.params?.yarnId;
   const [mode, setMode] = useState<SuggestionMode>('ready');
   const [filters, setFilters] = useState<SuggestionFilters>({});
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
   useAdvancedFilterLapse(filters, setFilters);
-  const { inventory, error, refetch } = useInventory(yarnId);
+  const { inventory, error, refetch } = useInventory(route.params?.yarnId);
+  const requiredYarn = inventory?.requiredSupply?.yarn;
+  // Publishing from here can use the yarn up, and the server refuses a `yarnId` that is not in the stash.
+  const yarnId = inventory ? requiredYarn?.id : route.params?.yarnId;
   const suggestions = usePagedList(
     useListSuggestionsInfiniteQuery({ mode, yarnId, ...filters }),
     getProjectId,
   );
-  const requiredYarn = inventory?.requiredSupply?.yarn;
 
   // The cards pair yarns from this device's copy of the stash, so both reload together.
   function refreshAll(): void {

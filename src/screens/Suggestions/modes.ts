@@ -18,7 +18,7 @@ interface ModeText {
 export const MODE_TEXTS: Record<SuggestionMode, ModeText> = {
   ready: {
     description: 'You have every yarn. The closest colors come first.',
-    emptyTitle: 'Nothing is ready to cast on',
+    emptyTitle: 'Nothing is ready to start',
     emptyReason:
       'No project has all its yarns in your stash, in the same weight, a similar color and enough length.',
     emptyReasonForYarn:

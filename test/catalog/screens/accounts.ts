@@ -41,6 +41,7 @@ const openProfileMenu = pressButton('Share, report or block');
 export const ACCOUNT_SCREENS: CatalogScreen[] = [
   { name: 'own-profile', route: 'MyProfile' },
   { name: 'edit-profile', route: 'EditProfile' },
+  { name: 'liked-projects', route: 'LikedProjects' },
   { name: 'profile', ...MAKER_PROFILE },
   {
     name: 'profile-report',

@@ -40,7 +40,7 @@ export function listSubscriberScreens({
       route: 'Home',
       steps: [
         pressButton('Filters'),
-        phone => phone.getField('Yardage from').scrollIntoViewIfNeeded(),
+        phone => phone.getField('Length from').scrollIntoViewIfNeeded(),
       ],
     },
     {
