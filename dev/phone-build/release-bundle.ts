@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { readFile, stat } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 import { join, relative } from 'node:path';
 import { $ } from 'execa';
 
@@ -38,7 +38,13 @@ export async function checkReleaseBundle(
     `The ${platform} bundle contains development or server code`,
   );
 
-  const { size } = await stat(bundlePath);
+  const bundle = await readFile(bundlePath);
+  // Metro succeeds even if NativeWind gives it an empty style sheet.
+  assert(
+    bundle.includes('"bg-page":'),
+    `The ${platform} bundle has no compiled Tailwind classes`,
+  );
+  const size = bundle.byteLength;
   assert(
     size <= MAX_BUNDLE_BYTES,
     `The ${platform} bundle has ${size} bytes, over the limit of ${MAX_BUNDLE_BYTES}`,

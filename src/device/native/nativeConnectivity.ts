@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import type { Connectivity } from '../connectivity';
 
 export function createNativeConnectivity(apiUrl: string): Connectivity {
@@ -18,6 +19,13 @@ export function createNativeConnectivity(apiUrl: string): Connectivity {
     if (isReachable !== isOnline) {
       isOnline = isReachable;
       listeners.forEach(listener => listener());
+    }
+  });
+
+  // Both systems block a background app's requests, and iOS reports no change of network to it.
+  AppState.addEventListener('change', status => {
+    if (status === 'active') {
+      NetInfo.refresh();
     }
   });
 

@@ -56,6 +56,7 @@ async function pickMedia(
   const launchPicker = source === 'camera' ? launchCamera : launchImageLibrary;
   const { assets, errorCode, errorMessage } = await launchPicker({
     assetRepresentationMode: 'compatible',
+    presentationStyle: source === 'camera' ? 'fullScreen' : 'pageSheet',
     ...options,
   });
   switch (errorCode) {

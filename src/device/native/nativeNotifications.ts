@@ -48,7 +48,6 @@ async function showNotification({
   channel,
   url,
 }: SystemNotification): Promise<void> {
-  await notifee.createChannels(listChannels());
   await notifee.displayNotification({
     title: escapeText(title),
     body: escapeText(body),
@@ -106,6 +105,8 @@ function createPressedLinks(): IncomingLinks {
 export function createNativeNotifications(): SystemNotifications {
   return {
     async requestPermission() {
+      // Android drops a notification whose channel does not exist, and lists the channels in its settings.
+      await notifee.createChannels(listChannels());
       await notifee.requestPermission();
     },
     async hasPermission() {

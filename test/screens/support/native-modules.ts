@@ -1,0 +1,39 @@
+import { jest } from '@jest/globals';
+import { NativeModules } from 'react-native';
+
+export const API_URL = 'https://localhost';
+
+const eventEmitter = { addListener() {}, removeListeners() {} };
+
+/** The native half of each library. The libraries' JavaScript and the app's adapters run unchanged on top. */
+export const nativeModules = {
+  ImagePicker: { launchCamera: jest.fn(), launchImageLibrary: jest.fn() },
+  NotifeeApiModule: {
+    ...eventEmitter,
+    cancelDisplayedNotifications: async () => {},
+    getInitialNotification: async () => null,
+  },
+  ReactNativeBlobUtil: {
+    ...eventEmitter,
+    getConstants: () => ({ DocumentDir: '/documents', CacheDir: '/cache' }),
+    cp: jest.fn((_source, _destination, callback) => callback(null)),
+    exists: (_path, callback) => callback(false),
+    mkdir: async () => {},
+  },
+  RNAppAuth: { authorize: jest.fn() },
+  RNBootSplash: { hide: jest.fn(async () => {}) },
+  RNCConfigModule: {
+    getConfig: () => ({ config: { API_URL: `${API_URL}/` } }),
+  },
+  RNCNetInfo: {
+    ...eventEmitter,
+    configure() {},
+    getCurrentState: async () => ({ type: 'wifi', isConnected: true }),
+  },
+  RNDocumentPicker: {},
+  RNHapticFeedback: { trigger() {} },
+  RNPermissions: { request: jest.fn() },
+  RNViewShot: {},
+};
+
+Object.assign(NativeModules, nativeModules);
