@@ -123,7 +123,7 @@ export default [
     languageOptions: { globals: globals.node },
   },
   {
-    // Chromium and Node have these, so no test would notice that Hermes lacks them.
+    // Chromium and Node have these, so no test would notice that they are missing or incomplete on a phone.
     files: ['App.tsx', 'src/**/*.{ts,tsx}', 'domain/src/**'],
     ignores: TEST_FILES,
     rules: {
@@ -131,6 +131,9 @@ export default [
         'error',
         'TextDecoder',
         'Buffer',
+        'URL',
+        'URLSearchParams',
+        'crypto',
         'structuredClone',
         'window',
         'document',
@@ -140,7 +143,11 @@ export default [
         'error',
         { property: 'toSorted' },
         { object: 'Object', property: 'groupBy' },
-        { object: 'Intl', property: 'Segmenter' },
+        { object: 'AbortSignal' },
+        {
+          object: 'Intl',
+          allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'],
+        },
       ],
     },
   },

@@ -136,3 +136,9 @@ describe('blocks', () => {
     expect((await user.put(`/blocks/${randomUUID()}`)).status).toBe(404);
   });
 });
+
+test('API responses forbid caching', async () => {
+  const response = await fetch(`${server.url}/contact`);
+
+  expect(response.headers.get('cache-control')).toBe('no-store');
+});

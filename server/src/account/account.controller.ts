@@ -1,11 +1,4 @@
-import {
-  Body,
-  Controller,
-  Delete,
-  Get,
-  Header,
-  StreamableFile,
-} from '@nestjs/common';
+import { Body, Controller, Delete, Get, StreamableFile } from '@nestjs/common';
 import { ApiOkResponse } from '@nestjs/swagger';
 import {
   deleteAccountSchema,
@@ -26,7 +19,6 @@ export class AccountController {
 
   @Get('export')
   @Access('member')
-  @Header('Cache-Control', 'no-store')
   @ApiOkResponse({ description: 'All of the member’s own records, as JSON' })
   async exportAccount(
     @CurrentViewer() viewer: Viewer,

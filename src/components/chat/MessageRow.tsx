@@ -27,6 +27,7 @@ function Separator({
         variant="micro"
         weight="semibold"
         tone={startsUnread ? 'accent' : 'soft'}
+        className="shrink text-center"
       >
         {joinFacts(labels)}
       </Text>

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 import { joinFacts, t } from '../../i18n';
 import { Card, Icon, IconTile, ListRow, Section, showErrorToast } from '../ui';
+import { getHostname } from './getHostname';
 
 export function PatternCredit({
   project: { patternName, patternDesigner, patternUrl },
@@ -15,7 +16,7 @@ export function PatternCredit({
   const [title, ...details] = [
     patternName,
     patternDesigner && t('By {{patternDesigner}}', { patternDesigner }),
-    patternUrl && new URL(patternUrl).hostname,
+    patternUrl && getHostname(patternUrl),
   ].filter(Boolean);
   if (!title) {
     return null;

@@ -6,6 +6,7 @@ import { t } from '../../i18n';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 const TONES = {
   neutral: { iconTone: 'soft', className: 'border-line bg-well' },
@@ -32,6 +33,7 @@ export function Banner({
   action,
   className = '',
 }: BannerProps): ReactElement {
+  useAnnouncement(tone === 'danger' ? title : undefined);
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}

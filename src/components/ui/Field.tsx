@@ -4,6 +4,7 @@ import { useResponsive } from '../../hooks/useResponsive';
 import { t } from '../../i18n';
 import { SectionLabel } from './Section';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -21,6 +22,7 @@ export function ErrorText({
 }: {
   message?: string;
 }): ReactElement | null {
+  useAnnouncement(message);
   return message ? (
     <Text role="alert" aria-live="polite" variant="caption" tone="danger">
       {message}

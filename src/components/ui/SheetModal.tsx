@@ -26,6 +26,7 @@ import { IconButton } from './IconButton';
 import { OverlayHostContext } from './overlayContexts';
 import { SheetBackdrop, SheetBackground, SheetDialog } from './SheetLayers';
 import { Text } from './Text';
+import { useRevealFocusedInput } from './useRevealFocusedInput';
 
 const TOP_MARGIN = 24;
 const MIN_HEIGHT = 120;
@@ -57,6 +58,7 @@ export function SheetModal({
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const { windowWidth, columnWidth } = useResponsive();
+  const { contentRef, scrollViewProps } = useRevealFocusedInput();
   const modalRef = useRef<BottomSheetModal>(null);
   const onCloseRef = useRef<(() => void) | null>(null);
   const [headerHeight, setHeaderHeight] = useState(0);
@@ -165,8 +167,10 @@ export function SheetModal({
           <BottomSheetScrollView
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
+            {...scrollViewProps}
           >
             <View
+              ref={contentRef}
               className="gap-5 px-4 pb-4 pt-1"
               onLayout={event =>
                 setContentHeight(event.nativeEvent.layout.height)

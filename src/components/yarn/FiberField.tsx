@@ -129,7 +129,7 @@ export function FiberField({
       </ChipRow>
       {parts.map(([name, percent]) => (
         <View key={name} className="-mr-2.5 flex-row items-center gap-1">
-          <Text weight="medium" className="flex-[2]">
+          <Text weight="medium" className="flex-1">
             {formatFiberName(name)}
           </Text>
           <NumberField
@@ -140,7 +140,7 @@ export function FiberField({
             onChange={nextPercent =>
               onChange({ ...value, [name]: nextPercent ?? NaN })
             }
-            className="min-w-24 flex-1"
+            className="w-1/3 min-w-24"
           />
           <IconButton
             icon={XIcon}

@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Video, ViewType } from 'react-native-video';
+import { Video } from 'react-native-video';
 import type { VideoPlayerProps } from '../videoPlayer';
 
 export function NativeVideoPlayer({
@@ -16,8 +16,6 @@ export function NativeVideoPlayer({
       repeat
       // Otherwise the sound button would do nothing on a silenced iPhone.
       ignoreSilentSwitch="ignore"
-      // Android's default surface lags behind a moving pager and ignores rounded corners.
-      viewType={ViewType.TEXTURE}
       shutterColor="transparent"
       style={StyleSheet.absoluteFill}
       onBuffer={({ isBuffering }) => onBufferingChange(isBuffering)}

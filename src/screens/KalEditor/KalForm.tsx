@@ -10,6 +10,7 @@ import {
 } from '@woolgather/domain/kals/requests';
 import { CRAFT_LABELS } from '@woolgather/domain/projects/crafts';
 import type { ProjectSummary } from '@woolgather/domain/projects/records';
+import { stringSchema } from '@woolgather/domain/validation/scalars';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { PhotoField } from '../../components/PhotoField';
@@ -35,6 +36,9 @@ import { TimeZoneField } from './TimeZoneField';
 
 const USER_CHANGE = { shouldDirty: true, shouldValidate: true };
 
+// Only the server checks the time zone: a phone's Intl can lack names that are on the server's list.
+const kalFormSchema = createKalSchema.fork('timeZone', () => stringSchema);
+
 interface KalFormProps {
   title: string;
   submitLabel: string;
@@ -54,7 +58,7 @@ export function KalForm({
   onSave,
   onSaved,
 }: KalFormProps): ReactElement {
-  const form = useSchemaForm(createKalSchema, initialValues);
+  const form = useSchemaForm(kalFormSchema, initialValues);
   const { control, setValue } = form;
   const { errors, isDirty } = form.formState;
   const [startDate, endDate, timeZone, coverUrl, mystery] = useWatch({

@@ -11,6 +11,7 @@ export const photoViewerRoutes: StackRoute[] = [
   {
     name: 'PhotoViewer',
     component: PhotoViewerScreen,
-    options: { animation: 'fade' },
+    // From iOS 26 a swipe anywhere goes back, which would compete with panning a zoomed photo.
+    options: { animation: 'fade', fullScreenGestureEnabled: false },
   },
 ];

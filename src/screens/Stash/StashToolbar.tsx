@@ -43,7 +43,7 @@ function DropdownButton({
     <Touchable
       aria-label={label}
       onPress={() => onPress()}
-      className={`min-h-touch grow flex-row items-center justify-center gap-1.5 rounded-md border px-3 ${isActive ? 'border-ink bg-ink' : 'border-edge bg-transparent'}`}
+      className={`min-h-touch flex-row items-center justify-center gap-1.5 rounded-md border px-3 ${isActive ? 'border-ink bg-ink' : 'border-edge bg-transparent'}`}
     >
       <Text variant="label" weight="medium" tone={tone}>
         {text}
@@ -101,7 +101,7 @@ export function StashToolbar({
         onChangeText={query => onFilterChange({ ...filter, query })}
         className={`grow-[99] ${filter.query === '' ? 'basis-[120px]' : 'basis-full'}`}
       />
-      <View className="max-w-full grow flex-row flex-wrap gap-2">
+      <View className="max-w-full flex-row flex-wrap gap-2">
         <DropdownButton
           text={weightText}
           label={t('Filter: {{weights}}', { weights: weightText })}

@@ -48,6 +48,11 @@ export function createFastifyAdapter(
   fastify.addHook('onRoute', route => {
     route.bodyLimit = route.config?.bodyLimit;
   });
+  // A phone's HTTP cache would otherwise keep private responses on disk. Media routes override the header.
+  fastify.addHook('onRequest', (_request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
   addJsonParser(fastify);
   if (logger.isLevelEnabled('info')) {
     addRequestLog(fastify, logger);
