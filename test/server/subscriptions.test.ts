@@ -171,3 +171,45 @@ describe('without a notification', () => {
     expect((await getMembership(user)).premium).toBe(true);
   });
 });
+
+describe('a second account that subscribes under the same subscription id', () => {
+  async function subscribeAgain(firstTransactionId) {
+    const { subscription } = await store.findTransaction(firstTransactionId);
+    vi.spyOn(
+      server.app.get(PurchaseVerifier),
+      'verifyTransaction',
+    ).mockImplementationOnce(async transactionId => {
+      const answer = await store.findTransaction(transactionId);
+      return {
+        ...answer,
+        subscription: { ...answer.subscription, id: subscription.id },
+      };
+    });
+    return (await createSubscriber()).user;
+  }
+
+  test('gets Premium instead of the lapsed first account', async () => {
+    const { user, transactionId } = await createSubscriber();
+    await sendStoreEvent(user, transactionId, 'expire');
+    const secondUser = await subscribeAgain(transactionId);
+    expect(
+      await Promise.all([user, secondUser].map(getMembership)),
+    ).toMatchObject([{ premium: false }, { premium: true }]);
+  });
+
+  test('gets Premium after the first account is deleted', async () => {
+    const { user, transactionId } = await createSubscriber();
+    await user.delete('/me', { password: user.password });
+    await server.runJobs();
+    expect(
+      (await getMembership(await subscribeAgain(transactionId))).premium,
+    ).toBe(true);
+  });
+
+  test('is refused while the first account’s period runs', async () => {
+    const { transactionId } = await createSubscriber();
+    await expect(subscribeAgain(transactionId)).rejects.toThrow(
+      'purchase_other_account',
+    );
+  });
+});

@@ -5,23 +5,41 @@ import { purchases, subscriptions } from './billing.table.ts';
 import type { StoreTransaction } from './purchase-verifier.ts';
 
 /**
+ * Returns the row that ties the transaction to an account. A store keeps a subscription's id when its customer
+ * subscribes again from another account, so a subscription that has ended or lost its account ties no charge that
+ * names one.
+ */
+async function findCredit(
+  executor: Executor,
+  { id, subscription, accountId, purchasedAt }: StoreTransaction,
+): Promise<{ userId: string | null } | undefined> {
+  if (!subscription) {
+    const [purchase] = await executor
+      .select()
+      .from(purchases)
+      .where(eq(purchases.transactionId, id));
+    return purchase;
+  }
+  const [stored] = await executor
+    .select()
+    .from(subscriptions)
+    .where(eq(subscriptions.id, subscription.id));
+  const isReleased =
+    stored && (stored.userId === null || stored.expiresAt <= purchasedAt);
+  return isReleased && accountId !== null ? undefined : stored;
+}
+
+/**
  * Returns the user whom a transaction belongs to: the one already credited with it or its subscription, else the one
  * that the store names, else `claimantId`. Returns null if that account no longer exists.
  */
 export async function findOwnerId(
   executor: Executor,
-  { id, subscription, accountId }: StoreTransaction,
+  storeTransaction: StoreTransaction,
   claimantId: string | null,
 ): Promise<string | null> {
-  const [credited] = subscription
-    ? await executor
-        .select({ userId: subscriptions.userId })
-        .from(subscriptions)
-        .where(eq(subscriptions.id, subscription.id))
-    : await executor
-        .select({ userId: purchases.userId })
-        .from(purchases)
-        .where(eq(purchases.transactionId, id));
+  const { accountId } = storeTransaction;
+  const credited = await findCredit(executor, storeTransaction);
   if (credited) {
     return credited.userId;
   }
