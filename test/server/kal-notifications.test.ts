@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { getBody } from '../support/api-client.ts';
 import { createKal, DAY_SECONDS, getDay } from '../support/kal-fixtures.ts';
 import { createNotificationFixtures } from '../support/notification-fixtures.ts';
@@ -133,4 +133,28 @@ test('a new host is told', async () => {
   const { path, host, recipient } = await createScenario();
   await getBody(host.put(`${path}/host`, { userId: recipient.id }));
   expect(await listKinds(recipient)).toEqual(['kal_host']);
+});
+
+describe('a clue that is postponed after its release', () => {
+  async function postponeReleasedClue() {
+    const { host, path, recipient, addStep } = await createScenario({
+      mystery: true,
+    });
+    const step = await addStep(0);
+    await server.runSweeps();
+    await getBody(
+      host.patch(`${path}/steps/${step.id}`, { date: getDay(server, 2) }),
+    );
+    return recipient;
+  }
+
+  test('leaves Activity', async () => {
+    expect(await listActivity(await postponeReleasedClue())).toEqual([]);
+  });
+
+  test('is pushed again on its new day', async () => {
+    const recipient = await postponeReleasedClue();
+    await advanceDays(2, recipient);
+    expect(await listPushes(recipient)).toHaveLength(2);
+  });
 });

@@ -8,6 +8,7 @@ import {
   listKalIds,
   type TestKal,
 } from '../support/kal-fixtures.ts';
+import { publishProject } from '../support/projects.ts';
 import { startTestServer } from '../support/test-server.ts';
 import { connectSocket, type TestSocket } from '../support/test-socket.ts';
 
@@ -230,5 +231,28 @@ describe('deleting an account', () => {
       host: null,
       status: 'closed',
     });
+  });
+});
+
+describe('the target project', () => {
+  async function createKalWithProject(overrides = {}) {
+    const project = await publishProject(await server.createUser());
+    return {
+      project,
+      ...(await createKal(server, { projectId: project.id, ...overrides })),
+    };
+  }
+
+  test('is not the thumbnail of an open mystery', async () => {
+    const { member, getDetail } = await createKalWithProject({ mystery: true });
+    expect((await getDetail(member)).thumbUrl).toBeNull();
+  });
+
+  test('survives an edit by a host who cannot see it', async () => {
+    const { project, path, host, member, getDetail } =
+      await createKalWithProject();
+    await getBody(host.put(`/blocks/${project.ownerId}`));
+    await getBody(host.patch(path, await getDetail(host)));
+    expect((await getDetail(member)).projectId).toBe(project.id);
   });
 });

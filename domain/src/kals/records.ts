@@ -47,7 +47,7 @@ const summaryFields = {
   /** The viewer has not joined, and their stash covers the target project. */
   coveredByStash: booleanSchema,
   coverUrl: makeNullable(stringSchema),
-  /** The thumbnail of the cover, or else of the target project. */
+  /** The thumbnail of the cover, or else of the target project unless that would spoil a mystery. */
   thumbUrl: makeNullable(stringSchema),
   startDate: daySchema,
   endDate: daySchema,

@@ -7,7 +7,10 @@ import {
   type ProgressHistogram,
 } from '@woolgather/domain/kals/progress';
 import type { KalDetail, KalSummary } from '@woolgather/domain/kals/records';
-import { isStepReleased } from '@woolgather/domain/kals/spoilers';
+import {
+  isGalleryOpen,
+  isStepReleased,
+} from '@woolgather/domain/kals/spoilers';
 import { getKalStatus } from '@woolgather/domain/kals/status';
 import type { MediaUrls } from '../core/media-urls.ts';
 import { getThumbnailKey } from '../media/media-keys.ts';
@@ -36,7 +39,12 @@ export function toKalSummary(
 ): KalSummary {
   const { kal, host, member } = view;
   const histogram = getVisibleHistogram(view);
+  const status = getKalStatus(kal, now);
   const project = projects.get(kal.projectId) ?? null;
+  const projectThumbUrl =
+    project && isGalleryOpen({ ...kal, status })
+      ? project.cover.thumbUrl
+      : null;
   return {
     id: kal.id,
     name: kal.name,
@@ -51,12 +59,12 @@ export function toKalSummary(
     coverUrl: mediaUrls.getOptionalUrl(kal.coverKey),
     thumbUrl: kal.coverKey
       ? mediaUrls.getUrl(getThumbnailKey(kal.coverKey))
-      : (project?.cover.thumbUrl ?? null),
+      : projectThumbUrl,
     startDate: kal.startDate,
     endDate: kal.endDate,
     timeZone: kal.timeZone,
     today: getDayInTimeZone(now, kal.timeZone),
-    status: getKalStatus(kal, now),
+    status,
     premiumOnly: kal.premiumOnly,
     mystery: kal.mystery,
     hidden: kal.hidden,

@@ -96,6 +96,13 @@ export class KalsService {
           coverUrl,
         );
       }
+      // A target project that the host cannot see reads as null, and the edit form sends that back.
+      if (
+        fields.projectId === null &&
+        (await this.isProjectInvisible(transaction, viewer, kal.projectId))
+      ) {
+        changes.projectId = kal.projectId;
+      }
       const updatedKal = { ...kal, ...changes };
       assertCanHost(viewer, updatedKal);
       await assertEditAllowed(transaction, kal, updatedKal, now);
@@ -106,18 +113,26 @@ export class KalsService {
     });
   }
 
-  private async assertProjectVisible(
+  private async isProjectInvisible(
     transaction: Transaction,
     viewer: Viewer,
-    projectId: string | null = null,
-  ): Promise<void> {
+    projectId: string | null,
+  ): Promise<boolean> {
     const projects = await findProjects(
       transaction,
       viewer.id,
       [projectId],
       this.mediaUrls,
     );
-    if (projectId && !projects.has(projectId)) {
+    return projectId !== null && !projects.has(projectId);
+  }
+
+  private async assertProjectVisible(
+    transaction: Transaction,
+    viewer: Viewer,
+    projectId: string | null = null,
+  ): Promise<void> {
+    if (await this.isProjectInvisible(transaction, viewer, projectId)) {
       throw new InvalidInputError({
         projectId: 'This project isn’t available',
       });

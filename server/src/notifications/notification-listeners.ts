@@ -99,7 +99,12 @@ export class NotificationListeners implements OnModuleInit {
         }),
     );
     events.subscribe(KalStepReleasedEvent, ({ kalId, stepId }, transaction) =>
-      notifier.notifyKalMembers(transaction, { kind: 'clue', kalId, stepId }),
+      notifier.notifyKalMembers(transaction, {
+        kind: 'clue',
+        kalId,
+        stepId,
+        occurrenceId: randomUUID(),
+      }),
     );
     events.subscribe(
       KalMemberFinishedEvent,
@@ -111,7 +116,11 @@ export class NotificationListeners implements OnModuleInit {
         }),
     );
     events.subscribe(KalStartedEvent, ({ kalId }, transaction) =>
-      notifier.notifyKalMembers(transaction, { kind: 'kal_started', kalId }),
+      notifier.notifyKalMembers(transaction, {
+        kind: 'kal_started',
+        kalId,
+        occurrenceId: randomUUID(),
+      }),
     );
     events.subscribe(KalEndedEvent, ({ kalId, actorId }, transaction) =>
       notifier.notifyKalMembers(transaction, {

@@ -76,6 +76,8 @@ function isEventCurrent(): SQL {
       where ${kalMembers.kalId} = ${kals.id} and ${kalMembers.userId} = ${actorId}
         and ${kalMembers.completedAt} is not null)
     when 'announcement' then ${kals.announcement} is not null and ${kals.announcedAt} <= ${notifications.createdAt}
+    when 'clue' then ${kalSteps.releasesAt} <= ${notifications.createdAt}
+    when 'kal_started' then ${kals.startsAt} <= ${notifications.createdAt}
     when 'kal_host' then ${kals.hostId} = ${notifications.recipientId}
     else true end`;
 }
