@@ -27,7 +27,7 @@ export function fillField(name: string, value: string): Step {
 
 export function pickFile(
   buttonName: string,
-  file: { name: string; mimeType: string; buffer: Buffer },
+  file: Parameters<Phone['pickFiles']>[1],
 ): Step {
   return phone => phone.pickFiles(phone.getButton(buttonName), file);
 }

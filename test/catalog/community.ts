@@ -54,6 +54,7 @@ export async function createCommunity() {
       (await getBody(member.get('/conversations'))).items,
       conversation => conversation.peer.username,
     ),
+    video: (await getBody(member.get('/videos'))).items[0],
     photoUrls: photos.map(photo => photo.url),
     photoFile: {
       name: 'mittens.jpg',

@@ -15,6 +15,7 @@ import { listSubscriberScreens, STORE_SCREENS } from './screens/premium.ts';
 import { listProjectScreens } from './screens/projects.ts';
 import { listStashScreens } from './screens/stash.ts';
 import { listRemoteScreens, OWN_LIST_SCREENS } from './screens/states.ts';
+import { listVideoScreens } from './screens/videos.ts';
 
 /** The screens that one launch of the app shows. */
 export interface CatalogSession {
@@ -40,6 +41,7 @@ export const SESSION_FACTORIES: Record<string, SessionFactory> = {
     user: await community.signIn('member'),
     screens: [
       ...listProjectScreens(community),
+      ...listVideoScreens(community),
       ...listKalScreens(community),
       ...listStashScreens(community),
       ...listMessageScreens(community),

@@ -17,7 +17,7 @@ async function createCell(path: string, width: number) {
     .toBuffer();
 }
 
-/** Lays the captures at `paths` out in labeled grids, written to `<outputPrefix>-1.jpg` and so on. */
+/** Lays the captures at `paths` out in labeled grids, written to `<outputPrefix>-1.png` and so on. */
 export async function writeContactSheets(
   paths: string[],
   { viewport }: Variant,
@@ -47,7 +47,6 @@ export async function writeContactSheets(
       },
     })
       .composite(cells)
-      .jpeg({ quality: 90 })
-      .toFile(`${outputPrefix}-${start / cellCount + 1}.jpg`);
+      .toFile(`${outputPrefix}-${start / cellCount + 1}.png`);
   }
 }

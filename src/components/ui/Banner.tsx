@@ -2,6 +2,7 @@ import { WifiSlashIcon } from 'phosphor-react-native/src/icons/WifiSlash';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useResponsive } from '../../hooks/useResponsive';
 import { t } from '../../i18n';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconComponent } from './Icon';
@@ -33,6 +34,8 @@ export function Banner({
   action,
   className = '',
 }: BannerProps): ReactElement {
+  // The action wraps under the text when the text would get less than this.
+  const widthClass = useResponsive().hasLargeText ? 'basis-full' : 'basis-40';
   useAnnouncement(tone === 'danger' ? title : undefined);
   return (
     <View
@@ -47,24 +50,26 @@ export function Banner({
           weight={tone === 'neutral' ? 'regular' : 'fill'}
         />
       )}
-      <View className="flex-1 py-2.5">
-        <Text variant="label" weight="semibold">
-          {title}
-        </Text>
-        {message ? (
-          <Text variant="caption" tone="soft">
-            {message}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1 py-2.5">
+        <View className={`grow ${widthClass}`}>
+          <Text variant="label" weight="semibold">
+            {title}
           </Text>
-        ) : null}
+          {message ? (
+            <Text variant="caption" tone="soft">
+              {message}
+            </Text>
+          ) : null}
+        </View>
+        {action && (
+          <Button
+            variant="link"
+            size="small"
+            className="-mx-3 -my-2.5"
+            {...action}
+          />
+        )}
       </View>
-      {action && (
-        <Button
-          variant="link"
-          size="small"
-          className="-mx-2 max-w-[45%]"
-          {...action}
-        />
-      )}
     </View>
   );
 }

@@ -13,7 +13,13 @@ const THUMB_TRAVEL = 18;
 
 interface ChoiceRowProps extends Pick<
   ListRowProps,
-  'title' | 'subtitle' | 'icon' | 'trailing' | 'flush' | 'disabled'
+  | 'title'
+  | 'subtitle'
+  | 'icon'
+  | 'accessory'
+  | 'trailing'
+  | 'flush'
+  | 'disabled'
 > {
   checked: boolean;
 }

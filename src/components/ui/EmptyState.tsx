@@ -5,7 +5,8 @@ import { View } from 'react-native';
 import { t } from '../../i18n';
 import { getErrorMessage, isConnectionError } from '../../services/errors';
 import { Button, type ButtonProps } from './Button';
-import { IconTile, type IconComponent } from './Icon';
+import type { IconComponent } from './Icon';
+import { KnittedIcon } from './KnittedIcon';
 import { Text } from './Text';
 
 interface EmptyStateProps {
@@ -28,10 +29,10 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   return (
-    <View className="w-full max-w-[360px] grow items-center justify-center gap-4 self-center px-4 py-12">
-      <IconTile icon={icon} size={56} />
-      <View className="gap-1 self-stretch">
-        <Text variant="lead" className="text-center">
+    <View className="w-full max-w-[360px] grow items-center justify-center gap-4 self-center px-4 pb-12 pt-6">
+      <KnittedIcon icon={icon} />
+      <View className="-mt-2 gap-1 self-stretch">
+        <Text variant="heading" className="text-center">
           {title}
         </Text>
         {message ? (
@@ -40,7 +41,7 @@ export function EmptyState({
           </Text>
         ) : null}
       </View>
-      {action && <Button className="min-w-40 max-w-full" {...action} />}
+      {action && <Button className="min-w-56 max-w-full" {...action} />}
       {children}
     </View>
   );

@@ -4,10 +4,9 @@ import { XIcon } from 'phosphor-react-native/src/icons/X';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { t } from '../../i18n';
+import { MAX_BAR_FONT_SCALE } from '../../theme/tokens';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-
-const MAX_FONT_SCALE = 1.4;
 
 interface HeaderProps {
   title?: string;
@@ -35,7 +34,7 @@ export function Header({
 
   return (
     <View
-      className={`min-h-14 flex-row items-center gap-1 pr-1.5 ${isRoot ? 'pl-4' : 'pl-1.5'}`}
+      className={`min-h-14 flex-row items-center gap-1 py-1.5 pr-1.5 ${isRoot ? 'pl-4' : 'pl-1.5'}`}
     >
       {!isRoot && (
         <IconButton
@@ -51,7 +50,7 @@ export function Header({
             role="heading"
             variant={isRoot ? 'title' : 'heading'}
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           >
             {title}
           </Text>
@@ -61,7 +60,7 @@ export function Header({
             variant="micro"
             tone="soft"
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           >
             {subtitle}
           </Text>

@@ -1,10 +1,13 @@
 import type { Icon as IconComponent, IconWeight } from 'phosphor-react-native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 import { useTheme } from '../../theme/ThemeProvider';
 import type { ColorRole } from '../../theme/tokens';
 
 export type { IconComponent };
+
+/** Icons grow with the text, but only as far as their tiles and touch targets allow. */
+const MAX_ICON_SCALE = 1.25;
 
 export interface IconProps {
   icon: IconComponent;
@@ -21,9 +24,13 @@ export function Icon({
   weight,
 }: IconProps): ReactElement {
   const { colors } = useTheme();
+  const scale = Math.min(
+    Math.max(PixelRatio.getFontScale(), 1),
+    MAX_ICON_SCALE,
+  );
   return (
     <View aria-hidden>
-      <Glyph size={size} color={colors[tone]} weight={weight} />
+      <Glyph size={size * scale} color={colors[tone]} weight={weight} />
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useResponsive } from '../../hooks/useResponsive';
 import { Icon, type IconComponent } from './Icon';
 import { Text, type Tone } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -15,6 +16,8 @@ export interface ListRowProps extends Pick<
   leading?: ReactNode;
   /** Secondary text at the end of the row. */
   value?: string;
+  /** A status or a labeled button. Like `value`, it moves under the title when the text is large. */
+  accessory?: ReactNode;
   /** Replaces the chevron of a pressable row. It must not be pressable itself if the row is. */
   trailing?: ReactNode;
   tone?: Tone;
@@ -29,14 +32,30 @@ export function ListRow({
   icon,
   leading,
   value,
+  accessory,
   onPress,
   trailing = onPress && <Icon icon={CaretRightIcon} size={16} tone="soft" />,
   tone = 'ink',
   flush = false,
   ...touchableProps
 }: ListRowProps): ReactElement {
+  const { hasLargeText } = useResponsive();
   const titleTone = touchableProps.disabled ? 'soft' : tone;
   const className = `min-h-[52px] flex-row items-center gap-3 py-2.5 ${flush ? '' : 'px-3'}`;
+  const details = (
+    <>
+      {value ? (
+        <Text
+          variant="label"
+          tone="soft"
+          className={hasLargeText ? '' : 'max-w-[60%] text-right'}
+        >
+          {value}
+        </Text>
+      ) : null}
+      {accessory}
+    </>
+  );
   const content = (
     <>
       {leading}
@@ -50,12 +69,9 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {hasLargeText && <View className="items-start">{details}</View>}
       </View>
-      {value ? (
-        <Text variant="label" tone="soft" className="max-w-[50%] text-right">
-          {value}
-        </Text>
-      ) : null}
+      {!hasLargeText && details}
       {trailing}
     </>
   );

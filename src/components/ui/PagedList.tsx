@@ -17,6 +17,7 @@ import { IsInSheetContext } from './overlayContexts';
 import { SkeletonRows } from './Skeleton';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
+import { useScrollDivider } from './useScrollDivider';
 
 /** The result of `usePagedList` fits this. A list that is not paged passes only what it has. */
 export interface ListState<Item> {
@@ -97,40 +98,48 @@ export function PagedList<Item>({
   empty,
   skeleton = <SkeletonRows />,
   horizontalPadding,
+  onScroll,
   ...props
 }: PagedListProps<Item>): ReactElement {
   const isInSheet = useContext(IsInSheetContext);
   const bottomInset = useBottomInset();
   const { columnPadding } = useResponsive();
+  const { divider, handleScroll } = useScrollDivider(onScroll);
   const pendingState = list.error ? (
     <ErrorState error={list.error} onRetry={list.refresh} />
   ) : (
     skeleton
   );
-  const padding = {
+  const contentStyle = {
+    // Lets an empty or error state center itself.
+    flexGrow: list.items?.length ? 0 : 1,
     paddingHorizontal:
       horizontalPadding ?? (isInSheet ? SCREEN_PADDING : columnPadding),
     paddingBottom: SCREEN_PADDING + (isInSheet ? 0 : bottomInset),
   };
 
   return (
-    <FlashList
-      data={list.items}
-      ListHeaderComponent={header}
-      ListEmptyComponent={list.items ? empty : pendingState}
-      ListFooterComponent={<NextPageStatus list={list} />}
-      refreshControl={
-        <PullToRefresh
-          refreshing={list.isRefreshing ?? false}
-          onRefresh={list.refresh}
-        />
-      }
-      onEndReached={list.loadMore}
-      onEndReachedThreshold={1.5}
-      maintainVisibleContentPosition={NO_POSITION_ANCHOR}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={padding}
-      {...props}
-    />
+    <>
+      {divider}{' '}
+      <FlashList
+        data={list.items}
+        ListHeaderComponent={header}
+        ListEmptyComponent={list.items ? empty : pendingState}
+        ListFooterComponent={<NextPageStatus list={list} />}
+        refreshControl={
+          <PullToRefresh
+            refreshing={list.isRefreshing ?? false}
+            onRefresh={list.refresh}
+          />
+        }
+        onEndReached={list.loadMore}
+        onEndReachedThreshold={1.5}
+        maintainVisibleContentPosition={NO_POSITION_ANCHOR}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={contentStyle}
+        onScroll={handleScroll}
+        {...props}
+      />
+    </>
   );
 }

@@ -14,6 +14,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { SCREEN_PADDING } from '../../theme/tokens';
+import { useScrollDivider } from './useScrollDivider';
 
 /** Leaves room under the focused field for its error. */
 const FOCUSED_FIELD_MARGIN = 48;
@@ -116,10 +117,12 @@ export function ScrollScreen({
 }: ScrollScreenProps): ReactElement {
   const bottomInset = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
+  const { divider, handleScroll } = useScrollDivider(onScroll);
   const paddingBottom = SCREEN_PADDING + (footer ? 0 : bottomInset);
 
   return (
     <ScreenFrame header={header} floatingHeader={floatingHeader}>
+      {header ? divider : null}
       <KeyboardAwareScrollView
         ref={scrollRef}
         // A hardware keyboard can then scroll a page that has no controls.
@@ -127,7 +130,7 @@ export function ScrollScreen({
         bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
-        onScroll={onScroll}
+        onScroll={handleScroll}
         style={styles.fill}
         contentContainerStyle={styles.grow}
       >

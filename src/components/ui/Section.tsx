@@ -32,7 +32,7 @@ export function Section({
 }: SectionProps): ReactElement {
   return (
     <View className="gap-2">
-      <View className="flex-row items-center justify-between gap-2">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <SectionLabel className="shrink">{title}</SectionLabel>
         {trailing}
       </View>

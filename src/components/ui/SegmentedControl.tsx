@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../../theme/ThemeProvider';
+import { MAX_BAR_FONT_SCALE } from '../../theme/tokens';
 import type { Option } from './options';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -45,6 +46,7 @@ export function SegmentedControl<Value extends string>({
                 variant="label"
                 weight={isSelected ? 'semibold' : 'medium'}
                 tone={isSelected ? 'ink' : 'soft'}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               >
                 {option.label}
               </Text>

@@ -22,11 +22,13 @@ import Toast from 'react-native-toast-message';
 import { SPRINGS } from '../../animations/springs';
 import { useResponsive } from '../../hooks/useResponsive';
 import { t } from '../../i18n';
+import { MAX_BAR_FONT_SCALE } from '../../theme/tokens';
 import { IconButton } from './IconButton';
 import { OverlayHostContext } from './overlayContexts';
 import { SheetBackdrop, SheetBackground, SheetDialog } from './SheetLayers';
 import { Text } from './Text';
 import { useRevealFocusedInput } from './useRevealFocusedInput';
+import { useScrollDivider } from './useScrollDivider';
 
 const TOP_MARGIN = 24;
 const MIN_HEIGHT = 120;
@@ -59,6 +61,7 @@ export function SheetModal({
   const { height: windowHeight } = useWindowDimensions();
   const { windowWidth, columnWidth } = useResponsive();
   const { contentRef, scrollViewProps } = useRevealFocusedInput();
+  const { divider, handleScroll } = useScrollDivider();
   const modalRef = useRef<BottomSheetModal>(null);
   const onCloseRef = useRef<(() => void) | null>(null);
   const [headerHeight, setHeaderHeight] = useState(0);
@@ -149,6 +152,7 @@ export function SheetModal({
             role="heading"
             variant="heading"
             numberOfLines={3}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             className="flex-1"
           >
             {title}
@@ -161,12 +165,14 @@ export function SheetModal({
             onPress={requestClose}
           />
         </View>
+        {divider}
         {fullHeight ? (
           <View className="flex-1">{children}</View>
         ) : (
           <BottomSheetScrollView
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
+            onScroll={handleScroll}
             {...scrollViewProps}
           >
             <View

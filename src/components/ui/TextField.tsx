@@ -4,6 +4,7 @@ import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatNumber, t } from '../../i18n';
+import { TYPE_SCALE } from '../../theme/tokens';
 import { Field, type FieldProps } from './Field';
 import { IconButton } from './IconButton';
 import { Input, type InputProps } from './Input';
@@ -90,5 +91,5 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
-  multiline: { minHeight: 112, maxHeight: 240 },
+  multiline: { minHeight: 112, maxHeight: 240, lineHeight: TYPE_SCALE.body[1] },
 });

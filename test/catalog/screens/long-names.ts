@@ -90,13 +90,6 @@ export async function createLongNamesSession(community: Community) {
       params: { projectId },
       steps: [pressButton('1 comment')],
     },
-    {
-      name: 'saved-patterns',
-      route: 'SavedPatterns',
-      startRoute: 'ProjectDetail',
-      params: { projectId },
-      steps: [savePattern, phone => phone.openLink('saved')],
-    },
     { name: 'kals', route: 'Kals' },
     { name: 'kal', route: 'KalDetail', params: { kalId } },
     { name: 'kal-schedule', route: 'KalSchedule', params: { kalId } },
@@ -106,6 +99,13 @@ export async function createLongNamesSession(community: Community) {
     { name: 'messages', route: 'Messages' },
     { name: 'conversation', route: 'Conversation', params: { conversationId } },
     { name: 'blocked-members', route: 'BlockedMembers' },
+    {
+      name: 'saved-patterns',
+      route: 'SavedPatterns',
+      startRoute: 'ProjectDetail',
+      params: { projectId },
+      steps: [savePattern, phone => phone.openLink('saved')],
+    },
   ];
   return { user, screens };
 }

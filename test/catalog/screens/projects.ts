@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+import type { Phone } from '../../browser/support/phone.ts';
 import {
   fillField,
   pickFile,
@@ -10,6 +12,17 @@ import type { Community } from '../community.ts';
 const PUBLISH = { route: 'Publish', startRoute: 'Home' };
 const startDraft = pressButton('Publish a project');
 
+/** The grid mounts a card only when it is near the window. */
+async function scrollToAd({ page }: Phone) {
+  const ad = page.getByRole('link', { name: /^Ad from/ }).first();
+  await page.mouse.move(100, 300);
+  await expect(async () => {
+    await page.mouse.wheel(0, 500);
+    await expect(ad).toBeAttached({ timeout: 100 });
+  }).toPass({ intervals: [0], timeout: 20_000 });
+  await ad.evaluate(element => element.scrollIntoView({ block: 'center' }));
+}
+
 export function listProjectScreens({
   getProjectId,
   photoFile,
@@ -19,6 +32,7 @@ export function listProjectScreens({
   const project = { route: 'ProjectDetail', params };
   return [
     { name: 'home', route: 'Home' },
+    { name: 'home-ad', route: 'Home', steps: [scrollToAd] },
     { name: 'home-filters', route: 'Home', steps: [pressButton('Filters')] },
     { name: 'project', ...project },
     { name: 'project-menu', ...project, steps: [pressButton('More options')] },

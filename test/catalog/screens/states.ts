@@ -22,6 +22,7 @@ export function listRemoteScreens({
 }: Community): CatalogScreen[] {
   return [
     { name: 'home', route: 'Home' },
+    { name: 'videos', route: 'Videos' },
     {
       name: 'project',
       route: 'ProjectDetail',
