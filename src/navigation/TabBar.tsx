@@ -21,7 +21,7 @@ function TabButton({ tab, isSelected, onPress }: TabButtonProps): ReactElement {
       role="tab"
       aria-selected={isSelected}
       onPress={onPress}
-      className="h-[60px] min-w-[52px] shrink grow items-center justify-center gap-0.5"
+      className="h-[60px] min-w-touch shrink grow items-center justify-center gap-0.5"
     >
       {isSelected && <View className="absolute -top-px h-0.5 w-6 bg-ink" />}
       <Icon

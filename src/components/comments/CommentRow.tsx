@@ -76,7 +76,12 @@ export function CommentRow({
       </Touchable>
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center gap-x-2">
-          <Text variant="label" weight="semibold">
+          <Text
+            variant="label"
+            weight="semibold"
+            numberOfLines={1}
+            className="max-w-full"
+          >
             {username}
           </Text>
           {author.id === ownerId && (
@@ -93,6 +98,7 @@ export function CommentRow({
       </View>
       <IconButton
         icon={DotsThreeIcon}
+        weight="bold"
         label={t('Options for {{username}}’s comment', { username })}
         tone="soft"
         onPress={openMenu}

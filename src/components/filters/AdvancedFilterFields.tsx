@@ -89,7 +89,8 @@ export function AdvancedFilterFields({
       </Section>
       <FieldRow>
         <NumberField
-          label={t('Needle or hook from')}
+          label={t('Needle or hook')}
+          aria-label={t('Needle or hook from')}
           suffix={t('mm')}
           {...bindBound('needleMin')}
         />

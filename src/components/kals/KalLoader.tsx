@@ -1,13 +1,40 @@
 import type { KalDetail } from '@woolgather/domain/kals/records';
 import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
 import { Fragment, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { useOfflineCopy } from '../../hooks/useOfflineCopy';
 import { t } from '../../i18n';
 import { getErrorStatus, isConnectionError } from '../../services/errors';
 import { useGetKalQuery } from '../../services/kalEndpoints';
 import { NotFoundState } from '../NotFoundState';
-import { Column, ErrorState, Header, Screen } from '../ui';
-import { KalCardSkeletons } from './KalCard';
+import {
+  Column,
+  ErrorState,
+  Header,
+  Screen,
+  Skeleton,
+  SkeletonGroup,
+} from '../ui';
+
+function KalSkeleton(): ReactElement {
+  return (
+    <Column>
+      <SkeletonGroup className="gap-3 px-4">
+        <View className="flex-row gap-3">
+          <Skeleton className="h-[76px] w-[76px]" />
+          <View className="flex-1 gap-2.5">
+            <Skeleton className="h-6 w-4/5" />
+            <Skeleton className="h-3 w-3/5" />
+            <Skeleton className="h-5 w-2/5" />
+          </View>
+        </View>
+        <Skeleton className="h-touch" />
+        <Skeleton className="h-16" />
+        <Skeleton className="h-56" />
+      </SkeletonGroup>
+    </Column>
+  );
+}
 
 interface KalLoaderProps {
   kalId: string;
@@ -41,13 +68,7 @@ export function KalLoader({ kalId, children }: KalLoaderProps): ReactElement {
   }
   return (
     <Screen header={<Header />}>
-      {error ? (
-        <ErrorState error={error} onRetry={refetch} />
-      ) : (
-        <Column className="px-4">
-          <KalCardSkeletons count={3} />
-        </Column>
-      )}
+      {error ? <ErrorState error={error} onRetry={refetch} /> : <KalSkeleton />}
     </Screen>
   );
 }

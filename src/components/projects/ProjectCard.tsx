@@ -90,14 +90,11 @@ export const ProjectCard = memo(function ProjectCardContent({
             <Tag label={difficulty} />
             <PaletteDots palette={palette} />
           </View>
-          <Text
-            variant="caption"
-            tone="soft"
-            numberOfLines={1}
-            className="my-2.5 w-2/3"
-          >
-            {owner.username}
-          </Text>
+          <View className="min-h-[38px] w-2/3 justify-center">
+            <Text variant="caption" tone="soft" numberOfLines={1}>
+              {owner.username}
+            </Text>
+          </View>
         </View>
       </Touchable>
       {/* A sibling of the card's button, because a screen reader can't reach a control inside another. */}

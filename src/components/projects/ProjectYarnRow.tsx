@@ -10,7 +10,7 @@ import { YarnSwatch } from '../yarn/YarnSwatch';
 
 interface ProjectYarnRowProps extends Pick<
   ListRowProps,
-  'trailing' | 'onPress'
+  'accessory' | 'trailing' | 'onPress'
 > {
   yarn: ProjectYarnInput;
 }

@@ -1,7 +1,6 @@
 import type { PreviewYarn } from '@woolgather/domain/stash/records';
 import { MAX_STASH_NOTES_LENGTH } from '@woolgather/domain/stash/requests';
 import { parseLength } from '@woolgather/domain/validation/numbers';
-import { ScalesIcon } from 'phosphor-react-native/src/icons/Scales';
 import { useState, type ReactElement } from 'react';
 import {
   useWatch,
@@ -87,7 +86,6 @@ function QuantityFields<Output extends FieldValues>({
         <LengthUnitControl />
         <Button
           label={t('Weigh a leftover')}
-          icon={ScalesIcon}
           variant="secondary"
           size="small"
           onPress={() => setIsWeighing(true)}

@@ -111,7 +111,7 @@ export function ColorSheet({
           </Text>
           <Input
             aria-label={t('Color code')}
-            placeholder={t('Color code')}
+            placeholder={t('Code')}
             autoCapitalize="characters"
             autoCorrect={false}
             invalid={hasSubmitted && !hex}

@@ -140,7 +140,7 @@ export function FiberField({
             onChange={nextPercent =>
               onChange({ ...value, [name]: nextPercent ?? NaN })
             }
-            className="w-1/3 min-w-24"
+            className="w-[36%]"
           />
           <IconButton
             icon={XIcon}

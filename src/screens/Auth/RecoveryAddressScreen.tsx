@@ -51,7 +51,7 @@ function CurrentAddress({ email }: { email: string }): ReactElement {
       <ListRow
         icon={EnvelopeSimpleIcon}
         title={email}
-        trailing={
+        accessory={
           <Button
             label={t('Remove')}
             variant="link"

@@ -15,7 +15,11 @@ const FABRIC_HEIGHT = CHART.length * STITCH_HEIGHT;
 const ART_HEIGHT = FABRIC_HEIGHT + 84;
 const BALL_RADIUS = 28;
 
-const WINDOW_HEIGHT_RATIO = 0.4;
+const MIN_HEIGHT = 112;
+const MAX_WINDOW_HEIGHT_RATIO = 0.4;
+/** The space that keeps "Create account" in view on a short phone. */
+const FORM_HEIGHT = 470;
+
 const NEEDLE_COLOR = '#C99A62';
 const WORKING_YARN_COLOR = YARN_COLORS.m;
 
@@ -130,7 +134,10 @@ function YarnBall({ x }: { x: number }): ReactElement {
 export const WelcomeArt = memo(function FairIsleArt(): ReactElement {
   const { width, height: windowHeight } = useWindowDimensions();
   const isFocused = useIsFocused();
-  const height = windowHeight * WINDOW_HEIGHT_RATIO;
+  const height = Math.min(
+    Math.max(windowHeight - FORM_HEIGHT, MIN_HEIGHT),
+    windowHeight * MAX_WINDOW_HEIGHT_RATIO,
+  );
   const viewBoxWidth = (width * ART_HEIGHT) / height;
 
   return (

@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { PercentBar } from '../../components/kals/PercentBar';
-import { Button, Card, Divider, IconTile, Text } from '../../components/ui';
+import { Button, Card, Divider, IconTile } from '../../components/ui';
 import { useViewer } from '../../hooks/useViewer';
 import { t, tPlural } from '../../i18n';
 import { useListKalMembersInfiniteQuery } from '../../services/kalEndpoints';
 import type { JoinedKal } from './kalPermissions';
 import { MemberProgressRow } from './MemberProgressRow';
+import { ProgressRow } from './ProgressRow';
 import { useShareKal } from './useShareKal';
 
 const LEADER_COUNT = 3;
@@ -38,12 +38,10 @@ export function GroupProgressCard({ kal }: { kal: JoinedKal }): ReactElement {
 
   return (
     <Card>
-      <View className="flex-row items-center gap-2 px-3 py-2.5">
-        <IconTile icon={UsersThreeIcon} size={28} />
-        <Text variant="label" weight="semibold" className="w-[32%]">
-          {t('Together')}
-        </Text>
-        <PercentBar
+      <View className="px-3 py-2.5">
+        <ProgressRow
+          leading={<IconTile icon={UsersThreeIcon} size={28} />}
+          title={t('Together')}
           percent={kal.groupProgress}
           label={t('The group’s progress')}
         />

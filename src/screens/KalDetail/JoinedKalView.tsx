@@ -5,6 +5,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { ChatView } from '../../components/chat/ChatView';
 import {
   Column,
+  Divider,
   Screen,
   SegmentedControl,
   type Option,
@@ -99,6 +100,7 @@ export function JoinedKalView({
       {section === 'progress' && (
         <ProgressSection kal={kal} showsTags={isCompact} />
       )}
+      {section === 'chat' && <Divider />}
       {section === 'chat' && (
         <ChatView
           thread={thread}

@@ -34,6 +34,7 @@ export function KalTopBar({
           />
           <IconButton
             icon={DotsThreeIcon}
+            weight="bold"
             label={t('More options')}
             onPress={openMenu}
           />

@@ -76,17 +76,17 @@ function CheerButton({
       onPress={handlePress}
       className="min-h-touch min-w-touch flex-row items-center justify-end gap-1"
     >
-      {cheerCount > 0 && (
-        <Text variant="caption" weight="medium" tone={tone}>
-          {formatNumber(cheerCount)}
-        </Text>
-      )}
       <Icon
         icon={HandsClappingIcon}
         size={22}
         tone={tone}
         weight={cheered ? 'fill' : 'regular'}
       />
+      {cheerCount > 0 && (
+        <Text variant="caption" weight="medium" tone={tone}>
+          {formatNumber(cheerCount)}
+        </Text>
+      )}
     </Touchable>
   );
 }
@@ -172,6 +172,7 @@ export const MilestoneCard = memo(function MilestoneCardContent({
         {actions.length > 0 && (
           <IconButton
             icon={DotsThreeIcon}
+            weight="bold"
             tone="soft"
             label={t('Options for “{{headline}}”', { headline })}
             onPress={() => openMenu({ title: headline, actions })}

@@ -53,8 +53,8 @@ export function ConversationRow({
     >
       <Avatar user={peer} size={44} />
       <View className="flex-1">
-        <View className="flex-row items-center gap-2">
-          <Text weight="semibold" numberOfLines={1} className="flex-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text weight="semibold" numberOfLines={1} className="max-w-full">
             {peer.username}
           </Text>
           <Text variant="micro" tone="soft">

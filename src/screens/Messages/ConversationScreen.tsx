@@ -20,6 +20,7 @@ import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { useGetConversationQuery } from '../../services/chatEndpoints';
 import { getErrorStatus } from '../../services/errors';
+import { MAX_BAR_FONT_SCALE } from '../../theme/tokens';
 import { ConversationMenuButton } from './ConversationMenuButton';
 
 function ConversationHeader({
@@ -38,7 +39,12 @@ function ConversationHeader({
         onPress={() => navigation.navigate('Profile', { username })}
       >
         <Avatar user={conversation.peer} />
-        <Text variant="heading" numberOfLines={1} className="shrink">
+        <Text
+          variant="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          className="shrink"
+        >
           {username}
         </Text>
         {conversation.muted && (

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PremiumFabric } from '../../components/premium/PremiumFabric';
@@ -10,6 +10,7 @@ import { t } from '../../i18n';
 import { useTheme } from '../../theme/ThemeProvider';
 
 const HERO_HEIGHT = 136;
+const TOP_BAR_HEIGHT = 60;
 const FADE_LOCATIONS = [0.6, 1];
 const SCRIM_HEIGHT_RATIO = 1.4;
 
@@ -28,6 +29,7 @@ export function PremiumLayout({
   const { top, left } = useSafeAreaInsets();
   const { Gradient } = useDevice();
   const { colors } = useTheme();
+  const [isPastHero, setIsPastHero] = useState(false);
   const transparentPage = `${colors.page}00`;
 
   const hero = (
@@ -43,7 +45,15 @@ export function PremiumLayout({
 
   return (
     <View className="flex-1">
-      <ScrollScreen hero={hero} footer={footer}>
+      <ScrollScreen
+        hero={hero}
+        footer={footer}
+        onScroll={event =>
+          setIsPastHero(
+            event.nativeEvent.contentOffset.y > HERO_HEIGHT - TOP_BAR_HEIGHT,
+          )
+        }
+      >
         <View className="gap-0.5">
           <Text role="heading" variant="title">
             {t('Woolgather Premium')}
@@ -57,11 +67,19 @@ export function PremiumLayout({
         colors={[colors.page, transparentPage]}
         style={[styles.statusBarScrim, { height: top * SCRIM_HEIGHT_RATIO }]}
       />
-      <View className="absolute p-3" style={{ top, left }}>
+      <View
+        className={`absolute inset-x-0 top-0 justify-center border-b ${isPastHero ? 'border-line bg-page' : 'border-line/0 bg-page/0'}`}
+        style={{
+          height: top + TOP_BAR_HEIGHT,
+          paddingTop: top,
+          paddingLeft: left,
+        }}
+      >
         <IconButton
           icon={XIcon}
           label={t('Close')}
-          variant="floating"
+          variant={isPastHero ? 'plain' : 'floating'}
+          className="ml-3"
           onPress={navigation.goBack}
         />
       </View>

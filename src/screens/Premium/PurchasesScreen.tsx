@@ -34,7 +34,7 @@ function PurchaseRow({ purchase }: { purchase: Purchase }): ReactElement {
       icon={purchase.kind === 'tokens' ? CoinsIcon : CrownSimpleIcon}
       title={getStoreProductName(purchase.productId)}
       subtitle={formatLongDate(purchase.createdAt)}
-      trailing={purchase.refunded && <Tag label={t('Refunded')} />}
+      accessory={purchase.refunded && <Tag label={t('Refunded')} />}
     />
   );
 }
@@ -50,7 +50,7 @@ export function PurchasesScreen(): ReactElement {
         leading={<IconTile icon={CoinsIcon} />}
         title={formatTokenCount(wallet.balance)}
         subtitle={t('Your balance for gifts')}
-        trailing={
+        accessory={
           <Button
             label={t('Get tokens')}
             variant="secondary"
@@ -63,7 +63,7 @@ export function PurchasesScreen(): ReactElement {
   );
 
   return (
-    <Screen header={<Header title={t('Purchases')} />}>
+    <Screen header={<Header title={t('Tokens and purchases')} />}>
       <PagedList
         list={list}
         header={walletCard}

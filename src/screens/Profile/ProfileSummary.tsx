@@ -4,7 +4,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { LinkedText } from '../../components/LinkedText';
 import { Avatar, Text } from '../../components/ui';
+import { useResponsive } from '../../hooks/useResponsive';
 import { joinFacts, t, tPlural } from '../../i18n';
+
+const MAX_LARGE_NAME_LENGTH = 16;
 
 interface ProfileSummaryProps {
   user: Omit<UserProfile, 'projectCount'>;
@@ -17,6 +20,7 @@ export function ProfileSummary({
   projectCount,
   children,
 }: ProfileSummaryProps): ReactElement {
+  const { hasLargeText } = useResponsive();
   const facts = [
     projectCount !== undefined &&
       tPlural(projectCount, '{{count}} project', '{{count}} projects'),
@@ -25,10 +29,15 @@ export function ProfileSummary({
 
   return (
     <View className="gap-4 pb-4 pt-1">
-      <View className="flex-row items-center gap-4">
+      <View className={hasLargeText ? 'gap-2' : 'flex-row items-center gap-4'}>
         <Avatar user={user} size={72} />
-        <View className="flex-1 gap-0.5">
-          <Text role="heading" variant="heading">
+        <View className="shrink gap-0.5">
+          <Text
+            role="heading"
+            variant={
+              user.username.length > MAX_LARGE_NAME_LENGTH ? 'lead' : 'heading'
+            }
+          >
             {user.username}
           </Text>
           <Text variant="label" tone="soft">

@@ -11,6 +11,7 @@ import { View } from 'react-native';
 import { Column, IconButton, Text } from '../../components/ui';
 import { useShareLink } from '../../hooks/useShareLink';
 import { t } from '../../i18n';
+import { MAX_BAR_FONT_SCALE } from '../../theme/tokens';
 import { useProjectMenu } from './useProjectMenu';
 
 export const TOP_BAR_HEIGHT = 60;
@@ -48,7 +49,11 @@ export function ProjectTopBar({
       />
       <View className="flex-1">
         {isSolid && (
-          <Text variant="lead" numberOfLines={1}>
+          <Text
+            variant="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {summary.title}
           </Text>
         )}

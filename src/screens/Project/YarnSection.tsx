@@ -16,7 +16,7 @@ import { t } from '../../i18n';
 function InStashMark({ stashYarn }: { stashYarn: StashYarn }): ReactElement {
   const caveat = getColorCaveat(stashYarn);
   return (
-    <View className="max-w-[40%] items-end">
+    <View className="items-end">
       <View className="flex-row items-center gap-1">
         <Icon icon={CheckCircleIcon} size={14} tone="good" weight="fill" />
         <Text variant="caption" tone="good" className="shrink">
@@ -54,7 +54,7 @@ export function YarnSection({ project }: { project: Project }): ReactElement {
               })}
               variant="link"
               size="small"
-              className="-mr-2"
+              className="-mx-3"
               onPress={() =>
                 navigation.navigate('ColorSwapper', {
                   projectId: project.id,
@@ -67,7 +67,7 @@ export function YarnSection({ project }: { project: Project }): ReactElement {
             <ProjectYarnRow
               key={index}
               yarn={yarn}
-              trailing={
+              accessory={
                 stashYarn ? (
                   <InStashMark stashYarn={stashYarn} />
                 ) : (

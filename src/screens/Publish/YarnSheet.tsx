@@ -94,7 +94,7 @@ export function YarnSheet({
         <FormTextField
           control={control}
           name="colorName"
-          label={t('Colorway')}
+          label={t('Color name')}
           optional
         />
       </FieldRow>

@@ -41,7 +41,7 @@ function BlockedMemberRow({ user }: { user: UserSummary }): ReactElement {
     <ListRow
       leading={<Avatar user={user} size={40} />}
       title={username}
-      trailing={
+      accessory={
         <Button
           label={t('Unblock')}
           aria-label={t('Unblock {{username}}', { username })}

@@ -1,6 +1,6 @@
 import { ACCOUNT_DELETION } from '@woolgather/domain/legal/account-deletion';
 import { deleteAccountSchema } from '@woolgather/domain/users/requests';
-import { CrownIcon } from 'phosphor-react-native/src/icons/Crown';
+import { CrownSimpleIcon } from 'phosphor-react-native/src/icons/CrownSimple';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { LegalSections } from '../../components/LegalSections';
@@ -64,9 +64,9 @@ export function DeleteAccountScreen({
       {premium && (
         <Banner
           tone="accent"
-          icon={CrownIcon}
+          icon={CrownSimpleIcon}
           title={t('You have Premium')}
-          message={t('Make sure it’s cancelled in the store first.')}
+          message={t('Make sure it’s canceled in the store first.')}
           action={{
             label: t('Manage'),
             onPress: () => navigation.navigate('Premium'),
@@ -74,15 +74,6 @@ export function DeleteAccountScreen({
         />
       )}
       <LegalSections content={ACCOUNT_DELETION} />
-      {hasPassword && (
-        <FormTextField
-          control={form.control}
-          name="password"
-          label={t('Password')}
-          enterKeyHint="done"
-          {...CURRENT_PASSWORD_INPUT}
-        />
-      )}
       <View className="gap-2">
         <Card>
           <ExportDataRow />
@@ -93,6 +84,15 @@ export function DeleteAccountScreen({
           )}
         </Text>
       </View>
+      {hasPassword && (
+        <FormTextField
+          control={form.control}
+          name="password"
+          label={t('Password')}
+          enterKeyHint="done"
+          {...CURRENT_PASSWORD_INPUT}
+        />
+      )}
     </ScrollScreen>
   );
 }

@@ -159,21 +159,19 @@ function YarnDetails({ yarn }: { yarn: StashYarn }): ReactElement {
         ) : null}
         <QuantityCard yarn={yarn} />
         <FactList yarn={yarn} />
-        <Button
-          label={t('Add another color of this yarn')}
-          icon={PlusIcon}
-          variant="secondary"
-          size="small"
-          onPress={() =>
-            navigation.navigate('AddStashYarn', { template: yarn })
-          }
-        />
       </View>
       {yarn.notes ? (
         <Section title={t('Notes')}>
           <LinkedText>{yarn.notes}</LinkedText>
         </Section>
       ) : null}
+      <Button
+        label={t('Add another color of this yarn')}
+        icon={PlusIcon}
+        variant="secondary"
+        size="small"
+        onPress={() => navigation.navigate('AddStashYarn', { template: yarn })}
+      />
     </ScrollScreen>
   );
 }

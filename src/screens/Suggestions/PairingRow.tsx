@@ -121,7 +121,7 @@ export function PairingRow({
             variant="label"
             weight="semibold"
             numberOfLines={2}
-            className="shrink"
+            className={hasLargeText ? '' : 'flex-1'}
           >
             {pair.stashYarn
               ? getYarnTitle(pair.stashYarn)

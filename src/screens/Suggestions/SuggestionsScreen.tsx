@@ -12,7 +12,7 @@ import { useAdvancedFilterLapse } from '../../components/filters/useAdvancedFilt
 import { StashSwatch } from '../../components/stash/StashSwatch';
 import { getYarnTitle } from '../../components/stash/stashText';
 import {
-  ChipRow,
+  ChipGroup,
   Column,
   createOptions,
   ErrorState,
@@ -134,13 +134,13 @@ export function SuggestionsScreen({
           onChange={setMode}
         />
         {requiredYarn && (
-          <ChipRow>
+          <ChipGroup>
             <RemovableChip
               label={t('With {{name}}', { name: getYarnTitle(requiredYarn) })}
               leading={<StashSwatch yarn={requiredYarn} size={18} />}
               onRemove={() => navigation.setParams({ yarnId: undefined })}
             />
-          </ChipRow>
+          </ChipGroup>
         )}
         <ActiveFilterChips
           includesCraft
