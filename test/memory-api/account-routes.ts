@@ -51,6 +51,7 @@ function createAccount(state, { username, password, identityToken }) {
       premiumUntil: null,
       premium: false,
       email: null,
+      suspended: false,
       hasPassword: password !== undefined,
     },
   };

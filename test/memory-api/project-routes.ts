@@ -26,6 +26,7 @@ function serializeProject(
   { owner, photos, fields, likerIds, createdAt },
   viewer,
 ) {
+  const createEntryIds = () => ({ id: randomUUID(), projectId: fields.id });
   return parseInput(schema, {
     patternNotes: '',
     patternName: '',
@@ -34,9 +35,14 @@ function serializeProject(
     ...fields,
     ownerId: owner.user.id,
     owner: summarizeUser(owner),
-    photos,
+    photos: photos.map((photo, order) => ({
+      ...photo,
+      ...createEntryIds(),
+      order,
+    })),
     cover: photos[0],
     yarns: fields.yarns.map(yarn => ({
+      ...createEntryIds(),
       name: '',
       colorName: '',
       stashYarnId: null,

@@ -125,8 +125,9 @@ describe.skipIf(await shouldSkipUploadTests())('with FFmpeg', () => {
 
   test('an unverified member cannot upload a clip', async () => {
     expect(
-      (await uploadClip(await server.createUser({ verified: false }))).status,
-    ).toBe(403);
+      (await uploadClip(await server.createUser({ verified: false }))).body
+        .code,
+    ).toBe('unverified');
   });
 
   test('another member’s clip cannot be published', async () => {

@@ -96,6 +96,7 @@ export type KalDetail = Infer<typeof kalDetailSchema>;
 
 export const kalMemberSchema = defineObject({
   ...progressFields,
+  kalId: uuidSchema,
   userId: uuidSchema,
   user: userSummarySchema,
 });

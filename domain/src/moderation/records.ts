@@ -27,6 +27,8 @@ const targetFields = {
 
 const reportFields = {
   id: uuidSchema,
+  /** Null once the reporter has deleted their account. */
+  reporterId: makeNullable(uuidSchema),
   reason: defineEnum(REPORT_REASONS),
   note: stringSchema,
   status: defineEnum(REPORT_STATUSES),

@@ -1,4 +1,4 @@
-import { photoSchema } from '../media/records.ts';
+import { photoFields, photoSchema } from '../media/records.ts';
 import { userSummarySchema } from '../users/records.ts';
 import {
   booleanSchema,
@@ -23,7 +23,20 @@ import { difficultySchema } from './difficulties.ts';
 /** Drafts stay on the phone. A hidden project is under review, and only its owner receives it. */
 export const PROJECT_STATUSES = ['published', 'hidden'] as const;
 
+const entryFields = {
+  /** Identifies a position in the project's list, since an edit replaces the whole list. */
+  id: uuidSchema,
+  projectId: uuidSchema,
+};
+
+const projectPhotoSchema = defineObject({
+  ...entryFields,
+  ...photoFields,
+  order: countSchema,
+});
+
 export const projectYarnSchema = defineObject({
+  ...entryFields,
   weight: yarnWeightSchema,
   colorHex: stringSchema,
   fiber: fiberSchema,
@@ -51,6 +64,7 @@ const summaryFields = {
   featured: booleanSchema,
   curatedScore: countSchema,
   likeCount: countSchema,
+  /** A list item counts every comment. The full project counts only those that the viewer sees. */
   commentCount: countSchema,
   liked: booleanSchema,
   createdAt: timestampSchema,
@@ -63,7 +77,7 @@ export type ProjectSummary = Infer<typeof projectSummarySchema>;
 /** Text that the maker left out is empty. */
 export const projectSchema = defineObject({
   ...summaryFields,
-  photos: defineArray(photoSchema),
+  photos: defineArray(projectPhotoSchema),
   yarns: defineArray(projectYarnSchema),
   patternNotes: stringSchema,
   patternName: stringSchema,

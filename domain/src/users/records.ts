@@ -32,6 +32,14 @@ const publicFields = {
 export const userSummarySchema = defineObject(summaryFields);
 export type UserSummary = Infer<typeof userSummarySchema>;
 
+/** A block, with the summary of the blocked user. */
+export const blockSchema = defineObject({
+  ...summaryFields,
+  blockerId: uuidSchema,
+  blockedId: uuidSchema,
+});
+export type Block = Infer<typeof blockSchema>;
+
 export const userProfileSchema = defineObject({
   ...publicFields,
   projectCount: countSchema,
@@ -42,6 +50,7 @@ export type UserProfile = Infer<typeof userProfileSchema>;
 export const currentUserSchema = defineObject({
   ...publicFields,
   role: defineEnum(USER_ROLES),
+  suspended: booleanSchema,
   premiumUntil: makeNullable(timestampSchema),
   /** Whether `premiumUntil` is ahead of the server's clock. */
   premium: booleanSchema,

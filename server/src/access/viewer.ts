@@ -1,7 +1,7 @@
 import {
-  ApiError,
   ForbiddenError,
   PremiumRequiredError,
+  UnverifiedError,
 } from '../core/errors.ts';
 
 /** The signed-in caller, as the database describes them at the start of this request. */
@@ -18,7 +18,7 @@ export type AccessLevel =
 
 export function assertAccess(viewer: Viewer, level: AccessLevel): void {
   if (level === 'verified' && !viewer.verified) {
-    throw new ApiError(403, 'unverified', 'Verify your account first');
+    throw new UnverifiedError();
   }
   if (level === 'premium' && !viewer.premium) {
     throw new PremiumRequiredError();

@@ -5,10 +5,7 @@ import {
   type Page,
   type PageQuery,
 } from '@woolgather/domain/pagination';
-import {
-  userSummarySchema,
-  type UserSummary,
-} from '@woolgather/domain/users/records';
+import { blockSchema, type Block } from '@woolgather/domain/users/records';
 import { Access, CurrentViewer } from '../access/access.decorators.ts';
 import type { Viewer } from '../access/viewer.ts';
 import { IdParam, Returns, ReturnsNothing } from '../core/http/decorators.ts';
@@ -20,11 +17,11 @@ export class BlocksController {
 
   @Get()
   @Access('member')
-  @Returns(definePage(userSummarySchema))
+  @Returns(definePage(blockSchema))
   listBlockedUsers(
     @CurrentViewer() viewer: Viewer,
     @Query({ schema: pageQuerySchema }) query: PageQuery,
-  ): Promise<Page<UserSummary>> {
+  ): Promise<Page<Block>> {
     return this.blocks.listBlockedUsers(viewer, query);
   }
 

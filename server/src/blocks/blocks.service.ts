@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { Page, PageQuery } from '@woolgather/domain/pagination';
-import type { UserSummary } from '@woolgather/domain/users/records';
+import type { Block } from '@woolgather/domain/users/records';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Viewer } from '../access/viewer.ts';
 import { Clock } from '../core/clock.ts';
@@ -27,7 +27,7 @@ export class BlocksService {
   async listBlockedUsers(
     viewer: Viewer,
     query: PageQuery,
-  ): Promise<Page<UserSummary>> {
+  ): Promise<Page<Block>> {
     const keyset = createTimeKeyset(
       { createdAt: blocks.createdAt, id: blocks.blockedId },
       query,
@@ -45,9 +45,11 @@ export class BlocksService {
       )
       .orderBy(...keyset.order)
       .limit(keyset.fetchCount);
-    return mapPage(keyset.toPage(rows), row =>
-      toUserSummary(row, this.mediaUrls),
-    );
+    return mapPage(keyset.toPage(rows), row => ({
+      ...toUserSummary(row, this.mediaUrls),
+      blockerId: viewer.id,
+      blockedId: row.id,
+    }));
   }
 
   /** Ignores visibility, so that a user who blocked first can still be blocked. */

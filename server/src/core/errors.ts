@@ -38,6 +38,12 @@ export class ForbiddenError extends ApiError {
   }
 }
 
+export class UnverifiedError extends ApiError {
+  constructor(message = 'Verify your account first') {
+    super(403, 'unverified', message);
+  }
+}
+
 export class PremiumRequiredError extends ApiError {
   constructor(message = 'This needs Woolgather Premium') {
     super(403, 'premium_required', message);

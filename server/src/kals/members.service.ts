@@ -71,6 +71,7 @@ export class MembersService {
       .orderBy(desc(kalMembers.progress), desc(kalMembers.userId))
       .limit(limit + 1);
     const members = rows.map(({ member, user }) => ({
+      kalId,
       userId: user.id,
       user: toUserSummary(user, this.mediaUrls),
       progress: member.progress,

@@ -18,11 +18,12 @@ export function isHidingAction(): SQL {
 }
 
 export function toReport(
-  { id, reason, note, status, createdAt }: ReportRow,
+  { id, reporterId, reason, note, status, createdAt }: ReportRow,
   { targetType, targetId }: CaseRow,
 ): Report {
   return {
     id,
+    reporterId,
     targetType,
     targetId,
     reason,

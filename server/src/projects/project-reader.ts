@@ -1,6 +1,13 @@
 import { Injectable } from '@nestjs/common';
 import type { Project, ProjectYarn } from '@woolgather/domain/projects/records';
-import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  getTableName,
+  sql,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
 import { isContentVisibleOrOwn } from '../blocks/content-visibility.ts';
 import { Database } from '../core/database/database.ts';
 import { NotFoundError } from '../core/errors.ts';
@@ -21,12 +28,19 @@ export class ProjectNotFoundError extends NotFoundError {
   }
 }
 
+/** A photo or a yarn is keyed by its project and position, so its id is derived from those. */
+function selectEntryId(table: typeof projectPhotos | typeof projectYarns): SQL {
+  return sql`md5(concat(${getTableName(table)}::text, ${table.projectId}, ${table.position}))::uuid`;
+}
+
 /** The yarns of the selected `projects` row. */
 export function selectProjectYarns(
   viewerId: string | SQLWrapper,
 ): SQL<ProjectYarn[]> {
   return sql<ProjectYarn[]>`to_json(array(
     select json_build_object(
+      'id', ${selectEntryId(projectYarns)},
+      'projectId', ${projectYarns.projectId},
       'weight', ${projectYarns.weight},
       'colorHex', ${projectYarns.colorHex},
       'fiber', ${projectYarns.fiber},
@@ -52,8 +66,10 @@ function prepareProjectQuery(database: Database) {
       patternName: projects.patternName,
       patternDesigner: projects.patternDesigner,
       patternUrl: projects.patternUrl,
-      photos: sql<StoredPhoto[]>`to_json(array(
-        select json_build_object('key', ${uploads.key}, 'width', ${uploads.width}, 'height', ${uploads.height})
+      photos: sql<(StoredPhoto & { id: string })[]>`to_json(array(
+        select json_build_object(
+          'id', ${selectEntryId(projectPhotos)},
+          'key', ${uploads.key}, 'width', ${uploads.width}, 'height', ${uploads.height})
         from ${projectPhotos} join ${uploads} on ${uploads.key} = ${projectPhotos.key}
         where ${projectPhotos.projectId} = ${projects.id}
         order by ${projectPhotos.position}))`,
@@ -90,7 +106,12 @@ export class ProjectReader {
     return {
       ...row,
       ...toProjectSummary(row, this.mediaUrls),
-      photos: row.photos.map(photo => toPhoto(photo, this.mediaUrls)),
+      photos: row.photos.map((photo, order) => ({
+        ...toPhoto(photo, this.mediaUrls),
+        id: photo.id,
+        projectId,
+        order,
+      })),
     };
   }
 }

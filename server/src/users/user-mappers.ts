@@ -41,6 +41,7 @@ export function toCurrentUser(
     bio: user.bio,
     verified: user.verified,
     role: user.role,
+    suspended: user.suspended,
     premiumUntil: user.premiumUntil?.toISOString() ?? null,
     premium: hasPremium(user, now),
     email: user.email,

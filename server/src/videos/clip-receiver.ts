@@ -11,9 +11,9 @@ import type { Clip } from '@woolgather/domain/videos/records';
 import pLimit from 'p-limit';
 import { Database } from '../core/database/database.ts';
 import {
-  ForbiddenError,
   TooLargeError,
   UnavailableError,
+  UnverifiedError,
 } from '../core/errors.ts';
 import { MediaUrls } from '../core/media-urls.ts';
 import { RateLimiter } from '../core/rate-limits/rate-limiter.ts';
@@ -52,7 +52,7 @@ export class ClipReceiver implements OnModuleInit {
   private async storeClip(ownerId: string, path: string): Promise<Clip> {
     const owner = await getUser(this.database, ownerId);
     if (!owner.verified) {
-      throw new ForbiddenError('Verify your account to upload videos');
+      throw new UnverifiedError('Verify your account to upload videos');
     }
     await this.rateLimiter.consumeAttempt(`clips:${ownerId}`, CLIP_RATE_LIMIT);
     const { width, height, durationSeconds } = await this.limitProbes(
