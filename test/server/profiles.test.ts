@@ -81,3 +81,10 @@ test.each(['nobody', '%00', '%25'])(
     expect((await viewer.get(`/users/${username}`)).status).toBe(404);
   },
 );
+
+test('an author beside a project has the avatar’s thumbnail', async () => {
+  const user = await server.createUser();
+  const { url, thumbUrl } = await uploadPhoto(user);
+  await user.patch('/me', { avatarUrl: url });
+  expect((await publishProject(user)).owner.avatarUrl).toBe(thumbUrl);
+});

@@ -28,7 +28,7 @@ const publicFields = {
   createdAt: timestampSchema,
 };
 
-/** The author shown beside a project, comment or message. */
+/** The author shown beside a project, comment or message. Its avatar is the thumbnail. */
 export const userSummarySchema = defineObject(summaryFields);
 export type UserSummary = Infer<typeof userSummarySchema>;
 

@@ -9,7 +9,6 @@ import { Database } from '../core/database/database.ts';
 import { createTimeKeyset, mapPage } from '../core/database/pagination.ts';
 import { NotFoundError } from '../core/errors.ts';
 import { MediaUrls } from '../core/media-urls.ts';
-import { getThumbnailKey } from '../media/media-keys.ts';
 import { UploadsService } from '../media/uploads.service.ts';
 import { ads, type AdRow } from './ads.table.ts';
 
@@ -56,7 +55,7 @@ export class AdsService implements OnApplicationBootstrap {
         sponsor,
         title,
         linkUrl,
-        imageUrl: imageKey && this.mediaUrls.getUrl(getThumbnailKey(imageKey)),
+        imageUrl: this.mediaUrls.getOptionalThumbnailUrl(imageKey),
       }),
     );
   }

@@ -11,7 +11,6 @@ import { createTimeKeyset, mapPage } from '../core/database/pagination.ts';
 import { runTransaction } from '../core/database/transactions.ts';
 import { ConflictError, InvalidInputError } from '../core/errors.ts';
 import { MediaUrls } from '../core/media-urls.ts';
-import { getThumbnailKey } from '../media/media-keys.ts';
 import { toUserSummary, userSummaryColumns } from '../users/user-mappers.ts';
 import { users } from '../users/users.table.ts';
 import { assertWritable, KalAccess, type JoinedKal } from './kal-access.ts';
@@ -102,7 +101,7 @@ export class FinishersService {
       project: projects.get(row.projectId) ?? null,
       thumbUrl:
         showsPhotos && row.photoKey
-          ? this.mediaUrls.getUrl(getThumbnailKey(row.photoKey))
+          ? this.mediaUrls.getThumbnailUrl(row.photoKey)
           : null,
     }));
   }

@@ -13,7 +13,6 @@ import {
 } from '@woolgather/domain/kals/spoilers';
 import { getKalStatus } from '@woolgather/domain/kals/status';
 import type { MediaUrls } from '../core/media-urls.ts';
-import { getThumbnailKey } from '../media/media-keys.ts';
 import { toUserSummary } from '../users/user-mappers.ts';
 import type { KalView } from './kal-views.queries.ts';
 import type { ProjectsById } from './projects.queries.ts';
@@ -58,7 +57,7 @@ export function toKalSummary(
       !member && project !== null && coveredProjectIds.includes(project.id),
     coverUrl: mediaUrls.getOptionalUrl(kal.coverKey),
     thumbUrl: kal.coverKey
-      ? mediaUrls.getUrl(getThumbnailKey(kal.coverKey))
+      ? mediaUrls.getThumbnailUrl(kal.coverKey)
       : projectThumbUrl,
     startDate: kal.startDate,
     endDate: kal.endDate,

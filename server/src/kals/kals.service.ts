@@ -62,7 +62,12 @@ export class KalsService {
         ...derivedColumns,
         id,
         hostId: viewer.id,
-        coverKey: await this.getCoverKey(transaction, viewer, coverUrl),
+        coverKey: await this.uploads.getOwnPhotoKey(
+          transaction,
+          viewer.id,
+          coverUrl,
+          'coverUrl',
+        ),
         startAnnounced: derivedColumns.startsAt <= now,
         createdAt: now,
       });
@@ -90,10 +95,11 @@ export class KalsService {
         coverUrl !== undefined &&
         coverUrl !== this.mediaUrls.getOptionalUrl(kal.coverKey)
       ) {
-        changes.coverKey = await this.getCoverKey(
+        changes.coverKey = await this.uploads.getOwnPhotoKey(
           transaction,
-          viewer,
+          viewer.id,
           coverUrl,
+          'coverUrl',
         );
       }
       // A target project that the host cannot see reads as null, and the edit form sends that back.
@@ -109,6 +115,7 @@ export class KalsService {
       await this.assertProjectVisible(transaction, viewer, fields.projectId);
       await rescheduleSteps(transaction, updatedKal, now);
       await updateKal(transaction, kalId, changes);
+      await this.uploads.releaseUploads(transaction, [kal.coverKey]);
       await this.roster.broadcastUpdate(transaction, kalId);
     });
   }
@@ -137,22 +144,5 @@ export class KalsService {
         projectId: 'This project isn’t available',
       });
     }
-  }
-
-  private async getCoverKey(
-    transaction: Transaction,
-    viewer: Viewer,
-    coverUrl: string | null,
-  ): Promise<string | null> {
-    if (!coverUrl) {
-      return null;
-    }
-    const { key } = await this.uploads.getOwnUpload(
-      transaction,
-      viewer.id,
-      coverUrl,
-      'coverUrl',
-    );
-    return key;
   }
 }

@@ -78,17 +78,14 @@ export class MilestonesService {
         return this.reader.getMilestone(transaction, kal, id);
       }
       assertCanPost(kal, viewer, percent);
-      const photo = photoUrl
-        ? await this.uploads.getOwnUpload(
-            transaction,
-            viewer.id,
-            photoUrl,
-            'photoUrl',
-          )
-        : undefined;
+      const photoKey = await this.uploads.getOwnPhotoKey(
+        transaction,
+        viewer.id,
+        photoUrl,
+      );
       await transaction
         .insert(milestones)
-        .values({ ...receipt, kalId, percent, note, photoKey: photo?.key });
+        .values({ ...receipt, kalId, percent, note, photoKey });
       const member = await this.roster.refreshProgress(
         transaction,
         kalId,

@@ -22,10 +22,6 @@ export function createMediaKey(extension: string): string {
   return `${randomBytes(16).toString('hex')}.${extension}`;
 }
 
-export function getThumbnailKey(key: string): string {
-  return `${key.slice(0, key.lastIndexOf('.'))}.webp`;
-}
-
 /** Returns undefined for a key that must not be served. */
 export function getServedContentType(key: string): string | undefined {
   return SERVED_CONTENT_TYPES.get(KEY_PATTERN.exec(key)?.[1] ?? '');
@@ -37,7 +33,7 @@ export function toPhoto(
 ): Photo {
   return {
     url: mediaUrls.getUrl(key),
-    thumbUrl: mediaUrls.getUrl(getThumbnailKey(key)),
+    thumbUrl: mediaUrls.getThumbnailUrl(key),
     width,
     height,
   };

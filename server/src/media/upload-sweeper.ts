@@ -10,9 +10,9 @@ import {
 import { runTransaction } from '../core/database/transactions.ts';
 import { EventBus } from '../core/event-bus.ts';
 import { JobQueue, type JobType } from '../core/jobs/job-queue.ts';
+import { getThumbnailKey } from '../core/media-urls.ts';
 import { UserPurgingEvent } from '../users/users.events.ts';
 import { users } from '../users/users.table.ts';
-import { getThumbnailKey } from './media-keys.ts';
 import { MediaStore } from './media-store.ts';
 import { uploads } from './uploads.table.ts';
 

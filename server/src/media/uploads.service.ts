@@ -11,8 +11,8 @@ import {
   type Transaction,
 } from '../core/database/database.ts';
 import { InvalidInputError, UnavailableError } from '../core/errors.ts';
-import { MediaUrls } from '../core/media-urls.ts';
-import { createMediaKey, getThumbnailKey, toPhoto } from './media-keys.ts';
+import { getThumbnailKey, MediaUrls } from '../core/media-urls.ts';
+import { createMediaKey, toPhoto } from './media-keys.ts';
 import { MediaStore } from './media-store.ts';
 import { processPhoto } from './photo-processing.ts';
 import { uploads, type UploadRow } from './uploads.table.ts';
@@ -52,13 +52,11 @@ export class UploadsService {
     thumbnail?: Buffer,
   ): Promise<void> {
     const now = this.clock.now();
-    await this.database
-      .insert(uploads)
-      .values({
-        ...upload,
-        createdAt: now,
-        checkAt: addHours(now, UNUSED_UPLOAD_HOURS),
-      });
+    await this.database.insert(uploads).values({
+      ...upload,
+      createdAt: now,
+      checkAt: addHours(now, UNUSED_UPLOAD_HOURS),
+    });
     await Promise.all([
       this.store.writeFile(upload.key, content),
       thumbnail && this.store.writeFile(getThumbnailKey(upload.key), thumbnail),
@@ -88,6 +86,18 @@ export class UploadsService {
       kind,
     );
     return upload;
+  }
+
+  /** As `getOwnUpload`, for a photo that a record may lack. */
+  async getOwnPhotoKey(
+    transaction: Transaction,
+    ownerId: string,
+    url: string | null,
+    fieldName: string = 'photoUrl',
+  ): Promise<string | null> {
+    return url === null
+      ? null
+      : (await this.getOwnUpload(transaction, ownerId, url, fieldName)).key;
   }
 
   /** As `getOwnUpload`, for several URLs. The error names every field whose upload is missing. */

@@ -16,7 +16,6 @@ import { createTimeKeyset, mapPage } from '../core/database/pagination.ts';
 import { runTransaction } from '../core/database/transactions.ts';
 import { JobQueue } from '../core/jobs/job-queue.ts';
 import { MediaUrls } from '../core/media-urls.ts';
-import { getThumbnailKey } from '../media/media-keys.ts';
 import { Broadcaster } from '../realtime/broadcaster.ts';
 import { toUserSummary } from '../users/user-mappers.ts';
 import { describeNotification } from './notification-text.ts';
@@ -129,8 +128,7 @@ export class NotificationsService implements OnModuleInit {
       id: row.id,
       kind: row.kind,
       actor: row.actor && toUserSummary(row.actor, this.mediaUrls),
-      thumbUrl:
-        row.photoKey && this.mediaUrls.getUrl(getThumbnailKey(row.photoKey)),
+      thumbUrl: this.mediaUrls.getOptionalThumbnailUrl(row.photoKey),
       read: row.read,
       createdAt: row.createdAt.toISOString(),
     };

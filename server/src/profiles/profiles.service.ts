@@ -14,12 +14,16 @@ import { isUserVisible } from '../blocks/visibility.ts';
 import { Clock } from '../core/clock.ts';
 import { Database, type Transaction } from '../core/database/database.ts';
 import { runTransaction } from '../core/database/transactions.ts';
-import { NotFoundError } from '../core/errors.ts';
 import { MediaUrls } from '../core/media-urls.ts';
 import { UploadsService } from '../media/uploads.service.ts';
 import { projects } from '../projects/projects.table.ts';
-import { toCurrentUser, toUserSummary } from '../users/user-mappers.ts';
-import { getUser, hasUsername, updateUser } from '../users/users.queries.ts';
+import { toCurrentUser, toPublicUser } from '../users/user-mappers.ts';
+import {
+  getUser,
+  hasUsername,
+  updateUser,
+  UserNotFoundError,
+} from '../users/users.queries.ts';
 import { users } from '../users/users.table.ts';
 
 @Injectable()
@@ -61,15 +65,11 @@ export class ProfilesService {
       ? await this.selectProfile(viewer, username)
       : [];
     if (!row) {
-      throw new NotFoundError('This member isn’t available');
+      throw new UserNotFoundError();
     }
-    const { user, projectCount } = row;
     return {
-      ...toUserSummary(user, this.mediaUrls),
-      bio: user.bio,
-      verified: user.verified,
-      createdAt: user.createdAt.toISOString(),
-      projectCount,
+      ...toPublicUser(row.user, this.mediaUrls),
+      projectCount: row.projectCount,
     };
   }
 
@@ -93,17 +93,14 @@ export class ProfilesService {
     userId: string,
     avatarUrl: string | null,
   ): Promise<void> {
-    const avatar =
-      avatarUrl === null
-        ? null
-        : await this.uploads.getOwnUpload(
-            transaction,
-            userId,
-            avatarUrl,
-            'avatarUrl',
-          );
+    const avatarKey = await this.uploads.getOwnPhotoKey(
+      transaction,
+      userId,
+      avatarUrl,
+      'avatarUrl',
+    );
     const { avatarKey: previousKey } = await getUser(transaction, userId);
-    await updateUser(transaction, userId, { avatarKey: avatar?.key ?? null });
+    await updateUser(transaction, userId, { avatarKey });
     await this.uploads.releaseUploads(transaction, [previousKey]);
   }
 }

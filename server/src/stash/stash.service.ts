@@ -70,7 +70,7 @@ export class StashService {
 
   async createYarn(
     viewer: Viewer,
-    { id = randomUUID(), photoUrl, ...fields }: CreateStashYarnRequest,
+    { id = randomUUID(), photoUrl = null, ...fields }: CreateStashYarnRequest,
   ): Promise<StashYarn> {
     const now = this.clock.now();
     await runTransaction(this.database, async transaction => {
@@ -78,7 +78,11 @@ export class StashService {
         ...fields,
         id,
         ownerId: viewer.id,
-        photoKey: await this.getPhotoKey(transaction, viewer, photoUrl),
+        photoKey: await this.uploadsService.getOwnPhotoKey(
+          transaction,
+          viewer.id,
+          photoUrl,
+        ),
         createdAt: now,
         updatedAt: now,
       };
@@ -96,7 +100,13 @@ export class StashService {
       this.updateRow(transaction, viewer, yarnId, {
         ...changes,
         ...(changes.colorHex && { colorGuessed: false }),
-        photoKey: await this.getPhotoKey(transaction, viewer, photoUrl),
+        photoKey:
+          photoUrl &&
+          (await this.uploadsService.getOwnPhotoKey(
+            transaction,
+            viewer.id,
+            photoUrl,
+          )),
       }),
     );
   }
@@ -154,23 +164,6 @@ export class StashService {
       .where(isOwnYarn(viewer.id, yarnId))
       .returning();
     return this.toRecord(row);
-  }
-
-  private async getPhotoKey(
-    transaction: Transaction,
-    viewer: Viewer,
-    photoUrl: string | null | undefined,
-  ): Promise<string | null | undefined> {
-    if (!photoUrl) {
-      return photoUrl;
-    }
-    const { key } = await this.uploadsService.getOwnUpload(
-      transaction,
-      viewer.id,
-      photoUrl,
-      'photoUrl',
-    );
-    return key;
   }
 
   private async findOwnPhotoKeys(

@@ -1,5 +1,6 @@
 import type {
   CurrentUser,
+  UserProfile,
   UserSummary,
 } from '@woolgather/domain/users/records';
 import type { MediaUrls } from '../core/media-urls.ts';
@@ -27,7 +28,21 @@ export function toUserSummary(
   return {
     id: user.id,
     username: user.username,
+    avatarUrl: mediaUrls.getOptionalThumbnailUrl(user.avatarKey),
+  };
+}
+
+export function toPublicUser(
+  user: UserRow,
+  mediaUrls: MediaUrls,
+): Omit<UserProfile, 'projectCount'> {
+  return {
+    id: user.id,
+    username: user.username,
     avatarUrl: mediaUrls.getOptionalUrl(user.avatarKey),
+    bio: user.bio,
+    verified: user.verified,
+    createdAt: user.createdAt.toISOString(),
   };
 }
 
@@ -37,15 +52,12 @@ export function toCurrentUser(
   now: Date,
 ): CurrentUser {
   return {
-    ...toUserSummary(user, mediaUrls),
-    bio: user.bio,
-    verified: user.verified,
+    ...toPublicUser(user, mediaUrls),
     role: user.role,
     suspended: user.suspended,
     premiumUntil: user.premiumUntil?.toISOString() ?? null,
     premium: hasPremium(user, now),
     email: user.email,
     hasPassword: user.passwordHash !== null,
-    createdAt: user.createdAt.toISOString(),
   };
 }

@@ -3,6 +3,12 @@ import type { Executor } from '../core/database/database.ts';
 import { ConflictError, NotFoundError } from '../core/errors.ts';
 import { users, type UserRow } from './users.table.ts';
 
+export class UserNotFoundError extends NotFoundError {
+  constructor() {
+    super('This member isn’t available');
+  }
+}
+
 /** Matches without regard to case. */
 export function hasUsername(username: string): SQL {
   return sql`lower(${users.username}) = ${username.toLowerCase()}`;
@@ -17,7 +23,7 @@ export async function getUser(
     .from(users)
     .where(eq(users.id, userId));
   if (!user) {
-    throw new NotFoundError('This member isn’t available');
+    throw new UserNotFoundError();
   }
   return user;
 }
@@ -61,7 +67,7 @@ export async function updateUser(
     .where(eq(users.id, userId))
     .returning();
   if (!user) {
-    throw new NotFoundError('This member isn’t available');
+    throw new UserNotFoundError();
   }
   return user;
 }

@@ -15,7 +15,6 @@ import {
   selectLiked,
   selectVisibleCommentCount,
 } from '../engagement/engagement.queries.ts';
-import { getThumbnailKey } from '../media/media-keys.ts';
 import { toUserSummary, userSummaryColumns } from '../users/user-mappers.ts';
 import { users } from '../users/users.table.ts';
 import { videos } from './videos.table.ts';
@@ -83,9 +82,7 @@ export class VideoReader {
       ownerId: row.ownerId,
       owner: toUserSummary(row.owner, this.mediaUrls),
       url: this.mediaUrls.getOptionalUrl(row.key),
-      thumbUrl: this.mediaUrls.getOptionalUrl(
-        row.key && getThumbnailKey(row.key),
-      ),
+      thumbUrl: this.mediaUrls.getOptionalThumbnailUrl(row.key),
       width: row.width,
       height: row.height,
       durationSec: row.durationSec,

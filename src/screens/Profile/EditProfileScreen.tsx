@@ -33,10 +33,7 @@ export function EditProfileScreen(): ReactElement {
   );
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
   const { submit, isSubmitting } = useSubmit(form, async values => {
-    // The stored avatarUrl is a thumbnail's, which the server does not accept as an upload.
-    await updateProfile(
-      values.avatarUrl === avatarUrl ? { bio: values.bio } : values,
-    ).unwrap();
+    await updateProfile(values).unwrap();
     allowLeaving();
     closeScreen();
   });
