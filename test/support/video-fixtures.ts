@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { insertSampleVideo } from '../../dev/seed/clips/insert-sample-video.ts';
 import { getClipPath } from '../../dev/seed/clips/sample-clips.ts';
+import type { DevServer } from '../../dev/server/create-dev-server.ts';
 import { isFfmpegInstalled } from '../../server/src/videos/ffmpeg.ts';
 import { getBody, type ApiClient, type TestUser } from './api-client.ts';
 
@@ -14,7 +15,7 @@ export async function shouldSkipUploadTests() {
 
 /** Returns a published video. Needs no FFmpeg. */
 export async function createVideo(
-  server,
+  server: DevServer,
   owner: TestUser,
   caption = 'One more row',
 ) {

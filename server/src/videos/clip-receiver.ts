@@ -68,10 +68,10 @@ export class ClipReceiver implements OnModuleInit {
     }
     // The original may hold a location, and this extension is never served.
     const key = createMediaKey('clip');
-    await this.uploads.storeUpload(
-      { key, ownerId, kind: 'clip', width, height },
-      createReadStream(path),
-    );
+    const content = createReadStream(path);
+    await this.uploads
+      .storeUpload({ key, ownerId, kind: 'clip', width, height }, content)
+      .finally(() => content.destroy());
     return {
       url: this.mediaUrls.getUrl(key),
       durationSec: roundDuration(durationSeconds),

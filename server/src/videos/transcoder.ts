@@ -166,11 +166,10 @@ export class Transcoder implements OnModuleInit, OnModuleDestroy {
       const { width, height, durationSeconds } = await probeClip(outputPath);
       const thumbnail = await createThumbnail(outputPath);
       const copy = { key: createMediaKey('mp4'), width, height };
-      await this.uploads.storeUpload(
-        { ...copy, ownerId, kind: 'video' },
-        createReadStream(outputPath),
-        thumbnail,
-      );
+      const content = createReadStream(outputPath);
+      await this.uploads
+        .storeUpload({ ...copy, ownerId, kind: 'video' }, content, thumbnail)
+        .finally(() => content.destroy());
       return {
         ...copy,
         status: 'published',
