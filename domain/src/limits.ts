@@ -20,6 +20,12 @@ export const RATE_LIMITS = {
   comments: { maxCount: 30, windowSeconds: 60 },
   reports: { maxCount: 100, windowSeconds: 3600 },
   uploads: { maxCount: 200, windowSeconds: 3600 },
+  clips: { maxCount: 30, windowSeconds: 3600 },
+  kals: { maxCount: 30, windowSeconds: 3600 },
+  milestones: { maxCount: 30, windowSeconds: 60 },
+  accountExports: { maxCount: 5, windowSeconds: 3600 },
+  /** Each costs a call to the store, whose quota all users share. */
+  purchaseSubmissions: { maxCount: 120, windowSeconds: 60 },
   failedSignIns: { maxCount: 10, windowSeconds: 900 },
   codes: { maxCount: 5, windowSeconds: 3600 },
 } satisfies Record<string, RateLimit>;

@@ -1,7 +1,6 @@
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import Joi from 'joi';
-import type { RateLimit } from '../limits.ts';
 import { pageQueryFields } from '../pagination.ts';
 import { craftSchema } from '../projects/crafts.ts';
 import {
@@ -32,11 +31,6 @@ export const MAX_MILESTONE_NOTE_LENGTH = 500;
 export const MAX_KAL_MEMBERS = 5000;
 export const MAX_KAL_STEPS = 60;
 export const MAX_KAL_SEARCH_LENGTH = 100;
-
-export const KAL_RATE_LIMITS = {
-  kals: { maxCount: 30, windowSeconds: 3600 },
-  milestones: { maxCount: 30, windowSeconds: 60 },
-} satisfies Record<string, RateLimit>;
 
 export const END_BEFORE_START_MESSAGE = 'End on or after the start date';
 
@@ -128,8 +122,6 @@ export const listKalsQuerySchema = defineObject({
   ),
   craft: makeOptional(craftSchema),
   projectId: makeOptional(uuidSchema),
-  /** Keeps only the KALs whose target project the viewer's stash covers. */
-  coveredByStash: makeOptional(booleanSchema),
 });
 export type ListKalsQuery = Infer<typeof listKalsQuerySchema>;
 

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { Injectable } from '@nestjs/common';
-import type { RateLimit } from '@woolgather/domain/limits';
+import { RATE_LIMITS } from '@woolgather/domain/limits';
 import { sql } from 'drizzle-orm';
 import { Clock } from '../core/clock.ts';
 import { Database, type Transaction } from '../core/database/database.ts';
@@ -15,7 +15,6 @@ import { selectRecords, type ExportSection } from './export-query.ts';
 import { ACCOUNT_SECTION, LIST_SECTIONS } from './export-sections.ts';
 
 const EXPORT_VERSION = 1;
-const EXPORT_LIMIT: RateLimit = { maxCount: 5, windowSeconds: 3600 };
 
 @Injectable()
 export class AccountExportService {
@@ -28,7 +27,10 @@ export class AccountExportService {
 
   /** Spools the JSON to a temporary file, so that a slow download holds neither memory nor a database connection. */
   async exportAccount(userId: string): Promise<Readable> {
-    await this.rateLimiter.consumeAttempt(`export:${userId}`, EXPORT_LIMIT);
+    await this.rateLimiter.consumeAttempt(
+      `export:${userId}`,
+      RATE_LIMITS.accountExports,
+    );
     const path = join(tmpdir(), `woolgather-export-${randomUUID()}`);
     const file = await open(path, 'wx+', 0o600);
     try {

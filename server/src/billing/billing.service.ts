@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { isPlanId } from '@woolgather/domain/billing/products';
 import type { Membership, Purchase } from '@woolgather/domain/billing/records';
-import type { RateLimit } from '@woolgather/domain/limits';
+import { RATE_LIMITS } from '@woolgather/domain/limits';
 import type { Page, PageQuery } from '@woolgather/domain/pagination';
 import { and, eq } from 'drizzle-orm';
 import type { Viewer } from '../access/viewer.ts';
@@ -15,9 +15,6 @@ import { getUser } from '../users/users.queries.ts';
 import { findLatestSubscription } from './billing.queries.ts';
 import { purchases, type PurchaseRow } from './billing.table.ts';
 import { StoreSyncService } from './store-sync.service.ts';
-
-/** Each submission costs a call to the store, whose quota all users share. */
-const SUBMISSION_LIMIT: RateLimit = { maxCount: 120, windowSeconds: 60 };
 
 const REFUSAL_MESSAGES = {
   purchase_unknown: 'The store has no record of this purchase',
@@ -60,7 +57,7 @@ export class BillingService {
   ): Promise<Purchase> {
     await this.rateLimiter.consumeAttempt(
       `purchases:${viewer.id}`,
-      SUBMISSION_LIMIT,
+      RATE_LIMITS.purchaseSubmissions,
     );
     const storeTransaction =
       await this.storeSync.verifySubmission(transactionId);

@@ -19,7 +19,7 @@ export interface ThreadMembership {
   lastReadSequence: number;
 }
 
-export function isMembership(threadId: Id, userId: Id): SQL {
+export function isThreadMembership(threadId: Id, userId: Id): SQL {
   return sql`(${threadMembers.threadId} = ${threadId} and ${threadMembers.userId} = ${userId})`;
 }
 
@@ -44,12 +44,12 @@ export function selectUnreadMessages(viewerId: Id): SQL {
 export function selectUnreadCount(viewerId: Id, threadId: Id): SQL<number> {
   return sql<number>`(select count(*)::int from ${threadMembers},
     lateral (${selectUnreadMessages(viewerId)} limit ${sql.raw(String(MAX_UNREAD_COUNT))}) as unread
-    where ${isMembership(threadId, viewerId)})`;
+    where ${isThreadMembership(threadId, viewerId)})`;
 }
 
 export function selectMuted(viewerId: Id, threadId: Id): SQL<boolean> {
   return sql<boolean>`exists (select from ${threadMembers}
-    where ${and(isMembership(threadId, viewerId), threadMembers.muted)})`;
+    where ${and(isThreadMembership(threadId, viewerId), threadMembers.muted)})`;
 }
 
 /** Throws `NotFoundError` unless the user is in the thread. */
@@ -66,7 +66,7 @@ export async function getThreadMembership(
     })
     .from(threadMembers)
     .innerJoin(threads, eq(threads.id, threadMembers.threadId))
-    .where(isMembership(threadId, userId));
+    .where(isThreadMembership(threadId, userId));
   if (!membership) {
     throw new NotFoundError();
   }

@@ -12,7 +12,7 @@ import { IdConflictError } from '../core/errors.ts';
 import { Broadcaster } from '../realtime/broadcaster.ts';
 import { RealtimeGateway } from '../realtime/realtime.gateway.ts';
 import type { ThreadPolicy } from './thread-policy.ts';
-import { getThreadMembership, isMembership } from './threads.queries.ts';
+import { getThreadMembership, isThreadMembership } from './threads.queries.ts';
 import { threadMembers, threads } from './threads.table.ts';
 
 @Injectable()
@@ -88,7 +88,7 @@ export class ThreadsService implements OnModuleInit {
   ): Promise<void> {
     await transaction
       .delete(threadMembers)
-      .where(isMembership(threadId, userId));
+      .where(isThreadMembership(threadId, userId));
     await this.broadcaster.leaveThread(transaction, threadId, userId);
   }
 
@@ -110,7 +110,7 @@ export class ThreadsService implements OnModuleInit {
         .set({ lastReadSequence })
         .where(
           and(
-            isMembership(threadId, viewer.id),
+            isThreadMembership(threadId, viewer.id),
             lt(threadMembers.lastReadSequence, lastReadSequence),
           ),
         );
@@ -132,7 +132,7 @@ export class ThreadsService implements OnModuleInit {
     await this.database
       .update(threadMembers)
       .set({ muted })
-      .where(isMembership(threadId, viewer.id));
+      .where(isThreadMembership(threadId, viewer.id));
   }
 
   private async listThreadIds(userId: string): Promise<string[]> {

@@ -3,7 +3,7 @@ import { and, count, eq, gt, not, sql, type SQL } from 'drizzle-orm';
 import { isUserVisible } from '../blocks/visibility.ts';
 import { messages } from '../chat/messages.table.ts';
 import {
-  isMembership,
+  isThreadMembership,
   isMessageVisible,
   selectUnreadCount,
   selectUnreadMessages,
@@ -67,7 +67,7 @@ export function listConversationRows(
       muted: threadMembers.muted,
     })
     .from(conversations)
-    .innerJoin(threadMembers, isMembership(conversations.id, viewerId))
+    .innerJoin(threadMembers, isThreadMembership(conversations.id, viewerId))
     .innerJoin(threads, eq(threads.id, conversations.id))
     .innerJoin(users, isVisiblePeer(viewerId))
     .where(and(condition, keyset?.condition))
@@ -97,7 +97,7 @@ export async function countUnreadConversations(
   const unreadThreads = executor
     .select({ id: threads.id })
     .from(threads)
-    .innerJoin(threadMembers, isMembership(threads.id, viewerId))
+    .innerJoin(threadMembers, isThreadMembership(threads.id, viewerId))
     .where(
       and(
         eq(threads.kind, 'conversation'),

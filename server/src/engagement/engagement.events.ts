@@ -12,13 +12,6 @@ export class LikeAddedEvent {
   ) {}
 }
 
-export class LikeRemovedEvent {
-  constructor(
-    readonly target: OwnedTarget,
-    readonly userId: string,
-  ) {}
-}
-
 /** Not emitted for a retry. `authorId` may be the target's owner. */
 export class CommentAddedEvent {
   constructor(

@@ -8,7 +8,7 @@ import { Database } from '../core/database/database.ts';
 import { runTransaction } from '../core/database/transactions.ts';
 import { EventBus } from '../core/event-bus.ts';
 import { EngagementTargets } from './engagement-targets.ts';
-import { LikeAddedEvent, LikeRemovedEvent } from './engagement.events.ts';
+import { LikeAddedEvent } from './engagement.events.ts';
 import { hasTarget } from './engagement.queries.ts';
 import { likes } from './engagement.table.ts';
 
@@ -21,44 +21,18 @@ export class LikesService {
     private readonly targets: EngagementTargets,
   ) {}
 
-  addLike(
-    { id: userId }: Viewer,
-    target: EngagementTarget,
-  ): Promise<LikeState> {
-    return runTransaction(this.database, async transaction => {
-      await this.targets.assertVisible(transaction, userId, target);
-      const { likeCount, ...ownedTarget } = await this.targets.lockTarget(
-        transaction,
-        target,
-      );
-      const { rowCount } = await transaction
-        .insert(likes)
-        .values({
-          userId,
-          targetType: target.type,
-          targetId: target.id,
-          createdAt: this.clock.now(),
-        })
-        .onConflictDoNothing();
-      if (rowCount === 0) {
-        return { liked: true, likeCount };
-      }
-      await this.targets.changeCounter(transaction, ownedTarget, {
-        counterName: 'likeCount',
-        userId,
-        change: 1,
-      });
-      await this.events.emit(
-        transaction,
-        new LikeAddedEvent(ownedTarget, userId),
-      );
-      return { liked: true, likeCount: likeCount + 1 };
-    });
+  addLike(viewer: Viewer, target: EngagementTarget): Promise<LikeState> {
+    return this.setLiked(viewer.id, target, true);
   }
 
-  removeLike(
-    { id: userId }: Viewer,
+  removeLike(viewer: Viewer, target: EngagementTarget): Promise<LikeState> {
+    return this.setLiked(viewer.id, target, false);
+  }
+
+  private setLiked(
+    userId: string,
     target: EngagementTarget,
+    liked: boolean,
   ): Promise<LikeState> {
     return runTransaction(this.database, async transaction => {
       await this.targets.assertVisible(transaction, userId, target);
@@ -66,22 +40,35 @@ export class LikesService {
         transaction,
         target,
       );
-      const { rowCount } = await transaction
-        .delete(likes)
-        .where(and(hasTarget(likes, target), eq(likes.userId, userId)));
+      const { rowCount } = liked
+        ? await transaction
+            .insert(likes)
+            .values({
+              userId,
+              targetType: target.type,
+              targetId: target.id,
+              createdAt: this.clock.now(),
+            })
+            .onConflictDoNothing()
+        : await transaction
+            .delete(likes)
+            .where(and(hasTarget(likes, target), eq(likes.userId, userId)));
       if (rowCount === 0) {
-        return { liked: false, likeCount };
+        return { liked, likeCount };
       }
+      const change = liked ? 1 : -1;
       await this.targets.changeCounter(transaction, ownedTarget, {
         counterName: 'likeCount',
         userId,
-        change: -1,
+        change,
       });
-      await this.events.emit(
-        transaction,
-        new LikeRemovedEvent(ownedTarget, userId),
-      );
-      return { liked: false, likeCount: likeCount - 1 };
+      if (liked) {
+        await this.events.emit(
+          transaction,
+          new LikeAddedEvent(ownedTarget, userId),
+        );
+      }
+      return { liked, likeCount: likeCount + change };
     });
   }
 }

@@ -14,11 +14,11 @@ import { MediaUrls } from '../core/media-urls.ts';
 import { toUserSummary, userSummaryColumns } from '../users/user-mappers.ts';
 import { users } from '../users/users.table.ts';
 import { assertWritable, KalAccess, type JoinedKal } from './kal-access.ts';
+import { findProjects } from './kal-projects.queries.ts';
 import { KalRoster } from './kal-roster.ts';
 import { isMembership } from './members.queries.ts';
 import { kalMembers } from './members.table.ts';
 import { milestones } from './milestones.table.ts';
-import { findProjects } from './projects.queries.ts';
 
 const finalPhotoKey = sql<string | null>`(
   select ${milestones.photoKey} from ${milestones}

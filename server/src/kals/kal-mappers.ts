@@ -14,8 +14,8 @@ import {
 import { getKalStatus } from '@woolgather/domain/kals/status';
 import type { MediaUrls } from '../core/media-urls.ts';
 import { toUserSummary } from '../users/user-mappers.ts';
+import type { ProjectsById } from './kal-projects.queries.ts';
 import type { KalView } from './kal-views.queries.ts';
-import type { ProjectsById } from './projects.queries.ts';
 import type { KalStepRow } from './steps.table.ts';
 
 export interface MappingContext {

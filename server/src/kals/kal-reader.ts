@@ -18,10 +18,10 @@ import {
   toKalSummary,
   type MappingContext,
 } from './kal-mappers.ts';
+import { findCoveredProjectIds, findProjects } from './kal-projects.queries.ts';
 import { listKalViews, type KalView } from './kal-views.queries.ts';
 import { matchesKalQuery } from './kals.queries.ts';
 import { kals } from './kals.table.ts';
-import { findCoveredProjectIds, findProjects } from './projects.queries.ts';
 import { getStepById, listSteps } from './steps.queries.ts';
 
 @Injectable()

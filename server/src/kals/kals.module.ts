@@ -9,6 +9,7 @@ import { KalChatPolicy } from './kal-chat-policy.ts';
 import { KalLifecycle } from './kal-lifecycle.ts';
 import { KalReader } from './kal-reader.ts';
 import { KalRoster } from './kal-roster.ts';
+import { KalUserListeners } from './kal-user-listeners.ts';
 import { KalsController } from './kals.controller.ts';
 import { KalsService } from './kals.service.ts';
 import { KalMembersController } from './members.controller.ts';
@@ -20,7 +21,6 @@ import { MilestonesService } from './milestones.service.ts';
 import { KalStepsController } from './steps.controller.ts';
 import { StepsService } from './steps.service.ts';
 import { TimeZonesController } from './time-zones.controller.ts';
-import { KalUserListeners } from './user-listeners.ts';
 
 @Module({
   imports: [ChatModule, MediaModule, RealtimeModule],

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
-import {
-  KAL_RATE_LIMITS,
-  type CreateKalRequest,
-  type UpdateKalRequest,
+import type {
+  CreateKalRequest,
+  UpdateKalRequest,
 } from '@woolgather/domain/kals/requests';
+import { RATE_LIMITS } from '@woolgather/domain/limits';
 import type { Viewer } from '../access/viewer.ts';
 import { ThreadsService } from '../chat/threads.service.ts';
 import { Clock } from '../core/clock.ts';
@@ -20,10 +20,10 @@ import {
   assertEditAllowed,
   deriveKalColumns,
 } from './kal-changes.ts';
+import { findProjects } from './kal-projects.queries.ts';
 import { KalRoster } from './kal-roster.ts';
 import { updateKal } from './kals.queries.ts';
 import { kals, type KalRow } from './kals.table.ts';
-import { findProjects } from './projects.queries.ts';
 import { rescheduleSteps } from './steps.queries.ts';
 import { kalReceipts } from './receipts.table.ts';
 
@@ -47,7 +47,7 @@ export class KalsService {
       const { isRetry } = await recordCreate(
         transaction,
         kalReceipts,
-        KAL_RATE_LIMITS.kals,
+        RATE_LIMITS.kals,
         { id, userId: viewer.id, createdAt: now },
       );
       if (isRetry) {

@@ -4,10 +4,10 @@ import { COMPLETE_PERCENT } from '@woolgather/domain/kals/progress';
 import type { Milestone } from '@woolgather/domain/kals/records';
 import {
   getLowerPercentMessage,
-  KAL_RATE_LIMITS,
   type CreateMilestoneRequest,
 } from '@woolgather/domain/kals/requests';
 import { isSpoiler, withholdSpoiler } from '@woolgather/domain/kals/spoilers';
+import { RATE_LIMITS } from '@woolgather/domain/limits';
 import { eq } from 'drizzle-orm';
 import type { Viewer } from '../access/viewer.ts';
 import { Clock } from '../core/clock.ts';
@@ -71,7 +71,7 @@ export class MilestonesService {
       const { isRetry } = await recordCreate(
         transaction,
         milestoneReceipts,
-        KAL_RATE_LIMITS.milestones,
+        RATE_LIMITS.milestones,
         receipt,
       );
       if (isRetry) {

@@ -6,6 +6,7 @@ import type { CreateReportRequest } from '@woolgather/domain/moderation/reports'
 import { and, eq, not } from 'drizzle-orm';
 import type { Viewer } from '../access/viewer.ts';
 import { isUnblocked } from '../blocks/visibility.ts';
+import { isThreadMembership } from '../chat/threads.queries.ts';
 import { threadMembers } from '../chat/threads.table.ts';
 import { Clock } from '../core/clock.ts';
 import { Database, type Transaction } from '../core/database/database.ts';
@@ -18,6 +19,7 @@ import {
 import { EventBus } from '../core/event-bus.ts';
 import { assertRowRateLimit } from '../core/rate-limits/row-rate-limit.ts';
 import { kals } from '../kals/kals.table.ts';
+import { isRemoval } from '../kals/members.queries.ts';
 import { kalRemovals } from '../kals/members.table.ts';
 import { UserPurgingEvent } from '../users/users.events.ts';
 import { CasesService } from './cases.service.ts';
@@ -43,11 +45,11 @@ async function canReportInThread(
 ): Promise<boolean> {
   const membershipCount = await transaction.$count(
     threadMembers,
-    and(eq(threadMembers.threadId, threadId), eq(threadMembers.userId, userId)),
+    isThreadMembership(threadId, userId),
   );
   const removalCount = await transaction.$count(
     kalRemovals,
-    and(eq(kalRemovals.kalId, threadId), eq(kalRemovals.userId, userId)),
+    isRemoval(threadId, userId),
   );
   const hostBlockCount = await transaction.$count(
     kals,

@@ -16,7 +16,7 @@ import {
   type SQLWrapper,
 } from 'drizzle-orm';
 import { isUserVisible } from '../blocks/visibility.ts';
-import { isMembership } from '../chat/threads.queries.ts';
+import { isThreadMembership } from '../chat/threads.queries.ts';
 import { threadMembers } from '../chat/threads.table.ts';
 import type { Executor } from '../core/database/database.ts';
 import { comments, likes } from '../engagement/engagement.table.ts';
@@ -136,7 +136,10 @@ export function listVisibleNotifications(
     .leftJoin(kals, eq(kals.id, notifications.kalId))
     .leftJoin(kalSteps, eq(kalSteps.id, notifications.stepId))
     .leftJoin(milestones, eq(milestones.id, notifications.milestoneId))
-    .leftJoin(threadMembers, isMembership(notifications.kalId, recipientId))
+    .leftJoin(
+      threadMembers,
+      isThreadMembership(notifications.kalId, recipientId),
+    )
     .where(
       and(
         eq(notifications.recipientId, recipientId),

@@ -2,13 +2,9 @@ import { Injectable } from '@nestjs/common';
 import type { Page } from '@woolgather/domain/pagination';
 import type { Suggestion } from '@woolgather/domain/suggestions/records';
 import type { SuggestionQuery } from '@woolgather/domain/suggestions/requests';
-import {
-  createInventory,
-  type Inventory,
-} from '@woolgather/domain/suggestions/supplies';
 import { eq, inArray } from 'drizzle-orm';
 import type { Viewer } from '../access/viewer.ts';
-import { Database, type Executor } from '../core/database/database.ts';
+import { Database } from '../core/database/database.ts';
 import { runTransaction } from '../core/database/transactions.ts';
 import { NotFoundError } from '../core/errors.ts';
 import { MediaUrls } from '../core/media-urls.ts';
@@ -19,29 +15,11 @@ import {
   toProjectSummary,
 } from '../projects/projects.queries.ts';
 import { projects } from '../projects/projects.table.ts';
-import { stashYarns } from '../stash/stash.table.ts';
+import { loadInventory } from '../stash/stash.queries.ts';
 import { users } from '../users/users.table.ts';
 import { findPageInFeedOrder } from './feed-order-search.ts';
 import { ReadySearch } from './ready-search.ts';
 import type { MatchPage, Search } from './search.ts';
-
-async function loadInventory(
-  executor: Executor,
-  userId: string,
-  requiredYarnId?: string,
-): Promise<Inventory> {
-  const yarns = await executor
-    .select({
-      id: stashYarns.id,
-      weight: stashYarns.weight,
-      colorHex: stashYarns.colorHex,
-      yardsPerSkein: stashYarns.yardsPerSkein,
-      skeins: stashYarns.skeins,
-    })
-    .from(stashYarns)
-    .where(eq(stashYarns.ownerId, userId));
-  return createInventory(yarns, requiredYarnId);
-}
 
 @Injectable()
 export class SuggestionsService {

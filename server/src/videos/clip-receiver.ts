@@ -1,6 +1,6 @@
 import { createReadStream } from 'node:fs';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { MAX_CLIP_BYTES, type RateLimit } from '@woolgather/domain/limits';
+import { MAX_CLIP_BYTES, RATE_LIMITS } from '@woolgather/domain/limits';
 import {
   CLIP_TOO_LARGE_MESSAGE,
   CLIP_TOO_LONG_MESSAGE,
@@ -24,7 +24,6 @@ import { getUser } from '../users/users.queries.ts';
 import { probeClip, UnreadableClipError } from './ffmpeg.ts';
 
 const CLIP_TYPE_PATTERN = /^video\/(mp4|quicktime|x-m4v|3gpp2?|webm|matroska)$/;
-const CLIP_RATE_LIMIT: RateLimit = { maxCount: 30, windowSeconds: 3600 };
 const PROBE_CONCURRENCY = 2;
 
 /** Measures and stores the clips sent to `POST /media`. */
@@ -54,7 +53,10 @@ export class ClipReceiver implements OnModuleInit {
     if (!owner.verified) {
       throw new UnverifiedError('Verify your account to upload videos');
     }
-    await this.rateLimiter.consumeAttempt(`clips:${ownerId}`, CLIP_RATE_LIMIT);
+    await this.rateLimiter.consumeAttempt(
+      `clips:${ownerId}`,
+      RATE_LIMITS.clips,
+    );
     const { width, height, durationSeconds } = await this.limitProbes(
       probeClip,
       path,
