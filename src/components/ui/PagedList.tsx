@@ -120,7 +120,7 @@ export function PagedList<Item>({
 
   return (
     <>
-      {divider}{' '}
+      {divider}
       <FlashList
         data={list.items}
         ListHeaderComponent={header}
