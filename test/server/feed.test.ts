@@ -227,6 +227,12 @@ describe('filters', () => {
     ).toHaveLength(1);
   });
 
+  test('accepts an upper bound beyond every project', async () => {
+    expect(
+      (await viewer.get('/projects?needleMax=100&yardsMax=9999999')).status,
+    ).toBe(200);
+  });
+
   test.each([
     'fiber=wool',
     'needleMin=0',

@@ -18,6 +18,10 @@ export function isForeignKeyViolation(error: unknown): boolean {
   return getSqlState(error) === '23503';
 }
 
+export function isDeadlock(error: unknown): boolean {
+  return getSqlState(error) === '40P01';
+}
+
 /** True when the same request may succeed later: a lost connection, a deadlock, exhausted resources or a shutdown. */
 export function isTransientDatabaseError(error: unknown): boolean {
   const sqlState = getSqlState(error);

@@ -3,11 +3,14 @@ import { sql } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import type { PgTransactionConfig } from 'drizzle-orm/pg-core';
 import type pg from 'pg';
+import { isDeadlock } from './database-errors.ts';
 import {
   DRIZZLE_OPTIONS,
   type Database,
   type Transaction,
 } from './database.ts';
+
+const MAX_ATTEMPTS = 3;
 
 const logger = new Logger('Transactions');
 const commitCallbacks = new WeakMap<Transaction, (() => unknown)[]>();
@@ -21,11 +24,7 @@ function getDrizzleClient(connection: pg.PoolClient): NodePgDatabase {
   return client;
 }
 
-/**
- * Runs `work` in a transaction, then the callbacks that it registered with `runAfterCommit`. Use it instead of
- * `database.transaction`, which never returns its connection to the pool if BEGIN fails.
- */
-export async function runTransaction<Result>(
+async function attemptTransaction<Result>(
   database: Database,
   work: (transaction: Transaction) => Promise<Result>,
   config?: PgTransactionConfig,
@@ -47,6 +46,29 @@ export async function runTransaction<Result>(
     }
   }
   return result;
+}
+
+/**
+ * Runs `work` in a transaction, then the callbacks that it registered with `runAfterCommit`. Use it instead of
+ * `database.transaction`, which never returns its connection to the pool if BEGIN fails.
+ *
+ * Cascades lock rows in an order that callers cannot control, so after a deadlock `work` runs again. It must have no
+ * effect outside `transaction`.
+ */
+export async function runTransaction<Result>(
+  database: Database,
+  work: (transaction: Transaction) => Promise<Result>,
+  config?: PgTransactionConfig,
+): Promise<Result> {
+  for (let attempt = 1; ; attempt++) {
+    try {
+      return await attemptTransaction(database, work, config);
+    } catch (error) {
+      if (!isDeadlock(error) || attempt === MAX_ATTEMPTS) {
+        throw error;
+      }
+    }
+  }
 }
 
 /** For effects that may be lost, such as a socket broadcast. Enqueue a job for one that must happen. */
