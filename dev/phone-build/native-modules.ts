@@ -10,6 +10,11 @@ interface LinkedLibrary {
   platforms: Record<'android' | 'ios', object | null>;
 }
 
+interface CodegenConfig {
+  name: string;
+  type: 'all' | 'components' | 'modules';
+}
+
 /** Asserts that every native library links on both platforms, and returns the libraries. */
 export async function checkAutolinking(): Promise<LinkedLibrary[]> {
   const { stdout } = await $`react-native config`;
@@ -28,6 +33,14 @@ export async function checkAutolinking(): Promise<LinkedLibrary[]> {
   return libraries;
 }
 
+function listGeneratedPaths({ name, type }: CodegenConfig): string[] {
+  const android = 'android/app/build/generated/source/codegen/jni';
+  const ios = 'build/generated/ios/ReactCodegen';
+  return type === 'components'
+    ? [android, ios].map(root => `${root}/react/renderer/components/${name}`)
+    : [`${android}/${name}.h`, `${ios}/${name}`];
+}
+
 /** Asserts that codegen generates both platforms' interfaces for every library that declares a spec. */
 export async function checkCodegen(
   libraries: LinkedLibrary[],
@@ -42,11 +55,7 @@ export async function checkCodegen(
     if (!codegenConfig || codegenConfig.includesGeneratedCode) {
       continue;
     }
-    const expectedPaths = [
-      `android/app/build/generated/source/codegen/jni/${codegenConfig.name}.h`,
-      `build/generated/ios/ReactCodegen/${codegenConfig.type === 'components' ? 'react/renderer/components/' : ''}${codegenConfig.name}`,
-    ];
-    for (const path of expectedPaths) {
+    for (const path of listGeneratedPaths(codegenConfig)) {
       assert(
         existsSync(join(outputDirectory, path)),
         `Codegen did not generate ${path} for ${name}`,

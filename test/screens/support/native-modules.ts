@@ -18,6 +18,8 @@ export const nativeModules = {
     getConstants: () => ({ DocumentDir: '/documents', CacheDir: '/cache' }),
     cp: jest.fn((_source, _destination, callback) => callback(null)),
     exists: (_path, callback) => callback(false),
+    fetchBlob() {},
+    fetchBlobForm() {},
     mkdir: async () => {},
   },
   RNAppAuth: { authorize: jest.fn() },
