@@ -17,7 +17,8 @@ export function LinkedText({
 }: LinkedTextProps): ReactElement {
   const openUrl = useOpenUrl();
   return (
-    <Text selectable {...props}>
+    // Android does not truncate selectable text.
+    <Text selectable={props.numberOfLines === undefined} {...props}>
       {splitAtUrls(children).map((part, index) =>
         index % 2 === 0 ? (
           part

@@ -61,7 +61,7 @@ export function SheetModal({
   const { height: windowHeight } = useWindowDimensions();
   const { windowWidth, columnWidth } = useResponsive();
   const { contentRef, scrollViewProps } = useRevealFocusedInput();
-  const { divider, handleScroll } = useScrollDivider();
+  const { divider, handleScroll } = useScrollDivider(scrollViewProps.onScroll);
   const modalRef = useRef<BottomSheetModal>(null);
   const onCloseRef = useRef<(() => void) | null>(null);
   const [headerHeight, setHeaderHeight] = useState(0);
@@ -172,8 +172,8 @@ export function SheetModal({
           <BottomSheetScrollView
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
-            onScroll={handleScroll}
             {...scrollViewProps}
+            onScroll={handleScroll}
           >
             <View
               ref={contentRef}
