@@ -195,3 +195,28 @@ test('a stash holds 10,000 yarns and no more', async () => {
   expect(response).toMatchObject({ status: 409, body: { code: 'stash_full' } });
   expect(await listStashYarns(user)).toHaveLength(10_000);
 });
+
+describe.each([
+  ['deleted', (user, path) => user.delete(path)],
+  ['left without it', (user, path) => user.patch(path, { photoUrl: null })],
+])('the photo of a yarn that is %s', (_name, dropPhoto) => {
+  async function getStatusAfter(hourCount) {
+    const user = await server.createUser();
+    const { url } = await uploadPhoto(user);
+    const { id } = await createStashYarn(user, { photoUrl: url });
+    await server.advanceClock(25 * 3600, user);
+    await server.runSweeps();
+    await dropPhoto(user, `/stash/${id}`);
+    await server.advanceClock(hourCount * 3600);
+    await server.runSweeps();
+    return (await server.guest.get(url)).status;
+  }
+
+  test('stays for an undo', async () => {
+    expect(await getStatusAfter(1)).toBe(200);
+  });
+
+  test('is gone after a day', async () => {
+    expect(await getStatusAfter(25)).toBe(404);
+  });
+});

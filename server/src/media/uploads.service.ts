@@ -3,7 +3,7 @@ import { Injectable } from '@nestjs/common';
 import type { Photo } from '@woolgather/domain/media/records';
 import { MISSING_UPLOAD_MESSAGE } from '@woolgather/domain/media/uploads';
 import { addHours } from 'date-fns/addHours';
-import { and, eq, inArray, lte } from 'drizzle-orm';
+import { and, eq, inArray, lte, type SQL } from 'drizzle-orm';
 import { Clock } from '../core/clock.ts';
 import {
   Database,
@@ -17,9 +17,16 @@ import { MediaStore } from './media-store.ts';
 import { processPhoto } from './photo-processing.ts';
 import { uploads, type UploadRow } from './uploads.table.ts';
 
-const UNUSED_UPLOAD_HOURS = 24;
+export const UNUSED_UPLOAD_HOURS = 24;
 
 export type NewUpload = Omit<UploadRow, 'createdAt' | 'checkAt'>;
+
+function hasKeyIn(keys: (string | null)[]): SQL {
+  return inArray(
+    uploads.key,
+    keys.filter(key => key !== null),
+  );
+}
 
 @Injectable()
 export class UploadsService {
@@ -146,12 +153,21 @@ export class UploadsService {
       .set({ checkAt: now })
       .where(
         and(
-          inArray(
-            uploads.key,
-            keys.filter(key => key !== null),
-          ),
+          hasKeyIn(keys),
           lte(uploads.createdAt, addHours(now, -UNUSED_UPLOAD_HOURS)),
         ),
       );
+  }
+
+  /** As `releaseUploads`, for files that no draft can hold: the check comes after `graceHours`, whatever their age. */
+  async expireUploads(
+    executor: Executor,
+    keys: (string | null)[],
+    graceHours: number = 0,
+  ): Promise<void> {
+    await executor
+      .update(uploads)
+      .set({ checkAt: addHours(this.clock.now(), graceHours) })
+      .where(hasKeyIn(keys));
   }
 }

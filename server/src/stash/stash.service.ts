@@ -19,7 +19,10 @@ import { createTimeKeyset, mapPage } from '../core/database/pagination.ts';
 import { runTransaction } from '../core/database/transactions.ts';
 import { NotFoundError } from '../core/errors.ts';
 import { MediaUrls } from '../core/media-urls.ts';
-import { UploadsService } from '../media/uploads.service.ts';
+import {
+  UNUSED_UPLOAD_HOURS,
+  UploadsService,
+} from '../media/uploads.service.ts';
 import { uploads } from '../media/uploads.table.ts';
 import {
   insertNewYarns,
@@ -96,8 +99,11 @@ export class StashService {
     yarnId: string,
     { photoUrl, ...changes }: UpdateStashYarnRequest,
   ): Promise<StashYarn> {
-    return runTransaction(this.database, async transaction =>
-      this.updateRow(transaction, viewer, yarnId, {
+    return runTransaction(this.database, async transaction => {
+      if (photoUrl !== undefined) {
+        await this.expirePhoto(transaction, viewer, yarnId);
+      }
+      return this.updateRow(transaction, viewer, yarnId, {
         ...changes,
         ...(changes.colorHex && { colorGuessed: false }),
         photoKey:
@@ -107,22 +113,20 @@ export class StashService {
             viewer.id,
             photoUrl,
           )),
-      }),
-    );
+      });
+    });
   }
 
   markYarnUsedUp(viewer: Viewer, yarnId: string): Promise<StashYarn> {
     return this.updateRow(this.database, viewer, yarnId, { skeins: 0 });
   }
 
-  /** Leaves the photo to the weekly sweep, so that an undo can use it again. */
-  async deleteYarn(viewer: Viewer, yarnId: string): Promise<void> {
-    const { rowCount } = await this.database
-      .delete(stashYarns)
-      .where(isOwnYarn(viewer.id, yarnId));
-    if (rowCount === 0) {
-      throw new YarnNotFoundError();
-    }
+  /** Keeps the photo for a day, so that an undo can use it again. */
+  deleteYarn(viewer: Viewer, yarnId: string): Promise<void> {
+    return runTransaction(this.database, async transaction => {
+      await this.expirePhoto(transaction, viewer, yarnId);
+      await transaction.delete(stashYarns).where(isOwnYarn(viewer.id, yarnId));
+    });
   }
 
   /** Stores all of `yarns` or none. A photo that is gone or is another user's is left out, since a file outlives it. */
@@ -164,6 +168,25 @@ export class StashService {
       .where(isOwnYarn(viewer.id, yarnId))
       .returning();
     return this.toRecord(row);
+  }
+
+  private async expirePhoto(
+    transaction: Transaction,
+    viewer: Viewer,
+    yarnId: string,
+  ): Promise<void> {
+    const [row] = await transaction
+      .select({ photoKey: stashYarns.photoKey })
+      .from(stashYarns)
+      .where(isOwnYarn(viewer.id, yarnId));
+    if (!row) {
+      throw new YarnNotFoundError();
+    }
+    await this.uploadsService.expireUploads(
+      transaction,
+      [row.photoKey],
+      UNUSED_UPLOAD_HOURS,
+    );
   }
 
   private async findOwnPhotoKeys(

@@ -24,7 +24,6 @@ import {
   transcodeClip,
   UnreadableClipError,
 } from './ffmpeg.ts';
-import { expireUploads } from './videos.queries.ts';
 import { videos, type VideoRow } from './videos.table.ts';
 
 export const LEASE_SECONDS = 60;
@@ -187,7 +186,7 @@ export class Transcoder implements OnModuleInit, OnModuleDestroy {
         .update(videos)
         .set({ ...result, clipKey: null, transcodeAt: null })
         .where(isProcessing(video.id));
-      await expireUploads(transaction, [video.clipKey], this.clock.now());
+      await this.uploads.expireUploads(transaction, [video.clipKey]);
     });
   }
 }

@@ -15,7 +15,6 @@ import { UploadsService } from '../media/uploads.service.ts';
 import { publishReceipts } from '../projects/projects.table.ts';
 import { Transcoder } from './transcoder.ts';
 import { VideoReader } from './video-reader.ts';
-import { expireUploads } from './videos.queries.ts';
 import { videos } from './videos.table.ts';
 
 @Injectable()
@@ -77,10 +76,9 @@ export class VideosService {
         .where(eq(videos.id, id))
         .returning();
       await deleteEngagement(transaction, { type: 'video', id });
-      await expireUploads(
+      await this.uploads.expireUploads(
         transaction,
         deletedRows.flatMap(row => [row.clipKey, row.key]),
-        this.clock.now(),
       );
     });
   }
