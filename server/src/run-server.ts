@@ -60,9 +60,8 @@ export async function runServer(
   );
   const stopSignal = waitForStopSignal();
   if (RUN_API) {
-    await app
-      .listen(PORT, HOST)
-      .catch(error => exitWithFailure('Cannot listen on HOST and PORT', error));
+    // Nest logs the cause.
+    await app.listen(PORT, HOST).catch(() => process.exit(1));
   }
   if (RUN_WORKER) {
     await app.get(JobWorker).start();

@@ -12,6 +12,7 @@ import {
   migrateDatabase,
   MIGRATIONS_DIRECTORY,
 } from '../../server/src/core/database/migrate.ts';
+import { dropStaleTemplates, markTemplateUsed } from './stale-templates.ts';
 
 // Only the server part of this URL is used, so the development database is never opened.
 const serverUrl = readDevEnvironment().DATABASE_URL;
@@ -35,7 +36,9 @@ async function ensureTemplate(client: pg.Client) {
     await client.query(
       `alter database ${temporaryName} rename to ${templateName}`,
     );
+    await dropStaleTemplates(client);
   }
+  await markTemplateUsed(client, templateName);
   return templateName;
 }
 
@@ -44,14 +47,14 @@ async function runOnServer(work: (client: pg.Client) => Promise<unknown>) {
   await work(client).finally(() => client.end());
 }
 
-/** Clones the migrated template into a database with no rows. */
-export async function createTestDatabase() {
+/** Clones the migrated template into a database with no rows. Without `isMigrated` it has no tables either. */
+export async function createTestDatabase({ isMigrated = true } = {}) {
   const name = createDatabaseName();
   await runOnServer(async client => {
     await createDatabaseFromTemplate(
       client,
       name,
-      await ensureTemplate(client),
+      isMigrated ? await ensureTemplate(client) : 'template0',
     );
     await client.query(`alter database ${name} set synchronous_commit = off`);
   });

@@ -11,6 +11,7 @@ import { JobWorker } from './jobs/job-worker.ts';
 import { MediaUrls } from './media-urls.ts';
 import { RateLimiter } from './rate-limits/rate-limiter.ts';
 import { Settings } from './settings.ts';
+import { TemporaryFileSweeper } from './temporary-file-sweeper.ts';
 
 const services = [EventBus, JobQueue, JobWorker, MediaUrls, RateLimiter];
 
@@ -20,6 +21,7 @@ const services = [EventBus, JobQueue, JobWorker, MediaUrls, RateLimiter];
     { provide: Database, useFactory: createDatabase, inject: [Settings] },
     DatabaseShutdown,
     JobLeases,
+    TemporaryFileSweeper,
     ...services,
   ],
   exports: [Database, ...services],

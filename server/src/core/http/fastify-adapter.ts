@@ -1,8 +1,13 @@
 import { FastifyAdapter } from '@nestjs/platform-fastify';
 import { MAX_JSON_BODY_BYTES } from '@woolgather/domain/limits';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyReply } from 'fastify';
 import type { Logger } from 'pino';
+import { NotFoundError } from '../errors.ts';
 import type { Settings } from '../settings.ts';
+import { sendError } from './error.filter.ts';
+
+// Bounds the time that a body may take to arrive. The app gives up on an upload after 15 minutes.
+const REQUEST_TIMEOUT_MS = 20 * 60_000;
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -41,7 +46,11 @@ export function createFastifyAdapter(
 ): FastifyAdapter {
   const adapter = new FastifyAdapter({
     bodyLimit: MAX_JSON_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
     multipart: true,
+    // A path that cannot be decoded, or has an overlong segment, names no record.
+    frameworkErrors: (_error: Error, _request: unknown, reply: FastifyReply) =>
+      sendError(reply, new NotFoundError()),
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
   });
   const fastify = adapter.getInstance<FastifyInstance>();

@@ -1,0 +1,177 @@
+import { randomInt } from 'node:crypto';
+import { PLATFORM_REDIRECT_URL } from '@woolgather/domain/users/platform-sign-in';
+import { systemClock } from '../../../server/src/core/clock.ts';
+import { getBody } from '../../support/api-client.ts';
+import { buildKalRequest, getDay } from '../../support/kal-fixtures.ts';
+import {
+  authorizeApp,
+  CODE_VERIFIER,
+  obtainCredentials,
+} from '../../support/platform-credentials.ts';
+import { buildProjectYarn } from '../../support/projects.ts';
+import { buildStashYarn } from '../../support/stash-fixtures.ts';
+import { buyProduct, createStoreTransaction } from '../../support/store.ts';
+import { publishClip, uploadClip } from '../../support/video-fixtures.ts';
+import { createClip } from './clips.ts';
+import type { SampleRecords } from './sample-records.ts';
+
+type Records = SampleRecords & { video: { id: string } };
+
+const createUsername = () => `maker_${randomInt(1e9)}`;
+
+/** Prepares a route that the sample records alone would not get past its rules. Returns values by field name. */
+const ROUTE_SETUPS: Record<
+  string,
+  (records: Records) => Promise<object | void>
+> = {
+  'POST /auth/register': async () => ({ username: createUsername() }),
+  'POST /auth/platform': async ({ user }) => ({
+    ...(await obtainCredentials({ url: user.baseUrl, guest: user })),
+    username: createUsername(),
+  }),
+  'POST /auth/platform/token': ({ user }) =>
+    authorizeApp({ url: user.baseUrl }),
+  'POST /conversations': async ({ otherUser }) => ({
+    username: otherUser.username,
+  }),
+  'POST /purchases': async ({ user }) => ({
+    transactionId: await createStoreTransaction(user, 'tokens_50'),
+  }),
+  'POST /videos': async ({ user }) =>
+    getBody(uploadClip(user, await createClip())),
+  'DELETE /videos/{id}': async ({ user }) =>
+    publishClip(user, await createClip()),
+  'POST /videos/{id}/gifts': async ({ user }) => {
+    await buyProduct(user, 'tokens_600');
+  },
+  'DELETE /kals/{id}': async ({ otherUser, kal }) => {
+    await getBody(otherUser.post(`/kals/${kal.id}/leave`));
+  },
+  'PUT /kals/{id}/finished-project': async ({ user, kal }) => {
+    await getBody(user.post(`/kals/${kal.id}/milestones`, { percent: 100 }));
+  },
+  'GET /kals': async () => ({ status: 'active' }),
+  'GET /projects': async () => ({ fiber: 'wool' }),
+  'GET /stash/suggestions': async () => ({ fiber: 'wool' }),
+  'GET /legal/{name}': async () => ({ name: 'terms' }),
+};
+
+/** The record that `{id}` names. */
+function getRecordId(path: string, records: Records) {
+  const idsByPrefix = {
+    '/projects': records.project.id,
+    '/videos': records.video.id,
+    '/comments': records.comment.id,
+    '/stash': records.yarn.id,
+    '/kals': records.kal.id,
+    '/messages': records.message.id,
+    '/conversations': records.message.conversationId,
+    '/threads': records.message.conversationId,
+    '/moderation/reports': records.report.id,
+    '/moderation/actions': records.action.id,
+  };
+  return path.includes('/{id}')
+    ? idsByPrefix[path.split('/{id}')[0]]
+    : undefined;
+}
+
+function getFieldValues({
+  user,
+  otherUser,
+  project,
+  yarn,
+  step,
+  milestone,
+}: Records) {
+  const photoUrl = project.photos[0].url;
+  return {
+    ...buildStashYarn(),
+    ...buildProjectYarn(),
+    ...buildKalRequest({ clock: systemClock }),
+    username: user.username,
+    password: user.password,
+    currentPassword: user.password,
+    newPassword: user.password,
+    refreshToken: user.refreshToken,
+    email: `${user.username}@example.com`,
+    code: '123456',
+    codeVerifier: CODE_VERIFIER,
+    redirect_uri: PLATFORM_REDIRECT_URL,
+    userId: otherUser.id,
+    targetId: otherUser.id,
+    ownerId: user.id,
+    projectId: project.id,
+    yarnId: yarn.id,
+    stashYarnId: yarn.id,
+    stepId: step.id,
+    milestoneId: milestone.id,
+    itemId: 'button',
+    giftItemId: 'button',
+    key: photoUrl.split('/').at(-1),
+    photoUrl,
+    photoUrls: [photoUrl],
+    coverUrl: photoUrl,
+    avatarUrl: photoUrl,
+    patternUrl: 'https://example.com/pattern',
+    craft: 'knit',
+    difficulty: 'easy',
+    palette: yarn.colorHex,
+    date: getDay({ clock: systemClock }, 2),
+    through: new Date().toISOString(),
+    limit: 1,
+    cursor: undefined,
+  };
+}
+
+/** Fills every field of a JSON schema, from `values` where that has the field's name. */
+function buildValue(name: string, schema, values: object) {
+  if (name in values) {
+    return values[name];
+  }
+  switch (schema.type) {
+    case 'object':
+      return Object.fromEntries(
+        Object.entries(schema.properties).map(([key, field]) => [
+          key,
+          buildValue(key, field, values),
+        ]),
+      );
+    case 'array':
+      return [buildValue('', schema.items, values)];
+    case 'integer':
+    case 'number':
+      return 5;
+    case 'boolean':
+      return true;
+    default:
+      return schema.enum?.[0] ?? 'Harbor';
+  }
+}
+
+/** Builds a valid request for an operation of the OpenAPI document. */
+export async function buildSampleRequest(
+  { method, path, operation },
+  records: Records,
+) {
+  const values = {
+    ...getFieldValues(records),
+    id: getRecordId(path, records),
+    ...(await ROUTE_SETUPS[`${method} ${path}`]?.(records)),
+  };
+  const bodySchema = operation.requestBody?.content['application/json']?.schema;
+  const queryParameters = operation.parameters.filter(
+    parameter => parameter.in === 'query',
+  );
+  return {
+    pathValues: Object.fromEntries(
+      [...path.matchAll(/\{(\w+)\}/g)].map(([, name]) => [name, values[name]]),
+    ),
+    query: Object.fromEntries(
+      queryParameters.map(({ name, schema }) => [
+        name,
+        buildValue(name, schema, values),
+      ]),
+    ),
+    body: bodySchema && buildValue('', bodySchema, values),
+  };
+}

@@ -1,0 +1,16 @@
+import { setTimeout } from 'node:timers/promises';
+
+const POLL_INTERVAL_MS = 50;
+
+/** Polls `condition` until it is truthy. Throws after `timeoutMs`. */
+export async function waitUntil(condition: () => unknown, timeoutMs = 120_000) {
+  const deadline = Date.now() + timeoutMs;
+  while (!(await condition())) {
+    if (Date.now() > deadline) {
+      throw new Error(
+        `Timed out after ${timeoutMs} ms waiting for ${condition}`,
+      );
+    }
+    await setTimeout(POLL_INTERVAL_MS);
+  }
+}
