@@ -48,7 +48,7 @@ export class PreviewService implements OnApplicationShutdown {
     minThreads: 0,
     maxThreads: 2,
     idleTimeout: 10 * 60_000,
-    resourceLimits: { maxOldGenerationSizeMb: 256 },
+    resourceLimits: { maxOldGenerationSizeMb: 160 },
   });
 
   constructor(
