@@ -8,7 +8,7 @@ import { useBatchedInvalidation } from './useBatchedInvalidation';
 import { useIsOnline } from './useIsOnline';
 import { useRealtimeEvent } from './useRealtimeEvent';
 
-/** Every member of a busy KAL hears each message, so they refetch their unread counts at most this often. */
+/** Every member of a busy KAL receives each message, so they refetch their unread counts at most this often. */
 const KAL_COUNT_INTERVAL_MS = 2000;
 
 /** Holds the realtime connection, sends the outbox, and keeps cached threads and unread counts current. */

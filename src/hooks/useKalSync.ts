@@ -5,7 +5,7 @@ import { receiveCheer, receiveMilestone } from '../store/milestoneCache';
 import { useBatchedInvalidation } from './useBatchedInvalidation';
 import { useRealtimeEvent } from './useRealtimeEvent';
 
-/** The events of one window share a refetch, so a rush of joins does not cost every member a request for each. */
+/** The events of one window share a refetch, so a burst of joins does not cost every member a request for each. */
 const BATCH_WINDOW_MS = 600;
 
 /** Keeps the cached KALs and timelines current. */

@@ -22,7 +22,7 @@ export function useLibrarySync(): void {
   const store = useAppStore();
   const { premium } = useViewer();
   const { statuses, checkedAt } = usePatternStatuses();
-  // Keeps the stored membership current, so that the phone hears of renewals and cancellations.
+  // Keeps the stored membership current, since an offline launch reads it.
   useGetMembershipQuery(undefined, { refetchOnFocus: true });
 
   useEffect(() => {

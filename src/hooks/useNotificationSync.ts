@@ -13,7 +13,7 @@ import { useIsOnline } from './useIsOnline';
 import { useNotificationPermission } from './useNotificationPermission';
 import { useRealtimeEvent } from './useRealtimeEvent';
 
-// Codes fall back to mail and news stays in Activity, so a failure is not worth interrupting the user.
+// Codes fall back to mail and notifications stay in Activity, so a failure is not worth interrupting the user.
 export function logPushFailure(error: unknown): void {
   console.warn('Push notification call failed', error);
 }

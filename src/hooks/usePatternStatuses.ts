@@ -11,7 +11,7 @@ interface PatternStatuses {
   statuses: PatternStatus[] | undefined;
   /** Changes with each answer, even an identical one. */
   checkedAt: number | undefined;
-  recheck: () => void;
+  refetchStatuses: () => void;
 }
 
 /** Asks the server about the whole library on mount, on reconnecting, in the foreground and after a block. */
@@ -25,7 +25,11 @@ export function usePatternStatuses(): PatternStatuses {
       refetchOnMountOrArgChange: true,
     },
   );
-  return { statuses: data, checkedAt: fulfilledTimeStamp, recheck: refetch };
+  return {
+    statuses: data,
+    checkedAt: fulfilledTimeStamp,
+    refetchStatuses: refetch,
+  };
 }
 
 export function findStatus(

@@ -5,7 +5,7 @@ const WIDE_WINDOW_WIDTH = 700;
 const GRID_CELL_WIDTH = 230;
 const LARGE_FONT_SCALE = 1.5;
 
-export interface WindowLayout {
+interface WindowLayout {
   windowWidth: number;
   isWide: boolean;
   /** Side-by-side content should stack. */

@@ -3,7 +3,7 @@ import { showSubmitError } from '../components/ui';
 
 interface Submission {
   /** Validates the form, then sends it. Does nothing while a submission is pending. */
-  submit: () => void;
+  submitForm: () => void;
   isSubmitting: boolean;
 }
 
@@ -14,7 +14,7 @@ export function useSubmit<Values extends FieldValues, Output>(
 ): Submission {
   const { isSubmitting } = form.formState;
 
-  function submit(): void {
+  function submitForm(): void {
     // The keyboard's return key stays active while the button shows its spinner.
     if (!isSubmitting) {
       form.handleSubmit(values =>
@@ -23,5 +23,5 @@ export function useSubmit<Values extends FieldValues, Output>(
     }
   }
 
-  return { submit, isSubmitting };
+  return { submitForm, isSubmitting };
 }

@@ -6,7 +6,7 @@ import type {
 import type { Icon } from 'phosphor-react-native';
 import type { ComponentType } from 'react';
 
-export type TabName =
+type TabName =
   'Home' | 'Videos' | 'Kals' | 'Stash' | 'Moderation' | 'MyProfile';
 export type TabParamList = Record<TabName, undefined>;
 

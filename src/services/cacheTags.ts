@@ -10,6 +10,8 @@ export const CACHE_TAG_TYPES = [
   'Membership',
   'Wallet',
   'ProjectList',
+  'Video',
+  'VideoList',
   'Comments',
   // A record that holds its own `commentCount`, by the record's id.
   'CommentCount',

@@ -24,7 +24,7 @@ import { baseApi } from './baseApi';
 import type { CacheTag } from './cacheTags';
 import { createPagedQuery, type Cursor } from './pagination';
 
-export type KalListQuery = Partial<Omit<ListKalsQuery, 'cursor'>>;
+type KalListQuery = Partial<Omit<ListKalsQuery, 'cursor'>>;
 export type WithKalId<Fields = object> = Fields & { kalId: string };
 
 type MemberListQuery = WithKalId<Partial<Omit<ListMembersQuery, 'cursor'>>>;
@@ -65,7 +65,7 @@ function defineKalMutation<Argument extends WithKalId>(
   };
 }
 
-export const kalApi = baseApi.injectEndpoints({
+export const kalEndpoints = baseApi.injectEndpoints({
   endpoints: build => ({
     listKals: build.infiniteQuery<Page<KalSummary>, KalListQuery, Cursor>({
       ...createPagedQuery((params: KalListQuery) => ({
@@ -183,4 +183,4 @@ export const {
   useUpdateKalMembershipMutation,
   useUpdateKalMutation,
   useUpdateKalStepMutation,
-} = kalApi;
+} = kalEndpoints;

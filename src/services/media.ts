@@ -4,7 +4,7 @@ import type { Api } from './api';
 
 export type UploadedPhoto = Photo;
 
-export interface UploadOptions {
+interface UploadOptions {
   /** Receives the fraction sent, from 0 to 1. */
   onProgress?: (fraction: number) => void;
   signal?: AbortSignal;

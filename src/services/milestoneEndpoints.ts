@@ -5,7 +5,7 @@ import type { Page } from '@woolgather/domain/pagination';
 import {
   getKalUrl,
   getMilestonesTag,
-  kalApi,
+  kalEndpoints,
   listKalTags,
   type WithKalId,
 } from './kalEndpoints';
@@ -17,7 +17,7 @@ function getMilestoneUrl({ kalId, milestoneId }: MilestoneKey): string {
   return getKalUrl(kalId, `/milestones/${milestoneId}`);
 }
 
-export const milestoneApi = kalApi.injectEndpoints({
+export const milestoneEndpoints = kalEndpoints.injectEndpoints({
   endpoints: build => ({
     listMilestones: build.infiniteQuery<
       Page<Milestone>,
@@ -64,4 +64,4 @@ export const {
   useCreateMilestoneMutation,
   useDeleteMilestoneMutation,
   useListMilestonesInfiniteQuery,
-} = milestoneApi;
+} = milestoneEndpoints;

@@ -13,7 +13,7 @@ import { createPagedQuery, type Cursor } from './pagination';
 
 export type ProjectListQuery = Partial<Omit<FeedQuery, 'cursor'>>;
 
-export const projectApi = baseApi.injectEndpoints({
+export const projectEndpoints = baseApi.injectEndpoints({
   endpoints: build => ({
     listProjects: build.infiniteQuery<
       Page<ProjectSummary>,
@@ -67,4 +67,4 @@ export const {
   useListLikedProjectsInfiniteQuery,
   useGetProjectQuery,
   useDeleteProjectMutation,
-} = projectApi;
+} = projectEndpoints;

@@ -6,7 +6,7 @@ import { createPagedQuery, type Cursor } from './pagination';
 
 type SuggestionListQuery = Omit<SuggestionQuery, 'cursor' | 'limit'>;
 
-const suggestionApi = baseApi.injectEndpoints({
+const suggestionEndpoints = baseApi.injectEndpoints({
   endpoints: build => ({
     listSuggestions: build.infiniteQuery<
       Page<Suggestion>,
@@ -22,4 +22,4 @@ const suggestionApi = baseApi.injectEndpoints({
   }),
 });
 
-export const { useListSuggestionsInfiniteQuery } = suggestionApi;
+export const { useListSuggestionsInfiniteQuery } = suggestionEndpoints;

@@ -8,7 +8,7 @@ interface LikeOverride {
   isSending: boolean;
 }
 
-/** The hearts pressed since launch, by target id. They override every cached copy of a record, so no cache is patched. */
+/** The likes changed since launch, by target id. They override every cached copy of a record, so no cache is patched. */
 export const likesSlice = createSlice({
   name: 'likes',
   initialState: {} as Record<string, LikeOverride | undefined>,

@@ -7,13 +7,13 @@ import type { Page } from '@woolgather/domain/pagination';
 import { invalidateTags } from '../services/baseApi';
 import { getMilestonesTag } from '../services/kalEndpoints';
 import {
-  milestoneApi,
+  milestoneEndpoints,
   type MilestoneListQuery,
 } from '../services/milestoneEndpoints';
 import type { AppThunk } from './createAppStore';
 import { selectViewer } from './sessionSlice';
 
-const { endpoints, util } = milestoneApi;
+const { endpoints, util } = milestoneEndpoints;
 
 function updateTimelines(
   kalId: string,

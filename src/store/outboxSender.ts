@@ -6,7 +6,11 @@ import { outboxMessageFailed, type OutboxMessage } from './outboxSlice';
 
 const SEND_TIMEOUT_MS = 30_000;
 
-function toRequest({ id, body, thread }: OutboxMessage): SendMessageRequest {
+function createRequest({
+  id,
+  body,
+  thread,
+}: OutboxMessage): SendMessageRequest {
   return thread.kind === 'kal'
     ? { id, body, kalId: thread.id }
     : { id, body, conversationId: thread.id };
@@ -30,7 +34,7 @@ export function startOutboxSender(
 
   function emitMessage(outboxMessage: OutboxMessage): void {
     emittedMessages.add(outboxMessage);
-    realtime.sendMessage(toRequest(outboxMessage)).then(
+    realtime.sendMessage(createRequest(outboxMessage)).then(
       ({ message, error }) => {
         if (error) {
           store.dispatch(

@@ -7,7 +7,7 @@ import {
 import { t } from '../i18n';
 import { patternRemoved } from './savedPatternsSlice';
 
-export interface PatternProgress {
+interface PatternProgress {
   bookmark?: Bookmark;
   /** Never empty. */
   counters: RowCounter[];

@@ -1,9 +1,13 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Craft } from '@woolgather/domain/projects/crafts';
 import type { LengthUnit } from '@woolgather/domain/yarn/length';
+import { projectEndpoints } from '../services/projectEndpoints';
 
 export interface Preferences {
   lengthUnit: LengthUnit;
   theme: 'system' | 'light' | 'dark';
+  /** The craft of the last project published from this device. A new draft starts with it. */
+  craft: Craft;
 }
 
 /** Yarn is sold by the meter everywhere but in the United States. */
@@ -13,7 +17,11 @@ function getRegionalLengthUnit(): LengthUnit {
 }
 
 function createInitialState(): Preferences {
-  return { lengthUnit: getRegionalLengthUnit(), theme: 'system' };
+  return {
+    lengthUnit: getRegionalLengthUnit(),
+    theme: 'system',
+    craft: 'knit',
+  };
 }
 
 export const preferencesSlice = createSlice({
@@ -27,6 +35,13 @@ export const preferencesSlice = createSlice({
       Object.assign(state, payload);
     },
   },
+  extraReducers: builder =>
+    builder.addMatcher(
+      projectEndpoints.endpoints.createProject.matchFulfilled,
+      (state, { payload }) => {
+        state.craft = payload.craft;
+      },
+    ),
 });
 
 export const { preferencesChanged } = preferencesSlice.actions;

@@ -2,14 +2,14 @@ import { MISSING_UPLOAD_MESSAGE } from '@woolgather/domain/media/uploads';
 import type { Project } from '@woolgather/domain/projects/records';
 import type { ProjectDetails } from '@woolgather/domain/projects/requests';
 import { getFieldErrors, isConnectionError } from '../services/errors';
-import { kalApi } from '../services/kalEndpoints';
-import { projectApi } from '../services/projectEndpoints';
+import { kalEndpoints } from '../services/kalEndpoints';
+import { projectEndpoints } from '../services/projectEndpoints';
 import type { AppThunk } from './createAppStore';
 import { draftChanged, type Draft } from './draftsSlice';
 import { deleteDraft } from './draftThunks';
 import { uploadDraftPhoto } from './draftUploads';
 
-const { createProject, updateProject } = projectApi.endpoints;
+const { createProject, updateProject } = projectEndpoints.endpoints;
 
 function sendDraft(
   draft: Draft,
@@ -70,7 +70,7 @@ function addToKalGallery({ id, kal }: Draft): AppThunk<Promise<void>> {
       return;
     }
     const { error } = await dispatch(
-      kalApi.endpoints.setFinishedProject.initiate(
+      kalEndpoints.endpoints.setFinishedProject.initiate(
         { kalId: kal.id, projectId: id },
         { track: false },
       ),
@@ -91,7 +91,7 @@ export function publishDraft(
       dispatch(sendDraft(removeExpiredUrls(draft, error), details)),
     );
     await dispatch(
-      projectApi.util.upsertQueryData('getProject', project.id, project),
+      projectEndpoints.util.upsertQueryData('getProject', project.id, project),
     );
     await dispatch(addToKalGallery(draft));
     dispatch(deleteDraft(draft.id));

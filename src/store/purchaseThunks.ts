@@ -34,7 +34,7 @@ export function creditTransaction(
   };
 }
 
-export interface CreditSummary {
+interface CreditSummary {
   creditedCount: number;
   lastError?: unknown;
 }

@@ -148,7 +148,7 @@ export function pruneLibrary(): AppThunk<Promise<void>> {
     }
     const { isSuccess } = await dispatch(fetchMembership());
     const { membership } = getState().savedPatterns;
-    // The server's confirmation outranks the phone's clock.
+    // The server's confirmation overrides the phone's clock.
     const isConfirmed = isSuccess && membership?.premium;
     if (
       membership &&

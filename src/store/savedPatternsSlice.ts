@@ -6,7 +6,7 @@ import {
 import type { Membership } from '@woolgather/domain/billing/records';
 import { billingEndpoints } from '../services/billingEndpoints';
 
-export interface PatternCopy {
+interface PatternCopy {
   directory: string;
   revision: string;
   byteCount: number;
@@ -30,7 +30,7 @@ interface SavedPatternsState {
   patterns: SavedPattern[];
   /** Directories of unfinished downloads and replaced copies. The next launch removes them. */
   unusedDirectories: string[];
-  /** As last heard from the server, for a launch with no connection. */
+  /** As last received from the server, for a launch with no connection. */
   membership: Membership | null;
   /** The percent done of each running download, by project id. */
   downloads: Record<string, number | undefined>;

@@ -40,7 +40,7 @@ export const sessionSlice = createSlice({
   initialState,
   reducers: {
     viewerUpdated(state, { payload }: PayloadAction<CurrentUser>) {
-      // Assigning by field keeps the reference, and spares a render, when nothing changed.
+      // Assigning by field keeps the reference, and avoids a render, when nothing changed.
       if (state.viewer?.id === payload.id) {
         Object.assign(state.viewer, payload);
       }

@@ -15,3 +15,17 @@ test.each([
 
   expect(preferencesSlice.getInitialState().lengthUnit).toBe(expectedUnit);
 });
+
+test('publishing a project sets the craft of new drafts', () => {
+  const state = preferencesSlice.reducer(undefined, {
+    type: 'api/executeMutation/fulfilled',
+    payload: { craft: 'crochet' },
+    meta: {
+      requestId: '1',
+      requestStatus: 'fulfilled',
+      arg: { endpointName: 'createProject' },
+    },
+  });
+
+  expect(state.craft).toBe('crochet');
+});

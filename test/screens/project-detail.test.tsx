@@ -1,6 +1,11 @@
 import { beforeEach, expect, jest, test } from '@jest/globals';
-import { act, configure, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import {
+  act,
+  configure,
+  fireEvent,
+  screen,
+} from '@testing-library/react-native';
+import { Image, Linking } from 'react-native';
 import { createLink } from '../../src/navigation/links';
 import { MemoryRealtime } from '../memory-api/memory-realtime';
 import { MemoryServer } from '../memory-api/memory-server';
@@ -69,4 +74,17 @@ test('a shared link in the notes opens in the app', async () => {
   expect(
     await screen.findByRole('heading', { name: 'fernloop' }),
   ).toBeOnTheScreen();
+});
+
+test('a photo that failed to load is requested again on reconnecting', async () => {
+  const realtime = new MemoryRealtime();
+  await server.publishProject(session);
+  await launchApp(server, { session, realtime });
+  await screen.findByText('Ember beanie');
+  fireEvent(screen.UNSAFE_getByType(Image), 'error');
+  expect(screen.UNSAFE_queryAllByType(Image)).toHaveLength(0);
+
+  await act(async () => realtime.connect());
+
+  expect(screen.UNSAFE_queryAllByType(Image)).toHaveLength(1);
 });

@@ -7,7 +7,7 @@ import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { useListLikedProjectsInfiniteQuery } from '../../services/projectEndpoints';
 
-/** A project whose heart is cleared stays until the next visit, so a slip can be undone. */
+/** An unliked project stays until the next visit, so that it can be liked again. */
 export function LikedProjectsScreen({
   navigation,
 }: ScreenProps<'LikedProjects'>): ReactElement {
