@@ -11,58 +11,52 @@ import { createPagedQuery, type Cursor } from './pagination';
 
 type VideoListQuery = Pick<VideoQuery, 'ownerId'>;
 
-export const videoApi = baseApi
-  .enhanceEndpoints({
-    addTagTypes: ['Video', 'VideoList', 'CommentCount', 'Wallet'],
-  })
-  .injectEndpoints({
-    endpoints: build => ({
-      listVideos: build.infiniteQuery<Page<Video>, VideoListQuery, Cursor>({
-        ...createPagedQuery((params: VideoListQuery) => ({
-          url: '/videos',
-          params,
-        })),
-        providesTags: (_pages, _error, { ownerId }) => [
-          'VideoList',
-          'MemberContent',
-          ownerId ? 'Profile' : null,
-        ],
-      }),
-      getVideo: build.query<Video, string>({
-        query: id => ({ url: `/videos/${encodeURIComponent(id)}` }),
-        providesTags: (_video, _error, id) => [
-          { type: 'Video', id },
-          { type: 'CommentCount', id },
-          'MemberContent',
-        ],
-      }),
-      createVideo: build.mutation<Video, CreateVideoRequest>({
-        query: body => ({ url: '/videos', method: 'POST', body }),
-        invalidatesTags: (_video, error) => (error ? [] : ['VideoList']),
-      }),
-      deleteVideo: build.mutation<void, string>({
-        query: id => ({ url: `/videos/${id}`, method: 'DELETE' }),
-        invalidatesTags: (_result, error, id) =>
-          error ? [] : ['VideoList', { type: 'Video', id }],
-      }),
-      listGiftItems: build.query<Page<GiftItem>, void>({
-        query: () => ({ url: '/gifts' }),
-      }),
-      sendGift: build.mutation<GiftSend, SendGiftRequest & { videoId: string }>(
-        {
-          query: ({ videoId, ...body }) => ({
-            url: `/videos/${videoId}/gifts`,
-            method: 'POST',
-            body,
-          }),
-          invalidatesTags: (_gift, _error, { videoId }) => [
-            'Wallet',
-            { type: 'Video', id: videoId },
-          ],
-        },
-      ),
+const videoEndpoints = baseApi.injectEndpoints({
+  endpoints: build => ({
+    listVideos: build.infiniteQuery<Page<Video>, VideoListQuery, Cursor>({
+      ...createPagedQuery((params: VideoListQuery) => ({
+        url: '/videos',
+        params,
+      })),
+      providesTags: (_pages, _error, { ownerId }) => [
+        'VideoList',
+        'MemberContent',
+        ownerId ? 'Profile' : null,
+      ],
     }),
-  });
+    getVideo: build.query<Video, string>({
+      query: id => ({ url: `/videos/${encodeURIComponent(id)}` }),
+      providesTags: (_video, _error, id) => [
+        { type: 'Video', id },
+        { type: 'CommentCount', id },
+        'MemberContent',
+      ],
+    }),
+    createVideo: build.mutation<Video, CreateVideoRequest>({
+      query: body => ({ url: '/videos', method: 'POST', body }),
+      invalidatesTags: (_video, error) => (error ? [] : ['VideoList']),
+    }),
+    deleteVideo: build.mutation<void, string>({
+      query: id => ({ url: `/videos/${id}`, method: 'DELETE' }),
+      invalidatesTags: (_result, error, id) =>
+        error ? [] : ['VideoList', { type: 'Video', id }],
+    }),
+    listGiftItems: build.query<Page<GiftItem>, void>({
+      query: () => ({ url: '/gifts' }),
+    }),
+    sendGift: build.mutation<GiftSend, SendGiftRequest & { videoId: string }>({
+      query: ({ videoId, ...body }) => ({
+        url: `/videos/${videoId}/gifts`,
+        method: 'POST',
+        body,
+      }),
+      invalidatesTags: (_gift, _error, { videoId }) => [
+        'Wallet',
+        { type: 'Video', id: videoId },
+      ],
+    }),
+  }),
+});
 
 export const {
   useListVideosInfiniteQuery,
@@ -71,4 +65,4 @@ export const {
   useDeleteVideoMutation,
   useListGiftItemsQuery,
   useSendGiftMutation,
-} = videoApi;
+} = videoEndpoints;

@@ -247,6 +247,22 @@ test('a finisher publishes into the Finished gallery', async ({
   await phone.expectAccessible();
 });
 
+test('a finisher who closes Publish returns to the same draft', async ({
+  server,
+  phone,
+}) => {
+  const kal = await createKal(server);
+  await kal.postMilestone(kal.member, 100);
+  await phone.launchApp(kal.member, `kals/${kal.id}`);
+  await phone.getButton('Publish project').click();
+  await phone.getField('Title').fill('My first hat');
+
+  await phone.getButton('Close').click();
+  await phone.getButton('Publish project').click();
+
+  await expect(phone.getField('Title')).toHaveValue('My first hat');
+});
+
 test('a shared link opens the KAL after signing in, and its steps then open offline', async ({
   server,
   phone,

@@ -115,3 +115,31 @@ test('the stash can be searched and filtered offline after a restart', async ({
   await phone.getButton('Show 1 yarn').click();
   await expect(phone.getButton(/Sølje/)).toHaveText(/^Poppy/);
 });
+
+test('a yarn corrected after a lost response is stored once, as corrected', async ({
+  server,
+  phone,
+  page,
+}) => {
+  const user = await server.createUser();
+  await phone.launchApp(user, 'stash');
+  await phone.getButton('Log a yarn').click();
+  await phone.getButton('Color: Choose').click();
+  await page.getByRole('radio', { name: 'Navy' }).click();
+  await phone.getButton('Use this color').click();
+  await page.getByRole('radio', { name: 'Fingering 4 ply' }).click();
+  await phone.getField('Length per skein').fill('420');
+  await page.route(
+    '**/stash',
+    route => route.fetch().then(() => route.abort()),
+    { times: 1 },
+  );
+  await phone.getButton('Save yarn').click();
+  await expect(phone.getText('No connection')).toBeVisible();
+
+  await phone.getField('Skeins').fill('3');
+  await phone.getButton('Save yarn').click();
+
+  await expect(phone.getText('Navy is in your stash')).toBeVisible();
+  expect(await listStashYarns(user)).toMatchObject([{ skeins: 3 }]);
+});

@@ -183,3 +183,33 @@ test('suggestions for one yarn show its shortfall and follow the filters', async
   await expect(phone.getText('Red basket')).toBeVisible();
   await expect(phone.getText('Two blues')).toBeHidden();
 });
+
+test('suggestions for one yarn widen to the whole stash once publishing uses it up', async ({
+  server,
+  phone,
+}) => {
+  const [maker, user] = await Promise.all([
+    server.createUser(),
+    server.createUser(),
+  ]);
+  await createStashYarn(user, { colorName: 'Midnight' });
+  await createStashYarn(user, {
+    colorName: 'Red',
+    colorHex: RED_YARN.colorHex,
+    yardsPerSkein: RED_YARN.yardsNeeded,
+    skeins: 1,
+  });
+  await publishProject(maker, { title: 'Harbor hat' });
+  await publishProject(maker, { title: 'Red basket', yarns: [RED_YARN] });
+  await phone.launchApp(user, 'stash');
+  await phone.getButton(/^Red.*90 yd/).click();
+  await phone.getButton('What can I make with this?').click();
+  await phone.getButton('Make Red basket from my stash').click();
+  await phone.getButton('Start a draft').click();
+  await addPhotos(phone, 1);
+
+  await phone.getButton('Publish').click();
+  await phone.getButton('Back').click();
+
+  await expect(phone.getButton('Make Harbor hat from my stash')).toBeVisible();
+});

@@ -17,13 +17,11 @@ interface CommentRowProps {
   comment: Comment;
   /** The owner of the project or video, who may delete any comment on it. */
   ownerId: string;
-  onDeleted?: () => void;
 }
 
 export function CommentRow({
   comment,
   ownerId,
-  onDeleted,
 }: CommentRowProps): ReactElement {
   const { author } = comment;
   const { username } = author;
@@ -34,14 +32,11 @@ export function CommentRow({
   const { createSafetyActions } = useSafetyActions();
   const [deleteComment] = useDeleteCommentMutation();
 
-  async function handleDelete(): Promise<void> {
-    const question = {
-      title: t('Delete this comment?'),
-      confirmLabel: t('Delete'),
-    };
-    if (await sendConfirmed(question, () => deleteComment(comment))) {
-      onDeleted?.();
-    }
+  function handleDelete(): void {
+    sendConfirmed(
+      { title: t('Delete this comment?'), confirmLabel: t('Delete') },
+      () => deleteComment(comment),
+    );
   }
 
   function openMenu(): void {

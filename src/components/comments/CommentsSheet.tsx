@@ -16,8 +16,6 @@ interface CommentsSheetProps {
   target: EngagementTarget;
   ownerId: string;
   onClose: () => void;
-  /** Receives 1 after the viewer posts a comment and -1 after they delete one. */
-  onCountChange?: (change: number) => void;
 }
 
 /** The comments of a project or a video, newest first. It is open while it is mounted. */
@@ -25,7 +23,6 @@ export function CommentsSheet({
   target,
   ownerId,
   onClose,
-  onCountChange,
 }: CommentsSheetProps): ReactElement {
   const navigation = useNavigation();
   const { verified } = useViewer();
@@ -33,11 +30,6 @@ export function CommentsSheet({
   const listRef = useRef<FlashListRef<Comment>>(null);
   // Held here too, because the composer unmounts while a profile covers the screen.
   const [unsentText, setUnsentText] = useState('');
-
-  function handlePosted(): void {
-    listRef.current?.scrollToTop();
-    onCountChange?.(1);
-  }
 
   return (
     <Sheet
@@ -52,7 +44,7 @@ export function CommentsSheet({
             target={target}
             initialText={unsentText}
             onChangeText={setUnsentText}
-            onPosted={handlePosted}
+            onPosted={() => listRef.current?.scrollToTop()}
           />
         ) : (
           <Button
@@ -67,11 +59,7 @@ export function CommentsSheet({
         list={comments}
         keyExtractor={comment => comment.id}
         renderItem={({ item }) => (
-          <CommentRow
-            comment={item}
-            ownerId={ownerId}
-            onDeleted={() => onCountChange?.(-1)}
-          />
+          <CommentRow comment={item} ownerId={ownerId} />
         )}
         empty={
           <EmptyState

@@ -12,7 +12,7 @@ import type { StoreProducts } from './useStoreProducts';
 export function StoreStatus({
   products,
   error,
-  retry,
+  refetchProducts,
 }: StoreProducts<ProductId>): ReactElement | null {
   const isOnline = useIsOnline();
   if (!isOnline) {
@@ -35,7 +35,7 @@ export function StoreStatus({
       icon={WarningCircleIcon}
       title={t('Couldn’t load prices')}
       message={getErrorMessage(error)}
-      action={{ label: t('Try again'), onPress: retry }}
+      action={{ label: t('Try again'), onPress: refetchProducts }}
     />
   ) : (
     <SkeletonRows count={2} />

@@ -14,7 +14,7 @@ import type { Banner } from '../ui';
 
 type Notice = ComponentProps<typeof Banner>;
 
-export interface PurchaseFlow {
+interface PurchaseFlow {
   /** Resolves to whether the product was paid for and credited. */
   buyProduct: (productId: ProductId) => Promise<boolean>;
   /** The product whose purchase is in progress. */

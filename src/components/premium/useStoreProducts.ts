@@ -11,7 +11,7 @@ export interface StoreProducts<Id extends ProductId> {
   /** Undefined until loaded. Empty when the app has no store or the server could not credit a purchase. */
   products: ProductOf<Id>[] | undefined;
   error: unknown;
-  retry: () => void;
+  refetchProducts: () => void;
 }
 
 /** The products among `productIds` that can be bought now, in that order. */
@@ -33,7 +33,7 @@ export function useStoreProducts<Id extends ProductId>(
         ),
       ),
     error: membershipQuery.error ?? productsQuery.error,
-    retry() {
+    refetchProducts() {
       productsQuery.refetch();
       membershipQuery.refetch();
     },

@@ -10,7 +10,7 @@ const MIN_ASPECT_RATIO = 0.85;
 const MAX_ASPECT_RATIO = 1.25;
 const MAX_WINDOW_FRACTION = 0.58;
 
-export interface CarouselPhoto {
+interface CarouselPhoto {
   url: string;
   /** Shown under the full photo while that loads. */
   thumbUrl?: string;

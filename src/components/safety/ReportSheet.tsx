@@ -49,7 +49,7 @@ export function ReportSheet({
     name: 'reason',
   });
 
-  const { submit, isSubmitting } = useSubmit(form, async request => {
+  const { submitForm, isSubmitting } = useSubmit(form, async request => {
     await createReport(request).unwrap();
     onClose();
     showToast(t('Report sent. A moderator will review it.'), {
@@ -68,7 +68,7 @@ export function ReportSheet({
           label={t('Send report')}
           disabled={!reason.value}
           loading={isSubmitting}
-          onPress={submit}
+          onPress={submitForm}
         />
       }
     >

@@ -12,10 +12,8 @@ import { ReportSheet, type ReportTarget } from './ReportSheet';
 
 type BlockTarget = Pick<UserSummary, 'id' | 'username'>;
 
-export interface SafetyActions {
+interface SafetyActions {
   openReport(target: ReportTarget): void;
-  /** Asks first. Resolves to whether `user` is now blocked. */
-  confirmBlock(user: BlockTarget): Promise<boolean>;
   /** The Report and Block rows for `useActionMenu`. `onBlocked` should leave a screen that shows only `author`'s content. */
   createSafetyActions(options: {
     target: ReportTarget;
@@ -34,6 +32,7 @@ export function useSafetyActions(): SafetyActions {
       showDialog(close => <ReportSheet target={target} onClose={close} />);
     }
 
+    /** Resolves to whether the user is now blocked. */
     async function confirmBlock({
       id,
       username,
@@ -61,7 +60,6 @@ export function useSafetyActions(): SafetyActions {
 
     return {
       openReport,
-      confirmBlock,
       createSafetyActions: ({ target, author, onBlocked }) => [
         {
           label: t(REPORT_TITLES[target.type]),

@@ -48,7 +48,7 @@ export function WeighLeftoverSheet({
   const skeins =
     leftover && convertGramsToSkeins(leftover.grams, leftover.gramsPerSkein);
 
-  const { submit, isSubmitting } = useSubmit(form, async values => {
+  const { submitForm, isSubmitting } = useSubmit(form, async values => {
     await onSave({
       gramsPerSkein: values.gramsPerSkein,
       skeins: convertGramsToSkeins(values.grams, values.gramsPerSkein),
@@ -65,7 +65,7 @@ export function WeighLeftoverSheet({
         <Button
           label={t('Use this amount')}
           loading={isSubmitting}
-          onPress={submit}
+          onPress={submitForm}
         />
       }
     >

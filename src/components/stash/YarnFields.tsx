@@ -28,7 +28,7 @@ interface YarnFieldsProps<Output extends FieldValues> {
   form: UseFormReturn<YarnFormValues, unknown, Output>;
 }
 
-const AS_EDIT = { shouldDirty: true, shouldValidate: true };
+const USER_CHANGE = { shouldDirty: true, shouldValidate: true };
 
 function ColorFields<Output extends FieldValues>({
   form: { control, getValues, setValue },
@@ -40,8 +40,12 @@ function ColorFields<Output extends FieldValues>({
 
   function handleColorChange(hex: string): void {
     const { colorName, colorHex } = getValues();
-    setValue('colorName', proposeColorName(colorName, colorHex, hex), AS_EDIT);
-    setValue('colorGuessed', false, AS_EDIT);
+    setValue(
+      'colorName',
+      proposeColorName(colorName, colorHex, hex),
+      USER_CHANGE,
+    );
+    setValue('colorGuessed', false, USER_CHANGE);
   }
 
   return (
@@ -68,8 +72,8 @@ function QuantityFields<Output extends FieldValues>({
   const [isWeighing, setIsWeighing] = useState(false);
 
   function handleWeighed({ gramsPerSkein, skeins }: WeighedQuantity): void {
-    setValue('gramsPerSkein', gramsPerSkein, AS_EDIT);
-    setValue('skeins', skeins, AS_EDIT);
+    setValue('gramsPerSkein', gramsPerSkein, USER_CHANGE);
+    setValue('skeins', skeins, USER_CHANGE);
   }
 
   return (

@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useDevice } from '../../contexts/DeviceContext';
+import { useRealtimeEvent } from '../../hooks/useRealtimeEvent';
 
 interface PhotoProps extends ViewProps {
   uri: string;
@@ -10,7 +11,12 @@ interface PhotoProps extends ViewProps {
   placeholderColor?: string;
 }
 
-/** A photo cropped to the box that `className` or `style` sizes. Children are drawn over it. */
+function ConnectListener({ onConnect }: { onConnect: () => void }): null {
+  useRealtimeEvent('connect', onConnect);
+  return null;
+}
+
+/** A photo cropped to the box that `className` or `style` sizes. Children are drawn over it. It retries a failed load on reconnecting. */
 export function Photo({
   uri,
   label,
@@ -20,6 +26,7 @@ export function Photo({
   ...props
 }: PhotoProps): ReactElement {
   const { RemoteImage } = useDevice();
+  const [failedUri, setFailedUri] = useState<string>();
   return (
     <View className={`overflow-hidden bg-well ${className}`} {...props}>
       {placeholderColor ? (
@@ -28,12 +35,17 @@ export function Photo({
           style={{ backgroundColor: placeholderColor }}
         />
       ) : null}
-      <RemoteImage
-        uri={uri}
-        accessibilityLabel={label}
-        resizeMode="cover"
-        style={StyleSheet.absoluteFill}
-      />
+      {uri === failedUri ? (
+        <ConnectListener onConnect={() => setFailedUri(undefined)} />
+      ) : (
+        <RemoteImage
+          uri={uri}
+          accessibilityLabel={label}
+          resizeMode="cover"
+          style={StyleSheet.absoluteFill}
+          onError={() => setFailedUri(uri)}
+        />
+      )}
       {children}
     </View>
   );

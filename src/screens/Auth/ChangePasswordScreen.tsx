@@ -23,7 +23,7 @@ export function ChangePasswordScreen(): ReactElement {
     currentPassword: '',
     newPassword: '',
   });
-  const { submit, isSubmitting } = useSubmit(form, async request => {
+  const { submitForm, isSubmitting } = useSubmit(form, async request => {
     await changePassword(request).unwrap();
     showToast(t('Password changed'), { tone: 'success' });
     closeScreen();
@@ -36,7 +36,7 @@ export function ChangePasswordScreen(): ReactElement {
         <Button
           label={t('Save password')}
           loading={isSubmitting}
-          onPress={submit}
+          onPress={submitForm}
         />
       }
     >
@@ -57,7 +57,7 @@ export function ChangePasswordScreen(): ReactElement {
         control={form.control}
         name="newPassword"
         label={t('New password')}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
     </ScrollScreen>
   );

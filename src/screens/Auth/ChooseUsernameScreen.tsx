@@ -19,7 +19,7 @@ export function ChooseUsernameScreen({
     ...route.params,
     username: '',
   });
-  const { submit, isSubmitting } = useSubmit(form, async request => {
+  const { submitForm, isSubmitting } = useSubmit(form, async request => {
     try {
       await signInWithPlatform(request).unwrap();
     } catch (error) {
@@ -32,7 +32,7 @@ export function ChooseUsernameScreen({
   });
 
   return (
-    <RegistrationLayout isSubmitting={isSubmitting} onSubmit={submit}>
+    <RegistrationLayout isSubmitting={isSubmitting} onSubmit={submitForm}>
       <Text tone="soft">
         {t('Choose the name that other makers will see.')}
       </Text>

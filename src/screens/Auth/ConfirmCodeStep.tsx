@@ -33,7 +33,7 @@ export function ConfirmCodeStep({
   const { haptics } = useDevice();
   const [confirmCode] = useConfirmCodeMutation();
   const form = useSchemaForm(verifyCodeSchema, { code: '' }, 'onSubmit');
-  const { submit, isSubmitting } = useSubmit(form, async request => {
+  const { submitForm, isSubmitting } = useSubmit(form, async request => {
     await confirmCode(request).unwrap();
     haptics.trigger('success');
     onConfirmed();
@@ -47,7 +47,7 @@ export function ConfirmCodeStep({
           <Button
             label={t('Confirm code')}
             loading={isSubmitting}
-            onPress={submit}
+            onPress={submitForm}
           />
           {secondaryAction}
         </>
@@ -68,7 +68,11 @@ export function ConfirmCodeStep({
           message={t('We sent a code to this phone.')}
         />
       )}
-      <CodeField control={form.control} name="code" onSubmitEditing={submit} />
+      <CodeField
+        control={form.control}
+        name="code"
+        onSubmitEditing={submitForm}
+      />
       <View className="-mt-2 flex-row flex-wrap justify-center">
         <ResendCodeButton
           onResend={() => onResend().then(() => form.reset())}

@@ -25,7 +25,7 @@ export function ForgotPasswordScreen({
     { username: route.params.username },
     'onSubmit',
   );
-  const { submit, isSubmitting } = useSubmit(form, async request => {
+  const { submitForm, isSubmitting } = useSubmit(form, async request => {
     await sendResetCode(request).unwrap();
     navigation.navigate('ResetPassword', request);
   });
@@ -37,7 +37,7 @@ export function ForgotPasswordScreen({
         <Button
           label={t('Send code')}
           loading={isSubmitting}
-          onPress={submit}
+          onPress={submitForm}
         />
       }
     >
@@ -53,7 +53,7 @@ export function ForgotPasswordScreen({
         name="username"
         label={t('Username')}
         enterKeyHint="send"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
         {...USERNAME_INPUT}
       />
     </ScrollScreen>

@@ -71,7 +71,7 @@ export function RecoveryAddressScreen(): ReactElement {
   const [changeEmail] = useChangeEmailMutation();
   const [sentRequest, setSentRequest] = useState<ChangeEmailRequest>();
   const form = useSchemaForm(changeEmailSchema, { email: '', password: '' });
-  const { submit, isSubmitting } = useSubmit(form, async request => {
+  const { submitForm, isSubmitting } = useSubmit(form, async request => {
     await changeEmail(request).unwrap();
     setSentRequest(request);
   });
@@ -101,7 +101,7 @@ export function RecoveryAddressScreen(): ReactElement {
         <Button
           label={t('Send code')}
           loading={isSubmitting}
-          onPress={submit}
+          onPress={submitForm}
         />
       }
     >
@@ -124,7 +124,7 @@ export function RecoveryAddressScreen(): ReactElement {
         name="password"
         label={t('Password')}
         enterKeyHint="send"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
         {...CURRENT_PASSWORD_INPUT}
       />
     </ScrollScreen>

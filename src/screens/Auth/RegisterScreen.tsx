@@ -12,12 +12,12 @@ import { RegistrationLayout } from './RegistrationLayout';
 export function RegisterScreen(): ReactElement {
   const [registerUser] = useRegisterUserMutation();
   const form = useSchemaForm(registerSchema, { username: '', password: '' });
-  const { submit, isSubmitting } = useSubmit(form, request =>
+  const { submitForm, isSubmitting } = useSubmit(form, request =>
     registerUser(request).unwrap(),
   );
 
   return (
-    <RegistrationLayout isSubmitting={isSubmitting} onSubmit={submit}>
+    <RegistrationLayout isSubmitting={isSubmitting} onSubmit={submitForm}>
       <NewUsernameField
         control={form.control}
         name="username"

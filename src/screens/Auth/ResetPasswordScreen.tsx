@@ -30,7 +30,7 @@ export function ResetPasswordScreen({
     { username, code: '', newPassword: '' },
     'onSubmit',
   );
-  const { submit, isSubmitting } = useSubmit(form, request =>
+  const { submitForm, isSubmitting } = useSubmit(form, request =>
     resetPassword(request).unwrap(),
   );
 
@@ -41,7 +41,7 @@ export function ResetPasswordScreen({
         <Button
           label={t('Save and sign in')}
           loading={isSubmitting}
-          onPress={submit}
+          onPress={submitForm}
         />
       }
     >
@@ -62,7 +62,7 @@ export function ResetPasswordScreen({
         control={form.control}
         name="newPassword"
         label={t('New password')}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       <ResendCodeButton onResend={() => sendResetCode({ username }).unwrap()} />
     </ScrollScreen>

@@ -44,7 +44,7 @@ export function SignInScreen({
     { username: '', password: '' },
     'onSubmit',
   );
-  const { submit, isSubmitting } = useSubmit(form, signIn);
+  const { submitForm, isSubmitting } = useSubmit(form, signIn);
   const appealAction =
     getErrorCode(error ?? revocation) === 'suspended'
       ? {
@@ -84,7 +84,7 @@ export function SignInScreen({
           name="password"
           label={t('Password')}
           enterKeyHint="go"
-          onSubmitEditing={submit}
+          onSubmitEditing={submitForm}
           {...CURRENT_PASSWORD_INPUT}
         />
         {error && (
@@ -97,7 +97,11 @@ export function SignInScreen({
         )}
       </View>
       <View className="gap-2">
-        <Button label={t('Sign in')} loading={isSubmitting} onPress={submit} />
+        <Button
+          label={t('Sign in')}
+          loading={isSubmitting}
+          onPress={submitForm}
+        />
         <PlatformSignInButton />
         <View className="-mx-3 flex-row flex-wrap justify-between">
           <Button

@@ -35,7 +35,7 @@ export function VerifyScreen(): ReactElement {
     { email: '', keepEmail: false, ...sentRequest },
     'onSubmit',
   );
-  const { submit, isSubmitting } = useSubmit(form, sendCode);
+  const { submitForm, isSubmitting } = useSubmit(form, sendCode);
 
   function handleConfirmed(): void {
     showToast(t('You’re verified'), { tone: 'success' });
@@ -79,7 +79,7 @@ export function VerifyScreen(): ReactElement {
           <Button
             label={t('Send code')}
             loading={isSubmitting}
-            onPress={submit}
+            onPress={submitForm}
           />
           {skipButton}
         </>
@@ -97,7 +97,7 @@ export function VerifyScreen(): ReactElement {
         name="email"
         label={t('Email address')}
         enterKeyHint="send"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
         {...EMAIL_INPUT}
       />
       <CheckboxRow

@@ -33,7 +33,7 @@ const SOURCE_LABELS = {
 export interface Replacement {
   /** A stash yarn's id, or a suggested color's hex. */
   id: string;
-  /** As the swap note words it. */
+  /** The text used in the swap note. */
   name: string;
 }
 

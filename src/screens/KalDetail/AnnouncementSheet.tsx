@@ -33,7 +33,7 @@ export function AnnouncementSheet({
   const [pinAnnouncement] = usePinAnnouncementMutation();
   const [unpinAnnouncement, { isLoading: isUnpinning }] =
     useUnpinAnnouncementMutation();
-  const { submit, isSubmitting } = useSubmit(form, ({ body }) =>
+  const { submitForm, isSubmitting } = useSubmit(form, ({ body }) =>
     pinAnnouncement({ kalId: kal.id, body }).unwrap().then(onClose),
   );
 
@@ -52,7 +52,7 @@ export function AnnouncementSheet({
           <Button
             label={t('Pin and notify')}
             loading={isSubmitting}
-            onPress={submit}
+            onPress={submitForm}
           />
           {kal.announcement && (
             <Button

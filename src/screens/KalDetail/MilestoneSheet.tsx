@@ -46,7 +46,7 @@ export function MilestoneSheet({
   const [createMilestone] = useCreateMilestoneMutation();
   const { isDirty, dirtyFields } = form.formState;
 
-  const { submit, isSubmitting } = useSubmit(form, async values => {
+  const { submitForm, isSubmitting } = useSubmit(form, async values => {
     if (values.percent < progress) {
       form.setError(
         'percent',
@@ -78,7 +78,7 @@ export function MilestoneSheet({
           label={t('Post milestone')}
           disabled={!isDirty || upload.isUploading}
           loading={isSubmitting}
-          onPress={submit}
+          onPress={submitForm}
         />
       }
     >

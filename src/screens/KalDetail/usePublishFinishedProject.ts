@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { KalSummary } from '@woolgather/domain/kals/records';
 import { useStartDraft } from '../../hooks/useStartDraft';
-import { projectApi } from '../../services/projectEndpoints';
+import { projectEndpoints } from '../../services/projectEndpoints';
 import { createDraftFromProject } from '../../store/draftFromProject';
 import { selectDrafts } from '../../store/draftsSlice';
 import { useAppSelector } from '../../store/hooks';
@@ -23,7 +23,8 @@ export function usePublishFinishedProject({
   const existingDraft = useAppSelector(selectDrafts).find(
     draft => draft.kal?.id === id,
   );
-  const [getProject, { isFetching }] = projectApi.useLazyGetProjectQuery();
+  const [getProject, { isFetching }] =
+    projectEndpoints.useLazyGetProjectQuery();
 
   async function openPublish(): Promise<void> {
     if (existingDraft) {

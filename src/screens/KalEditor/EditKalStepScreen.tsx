@@ -85,7 +85,7 @@ function StepForm({
     closeScreen();
   }
 
-  const { submit, isSubmitting } = useSubmit(form, async values => {
+  const { submitForm, isSubmitting } = useSubmit(form, async values => {
     if (!step) {
       await createStep({ ...values, ...key }).unwrap();
     }
@@ -125,7 +125,7 @@ function StepForm({
         />
       }
       footer={
-        <Button label={t('Save')} loading={isSubmitting} onPress={submit} />
+        <Button label={t('Save')} loading={isSubmitting} onPress={submitForm} />
       }
     >
       <OfflineBanner />

@@ -70,7 +70,7 @@ export function KalForm({
     setValue('coverUrl', photo.url, USER_CHANGE),
   );
   const allowLeaving = useDiscardGuard(isDirty);
-  const { submit, isSubmitting } = useSubmit(form, async values => {
+  const { submitForm, isSubmitting } = useSubmit(form, async values => {
     await onSave(values);
     allowLeaving();
     onSaved();
@@ -103,7 +103,7 @@ export function KalForm({
           label={submitLabel}
           loading={isSubmitting}
           disabled={upload.isUploading}
-          onPress={submit}
+          onPress={submitForm}
         />
       }
     >

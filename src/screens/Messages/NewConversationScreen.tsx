@@ -22,7 +22,7 @@ export function NewConversationScreen(): ReactElement {
   );
   const [startConversation] = useStartConversationMutation();
 
-  const { submit, isSubmitting } = useSubmit(form, async request => {
+  const { submitForm, isSubmitting } = useSubmit(form, async request => {
     const { data, error } = await startConversation(request);
     if (data) {
       replaceScreen('Conversation', { conversationId: data.id });
@@ -38,7 +38,7 @@ export function NewConversationScreen(): ReactElement {
         <Button
           label={t('Start conversation')}
           loading={isSubmitting}
-          onPress={submit}
+          onPress={submitForm}
         />
       }
     >
@@ -54,7 +54,7 @@ export function NewConversationScreen(): ReactElement {
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="next"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
     </ScrollScreen>
   );

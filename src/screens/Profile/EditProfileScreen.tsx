@@ -32,7 +32,7 @@ export function EditProfileScreen(): ReactElement {
     avatar.field.onChange(photo.url),
   );
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
-  const { submit, isSubmitting } = useSubmit(form, async values => {
+  const { submitForm, isSubmitting } = useSubmit(form, async values => {
     await updateProfile(values).unwrap();
     allowLeaving();
     closeScreen();
@@ -46,7 +46,7 @@ export function EditProfileScreen(): ReactElement {
           label={t('Save')}
           disabled={isUploading}
           loading={isSubmitting}
-          onPress={submit}
+          onPress={submitForm}
         />
       }
     >

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { ProjectGrid } from '../../components/projects/ProjectGrid';
 import { SectionLabel } from '../../components/ui';
+import { useOfflineList } from '../../hooks/useOfflineList';
 import { usePagedList } from '../../hooks/usePagedList';
+import { useViewer } from '../../hooks/useViewer';
 import { t } from '../../i18n';
 import { invalidateTags } from '../../services/baseApi';
 import { useListProjectsInfiniteQuery } from '../../services/projectEndpoints';
@@ -20,8 +22,11 @@ export function Portfolio({
   empty,
 }: PortfolioProps): ReactElement {
   const dispatch = useAppDispatch();
-  const list = usePagedList(
-    useListProjectsInfiniteQuery({ ownerId, sort: 'newest' }),
+  const isOwn = useViewer().id === ownerId;
+  const list = useOfflineList(
+    usePagedList(useListProjectsInfiniteQuery({ ownerId, sort: 'newest' })),
+    { name: 'portfolio', version: 1 },
+    isOwn,
   );
 
   function refreshProfile(): void {

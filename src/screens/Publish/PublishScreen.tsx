@@ -26,7 +26,7 @@ import { usePublishForm } from './usePublishForm';
 import { YarnsField } from './YarnsField';
 
 function DraftEditor({ draft }: { draft: Draft }): ReactElement {
-  const { form, publishError, publish } = usePublishForm(draft);
+  const { form, publishError, publishProject } = usePublishForm(draft);
   const runVerified = useVerifiedAction();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const { errors, isSubmitted, isSubmitting } = form.formState;
@@ -44,7 +44,7 @@ function DraftEditor({ draft }: { draft: Draft }): ReactElement {
   function handleSubmit(): void {
     Keyboard.dismiss();
     form.handleSubmit(
-      details => (emptyListCount > 0 ? scrollToTop() : publish(details)),
+      details => (emptyListCount > 0 ? scrollToTop() : publishProject(details)),
       scrollToTop,
     )();
   }

@@ -32,7 +32,7 @@ interface PublishForm {
   form: DetailsForm;
   /** The last failure that no field shows. */
   publishError: unknown;
-  publish: (details: ProjectDetails) => Promise<void>;
+  publishProject: (details: ProjectDetails) => Promise<void>;
 }
 
 /** Deletes the draft if it is still empty when the screen closes. */
@@ -76,7 +76,7 @@ export function usePublishForm(draft: Draft): PublishForm {
     return () => subscription.unsubscribe();
   }, [form, dispatch, draft.id]);
 
-  async function publish(details: ProjectDetails): Promise<void> {
+  async function publishProject(details: ProjectDetails): Promise<void> {
     setPublishError(undefined);
     try {
       await dispatch(publishDraft(draft, details));
@@ -102,5 +102,5 @@ export function usePublishForm(draft: Draft): PublishForm {
     }
   }
 
-  return { form, publishError, publish };
+  return { form, publishError, publishProject };
 }

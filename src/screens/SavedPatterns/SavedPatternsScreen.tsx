@@ -59,7 +59,7 @@ export function SavedPatternsScreen({
   const { premium } = useViewer();
   const runPremium = usePremiumAction();
   const patterns = useAppSelector(selectSavedPatterns);
-  const { statuses, recheck } = usePatternStatuses();
+  const { statuses, refetchStatuses } = usePatternStatuses();
   const [searchText, setSearchText] = useState('');
   const matches = searchPatterns(patterns, searchText);
   const header = (
@@ -95,7 +95,7 @@ export function SavedPatternsScreen({
   return (
     <Screen header={header}>
       <PagedList
-        list={{ items: matches, refresh: recheck }}
+        list={{ items: matches, refresh: refetchStatuses }}
         keyExtractor={pattern => pattern.projectId}
         header={
           <View className="gap-3 pb-3">

@@ -34,7 +34,7 @@ export function DeleteAccountScreen({
     { password: hasPassword ? '' : undefined },
     'onSubmit',
   );
-  const { submit, isSubmitting } = useSubmit(form, async request => {
+  const { submitForm, isSubmitting } = useSubmit(form, async request => {
     const isConfirmed = await confirm({
       title: t('Delete {{username}} for good?', { username }),
       message: t(
@@ -57,7 +57,7 @@ export function DeleteAccountScreen({
           label={t('Delete my account')}
           variant="danger"
           loading={isSubmitting}
-          onPress={submit}
+          onPress={submitForm}
         />
       }
     >

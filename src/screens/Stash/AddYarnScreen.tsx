@@ -48,7 +48,7 @@ export function AddYarnScreen({
   const { closeScreen } = useCloseScreen();
   const { haptics } = useDevice();
   const { yarns = [] } = useStash();
-  const [createYarn] = useCreateStashYarnMutation();
+  const [createYarn, { isError: isRetry }] = useCreateStashYarnMutation();
   const [updateYarn] = useUpdateStashYarnMutation();
   const { askAboutSameLot, sameLotSheet } = useSameLotPrompt();
   const [initialValues, setInitialValues] = useState(() =>
@@ -63,18 +63,29 @@ export function AddYarnScreen({
   // Resetting during a submission would leave the new form marked as submitted.
   useEffect(() => form.reset(initialValues), [form, initialValues]);
 
-  /** Resolves to false if the member backs out. */
+  async function addYarn(yarn: CreateStashYarnRequest): Promise<void> {
+    const { id } = await createYarn(yarn).unwrap();
+    // If only the response was lost, the yarn exists as first sent, without the edits made since.
+    if (isRetry) {
+      await updateYarn({ id, changes: yarn }).unwrap();
+    }
+  }
+
+  /** Resolves to false if the member cancels. */
   async function saveYarn(yarn: CreateStashYarnRequest): Promise<boolean> {
     const sameLot = findSameLot(yarns, yarn);
     const choice = sameLot && (await askAboutSameLot(sameLot, yarn.skeins));
     if (choice === 'cancel') {
       return false;
     }
-    const request =
-      sameLot && choice === 'combine'
-        ? updateYarn({ id: sameLot.id, changes: combineLots(sameLot, yarn) })
-        : createYarn(yarn);
-    await request.unwrap();
+    if (sameLot && choice === 'combine') {
+      await updateYarn({
+        id: sameLot.id,
+        changes: combineLots(sameLot, yarn),
+      }).unwrap();
+    } else {
+      await addYarn(yarn);
+    }
     haptics.trigger('success');
     showToast(t('{{title}} is in your stash', { title: yarn.colorName }), {
       tone: 'success',

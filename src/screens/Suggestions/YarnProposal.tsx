@@ -20,6 +20,7 @@ import {
   Section,
   Text,
 } from '../../components/ui';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useStartDraft } from '../../hooks/useStartDraft';
 import { t } from '../../i18n';
 import { createDraftFromProject } from '../../store/draftFromProject';
@@ -38,6 +39,7 @@ export function YarnProposal({
   inventory,
 }: YarnProposalProps): ReactElement {
   const startDraft = useStartDraft();
+  const { closeScreen } = useCloseScreen();
   const proposal = useMemo(
     () => proposeYarns(inventory, project.yarns),
     [inventory, project.yarns],
@@ -53,6 +55,12 @@ export function YarnProposal({
   function pickYarn(index: number, yarn: StashYarn | null): void {
     setOwnPicks({ ...ownPicks, [index]: yarn });
     setEditedIndex(undefined);
+  }
+
+  function handleStartDraft(): void {
+    startDraft(createDraftFromProject(project, picks));
+    // Otherwise Back, after publishing, would propose the same project in other yarns.
+    closeScreen();
   }
 
   function renderPicker(index: number): ReactElement {
@@ -85,12 +93,7 @@ export function YarnProposal({
   return (
     <ScrollScreen
       header={header}
-      footer={
-        <Button
-          label={t('Start a draft')}
-          onPress={() => startDraft(createDraftFromProject(project, picks))}
-        />
-      }
+      footer={<Button label={t('Start a draft')} onPress={handleStartDraft} />}
     >
       <PaletteComparison
         designColors={project.yarns.map(yarn => yarn.colorHex)}

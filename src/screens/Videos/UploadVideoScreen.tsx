@@ -14,6 +14,7 @@ import {
   useDiscardGuard,
   useSchemaForm,
 } from '../../components/ui';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useSubmit } from '../../hooks/useSubmit';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
@@ -29,6 +30,7 @@ export function UploadVideoScreen({
   navigation,
 }: ScreenProps<'UploadVideo'>): ReactElement {
   const { clip } = route.params;
+  const { replaceScreen } = useCloseScreen();
   const [videoId] = useState(() => createUuid());
   const { upload, retryUpload } = useClipUpload(clip);
   const replaceClip = useClipPicker(newClip =>
@@ -37,7 +39,7 @@ export function UploadVideoScreen({
   const form = useSchemaForm(videoDetailsSchema, { caption: '' });
   const allowLeaving = useDiscardGuard(true);
   const [createVideo] = useCreateVideoMutation();
-  const { submit, isSubmitting } = useSubmit(form, async ({ caption }) => {
+  const { submitForm, isSubmitting } = useSubmit(form, async ({ caption }) => {
     if (upload.status === 'uploaded') {
       await createVideo({
         id: videoId,
@@ -45,7 +47,7 @@ export function UploadVideoScreen({
         caption,
       }).unwrap();
       allowLeaving();
-      navigation.replace('VideoDetail', { videoId });
+      replaceScreen('VideoDetail', { videoId });
     }
   });
 
@@ -57,7 +59,7 @@ export function UploadVideoScreen({
           label={t('Publish')}
           disabled={upload.status !== 'uploaded'}
           loading={isSubmitting}
-          onPress={submit}
+          onPress={submitForm}
         />
       }
     >

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { Video } from '@woolgather/domain/videos/records';
 import { FilmStripIcon } from 'phosphor-react-native/src/icons/FilmStrip';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
@@ -11,6 +10,7 @@ import {
   Screen,
   Spinner,
 } from '../../components/ui';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { getErrorStatus } from '../../services/errors';
@@ -65,18 +65,12 @@ function VideoDetail({
   video: Video;
   initialSheetName?: OpenSheet['name'];
 }): ReactElement {
-  const navigation = useNavigation();
+  const { closeScreen } = useCloseScreen();
   const [sheetName, setSheetName] = useState(initialSheetName);
   useProcessingPoll(video);
 
-  function handleRemoved(): void {
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
-  }
-
   if (!video.url) {
-    return <UnplayableVideo video={video} onDeleted={handleRemoved} />;
+    return <UnplayableVideo video={video} onDeleted={closeScreen} />;
   }
   return (
     <>
@@ -86,7 +80,7 @@ function VideoDetail({
             video={video}
             isMuted={isMuted}
             onOpenSheet={({ name }) => setSheetName(name)}
-            onRemoved={handleRemoved}
+            onRemoved={closeScreen}
           />
         )}
       </PlayerFrame>

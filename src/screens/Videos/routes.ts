@@ -1,6 +1,7 @@
 import { PlayCircleIcon } from 'phosphor-react-native/src/icons/PlayCircle';
 import type { LocalClip } from '../../device/mediaPicker';
 import { t } from '../../i18n';
+import { MODAL_OPTIONS } from '../../navigation/routeOptions';
 import type { StackRoute, TabRoute } from '../../navigation/types';
 import { ClipViewerScreen } from './ClipViewerScreen';
 import { UploadVideoScreen } from './UploadVideoScreen';
@@ -33,7 +34,7 @@ export const videoRoutes: StackRoute[] = [
   {
     name: 'UploadVideo',
     component: UploadVideoScreen,
-    options: { animation: 'slide_from_bottom' },
+    options: MODAL_OPTIONS,
   },
   {
     name: 'ClipViewer',

@@ -1,6 +1,7 @@
 import type { Video } from '@woolgather/domain/videos/records';
 import { useEffect, useState } from 'react';
-import { useGetVideoQuery, videoApi } from '../../services/videoEndpoints';
+import { invalidateTags } from '../../services/baseApi';
+import { useGetVideoQuery } from '../../services/videoEndpoints';
 import { useAppDispatch } from '../../store/hooks';
 
 const POLLING_INTERVAL_MS = 2000;
@@ -21,7 +22,7 @@ export function useProcessingPoll({ id, status }: Video): void {
   useEffect(() => {
     if (hasFinished) {
       setIsPolling(false);
-      dispatch(videoApi.util.invalidateTags(['VideoList']));
+      dispatch(invalidateTags(['VideoList']));
     }
   }, [hasFinished, dispatch]);
 }

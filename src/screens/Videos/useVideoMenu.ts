@@ -1,13 +1,8 @@
 import type { Video } from '@woolgather/domain/videos/records';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { useSafetyActions } from '../../components/safety/useSafetyActions';
-import {
-  showErrorToast,
-  showToast,
-  useActionMenu,
-  useConfirm,
-  type MenuAction,
-} from '../../components/ui';
+import { showToast, useActionMenu, type MenuAction } from '../../components/ui';
+import { useConfirmedRequest } from '../../hooks/useConfirmedRequest';
 import { useViewer } from '../../hooks/useViewer';
 import { t } from '../../i18n';
 import { useDeleteVideoMutation } from '../../services/videoEndpoints';
@@ -16,20 +11,18 @@ export function useDeleteVideoAction(
   video: Video,
   onDeleted?: () => void,
 ): MenuAction {
-  const confirm = useConfirm();
+  const sendConfirmed = useConfirmedRequest();
   const [deleteVideo] = useDeleteVideoMutation();
 
   async function handleDelete(): Promise<void> {
-    const isConfirmed = await confirm({
+    const question = {
       title: t('Delete this video?'),
       message: t(
         'Its likes, comments and gifts go with it. This can’t be undone.',
       ),
       confirmLabel: t('Delete'),
-      destructive: true,
-    });
-    if (isConfirmed) {
-      await deleteVideo(video.id).unwrap();
+    };
+    if (await sendConfirmed(question, () => deleteVideo(video.id))) {
       showToast(t('Video deleted'));
       onDeleted?.();
     }
@@ -39,7 +32,7 @@ export function useDeleteVideoAction(
     label: t('Delete video'),
     icon: TrashIcon,
     destructive: true,
-    onPress: () => handleDelete().catch(showErrorToast),
+    onPress: handleDelete,
   };
 }
 
