@@ -34,6 +34,17 @@ const ROUTE_SETUPS: Record<
   'POST /conversations': async ({ otherUser }) => ({
     username: otherUser.username,
   }),
+  'POST /stash/import': async () => ({
+    yarns: [
+      buildStashYarn({
+        id: undefined,
+        usedUp: false,
+        colorGuessed: true,
+        gramsPerSkein: 100,
+        createdAt: new Date().toISOString(),
+      }),
+    ],
+  }),
   'POST /purchases': async ({ user }) => ({
     transactionId: await createStoreTransaction(user, 'tokens_50'),
   }),
@@ -127,6 +138,9 @@ function getFieldValues({
 function buildValue(name: string, schema, values: object) {
   if (name in values) {
     return values[name];
+  }
+  if (schema.anyOf) {
+    return buildValue(name, schema.anyOf[0], values);
   }
   switch (schema.type) {
     case 'object':
