@@ -120,6 +120,49 @@ describe('visibility', () => {
   });
 });
 
+describe('simultaneous first pages', () => {
+  /** Repeats each request, so that requests of different users share a batch. */
+  async function fetchSimultaneously(users) {
+    const rounds = await Promise.all(
+      [1, 2, 3, 4, 5].map(() =>
+        Promise.all(users.map(user => getBody(user.get('/projects')))),
+      ),
+    );
+    return rounds.map(pages => pages.map(page => page.items));
+  }
+
+  test('each viewer gets their own likes', async () => {
+    const project = await publishProject(maker);
+    await viewer.put(`/projects/${project.id}/like`);
+    for (const [viewerItems, makerItems] of await fetchSimultaneously([
+      viewer,
+      maker,
+    ])) {
+      expect([viewerItems[0].liked, makerItems[0].liked]).toEqual([
+        true,
+        false,
+      ]);
+    }
+  });
+
+  test('a block either way hides the maker from that viewer only', async () => {
+    await publishProject(maker);
+    const [blocker, blocked] = [
+      await server.createUser(),
+      await server.createUser(),
+    ];
+    await blocker.put(`/blocks/${maker.id}`);
+    await maker.put(`/blocks/${blocked.id}`);
+    for (const itemLists of await fetchSimultaneously([
+      blocker,
+      blocked,
+      viewer,
+    ])) {
+      expect(itemLists.map(items => items.length)).toEqual([0, 0, 1]);
+    }
+  });
+});
+
 describe('search', () => {
   async function filterMatchingQueries(queries) {
     const results = await Promise.all(queries.map(q => listTitles({ q })));

@@ -1,6 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import { Clock } from '../core/clock.ts';
+import {
+  createBatchLoader,
+  selectIdArray,
+} from '../core/database/batch-loader.ts';
 import { Database } from '../core/database/database.ts';
 import { SuspendedError, UnauthorizedError } from '../core/errors.ts';
 import { hasPremium } from '../users/user-mappers.ts';
@@ -9,9 +13,10 @@ import { sessions } from './sessions.table.ts';
 import { TokenSigner } from './token-signer.ts';
 import type { Viewer } from './viewer.ts';
 
-function prepareSessionUserQuery(database: Database) {
-  return database
+function createSessionUserLoader(database: Database) {
+  const query = database
     .select({
+      sessionId: sessions.id,
       id: users.id,
       verified: users.verified,
       role: users.role,
@@ -22,29 +27,35 @@ function prepareSessionUserQuery(database: Database) {
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(
       and(
-        eq(sessions.id, sql.placeholder('sessionId')),
+        sql`${sessions.id} = any(${selectIdArray('sessionIds')})`,
         isNull(users.deletedAt),
       ),
     )
-    .prepare('session_user');
+    .prepare('session_users');
+  return createBatchLoader(async sessionIds => {
+    const rows = await query.execute({ sessionIds });
+    return sessionIds.map(id => rows.find(row => row.sessionId === id));
+  });
 }
 
 /** Reads the account on every request, so a sign-out, suspension, deletion or lapse applies to the next one. */
 @Injectable()
 export class Authenticator {
-  private readonly sessionUserQuery: ReturnType<typeof prepareSessionUserQuery>;
+  private readonly sessionUserLoader: ReturnType<
+    typeof createSessionUserLoader
+  >;
 
   constructor(
     database: Database,
     private readonly tokens: TokenSigner,
     private readonly clock: Clock,
   ) {
-    this.sessionUserQuery = prepareSessionUserQuery(database);
+    this.sessionUserLoader = createSessionUserLoader(database);
   }
 
   async getViewer(accessToken: string): Promise<Viewer> {
     const { sessionId } = await this.tokens.verifyAccessToken(accessToken);
-    const [user] = await this.sessionUserQuery.execute({ sessionId });
+    const user = await this.sessionUserLoader.load(sessionId);
     if (!user) {
       throw new UnauthorizedError();
     }

@@ -4,9 +4,10 @@ import { FeedService } from './feed.service.ts';
 import { LikedProjectsController } from './liked-projects.controller.ts';
 import { LikedProjectsService } from './liked-projects.service.ts';
 import { SearchIndexer } from './search-indexer.ts';
+import { UnfilteredFeed } from './unfiltered-feed.ts';
 
 @Module({
   controllers: [FeedController, LikedProjectsController],
-  providers: [FeedService, LikedProjectsService, SearchIndexer],
+  providers: [UnfilteredFeed, FeedService, LikedProjectsService, SearchIndexer],
 })
 export class FeedModule {}

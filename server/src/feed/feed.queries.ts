@@ -1,4 +1,4 @@
-import { and, sql } from 'drizzle-orm';
+import { and, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../core/database/database.ts';
 import {
   isProjectVisible,
@@ -7,6 +7,11 @@ import {
 } from '../projects/projects.queries.ts';
 import { getOrderTerms, isAfterValues, type FeedOrder } from './feed-order.ts';
 
+/** PostgreSQL reuses a plan only if the LIMIT is a literal, which `limit()` cannot write. */
+export function buildOrderWithLimit(order: FeedOrder, rowCount: number): SQL {
+  return sql`${sql.join(getOrderTerms(order), sql`, `)} limit ${sql.raw(String(rowCount))}`;
+}
+
 /** The feed without filters, with the placeholders `viewerId`, `afterValue` and `afterId`. */
 export function buildFeedQuery(
   database: Database,
@@ -14,10 +19,8 @@ export function buildFeedQuery(
   rowCount: number,
 ): ProjectSummaryQuery {
   const viewerId = sql.placeholder('viewerId');
-  // PostgreSQL reuses a plan only if knowing the parameters gives no cheaper one. So the position is hidden in a
-  // subquery, and the LIMIT is a literal, which `limit()` cannot write.
+  // The subquery hides the position from the planner, which then reuses one plan.
   const afterValue = sql`(select ${sql.placeholder('afterValue')}::${sql.raw(order.column.getSQLType())})`;
-  const limitClause = sql.raw(`limit ${rowCount}`);
   return selectProjectSummaries(database, viewerId)
     .where(
       and(
@@ -25,5 +28,5 @@ export function buildFeedQuery(
         isAfterValues(order, afterValue, sql.placeholder('afterId')),
       ),
     )
-    .orderBy(sql`${sql.join(getOrderTerms(order), sql`, `)} ${limitClause}`);
+    .orderBy(buildOrderWithLimit(order, rowCount));
 }

@@ -14,7 +14,6 @@ import { MediaUrls } from '../core/media-urls.ts';
 import {
   selectProjectSummaries,
   toProjectSummary,
-  type ProjectSummaryQuery,
   type ProjectSummaryRow,
 } from '../projects/projects.queries.ts';
 import { projects } from '../projects/projects.table.ts';
@@ -25,24 +24,20 @@ import {
   getOrderTerms,
   isAfterPosition,
 } from './feed-order.ts';
-import { buildFeedQuery } from './feed.queries.ts';
 import { assertFiltersAllowed, matchesFilters } from './filter-conditions.ts';
 import {
   findMatchingProjects,
   type FeedSearch,
   type RowFetcher,
 } from './filtered-feed.ts';
+import { UnfilteredFeed } from './unfiltered-feed.ts';
 
 @Injectable()
 export class FeedService {
-  private readonly preparedQueries = new Map<
-    string,
-    ReturnType<ProjectSummaryQuery['prepare']>
-  >();
-
   constructor(
     private readonly database: Database,
     private readonly mediaUrls: MediaUrls,
+    private readonly unfilteredFeed: UnfilteredFeed,
   ) {}
 
   async listProjects(
@@ -59,7 +54,7 @@ export class FeedService {
         after: decodeFeedCursor(query.cursor),
         rowCount: query.limit + 1,
       },
-      query.ownerId,
+      query,
     );
     const page = buildPage(rows, query.limit, row =>
       getFeedPosition(order, row),
@@ -69,7 +64,7 @@ export class FeedService {
 
   private findRows(
     search: FeedSearch,
-    ownerId: string | undefined,
+    { ownerId, cursor }: FeedQuery,
   ): Promise<ProjectSummaryRow[]> {
     const { viewerId, filters, order, after } = search;
     const fetchRows: RowFetcher<ProjectSummaryRow> = (condition, rowCount) =>
@@ -88,29 +83,11 @@ export class FeedService {
         search.rowCount,
       );
     }
-    return hasFilters(filters)
-      ? findMatchingProjects(this.database, search, fetchRows)
-      : this.findUnfilteredRows(search);
-  }
-
-  private findUnfilteredRows({
-    viewerId,
-    order,
-    after,
-    rowCount,
-  }: FeedSearch): Promise<ProjectSummaryRow[]> {
-    const name = `feed_${order.name}_${rowCount}`;
-    let preparedQuery = this.preparedQueries.get(name);
-    if (!preparedQuery) {
-      preparedQuery = buildFeedQuery(this.database, order, rowCount).prepare(
-        name,
-      );
-      this.preparedQueries.set(name, preparedQuery);
+    if (hasFilters(filters)) {
+      return findMatchingProjects(this.database, search, fetchRows);
     }
-    return preparedQuery.execute({
-      viewerId,
-      afterValue: order.toColumnValue(after.score),
-      afterId: after.id,
-    });
+    return cursor
+      ? this.unfilteredFeed.findRows(search)
+      : this.unfilteredFeed.findFirstRows(search);
   }
 }

@@ -11,7 +11,7 @@ import { toUserSummary, userSummaryColumns } from '../users/user-mappers.ts';
 import { users } from '../users/users.table.ts';
 import { projects } from './projects.table.ts';
 
-const storedSummaryColumns = {
+export const storedSummaryColumns = {
   id: projects.id,
   owner: userSummaryColumns,
   title: projects.title,

@@ -1,0 +1,23 @@
+import DataLoader from 'dataloader';
+import { sql, type SQL } from 'drizzle-orm';
+
+const MAX_BATCH_SIZE = 100;
+
+/** A placeholder for a batch's ids. The subquery hides their number from the planner, which then reuses one plan. */
+export function selectIdArray(placeholderName: string): SQL {
+  return sql`(select ${sql.placeholder(placeholderName)}::uuid[])::uuid[]`;
+}
+
+/**
+ * Gives the loads of one event-loop turn to a single call of `loadBatch`, which returns their values in order. Nothing
+ * is cached: the call starts after every request in it has arrived.
+ */
+export function createBatchLoader<Value>(
+  loadBatch: (ids: readonly string[]) => Promise<Value[]>,
+): DataLoader<string, Value> {
+  return new DataLoader(loadBatch, {
+    cache: false,
+    maxBatchSize: MAX_BATCH_SIZE,
+    batchScheduleFn: dispatch => setImmediate(dispatch),
+  });
+}
