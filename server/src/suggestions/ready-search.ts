@@ -30,11 +30,11 @@ const SINGLE_ANCHOR_RADIUS = 2.7;
 const MIN_RADIUS_FACTOR = 1.25;
 const MAX_RADIUS_FACTOR = 2;
 
-/** Up to this cost, widening further is cheaper than looking for a shortlist. */
+/** Cost counts index lookups and candidates. Up to this much, widening further is cheaper than looking for a shortlist. */
 const MIN_SHORTLIST_COST = 400;
 
 /** A page reads everything nearer than its cursor, so a very deep one is refused. */
-const MAX_CANDIDATE_COUNT = 200_000;
+const MAX_COST = 200_000;
 
 const readyMatchSchema = defineObject({
   averageDeltaE: numberSchema.min(0),
@@ -105,6 +105,7 @@ export class ReadySearch {
       if (await this.readShortlist()) {
         return;
       }
+      this.assertWithinCostLimit(this.lookupCount);
       await this.readNeeds(
         selectNeedsInRing(this.search, this.anchors, innerRadius, radius),
       );
@@ -175,12 +176,12 @@ export class ReadySearch {
     if (cost < this.nextShortlistCost) {
       return false;
     }
-    this.nextShortlistCost = cost * BATCH_GROWTH_FACTOR;
+    this.nextShortlistCost = Math.min(cost * BATCH_GROWTH_FACTOR, MAX_COST);
     const shortlist = selectFittingNeeds(this.search);
     const isCheaper = await hasAtMostRows(
       this.search.transaction,
       shortlist,
-      cost,
+      Math.min(cost, MAX_COST),
     );
     if (isCheaper) {
       await this.readNeeds(shortlist);
@@ -196,12 +197,7 @@ export class ReadySearch {
 
   private addCandidates(candidates: Candidate[]): Promise<void> {
     this.candidateCount += candidates.length;
-    if (this.after && this.candidateCount > MAX_CANDIDATE_COUNT) {
-      throw new ConflictError(
-        'list_too_deep',
-        'That’s as far as this list goes. Use a filter to see other projects',
-      );
-    }
+    this.assertWithinCostLimit(this.candidateCount);
     const matches = candidates.flatMap(({ id, publishedMs, needs }) => {
       const averageDeltaE = getAverageDeltaE(this.search.inventory, needs);
       return averageDeltaE === null ? [] : [{ id, publishedMs, averageDeltaE }];
@@ -209,6 +205,15 @@ export class ReadySearch {
     return this.ranking.addMatches(
       matches.filter(match => this.isAfterCursor(match)),
     );
+  }
+
+  private assertWithinCostLimit(cost: number): void {
+    if (this.after && cost > MAX_COST) {
+      throw new ConflictError(
+        'list_too_deep',
+        'That’s as far as this list goes. Use a filter to see other projects',
+      );
+    }
   }
 
   private isAfterCursor(match: ReadyMatch): boolean {
