@@ -16,6 +16,15 @@ body,
   scrollbar-width: none;
 }
 
+/*
+ * A covered screen keeps its size, as on a phone. Under the navigator's
+ * display: none, a list measures its rows as empty and mounts all of them.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* Text fields draw their own focus border, as on a phone. */
 input,
 textarea {
