@@ -1,9 +1,9 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { StashYarn } from '@woolgather/domain/stash/records';
 import {
   createInventory,
   type Inventory,
 } from '@woolgather/domain/suggestions/supplies';
-import { useMemo } from 'react';
 import { useStash, type StashState } from './useStash';
 
 interface InventoryState extends StashState {
@@ -11,12 +11,12 @@ interface InventoryState extends StashState {
   inventory: Inventory<StashYarn> | undefined;
 }
 
+// Shared between screens, so that opening a project does not convert every color of the stash again.
+const getInventory = weakMapMemoize(createInventory<StashYarn>);
+
 /** The viewer's stash, prepared for matching against projects. */
 export function useInventory(requiredYarnId?: string): InventoryState {
   const stash = useStash();
-  const inventory = useMemo(
-    () => stash.yarns && createInventory(stash.yarns, requiredYarnId),
-    [stash.yarns, requiredYarnId],
-  );
+  const inventory = stash.yarns && getInventory(stash.yarns, requiredYarnId);
   return { ...stash, inventory };
 }

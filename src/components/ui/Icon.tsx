@@ -1,5 +1,5 @@
 import type { Icon as IconComponent, IconWeight } from 'phosphor-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { PixelRatio, View } from 'react-native';
 import { useTheme } from '../../theme/ThemeProvider';
 import type { ColorRole } from '../../theme/tokens';
@@ -17,7 +17,7 @@ export interface IconProps {
 }
 
 /** Hidden from screen readers: the control or text beside it carries the meaning. */
-export function Icon({
+export const Icon = memo(function IconContent({
   icon: Glyph,
   size = 20,
   tone = 'ink',
@@ -33,7 +33,7 @@ export function Icon({
       <Glyph size={size * scale} color={colors[tone]} weight={weight} />
     </View>
   );
-}
+});
 
 /** An accent icon on a tinted square, for the start of a row. */
 export function IconTile({

@@ -49,6 +49,9 @@ export interface PagedListProps<Item> extends Omit<
 // FlashList otherwise holds the first visible item in place, which would hide what a refresh adds above it.
 const NO_POSITION_ANCHOR = { disabled: true };
 
+/** How far past each edge items are mounted, and so how many pictures load before they are seen. */
+const DRAW_DISTANCE = 250;
+
 export function PullToRefresh(props: RefreshControlProps): ReactElement {
   const { colors } = useTheme();
   return (
@@ -132,6 +135,7 @@ export function PagedList<Item>({
             onRefresh={list.refresh}
           />
         }
+        drawDistance={DRAW_DISTANCE}
         onEndReached={list.loadMore}
         onEndReachedThreshold={1.5}
         maintainVisibleContentPosition={NO_POSITION_ANCHOR}

@@ -1,6 +1,6 @@
 import { SWATCH_COLORS } from '@woolgather/domain/color/names';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useResponsive } from '../../hooks/useResponsive';
 import { t } from '../../i18n';
@@ -8,7 +8,7 @@ import { MIN_TOUCH_SIZE, SCREEN_PADDING } from '../../theme/tokens';
 import { Icon, Touchable } from '../ui';
 import { YarnSwatch } from './YarnSwatch';
 
-const MIN_CELL_WIDTH = MIN_TOUCH_SIZE + 4;
+const CELL_SIZE = MIN_TOUCH_SIZE + 4;
 
 interface SwatchPickerProps {
   selectedHexes: readonly string[];
@@ -23,9 +23,15 @@ export function SwatchPicker({
   role = 'radio',
 }: SwatchPickerProps): ReactElement {
   const gridWidth = useResponsive().columnWidth - 2 * SCREEN_PADDING;
-  const cellWidth = Math.floor(
-    gridWidth / Math.floor(gridWidth / MIN_CELL_WIDTH),
-  );
+  const columnCount = Math.floor(gridWidth / CELL_SIZE);
+  const cellWidth = Math.floor(gridWidth / columnCount);
+
+  // The first frame only reserves the space, so that the sheet opens without waiting for the swatches.
+  const isReady = useDeferredValue(true, false);
+  if (!isReady) {
+    const rowCount = Math.ceil(SWATCH_COLORS.length / columnCount);
+    return <View style={{ height: rowCount * CELL_SIZE }} />;
+  }
 
   return (
     <View className="flex-row flex-wrap">

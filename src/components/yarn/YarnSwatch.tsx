@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -18,7 +18,7 @@ interface YarnSwatchProps {
 }
 
 /** A knitted sample of a color. It is hidden from screen readers, so show the color's name beside it. */
-export function YarnSwatch({
+export const YarnSwatch = memo(function YarnSwatchContent({
   color,
   size = 40,
   width = size,
@@ -77,4 +77,4 @@ export function YarnSwatch({
       </Svg>
     </View>
   );
-}
+});

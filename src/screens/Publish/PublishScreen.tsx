@@ -2,6 +2,7 @@ import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle
 import { useRef, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { shallowEqual } from 'react-redux';
 import {
   Banner,
   Button,
@@ -15,7 +16,12 @@ import { useVerifiedAction } from '../../hooks/useVerifiedAction';
 import { t, tPlural } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { getErrorMessage, getFieldErrors } from '../../services/errors';
-import { selectDraft, type Draft } from '../../store/draftsSlice';
+import {
+  hasDraftContent,
+  selectDraft,
+  type Draft,
+} from '../../store/draftsSlice';
+import { getDraftDetails } from '../../store/draftThunks';
 import { useAppSelector } from '../../store/hooks';
 import { DetailFields } from './DetailFields';
 import { KalDraftBanner } from './KalDraftBanner';
@@ -104,18 +110,29 @@ function DraftEditor({ draft }: { draft: Draft }): ReactElement {
   );
 }
 
-/** Publishing deletes the draft while the screen is still closing, so the last one selected is kept. */
-function isSameOrDeleted(
+function shouldKeepDraft(
   previousDraft: Draft | undefined,
   nextDraft: Draft | undefined,
 ): boolean {
-  return nextDraft === undefined || nextDraft === previousDraft;
+  // Publishing deletes the draft while the screen is still closing.
+  if (!previousDraft || !nextDraft) {
+    return nextDraft === undefined;
+  }
+  // The form holds the details, so a keystroke renders only its own field.
+  return (
+    hasDraftContent(previousDraft) === hasDraftContent(nextDraft) &&
+    shallowEqual(nextDraft, {
+      ...previousDraft,
+      ...getDraftDetails(nextDraft),
+      updatedAt: nextDraft.updatedAt,
+    })
+  );
 }
 
 export function PublishScreen({ route }: ScreenProps<'Publish'>): ReactElement {
   const draft = useAppSelector(
     state => selectDraft(state, route.params.draftId),
-    isSameOrDeleted,
+    shouldKeepDraft,
   );
   return draft ? (
     <DraftEditor key={draft.id} draft={draft} />

@@ -9,7 +9,7 @@ import type { SuggestionMode } from '@woolgather/domain/suggestions/requests';
 import type { Inventory } from '@woolgather/domain/suggestions/supplies';
 import { YARN_WEIGHT_LABELS } from '@woolgather/domain/yarn/weights';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { SharedYarnNote } from '../../components/stash/SharedYarnNote';
 import {
@@ -65,7 +65,7 @@ interface SuggestionCardProps {
   inventory: Inventory<StashYarn>;
 }
 
-export function SuggestionCard({
+export const SuggestionCard = memo(function SuggestionCardContent({
   project,
   mode,
   inventory,
@@ -109,7 +109,7 @@ export function SuggestionCard({
       />
     </ListGroup>
   );
-}
+});
 
 export function SuggestionSkeleton(): ReactElement {
   return (
