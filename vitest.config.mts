@@ -1,5 +1,9 @@
+import { availableParallelism } from 'node:os';
 import { defaultServerConditions } from 'vite';
 import { defineConfig } from 'vitest/config';
+
+// Each server opens about 15 connections, and PostgreSQL's default limit is 100.
+const MAX_WORKER_COUNT = 3;
 
 export default defineConfig({
   oxc: { decorator: { legacy: true, emitDecoratorMetadata: true } },
@@ -19,6 +23,11 @@ export default defineConfig({
     ],
     setupFiles: ['test/support/seed-properties.ts'],
     execArgv: ['--import', './test/support/register-worker-typescript.mjs'],
+    // Loads the server's modules once per worker. Each file still has its own server and database.
+    isolate: false,
+    maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
+    restoreMocks: true,
+    unstubEnvs: true,
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

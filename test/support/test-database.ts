@@ -21,12 +21,12 @@ function createDatabaseName() {
   return `woolgather_test_${randomBytes(6).toString('hex')}`;
 }
 
-/** The name includes a hash of the migrations, so a schema change gets a new template. */
+/** There is one template per schema version and role, since only its owner may clone it. */
 async function ensureTemplate(client: pg.Client) {
   const migrations = readMigrationFiles({
     migrationsFolder: MIGRATIONS_DIRECTORY,
   });
-  const templateName = `woolgather_template_${hash('sha256', JSON.stringify(migrations)).slice(0, 12)}`;
+  const templateName = `woolgather_template_${hash('sha256', JSON.stringify([client.user, migrations])).slice(0, 12)}`;
   await client.query('select pg_advisory_lock(hashtext($1))', [templateName]);
   if (!(await hasDatabase(client, templateName))) {
     // Renamed last, so that an interrupted run leaves no half-migrated template.
@@ -47,6 +47,15 @@ async function runOnServer(work: (client: pg.Client) => Promise<unknown>) {
   await work(client).finally(() => client.end());
 }
 
+/** Avoids `with (force)`, which fails for a role that is not a superuser while autovacuum is connected. */
+async function dropDatabase(client: pg.Client, name: string) {
+  await client.query(
+    'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user',
+    [name],
+  );
+  await client.query(`drop database ${name}`);
+}
+
 /** Clones the migrated template into a database with no rows. Without `isMigrated` it has no tables either. */
 export async function createTestDatabase({ isMigrated = true } = {}) {
   const name = createDatabaseName();
@@ -60,7 +69,6 @@ export async function createTestDatabase({ isMigrated = true } = {}) {
   });
   return {
     url: replaceDatabaseName(serverUrl, name),
-    drop: () =>
-      runOnServer(client => client.query(`drop database ${name} with (force)`)),
+    drop: () => runOnServer(client => dropDatabase(client, name)),
   };
 }

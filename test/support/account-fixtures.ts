@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { getBody, readCode } from './api-client.ts';
 import { sendDirectMessage } from './conversation-fixtures.ts';
 import { buildKalRequest, createKal, getDay } from './kal-fixtures.ts';
-import { publishProject, uploadPhoto } from './projects.ts';
+import { publishProject, uploadPhoto } from './project-fixtures.ts';
 import { createStashYarn } from './stash-fixtures.ts';
-import { buyProduct } from './store.ts';
+import { buyProduct } from './purchase-fixtures.ts';
 import { createVideo, sendGift } from './video-fixtures.ts';
 
 /** Lists each foreign key to `users` as `table.column`. */
