@@ -1,5 +1,5 @@
 import { json } from 'node:stream/consumers';
-import { publishProject } from '../support/projects.ts';
+import { publishProject } from '../support/project-fixtures.ts';
 import { expect, test } from './support/fixtures.ts';
 
 test('a member exports their data, then deletes the account', async ({

@@ -1,4 +1,7 @@
-import { buildProjectYarn, publishProject } from '../support/projects.ts';
+import {
+  buildProjectYarn,
+  publishProject,
+} from '../support/project-fixtures.ts';
 import { expect, test } from './support/fixtures.ts';
 
 function getCards(phone) {

@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { publishProject } from '../support/projects.ts';
+import { publishProject } from '../support/project-fixtures.ts';
 import { createStashYarn } from '../support/stash-fixtures.ts';
 import { expect, test } from './support/fixtures.ts';
 

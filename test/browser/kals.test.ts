@@ -1,7 +1,7 @@
 import { getBody } from '../support/api-client.ts';
 import { createKal, DAY_SECONDS, listKalIds } from '../support/kal-fixtures.ts';
-import { publishProject } from '../support/projects.ts';
-import { buyProduct, sendStoreEvent } from '../support/store.ts';
+import { publishProject } from '../support/project-fixtures.ts';
+import { buyProduct, sendStoreEvent } from '../support/purchase-fixtures.ts';
 import { expect, test } from './support/fixtures.ts';
 import type { Phone } from './support/phone.ts';
 import { addPhotos } from './support/publish-form.ts';

@@ -1,5 +1,5 @@
 import { getBody } from '../support/api-client.ts';
-import { publishProject } from '../support/projects.ts';
+import { publishProject } from '../support/project-fixtures.ts';
 import { expect, test } from './support/fixtures.ts';
 
 async function createReportedProject(server, reportCount) {

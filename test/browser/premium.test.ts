@@ -1,11 +1,14 @@
 import { getBody } from '../support/api-client.ts';
 import { createKal } from '../support/kal-fixtures.ts';
-import { buildProjectYarn, publishProject } from '../support/projects.ts';
+import {
+  buildProjectYarn,
+  publishProject,
+} from '../support/project-fixtures.ts';
 import {
   buyProduct,
   createStoreTransaction,
   sendStoreEvent,
-} from '../support/store.ts';
+} from '../support/purchase-fixtures.ts';
 import { expect, test } from './support/fixtures.ts';
 
 /** Large enough to show nine cards without scrolling. */

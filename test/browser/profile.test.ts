@@ -1,4 +1,4 @@
-import { publishProject } from '../support/projects.ts';
+import { publishProject } from '../support/project-fixtures.ts';
 import { expect, test } from './support/fixtures.ts';
 
 test('a member sets a photo, and keeps it while editing the bio', async ({

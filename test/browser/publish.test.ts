@@ -1,4 +1,4 @@
-import { publishProject, uploadPhoto } from '../support/projects.ts';
+import { publishProject, uploadPhoto } from '../support/project-fixtures.ts';
 import { expect, test } from './support/fixtures.ts';
 import {
   addPhotos,

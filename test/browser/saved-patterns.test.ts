@@ -1,6 +1,6 @@
 import { getBody } from '../support/api-client.ts';
-import { publishProject, uploadPhoto } from '../support/projects.ts';
-import { buyProduct } from '../support/store.ts';
+import { publishProject, uploadPhoto } from '../support/project-fixtures.ts';
+import { buyProduct } from '../support/purchase-fixtures.ts';
 import { expect, test } from './support/fixtures.ts';
 
 const ROWS = Array.from(

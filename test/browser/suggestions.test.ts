@@ -1,4 +1,7 @@
-import { buildProjectYarn, publishProject } from '../support/projects.ts';
+import {
+  buildProjectYarn,
+  publishProject,
+} from '../support/project-fixtures.ts';
 import { createStashYarn } from '../support/stash-fixtures.ts';
 import { expect, test } from './support/fixtures.ts';
 import { addPhotos } from './support/publish-form.ts';

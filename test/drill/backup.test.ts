@@ -4,7 +4,7 @@ import { execa } from 'execa';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { getBody } from '../support/api-client.ts';
 import { createDeployment, routeUserTo } from '../support/deployment.ts';
-import { publishProject } from '../support/projects.ts';
+import { publishProject } from '../support/project-fixtures.ts';
 import { publishClip } from '../support/video-fixtures.ts';
 import { createClip } from './support/clips.ts';
 import { runDocumentedCommands } from './support/documented-commands.ts';

@@ -7,7 +7,7 @@ import { getThumbnailKey } from '../../server/src/media/media-keys.ts';
 import { getBody } from '../support/api-client.ts';
 import { sendDirectMessage } from '../support/conversation-fixtures.ts';
 import { buildKalRequest } from '../support/kal-fixtures.ts';
-import { createPhoto, publishProject } from '../support/projects.ts';
+import { createPhoto, publishProject } from '../support/project-fixtures.ts';
 import { connectSocket } from '../support/test-socket.ts';
 import { publishClip } from '../support/video-fixtures.ts';
 import { waitUntil } from '../support/wait-until.ts';

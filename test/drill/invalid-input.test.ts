@@ -1,7 +1,7 @@
 import { inspect } from 'node:util';
 import { afterAll, afterEach, describe, expect, test } from 'vitest';
 import { ApiClient, getBody } from '../support/api-client.ts';
-import { createImage } from '../support/projects.ts';
+import { createImage } from '../support/project-fixtures.ts';
 import { createSourceEntry } from '../support/server-process.ts';
 import { createWorkbook } from '../support/stash-fixtures.ts';
 import { connectSocket } from '../support/test-socket.ts';

@@ -11,7 +11,10 @@ import { unzipSync, zipSync } from 'fflate';
 import sharp from 'sharp';
 import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 import { getBody, registerUser } from '../support/api-client.ts';
-import { buildProjectRequest, createPhoto } from '../support/projects.ts';
+import {
+  buildProjectRequest,
+  createPhoto,
+} from '../support/project-fixtures.ts';
 import { buildStashYarn, createWorkbook } from '../support/stash-fixtures.ts';
 import { connectSocket } from '../support/test-socket.ts';
 import { createClip } from './support/clips.ts';

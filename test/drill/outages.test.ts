@@ -9,7 +9,7 @@ import {
   buildProjectRequest,
   createPhoto,
   uploadPhoto,
-} from '../support/projects.ts';
+} from '../support/project-fixtures.ts';
 import { connectSocket } from '../support/test-socket.ts';
 import { publishClip, uploadClip } from '../support/video-fixtures.ts';
 import { waitUntil } from '../support/wait-until.ts';

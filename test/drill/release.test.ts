@@ -4,7 +4,7 @@ import { execa } from 'execa';
 import { expect, inject, test } from 'vitest';
 import { TEST_LOGINS, TEST_PASSWORD } from '../../dev/seed/test-logins.ts';
 import { ApiClient, getBody, registerUser } from '../support/api-client.ts';
-import { publishProject } from '../support/projects.ts';
+import { publishProject } from '../support/project-fixtures.ts';
 import { createWorkbook } from '../support/stash-fixtures.ts';
 import { setUpDrill } from './support/drill-deployment.ts';
 import { startMailServer } from './support/mail-server.ts';

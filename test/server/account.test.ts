@@ -7,11 +7,11 @@ import { LIST_SECTIONS } from '../../server/src/account/export-sections.ts';
 import {
   createActiveMember,
   listUserReferences,
-} from '../support/active-member.ts';
+} from '../support/account-fixtures.ts';
 import { ApiClient, getBody } from '../support/api-client.ts';
 import { runOperator } from '../support/operator.ts';
-import { obtainCredentials } from '../support/platform-credentials.ts';
-import { publishProject } from '../support/projects.ts';
+import { obtainCredentials } from '../support/platform-fixtures.ts';
+import { publishProject } from '../support/project-fixtures.ts';
 import { buildStashYarn } from '../support/stash-fixtures.ts';
 import { startTestServer } from '../support/test-server.ts';
 

@@ -4,8 +4,8 @@ import { describe, expect, test } from 'vitest';
 import { AdsService } from '../../server/src/ads/ads.service.ts';
 import { getBody } from '../support/api-client.ts';
 import { runOperator } from '../support/operator.ts';
-import { createPhoto } from '../support/projects.ts';
-import { buyProduct } from '../support/store.ts';
+import { createPhoto } from '../support/project-fixtures.ts';
+import { buyProduct } from '../support/purchase-fixtures.ts';
 import { startTestServer } from '../support/test-server.ts';
 
 const server = await startTestServer();

@@ -15,9 +15,9 @@ import { createAxiosApi } from '../../src/services/axiosApi.ts';
 import { uploadPhoto } from '../../src/services/media.ts';
 import { MemoryServer } from '../memory-api/memory-server.ts';
 import { readCode, TEST_PASSWORD, TestUser } from '../support/api-client.ts';
-import { obtainCredentials } from '../support/platform-credentials.ts';
-import { buildProjectYarn, createPhoto } from '../support/projects.ts';
-import { createStoreTransaction } from '../support/store.ts';
+import { obtainCredentials } from '../support/platform-fixtures.ts';
+import { buildProjectYarn, createPhoto } from '../support/project-fixtures.ts';
+import { createStoreTransaction } from '../support/purchase-fixtures.ts';
 import { startTestServer } from '../support/test-server.ts';
 
 const server = await startTestServer();

@@ -8,7 +8,7 @@ import {
 } from '../../server/src/engagement/engagement.table.ts';
 import { projects } from '../../server/src/projects/projects.table.ts';
 import { getBody } from '../support/api-client.ts';
-import { publishProject } from '../support/projects.ts';
+import { publishProject } from '../support/project-fixtures.ts';
 import { startTestServer } from '../support/test-server.ts';
 
 const server = await startTestServer();

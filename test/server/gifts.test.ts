@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { giftSends } from '../../server/src/gifts/gifts.table.ts';
 import { getBody } from '../support/api-client.ts';
-import { buyProduct } from '../support/store.ts';
+import { buyProduct } from '../support/purchase-fixtures.ts';
 import { startTestServer } from '../support/test-server.ts';
 import { createVideo, sendGift } from '../support/video-fixtures.ts';
 

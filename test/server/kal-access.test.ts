@@ -4,7 +4,7 @@ import { kals } from '../../server/src/kals/kals.table.ts';
 import { updateUser } from '../../server/src/users/users.queries.ts';
 import type { TestUser } from '../support/api-client.ts';
 import { createKal, DAY_SECONDS, getDay } from '../support/kal-fixtures.ts';
-import { buyProduct } from '../support/store.ts';
+import { buyProduct } from '../support/purchase-fixtures.ts';
 import { startTestServer } from '../support/test-server.ts';
 import { connectSocket } from '../support/test-socket.ts';
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { createKal, getDay } from '../support/kal-fixtures.ts';
-import { publishProject, uploadPhoto } from '../support/projects.ts';
+import { publishProject, uploadPhoto } from '../support/project-fixtures.ts';
 import { startTestServer } from '../support/test-server.ts';
 import { connectSocket } from '../support/test-socket.ts';
 

@@ -8,7 +8,7 @@ import {
   listKalIds,
   type TestKal,
 } from '../support/kal-fixtures.ts';
-import { publishProject } from '../support/projects.ts';
+import { publishProject } from '../support/project-fixtures.ts';
 import { startTestServer } from '../support/test-server.ts';
 import { connectSocket, type TestSocket } from '../support/test-socket.ts';
 

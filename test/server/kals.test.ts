@@ -9,7 +9,7 @@ import {
   getDay,
   listKalIds,
 } from '../support/kal-fixtures.ts';
-import { publishProject, uploadPhoto } from '../support/projects.ts';
+import { publishProject, uploadPhoto } from '../support/project-fixtures.ts';
 import { startTestServer } from '../support/test-server.ts';
 
 const server = await startTestServer();

@@ -1,6 +1,6 @@
 import { beforeEach, expect, test } from 'vitest';
 import { getBody } from '../support/api-client.ts';
-import { publishProject } from '../support/projects.ts';
+import { publishProject } from '../support/project-fixtures.ts';
 import { startTestServer } from '../support/test-server.ts';
 
 const server = await startTestServer();

@@ -9,7 +9,7 @@ import {
   createPhoto,
   publishProject,
   uploadPhoto,
-} from '../support/projects.ts';
+} from '../support/project-fixtures.ts';
 import { startTestServer } from '../support/test-server.ts';
 
 const server = await startTestServer({ settings: { logLevel: 'silent' } });

@@ -5,7 +5,7 @@ import { updateUser } from '../../server/src/users/users.queries.ts';
 import { getBody } from '../support/api-client.ts';
 import { sendDirectMessage } from '../support/conversation-fixtures.ts';
 import { createNotificationFixtures } from '../support/notification-fixtures.ts';
-import { publishProject } from '../support/projects.ts';
+import { publishProject } from '../support/project-fixtures.ts';
 import { startTestServer } from '../support/test-server.ts';
 import { connectSocket } from '../support/test-socket.ts';
 

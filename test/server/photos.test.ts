@@ -4,7 +4,7 @@ import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { getBody } from '../support/api-client.ts';
 import { createHeic, HEIC_PIXEL_COLOR } from '../support/heic.ts';
-import { createImage, createPhoto } from '../support/projects.ts';
+import { createImage, createPhoto } from '../support/project-fixtures.ts';
 import { startTestServer } from '../support/test-server.ts';
 
 const RED = '#C0222F';

@@ -14,7 +14,7 @@ import {
   CODE_VERIFIER,
   getAuthorizeUrl,
   obtainCredentials,
-} from '../support/platform-credentials.ts';
+} from '../support/platform-fixtures.ts';
 import { startTestServer } from '../support/test-server.ts';
 
 const server = await startTestServer();

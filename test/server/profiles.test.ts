@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { projects } from '../../server/src/projects/projects.table.ts';
 import { getBody } from '../support/api-client.ts';
-import { publishProject, uploadPhoto } from '../support/projects.ts';
+import { publishProject, uploadPhoto } from '../support/project-fixtures.ts';
 import { startTestServer } from '../support/test-server.ts';
 
 const server = await startTestServer();

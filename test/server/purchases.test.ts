@@ -14,7 +14,7 @@ import {
   buyProduct,
   createStoreTransaction,
   sendStoreEvent,
-} from '../support/store.ts';
+} from '../support/purchase-fixtures.ts';
 import { startTestServer } from '../support/test-server.ts';
 
 // One test causes an error that the server would log.

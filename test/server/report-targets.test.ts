@@ -7,7 +7,7 @@ import {
   buildProjectYarn,
   createPhoto,
   publishProject,
-} from '../support/projects.ts';
+} from '../support/project-fixtures.ts';
 import { startTestServer } from '../support/test-server.ts';
 import { connectSocket } from '../support/test-socket.ts';
 import { createVideo } from '../support/video-fixtures.ts';

@@ -12,7 +12,7 @@ import {
 import { expect, test } from 'vitest';
 import { getBody } from '../support/api-client.ts';
 import { createKal } from '../support/kal-fixtures.ts';
-import { publishProject } from '../support/projects.ts';
+import { publishProject } from '../support/project-fixtures.ts';
 import { startTestServer } from '../support/test-server.ts';
 
 const server = await startTestServer();

@@ -5,7 +5,7 @@ import {
   buildProjectYarn,
   publishProject,
   uploadPhoto,
-} from '../support/projects.ts';
+} from '../support/project-fixtures.ts';
 import { startTestServer } from '../support/test-server.ts';
 
 const server = await startTestServer();

@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { getBody } from '../support/api-client.ts';
-import { buildProjectYarn, publishProject } from '../support/projects.ts';
+import {
+  buildProjectYarn,
+  publishProject,
+} from '../support/project-fixtures.ts';
 import { createStashYarn } from '../support/stash-fixtures.ts';
 import { startTestServer } from '../support/test-server.ts';
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { getBody } from '../support/api-client.ts';
-import { uploadPhoto } from '../support/projects.ts';
+import { uploadPhoto } from '../support/project-fixtures.ts';
 import {
   buildStashYarn,
   createStashYarn,

@@ -3,7 +3,7 @@ import { afterEach, describe, expect, test, vi } from 'vitest';
 import { LocalStore } from '../../dev/server/local-store/local-store.ts';
 import { PurchaseVerifier } from '../../server/src/billing/purchase-verifier.ts';
 import { ApiClient } from '../support/api-client.ts';
-import { buyProduct, sendStoreEvent } from '../support/store.ts';
+import { buyProduct, sendStoreEvent } from '../support/purchase-fixtures.ts';
 import { startTestServer } from '../support/test-server.ts';
 import { connectSocket } from '../support/test-socket.ts';
 

@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { ProjectsService } from '../../server/src/projects/projects.service.ts';
 import { stashYarns } from '../../server/src/stash/stash.table.ts';
 import { getBody } from '../support/api-client.ts';
-import { uploadPhoto } from '../support/projects.ts';
+import { uploadPhoto } from '../support/project-fixtures.ts';
 import { listStashYarns } from '../support/stash-fixtures.ts';
 import {
   BLUE,

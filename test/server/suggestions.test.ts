@@ -3,7 +3,10 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { projects } from '../../server/src/projects/projects.table.ts';
 import { updateUser } from '../../server/src/users/users.queries.ts';
 import { getBody } from '../support/api-client.ts';
-import { buildProjectYarn, publishProject } from '../support/projects.ts';
+import {
+  buildProjectYarn,
+  publishProject,
+} from '../support/project-fixtures.ts';
 import { buildStashYarn, createStashYarn } from '../support/stash-fixtures.ts';
 import {
   BLUE,

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { getBody } from '../support/api-client.ts';
 import { createNotificationFixtures } from '../support/notification-fixtures.ts';
-import { buyProduct } from '../support/store.ts';
+import { buyProduct } from '../support/purchase-fixtures.ts';
 import { startTestServer } from '../support/test-server.ts';
 import { createVideo, sendGift } from '../support/video-fixtures.ts';
 

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { getBody } from '../support/api-client.ts';
-import { uploadPhoto } from '../support/projects.ts';
+import { uploadPhoto } from '../support/project-fixtures.ts';
 import { startTestServer } from '../support/test-server.ts';
 import { createVideo } from '../support/video-fixtures.ts';
 

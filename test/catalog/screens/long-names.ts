@@ -5,7 +5,10 @@ import {
   startConversation,
 } from '../../support/conversation-fixtures.ts';
 import { buildKalRequest, getDay } from '../../support/kal-fixtures.ts';
-import { buildProjectYarn, publishProject } from '../../support/projects.ts';
+import {
+  buildProjectYarn,
+  publishProject,
+} from '../../support/project-fixtures.ts';
 import { createStashYarn } from '../../support/stash-fixtures.ts';
 import { pressButton, type CatalogScreen } from '../catalog-screen.ts';
 import type { Community } from '../community.ts';

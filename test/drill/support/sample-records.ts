@@ -3,7 +3,7 @@ import { getBody } from '../../support/api-client.ts';
 import { sendDirectMessage } from '../../support/conversation-fixtures.ts';
 import type { Deployment } from '../../support/deployment.ts';
 import { buildKalRequest, getDay } from '../../support/kal-fixtures.ts';
-import { publishProject } from '../../support/projects.ts';
+import { publishProject } from '../../support/project-fixtures.ts';
 import type { ServerProcess } from '../../support/server-process.ts';
 import { createStashYarn } from '../../support/stash-fixtures.ts';
 

@@ -7,10 +7,13 @@ import {
   authorizeApp,
   CODE_VERIFIER,
   obtainCredentials,
-} from '../../support/platform-credentials.ts';
-import { buildProjectYarn } from '../../support/projects.ts';
+} from '../../support/platform-fixtures.ts';
+import { buildProjectYarn } from '../../support/project-fixtures.ts';
 import { buildStashYarn } from '../../support/stash-fixtures.ts';
-import { buyProduct, createStoreTransaction } from '../../support/store.ts';
+import {
+  buyProduct,
+  createStoreTransaction,
+} from '../../support/purchase-fixtures.ts';
 import { publishClip, uploadClip } from '../../support/video-fixtures.ts';
 import { createClip } from './clips.ts';
 import type { SampleRecords } from './sample-records.ts';

@@ -6,7 +6,7 @@ import { routeUserTo, type Deployment } from '../../support/deployment.ts';
 import {
   buildProjectRequest,
   buildProjectYarn,
-} from '../../support/projects.ts';
+} from '../../support/project-fixtures.ts';
 import type { ServerProcess } from '../../support/server-process.ts';
 import { buildStashYarn } from '../../support/stash-fixtures.ts';
 import { connectSocket } from '../../support/test-socket.ts';
