@@ -4,7 +4,6 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Woolgather preview</title>
-    <link rel="icon" href="data:," />
     <link rel="stylesheet" href="./panel/panel.css" />
   </head>
   <body>

@@ -58,7 +58,13 @@ export class CatalogPhone {
   async openScreen(screen: CatalogScreen) {
     const { route, startRoute = route, params, steps = [] } = screen;
     const { page } = this.phone;
-    await page.evaluate(resetNavigation, { name: startRoute, params });
+    const didReset = await page.evaluate(resetNavigation, {
+      name: startRoute,
+      params,
+    });
+    if (!didReset) {
+      await this.phone.getButton('Discard').click();
+    }
     // A menu or a confirmation outlives the screen that opened it.
     await page.keyboard.press('Escape');
     await this.waitUntilIdle();
@@ -98,15 +104,17 @@ export class CatalogPhone {
   }
 }
 
-/** Runs in the page. A name that the stack lacks is a tab. */
+/** Runs in the page. Returns false if a form's discard guard prevented the reset. */
 async function resetNavigation(route: { name: string; params?: object }) {
   const { navigationRef } = window;
-  const isTab = !navigationRef.getRootState().routeNames.includes(route.name);
+  const { routeNames, routes: previousRoutes } = navigationRef.getRootState();
+  const isTab = !routeNames.includes(route.name);
   navigationRef.resetRoot({
     routes: [isTab ? { name: 'Tabs', state: { routes: [route] } } : route],
   });
   document.querySelector('.notification')?.remove();
   await new Promise(requestAnimationFrame);
+  return navigationRef.getRootState().routes[0].key !== previousRoutes[0].key;
 }
 
 /** Runs in the page. */

@@ -35,16 +35,31 @@ function SettingSwitch({
 interface DeviceSectionProps {
   onRestart: () => void;
   onOpenLink: (link: string) => void;
+  onScreenSizeChange: (size: string) => void;
 }
 
 export function DeviceSection({
   onRestart,
   onOpenLink,
+  onScreenSizeChange,
 }: DeviceSectionProps): ReactElement {
   return (
     <section>
       <h2>Phone</h2>
       <ul>
+        <li className="screen-size">
+          <label>
+            Screen
+            <select
+              defaultValue="phone"
+              onChange={event => onScreenSizeChange(event.target.value)}
+            >
+              <option value="narrow">Small phone</option>
+              <option value="phone">Phone</option>
+              <option value="tablet">Tablet</option>
+            </select>
+          </label>
+        </li>
         <SettingSwitch name="airplaneMode" label="Airplane mode" />
         <SettingSwitch name="largeText" label="Text at 200%" />
         <SettingSwitch name="cameraDenied" label="Deny camera access" />

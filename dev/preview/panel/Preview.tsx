@@ -1,4 +1,5 @@
 import { useRef, useState, type ReactElement } from 'react';
+import iconUrl from '../../../ios/Woolgather/Images.xcassets/AppIcon.appiconset/icon.png';
 import { createLaunchUrl, type LaunchOptions } from '../launchUrl';
 import { DeviceSection } from './DeviceSection';
 import { InboxSection } from './InboxSection';
@@ -8,6 +9,7 @@ import { TestLoginsSection } from './TestLoginsSection';
 /** The app runs in a frame so that its window has a phone's dimensions. */
 export function Preview(): ReactElement {
   const frameRef = useRef<HTMLIFrameElement>(null);
+  const [screenSize, setScreenSize] = useState('phone');
   const [isPanelOpen, setIsPanelOpen] = useState(false);
 
   function launchApp(options: LaunchOptions): void {
@@ -22,15 +24,31 @@ export function Preview(): ReactElement {
 
   return (
     <main>
-      <iframe ref={frameRef} title="Woolgather" src="/app.html" />
+      <link rel="icon" href={iconUrl} />
+      <iframe
+        ref={frameRef}
+        title="Woolgather"
+        src="/app.html"
+        data-size={screenSize}
+      />
       <aside data-open={isPanelOpen}>
         <header>
-          <h1>Woolgather preview</h1>
-          <p>These tools are not part of the app.</p>
+          <img src={iconUrl} alt="" />
+          <div>
+            <h1>Woolgather preview</h1>
+            <p>
+              Pick a test login to look around. These tools are not part of the
+              app.
+            </p>
+          </div>
         </header>
         <TestLoginsSection onSignIn={session => launchApp({ session })} />
         <InboxSection />
-        <DeviceSection onRestart={() => launchApp({})} onOpenLink={openLink} />
+        <DeviceSection
+          onRestart={() => launchApp({})}
+          onOpenLink={openLink}
+          onScreenSizeChange={setScreenSize}
+        />
         <StoreSection />
       </aside>
       <button

@@ -39,6 +39,17 @@ aside {
   scrollbar-width: thin;
 }
 
+header {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+}
+
+header img {
+  width: 56px;
+  border-radius: 13px;
+}
+
 section {
   display: grid;
   gap: 8px;
@@ -118,9 +129,24 @@ button:hover {
   cursor: pointer;
 }
 
-input[type='checkbox'] {
-  width: 18px;
-  height: 18px;
+[role='switch'] {
+  width: 36px;
+  height: 22px;
+  border-radius: 11px;
+  background: radial-gradient(circle, Canvas 7.5px, transparent 8.5px) left /
+    22px no-repeat color-mix(in srgb, CanvasText 42%, Canvas);
+  appearance: none;
+  cursor: pointer;
+}
+
+[role='switch']:checked {
+  background-color: CanvasText;
+  background-position: right;
+}
+
+select {
+  margin-block: -4px;
+  font-family: inherit;
 }
 
 .controls {
@@ -131,6 +157,7 @@ input[type='checkbox'] {
 
 aside .controls > input {
   flex: 1;
+  min-width: 0;
   font-family: inherit;
 }
 
@@ -143,7 +170,9 @@ aside .controls > input {
 @media (width >= 860px) {
   iframe {
     width: 390px;
-    height: min(844px, 100dvh - 56px);
+    min-width: 0;
+    height: 844px;
+    max-height: calc(100dvh - 56px);
     border: 12px solid black;
     border-radius: 36px;
     box-shadow:
@@ -151,7 +180,18 @@ aside .controls > input {
       0 24px 60px rgb(0 0 0 / 25%);
   }
 
+  iframe[data-size='narrow'] {
+    width: 320px;
+    height: 568px;
+  }
+
+  iframe[data-size='tablet'] {
+    width: 820px;
+    height: 1180px;
+  }
+
   aside {
+    flex: none;
     width: 360px;
     max-height: min(868px, 100dvh - 32px);
   }
@@ -169,7 +209,8 @@ aside .controls > input {
     background: var(--backdrop);
   }
 
-  aside[data-open='false'] {
+  aside[data-open='false'],
+  .screen-size {
     display: none;
   }
 
