@@ -21,7 +21,6 @@ test('a member exports their data, then deletes the account', async ({
 
   await phone.getButton('Delete account').click();
   await expect(phone.getText('You have Premium')).toBeVisible();
-  await phone.expectAccessible();
   await phone.getField('Password').fill(user.password);
   await phone.getButton('Delete my account').click();
   await phone.getButton('Delete for good').click();

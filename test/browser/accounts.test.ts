@@ -22,12 +22,10 @@ test('acceptance check 2: registering an existing username shows "Username taken
 }) => {
   await server.createUser({ username: 'yarnfox1' });
   await phone.launchApp();
-  await phone.expectAccessible();
 
   await registerAccount(phone, 'yarnfox1', 'k2togssk');
 
   await expect(phone.getText('Username taken')).toBeVisible();
-  await phone.expectAccessible();
 });
 
 test('a member adds a recovery address and resets a forgotten password with it', async ({
@@ -42,7 +40,6 @@ test('a member adds a recovery address and resets a forgotten password with it',
   await phone.getButton(/^Recovery address/).click();
   await phone.getField('Email address').fill(email);
   await phone.getField('Password').fill(user.password);
-  await phone.expectAccessible();
   await phone.getButton('Send code').click();
   await expect(phone.getText('Check your email')).toBeVisible();
   await phone.getField('6-digit code').fill(await readCode(server.url, email));
@@ -55,11 +52,9 @@ test('a member adds a recovery address and resets a forgotten password with it',
 
   await phone.getField('Username').fill(user.username);
   await phone.getButton('Forgot password?').click();
-  await phone.expectAccessible();
   await phone.getButton('Send code').click();
   await phone.getField('New password').fill('a brand new skein');
   await phone.getField('6-digit code').fill(await readCode(server.url, email));
-  await phone.expectAccessible();
   await phone.getButton('Save and sign in').click();
 
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
@@ -80,7 +75,6 @@ test('changing the password signs the other device out', async ({
   await phone.getField('New password').fill('a brand new skein');
   await phone.getButton('Save password').click();
   await expect(phone.getText('Wrong password')).toBeVisible();
-  await phone.expectAccessible();
   await phone.getField('Current password').fill(user.password);
   await phone.getButton('Save password').click();
   await expect(phone.getText('Password changed')).toBeVisible();
@@ -118,7 +112,6 @@ test('the session and preferences survive a restart offline', async ({
   await phone.getButton('Settings').click();
 
   await expect(page.getByRole('radio', { name: 'Dark' })).toBeChecked();
-  await phone.expectAccessible();
 });
 
 test('acceptance check 1: messaging is locked until a new account confirms its code', async ({
@@ -136,11 +129,9 @@ test('acceptance check 1: messaging is locked until a new account confirms its c
   await phone.getButton('Browse for now').click();
   await phone.getButton('Messages').click();
   await expect(phone.getText('Messaging is locked')).toBeVisible();
-  await phone.expectAccessible();
 
   await phone.getButton('Verify my account').click();
   await phone.getField('6-digit code').fill(code);
-  await phone.expectAccessible();
   await phone.getButton('Confirm code').click();
   await expect(phone.getButton('Write a message')).toBeVisible();
 });

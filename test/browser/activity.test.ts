@@ -22,7 +22,6 @@ test('a comment reaches the bell, Activity and a digest, and opens the comments'
   await server.runSweeps();
   await phone.getButton(/^Notification: 2 updates for you/).click();
   await expect(phone.getText('fernloop liked your project')).toBeVisible();
-  await phone.expectAccessible();
 
   await phone.getButton('Back').click();
   await phone.getButton('Activity').click();
@@ -40,7 +39,6 @@ test('a switch in the notification settings is stored on the server', async ({
   await phone.launchApp(user, 'settings');
   await phone.getButton('Notifications').click();
   await phone.page.getByRole('switch', { name: 'Likes' }).click();
-  await phone.expectAccessible();
 
   await expect
     .poll(async () => (await user.get('/notifications/settings')).body)

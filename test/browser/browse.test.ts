@@ -34,11 +34,9 @@ test('acceptance check 5: filtering on beginner shows only beginner cards', asyn
 }) => {
   await phone.launchApp(viewer);
   await expect(getCards(phone)).toHaveCount(2);
-  await phone.expectAccessible();
 
   await phone.getButton('Filters').click();
   await page.getByRole('checkbox', { name: 'Beginner' }).click();
-  await phone.expectAccessible();
   await phone.getButton('Show projects').click();
 
   await expect(getCards(phone)).toHaveText([/Garter scarf/]);
@@ -114,7 +112,6 @@ test('a member posts a comment and the maker deletes it', async ({
   await phone.getField('Add a comment').fill('Such even stitches');
   await phone.getButton('Post comment').click();
   await expect(phone.getButton('Options for yarnfox’s comment')).toBeVisible();
-  await phone.expectAccessible();
 
   const makerPhone = await addPhone();
   await makerPhone.launchApp(maker, `projects/${beginnerProject.id}`);

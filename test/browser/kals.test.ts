@@ -37,7 +37,6 @@ test('acceptance check 7: a lower milestone is rejected, and 100 % shows the com
   await postMilestone(phone, 30);
   await expect(phone.getText(/You’re already at 40%/)).toBeVisible();
   expect(await kal.listItems(kal.member, 'milestones')).toHaveLength(1);
-  await phone.expectAccessible();
 
   await phone.getField('Progress').fill('100');
   await phone.getButton('Post milestone').click();
@@ -45,7 +44,6 @@ test('acceptance check 7: a lower milestone is rejected, and 100 % shows the com
     phone.getText('Congratulations, you finished!'),
   ).toBeInViewport();
   await expect(phone.getButton('Publish project')).toBeVisible();
-  await phone.expectAccessible();
 });
 
 test('acceptance check 8: a Premium KAL opens the Premium screen instead of joining', async ({
@@ -58,7 +56,6 @@ test('acceptance check 8: a Premium KAL opens the Premium screen instead of join
   await phone.launchApp(user, 'kals');
   await phone.getButton('Find a KAL').click();
   await expect(phone.getButton(/^Lace circle.*Premium/)).toBeVisible();
-  await phone.expectAccessible();
 
   await phone.getButton(/^Lace circle/).click();
   await expect(
@@ -133,7 +130,6 @@ test('a host runs a mystery KAL', async ({ server, phone, page, addPhone }) => {
   await phone.getButton('Start a KAL').click();
   await phone.getField('Name').fill('Lantern mystery');
   await page.getByRole('switch', { name: 'Mystery KAL' }).click();
-  await phone.expectAccessible();
   await phone.getButton('Create KAL').click();
 
   await chooseHostTool(phone, 'Clues');
@@ -190,7 +186,6 @@ test('a host pins an announcement, removes a member and hands over', async ({
   await phone.getButton('Remove from KAL').click();
   await phone.getButton('Remove').click();
   await expect(phone.getText('2 makers')).toBeVisible();
-  await phone.expectAccessible();
 
   await phone.getText(successor.username).click();
   await phone.getButton('Make host').click();
@@ -244,7 +239,6 @@ test('a finisher publishes into the Finished gallery', async ({
   await phone.getButton('Publish').click();
   await phone.getButton('Back').click();
   await expect(phone.getButton(/^My first hat by/)).toBeVisible();
-  await phone.expectAccessible();
 });
 
 test('a finisher who closes Publish returns to the same draft', async ({

@@ -58,7 +58,6 @@ test('two members find each other by username and chat live', async ({
   await expect(
     phone.getText('No verified member has that username'),
   ).toBeVisible();
-  await phone.expectAccessible();
   await phone.getField('Username').fill('FernLoop');
   await phone.getButton('Start conversation').click();
   await sendMessage(phone, 'Which cast-on did you use?');
@@ -70,12 +69,10 @@ test('two members find each other by username and chat live', async ({
   await expect(peerPhone.getText('Today · New messages')).toBeVisible();
   await sendMessage(peerPhone, 'German twisted');
   await expect(phone.getButton(/^German twisted/)).toBeVisible();
-  await phone.expectAccessible();
 
   await peerPhone.getButton('Back').click();
   await peerPhone.getButton('Messages').click();
   await expect(peerPhone.getText('You: German twisted')).toBeVisible();
-  await peerPhone.expectAccessible();
 });
 
 test('acceptance check 11: a message sent in airplane mode fails, and retry sends it', async ({

@@ -28,7 +28,6 @@ test('a moderator restores a project that three reports hid, then features it', 
   await phone.openTab('Moderation');
   await expect(phone.getText('3 reports')).toBeVisible();
   await expect(phone.getText('Hidden')).toBeVisible();
-  await phone.expectAccessible();
   await phone.getButton('Dismiss').click();
   await expect(phone.getText('No open reports')).toBeVisible();
 
@@ -62,7 +61,6 @@ test('a suspension signs the member out until a moderator undoes it', async ({
   await expect(ownerPhone.getText('This account is suspended')).toBeVisible();
   await ownerPhone.getButton('Contact us').click();
   await expect(ownerPhone.getText(/^Write to hello@/)).toBeVisible();
-  await ownerPhone.expectAccessible();
 
   await page.getByRole('radio', { name: 'Action log' }).click();
   await phone.getButton('Undo: Member suspended').click();

@@ -17,7 +17,6 @@ test('a first platform sign-in picks a username, and the next one goes straight 
   await phone.getField('Username').fill('yarnfox1');
   await phone.getButton('Create account').click();
   await expect(phone.getText('Username taken')).toBeVisible();
-  await phone.expectAccessible();
   await phone.getField('Username').fill('private_purl');
   await phone.getButton('Create account').click();
 

@@ -48,14 +48,12 @@ test('a lock leads to buying, each benefit, a lapse and a renewal', async ({
 
   await test.step('the lock opens Premium, led by that benefit', async () => {
     await expect(tabletAd).toBeVisible();
-    await tablet.expectAccessible();
     await phone.getButton('Filters').click();
     await phone.getButton('Fiber, needs Premium').click();
     await expect(page.getByRole('listitem').first()).toContainText(
       'Advanced filters',
     );
     await expect(phone.getText('$3.33 a month · save 33%')).toBeVisible();
-    await phone.expectAccessible();
   });
 
   await test.step('buying returns to the advanced filters', async () => {
@@ -125,7 +123,6 @@ test('a subscriber changes plan, cancels and fixes a failed payment', async ({
   await phone.launchApp(user, 'settings');
   await phone.getButton(/^Premium/).click();
   await expect(phone.getText(/^Renews on/)).toBeVisible();
-  await phone.expectAccessible();
 
   await phone.getButton('Change plan').click();
   await page.getByRole('radio', { name: 'Monthly' }).click();
@@ -153,7 +150,6 @@ test('an interrupted token pack is credited at launch, and a pending one on appr
   await phone.launchApp(user, 'settings');
   await phone.getButton('Tokens and purchases').click();
   await expect(phone.getText('50 tokens')).toHaveCount(2);
-  await phone.expectAccessible();
 
   await phone.getButton('Get tokens').click();
   await phone.getButton('Buy 200 tokens for $2.99').click();

@@ -8,13 +8,11 @@ test('a member sets a photo, and keeps it while editing the bio', async ({
   const user = await server.createUser();
   await phone.launchApp(user, 'profile');
   await expect(phone.getText('Your portfolio starts here')).toBeVisible();
-  await phone.expectAccessible();
 
   await phone.getButton('Edit profile').click();
   await phone.getButton('Add a photo').click();
   await phone.pickPhotos(phone.getButton('Take a photo'));
   await expect(phone.getButton('Remove photo')).toBeVisible();
-  await phone.expectAccessible();
   await phone.getButton('Save').click();
 
   await phone.getButton('Edit profile').click();
@@ -37,12 +35,10 @@ test('a member reports and blocks a maker, then unblocks them in Settings', asyn
   await phone.launchApp(await server.createUser(), 'users/oddskein');
   await expect(phone.getText(/^1 project/)).toBeVisible();
   await expect(phone.getText('Tidewater blanket')).toBeVisible();
-  await phone.expectAccessible();
 
   await phone.getButton('Share, report or block').click();
   await phone.getButton('Report member').click();
   await page.getByRole('radio', { name: 'Spam or scam' }).click();
-  await phone.expectAccessible();
   await phone.getButton('Send report').click();
   await phone.getText(/^Report sent/).waitFor();
 
@@ -57,7 +53,6 @@ test('a member reports and blocks a maker, then unblocks them in Settings', asyn
   await phone.getButton('Unblock oddskein').click();
   await phone.getButton('Unblock').click();
   await expect(phone.getText('You haven’t blocked anyone')).toBeVisible();
-  await phone.expectAccessible();
   await phone.getButton('Back').click();
   await phone.getButton('Back').click();
   await expect(phone.getText('Tidewater blanket')).toBeVisible();

@@ -41,7 +41,6 @@ test('acceptance check 3: a project with 2 photos and needle size 4.5 appears in
   await expect(phone.getText('1 / 2')).toBeVisible();
   await expect(phone.getText('4.5 mm · US 7')).toBeVisible();
   await expect(phone.getText('Worsted · 100% wool · 1,094 m')).toBeVisible();
-  await phone.expectAccessible();
   await phone.getButton('Back').click();
   await expect(phone.getButton(CARD_NAME)).toBeVisible();
   await phone.openTab('Profile');

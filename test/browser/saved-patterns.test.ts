@@ -46,7 +46,6 @@ test('acceptance check 12: a saved pattern opens in airplane mode after a restar
   await phone.getButton('Saved patterns').click();
   await page.getByRole('searchbox').fill('solje');
   await expect(phone.getText(/^1 pattern · \d+ KB$/)).toBeVisible();
-  await phone.expectAccessible();
   await phone.getButton(/^Sølje hat/).click();
 
   await expect(getLine(page, ROWS[0])).toBeVisible();
@@ -54,7 +53,6 @@ test('acceptance check 12: a saved pattern opens in airplane mode after a restar
     'naturalWidth',
     90,
   );
-  await phone.expectAccessible();
   await phone.getButton('Photo 2 of 2').click();
   await expect(
     page.getByRole('img', { name: 'Photo 2 of 2' }),

@@ -52,7 +52,6 @@ test('a member fixes and imports a sheet, confirms its colors and exports it', a
   await test.step('colors are confirmed one after another', async () => {
     await phone.getButton('Review').click();
     await expect(getRadio('Our guess')).toBeChecked();
-    await phone.expectAccessible();
     await phone.getButton('Looks right').click();
     await getRadio('Sage').click();
     await phone.getButton('Looks right').click();

@@ -32,7 +32,6 @@ test('a member logs a leftover, another color of it, and more of the same lot', 
   await expect(phone.getText('297 yd · 0.71 skeins')).toBeVisible();
   await phone.getButton('Use this amount').click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
-  await phone.expectAccessible();
   await phone.getButton('Save + another color').click();
 
   await chooseColor('Mustard');
@@ -44,7 +43,6 @@ test('a member logs a leftover, another color of it, and more of the same lot', 
 
   await expect(phone.getText('2 yarns')).toBeVisible();
   await expect(phone.getButton(/^Navy.*717 yd/)).toBeVisible();
-  await phone.expectAccessible();
   expect(await listStashYarns(user)).toMatchObject([
     {
       colorName: 'Mustard',
@@ -74,7 +72,6 @@ test('an edit keeps a guessed color a guess, and a deletion can be undone', asyn
   await phone.getText('100% merino').click();
   await phone.getButton('Save changes').click();
   await expect(phone.getText('3.5 skeins')).toBeVisible();
-  await phone.expectAccessible();
 
   await phone.getButton('Yarn options').click();
   await phone.getButton('Delete yarn').click();

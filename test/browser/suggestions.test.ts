@@ -46,7 +46,6 @@ test('acceptance check 6: a project that the stash covers is suggested', async (
   await expect(phone.getText('Close match')).toBeVisible();
   await expect(phone.getText('Uses 350 yd of your 400 yd')).toBeVisible();
   await expect(phone.getText('Red mittens')).toBeHidden();
-  await phone.expectAccessible();
 
   await phone.getText('Harbor hat').click();
   await expect(phone.getText('In stash')).toBeVisible();
@@ -134,7 +133,6 @@ test('an empty mode offers the next, where the member replaces the missing yarn'
 
   await phone.getButton('Make Striped cowl from my stash').click();
   await expect(phone.getText('In your yarn')).toBeVisible();
-  await phone.expectAccessible();
   await phone.getButton(/^Rose/).click();
   await page.getByRole('radio', { name: 'Fleece' }).click();
   await phone.getButton('Start a draft').click();

@@ -104,7 +104,6 @@ test('under Reduce Motion a clip waits for a tap', async ({
   await phone.launchApp(viewer);
   await phone.openTab('Videos');
   await expect(phone.getButton('Play')).toBeVisible();
-  await phone.expectAccessible();
   await expectPlayingUrls(phone, []);
 
   await phone.getButton('Play').click();

@@ -1,18 +1,21 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
+import axe from 'axe-core';
 
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
-/** Runs every WCAG A and AA rule, or only `ruleIds`. */
-export async function listViolations(page: Page, ruleIds?: string[]) {
-  const builder = new AxeBuilder({ page })
-    .options({ resultTypes: ['violations'] })
-    // Skips opening a second page, which only cross-origin frames need.
-    .setLegacyMode();
-  const { violations } = await (
-    ruleIds ? builder.withRules(ruleIds) : builder.withTags(WCAG_TAGS)
-  ).analyze();
-  return violations.flatMap(({ id, nodes }) =>
-    nodes.map(node => `${id}: ${node.failureSummary}\n${node.html}`),
+/** `runOnly` holds axe's tags or rule ids. The default is every WCAG A and AA rule. */
+export async function listViolations(page: Page, runOnly = WCAG_TAGS) {
+  // Loading axe takes longer than running it, so a page loads it once.
+  if (!(await page.evaluate(() => 'axe' in window))) {
+    await page.addScriptTag({ content: axe.source });
+  }
+  return page.evaluate(
+    async options => {
+      const { violations } = await window.axe.run(options);
+      return violations.flatMap(({ id, nodes }) =>
+        nodes.map(node => `${id}: ${node.failureSummary}\n${node.html}`),
+      );
+    },
+    { runOnly, resultTypes: ['violations'], preload: false },
   );
 }

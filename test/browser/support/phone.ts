@@ -116,6 +116,7 @@ export class Phone {
     await this.pickFiles(trigger, await createPhotoFiles(count));
   }
 
+  /** For a state that the screen catalog does not reach. */
   async expectAccessible() {
     expect(await listViolations(this.page)).toEqual([]);
   }
