@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { Linking } from 'react-native';
 import { showErrorToast } from '../components/ui';
 import { useOpenLink } from '../contexts/LinkContext';
@@ -6,8 +7,11 @@ import { parseLinkPath } from '../navigation/links';
 /** Returns a function that opens a `woolgather://` link in the app, and any other URL through the system. */
 export function useOpenUrl(): (url: string) => void {
   const openLink = useOpenLink();
-  return url =>
-    parseLinkPath(url) === undefined
-      ? Linking.openURL(url).catch(showErrorToast)
-      : openLink(url);
+  return useCallback(
+    url =>
+      parseLinkPath(url) === undefined
+        ? Linking.openURL(url).catch(showErrorToast)
+        : openLink(url),
+    [openLink],
+  );
 }

@@ -5,6 +5,7 @@ import {
 } from '@woolgather/domain/chat/threads';
 import { invalidateTags } from '../services/baseApi';
 import { chatEndpoints } from '../services/chatEndpoints';
+import type { Cursor } from '../services/pagination';
 import type { AppThunk } from './createAppStore';
 import { outboxMessageRemoved } from './outboxSlice';
 
@@ -13,13 +14,13 @@ const { endpoints, util } = chatEndpoints;
 /** A request in flight overwrites the cache when it ends, so `edit` then runs again and must be idempotent. */
 function editPages(
   thread: ThreadReference,
-  edit: (pages: MessagePage[]) => void,
+  edit: (pages: MessagePage[], cursors: Cursor[]) => void,
 ): AppThunk<Promise<void>> {
   return async dispatch => {
     const applyEdit = () =>
       dispatch(
-        util.updateQueryData('listMessages', thread, ({ pages }) =>
-          edit(pages),
+        util.updateQueryData('listMessages', thread, ({ pages, pageParams }) =>
+          edit(pages, pageParams),
         ),
       );
     applyEdit();
@@ -84,6 +85,17 @@ export function removeMessage({
       );
     }
   };
+}
+
+/** Keeps the newest `pageCount` pages of `thread`. */
+export function trimHistory(
+  thread: ThreadReference,
+  pageCount: number,
+): AppThunk<Promise<void>> {
+  return editPages(thread, (pages, cursors) => {
+    pages.splice(pageCount);
+    cursors.splice(pageCount);
+  });
 }
 
 /** After a failure the cached mark stays behind, so the next visit or reconnection tries again. */

@@ -168,11 +168,9 @@ test('the outbox, the draft and recent history survive a restart offline', async
     .toEqual(['How is the sleeve?', 'Nearly done']);
 });
 
-test('a thread of 5,000 messages pages back with few mounted rows', async ({
-  server,
-  phone,
-}) => {
-  const { viewer, id } = await createConversation(server);
+/** Opens a thread of 5,000 messages and scrolls back through at least five pages. */
+async function scrollBackInLongThread(server, phone) {
+  const { viewer, peer, id } = await createConversation(server);
   await server.database.execute(sql`
     insert into messages (thread_id, sequence, sender_id, body, created_at)
     select ${id}, sequence, ${viewer.id}, 'Row ' || sequence, now() from generate_series(1, 5000) as sequence`);
@@ -188,10 +186,38 @@ test('a thread of 5,000 messages pages back with few mounted rows', async ({
       expect.stringMatching(/^Row 4[0-7]/),
     );
   }).toPass({ intervals: [50] });
+  return { viewer, peer, rows };
+}
+
+test('a thread of 5,000 messages pages back with few mounted rows', async ({
+  server,
+  phone,
+}) => {
+  const { rows } = await scrollBackInLongThread(server, phone);
   expect(await rows.count()).toBeLessThan(60);
 
   await phone.getButton('Go to the latest message').click();
   await expect(phone.getText('Row 5000')).toBeInViewport();
+});
+
+test('after sending from far back in a thread, a reconnection refetches only the recent pages', async ({
+  server,
+  phone,
+}) => {
+  const { viewer, peer } = await scrollBackInLongThread(server, phone);
+  await sendMessage(phone, 'Found it');
+  await expect(phone.getButton(/^Found it \d+:\d\d/)).toBeInViewport();
+
+  await phone.goOffline();
+  await sendDirectMessage(peer, viewer, 'Well done');
+  const requestedUrls = new Set<string>();
+  phone.page.on('request', request => requestedUrls.add(request.url()));
+  await phone.goOnline();
+
+  await expect(phone.getText('Well done')).toBeInViewport();
+  expect(
+    [...requestedUrls].filter(url => url.includes('/messages?')),
+  ).toHaveLength(2);
 });
 
 test('acceptance check 10: a blocked member’s videos disappear, and they cannot start a conversation', async ({

@@ -102,8 +102,8 @@ function ThreadChat({
     <View className="flex-1">
       {rows.length > 0 ? (
         <MessageList
-          // The position is chosen on mount, and the saved copy can be far behind the server's history.
-          key={history.isOfflineCopy ? 'offline' : 'server'}
+          // The position is chosen on mount.
+          key={history.listKey}
           ref={listRef}
           rows={rows}
           history={history}

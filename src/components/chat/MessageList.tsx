@@ -53,7 +53,12 @@ export function MessageList({
   const [initialIndex] = useState(() => getInitialIndex(rows));
   const { listRef, isFollowing, startFollowing, handleScroll, handleResize } =
     useFollowEnd<ChatRow>(initialIndex === undefined);
-  useImperativeHandle(ref, () => ({ scrollToLatest: startFollowing }));
+  useImperativeHandle(ref, () => ({ scrollToLatest }));
+
+  function scrollToLatest(): void {
+    history.dropOlderPages();
+    startFollowing();
+  }
 
   /** If all the unread messages fit on screen, no scroll event says that the list is at its end. */
   function handleLoad(): void {
@@ -71,7 +76,7 @@ export function MessageList({
         getItemType={row => (row.isOwn ? 'own' : 'other')}
         renderItem={({ item }) => (
           <MessageRow
-            row={item}
+            {...item}
             isGroupChat={isGroupChat}
             onOpenMenu={openMenu}
           />
@@ -107,7 +112,7 @@ export function MessageList({
           label={t('Go to the latest message')}
           variant="floating"
           className="absolute bottom-3 self-center border border-edge"
-          onPress={startFollowing}
+          onPress={scrollToLatest}
         />
       )}
     </View>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { UserSummary } from '@woolgather/domain/users/records';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { joinFacts, t } from '../../i18n';
 import { formatRelativeDay, formatTime } from '../../i18n/dates';
@@ -75,17 +75,16 @@ function getBubbleClass({ message, isOwn }: ChatRow): string {
   return isOwn ? 'border-ink bg-ink' : 'border-line bg-card';
 }
 
-interface MessageRowProps {
-  row: ChatRow;
+interface MessageRowProps extends ChatRow {
   /** Whether others' messages carry a name and an avatar. */
   isGroupChat: boolean;
   onOpenMenu: (message: ChatMessage) => void;
 }
 
-export function MessageRow({
-  row,
+export const MessageRow = memo(function MessageRowContent({
   isGroupChat,
   onOpenMenu,
+  ...row
 }: MessageRowProps): ReactElement {
   const dispatch = useAppDispatch();
   const { message, isOwn, startsGroup } = row;
@@ -154,4 +153,4 @@ export function MessageRow({
       </View>
     </View>
   );
-}
+});

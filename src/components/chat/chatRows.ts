@@ -38,17 +38,16 @@ export function buildChatRows({
   ];
   const getSenderId = (message: ChatMessage) =>
     message.status === 'sent' ? message.senderId : viewerId;
+  const times = messages.map(message => Date.parse(message.createdAt));
 
   const rows = messages.map((message, index) => {
-    const previous = messages[index - 1];
-    const startsDay =
-      index === 0 || !isSameDay(previous.createdAt, message.createdAt);
+    const startsDay = index === 0 || !isSameDay(times[index - 1], times[index]);
     const startsUnread = message.id === firstUnreadId;
     const startsGroup =
       startsDay ||
       startsUnread ||
-      getSenderId(previous) !== getSenderId(message) ||
-      differenceInMinutes(message.createdAt, previous.createdAt) >=
+      getSenderId(messages[index - 1]) !== getSenderId(message) ||
+      differenceInMinutes(times[index], times[index - 1]) >=
         MAX_GROUP_GAP_MINUTES;
     return {
       message,

@@ -9,13 +9,17 @@ import { useViewer } from '../../hooks/useViewer';
 import { useListMessagesInfiniteQuery } from '../../services/chatEndpoints';
 import { getErrorStatus } from '../../services/errors';
 import { useAppDispatch } from '../../store/hooks';
-import { markThreadRead } from '../../store/messageCache';
+import { markThreadRead, trimHistory } from '../../store/messageCache';
+
+const RECENT_PAGE_COUNT = 2;
 
 export interface ChatHistory extends PagedList<Message> {
-  /** Whether `items` is the copy saved on the device. */
-  isOfflineCopy: boolean;
+  /** Changes when `items` is trimmed or replaces the saved copy, so that a scroll position no longer applies. */
+  listKey: string;
   /** The oldest loaded message that was unread when the chat opened. */
   firstUnreadId?: string;
+  /** Unloads all but the recent pages. Each new message walks the loaded pages, and a reconnection refetches them. */
+  dropOlderPages: () => void;
 }
 
 /** Marks the thread read as far as its loaded messages, while the user can see them. */
@@ -40,6 +44,7 @@ function useReadMark(
 /** `thread` must not change while the caller is mounted. */
 export function useChatHistory(thread: ThreadReference): ChatHistory {
   const viewerId = useViewer().id;
+  const dispatch = useAppDispatch();
   const query = useListMessagesInfiniteQuery(thread);
   const list = usePagedList(query);
   const newestPage = query.currentData?.pages[0];
@@ -67,10 +72,20 @@ export function useChatHistory(thread: ThreadReference): ChatHistory {
   });
   const isRefused = getErrorStatus(list.error) === 404;
 
+  const [trimCount, setTrimCount] = useState(0);
+
+  function dropOlderPages(): void {
+    if ((query.currentData?.pages.length ?? 0) > RECENT_PAGE_COUNT) {
+      dispatch(trimHistory(thread, RECENT_PAGE_COUNT));
+      setTrimCount(trimCount + 1);
+    }
+  }
+
   return {
     ...list,
     items: isRefused ? undefined : items,
-    isOfflineCopy: !list.items,
-    firstUnreadId,
+    listKey: list.items ? `server-${trimCount}` : 'offline',
+    firstUnreadId: trimCount === 0 ? firstUnreadId : undefined,
+    dropOlderPages,
   };
 }

@@ -2,6 +2,7 @@ import type { Message } from '@woolgather/domain/chat/records';
 import { ArrowClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowClockwise';
 import { ArrowSquareOutIcon } from 'phosphor-react-native/src/icons/ArrowSquareOut';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
+import { useCallback } from 'react';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useViewer } from '../../hooks/useViewer';
 import { t } from '../../i18n';
@@ -49,66 +50,80 @@ export function useMessageMenu(
   const { createSafetyActions } = useSafetyActions();
   const [deleteMessage] = useDeleteMessageMutation();
 
-  async function confirmDelete(message: ChatMessage): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('Delete this message?'),
-      message:
-        message.status === 'sent'
-          ? t('It will be removed for everyone.')
-          : t('It hasn’t been sent.'),
-      confirmLabel: t('Delete'),
-      destructive: true,
-    });
-    if (!isConfirmed) {
-      return;
-    }
-    if (message.status === 'sent') {
-      deleteMessage(message.id)
-        .unwrap()
-        .then(() => dispatch(removeMessage(message)), showErrorToast);
-    } else {
-      dispatch(outboxMessageRemoved(message.id));
-    }
-  }
+  const confirmDelete = useCallback(
+    async (message: ChatMessage) => {
+      const isConfirmed = await confirm({
+        title: t('Delete this message?'),
+        message:
+          message.status === 'sent'
+            ? t('It will be removed for everyone.')
+            : t('It hasn’t been sent.'),
+        confirmLabel: t('Delete'),
+        destructive: true,
+      });
+      if (!isConfirmed) {
+        return;
+      }
+      if (message.status === 'sent') {
+        deleteMessage(message.id)
+          .unwrap()
+          .then(() => dispatch(removeMessage(message)), showErrorToast);
+      } else {
+        dispatch(outboxMessageRemoved(message.id));
+      }
+    },
+    [confirm, deleteMessage, dispatch],
+  );
 
-  return message => {
-    const deleteAction: MenuAction = {
-      label: t('Delete message'),
-      icon: TrashIcon,
-      destructive: true,
-      onPress: () => confirmDelete(message),
-    };
-    if (message.status !== 'sent') {
-      openMenu({
-        title: t('Message not sent'),
-        actions: [
-          {
-            label: t('Retry'),
-            icon: ArrowClockwiseIcon,
-            onPress: () => dispatch(outboxMessageQueued(message)),
-          },
-          deleteAction,
-        ],
-      });
-    } else if (message.senderId === viewerId) {
-      openMenu({
-        title: t('Your message'),
-        actions: [...createLinkActions(message, openUrl), deleteAction],
-      });
-    } else {
-      openMenu({
-        title: t('Message from {{username}}', {
-          username: message.sender.username,
-        }),
-        actions: [
-          ...createLinkActions(message, openUrl),
-          ...createSafetyActions({
-            target: { type: 'message', id: message.id },
-            author: message.sender,
+  return useCallback(
+    message => {
+      const deleteAction: MenuAction = {
+        label: t('Delete message'),
+        icon: TrashIcon,
+        destructive: true,
+        onPress: () => confirmDelete(message),
+      };
+      if (message.status !== 'sent') {
+        openMenu({
+          title: t('Message not sent'),
+          actions: [
+            {
+              label: t('Retry'),
+              icon: ArrowClockwiseIcon,
+              onPress: () => dispatch(outboxMessageQueued(message)),
+            },
+            deleteAction,
+          ],
+        });
+      } else if (message.senderId === viewerId) {
+        openMenu({
+          title: t('Your message'),
+          actions: [...createLinkActions(message, openUrl), deleteAction],
+        });
+      } else {
+        openMenu({
+          title: t('Message from {{username}}', {
+            username: message.sender.username,
           }),
-          canDeleteAny && deleteAction,
-        ],
-      });
-    }
-  };
+          actions: [
+            ...createLinkActions(message, openUrl),
+            ...createSafetyActions({
+              target: { type: 'message', id: message.id },
+              author: message.sender,
+            }),
+            canDeleteAny && deleteAction,
+          ],
+        });
+      }
+    },
+    [
+      canDeleteAny,
+      confirmDelete,
+      createSafetyActions,
+      dispatch,
+      openMenu,
+      openUrl,
+      viewerId,
+    ],
+  );
 }
