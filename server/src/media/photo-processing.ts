@@ -29,7 +29,7 @@ export interface ProcessedPhoto {
 export function createThumbnail(image: Buffer): Promise<Buffer> {
   return sharp(image)
     .resize(THUMBNAIL_SIZE)
-    .webp({ quality: 65, effort: 2 })
+    .webp({ quality: 55, effort: 2 })
     .toBuffer();
 }
 
