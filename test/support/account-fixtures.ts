@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { getBody, readCode } from './api-client.ts';
 import { sendDirectMessage } from './conversation-fixtures.ts';
 import { buildKalRequest, createKal, getDay } from './kal-fixtures.ts';
+import { postDecision, postReport, postUndo } from './moderation-fixtures.ts';
 import { publishProject, uploadPhoto } from './project-fixtures.ts';
 import { createStashYarn } from './stash-fixtures.ts';
 import { buyProduct } from './purchase-fixtures.ts';
@@ -112,26 +113,12 @@ export async function createActiveMember(server) {
 
   await getBody(member.put(`/blocks/${formerKal.member.id}`));
   await getBody(formerKal.host.put(`/blocks/${member.id}`));
-  await getBody(
-    member.post('/reports', {
-      targetType: 'project',
-      targetId: otherProject.id,
-      reason: 'spam',
-      note: ownText,
-    }),
-  );
+  await getBody(postReport(member, 'project', otherProject, { note: ownText }));
   const report = await getBody(
-    other.post('/reports', {
-      targetType: 'project',
-      targetId: project.id,
-      reason: 'spam',
-      note: otherText,
-    }),
+    postReport(other, 'project', project, { note: otherText }),
   );
-  const action = await getBody(
-    member.post(`/moderation/reports/${report.id}`, { action: 'dismiss' }),
-  );
-  await getBody(member.post(`/moderation/actions/${action.id}/undo`));
+  const action = await getBody(postDecision(member, report, 'dismiss'));
+  await getBody(postUndo(member, action));
 
   await server.runJobs();
   await getBody(

@@ -67,6 +67,9 @@ export async function createTestServer(overrides: DependencyOverrides = {}) {
       return user;
     },
 
+    createUsers: (count: number) =>
+      Promise.all(Array.from({ length: count }, () => registerUser(url))),
+
     /** Signs `users` in again, since their access tokens expire with the clock. */
     async advanceClock(seconds: number, ...users: TestUser[]) {
       clock.advanceSeconds(seconds);

@@ -6,8 +6,6 @@ import type { Clock } from '../../server/src/core/clock.ts';
 import { getBody, type TestUser } from './api-client.ts';
 import type { TestServer } from './create-test-server.ts';
 
-export const DAY_SECONDS = 86_400;
-
 /** The UTC day that is `dayOffset` days from the server's clock. */
 export function getDay(server: { clock: Clock }, dayOffset: number) {
   return addDaysToDay(getDayInTimeZone(server.clock.now(), 'UTC'), dayOffset);

@@ -1,5 +1,6 @@
 import { execaNode } from 'execa';
 import type { TestServer } from './create-test-server.ts';
+import { TYPESCRIPT_ARGUMENTS } from './server-process.ts';
 
 /** The settings of a release server that shares the database and media of `server`. */
 export function getReleaseEnvironment(server: TestServer) {
@@ -17,10 +18,7 @@ export function getReleaseEnvironment(server: TestServer) {
 /** Runs the operator's command line in a child process. A failure is returned, not thrown. */
 export function runOperator(server: TestServer, commandArguments: string[]) {
   return execaNode('server/src/cli.ts', commandArguments, {
-    nodeOptions: [
-      '--conditions=woolgather-source',
-      '--import=./dev/register-typescript.mjs',
-    ],
+    nodeOptions: TYPESCRIPT_ARGUMENTS,
     env: getReleaseEnvironment(server),
     reject: false,
   });

@@ -28,3 +28,7 @@ export async function sendStoreEvent(
 ) {
   await getBody(client.post('/dev/store/events', { transactionId, event }));
 }
+
+export async function getBalance(user: ApiClient): Promise<number> {
+  return (await getBody(user.get('/wallet'))).balance;
+}

@@ -7,16 +7,16 @@ export interface ServerEntry {
   cwd?: string;
 }
 
-const STARTED_PATTERN = /Server started|Woolgather API/;
+const STARTED_PATTERN = /Server started|Woolgather API|Woolgather is running/;
+
+/** Lets Node run the project's TypeScript source. */
+export const TYPESCRIPT_ARGUMENTS = [
+  '--conditions=woolgather-source',
+  '--import=./dev/register-typescript.mjs',
+];
 
 export function createSourceEntry(path: string): ServerEntry {
-  return {
-    nodeArguments: [
-      '--conditions=woolgather-source',
-      '--import=./dev/register-typescript.mjs',
-      path,
-    ],
-  };
+  return { nodeArguments: [...TYPESCRIPT_ARGUMENTS, path] };
 }
 
 /** A server in a child process that can be stopped and started again with the same settings. */

@@ -1,9 +1,11 @@
 import { setTimeout } from 'node:timers/promises';
 
-const POLL_INTERVAL_MS = 50;
-
-/** Polls `condition` until it is truthy. Throws after `timeoutMs`. */
-export async function waitUntil(condition: () => unknown, timeoutMs = 120_000) {
+/** Polls `condition` every `intervalMs` until it is truthy. Throws after `timeoutMs`. */
+export async function waitUntil(
+  condition: () => unknown,
+  timeoutMs = 120_000,
+  intervalMs = 50,
+) {
   const deadline = Date.now() + timeoutMs;
   while (!(await condition())) {
     if (Date.now() > deadline) {
@@ -11,6 +13,6 @@ export async function waitUntil(condition: () => unknown, timeoutMs = 120_000) {
         `Timed out after ${timeoutMs} ms waiting for ${condition}`,
       );
     }
-    await setTimeout(POLL_INTERVAL_MS);
+    await setTimeout(intervalMs);
   }
 }

@@ -1,4 +1,4 @@
-import sharp from 'sharp';
+import { createPhoto } from '../../support/project-fixtures.ts';
 
 /** JPEG files, each of a different color. */
 export function createPhotoFiles(count: number) {
@@ -6,16 +6,11 @@ export function createPhotoFiles(count: number) {
     Array.from({ length: count }, async (_, index) => ({
       name: `photo-${index + 1}.jpg`,
       mimeType: 'image/jpeg',
-      buffer: await sharp({
-        create: {
-          width: 640,
-          height: 480,
-          channels: 3,
-          background: `hsl(${(210 + index * 67) % 360}, 45%, 45%)`,
-        },
-      })
-        .jpeg()
-        .toBuffer(),
+      buffer: await createPhoto({
+        width: 640,
+        height: 480,
+        color: `hsl(${(210 + index * 67) % 360}, 45%, 45%)`,
+      }),
     })),
   );
 }
