@@ -1,11 +1,11 @@
 import { createServer } from 'vite';
 import { SetupError } from './server/database-setup.ts';
-import { readDevEnvironment } from './server/dev-environment.ts';
+import {
+  PREVIEW_PORT_OFFSET,
+  readDevEnvironment,
+} from './server/dev-environment.ts';
 import { exitWithError, startDevServer } from './server/start-dev-server.ts';
 import { createPreviewConfig } from './vite/config.ts';
-
-// Puts the preview on Vite's usual 5173 when the API is on 3000.
-const PREVIEW_PORT_OFFSET = 2173;
 
 const environment = readDevEnvironment();
 const api = await startDevServer(environment).catch(exitWithError);

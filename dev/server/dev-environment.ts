@@ -10,6 +10,9 @@ import {
 import Joi from 'joi';
 import { readEnvironment } from '../../server/src/environment.ts';
 
+/** Puts the preview on Vite's usual 5173 when the API is on 3000. */
+export const PREVIEW_PORT_OFFSET = 2173;
+
 const DEFAULT_DATABASE_URL = `postgresql://${encodeURIComponent(userInfo().username)}@127.0.0.1:5432/woolgather_dev`;
 
 const devEnvironmentSchema = defineObject({

@@ -1,5 +1,6 @@
 import { readCode } from '../support/api-client.ts';
 import { expect, test } from './support/fixtures.ts';
+import { signIn } from './support/flows.ts';
 
 async function registerAccount(phone, username, password) {
   await phone.getButton('Create account').click();
@@ -8,12 +9,6 @@ async function registerAccount(phone, username, password) {
   await expect(phone.getButton('Create account')).toBeDisabled();
   await phone.page.getByRole('checkbox', { name: 'I accept' }).click();
   await phone.getButton('Create account').click();
-}
-
-async function signIn(phone, { username, password }) {
-  await phone.getField('Username').fill(username);
-  await phone.getField('Password').fill(password);
-  await phone.getButton('Sign in').click();
 }
 
 test('acceptance check 2: registering an existing username shows "Username taken"', async ({

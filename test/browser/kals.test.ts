@@ -1,8 +1,10 @@
+import { secondsInDay } from 'date-fns/constants';
 import { getBody } from '../support/api-client.ts';
-import { createKal, DAY_SECONDS, listKalIds } from '../support/kal-fixtures.ts';
+import { createKal, listKalIds } from '../support/kal-fixtures.ts';
 import { publishProject } from '../support/project-fixtures.ts';
 import { buyProduct, sendStoreEvent } from '../support/purchase-fixtures.ts';
 import { expect, test } from './support/fixtures.ts';
+import { buyPremium, signIn } from './support/flows.ts';
 import type { Phone } from './support/phone.ts';
 import { addPhotos } from './support/publish-form.ts';
 
@@ -19,11 +21,6 @@ async function postMilestone(phone: Phone, percent: number) {
 async function chooseHostTool(phone: Phone, name: string) {
   await phone.getButton('Host tools').click();
   await phone.getButton(name).click();
-}
-
-async function buyPremium(phone: Phone) {
-  await phone.getButton(/^Subscribe for/).click();
-  await phone.getButton('Approve').click();
 }
 
 test('acceptance check 7: a lower milestone is rejected, and 100 % shows the completion banner', async ({
@@ -125,7 +122,7 @@ test('two phones see each other’s chat, milestone, cheer and closing live', as
 });
 
 test('a host runs a mystery KAL', async ({ server, phone, page, addPhone }) => {
-  const [host, member] = [await server.createUser(), await server.createUser()];
+  const [host, member] = await server.createUsers(2);
   await phone.launchApp(host, 'kals');
   await phone.getButton('Start a KAL').click();
   await phone.getField('Name').fill('Lantern mystery');
@@ -163,7 +160,7 @@ test('a host runs a mystery KAL', async ({ server, phone, page, addPhone }) => {
   await memberPhone.getButton(/^Clue 1/).click();
   await expect(memberPhone.getText('Cast on three')).toBeVisible();
   await expect(memberPhone.getText('Work the owls')).toBeHidden();
-  await server.advanceClock(7 * DAY_SECONDS);
+  await server.advanceClock(7 * secondsInDay);
   await server.runSweeps();
   await expect(memberPhone.getText('Work the owls')).toBeVisible();
 });
@@ -264,9 +261,7 @@ test('a shared link opens the KAL after signing in, and its steps then open offl
   const kal = await createKal(server);
   const step = await kal.addStep(2);
   await phone.launchApp(undefined, `kals/${kal.id}`);
-  await phone.getField('Username').fill(kal.member.username);
-  await phone.getField('Password').fill(kal.member.password);
-  await phone.getButton('Sign in').click();
+  await signIn(phone, kal.member);
   await expect(phone.getButton('Post a milestone')).toBeVisible();
 
   await phone.goOffline();

@@ -1,20 +1,11 @@
-import { getBody } from '../support/api-client.ts';
+import { reportTarget } from '../support/moderation-fixtures.ts';
 import { publishProject } from '../support/project-fixtures.ts';
 import { expect, test } from './support/fixtures.ts';
 
 async function createReportedProject(server, reportCount) {
   const owner = await server.createUser({ username: 'oddskein' });
   const project = await publishProject(owner, { title: 'Tidewater blanket' });
-  for (let index = 0; index < reportCount; index++) {
-    const reporter = await server.createUser();
-    await getBody(
-      reporter.post('/reports', {
-        targetType: 'project',
-        targetId: project.id,
-        reason: 'copyright',
-      }),
-    );
-  }
+  await reportTarget(await server.createUsers(reportCount), 'project', project);
   return { owner, project };
 }
 

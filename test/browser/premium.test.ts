@@ -10,14 +10,10 @@ import {
   sendStoreEvent,
 } from '../support/purchase-fixtures.ts';
 import { expect, test } from './support/fixtures.ts';
+import { buyPremium } from './support/flows.ts';
 
 /** Large enough to show nine cards without scrolling. */
 const TABLET_VIEWPORT = { width: 1100, height: 1300 };
-
-async function subscribe(phone) {
-  await phone.getButton('Subscribe for $39.99 a year').click();
-  await phone.getButton('Approve').click();
-}
 
 async function getLatestTransaction(user) {
   const { items } = await getBody(
@@ -57,7 +53,7 @@ test('a lock leads to buying, each benefit, a lapse and a renewal', async ({
   });
 
   await test.step('buying returns to the advanced filters', async () => {
-    await subscribe(phone);
+    await buyPremium(phone);
     await page.getByRole('checkbox', { name: 'Linen' }).click();
     await phone.getField('Needle or hook from').fill('4,5');
     await phone.getButton('Show projects').click();
@@ -104,7 +100,7 @@ test('a lock leads to buying, each benefit, a lapse and a renewal', async ({
 
   await test.step('renewing brings back the pattern and its row count', async () => {
     await phone.getButton('Renew').click();
-    await subscribe(phone);
+    await buyPremium(phone);
     await phone.getButton(/^Linen tote.* KB/).click();
     await expect(phone.getText('Cast on 80.')).toBeVisible();
     await expect(phone.getButton('Edit Rows: 1')).toBeVisible();

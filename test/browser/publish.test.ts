@@ -1,3 +1,4 @@
+import { secondsInDay } from 'date-fns/constants';
 import { publishProject, uploadPhoto } from '../support/project-fixtures.ts';
 import { expect, test } from './support/fixtures.ts';
 import {
@@ -95,7 +96,7 @@ test('a draft keeps its photos across a restart and publishes after its uploads 
   );
   await fillNewDraft(phone);
   const { url: expiredUrl } = await (await firstUpload).json();
-  await server.advanceClock(2 * 86_400, user);
+  await server.advanceClock(2 * secondsInDay, user);
   await server.runSweeps();
 
   await phone.restartApp();

@@ -10,10 +10,7 @@ const ROWS = Array.from(
 
 /** Launches the app as a subscriber, on the detail screen of a project with two photos. */
 async function openProject(server, phone) {
-  const [owner, subscriber] = await Promise.all([
-    server.createUser(),
-    server.createUser(),
-  ]);
+  const [owner, subscriber] = await server.createUsers(2);
   await buyProduct(subscriber, 'premium_monthly');
   const photos = await Promise.all([
     uploadPhoto(owner, { width: 90 }),

@@ -16,10 +16,7 @@ test('acceptance check 6: a project that the stash covers is suggested', async (
   server,
   phone,
 }) => {
-  const [maker, user] = await Promise.all([
-    server.createUser(),
-    server.createUser(),
-  ]);
+  const [maker, user] = await server.createUsers(2);
   await createStashYarn(user, {
     weight: 'worsted',
     colorHex: '#1F4E79',
@@ -55,10 +52,7 @@ test('an imported yarn leads to a suggestion, a draft, a published project and a
   server,
   phone,
 }) => {
-  const [maker, user] = await Promise.all([
-    server.createUser(),
-    server.createUser(),
-  ]);
+  const [maker, user] = await server.createUsers(2);
   await publishProject(maker, {
     title: 'Watch cap',
     patternName: 'Night Watch',
@@ -106,10 +100,7 @@ test('an empty mode offers the next, where the member replaces the missing yarn'
   phone,
   page,
 }) => {
-  const [maker, user] = await Promise.all([
-    server.createUser(),
-    server.createUser(),
-  ]);
+  const [maker, user] = await server.createUsers(2);
   await createStashYarn(user, { colorName: 'Midnight' });
   await createStashYarn(user, {
     colorName: 'Rose',
@@ -146,10 +137,7 @@ test('suggestions for one yarn show its shortfall and follow the filters', async
   phone,
   page,
 }) => {
-  const [maker, user] = await Promise.all([
-    server.createUser(),
-    server.createUser(),
-  ]);
+  const [maker, user] = await server.createUsers(2);
   await createStashYarn(user, { colorName: 'Midnight' });
   await createStashYarn(user, {
     colorName: 'Red',
@@ -189,10 +177,7 @@ test('suggestions for one yarn widen to the whole stash once publishing uses it 
   server,
   phone,
 }) => {
-  const [maker, user] = await Promise.all([
-    server.createUser(),
-    server.createUser(),
-  ]);
+  const [maker, user] = await server.createUsers(2);
   await createStashYarn(user, { colorName: 'Midnight' });
   await createStashYarn(user, {
     colorName: 'Red',

@@ -120,10 +120,7 @@ describe('blocks', () => {
   });
 
   test('only the blocker can remove a block', async () => {
-    const [blocker, blocked] = [
-      await server.createUser(),
-      await server.createUser(),
-    ];
+    const [blocker, blocked] = await server.createUsers(2);
     await blocker.put(`/blocks/${blocked.id}`);
     await blocked.delete(`/blocks/${blocker.id}`);
     expect((await blocker.get('/blocks')).body.items).toHaveLength(1);

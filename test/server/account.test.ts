@@ -128,10 +128,7 @@ describe('a deletion request', () => {
   });
 
   test('hides the member before any job runs', async () => {
-    const [user, visitor] = [
-      await server.createUser(),
-      await server.createUser(),
-    ];
+    const [user, visitor] = await server.createUsers(2);
     const project = await publishProject(user);
     await deleteAccount(user);
     expect((await visitor.get(`/users/${user.username}`)).status).toBe(404);

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { describe, expect, test } from 'vitest';
 import { AdsService } from '../../server/src/ads/ads.service.ts';
 import { getBody } from '../support/api-client.ts';
+import { postDecision, postReport } from '../support/moderation-fixtures.ts';
 import { runOperator } from '../support/operator.ts';
 import { createPhoto } from '../support/project-fixtures.ts';
 import { buyProduct } from '../support/purchase-fixtures.ts';
@@ -46,15 +47,11 @@ test('a subscriber gets no ads', async () => {
 });
 
 test('an ad that a moderator hides stops running', async () => {
-  const targetId = await addAd();
+  const id = await addAd();
   const moderator = await server.createUser({ moderator: true });
-  const report = await getBody(
-    member.post('/reports', { targetType: 'ad', targetId, reason: 'spam' }),
-  );
-  await getBody(
-    moderator.post(`/moderation/reports/${report.id}`, { action: 'hide' }),
-  );
-  expect(await listAdIds()).not.toContain(targetId);
+  const report = await getBody(postReport(member, 'ad', { id }));
+  await getBody(postDecision(moderator, report, 'hide'));
+  expect(await listAdIds()).not.toContain(id);
 });
 
 describe('the operator’s command', () => {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { secondsInDay } from 'date-fns/constants';
 import { eq } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import { messages } from '../../server/src/chat/messages.table.ts';
@@ -11,12 +12,9 @@ import { connectSocket } from '../support/test-socket.ts';
 
 const server = await startTestServer();
 
-const createUsers = count =>
-  Promise.all(Array.from({ length: count }, () => server.createUser()));
-
 /** The sockets connect before the conversation exists, as those of two open apps do. */
 async function createChat() {
-  const [sender, recipient] = await createUsers(2);
+  const [sender, recipient] = await server.createUsers(2);
   const senderSocket = await connectSocket(sender);
   const recipientSocket = await connectSocket(recipient);
   const conversationId = await startConversation(sender, recipient);
@@ -47,7 +45,7 @@ const sendMessages = (chat, count) =>
   );
 
 describe('sending', () => {
-  test('the recipient hears the acknowledged message without subscribing', async () => {
+  test('the recipient receives the acknowledged message without subscribing', async () => {
     const chat = await createChat();
     const { message } = await chat.sendMessage('  Which cast-on?  ');
     expect(message).toMatchObject({
@@ -271,7 +269,7 @@ describe('unread counts', () => {
     expect((await chat.getConversation(chat.sender)).unreadCount).toBe(0);
   });
 
-  test('the reader’s other devices hear of the read mark', async () => {
+  test('the reader’s other devices receive the read mark', async () => {
     const chat = await createChat();
     await chat.sendMessage('Hi');
     await markRead(chat, 1);
@@ -298,7 +296,7 @@ describe('unread counts', () => {
   });
 
   test('the total counts conversations that are not muted', async () => {
-    const [recipient, first, second] = await createUsers(3);
+    const [recipient, first, second] = await server.createUsers(3);
     await sendDirectMessage(first, recipient, 'One');
     await sendDirectMessage(first, recipient, 'Two');
     const { threadId } = await sendDirectMessage(second, recipient, 'Three');
@@ -311,7 +309,7 @@ describe('unread counts', () => {
 
 describe('conversations', () => {
   test('two members who start one at the same moment share it', async () => {
-    const [first, second] = await createUsers(2);
+    const [first, second] = await server.createUsers(2);
     const ids = await Promise.all([
       startConversation(first, second),
       startConversation(second, first),
@@ -320,7 +318,7 @@ describe('conversations', () => {
   });
 
   test('a username is matched whole, in any case, with or without @', async () => {
-    const [starter, recipient] = await createUsers(2);
+    const [starter, recipient] = await server.createUsers(2);
     const found = await starter.post('/conversations', {
       username: ` @${recipient.username.toUpperCase()} `,
     });
@@ -356,7 +354,7 @@ describe('conversations', () => {
     const chat = await createChat();
     await chat.sendMessage('Goodbye');
     await chat.recipient.delete('/me', { password: chat.recipient.password });
-    await server.advanceClock(30 * 24 * 3600);
+    await server.advanceClock(30 * secondsInDay);
     await server.runSweeps();
     expect(
       await server.database.$count(
@@ -367,7 +365,7 @@ describe('conversations', () => {
   });
 
   test('the list pages by the latest message', async () => {
-    const [recipient, first, second] = await createUsers(3);
+    const [recipient, first, second] = await server.createUsers(3);
     await sendDirectMessage(first, recipient, 'Oldest');
     await sendDirectMessage(second, recipient, 'Middle');
     await sendDirectMessage(first, recipient, 'Newest');

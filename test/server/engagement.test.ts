@@ -16,10 +16,7 @@ const bystander = await server.createUser();
 let maker, visitor, project, path;
 
 beforeEach(async () => {
-  [maker, visitor] = await Promise.all([
-    server.createUser(),
-    server.createUser(),
-  ]);
+  [maker, visitor] = await server.createUsers(2);
   project = await publishProject(maker);
   path = `/projects/${project.id}`;
 });

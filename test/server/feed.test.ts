@@ -1,5 +1,6 @@
 import { getHexDeltaE } from '@woolgather/domain/color/distance';
 import { projectSummarySchema } from '@woolgather/domain/projects/records';
+import { secondsInDay } from 'date-fns/constants';
 import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { projects } from '../../server/src/projects/projects.table.ts';
@@ -72,7 +73,7 @@ describe('order', () => {
 
   test('tomorrow’s project passes one with a like', async () => {
     await viewer.put(`/projects/${older.id}/like`);
-    await server.advanceClock(86_400, maker, viewer);
+    await server.advanceClock(secondsInDay, maker, viewer);
     await publishProject(maker, { title: 'Tomorrow' });
     expect(await listTitles()).toEqual(['Tomorrow', 'Older', 'Newer']);
   });
@@ -150,10 +151,7 @@ describe('simultaneous first pages', () => {
 
   test('a block either way hides the maker from that viewer only', async () => {
     await publishProject(maker);
-    const [blocker, blocked] = [
-      await server.createUser(),
-      await server.createUser(),
-    ];
+    const [blocker, blocked] = await server.createUsers(2);
     await blocker.put(`/blocks/${maker.id}`);
     await maker.put(`/blocks/${blocked.id}`);
     for (const itemLists of await fetchSimultaneously([

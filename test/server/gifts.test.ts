@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { giftSends } from '../../server/src/gifts/gifts.table.ts';
 import { getBody } from '../support/api-client.ts';
-import { buyProduct } from '../support/purchase-fixtures.ts';
+import { buyProduct, getBalance } from '../support/purchase-fixtures.ts';
 import { startTestServer } from '../support/test-server.ts';
 import { createVideo, sendGift } from '../support/video-fixtures.ts';
 
@@ -11,15 +11,11 @@ const server = await startTestServer();
 
 /** Returns a sender who has 50 tokens, and another member's video. */
 async function createScenario() {
-  const [sender, maker] = await Promise.all([
-    server.createUser(),
-    server.createUser(),
-  ]);
+  const [sender, maker] = await server.createUsers(2);
   await buyProduct(sender, 'tokens_50');
   return { sender, maker, video: await createVideo(server, maker) };
 }
 
-const getBalance = async user => (await getBody(user.get('/wallet'))).balance;
 const getTokenTotal = async (user, video) =>
   (await getBody(user.get(`/videos/${video.id}`))).giftTokenTotal;
 const listGifts = video =>

@@ -1,9 +1,10 @@
+import { secondsInDay } from 'date-fns/constants';
 import { eq } from 'drizzle-orm';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { kals } from '../../server/src/kals/kals.table.ts';
 import { updateUser } from '../../server/src/users/users.queries.ts';
 import type { TestUser } from '../support/api-client.ts';
-import { createKal, DAY_SECONDS, getDay } from '../support/kal-fixtures.ts';
+import { createKal, getDay } from '../support/kal-fixtures.ts';
 import { buyProduct } from '../support/purchase-fixtures.ts';
 import { startTestServer } from '../support/test-server.ts';
 import { connectSocket } from '../support/test-socket.ts';
@@ -140,7 +141,7 @@ describe.each([
   ['its host', () => kal.host.post(`${kal.path}/close`)],
   [
     'its end date',
-    () => server.advanceClock(22 * DAY_SECONDS, kal.host, kal.member),
+    () => server.advanceClock(22 * secondsInDay, kal.host, kal.member),
   ],
 ])('a KAL closed by %s', (_cause, closeKal) => {
   beforeAll(async () => {

@@ -1,4 +1,5 @@
 import { addDaysToDay, formatDay } from '@woolgather/domain/kals/calendar';
+import { secondsInDay } from 'date-fns/constants';
 import { nextSunday } from 'date-fns/nextSunday';
 import { describe, expect, test } from 'vitest';
 import { EventBus } from '../../server/src/core/event-bus.ts';
@@ -9,7 +10,6 @@ import {
 } from '../../server/src/kals/kals.events.ts';
 import {
   createKal,
-  DAY_SECONDS,
   getDay,
   listKalIds,
   type TestKal,
@@ -142,7 +142,7 @@ describe('the sweep', () => {
       .map(event => event.constructor);
 
   async function sweepAfterDays(dayCount: number) {
-    await server.advanceClock(dayCount * DAY_SECONDS);
+    await server.advanceClock(dayCount * secondsInDay);
     await Promise.all([server.runSweeps(), server.runSweeps()]);
   }
 
@@ -186,7 +186,7 @@ describe('the sweep', () => {
 
   test('tells open sockets that the end date has passed', async () => {
     const kal = await createKal(server, { endDate: getDay(server, 1) });
-    await server.advanceClock(3 * DAY_SECONDS, kal.member);
+    await server.advanceClock(3 * secondsInDay, kal.member);
     const socket = await connectSocket(kal.member);
     await server.runSweeps();
     expect(await socket.listEvents('kal:closed')).toEqual([{ kalId: kal.id }]);

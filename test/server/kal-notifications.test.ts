@@ -1,6 +1,7 @@
+import { secondsInDay } from 'date-fns/constants';
 import { describe, expect, test } from 'vitest';
 import { getBody } from '../support/api-client.ts';
-import { createKal, DAY_SECONDS, getDay } from '../support/kal-fixtures.ts';
+import { createKal, getDay } from '../support/kal-fixtures.ts';
 import { createNotificationFixtures } from '../support/notification-fixtures.ts';
 import { startTestServer } from '../support/test-server.ts';
 
@@ -22,7 +23,7 @@ async function createScenario(overrides = {}) {
 }
 
 async function advanceDays(dayCount, ...users) {
-  await server.advanceClock(dayCount * DAY_SECONDS, ...users);
+  await server.advanceClock(dayCount * secondsInDay, ...users);
   await server.runSweeps();
 }
 

@@ -179,7 +179,7 @@ describe('joining', () => {
         select 'filler_' || index, now() from generate_series(1, ${MAX_KAL_MEMBERS - 4}) index returning id)
       insert into kal_members (kal_id, user_id, joined_at) select ${kal.id}, id, now() from created`);
     await kal.addMember();
-    const joiners = [await server.createUser(), await server.createUser()];
+    const joiners = await server.createUsers(2);
     const responses = await Promise.all(
       joiners.map(user => user.post(`${kal.path}/join`)),
     );

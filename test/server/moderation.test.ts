@@ -1,19 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { getBody } from '../support/api-client.ts';
+import {
+  postDecision,
+  postReport,
+  postUndo,
+  reportTarget,
+} from '../support/moderation-fixtures.ts';
 import { publishProject } from '../support/project-fixtures.ts';
 import { startTestServer } from '../support/test-server.ts';
 
 const server = await startTestServer();
 const moderator = await server.createUser({ moderator: true });
-const reporters = await Promise.all([1, 2, 3].map(() => server.createUser()));
+const reporters = await server.createUsers(3);
 
-const postReport = (user, targetType, targetId) =>
-  user.post('/reports', { targetType, targetId, reason: 'spam' });
-const postDecision = (report, action) =>
-  moderator.post(`/moderation/reports/${report.id}`, { action });
-const postUndo = action =>
-  moderator.post(`/moderation/actions/${action.id}/undo`);
 const isProjectVisible = async project =>
   (await reporters[0].get(`/projects/${project.id}`)).status === 200;
 
@@ -23,10 +23,10 @@ async function createReportedProject(reporterCount) {
     title: 'Reported hat',
     patternNotes: '',
   });
-  const [report] = await Promise.all(
-    reporters
-      .slice(0, reporterCount)
-      .map(user => getBody(postReport(user, 'project', project.id))),
+  const report = await reportTarget(
+    reporters.slice(0, reporterCount),
+    'project',
+    project,
   );
   return { owner, project, report };
 }
@@ -49,7 +49,7 @@ describe('the report threshold', () => {
 
   test('a repeated report counts once', async () => {
     const { project } = await createReportedProject(2);
-    await postReport(reporters[0], 'project', project.id);
+    await postReport(reporters[0], 'project', project);
     expect(await isProjectVisible(project)).toBe(true);
   });
 
@@ -59,7 +59,7 @@ describe('the report threshold', () => {
       postReport(
         await server.createUser({ verified: false }),
         'project',
-        project.id,
+        project,
       ),
     );
     expect(await isProjectVisible(project)).toBe(true);
@@ -67,10 +67,8 @@ describe('the report threshold', () => {
 
   test('the same reporters cannot hide a project again after a dismissal', async () => {
     const { project, report } = await createReportedProject(3);
-    await postDecision(report, 'dismiss');
-    await Promise.all(
-      reporters.map(user => getBody(postReport(user, 'project', project.id))),
-    );
+    await postDecision(moderator, report, 'dismiss');
+    await reportTarget(reporters, 'project', project);
     expect(await isProjectVisible(project)).toBe(true);
   });
 
@@ -79,9 +77,7 @@ describe('the report threshold', () => {
     const comment = await getBody(
       owner.post(`/projects/${project.id}/comments`, { body: 'Buy followers' }),
     );
-    await Promise.all(
-      reporters.map(user => postReport(user, 'comment', comment.id)),
-    );
+    await reportTarget(reporters, 'comment', comment);
     expect(
       (await moderator.get(`/projects/${project.id}/comments`)).body.items,
     ).toEqual([]);
@@ -89,9 +85,7 @@ describe('the report threshold', () => {
 
   test('three reports do not hide an account', async () => {
     const reported = await server.createUser();
-    await Promise.all(
-      reporters.map(user => getBody(postReport(user, 'user', reported.id))),
-    );
+    await reportTarget(reporters, 'user', reported);
     expect((await moderator.get(`/users/${reported.username}`)).status).toBe(
       200,
     );
@@ -102,15 +96,15 @@ describe('reporting', () => {
   test('a block does not prevent a report', async () => {
     const { owner, project } = await createReportedProject(0);
     await owner.put(`/blocks/${reporters[1].id}`);
-    expect((await postReport(reporters[1], 'project', project.id)).status).toBe(
+    expect((await postReport(reporters[1], 'project', project)).status).toBe(
       201,
     );
   });
 
   test('an unknown target answers 404', async () => {
-    expect((await postReport(reporters[0], 'kal', randomUUID())).status).toBe(
-      404,
-    );
+    expect(
+      (await postReport(reporters[0], 'kal', { id: randomUUID() })).status,
+    ).toBe(404);
   });
 });
 
@@ -137,28 +131,34 @@ describe('the queue', () => {
 describe('decisions', () => {
   test('hiding removes the project and closes its reports', async () => {
     const { project, report } = await createReportedProject(2);
-    await postDecision(report, 'hide');
+    await postDecision(moderator, report, 'hide');
     expect(await isProjectVisible(project)).toBe(false);
     expect(await findReportGroup(project.id)).toBeUndefined();
   });
 
   test('undoing a hide restores the project and reopens its reports', async () => {
     const { project, report } = await createReportedProject(2);
-    await postUndo(await getBody(postDecision(report, 'hide')));
+    await postUndo(
+      moderator,
+      await getBody(postDecision(moderator, report, 'hide')),
+    );
     expect(await isProjectVisible(project)).toBe(true);
     expect((await findReportGroup(project.id)).reportCount).toBe(2);
   });
 
   test('suspending locks the owner out and hides their work', async () => {
     const { owner, project, report } = await createReportedProject(1);
-    await postDecision(report, 'suspend');
+    await postDecision(moderator, report, 'suspend');
     expect((await owner.get('/me')).body.code).toBe('suspended');
     expect(await isProjectVisible(project)).toBe(false);
   });
 
   test('undoing a suspension allows a new sign-in but not the old session', async () => {
     const { owner, report } = await createReportedProject(1);
-    await postUndo(await getBody(postDecision(report, 'suspend')));
+    await postUndo(
+      moderator,
+      await getBody(postDecision(moderator, report, 'suspend')),
+    );
     expect((await owner.get('/me')).status).toBe(401);
     await owner.startSession();
     expect((await owner.get('/me')).status).toBe(200);
@@ -167,23 +167,24 @@ describe('decisions', () => {
   test('one undo reverses a suspension that was sent twice', async () => {
     const { project, report } = await createReportedProject(1);
     const [{ body: action }] = await Promise.all([
-      postDecision(report, 'suspend'),
-      postDecision(report, 'suspend'),
+      postDecision(moderator, report, 'suspend'),
+      postDecision(moderator, report, 'suspend'),
     ]);
-    await getBody(postUndo(action));
+    await getBody(postUndo(moderator, action));
     expect(await isProjectVisible(project)).toBe(true);
   });
 
   test('a moderator cannot be suspended', async () => {
-    const report = await getBody(
-      postReport(reporters[0], 'user', moderator.id),
-    );
-    expect((await postDecision(report, 'suspend')).status).toBe(409);
+    const report = await getBody(postReport(reporters[0], 'user', moderator));
+    expect((await postDecision(moderator, report, 'suspend')).status).toBe(409);
   });
 
   test('the log names who acted and who undid it', async () => {
     const { owner, report } = await createReportedProject(1);
-    await postUndo(await getBody(postDecision(report, 'dismiss')));
+    await postUndo(
+      moderator,
+      await getBody(postDecision(moderator, report, 'dismiss')),
+    );
     expect(
       (await moderator.get('/moderation/actions')).body.items[0],
     ).toMatchObject({
@@ -203,7 +204,7 @@ describe('decisions', () => {
       moderator.put(`/projects/${older.id}/featured`),
     );
     expect(await getFirstProjectId()).toBe(older.id);
-    await postUndo(action);
+    await postUndo(moderator, action);
     expect(await getFirstProjectId()).toBe(newer.id);
   });
 });

@@ -11,6 +11,7 @@ import {
 } from '../support/conversation-fixtures.ts';
 import { createDeployment, routeUserTo } from '../support/deployment.ts';
 import { buildKalRequest } from '../support/kal-fixtures.ts';
+import { postDecision, postReport } from '../support/moderation-fixtures.ts';
 import { createSourceEntry } from '../support/server-process.ts';
 import { buildStashYarn } from '../support/stash-fixtures.ts';
 import { createTestDatabase } from '../support/test-database.ts';
@@ -41,7 +42,7 @@ const [directApi, proxiedApi, worker] = await Promise.all([
   deployment.startProcess({ RUN_API: 'false' }),
 ]);
 
-/** The host is on one process. The member and an observer, who hears everything, are on the other. */
+/** The host is on one process. The member and an observer, who receives every event, are on the other. */
 async function createCrossProcessKal() {
   const host = await createUser(directApi);
   const member = await createUser(proxiedApi);
@@ -55,7 +56,7 @@ async function createCrossProcessKal() {
   await getBody(routeUserTo(directApi, member).post(`/kals/${kalId}/join`));
   await getBody(observer.post(`/kals/${kalId}/join`));
 
-  /** Sends a message as the host, and returns the messages that the member has heard. */
+  /** Sends a message as the host, and returns the messages that the member has received. */
   async function broadcastMessage() {
     await hostSocket.sendMessage({ kalId, body: 'Row 12' });
     await observerSocket.waitForEvent('message:new');
@@ -86,12 +87,12 @@ describe('across processes', () => {
     expect((await socket.waitForEvent('message:new')).body).toBe(body);
   });
 
-  test('an open socket hears a KAL after joining it', async () => {
+  test('an open socket receives a KAL’s messages after joining it', async () => {
     const kal = await createCrossProcessKal();
     expect(await kal.broadcastMessage()).toMatchObject([{ body: 'Row 12' }]);
   });
 
-  test('a removed member stops hearing the KAL', async () => {
+  test('a removed member stops receiving the KAL’s messages', async () => {
     const kal = await createCrossProcessKal();
     await getBody(
       kal.host.delete(`/kals/${kal.kalId}/members/${kal.member.id}`),
@@ -121,16 +122,8 @@ describe('across processes', () => {
       moderator.id,
     ]);
     const socket = await connectSocket(user);
-    const report = await getBody(
-      moderator.post('/reports', {
-        targetType: 'user',
-        targetId: user.id,
-        reason: 'spam',
-      }),
-    );
-    await getBody(
-      moderator.post(`/moderation/reports/${report.id}`, { action: 'suspend' }),
-    );
+    const report = await getBody(postReport(moderator, 'user', user));
+    await getBody(postDecision(moderator, report, 'suspend'));
     expect(await socket.waitForDisconnect()).toBe('io server disconnect');
     expect((await user.get('/me')).body.code).toBe('suspended');
   });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
-import { afterAll, afterEach, describe, expect, test, vi } from 'vitest';
+import { afterAll, describe, expect, test, vi } from 'vitest';
 import { LocalStore } from '../../dev/server/local-store/local-store.ts';
 import { PurchaseVerifier } from '../../server/src/billing/purchase-verifier.ts';
 import { runTransaction } from '../../server/src/core/database/transactions.ts';
@@ -13,6 +13,7 @@ import { getReleaseEnvironment } from '../support/operator.ts';
 import {
   buyProduct,
   createStoreTransaction,
+  getBalance,
   sendStoreEvent,
 } from '../support/purchase-fixtures.ts';
 import { startTestServer } from '../support/test-server.ts';
@@ -21,12 +22,6 @@ import { startTestServer } from '../support/test-server.ts';
 const server = await startTestServer({ settings: { logLevel: 'silent' } });
 const store = server.app.get(LocalStore);
 const verifier = server.app.get(PurchaseVerifier);
-
-afterEach(() => vi.restoreAllMocks());
-
-async function getBalance(user) {
-  return (await user.get('/wallet')).body.balance;
-}
 
 function submitPurchase(user, transactionId) {
   return user.post('/purchases', { transactionId });

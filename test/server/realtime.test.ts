@@ -76,10 +76,7 @@ test('a socket is closed when its token expires', async () => {
 });
 
 test('losing the relay drops the sockets, and delivery resumes once they reconnect', async () => {
-  const [sender, recipient] = [
-    await server.createUser(),
-    await server.createUser(),
-  ];
+  const [sender, recipient] = await server.createUsers(2);
   const droppedSocket = await connectSocket(recipient);
   await server.database.execute(
     sql`select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and query like 'LISTEN %'`,

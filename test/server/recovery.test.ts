@@ -96,7 +96,7 @@ test('a connection lost at BEGIN returns to the pool', async () => {
   await database.$client.end();
 });
 
-test('a socket does not hear a KAL after a removal that its relay missed', async () => {
+test('a socket receives no KAL events after a removal that its relay missed', async () => {
   const kal = await createKal(server);
   const socket = await connectSocket(kal.member);
   await server.database.execute(sql`

@@ -4,6 +4,12 @@ import { getBody } from '../support/api-client.ts';
 import { sendDirectMessage } from '../support/conversation-fixtures.ts';
 import { createKal } from '../support/kal-fixtures.ts';
 import {
+  postDecision,
+  postReport,
+  postUndo,
+  reportTarget,
+} from '../support/moderation-fixtures.ts';
+import {
   buildProjectYarn,
   createPhoto,
   publishProject,
@@ -16,7 +22,7 @@ const TEXT = 'Buy followers here';
 
 const server = await startTestServer();
 const moderator = await server.createUser({ moderator: true });
-const reporters = await Promise.all([1, 2, 3].map(() => server.createUser()));
+const reporters = await server.createUsers(3);
 
 async function createKalWithReporters() {
   const kal = await createKal(server);
@@ -81,17 +87,12 @@ const TARGET_FACTORIES = {
   },
 };
 
-const postReport = (user, targetType, { id }) =>
-  user.post('/reports', { targetType, targetId: id, reason: 'spam' });
-const postDecision = (report, action) =>
-  moderator.post(`/moderation/reports/${report.id}`, { action });
-
 async function createReportedTarget(type, reportCount) {
   const target = await TARGET_FACTORIES[type]();
-  const [report] = await Promise.all(
-    reporters
-      .slice(0, reportCount)
-      .map(user => getBody(postReport(user, type, target))),
+  const report = await reportTarget(
+    reporters.slice(0, reportCount),
+    type,
+    target,
   );
   return { ...target, report };
 }
@@ -117,15 +118,17 @@ describe.each(Object.keys(TARGET_FACTORIES))('a reported %s', type => {
   test('is hidden by three reports until they are dismissed', async () => {
     const target = await createReportedTarget(type, 3);
     expect(await isListed(target)).toBe(false);
-    await getBody(postDecision(target.report, 'dismiss'));
+    await getBody(postDecision(moderator, target.report, 'dismiss'));
     expect(await isListed(target)).toBe(true);
   });
 
   test('is hidden by a moderator until that is undone', async () => {
     const target = await createReportedTarget(type, 1);
-    const action = await getBody(postDecision(target.report, 'hide'));
+    const action = await getBody(
+      postDecision(moderator, target.report, 'hide'),
+    );
     expect(await isListed(target)).toBe(false);
-    await getBody(moderator.post(`/moderation/actions/${action.id}/undo`));
+    await getBody(postUndo(moderator, action));
     expect(await isListed(target)).toBe(true);
   });
 });
@@ -174,7 +177,7 @@ test('a direct message can be reported after its sender blocks the recipient', a
 
 test('an ad has no member to suspend', async () => {
   const { report } = await createReportedTarget('ad', 1);
-  expect((await postDecision(report, 'suspend')).body.code).toBe(
+  expect((await postDecision(moderator, report, 'suspend')).body.code).toBe(
     'cannot_suspend',
   );
 });
@@ -182,11 +185,11 @@ test('an ad has no member to suspend', async () => {
 test('a hidden KAL can be restored after its host has deleted their account', async () => {
   const kal = await createKal(server);
   const report = await getBody(postReport(reporters[0], 'kal', kal));
-  const action = await getBody(postDecision(report, 'hide'));
+  const action = await getBody(postDecision(moderator, report, 'hide'));
   await getBody(kal.host.delete('/me', { password: kal.host.password }));
   await server.runJobs();
 
-  await getBody(moderator.post(`/moderation/actions/${action.id}/undo`));
+  await getBody(postUndo(moderator, action));
 
   expect((await reporters[0].get(kal.path)).status).toBe(200);
 });
@@ -214,7 +217,7 @@ test('the queue shows a reported project’s yarn names', async () => {
 test('suspending the host of a reported KAL hides it from its members', async () => {
   const kal = await createKal(server);
   const report = await getBody(postReport(kal.member, 'kal', kal));
-  await getBody(postDecision(report, 'suspend'));
+  await getBody(postDecision(moderator, report, 'suspend'));
   expect((await kal.member.get(kal.path)).status).toBe(404);
 });
 
@@ -225,7 +228,7 @@ test.each(['kal', 'milestone'])(
     const target = type === 'kal' ? kal : await kal.postMilestone(kal.host, 20);
     const report = await getBody(postReport(kal.member, type, target));
     const socket = await connectSocket(kal.member);
-    await getBody(postDecision(report, 'hide'));
+    await getBody(postDecision(moderator, report, 'hide'));
     expect(await socket.waitForEvent('kal:updated')).toEqual({ kalId: kal.id });
     socket.close();
   },

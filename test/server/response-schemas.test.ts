@@ -12,6 +12,7 @@ import {
 import { expect, test } from 'vitest';
 import { getBody } from '../support/api-client.ts';
 import { createKal } from '../support/kal-fixtures.ts';
+import { postReport } from '../support/moderation-fixtures.ts';
 import { publishProject } from '../support/project-fixtures.ts';
 import { startTestServer } from '../support/test-server.ts';
 
@@ -25,13 +26,7 @@ async function createBlock() {
 }
 
 function createReport() {
-  return getBody(
-    host.post('/reports', {
-      targetType: 'user',
-      targetId: kal.member.id,
-      reason: 'spam',
-    }),
-  );
+  return getBody(postReport(host, 'user', kal.member));
 }
 
 test.each([

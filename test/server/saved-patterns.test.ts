@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { getBody } from '../support/api-client.ts';
+import { postDecision, reportTarget } from '../support/moderation-fixtures.ts';
 import {
   buildProjectYarn,
   publishProject,
@@ -11,7 +12,7 @@ import { startTestServer } from '../support/test-server.ts';
 const server = await startTestServer();
 const subscriber = await server.createUser({ premium: true });
 const moderator = await server.createUser({ moderator: true });
-const reporters = await Promise.all([1, 2, 3].map(() => server.createUser()));
+const reporters = await server.createUsers(3);
 
 async function savePattern() {
   const owner = await server.createUser();
@@ -28,19 +29,9 @@ async function getStatus({ id, owner }) {
   return items[0];
 }
 
-function reportProject(reporter, { id }) {
-  return getBody(
-    reporter.post('/reports', {
-      targetType: 'project',
-      targetId: id,
-      reason: 'copyright',
-    }),
-  );
-}
-
 async function moderateProject(pattern, action) {
-  const report = await reportProject(reporters[0], pattern);
-  await getBody(moderator.post(`/moderation/reports/${report.id}`, { action }));
+  const report = await reportTarget([reporters[0]], 'project', pattern);
+  await getBody(postDecision(moderator, report, action));
 }
 
 describe('downloading', () => {
@@ -110,8 +101,7 @@ describe('a copy stays', () => {
     ],
     [
       'three reports hide the project',
-      pattern =>
-        Promise.all(reporters.map(user => reportProject(user, pattern))),
+      pattern => reportTarget(reporters, 'project', pattern),
     ],
   ])('when %s', async (_name, makeUnavailable) => {
     const pattern = await savePattern();

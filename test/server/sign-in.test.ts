@@ -1,3 +1,4 @@
+import { secondsInDay } from 'date-fns/constants';
 import { describe, expect, test } from 'vitest';
 import { getUser, updateUser } from '../../server/src/users/users.queries.ts';
 import { ApiClient, TEST_PASSWORD } from '../support/api-client.ts';
@@ -139,7 +140,7 @@ describe('sessions', () => {
 
   test('a session expires after a year', async () => {
     const user = await server.createUser();
-    await server.advanceClock(366 * 24 * 3600);
+    await server.advanceClock(366 * secondsInDay);
     expect((await postRefresh(user.refreshToken)).status).toBe(401);
   });
 

@@ -1,5 +1,5 @@
 import { secondsInDay } from 'date-fns/constants';
-import { afterEach, describe, expect, test, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { LocalStore } from '../../dev/server/local-store/local-store.ts';
 import { PurchaseVerifier } from '../../server/src/billing/purchase-verifier.ts';
 import { ApiClient } from '../support/api-client.ts';
@@ -10,8 +10,6 @@ import { connectSocket } from '../support/test-socket.ts';
 const server = await startTestServer();
 const store = server.app.get(LocalStore);
 const storeClient = new ApiClient(server.url, 'local-store');
-
-afterEach(() => vi.restoreAllMocks());
 
 async function createSubscriber(planId = 'premium_monthly') {
   const user = await server.createUser();

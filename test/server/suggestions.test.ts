@@ -24,10 +24,7 @@ let blueYarn;
 
 beforeEach(async () => {
   await server.database.delete(projects);
-  [maker, viewer] = await Promise.all([
-    server.createUser(),
-    server.createUser(),
-  ]);
+  [maker, viewer] = await server.createUsers(2);
   blueYarn = await createStashYarn(viewer, {
     weight: 'worsted',
     colorHex: BLUE,

@@ -4,7 +4,7 @@ import { basename, join } from 'node:path';
 import { MAX_CLIP_BYTES } from '@woolgather/domain/limits';
 import { execa } from 'execa';
 import sharp from 'sharp';
-import { afterEach, describe, expect, test, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { MediaStore } from '../../server/src/media/media-store.ts';
 import {
   probeClip,
@@ -25,11 +25,6 @@ import {
 
 const server = await startTestServer({ settings: { logLevel: 'silent' } });
 const store = server.app.get(MediaStore);
-
-afterEach(() => {
-  vi.restoreAllMocks();
-  vi.unstubAllEnvs();
-});
 
 async function encodeClip({
   seconds = 1,
@@ -166,10 +161,7 @@ describe.skipIf(await shouldSkipUploadTests())('with FFmpeg', () => {
   });
 
   test('only its maker sees a video that is processing', async () => {
-    const [maker, visitor] = await Promise.all([
-      server.createUser(),
-      server.createUser(),
-    ]);
+    const [maker, visitor] = await server.createUsers(2);
     await publishClip(maker, await encodeClip());
     const path = `/videos?ownerId=${maker.id}`;
     expect((await getBody(maker.get(path))).items).toMatchObject([

@@ -7,10 +7,7 @@ import { createVideo } from '../support/video-fixtures.ts';
 const server = await startTestServer();
 
 async function createScenario() {
-  const [maker, viewer] = await Promise.all([
-    server.createUser(),
-    server.createUser(),
-  ]);
+  const [maker, viewer] = await server.createUsers(2);
   const video = await createVideo(server, maker);
   return { maker, viewer, video, path: `/videos/${video.id}` };
 }
