@@ -1,10 +1,11 @@
+import { isUsedUp } from '@woolgather/domain/stash/quantity';
 import type { Suggestion } from '@woolgather/domain/suggestions/records';
 import type {
   SuggestionFilters,
   SuggestionMode,
 } from '@woolgather/domain/suggestions/requests';
 import { SlidersHorizontalIcon } from 'phosphor-react-native/src/icons/SlidersHorizontal';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { ActiveFilterChips } from '../../components/filters/ActiveFilterChips';
 import { FilterSheet } from '../../components/filters/FilterSheet';
 import { hasFilters } from '../../components/filters/filterValues';
@@ -43,14 +44,21 @@ export function SuggestionsScreen({
   route,
   navigation,
 }: ScreenProps<'Suggestions'>): ReactElement {
+  const yarnId = route.params?.yarnId;
   const [mode, setMode] = useState<SuggestionMode>('ready');
   const [filters, setFilters] = useState<SuggestionFilters>({});
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
   useAdvancedFilterLapse(filters, setFilters);
-  const { inventory, error, refetch } = useInventory(route.params?.yarnId);
+  const { inventory, error, refetch } = useInventory(yarnId);
   const requiredYarn = inventory?.requiredSupply?.yarn;
-  // Publishing from here can use the yarn up, and the server refuses a `yarnId` that is not in the stash.
-  const yarnId = inventory ? requiredYarn?.id : route.params?.yarnId;
+  // Publishing a draft started from here can use the yarn up.
+  const isYarnUsedUp = requiredYarn !== undefined && isUsedUp(requiredYarn);
+  useEffect(() => {
+    if (isYarnUsedUp) {
+      navigation.setParams({ yarnId: undefined });
+    }
+  }, [isYarnUsedUp, navigation]);
+
   const suggestions = usePagedList(
     useListSuggestionsInfiniteQuery({ mode, yarnId, ...filters }),
     getProjectId,
