@@ -2,10 +2,15 @@ import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle
 import { WifiSlashIcon } from 'phosphor-react-native/src/icons/WifiSlash';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useResponsive } from '../../hooks/useResponsive';
 import { t } from '../../i18n';
-import { getErrorMessage, isConnectionError } from '../../services/errors';
+import {
+  getErrorMessage,
+  getErrorStatus,
+  isConnectionError,
+} from '../../services/errors';
 import { Button, type ButtonProps } from './Button';
-import type { IconComponent } from './Icon';
+import { IconTile, type IconComponent } from './Icon';
 import { KnittedIcon } from './KnittedIcon';
 import { Text } from './Text';
 
@@ -28,10 +33,15 @@ export function EmptyState({
   action,
   children,
 }: EmptyStateProps): ReactElement {
+  const { hasLargeText } = useResponsive();
   return (
     <View className="w-full max-w-[360px] grow items-center justify-center gap-4 self-center px-4 pb-12 pt-6">
-      <KnittedIcon icon={icon} />
-      <View className="-mt-2 gap-1 self-stretch">
+      {hasLargeText ? (
+        <IconTile icon={icon} size={56} />
+      ) : (
+        <KnittedIcon icon={icon} />
+      )}
+      <View className="gap-1 self-stretch">
         <Text variant="heading" className="text-center">
           {title}
         </Text>
@@ -47,6 +57,24 @@ export function EmptyState({
   );
 }
 
+function describeError(error: unknown): EmptyStateProps {
+  if (isConnectionError(error)) {
+    return {
+      icon: WifiSlashIcon,
+      title: getErrorMessage(error),
+      message: t('Check your signal or Wi-Fi, then try again.'),
+    };
+  }
+  const isRefusal = (getErrorStatus(error) ?? 500) < 500;
+  return isRefusal
+    ? { icon: WarningCircleIcon, title: getErrorMessage(error) }
+    : {
+        icon: WarningCircleIcon,
+        title: t('Something went wrong'),
+        message: t('We dropped a stitch, and this didn’t load.'),
+      };
+}
+
 interface ErrorStateProps {
   error: unknown;
   onRetry: () => void;
@@ -54,14 +82,9 @@ interface ErrorStateProps {
 
 /** The state of a screen whose request failed, whether offline or refused. */
 export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
-  const isOffline = isConnectionError(error);
   return (
     <EmptyState
-      icon={isOffline ? WifiSlashIcon : WarningCircleIcon}
-      title={getErrorMessage(error)}
-      message={
-        isOffline ? t('Check your signal or Wi-Fi, then try again.') : undefined
-      }
+      {...describeError(error)}
       action={{ label: t('Try again'), variant: 'secondary', onPress: onRetry }}
     />
   );

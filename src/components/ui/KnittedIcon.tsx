@@ -26,7 +26,7 @@ export function KnittedIcon({ icon }: Pick<IconProps, 'icon'>): ReactElement {
   );
 
   return (
-    <View aria-hidden>
+    <View aria-hidden className="-mb-2">
       <Svg width={WIDTH} height={HEIGHT} viewBox={`-40 -12 ${WIDTH} ${HEIGHT}`}>
         {stripes.map((path, index) => (
           <Path

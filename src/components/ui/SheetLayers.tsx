@@ -34,7 +34,7 @@ export function SheetBackground({
   return (
     <View
       style={style}
-      className="rounded-t-sheet border border-b-0 border-line bg-page"
+      className="rounded-t-sheet border border-b-0 border-edge bg-page"
     />
   );
 }

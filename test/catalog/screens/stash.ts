@@ -1,4 +1,5 @@
 import {
+  fillField,
   pickFile,
   pressButton,
   selectRadio,
@@ -51,6 +52,21 @@ export function listStashScreens({
       name: 'yarn-fiber',
       route: 'AddStashYarn',
       steps: [pressButton('Add a fiber')],
+    },
+    {
+      name: 'yarn-same-lot',
+      route: 'AddStashYarn',
+      startRoute: 'StashYarn',
+      params,
+      steps: [
+        pressButton('Add another color of this yarn'),
+        openColorSheet,
+        selectRadio('Navy'),
+        pressButton('Use this color'),
+        fillField('Color name', 'Midnight'),
+        fillField('Dye lot', '0417'),
+        pressButton('Save yarn'),
+      ],
     },
     { name: 'used-up', route: 'UsedUpYarns' },
     { name: 'confirm-colors', route: 'ConfirmColors' },
