@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PremiumFabric } from '../../components/premium/PremiumFabric';
 import { IconButton, ScrollScreen, Text } from '../../components/ui';
 import { useDevice } from '../../contexts/DeviceContext';
+import { useResponsive } from '../../hooks/useResponsive';
 import { t } from '../../i18n';
 import { useTheme } from '../../theme/ThemeProvider';
 
@@ -29,12 +30,13 @@ export function PremiumLayout({
   const { top, left } = useSafeAreaInsets();
   const { Gradient } = useDevice();
   const { colors } = useTheme();
+  const { isWide } = useResponsive();
   const [isPastHero, setIsPastHero] = useState(false);
   const transparentPage = `${colors.page}00`;
 
   const hero = (
     <View style={{ height: top + HERO_HEIGHT }}>
-      <PremiumFabric columnCount={31} rowCount={18} />
+      <PremiumFabric columnCount={isWide ? 61 : 31} rowCount={18} />
       <Gradient
         colors={[transparentPage, colors.page]}
         locations={FADE_LOCATIONS}

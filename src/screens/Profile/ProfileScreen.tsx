@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { NotFoundState } from '../../components/NotFoundState';
 import {
-  Column,
   ErrorState,
   Header,
   Screen,
@@ -21,15 +20,13 @@ import { ProfileMenuButton } from './ProfileMenuButton';
 
 function ProfileSkeleton(): ReactElement {
   return (
-    <Column>
-      <SkeletonGroup className="flex-row items-center gap-4 px-4 pt-1">
-        <View className="h-[72px] w-[72px] rounded-full bg-well" />
-        <View className="flex-1 gap-2">
-          <Skeleton className="h-4 w-2/5" />
-          <Skeleton className="h-3 w-3/5" />
-        </View>
-      </SkeletonGroup>
-    </Column>
+    <SkeletonGroup className="flex-row items-center gap-4 px-4 pt-1">
+      <View className="h-[72px] w-[72px] rounded-full bg-well" />
+      <View className="flex-1 gap-2">
+        <Skeleton className="h-4 w-2/5" />
+        <Skeleton className="h-3 w-3/5" />
+      </View>
+    </SkeletonGroup>
   );
 }
 

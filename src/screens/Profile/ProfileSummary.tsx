@@ -28,7 +28,7 @@ export function ProfileSummary({
   ];
 
   return (
-    <View className="gap-4 pb-4 pt-1">
+    <View className="max-w-column gap-4 pb-4 pt-1">
       <View className={hasLargeText ? 'gap-2' : 'flex-row items-center gap-4'}>
         <Avatar user={user} size={72} />
         <View className="shrink gap-0.5">
