@@ -6,7 +6,7 @@ export default defineConfig({
   globalSetup: './dev/vite/build-preview.ts',
   // dev/register-typescript.mjs compiles these, since Playwright's compiler emits no decorator metadata.
   build: { external: ['**/server/src/**', '**/domain/src/**', '**/dev/**'] },
-  workers: 1,
+  workers: 2,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   forbidOnly: Boolean(process.env.CI),

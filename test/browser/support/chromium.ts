@@ -7,6 +7,24 @@ const EXECUTABLE_NAMES = [
   'chrome',
 ];
 
+const DISABLED_FEATURES = [
+  // Each starts an unused renderer process for every browser context.
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // Chromium reads only the last --disable-features, so these repeat what Playwright's own needs.
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 export function getLaunchOptions() {
   const executablePath =
     process.env.CHROMIUM_PATH ??
@@ -22,6 +40,7 @@ export function getLaunchOptions() {
     executablePath,
     args: [
       '--disable-background-networking',
+      `--disable-features=${DISABLED_FEATURES.join(',')}`,
       '--disable-gpu',
       // No host name resolves, so all traffic stays on loopback.
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
