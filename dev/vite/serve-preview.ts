@@ -1,4 +1,4 @@
-import { preview } from 'vite';
+import { mergeConfig, preview, type Plugin } from 'vite';
 import { createPreviewConfig } from './config.ts';
 
 export interface PreviewServer {
@@ -6,14 +6,30 @@ export interface PreviewServer {
   close(): Promise<void>;
 }
 
+/** Vite would gzip the whole bundle again for every page load, which gains nothing on loopback. */
+function disableCompression(): Plugin {
+  return {
+    name: 'disable-compression',
+    configurePreviewServer({ middlewares }) {
+      middlewares.use((request, _response, next) => {
+        delete request.headers['accept-encoding'];
+        next();
+      });
+    },
+  };
+}
+
 /** Serves the output of `buildPreview` on a free loopback port. */
 export async function servePreview(apiUrl: string): Promise<PreviewServer> {
-  const server = await preview({
-    ...createPreviewConfig({
-      mode: 'production',
-      apiPort: Number(new URL(apiUrl).port),
-    }),
-    preview: { host: '127.0.0.1', port: 0 },
+  const config = createPreviewConfig({
+    mode: 'production',
+    apiPort: Number(new URL(apiUrl).port),
   });
+  const server = await preview(
+    mergeConfig(config, {
+      plugins: [disableCompression()],
+      preview: { host: '127.0.0.1', port: 0 },
+    }),
+  );
   return { url: server.resolvedUrls!.local[0], close: () => server.close() };
 }
