@@ -173,7 +173,8 @@ async function scrollBackInLongThread(server, phone) {
   const { viewer, peer, id } = await createConversation(server);
   await server.database.execute(sql`
     insert into messages (thread_id, sequence, sender_id, body, created_at)
-    select ${id}, sequence, ${viewer.id}, 'Row ' || sequence, now() from generate_series(1, 5000) as sequence`);
+    select ${id}, sequence, ${viewer.id}, 'Row ' || sequence, now() - interval '1 hour'
+    from generate_series(1, 5000) as sequence`);
   await server.database.execute(sql`update threads set last_sequence = 5000`);
   await phone.launchApp(viewer, `messages/${id}`);
   await expect(phone.getText('Row 5000')).toBeInViewport();
