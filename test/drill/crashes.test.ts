@@ -3,7 +3,7 @@ import { beforeAll, expect, test } from 'vitest';
 import { Random } from '../../bench/data/random.ts';
 import { systemClock } from '../../server/src/core/clock.ts';
 import { createDiskMediaStore } from '../../server/src/media/disk-media-store.ts';
-import { getThumbnailKey } from '../../server/src/media/media-keys.ts';
+import { getThumbnailKey } from '../../server/src/core/media-urls.ts';
 import { getBody } from '../support/api-client.ts';
 import { sendDirectMessage } from '../support/conversation-fixtures.ts';
 import { buildKalRequest } from '../support/kal-fixtures.ts';
