@@ -48,7 +48,10 @@ export class PreviewService implements OnApplicationShutdown {
     minThreads: 0,
     maxThreads: 2,
     idleTimeout: 10 * 60_000,
-    resourceLimits: { maxOldGenerationSizeMb: 160 },
+    resourceLimits: {
+      maxOldGenerationSizeMb: 160,
+      maxYoungGenerationSizeMb: 12,
+    },
   });
 
   constructor(
