@@ -45,11 +45,17 @@ async function discardUnfinishedSeed(database: Database): Promise<void> {
   }
 }
 
+interface SeedOptions {
+  steps?: typeof SEED_STEPS;
+  /** Called only if the steps are about to run. */
+  onStart?: () => void;
+}
+
 /** Adds the sample community to a database that has no users, unless `mode` is `none`. */
 export async function seedDatabase(
   server: DevServer,
   mode: DevEnvironment['SEED'],
-  steps: typeof SEED_STEPS = SEED_STEPS,
+  { steps = SEED_STEPS, onStart }: SeedOptions = {},
 ): Promise<void> {
   const database = server.app.get(Database);
   // The services commit as they go. This transaction only holds the lock that keeps a second process waiting.
@@ -59,7 +65,7 @@ export async function seedDatabase(
     if (mode === 'none' || (await database.$count(users)) > 0) {
       return;
     }
-    console.log('Adding sample members and projects…');
+    onStart?.();
     await database.execute(
       sql`create table ${sql.identifier(MARKER_TABLE)} ()`,
     );

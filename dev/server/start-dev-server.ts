@@ -13,7 +13,9 @@ export async function startDevServer(
   await ensureDatabase(environment.DATABASE_URL);
   await migrateDatabase(environment.DATABASE_URL);
   const server = await createDevServer(environment);
-  await seedDatabase(server, environment.SEED);
+  await seedDatabase(server, environment.SEED, {
+    onStart: () => console.log('Adding sample members and projects…'),
+  });
   await server.app.get(JobWorker).start();
   await server.app.listen(environment.PORT, environment.HOST).catch(error => {
     throw error.code === 'EADDRINUSE'

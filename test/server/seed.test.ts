@@ -21,7 +21,7 @@ function signIn(username) {
 
 test('mode none adds nothing to an empty database', async () => {
   const runStep = vi.fn();
-  await seedDatabase(server, 'none', [runStep]);
+  await seedDatabase(server, 'none', { steps: [runStep] });
   expect(runStep).not.toHaveBeenCalled();
 });
 
@@ -31,7 +31,7 @@ describe('a seed that follows an interrupted one', () => {
       () => server.createUser({ username: 'half_seeded' }),
       () => Promise.reject(new Error('Interrupted')),
     ];
-    await expect(seedDatabase(server, 'sample', steps)).rejects.toThrow(
+    await expect(seedDatabase(server, 'sample', { steps })).rejects.toThrow(
       'Interrupted',
     );
     await seedDatabase(server, 'sample');
@@ -74,7 +74,7 @@ describe('a seed that follows an interrupted one', () => {
 
   test('does not run again', async () => {
     const runStep = vi.fn();
-    await seedDatabase(server, 'sample', [runStep]);
+    await seedDatabase(server, 'sample', { steps: [runStep] });
     expect(runStep).not.toHaveBeenCalled();
   });
 });
