@@ -28,6 +28,7 @@ export default defineConfig({
     maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
     restoreMocks: true,
     unstubEnvs: true,
+    slowTestThreshold: 10_000,
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import type { Session } from '@woolgather/domain/users/records';
 
 export const TEST_PASSWORD = 'purl-two-together';
 
@@ -83,10 +84,16 @@ export class TestUser extends ApiClient {
   refreshToken = '';
 
   async startSession(path = '/auth/login') {
-    const session = await getBody(
-      this.post(path, { username: this.username, password: this.password }),
+    this.setSession(
+      await getBody(
+        this.post(path, { username: this.username, password: this.password }),
+      ),
     );
+  }
+
+  setSession(session: Session) {
     this.id = session.user.id;
+    this.username = session.user.username;
     this.accessToken = session.accessToken;
     this.refreshToken = session.refreshToken;
   }
@@ -100,10 +107,14 @@ export async function readCode(baseUrl: string, to: string): Promise<string> {
   return outbox.items[0].body.match(/\d{6}/)[0];
 }
 
+export function generateUsername() {
+  return `maker_${randomBytes(4).readUInt32BE()}`;
+}
+
 /** Registers a user on a development server through the public routes. */
 export async function registerUser(
   baseUrl: string,
-  { username = `maker_${randomBytes(4).readUInt32BE()}`, verified = true } = {},
+  { username = generateUsername(), verified = true } = {},
 ) {
   const user = new TestUser(baseUrl);
   user.username = username;

@@ -54,7 +54,7 @@ export async function createChat(server: TestServer) {
       ),
     listBodies: async (user: TestUser) =>
       (await user.get(`${historyPath}?limit=100`)).body.items.map(
-        item => item.body,
+        (item: { body: string }) => item.body,
       ),
     getConversation: async (user: TestUser) =>
       (await user.get(`/conversations/${conversationId}`)).body,

@@ -1,24 +1,16 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { addYears } from 'date-fns/addYears';
 import {
   createDevServer,
   type DependencyOverrides,
 } from '../../dev/server/create-dev-server.ts';
 import { Database } from '../../server/src/core/database/database.ts';
 import { JobWorker } from '../../server/src/core/jobs/job-worker.ts';
-import { updateUser } from '../../server/src/users/users.queries.ts';
-import { ApiClient, registerUser, type TestUser } from './api-client.ts';
+import { ApiClient, type TestUser } from './api-client.ts';
 import { findFreePort } from './free-port.ts';
 import { createTestDatabase } from './test-database.ts';
-
-interface UserOptions {
-  username?: string;
-  verified?: boolean;
-  premium?: boolean;
-  moderator?: boolean;
-}
+import { createUser, type UserOptions } from './user-fixtures.ts';
 
 /**
  * Starts the real server on its own database.
@@ -41,10 +33,9 @@ export async function createTestServer(overrides: DependencyOverrides = {}) {
   const { app, url, clock } = server;
   await app.listen(port, '127.0.0.1');
 
-  const database = app.get(Database);
   return {
     ...server,
-    database,
+    database: app.get(Database),
     databaseUrl: testDatabase.url,
     mediaDirectory,
     guest: new ApiClient(url),
@@ -57,18 +48,9 @@ export async function createTestServer(overrides: DependencyOverrides = {}) {
       await rm(mediaDirectory, { recursive: true, force: true });
     },
 
-    /** The user is verified unless `options.verified` is false. */
-    async createUser({ premium, moderator, ...options }: UserOptions = {}) {
-      const user = await registerUser(url, options);
-      await updateUser(database, user.id, {
-        premiumUntil: premium ? addYears(clock.now(), 1) : null,
-        role: moderator ? 'moderator' : 'member',
-      });
-      return user;
-    },
-
+    createUser: (options?: UserOptions) => createUser(server, options),
     createUsers: (count: number) =>
-      Promise.all(Array.from({ length: count }, () => registerUser(url))),
+      Promise.all(Array.from({ length: count }, () => createUser(server))),
 
     /** Signs `users` in again, since their access tokens expire with the clock. */
     async advanceClock(seconds: number, ...users: TestUser[]) {

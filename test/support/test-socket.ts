@@ -45,8 +45,8 @@ export async function connectSocket(user: ApiClient, baseUrl = user.baseUrl) {
     },
 
     /**
-     * Returns the payloads received after one round trip to the server. To show that an event was withheld, first
-     * wait for another socket to receive it.
+     * Returns the payloads received after one round trip to the server. A broadcast can arrive after the response to
+     * its request, so first wait for it on this socket or, to show that it was withheld, on another.
      */
     async listEvents(name: string) {
       if (socket.connected) {
