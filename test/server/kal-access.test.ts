@@ -92,9 +92,12 @@ describe('someone outside a KAL', () => {
   test('receives its events only after joining, on the same socket', async () => {
     const user = await server.createUser();
     const socket = await connectSocket(user);
+    const memberSocket = await connectSocket(kal.member);
     await kal.postMilestone(kal.member, 10);
+    await memberSocket.waitForEvent('milestone:new');
     await user.post(`${kal.path}/join`);
     await kal.postMilestone(kal.member, 20);
+    await socket.waitForEvent('milestone:new');
     expect(await socket.listEvents('milestone:new')).toMatchObject([
       { percent: 20 },
     ]);
@@ -195,6 +198,7 @@ describe('a Premium KAL after a lapse', () => {
   test('still sends its events to the lapsed member', async () => {
     const socket = await connectSocket(kal.member);
     await kal.postMilestone(await kal.addMember(), 10);
+    await socket.waitForEvent('milestone:new');
     expect(await socket.listEvents('milestone:new')).toHaveLength(1);
   });
 

@@ -189,6 +189,7 @@ describe('the sweep', () => {
     await server.advanceClock(3 * secondsInDay, kal.member);
     const socket = await connectSocket(kal.member);
     await server.runSweeps();
+    await socket.waitForEvent('kal:closed');
     expect(await socket.listEvents('kal:closed')).toEqual([{ kalId: kal.id }]);
   });
 });

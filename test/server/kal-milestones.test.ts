@@ -112,6 +112,7 @@ describe('cheers', () => {
     expect(await kal.listItems(kal.host, 'milestones')).toMatchObject([
       { cheerCount: 1, cheered: true },
     ]);
+    await socket.waitForEvent('milestone:cheer');
     expect(await socket.listEvents('milestone:cheer')).toHaveLength(1);
   });
 
@@ -153,13 +154,18 @@ describe('spoilers', () => {
       const kal = await createMystery();
       await kal.postMilestone(kal.member, progress);
       const socket = await connectSocket(kal.member);
-      await kal.postSpoiler();
+      const { id } = await kal.postSpoiler();
       expect((await kal.listItems(kal.member, 'milestones'))[0]).toMatchObject(
         expected,
       );
-      expect(await socket.listEvents('milestone:new')).toMatchObject([
-        expected,
-      ]);
+      expect(
+        await socket.waitForEvent('milestone:new', event => event.id === id),
+      ).toMatchObject(expected);
+      expect(
+        (await socket.listEvents('milestone:new')).filter(
+          event => event.id === id,
+        ),
+      ).toHaveLength(1);
     },
   );
 
@@ -190,6 +196,7 @@ describe('spoilers', () => {
     expect(await kal.listItems(kal.member, 'milestones')).toMatchObject([
       SHOWN,
     ]);
+    await socket.waitForEvent('milestone:new');
     expect(await socket.listEvents('milestone:new')).toMatchObject([SHOWN]);
   });
 

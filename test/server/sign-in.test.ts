@@ -64,7 +64,7 @@ describe('registration', () => {
   });
 
   test('stores the password as an Argon2id hash', async () => {
-    const user = await server.createUser();
+    const { user } = (await postRegister('mosswick')).body;
     expect((await getUser(server.database, user.id)).passwordHash).toMatch(
       /^\$argon2id\$v=19\$m=19456,t=2,p=1\$/,
     );
