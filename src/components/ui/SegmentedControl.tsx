@@ -22,6 +22,8 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const selectedClass = useTheme().scheme === 'dark' ? 'bg-edge' : 'bg-card';
+  // Two labels still fit at full scale.
+  const maxFontScale = options.length > 2 ? MAX_BAR_FONT_SCALE : undefined;
 
   return (
     <View
@@ -37,7 +39,7 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            className="min-h-touch grow py-[3px]"
+            className="min-h-touch min-w-touch grow py-[3px]"
           >
             <View
               className={`grow items-center justify-center rounded-[8px] px-1.5 ${isSelected ? selectedClass : 'bg-well'}`}
@@ -46,7 +48,7 @@ export function SegmentedControl<Value extends string>({
                 variant="label"
                 weight={isSelected ? 'semibold' : 'medium'}
                 tone={isSelected ? 'ink' : 'soft'}
-                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                maxFontSizeMultiplier={maxFontScale}
               >
                 {option.label}
               </Text>
