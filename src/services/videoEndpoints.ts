@@ -11,7 +11,7 @@ import { createPagedQuery, type Cursor } from './pagination';
 
 type VideoListQuery = Pick<VideoQuery, 'ownerId'>;
 
-const videoEndpoints = baseApi.injectEndpoints({
+export const videoEndpoints = baseApi.injectEndpoints({
   endpoints: build => ({
     listVideos: build.infiniteQuery<Page<Video>, VideoListQuery, Cursor>({
       ...createPagedQuery((params: VideoListQuery) => ({

@@ -1,12 +1,19 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import type { EngagementTarget } from '@woolgather/domain/engagement/targets';
 import { getTargetPath } from '../services/engagementEndpoints';
+import { projectEndpoints } from '../services/projectEndpoints';
+import { videoEndpoints } from '../services/videoEndpoints';
 import type { AppThunk } from './createAppStore';
 
 interface LikeOverride {
   liked: boolean;
   isSending: boolean;
+  /** A request for the record that started after the change was stored, and so may hold another device's change. */
+  laterRequestId?: string;
 }
+
+const { getProject } = projectEndpoints.endpoints;
+const { getVideo } = videoEndpoints.endpoints;
 
 /** The likes changed since launch, by target id. They override every cached copy of a record, so no cache is patched. */
 export const likesSlice = createSlice({
@@ -22,6 +29,26 @@ export const likesSlice = createSlice({
       state[id] = override;
     },
   },
+  extraReducers: builder =>
+    builder
+      .addMatcher(
+        isAnyOf(getProject.matchPending, getVideo.matchPending),
+        (state, { meta }) => {
+          const override = state[meta.arg.originalArgs];
+          if (override && !override.isSending) {
+            override.laterRequestId = meta.requestId;
+          }
+        },
+      )
+      .addMatcher(
+        isAnyOf(getProject.matchFulfilled, getVideo.matchFulfilled),
+        (state, { meta, payload }) => {
+          const override = state[payload.id];
+          if (override?.laterRequestId === meta.requestId) {
+            override.liked = payload.liked;
+          }
+        },
+      ),
 });
 
 const { likeChanged } = likesSlice.actions;

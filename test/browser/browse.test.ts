@@ -103,6 +103,26 @@ test('a like on the project shows on its card, and a failed change is rolled bac
   await expect(heart).toBeChecked();
 });
 
+test('reopening a project shows a like that another device removed', async ({
+  phone,
+  page,
+}) => {
+  const heart = page.getByRole('checkbox', { name: 'Like Garter scarf' });
+  await phone.launchApp(viewer);
+  const likeResponse = page.waitForResponse(
+    response =>
+      response.request().method() === 'PUT' && response.url().endsWith('/like'),
+  );
+  await heart.click();
+  await likeResponse;
+  await viewer.delete(`/projects/${beginnerProject.id}/like`);
+
+  await phone.getButton(/^Garter scarf by/).click();
+
+  await expect(phone.getButton('More options')).toBeVisible();
+  await expect(heart).not.toBeChecked();
+});
+
 test('a member posts a comment and the maker deletes it', async ({
   phone,
   addPhone,

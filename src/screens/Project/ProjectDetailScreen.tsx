@@ -52,7 +52,9 @@ export function ProjectDetailScreen({
     error,
     isFetching,
     refetch,
-  } = useGetProjectQuery(route.params.projectId);
+  } = useGetProjectQuery(route.params.projectId, {
+    refetchOnMountOrArgChange: true,
+  });
   const summary = project ?? route.params.summary;
   const carouselHeight = useCarouselHeight(summary?.cover);
   const [isPastPhotos, setIsPastPhotos] = useState(false);

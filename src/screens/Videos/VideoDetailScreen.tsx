@@ -1,7 +1,7 @@
 import type { Video } from '@woolgather/domain/videos/records';
 import { FilmStripIcon } from 'phosphor-react-native/src/icons/FilmStrip';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import {
   Button,
   EmptyState,
@@ -60,13 +60,14 @@ function UnplayableVideo({
 
 function VideoDetail({
   video,
-  initialSheetName,
+  sheetName,
+  onSheetChange,
 }: {
   video: Video;
-  initialSheetName?: OpenSheet['name'];
+  sheetName?: OpenSheet['name'];
+  onSheetChange: (name?: OpenSheet['name']) => void;
 }): ReactElement {
   const { closeScreen } = useCloseScreen();
-  const [sheetName, setSheetName] = useState(initialSheetName);
   useProcessingPoll(video);
 
   if (!video.url) {
@@ -79,7 +80,7 @@ function VideoDetail({
           <VideoPage
             video={video}
             isMuted={isMuted}
-            onOpenSheet={({ name }) => setSheetName(name)}
+            onOpenSheet={({ name }) => onSheetChange(name)}
             onRemoved={closeScreen}
           />
         )}
@@ -88,7 +89,7 @@ function VideoDetail({
         <VideoSheet
           name={sheetName}
           video={video}
-          onClose={() => setSheetName(undefined)}
+          onClose={() => onSheetChange(undefined)}
         />
       )}
     </>
@@ -126,9 +127,10 @@ export function VideoDetailScreen({
   if (video) {
     return (
       <VideoDetail
-        key={`${videoId}/${section}`}
+        key={videoId}
         video={video}
-        initialSheetName={section}
+        sheetName={section}
+        onSheetChange={name => navigation.setParams({ section: name })}
       />
     );
   }

@@ -6,11 +6,12 @@ import type { StackRoute, TabRoute } from '../../navigation/types';
 import { ClipViewerScreen } from './ClipViewerScreen';
 import { UploadVideoScreen } from './UploadVideoScreen';
 import { VideoDetailScreen } from './VideoDetailScreen';
+import type { OpenSheet } from './VideoSheet';
 import { VideosScreen } from './VideosScreen';
 
 declare module '../../navigation/types' {
   interface RouteParams {
-    VideoDetail: { videoId: string; section?: 'comments' };
+    VideoDetail: { videoId: string; section?: OpenSheet['name'] };
     UploadVideo: { clip: LocalClip };
     /** Plays a file without loading its record, so a moderator can watch a hidden video. */
     ClipViewer: { uri: string };
