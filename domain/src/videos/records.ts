@@ -20,7 +20,6 @@ export const VIDEO_STATUSES = [
   'published',
   'hidden',
 ] as const;
-export type VideoStatus = (typeof VIDEO_STATUSES)[number];
 
 /** `url` identifies the upload to `POST /videos`, and is never served. */
 export const clipSchema = defineObject({
