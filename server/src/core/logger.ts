@@ -1,6 +1,6 @@
 import type { LoggerService } from '@nestjs/common';
 import { DrizzleQueryError } from 'drizzle-orm';
-import { pino, type LevelWithSilent, type Logger } from 'pino';
+import { destination, pino, type LevelWithSilent, type Logger } from 'pino';
 
 /** Keeps only an error's type, code and stack: its other properties and Drizzle's message hold query parameters. */
 function serializeError(error: unknown): object {
@@ -15,7 +15,11 @@ function serializeError(error: unknown): object {
 }
 
 export function createLogger(level: LevelWithSilent): Logger {
-  return pino({ level, serializers: { err: serializeError } });
+  // With buffered output, pino's flush at exit never returns if the reader of standard output has gone.
+  return pino(
+    { level, serializers: { err: serializeError } },
+    destination({ sync: true }),
+  );
 }
 
 /** Sends everything written through Nest's `Logger` to pino. Call it as `logger.error(message, error)`. */
