@@ -17,6 +17,12 @@ export async function connectSocket(user: ApiClient, baseUrl = user.baseUrl) {
   );
   await new Promise<void>((resolve, reject) => {
     socket.once('connect', resolve).once('connect_error', reject);
+    // A server that dies during the handshake causes neither event. A refusal is a forced close, then `connect_error`.
+    socket.io.once('close', reason => {
+      if (reason !== 'forced close') {
+        reject(new Error(`The handshake ended with ${reason}`));
+      }
+    });
   });
 
   const getPayloads = (name: string) =>
