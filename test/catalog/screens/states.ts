@@ -14,7 +14,7 @@ export const OWN_LIST_SCREENS: CatalogScreen[] = [
   { name: 'blocked-members', route: 'BlockedMembers' },
 ];
 
-/** The screens whose content comes from a request. */
+/** The screens with a loading state of their own. Plain lists share that of the stash. */
 export function listRemoteScreens({
   getConversationId,
   getKalId,
@@ -39,8 +39,9 @@ export function listRemoteScreens({
       params: { conversationId: getConversationId('fernloop') },
     },
     { name: 'profile', route: 'Profile', params: { username: 'fernloop' } },
-    { name: 'notification-settings', route: 'NotificationSettings' },
     { name: 'paywall', route: 'Premium' },
-    ...OWN_LIST_SCREENS,
+    { name: 'kals', route: 'Kals' },
+    { name: 'stash', route: 'Stash' },
+    { name: 'suggestions', route: 'Suggestions' },
   ];
 }
