@@ -134,7 +134,7 @@ export function SuggestionsScreen({
         />
       }
     >
-      <Column className="gap-1 px-4 pb-2">
+      <Column className="gap-2 px-4 pb-2">
         <SegmentedControl
           label={t('Kind of suggestion')}
           options={createOptions(MODE_LABELS)}
