@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import {
   addDaysToDay,
   countDaysBetween,
@@ -42,6 +42,16 @@ test('a day whose midnight is skipped starts at 01:00', () => {
     new Date('2024-09-08T01:00:00-03:00'),
   );
 });
+
+test.each(['UTC', 'America/Los_Angeles', 'Asia/Tokyo'])(
+  'a day whose midnight repeats starts at the first one, on a server in %s',
+  systemTimeZone => {
+    vi.stubEnv('TZ', systemTimeZone);
+    expect(getDayStart('2024-11-03', 'America/Havana')).toEqual(
+      new Date('2024-11-03T00:00:00-04:00'),
+    );
+  },
+);
 
 test('counting days inverts adding them', () => {
   fc.assert(

@@ -1,5 +1,6 @@
-import { TZDate } from '@date-fns/tz';
+import { TZDate, tzOffset } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
@@ -25,8 +26,18 @@ export function getDayInTimeZone(instant: Date, timeZone: string): string {
 
 /** The first instant of `day`, which is 01:00 where daylight saving skips midnight. */
 export function getDayStart(day: string, timeZone: string): Date {
-  const [year, month, date] = day.split('-').map(Number);
-  return new Date(new TZDate(year, month - 1, date, timeZone).getTime());
+  // Tries the offsets on both sides of a clock change, because TZDate resolves a repeated midnight by the system's zone.
+  const utcMidnight = Date.parse(day);
+  const candidates = [-millisecondsInDay, millisecondsInDay].map(
+    shiftMs =>
+      utcMidnight -
+      tzOffset(timeZone, new Date(utcMidnight + shiftMs)) *
+        millisecondsInMinute,
+  );
+  const earliest = new Date(Math.min(...candidates));
+  return getDayInTimeZone(earliest, timeZone) === day
+    ? earliest
+    : new Date(Math.max(...candidates));
 }
 
 /** The first instant after `day`. */
