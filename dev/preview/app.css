@@ -22,7 +22,7 @@ body,
  */
 [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
 }
 
 /* Text fields draw their own focus border, as on a phone. */

@@ -44,10 +44,12 @@ export function BrowserPager({
   useImperativeHandle(ref, () => ({
     setPage: index => scrollToPage(trackRef.current!, index),
   }));
-  useLayoutEffect(
-    () => scrollToPage(trackRef.current!, pageIndexRef.current),
-    [],
-  );
+  useLayoutEffect(() => {
+    // Scrolling forces a layout, which the first page does not need.
+    if (pageIndexRef.current > 0) {
+      scrollToPage(trackRef.current!, pageIndexRef.current);
+    }
+  }, []);
 
   function handleScroll({ currentTarget: track }: UIEvent): void {
     const index = Math.round(

@@ -98,7 +98,11 @@ export async function findMatchingProjects<Row>(
   const neededCount = rowCount - scannedRows.length;
   const rows: Row[] = [];
   let lowestScore = lowestScannedScore;
-  let dayCount = FIRST_PERIOD_DAYS;
+  // If the scan found nothing, the first period could hardly fill the page, so it is skipped.
+  let dayCount =
+    scannedRows.length > 0
+      ? FIRST_PERIOD_DAYS
+      : FIRST_PERIOD_DAYS * MAX_PERIOD_GROWTH;
   while (rows.length < neededCount && lowestScore > 0) {
     const start = getPositionBelow(lowestScore);
     lowestScore = Math.max(

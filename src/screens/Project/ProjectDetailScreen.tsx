@@ -103,7 +103,11 @@ export function ProjectDetailScreen({
           placeholderColor={summary.palette[0]}
         />
       }
-      footer={<ProjectFooter summary={summary} onOpenComments={openComments} />}
+      footer={
+        isBodyReady ? (
+          <ProjectFooter summary={summary} onOpenComments={openComments} />
+        ) : undefined
+      }
       onScroll={event =>
         setIsPastPhotos(
           event.nativeEvent.contentOffset.y > carouselHeight - TOP_BAR_HEIGHT,
