@@ -39,15 +39,13 @@ export async function seedReports(context: SeedContext): Promise<void> {
   const spammer = await context.getViewer(SPAMMER_USERNAME);
 
   const comment = await context.runDaysAgo(0.4, () =>
-    app
-      .get(CommentsService)
-      .createComment(
-        spammer,
-        { type: 'project', id: context.getProject('Harbor yoke').id },
-        {
-          body: '90% OFF pure cashmere, today only!!! Message me for the link',
-        },
-      ),
+    app.get(CommentsService).createComment(
+      spammer,
+      { type: 'project', id: context.getProject('Harbor yoke').id },
+      {
+        body: '90% OFF pure cashmere, today only!!! Message me for the link',
+      },
+    ),
   );
   for (const [index, username] of [
     'fernloop',

@@ -92,16 +92,14 @@ export class CommentsService {
       );
       if (!isRetry) {
         const ownedTarget = await this.targets.lockTarget(transaction, target);
-        await transaction
-          .insert(comments)
-          .values({
-            id,
-            authorId: viewer.id,
-            targetType: target.type,
-            targetId: target.id,
-            body,
-            createdAt,
-          });
+        await transaction.insert(comments).values({
+          id,
+          authorId: viewer.id,
+          targetType: target.type,
+          targetId: target.id,
+          body,
+          createdAt,
+        });
         await this.targets.changeCounter(transaction, ownedTarget, {
           counterName: 'commentCount',
           userId: viewer.id,
