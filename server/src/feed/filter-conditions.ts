@@ -1,14 +1,12 @@
 import {
   convertHexToLab,
   SIMILAR_DELTA_E,
-  type Lab,
 } from '@woolgather/domain/color/distance';
 import {
   hasAdvancedFilters,
   type ProjectFilters,
 } from '@woolgather/domain/projects/filters';
 import { foldText } from '@woolgather/domain/validation/text';
-import { MAX_PALETTE_COLORS } from '@woolgather/domain/projects/yarn-summary';
 import { convertToCentiyards } from '@woolgather/domain/yarn/length';
 import {
   and,
@@ -57,27 +55,16 @@ function isWithinBounds(
   );
 }
 
-/**
- * Repeats the operations of `getDeltaE` in the same order, so both give the same result at the threshold. Null if the
- * palette has no color at `colorIndex`.
- */
-function selectPaletteDeltaE(colorIndex: number, { l, a, b }: Lab): SQL {
-  const squares = [l, a, b].map((coordinate, axisIndex) => {
-    const subscript = sql.raw(String(3 * colorIndex + axisIndex + 1));
-    const delta = sql`(${projectSearch.paletteLabs}[${subscript}] - ${coordinate})`;
-    return sql`${delta} * ${delta}`;
-  });
-  return sql`sqrt(${sql.join(squares, sql` + `)})`;
-}
-
-/** Lists every palette position, which avoids a subquery for each row. */
+/** Repeats the operations of `getDeltaE` in the same order, so both give the same result at the threshold. */
 function hasSimilarColor(swatchHex: string): SQL {
-  const lab = convertHexToLab(swatchHex);
-  const distances = Array.from(
-    { length: MAX_PALETTE_COLORS },
-    (_value, colorIndex) => selectPaletteDeltaE(colorIndex, lab),
-  );
-  return sql`least(${sql.join(distances, sql`, `)}) <= ${SIMILAR_DELTA_E}`;
+  const { l, a, b } = convertHexToLab(swatchHex);
+  const labs = projectSearch.paletteLabs;
+  return sql`exists (
+    select from (
+      select ${labs}[start] - ${l} as l, ${labs}[start + 1] - ${a} as a, ${labs}[start + 2] - ${b} as b
+      from generate_series(1, cardinality(${labs}), 3) as start
+    ) as deltas
+    where sqrt(l * l + a * a + b * b) <= ${SIMILAR_DELTA_E})`;
 }
 
 /** The subquery hides `keys` from the planner, which misjudges a long list as matching most of the table. */

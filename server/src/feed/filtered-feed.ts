@@ -98,11 +98,7 @@ export async function findMatchingProjects<Row>(
   const neededCount = rowCount - scannedRows.length;
   const rows: Row[] = [];
   let lowestScore = lowestScannedScore;
-  // If the scan found nothing, the first period could hardly fill the page, so it is skipped.
-  let dayCount =
-    scannedRows.length > 0
-      ? FIRST_PERIOD_DAYS
-      : FIRST_PERIOD_DAYS * MAX_PERIOD_GROWTH;
+  let dayCount = FIRST_PERIOD_DAYS;
   while (rows.length < neededCount && lowestScore > 0) {
     const start = getPositionBelow(lowestScore);
     lowestScore = Math.max(
