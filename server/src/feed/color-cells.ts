@@ -1,10 +1,10 @@
 import { SIMILAR_DELTA_E, type Lab } from '@woolgather/domain/color/distance';
 
 // Lab space is divided into cubes. Smaller ones admit fewer false candidates, but a search then looks up more of them.
-const CELL_SIZE = 8;
+const CELL_SIZE = 12;
 
 // Every sRGB color lies within this distance of the origin on each axis, with `SIMILAR_DELTA_E` to spare.
-const AXIS_LIMIT = 136;
+const AXIS_LIMIT = 144;
 const CELLS_PER_AXIS = (2 * AXIS_LIMIT) / CELL_SIZE;
 
 // A cell at exactly the matching distance must not be lost to float error.

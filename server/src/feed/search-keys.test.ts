@@ -78,6 +78,6 @@ test('stored keys and preset swatches do not change without a migration', () => 
     },
   );
   expect(hash('sha1', keys.join())).toMatchInlineSnapshot(
-    `"1f402f1de3b2f2aa9e798eca4c1586c42aefec3a"`,
+    `"3f2ce48e75bd7c91eccf908a1c44913da8dc5906"`,
   );
 });

@@ -29,6 +29,7 @@ const PRESET_SWATCHES = SWATCH_COLORS.map(({ hex }) => ({
 
 type Attribute =
   | 'category'
+  | 'weight'
   | 'prefix'
   | 'fiber'
   | 'swatch'
@@ -92,6 +93,7 @@ export function getProjectKeys(
       difficulty: [project.difficulty],
       weight: [project.yarnWeight],
     }),
+    ...toKeys('weight', [project.yarnWeight]),
     ...toKeys('prefix', getPrefixes(words)),
     ...toKeys('fiber', fibers),
     ...toKeys(
@@ -110,7 +112,7 @@ export function getProjectKeys(
 
 /**
  * A project that matches `filters` has at least one key of each group. PostgreSQL reads a group only where the earlier
- * ones agree, so fibers (most projects are wool) and colors (over a hundred cells each) come last.
+ * ones agree, so fibers (most projects are wool) and colors (dozens of cells each) come last.
  */
 export function getFilterKeyGroups(filters: ProjectFilters): number[][] {
   const {
@@ -125,8 +127,11 @@ export function getFilterKeyGroups(filters: ProjectFilters): number[][] {
   const groups = splitWords(q).map(word =>
     toKeys('prefix', [getLongestPrefix(word)]),
   );
-  if (filters.craft || filters.difficulty || filters.weight) {
+  if (filters.craft || filters.difficulty) {
     groups.push(getCategoryKeys(filters));
+  } else if (filters.weight) {
+    // A lookup slows with its number of keys, and each weight has eight categories.
+    groups.push(toKeys('weight', filters.weight));
   }
   if (needleMin > 0 || needleMax < MAX_NEEDLE_MM) {
     groups.push(
