@@ -6,7 +6,8 @@ export default defineConfig({
   globalSetup: './dev/vite/build-preview.ts',
   // dev/register-typescript.mjs compiles these, since Playwright's compiler emits no decorator metadata.
   build: { external: ['**/server/src/**', '**/domain/src/**', '**/dev/**'] },
-  workers: 2,
+  // A test often waits on an animation, so three keep two cores busy.
+  workers: 3,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   forbidOnly: Boolean(process.env.CI),
