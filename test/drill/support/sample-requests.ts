@@ -28,6 +28,7 @@ const ROUTE_SETUPS: Record<
   (records: Records) => Promise<object | void>
 > = {
   'POST /auth/register': async () => ({ username: createUsername() }),
+  'POST /auth/code': async () => ({ keepEmail: false }),
   'POST /auth/platform': async ({ user }) => ({
     ...(await obtainCredentials({ url: user.baseUrl, guest: user })),
     username: createUsername(),
@@ -60,6 +61,9 @@ const ROUTE_SETUPS: Record<
   },
   'DELETE /kals/{id}': async ({ otherUser, kal }) => {
     await getBody(otherUser.post(`/kals/${kal.id}/leave`));
+  },
+  'POST /kals/{id}/leave': async ({ user, otherUser, kal }) => {
+    await getBody(user.put(`/kals/${kal.id}/host`, { userId: otherUser.id }));
   },
   'PUT /kals/{id}/finished-project': async ({ user, kal }) => {
     await getBody(user.post(`/kals/${kal.id}/milestones`, { percent: 100 }));
