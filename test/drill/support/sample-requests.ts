@@ -59,6 +59,7 @@ const ROUTE_SETUPS: Record<
   'POST /videos/{id}/gifts': async ({ user }) => {
     await buyProduct(user, 'tokens_600');
   },
+  'PATCH /kals/{id}': async () => ({ premiumOnly: false }),
   'DELETE /kals/{id}': async ({ otherUser, kal }) => {
     await getBody(otherUser.post(`/kals/${kal.id}/leave`));
   },
