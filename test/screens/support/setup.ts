@@ -16,6 +16,9 @@ jest.mock(
 );
 jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'));
 
+// React captures a stack for each element in development, and Jest raises the depth to 100 frames.
+Error.stackTraceLimit = 10;
+
 // Waiting advances the fake clock, so a slow machine cannot make a test time out.
 jest.useFakeTimers();
 setUpTests();
