@@ -124,7 +124,7 @@ describe('visibility', () => {
   });
 });
 
-describe('simultaneous first pages', () => {
+describe('simultaneous requests', () => {
   /** Repeats each request, so that requests of different users share a batch. */
   async function fetchSimultaneously(users) {
     const rounds = await Promise.all(
@@ -162,6 +162,33 @@ describe('simultaneous first pages', () => {
       expect(itemLists.map(items => items.length)).toEqual([0, 0, 1]);
     }
   });
+
+  test.each(['curated', 'newest'])(
+    'each cursor gets its own %s page',
+    async sort => {
+      for (const title of ['Third', 'Second', 'First']) {
+        await publishProject(maker, { title });
+        await server.advanceClock(1);
+      }
+      const cursors = [''];
+      while (cursors.length < 3) {
+        const page = await getBody(
+          viewer.get(`/projects?sort=${sort}&limit=1&cursor=${cursors.at(-1)}`),
+        );
+        cursors.push(page.nextCursor);
+      }
+
+      const rounds = await Promise.all(
+        [1, 2, 3, 4, 5].map(() =>
+          Promise.all(
+            cursors.map(cursor => listTitles({ sort, limit: 1, cursor })),
+          ),
+        ),
+      );
+
+      expect(rounds).toEqual(Array(5).fill([['First'], ['Second'], ['Third']]));
+    },
+  );
 });
 
 describe('search', () => {

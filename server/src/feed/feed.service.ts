@@ -1,29 +1,25 @@
 import { Injectable } from '@nestjs/common';
-import type { Page } from '@woolgather/domain/pagination';
 import {
   hasFilters,
   type FeedQuery,
 } from '@woolgather/domain/projects/filters';
-import type { ProjectSummary } from '@woolgather/domain/projects/records';
 import { and, eq } from 'drizzle-orm';
 import type { Viewer } from '../access/viewer.ts';
 import { isContentVisibleOrOwn } from '../blocks/content-visibility.ts';
 import { Database } from '../core/database/database.ts';
-import { buildPage, mapPage } from '../core/database/pagination.ts';
 import { MediaUrls } from '../core/media-urls.ts';
 import {
   selectProjectSummaries,
-  toProjectSummary,
   type ProjectSummaryRow,
 } from '../projects/projects.queries.ts';
 import { projects } from '../projects/projects.table.ts';
 import {
   decodeFeedCursor,
   FEED_ORDERS,
-  getFeedPosition,
   getOrderTerms,
   isAfterPosition,
 } from './feed-order.ts';
+import { toFeedPage, type FeedPage } from './feed-page.ts';
 import { assertFiltersAllowed, matchesFilters } from './filter-conditions.ts';
 import {
   findMatchingProjects,
@@ -40,31 +36,25 @@ export class FeedService {
     private readonly unfilteredFeed: UnfilteredFeed,
   ) {}
 
-  async listProjects(
-    viewer: Viewer,
-    query: FeedQuery,
-  ): Promise<Page<ProjectSummary>> {
+  async listProjects(viewer: Viewer, query: FeedQuery): Promise<FeedPage> {
     assertFiltersAllowed(viewer, query);
-    const order = FEED_ORDERS[query.sort];
-    const rows = await this.findRows(
-      {
-        viewerId: viewer.id,
-        filters: query,
-        order,
-        after: decodeFeedCursor(query.cursor),
-        rowCount: query.limit + 1,
-      },
-      query,
-    );
-    const page = buildPage(rows, query.limit, row =>
-      getFeedPosition(order, row),
-    );
-    return mapPage(page, row => toProjectSummary(row, this.mediaUrls));
+    const search = {
+      viewerId: viewer.id,
+      filters: query,
+      order: FEED_ORDERS[query.sort],
+      after: decodeFeedCursor(query.cursor),
+      rowCount: query.limit + 1,
+    };
+    if (!query.ownerId && !hasFilters(query)) {
+      return this.unfilteredFeed.findPage(search);
+    }
+    const rows = await this.findFilteredRows(search, query.ownerId);
+    return toFeedPage(rows, search, this.mediaUrls);
   }
 
-  private findRows(
+  private findFilteredRows(
     search: FeedSearch,
-    { ownerId, cursor }: FeedQuery,
+    ownerId: string | undefined,
   ): Promise<ProjectSummaryRow[]> {
     const { viewerId, filters, order, after } = search;
     const fetchRows: RowFetcher<ProjectSummaryRow> = (condition, rowCount) =>
@@ -83,11 +73,6 @@ export class FeedService {
         search.rowCount,
       );
     }
-    if (hasFilters(filters)) {
-      return findMatchingProjects(this.database, search, fetchRows);
-    }
-    return cursor
-      ? this.unfilteredFeed.findRows(search)
-      : this.unfilteredFeed.findFirstRows(search);
+    return findMatchingProjects(this.database, search, fetchRows);
   }
 }
