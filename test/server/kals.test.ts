@@ -86,6 +86,13 @@ describe('listing', () => {
     expect(await listKalIds(outsider, 'q=MITTENS+solje')).toEqual([kal.id]);
   });
 
+  test.each(['%', '_', '\\'])('search takes %s literally', async symbol => {
+    const kal = await createKal(server, { name: `Yoke${symbol}along` });
+    await createKal(server, { name: 'Yoke-along' });
+    const query = new URLSearchParams({ q: `yoke${symbol}along` });
+    expect(await listKalIds(outsider, query)).toEqual([kal.id]);
+  });
+
   test('status and craft filters combine', async () => {
     const kal = await createKal(server, {
       craft: 'crochet',

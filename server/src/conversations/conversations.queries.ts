@@ -51,6 +51,11 @@ export function isBetween(firstUserId: string, secondUserId: string): SQL {
     in ((${firstUserId}, ${secondUserId}), (${secondUserId}, ${firstUserId}))`;
 }
 
+/** Implied by the viewer's thread membership, but lets PostgreSQL skip their KAL threads. */
+function hasParticipant(userId: string): SQL {
+  return sql`${userId} in (${conversations.starterId}, ${conversations.recipientId})`;
+}
+
 export function listConversationRows(
   executor: Executor,
   viewerId: string,
@@ -70,7 +75,7 @@ export function listConversationRows(
     .innerJoin(threadMembers, isThreadMembership(conversations.id, viewerId))
     .innerJoin(threads, eq(threads.id, conversations.id))
     .innerJoin(users, isVisiblePeer(viewerId))
-    .where(and(condition, keyset?.condition))
+    .where(and(hasParticipant(viewerId), condition, keyset?.condition))
     .orderBy(...(keyset?.order ?? []))
     .limit(keyset?.fetchCount ?? 1);
 }

@@ -6,10 +6,10 @@ import {
   eq,
   gt,
   isNotNull,
+  like,
   lte,
   not,
   or,
-  sql,
   type SQL,
 } from 'drizzle-orm';
 import { isUserVisible } from '../blocks/visibility.ts';
@@ -40,6 +40,11 @@ function hasStatus(status: KalStatus, now: Date): SQL | undefined {
   return and(gt(kals.endsAt, now), compareStart(kals.startsAt, now));
 }
 
+/** Unlike `strpos`, LIKE can use the trigram index. Its wildcards in `word` are escaped. */
+function containsWord(word: string): SQL {
+  return like(kals.searchText, `%${word.replaceAll(/[\\%_]/g, '\\$&')}%`);
+}
+
 export function matchesKalQuery(
   query: ListKalsQuery,
   now: Date,
@@ -52,7 +57,7 @@ export function matchesKalQuery(
     or(...statuses.map(status => hasStatus(status, now))),
     query.craft && eq(kals.craft, query.craft),
     query.projectId ? eq(kals.projectId, query.projectId) : undefined,
-    ...words.map(word => sql`strpos(${kals.searchText}, ${word}) > 0`),
+    ...words.map(containsWord),
   );
 }
 

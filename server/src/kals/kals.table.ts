@@ -50,6 +50,10 @@ export const kals = pgTable(
   table => [
     index('kals_created_index').on(table.createdAt, table.id),
     index('kals_ends_index').on(table.endsAt),
+    // With fastupdate, every search would also scan the list of entries that are not yet merged.
+    index('kals_search_index')
+      .using('gin', table.searchText.op('gin_trgm_ops'))
+      .with({ fastupdate: false }),
     index('kals_host_index').on(table.hostId),
     index('kals_cover_index').on(table.coverKey),
     index('kals_project_index').on(table.projectId),

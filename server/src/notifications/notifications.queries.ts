@@ -58,6 +58,11 @@ export interface NotificationRow {
   isKalMuted: boolean | null;
 }
 
+/** Runs when awaited. `prepare` names the statement, so that each connection plans its nine tables only once. */
+type NotificationQuery = Promise<NotificationRow[]> & {
+  prepare(name: string): { execute(): Promise<NotificationRow[]> };
+};
+
 /** The reader's id, or the recipient column when reading for many users. */
 type RecipientId = string | SQLWrapper;
 
@@ -96,12 +101,12 @@ function isNotificationVisible(recipientId: RecipientId): SQL | undefined {
 }
 
 /** Newest first. Activity, its count and every push read through this one rule. */
-export function listVisibleNotifications(
+export function selectVisibleNotifications(
   executor: Executor,
   recipientId: RecipientId,
   condition: SQL | undefined,
   limit: number,
-): Promise<NotificationRow[]> {
+): NotificationQuery {
   return executor
     .select({
       id: notifications.id,

@@ -21,7 +21,7 @@ import { toUserSummary } from '../users/user-mappers.ts';
 import { describeNotification } from './notification-text.ts';
 import {
   listOptOuts,
-  listVisibleNotifications,
+  selectVisibleNotifications,
   type NotificationRow,
 } from './notifications.queries.ts';
 import { notificationOptOuts, notifications } from './notifications.table.ts';
@@ -56,22 +56,28 @@ export class NotificationsService implements OnModuleInit {
     query: PageQuery,
   ): Promise<Page<NotificationRecord>> {
     const keyset = createTimeKeyset(notifications, query);
-    const rows = await listVisibleNotifications(
+    const rows = await selectVisibleNotifications(
       this.database,
       viewer.id,
       keyset.condition,
       keyset.fetchCount,
-    );
+    )
+      .prepare(
+        query.cursor ? 'notifications_next_page' : 'notifications_first_page',
+      )
+      .execute();
     return mapPage(keyset.toPage(rows), row => this.toRecord(row));
   }
 
   async getUnreadCount(viewer: Viewer): Promise<UnreadCount> {
-    const rows = await listVisibleNotifications(
+    const rows = await selectVisibleNotifications(
       this.database,
       viewer.id,
       not(notifications.read),
       MAX_UNREAD_COUNT,
-    );
+    )
+      .prepare('notifications_unread')
+      .execute();
     return { unreadCount: rows.length };
   }
 

@@ -25,7 +25,7 @@ import { PushService } from '../push/push.service.ts';
 import { createDigestPush, createSinglePush } from './notification-text.ts';
 import {
   listOptOuts,
-  listVisibleNotifications,
+  selectVisibleNotifications,
   type NotificationRow,
 } from './notifications.queries.ts';
 import { notifications } from './notifications.table.ts';
@@ -156,7 +156,7 @@ export class PushDispatcher implements OnModuleInit {
 
   /** Drops what was read, undone, hidden, blocked, muted or switched off while it waited. */
   private async listPushableRows(ids: string[]): Promise<NotificationRow[]> {
-    const rows = await listVisibleNotifications(
+    const rows = await selectVisibleNotifications(
       this.database,
       notifications.recipientId,
       and(hasIdIn(ids), not(notifications.read)),

@@ -5,8 +5,10 @@ const CONNECTION_TIMEOUT_MS = 10_000;
 const KEEP_ALIVE_DELAY_MS = 30_000;
 
 const SESSION_OPTIONS = [
-  // JIT compilation takes longer than any of these queries runs.
-  '-c jit=off',
+  // JIT compilation, and starting a parallel worker, take longer than these queries run.
+  '-c jit=off -c max_parallel_workers_per_gather=0',
+  // The default of 4 suits spinning disks. With it, a few thousand index lookups lose to reading a whole table.
+  '-c random_page_cost=1.1',
   // PostgreSQL then releases the locks of an unreachable machine after a minute instead of two hours.
   '-c tcp_keepalives_idle=30 -c tcp_keepalives_interval=10 -c tcp_keepalives_count=3',
 ].join(' ');

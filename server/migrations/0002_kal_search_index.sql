@@ -1,0 +1,1 @@
+CREATE INDEX "kals_search_index" ON "kals" USING gin ("search_text" gin_trgm_ops) WITH (fastupdate=false);
