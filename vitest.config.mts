@@ -22,7 +22,12 @@ export default defineConfig({
       'test/server/**/*.test.ts',
     ],
     setupFiles: ['test/support/seed-properties.ts'],
-    execArgv: ['--import', './test/support/register-worker-typescript.mjs'],
+    // A larger young generation means less garbage collection. The other suites set it in package.json.
+    execArgv: [
+      '--max-semi-space-size=64',
+      '--import',
+      './test/support/register-worker-typescript.mjs',
+    ],
     // Loads the server's modules once per worker. Each file still has its own server and database.
     isolate: false,
     maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),

@@ -79,13 +79,14 @@ export function createPreviewConfig({
     build: {
       outDir: resolveProjectPath('.cache/preview'),
       emptyOutDir: true,
-      minify: false,
       reportCompressedSize: false,
       chunkSizeWarningLimit: Infinity,
       rolldownOptions: {
         input: resolveProjectPath('dev/preview/app.html'),
         checks: { bundlerTimings: false },
         moduleTypes,
+        // Keeps the stack of a console error readable in a failed test.
+        output: { minify: { mangle: { keepNames: true } } },
       },
     },
   };

@@ -1,26 +1,41 @@
-import { extname } from 'node:path';
-import { execaNode } from 'execa';
-import pLimit from 'p-limit';
+// A child process that reads a HEIC from standard input and writes a PNG of the stored size to standard output.
+import { buffer } from 'node:stream/consumers';
+import { crc32, deflateSync } from 'node:zlib';
+import decodeHeic from 'heic-decode';
+import sharp from 'sharp';
+import { FULL_SIZE } from './photo-sizes.ts';
 
-const DECODING_TIMEOUT_MS = 60_000;
+// The 8-byte signature and the 25-byte IHDR chunk.
+const PNG_HEADER_BYTES = 33;
 
-// The extension is .ts when run from source and .js when built.
-const SCRIPT_URL = new URL(
-  `heic-to-png${extname(import.meta.url)}`,
-  import.meta.url,
-);
-
-const limitConcurrency = pLimit(1);
-
-/** sharp has no HEVC decoder. The WebAssembly one blocks and takes hundreds of megabytes, so it gets its own process. */
-export async function convertHeicToPng(heic: Buffer): Promise<Uint8Array> {
-  const { stdout } = await limitConcurrency(() =>
-    execaNode(SCRIPT_URL, {
-      input: heic,
-      encoding: 'buffer',
-      ipc: false,
-      timeout: DECODING_TIMEOUT_MS,
-    }),
-  );
-  return stdout;
+function encodeUint32(value: number): Buffer {
+  const bytes = Buffer.alloc(4);
+  bytes.writeUInt32BE(value);
+  return bytes;
 }
+
+/** Adds an iCCP chunk. sharp can convert pixels to a profile, but cannot assign one to raw pixels. */
+function assignColorProfile(png: Buffer, colorProfile: Buffer): Buffer {
+  const data = Buffer.concat([
+    Buffer.from('profile\0\0'),
+    deflateSync(colorProfile),
+  ]);
+  const typeAndData = Buffer.concat([Buffer.from('iCCP'), data]);
+  return Buffer.concat([
+    png.subarray(0, PNG_HEADER_BYTES),
+    encodeUint32(data.length),
+    typeAndData,
+    encodeUint32(crc32(typeAndData)),
+    png.subarray(PNG_HEADER_BYTES),
+  ]);
+}
+
+const heic = await buffer(process.stdin);
+// heic-decode returns upright pixels, but not their color profile.
+const { icc } = await sharp(heic).metadata();
+const { width, height, data } = await decodeHeic({ buffer: heic });
+const png = await sharp(data, { raw: { width, height, channels: 4 } })
+  .resize(FULL_SIZE)
+  .png({ compressionLevel: 0 })
+  .toBuffer();
+process.stdout.write(icc ? assignColorProfile(png, icc) : png);
