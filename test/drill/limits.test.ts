@@ -13,6 +13,7 @@ import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 import { getBody, registerUser } from '../support/api-client.ts';
 import {
   buildProjectRequest,
+  createImage,
   createPhoto,
 } from '../support/project-fixtures.ts';
 import { buildStashYarn, createWorkbook } from '../support/stash-fixtures.ts';
@@ -26,7 +27,7 @@ import { createSampleRecords } from './support/sample-records.ts';
 const MEGABYTE = 1024 * 1024;
 // The kernel's cap counts reserved pages too, such as thread stacks, so it is above the resident limit.
 const DATA_SEGMENT_CAP_BYTES = 768 * MEGABYTE;
-const MAX_RESIDENT_MEGABYTES = 450;
+const MAX_RESIDENT_MEGABYTES = 400;
 // The short form runs on shared machines, where durations vary too much to check.
 const MAX_REFUSAL_MS = IS_SHORT ? Infinity : 5000;
 const CSV_HEADER = 'Weight,Color,Yards per skein,Skeins\n';
@@ -182,6 +183,25 @@ describe('a file', () => {
       413,
       messagePattern,
     );
+  });
+});
+
+describe('two simultaneous photos of 64 megapixels', () => {
+  test.each([
+    ['baseline JPEGs', image => image.jpeg()],
+    [
+      'progressive JPEGs',
+      image => image.jpeg({ progressive: true, chromaSubsampling: '4:4:4' }),
+    ],
+    ['interlaced PNGs', image => image.png({ progressive: true })],
+  ])('that are %s are accepted', async (_format, encode) => {
+    const photo = await encode(
+      createImage({ width: 8000, height: 8000 }),
+    ).toBuffer();
+    const responses = await Promise.all(
+      [1, 2].map(() => user.uploadFile('/media', photo, 'photo')),
+    );
+    expect(responses.map(({ status }) => status)).toEqual([201, 201]);
   });
 });
 

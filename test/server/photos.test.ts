@@ -2,6 +2,7 @@ import { getHexDeltaE } from '@woolgather/domain/color/distance';
 import { MAX_PHOTO_BYTES } from '@woolgather/domain/limits';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
+import { needsIsolation } from '../../server/src/media/isolated-decoding.ts';
 import { getBody } from '../support/api-client.ts';
 import { createHeic, HEIC_PIXEL_COLOR } from '../support/heic.ts';
 import { createImage, createPhoto } from '../support/project-fixtures.ts';
@@ -114,6 +115,23 @@ describe('accepted photos', () => {
     const [file] = await uploadAndDownload(createHeic(displayP3));
     expect(getHexDeltaE(HEIC_PIXEL_COLOR, expectedHex)).toBeGreaterThan(8);
     expect(await getCornerDeltaE(file, expectedHex)).toBeLessThan(2);
+  });
+
+  test('a photo that is decoded in a child process keeps its orientation and color', async () => {
+    const photo = await createImage({ color: RED, width: 5000, height: 3000 })
+      .withMetadata({ orientation: 6 })
+      .withIccProfile('p3')
+      .jpeg({ progressive: true })
+      .toBuffer();
+    expect(needsIsolation(await sharp(photo).metadata())).toBe(true);
+
+    const [file] = await uploadAndDownload(photo);
+
+    expect(await sharp(file).metadata()).toMatchObject({
+      width: 960,
+      height: 1600,
+    });
+    expect(await getCornerDeltaE(file, RED)).toBeLessThan(3);
   });
 
   test('transparency becomes white', async () => {

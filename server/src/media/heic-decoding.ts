@@ -1,5 +1,3 @@
-// A child process that reads a HEIC from standard input and writes a PNG of the stored size to standard output.
-import { buffer } from 'node:stream/consumers';
 import { crc32, deflateSync } from 'node:zlib';
 import decodeHeic from 'heic-decode';
 import sharp from 'sharp';
@@ -30,12 +28,15 @@ function assignColorProfile(png: Buffer, colorProfile: Buffer): Buffer {
   ]);
 }
 
-const heic = await buffer(process.stdin);
-// heic-decode returns upright pixels, but not their color profile.
-const { icc } = await sharp(heic).metadata();
-const { width, height, data } = await decodeHeic({ buffer: heic });
-const png = await sharp(data, { raw: { width, height, channels: 4 } })
-  .resize(FULL_SIZE)
-  .png({ compressionLevel: 0 })
-  .toBuffer();
-process.stdout.write(icc ? assignColorProfile(png, icc) : png);
+/** sharp has no HEVC decoder. heic-decode returns upright pixels, but not their `colorProfile`. */
+export async function convertHeicToPng(
+  heic: Buffer,
+  colorProfile: Buffer | undefined,
+): Promise<Buffer> {
+  const { width, height, data } = await decodeHeic({ buffer: heic });
+  const png = await sharp(data, { raw: { width, height, channels: 4 } })
+    .resize(FULL_SIZE)
+    .png({ compressionLevel: 0 })
+    .toBuffer();
+  return colorProfile ? assignColorProfile(png, colorProfile) : png;
+}

@@ -1,26 +1,45 @@
+import { readFile } from 'node:fs/promises';
 import { extname } from 'node:path';
 import { execaNode } from 'execa';
-import pLimit from 'p-limit';
+import type { Metadata } from 'sharp';
 
 const DECODING_TIMEOUT_MS = 60_000;
 
+/** Just over 12 megapixels of 8-bit RGB. */
+const MAX_IN_PROCESS_BYTES = 40e6;
+
 // The extension is .ts when run from source and .js when built.
 const SCRIPT_URL = new URL(
-  `heic-to-png${extname(import.meta.url)}`,
+  `decoder-process${extname(import.meta.url)}`,
   import.meta.url,
 );
 
-const limitConcurrency = pLimit(1);
+const SAMPLE_BYTES: Record<string, number> = { uchar: 1, ushort: 2 };
+const MAX_SAMPLE_BYTES = 16;
 
-/** sharp has no HEVC decoder. The WebAssembly one blocks and takes hundreds of megabytes, so it gets its own process. */
-export async function convertHeicToPng(heic: Buffer): Promise<Uint8Array> {
-  const { stdout } = await limitConcurrency(() =>
-    execaNode(SCRIPT_URL, {
-      input: heic,
-      encoding: 'buffer',
-      ipc: false,
-      timeout: DECODING_TIMEOUT_MS,
-    }),
-  );
+/**
+ * A baseline JPEG shrinks as it is read, but other formats can be decoded whole, into hundreds of megabytes. HEIC's
+ * decoder is WebAssembly, which would also block the event loop.
+ */
+export function needsIsolation(photo: Metadata): boolean {
+  if (photo.format === 'jpeg' && !photo.isProgressive) {
+    return false;
+  }
+  const sampleBytes = SAMPLE_BYTES[photo.depth] ?? MAX_SAMPLE_BYTES;
+  const decodedBytes =
+    photo.width * photo.height * photo.channels * sampleBytes;
+  return photo.compression === 'hevc' || decodedBytes > MAX_IN_PROCESS_BYTES;
+}
+
+/** Returns an upright PNG of the stored size. Running out of memory ends only the child process. */
+export async function decodeInChildProcess(
+  source: Buffer | string,
+): Promise<Uint8Array> {
+  const { stdout } = await execaNode(SCRIPT_URL, {
+    input: Buffer.isBuffer(source) ? source : await readFile(source),
+    encoding: 'buffer',
+    ipc: false,
+    timeout: DECODING_TIMEOUT_MS,
+  });
   return stdout;
 }

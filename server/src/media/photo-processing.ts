@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import { MAX_PHOTO_PIXELS } from '@woolgather/domain/limits';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
@@ -7,11 +6,14 @@ import {
   TooLargeError,
   UnsupportedFileError,
 } from '../core/errors.ts';
-import { convertHeicToPng } from './heic-decoding.ts';
-import { FULL_SIZE, THUMBNAIL_SIZE } from './photo-sizes.ts';
+import { decodeInChildProcess, needsIsolation } from './isolated-decoding.ts';
+import { resizePhoto, THUMBNAIL_SIZE } from './photo-sizes.ts';
 
 // Bounds memory, and leaves two of libuv's four threads for file reads and password hashes.
-const limitConcurrency = pLimit(2);
+const limitConversions = pLimit(2);
+
+// A queue of its own, so that slow photos do not delay the ordinary ones.
+const limitChildProcesses = pLimit(1);
 
 // Each photo is read once, so libvips' cache would only hold memory and open files.
 sharp.cache(false);
@@ -33,27 +35,10 @@ export function createThumbnail(image: Buffer): Promise<Buffer> {
     .toBuffer();
 }
 
-async function convertPhoto(source: Buffer | string): Promise<ProcessedPhoto> {
-  const { width, height, compression } = await sharp(source, {
-    limitInputPixels: false,
-    failOn: 'error',
-  }).metadata();
-  if (width * height > MAX_PHOTO_PIXELS) {
-    throw new TooLargeError(
-      `Photos can be up to ${MAX_PHOTO_PIXELS / 1e6} megapixels`,
-    );
-  }
-  let decodableSource: Uint8Array | string = source;
-  if (compression === 'hevc') {
-    const heic = Buffer.isBuffer(source) ? source : await readFile(source);
-    decodableSource = await convertHeicToPng(heic);
-  }
-  // Some cameras write JPEGs that decode completely but with warnings.
-  const { data: image, info } = await sharp(decodableSource, {
-    failOn: 'error',
-  })
-    .autoOrient()
-    .resize(FULL_SIZE)
+async function encodePhoto(
+  source: Uint8Array | string,
+): Promise<ProcessedPhoto> {
+  const { data: image, info } = await resizePhoto(source)
     .flatten({ background: 'white' })
     .jpeg({ quality: 82 })
     .toBuffer({ resolveWithObject: true });
@@ -65,12 +50,28 @@ async function convertPhoto(source: Buffer | string): Promise<ProcessedPhoto> {
   };
 }
 
+async function convertPhoto(source: Buffer | string): Promise<ProcessedPhoto> {
+  const metadata = await sharp(source, {
+    limitInputPixels: false,
+    failOn: 'error',
+  }).metadata();
+  if (metadata.width * metadata.height > MAX_PHOTO_PIXELS) {
+    throw new TooLargeError(
+      `Photos can be up to ${MAX_PHOTO_PIXELS / 1e6} megapixels`,
+    );
+  }
+  const decodableSource = needsIsolation(metadata)
+    ? await limitChildProcesses(decodeInChildProcess, source)
+    : source;
+  return limitConversions(encodePhoto, decodableSource);
+}
+
 /** Turns a photo upright, converts it to sRGB, removes its metadata and resizes it. `source` is its bytes or path. */
 export async function processPhoto(
   source: Buffer | string,
 ): Promise<ProcessedPhoto> {
   try {
-    return await limitConcurrency(convertPhoto, source);
+    return await convertPhoto(source);
   } catch (error) {
     throw error instanceof ApiError
       ? error

@@ -1,5 +1,5 @@
 import { MAX_PHOTO_EDGE_PIXELS } from '@woolgather/domain/limits';
-import type { ResizeOptions } from 'sharp';
+import sharp, { type ResizeOptions, type Sharp } from 'sharp';
 
 /** Limits the longer edge. */
 export const FULL_SIZE: ResizeOptions = {
@@ -16,3 +16,9 @@ export const THUMBNAIL_SIZE: ResizeOptions = {
   fit: 'outside',
   withoutEnlargement: true,
 };
+
+/** Turns a photo upright and fits it into `FULL_SIZE`. `source` is its bytes or path. */
+export function resizePhoto(source: Uint8Array | string): Sharp {
+  // Some cameras write JPEGs that decode completely but with warnings.
+  return sharp(source, { failOn: 'error' }).autoOrient().resize(FULL_SIZE);
+}

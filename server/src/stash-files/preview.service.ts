@@ -49,7 +49,7 @@ export class PreviewService implements OnApplicationShutdown {
     maxThreads: 2,
     idleTimeout: 10 * 60_000,
     resourceLimits: {
-      maxOldGenerationSizeMb: 160,
+      maxOldGenerationSizeMb: 128,
       maxYoungGenerationSizeMb: 12,
     },
   });
