@@ -3,6 +3,7 @@ import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
 import { RATE_LIMITS } from '@woolgather/domain/limits';
 import type { ImportPreview } from '@woolgather/domain/stash/records';
 import { eq } from 'drizzle-orm';
+import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 import type { Viewer } from '../access/viewer.ts';
 import { Database } from '../core/database/database.ts';
@@ -39,20 +40,24 @@ function toApiError({ reason, message }: FileRefusal): ApiError {
   }
 }
 
-/** Parses files on worker threads, so that a large or damaged one can neither stall nor exhaust the server. */
+/** Parses files on a worker thread, so that a large or damaged one can neither stall nor exhaust the server. */
 @Injectable()
 export class PreviewService implements OnApplicationShutdown {
   private readonly pool = new Piscina<PreviewTask, PreviewOutcome>({
     filename: WORKER_URL.href,
     name: 'buildPreview',
     minThreads: 0,
-    maxThreads: 2,
+    // A second thread at its heap limit would take the process past 400 MB.
+    maxThreads: 1,
     idleTimeout: 10 * 60_000,
     resourceLimits: {
       maxOldGenerationSizeMb: 128,
       maxYoungGenerationSizeMb: 12,
     },
   });
+
+  // Piscina replaces a thread that ran out of memory only when a task is submitted, so its own queue would stall.
+  private readonly limitConcurrency = pLimit(1);
 
   constructor(
     private readonly database: Database,
@@ -81,11 +86,11 @@ export class PreviewService implements OnApplicationShutdown {
   }
 
   private async runTask(task: PreviewTask): Promise<PreviewOutcome> {
-    if (this.pool.queueSize >= MAX_QUEUED_FILES) {
+    if (this.limitConcurrency.pendingCount >= MAX_QUEUED_FILES) {
       throw new UnavailableError('Imports are busy. Try again in a moment');
     }
     try {
-      return await this.pool.run(task);
+      return await this.limitConcurrency(() => this.pool.run(task));
     } catch (error) {
       if (
         (error as NodeJS.ErrnoException).code === 'ERR_WORKER_OUT_OF_MEMORY'
