@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { extname } from 'node:path';
 import { execaNode } from 'execa';
 import type { Metadata } from 'sharp';
+import { UnavailableError } from '../core/errors.ts';
 
 const DECODING_TIMEOUT_MS = 60_000;
 
@@ -35,11 +36,22 @@ export function needsIsolation(photo: Metadata): boolean {
 export async function decodeInChildProcess(
   source: Buffer | string,
 ): Promise<Uint8Array> {
-  const { stdout } = await execaNode(SCRIPT_URL, {
+  const { stdout, exitCode, shortMessage } = await execaNode(SCRIPT_URL, {
     input: Buffer.isBuffer(source) ? source : await readFile(source),
     encoding: 'buffer',
     ipc: false,
+    reject: false,
     timeout: DECODING_TIMEOUT_MS,
   });
+  // Without an exit code, the process was killed or never started, which says nothing about the photo.
+  if (exitCode === undefined) {
+    throw new UnavailableError(
+      'This photo couldn’t be converted just now. Try again, or choose a smaller one',
+      new Error(shortMessage),
+    );
+  }
+  if (exitCode !== 0) {
+    throw new Error(shortMessage);
+  }
   return stdout;
 }

@@ -35,7 +35,8 @@ export function createThumbnail(image: Buffer): Promise<Buffer> {
     .toBuffer();
 }
 
-async function encodePhoto(
+/** All of sharp's work, with no limit on size or concurrency. */
+export async function encodePhoto(
   source: Uint8Array | string,
 ): Promise<ProcessedPhoto> {
   const { data: image, info } = await resizePhoto(source)
