@@ -1,3 +1,4 @@
+import { getBody } from '../support/api-client.ts';
 import {
   buildProjectYarn,
   publishProject,
@@ -6,6 +7,18 @@ import { expect, test } from './support/fixtures.ts';
 
 function getCards(phone) {
   return phone.getButton(/ by fernloop, /);
+}
+
+/** The list recycles its cells, so their order in the document is not their order on the screen. */
+function getFirstCardName(phone) {
+  return getCards(phone).evaluateAll(cards => {
+    const getOffset = card =>
+      card.getBoundingClientRect().x + card.getBoundingClientRect().y;
+    return (
+      cards.sort((first, second) => getOffset(first) - getOffset(second))[0]
+        ?.ariaLabel ?? ''
+    );
+  });
 }
 
 let maker;
@@ -42,6 +55,45 @@ test('acceptance check 5: filtering on beginner shows only beginner cards', asyn
   await expect(getCards(phone)).toHaveText([/Garter scarf/]);
   await phone.getButton('Remove Beginner').click();
   await expect(getCards(phone)).toHaveCount(2);
+});
+
+test('craft, weight and swatch filters combine', async ({ phone, page }) => {
+  const matchingYarn = { weight: 'lace', colorHex: '#B5502D' };
+  for (const [title, craft, yarn] of [
+    ['Rust doily', 'crochet', matchingYarn],
+    ['Other craft', 'knit', matchingYarn],
+    ['Other weight', 'crochet', { ...matchingYarn, weight: 'bulky' }],
+    ['Other color', 'crochet', { ...matchingYarn, colorHex: '#1F4FB5' }],
+  ]) {
+    await publishProject(maker, {
+      title,
+      craft,
+      yarns: [buildProjectYarn(yarn)],
+    });
+  }
+  await phone.launchApp(viewer);
+
+  await phone.getButton('Filters').click();
+  for (const name of ['Crochet', 'Lace', 'Rust']) {
+    await page.getByRole('dialog').getByRole('checkbox', { name }).click();
+  }
+  await phone.getButton('Show projects').click();
+
+  await expect(getCards(phone)).toHaveText([/Rust doily/]);
+});
+
+test('Newest puts a new project before a better liked one', async ({
+  phone,
+  page,
+}) => {
+  await publishProject(maker, { title: 'Latest socks' });
+  await viewer.put(`/projects/${beginnerProject.id}/like`);
+  await phone.launchApp(viewer);
+  await expect.poll(() => getFirstCardName(phone)).toMatch(/^Garter scarf/);
+
+  await page.getByRole('radio', { name: 'Newest' }).click();
+
+  await expect.poll(() => getFirstCardName(phone)).toMatch(/^Latest socks/);
 });
 
 test('search narrows the feed and explains an empty result', async ({
@@ -141,6 +193,44 @@ test('a member posts a comment and the maker deletes it', async ({
 
   await expect(makerPhone.getButton('0 comments')).toBeVisible();
   await expect(makerPhone.getText('Such even stitches')).toBeHidden();
+});
+
+test('a reported comment reaches the moderators', async ({
+  server,
+  phone,
+  page,
+}) => {
+  const comment = await getBody(
+    maker.post(`/projects/${beginnerProject.id}/comments`, {
+      body: 'Buy my yarn',
+    }),
+  );
+  await phone.launchApp(viewer, `projects/${beginnerProject.id}`);
+
+  await phone.getButton('Options for fernloop’s comment').click();
+  await phone.getButton('Report comment').click();
+  await page.getByRole('radio', { name: 'Spam or scam' }).click();
+  await phone.getButton('Send report').click();
+  await phone.getText(/^Report sent/).waitFor();
+  const moderator = await server.createUser({ moderator: true });
+  expect((await moderator.get('/moderation/reports')).body.items).toMatchObject(
+    [{ targetType: 'comment', targetId: comment.id }],
+  );
+});
+
+test('blocking a maker from their project empties the feed of their work', async ({
+  phone,
+  page,
+}) => {
+  await phone.launchApp(viewer);
+  await phone.getButton(/^Garter scarf by/).click();
+
+  await phone.getButton('More options').click();
+  await expect(phone.getButton('Report project')).toBeVisible();
+  await phone.getButton('Block fernloop').click();
+  await phone.getButton('Block').click();
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+  await expect(getCards(phone)).toHaveCount(0);
 });
 
 test('a project that its maker deletes leaves the feed', async ({ phone }) => {

@@ -177,3 +177,35 @@ test('the maker edits the title and changes the cover', async ({
   await expect(page.getByRole('heading', { name: TITLE })).toBeVisible();
   expect((await getOnlyProject(user)).cover.url).toBe(photoUrls[1]);
 });
+
+test('dragging a photo after a long press reorders it', async ({
+  server,
+  phone,
+  page,
+}) => {
+  const user = await server.createUser();
+  const photoUrls = [
+    (await uploadPhoto(user)).url,
+    (await uploadPhoto(user)).url,
+  ];
+  const project = await publishProject(user, { photoUrls });
+  await phone.launchApp(user, `projects/${project.id}`);
+  await phone.getButton('More options').click();
+  await phone.getButton('Edit project').click();
+  await phone.getButton('Save changes').waitFor();
+  const tile = phone.getButton('Photo 2 of 2');
+  await tile.hover();
+  const { x, y, width } = await tile.boundingBox();
+
+  await page.mouse.down();
+  await expect
+    .poll(async () => (await tile.boundingBox()).width)
+    .toBeGreaterThan(width);
+  await page.mouse.move(x - width / 2, y + width / 2, { steps: 5 });
+  await page.mouse.up();
+  await phone.getButton('Save changes').click();
+
+  await expect
+    .poll(async () => (await getOnlyProject(user)).cover.url)
+    .toBe(photoUrls[1]);
+});

@@ -27,6 +27,44 @@ beforeEach(() => {
   });
 });
 
+test('a card opens its project before the server answers', async () => {
+  await server.publishProject(session);
+  server.routes['GET /projects/:id'] = () => new Promise(() => {});
+  await launchApp(server, { session });
+
+  await pressControl(/^Ember beanie by/);
+
+  expect(
+    await screen.findByRole('heading', { name: 'Ember beanie' }),
+  ).toBeOnTheScreen();
+});
+
+test('Share offers the project’s link', async () => {
+  const { id } = await server.publishProject(session);
+  const { device } = await launchApp(server, {
+    session,
+    path: `projects/${id}`,
+  });
+
+  await pressControl('Share');
+
+  expect(device.sharing.shareLink).toHaveBeenCalledWith({
+    title: 'Ember beanie',
+    url: `woolgather://projects/${id}`,
+  });
+});
+
+test('a tap on a photo opens it full screen', async () => {
+  const { id } = await server.publishProject(session);
+  await launchApp(server, { session, path: `projects/${id}` });
+
+  await pressControl('Photo 1 of 1');
+
+  expect(
+    await screen.findByRole('button', { name: 'Close' }),
+  ).toBeOnTheScreen();
+});
+
 test('a comment shows on the open project when its notification arrives', async () => {
   const realtime = new MemoryRealtime();
   const { id, createdAt } = await server.publishProject(session);

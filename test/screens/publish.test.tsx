@@ -62,6 +62,21 @@ test('choosing a US size fills in the millimeters', async () => {
   expect(screen.getByLabelText('Needle size')).toHaveDisplayValue('3.75');
 });
 
+test('a photo shows its progress until the upload ends', async () => {
+  let finishUpload;
+  const handleUpload = server.routes['POST /media'];
+  server.routes['POST /media'] = context =>
+    new Promise(
+      resolve => (finishUpload = () => resolve(handleUpload(context))),
+    );
+
+  await addPhoto();
+  await screen.findByLabelText('Uploading');
+  await act(async () => finishUpload());
+
+  await waitFor(() => expect(screen.queryByLabelText('Uploading')).toBeNull());
+});
+
 test('an upload that meets a server error is retried', async () => {
   failNextUpload(503, 'Storage is down');
 

@@ -3,6 +3,7 @@ import { projectSummarySchema } from '@woolgather/domain/projects/records';
 import { secondsInDay } from 'date-fns/constants';
 import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { FeedService } from '../../server/src/feed/feed.service.ts';
 import { projects } from '../../server/src/projects/projects.table.ts';
 import { updateUser } from '../../server/src/users/users.queries.ts';
 import { getBody } from '../support/api-client.ts';
@@ -26,6 +27,13 @@ async function listTitles(query = {}, user = viewer) {
     user.get(`/projects?${new URLSearchParams(query)}`),
   );
   return items.map(item => item.title);
+}
+
+/** Skips HTTP, so that the calls of one event-loop turn are certain to form a batch. */
+function loadPage(user, query = {}) {
+  return server.app
+    .get(FeedService)
+    .listProjects(user, { sort: 'curated', limit: 20, ...query });
 }
 
 function updateProject({ id }, changes) {
@@ -80,7 +88,7 @@ describe('order', () => {
 });
 
 describe('visibility', () => {
-  test.each([
+  const concealments = [
     ['the viewer blocks its maker', () => viewer.put(`/blocks/${maker.id}`)],
     ['its maker blocks the viewer', () => maker.put(`/blocks/${viewer.id}`)],
     [
@@ -95,27 +103,41 @@ describe('visibility', () => {
         }),
     ],
     ['it is hidden', project => updateProject(project, { status: 'hidden' })],
-  ])('a project leaves every route when %s', async (_cause, conceal) => {
-    const project = await publishProject(maker);
-    await conceal(project);
-    const path = `/projects/${project.id}`;
-    const lists = await Promise.all(
-      [{}, { sort: 'newest' }, { q: 'hat' }, { ownerId: maker.id }].map(query =>
-        listTitles(query),
-      ),
-    );
-    const responses = await Promise.all([
-      viewer.get(path),
-      viewer.delete(path),
-      viewer.put(`${path}/like`),
-      viewer.get(`${path}/comments`),
-      viewer.post(`${path}/comments`, { body: 'Hello' }),
-    ]);
-    expect(lists.flat()).toEqual([]);
-    expect(responses.map(response => response.status)).toEqual(
-      Array(5).fill(404),
-    );
-  });
+  ];
+
+  test.each(concealments)(
+    'a project leaves a shared page when %s',
+    async (_cause, conceal) => {
+      await conceal(await publishProject(maker));
+      const pages = await Promise.all([loadPage(viewer), loadPage(viewer)]);
+      expect(pages.flatMap(page => page.items)).toEqual([]);
+    },
+  );
+
+  test.each(concealments)(
+    'a project leaves every route when %s',
+    async (_cause, conceal) => {
+      const project = await publishProject(maker);
+      await conceal(project);
+      const path = `/projects/${project.id}`;
+      const lists = await Promise.all(
+        [{}, { sort: 'newest' }, { q: 'hat' }, { ownerId: maker.id }].map(
+          query => listTitles(query),
+        ),
+      );
+      const responses = await Promise.all([
+        viewer.get(path),
+        viewer.delete(path),
+        viewer.put(`${path}/like`),
+        viewer.get(`${path}/comments`),
+        viewer.post(`${path}/comments`, { body: 'Hello' }),
+      ]);
+      expect(lists.flat()).toEqual([]);
+      expect(responses.map(response => response.status)).toEqual(
+        Array(5).fill(404),
+      );
+    },
+  );
 
   test('a hidden project stays in its maker’s own portfolio', async () => {
     await updateProject(await publishProject(maker), { status: 'hidden' });
@@ -125,28 +147,11 @@ describe('visibility', () => {
 });
 
 describe('simultaneous requests', () => {
-  /** Repeats each request, so that requests of different users share a batch. */
-  async function fetchSimultaneously(users) {
-    const rounds = await Promise.all(
-      [1, 2, 3, 4, 5].map(() =>
-        Promise.all(users.map(user => getBody(user.get('/projects')))),
-      ),
-    );
-    return rounds.map(pages => pages.map(page => page.items));
-  }
-
   test('each viewer gets their own likes', async () => {
     const project = await publishProject(maker);
     await viewer.put(`/projects/${project.id}/like`);
-    for (const [viewerItems, makerItems] of await fetchSimultaneously([
-      viewer,
-      maker,
-    ])) {
-      expect([viewerItems[0].liked, makerItems[0].liked]).toEqual([
-        true,
-        false,
-      ]);
-    }
+    const pages = await Promise.all([loadPage(viewer), loadPage(maker)]);
+    expect(pages.map(({ items }) => items[0].liked)).toEqual([true, false]);
   });
 
   test('a block either way hides the maker from that viewer only', async () => {
@@ -154,39 +159,32 @@ describe('simultaneous requests', () => {
     const [blocker, blocked] = await server.createUsers(2);
     await blocker.put(`/blocks/${maker.id}`);
     await maker.put(`/blocks/${blocked.id}`);
-    for (const itemLists of await fetchSimultaneously([
-      blocker,
-      blocked,
-      viewer,
-    ])) {
-      expect(itemLists.map(items => items.length)).toEqual([0, 0, 1]);
-    }
+    const pages = await Promise.all(
+      [blocker, blocked, viewer].map(user => loadPage(user)),
+    );
+    expect(pages.map(({ items }) => items.length)).toEqual([0, 0, 1]);
   });
 
   test.each(['curated', 'newest'])(
     'each cursor gets its own %s page',
     async sort => {
-      for (const title of ['Third', 'Second', 'First']) {
-        await publishProject(maker, { title });
-        await server.advanceClock(1);
-      }
-      const cursors = [''];
-      while (cursors.length < 3) {
-        const page = await getBody(
-          viewer.get(`/projects?sort=${sort}&limit=1&cursor=${cursors.at(-1)}`),
-        );
-        cursors.push(page.nextCursor);
-      }
+      await publishProject(maker, { title: 'Older' });
+      await server.advanceClock(1);
+      await publishProject(maker, { title: 'Newer' });
+      const { nextCursor } = await loadPage(viewer, { sort, limit: 1 });
 
-      const rounds = await Promise.all(
-        [1, 2, 3, 4, 5].map(() =>
-          Promise.all(
-            cursors.map(cursor => listTitles({ sort, limit: 1, cursor })),
-          ),
+      const pages = await Promise.all(
+        [undefined, nextCursor, undefined, nextCursor].map(cursor =>
+          loadPage(viewer, { sort, limit: 1, cursor }),
         ),
       );
 
-      expect(rounds).toEqual(Array(5).fill([['First'], ['Second'], ['Third']]));
+      expect(pages.map(({ items }) => items[0].title)).toEqual([
+        'Newer',
+        'Older',
+        'Newer',
+        'Older',
+      ]);
     },
   );
 });

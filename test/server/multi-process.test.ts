@@ -76,6 +76,25 @@ test('processes that start together apply each migration once', async () => {
   ).toEqual(migrations.map(({ hash }) => ({ hash })));
 });
 
+test('the log of a failed query holds no token, URL or parameter', async () => {
+  const user = await createUser(directApi);
+  await queryRows(
+    `alter table users add constraint refuses_marker check (bio <> 'secret-bio')`,
+  );
+
+  await user.patch('/me?marker=secret-query', { bio: 'secret-bio' });
+
+  await waitUntil(
+    () => directApi.findLogLines('"route":"/me","status":500').length,
+  );
+  expect(directApi.findLogLines('refuses_marker')).toHaveLength(1);
+  expect(
+    ['secret-bio', 'secret-query', user.accessToken].flatMap(text =>
+      directApi.findLogLines(text),
+    ),
+  ).toEqual([]);
+});
+
 describe('across processes', () => {
   test.each([
     ['a short message', 'Cast on'],

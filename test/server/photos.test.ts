@@ -117,6 +117,13 @@ describe('accepted photos', () => {
     expect(await getCornerDeltaE(file, expectedHex)).toBeLessThan(2);
   });
 
+  test('a HEIC that is stored sideways is turned upright', async () => {
+    const { body } = await sendFile(
+      createHeic(displayP3, { quarterTurnCount: 1 }),
+    );
+    expect(body).toMatchObject({ width: 32, height: 64 });
+  });
+
   test('a photo that is decoded in a child process keeps its orientation and color', async () => {
     const photo = await createImage({ color: RED, width: 5000, height: 3000 })
       .withMetadata({ orientation: 6 })

@@ -75,6 +75,20 @@ describe('publishing', () => {
     });
   });
 
+  test.each([
+    [10, 201],
+    [11, 400],
+  ])('with %i photos answers %i', async (photoCount, status) => {
+    const user = await server.createUser();
+    const photos = await Promise.all(
+      Array.from({ length: photoCount }, () => uploadPhoto(user)),
+    );
+    const request = await buildProjectRequest(user, {
+      photoUrls: photos.map(photo => photo.url),
+    });
+    expect((await user.post('/projects', request)).status).toBe(status);
+  });
+
   test('names each photo that is not the author’s own upload', async () => {
     const user = await server.createUser();
     const photoUrls = [

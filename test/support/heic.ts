@@ -23,8 +23,11 @@ function buildBox(
   return box;
 }
 
-/** Wraps the frame in a HEIF container as item 1, tagged with the ICC `colorProfile`. */
-export function createHeic(colorProfile: Buffer) {
+/** Wraps the frame in a HEIF container as item 1, cropped to 64 × 32 and tagged with the ICC `colorProfile`. */
+export function createHeic(
+  colorProfile: Buffer,
+  { quarterTurnCount = 0 } = {},
+) {
   const itemId = Buffer.of(0, 1);
   const fileType = buildBox('ftyp', 'heic', 0, 'mif1heic');
   const buildMetadata = (frameOffset: number) =>
@@ -47,8 +50,10 @@ export function createHeic(colorProfile: Buffer) {
           buildBox('hvcC', DECODER_CONFIGURATION),
           buildBox('ispe', 0, 64, 64),
           buildBox('colr', 'prof', colorProfile),
+          buildBox('clap', 64, 1, 32, 1, 0, 1, 0, 1),
+          buildBox('irot', Buffer.of(quarterTurnCount)),
         ),
-        buildBox('ipma', 0, 1, itemId, Buffer.of(3, 0x81, 2, 3)),
+        buildBox('ipma', 0, 1, itemId, Buffer.of(5, 0x81, 2, 3, 0x84, 0x85)),
       ),
     );
   const frameOffset = fileType.length + buildMetadata(0).length + 8;

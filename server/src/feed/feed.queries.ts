@@ -24,7 +24,7 @@ export interface SharedFeedRow extends ProjectSummaryRow {
   blockedViewerIds: string[];
 }
 
-/** PostgreSQL reuses a plan only if the LIMIT is a literal, which `limit()` cannot write. */
+/** `limit()` binds a parameter, which PostgreSQL takes as a tenth of all projects, so it would plan on every call. */
 function buildOrderWithLimit(order: FeedOrder, rowCount: number): SQL {
   return sql`${sql.join(getOrderTerms(order), sql`, `)} limit ${sql.raw(String(rowCount))}`;
 }
