@@ -134,7 +134,13 @@ export function matchesFiltersInIndex(
   const keyGroups = getFilterKeyGroups(roundYardBounds(filters));
   // A period with no start holds most projects, so its keys would only slow down those of the filters.
   if (earliestMs > 0 || keyGroups.length === 0) {
-    keyGroups.unshift(getDayKeys(earliestMs, latestMs));
+    // Two colors soon meet in some project, and from there the period's keys are read only where they meet again.
+    const hasOnlyColors = keyGroups.length === filters.palette?.length;
+    keyGroups.splice(
+      hasOnlyColors ? 2 : 0,
+      0,
+      getDayKeys(earliestMs, latestMs),
+    );
   }
   const isCandidate = and(
     ...keyGroups.map(hasAnyKey),

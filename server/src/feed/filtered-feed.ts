@@ -18,7 +18,7 @@ import { matchesFilters, matchesFiltersInIndex } from './filter-conditions.ts';
 export const SCAN_ROW_COUNT = 1000;
 
 const FIRST_PERIOD_DAYS = 10;
-const MIN_PERIOD_GROWTH = 1.5;
+const MIN_PERIOD_GROWTH = 1.2;
 const MAX_PERIOD_GROWTH = 12;
 
 /** A search that would reach back further than this takes all the remaining projects. */

@@ -80,6 +80,17 @@ function getSwatchKeys(hex: string): number[] {
     : toKeys('cell', listNearbyColorCells(convertHexToLab(hex)));
 }
 
+/** Rarest first, judged by chroma: far fewer yarns lie near a saturated color than near a neutral one. */
+function sortByRarity(hexColors: string[]): string[] {
+  const getChroma = (hex: string) => {
+    const { a, b } = convertHexToLab(hex);
+    return Math.hypot(a, b);
+  };
+  return hexColors.toSorted(
+    (first, second) => getChroma(second) - getChroma(first),
+  );
+}
+
 export function getProjectKeys(
   project: IndexedColumns,
   { words, fibers, colors }: IndexedTerms,
@@ -150,7 +161,7 @@ export function getFilterKeyGroups(filters: ProjectFilters): number[][] {
   if (fiber) {
     groups.push(toKeys('fiber', fiber.map(foldText)));
   }
-  return [...groups, ...palette.map(getSwatchKeys)];
+  return [...groups, ...sortByRarity(palette).map(getSwatchKeys)];
 }
 
 /** A project published between the two times has one of these keys. */
