@@ -23,6 +23,19 @@ async function publishDraft(phone) {
   await expect(phone.getButton('More options')).toBeVisible();
 }
 
+/** Publishes the project and opens its edit form. Returns the photos' URLs. */
+async function editProjectWithTwoPhotos(phone, user) {
+  const photoUrls = [
+    (await uploadPhoto(user)).url,
+    (await uploadPhoto(user, { color: '#B0502B' })).url,
+  ];
+  const project = await publishProject(user, { photoUrls });
+  await phone.launchApp(user, `projects/${project.id}`);
+  await phone.getButton('More options').click();
+  await phone.getButton('Edit project').click();
+  return photoUrls;
+}
+
 async function getOnlyProject(user) {
   const { items } = (await user.get('/projects')).body;
   expect(items).toHaveLength(1);
@@ -160,14 +173,7 @@ test('the maker edits the title and changes the cover', async ({
   page,
 }) => {
   const user = await server.createUser();
-  const photoUrls = [
-    (await uploadPhoto(user)).url,
-    (await uploadPhoto(user, { color: '#B0502B' })).url,
-  ];
-  const project = await publishProject(user, { photoUrls });
-  await phone.launchApp(user, `projects/${project.id}`);
-  await phone.getButton('More options').click();
-  await phone.getButton('Edit project').click();
+  const photoUrls = await editProjectWithTwoPhotos(phone, user);
 
   await phone.getField('Title').fill(TITLE);
   await phone.getButton('Photo 2 of 2').click();
@@ -184,14 +190,7 @@ test('dragging a photo after a long press reorders it', async ({
   page,
 }) => {
   const user = await server.createUser();
-  const photoUrls = [
-    (await uploadPhoto(user)).url,
-    (await uploadPhoto(user)).url,
-  ];
-  const project = await publishProject(user, { photoUrls });
-  await phone.launchApp(user, `projects/${project.id}`);
-  await phone.getButton('More options').click();
-  await phone.getButton('Edit project').click();
+  const photoUrls = await editProjectWithTwoPhotos(phone, user);
   await phone.getButton('Save changes').waitFor();
   const tile = phone.getButton('Photo 2 of 2');
   await tile.hover();
