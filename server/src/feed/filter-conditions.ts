@@ -134,7 +134,7 @@ export function matchesFiltersInIndex(
   const keyGroups = getFilterKeyGroups(roundYardBounds(filters));
   // A period with no start holds most projects, so its keys would only slow down those of the filters.
   if (earliestMs > 0 || keyGroups.length === 0) {
-    // Two colors soon meet in some project, and from there the period's keys are read only where they meet again.
+    // PostgreSQL reads a group only where the earlier ones agree, and two colors are more selective than a period.
     const hasOnlyColors = keyGroups.length === filters.palette?.length;
     keyGroups.splice(
       hasOnlyColors ? 2 : 0,
