@@ -4,10 +4,14 @@ import {
   SetMetadata,
 } from '@nestjs/common';
 import { ApiBearerAuth, ApiExtension } from '@nestjs/swagger';
+import type { RouteLimitName } from '@woolgather/domain/route-limits';
 import type { FastifyRequest } from 'fastify';
 import type { AccessLevel, Viewer } from './viewer.ts';
 
 export const ACCESS_LEVEL_KEY = 'accessLevel';
+export const RATE_LIMIT_KEY = 'rateLimit';
+
+export type DeclaredLimit = RouteLimitName | 'signIns';
 
 export interface AuthenticatedRequest extends FastifyRequest {
   viewer: Viewer;
@@ -19,6 +23,17 @@ export function Access(level: AccessLevel): MethodDecorator {
     SetMetadata(ACCESS_LEVEL_KEY, level),
     ApiExtension('x-access', level),
     ...(level === 'guest' ? [] : [ApiBearerAuth()]),
+  );
+}
+
+/**
+ * Declares how often one caller may use a route or a socket event. Every write declares one.
+ * `signIns` is the operator's cap on a client address, which all the routes that name it share.
+ */
+export function RateLimited(name: DeclaredLimit): MethodDecorator {
+  return applyDecorators(
+    SetMetadata(RATE_LIMIT_KEY, name),
+    ApiExtension('x-rate-limit', name),
   );
 }
 

@@ -1,4 +1,5 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { REFRESH_TOKEN_LIMIT } from '@woolgather/domain/route-limits';
 import type { Session } from '@woolgather/domain/users/records';
 import { addDays } from 'date-fns/addDays';
 import { and, eq, gt, lte, ne, type SQL } from 'drizzle-orm';
@@ -9,6 +10,7 @@ import { SuspendedError, UnauthorizedError } from '../core/errors.ts';
 import { EventBus } from '../core/event-bus.ts';
 import { JobQueue } from '../core/jobs/job-queue.ts';
 import { MediaUrls } from '../core/media-urls.ts';
+import { LocalRateLimiter } from '../core/rate-limits/local-rate-limiter.ts';
 import { toCurrentUser } from '../users/user-mappers.ts';
 import { getUser } from '../users/users.queries.ts';
 import type { UserRow } from '../users/users.table.ts';
@@ -32,6 +34,7 @@ export class SessionsService implements OnModuleInit {
     private readonly events: EventBus,
     private readonly jobs: JobQueue,
     private readonly mediaUrls: MediaUrls,
+    private readonly rateLimiter: LocalRateLimiter,
     private readonly tokens: TokenSigner,
   ) {}
 
@@ -65,6 +68,10 @@ export class SessionsService implements OnModuleInit {
   async refreshSession(refreshToken: string): Promise<Session> {
     const { sessionId, generation } =
       await this.tokens.verifyRefreshToken(refreshToken);
+    this.rateLimiter.consumeAttempt(
+      `refresh:${sessionId}`,
+      REFRESH_TOKEN_LIMIT,
+    );
     const [session] = await this.database
       .update(sessions)
       .set({ redeemedGeneration: generation })
@@ -87,6 +94,7 @@ export class SessionsService implements OnModuleInit {
 
   async endSession(refreshToken: string): Promise<void> {
     const { sessionId } = await this.tokens.verifyRefreshToken(refreshToken);
+    this.rateLimiter.consumeAttempt(`logout:${sessionId}`, REFRESH_TOKEN_LIMIT);
     await runTransaction(this.database, transaction =>
       this.deleteSessions(transaction, eq(sessions.id, sessionId)),
     );

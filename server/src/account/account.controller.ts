@@ -4,7 +4,11 @@ import {
   deleteAccountSchema,
   type DeleteAccountRequest,
 } from '@woolgather/domain/users/requests';
-import { Access, CurrentViewer } from '../access/access.decorators.ts';
+import {
+  Access,
+  CurrentViewer,
+  RateLimited,
+} from '../access/access.decorators.ts';
 import type { Viewer } from '../access/viewer.ts';
 import { ReturnsNothing } from '../core/http/decorators.ts';
 import { AccountDeletionService } from './account-deletion.service.ts';
@@ -31,6 +35,7 @@ export class AccountController {
 
   @Delete()
   @Access('member')
+  @RateLimited('occasional')
   @ReturnsNothing()
   deleteAccount(
     @CurrentViewer() viewer: Viewer,

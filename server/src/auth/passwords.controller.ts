@@ -1,4 +1,4 @@
-import { Body, Controller, Post, UseGuards } from '@nestjs/common';
+import { Body, Controller, Post } from '@nestjs/common';
 import { sessionSchema, type Session } from '@woolgather/domain/users/records';
 import {
   changePasswordSchema,
@@ -8,10 +8,13 @@ import {
   type ResetPasswordRequest,
   type SendResetCodeRequest,
 } from '@woolgather/domain/users/requests';
-import { Access, CurrentViewer } from '../access/access.decorators.ts';
+import {
+  Access,
+  CurrentViewer,
+  RateLimited,
+} from '../access/access.decorators.ts';
 import type { Viewer } from '../access/viewer.ts';
 import { Returns, ReturnsNothing } from '../core/http/decorators.ts';
-import { AddressLimitGuard } from '../core/rate-limits/address-limit.guard.ts';
 import { PasswordsService } from './passwords.service.ts';
 
 @Controller('auth')
@@ -20,6 +23,7 @@ export class PasswordsController {
 
   @Post('password')
   @Access('member')
+  @RateLimited('occasional')
   @ReturnsNothing()
   changePassword(
     @CurrentViewer() viewer: Viewer,
@@ -30,7 +34,7 @@ export class PasswordsController {
 
   @Post('reset-code')
   @Access('guest')
-  @UseGuards(AddressLimitGuard)
+  @RateLimited('signIns')
   @ReturnsNothing()
   sendResetCode(
     @Body({ schema: sendResetCodeSchema }) { username }: SendResetCodeRequest,
@@ -40,7 +44,7 @@ export class PasswordsController {
 
   @Post('reset')
   @Access('guest')
-  @UseGuards(AddressLimitGuard)
+  @RateLimited('signIns')
   @Returns(sessionSchema)
   resetPassword(
     @Body({ schema: resetPasswordSchema }) body: ResetPasswordRequest,

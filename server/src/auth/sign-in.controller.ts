@@ -1,4 +1,4 @@
-import { Body, Controller, Post, UseGuards } from '@nestjs/common';
+import { Body, Controller, Post } from '@nestjs/common';
 import { sessionSchema, type Session } from '@woolgather/domain/users/records';
 import {
   loginSchema,
@@ -8,14 +8,12 @@ import {
   type RefreshTokenRequest,
   type RegisterRequest,
 } from '@woolgather/domain/users/requests';
-import { Access } from '../access/access.decorators.ts';
+import { Access, RateLimited } from '../access/access.decorators.ts';
 import { SessionsService } from '../access/sessions.service.ts';
 import { Returns, ReturnsNothing } from '../core/http/decorators.ts';
-import { AddressLimitGuard } from '../core/rate-limits/address-limit.guard.ts';
 import { SignInService } from './sign-in.service.ts';
 
 @Controller('auth')
-@UseGuards(AddressLimitGuard)
 export class SignInController {
   constructor(
     private readonly signIn: SignInService,
@@ -24,6 +22,7 @@ export class SignInController {
 
   @Post('register')
   @Access('guest')
+  @RateLimited('signIns')
   @Returns(sessionSchema, 201)
   registerUser(
     @Body({ schema: registerSchema }) body: RegisterRequest,
@@ -33,6 +32,7 @@ export class SignInController {
 
   @Post('login')
   @Access('guest')
+  @RateLimited('signIns')
   @Returns(sessionSchema)
   signInUser(
     @Body({ schema: loginSchema }) body: LoginRequest,
@@ -42,6 +42,7 @@ export class SignInController {
 
   @Post('refresh')
   @Access('guest')
+  @RateLimited('tokens')
   @Returns(sessionSchema)
   refreshSession(
     @Body({ schema: refreshTokenSchema }) body: RefreshTokenRequest,
@@ -51,6 +52,7 @@ export class SignInController {
 
   @Post('logout')
   @Access('guest')
+  @RateLimited('tokens')
   @ReturnsNothing()
   endSession(
     @Body({ schema: refreshTokenSchema }) body: RefreshTokenRequest,

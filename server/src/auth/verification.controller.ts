@@ -13,7 +13,11 @@ import {
   type SendCodeRequest,
   type VerifyCodeRequest,
 } from '@woolgather/domain/users/requests';
-import { Access, CurrentViewer } from '../access/access.decorators.ts';
+import {
+  Access,
+  CurrentViewer,
+  RateLimited,
+} from '../access/access.decorators.ts';
 import type { Viewer } from '../access/viewer.ts';
 import { Returns, ReturnsNothing } from '../core/http/decorators.ts';
 import { VerificationService } from './verification.service.ts';
@@ -24,6 +28,7 @@ export class VerificationController {
 
   @Post('code')
   @Access('member')
+  @RateLimited('occasional')
   @Returns(codeDeliverySchema)
   sendCode(
     @CurrentViewer() viewer: Viewer,
@@ -34,6 +39,7 @@ export class VerificationController {
 
   @Post('verify')
   @Access('member')
+  @RateLimited('occasional')
   @Returns(currentUserSchema)
   confirmCode(
     @CurrentViewer() viewer: Viewer,
@@ -44,6 +50,7 @@ export class VerificationController {
 
   @Post('email')
   @Access('member')
+  @RateLimited('occasional')
   @ReturnsNothing()
   requestEmailChange(
     @CurrentViewer() viewer: Viewer,
@@ -54,6 +61,7 @@ export class VerificationController {
 
   @Delete('email')
   @Access('member')
+  @RateLimited('occasional')
   @Returns(currentUserSchema)
   removeEmail(@CurrentViewer() viewer: Viewer): Promise<CurrentUser> {
     return this.verification.removeEmail(viewer);

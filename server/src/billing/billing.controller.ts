@@ -16,7 +16,11 @@ import {
   type PageQuery,
 } from '@woolgather/domain/pagination';
 import type { FastifyRequest } from 'fastify';
-import { Access, CurrentViewer } from '../access/access.decorators.ts';
+import {
+  Access,
+  CurrentViewer,
+  RateLimited,
+} from '../access/access.decorators.ts';
 import type { Viewer } from '../access/viewer.ts';
 import { Returns, ReturnsNothing } from '../core/http/decorators.ts';
 import { BillingService } from './billing.service.ts';
@@ -48,6 +52,7 @@ export class BillingController {
 
   @Post('purchases')
   @Access('member')
+  @RateLimited('continuous')
   @Returns(purchaseSchema, 201)
   submitPurchase(
     @CurrentViewer() viewer: Viewer,
@@ -59,6 +64,7 @@ export class BillingController {
   /** The store's webhook. The verifier authenticates it. */
   @Post('purchases/notifications')
   @Access('guest')
+  @RateLimited('tokens')
   @ReturnsNothing()
   receiveNotification(@Req() { headers, body }: FastifyRequest): Promise<void> {
     return this.storeSync.handleNotification({ headers, body });

@@ -6,7 +6,11 @@ import {
   type PageQuery,
 } from '@woolgather/domain/pagination';
 import { blockSchema, type Block } from '@woolgather/domain/users/records';
-import { Access, CurrentViewer } from '../access/access.decorators.ts';
+import {
+  Access,
+  CurrentViewer,
+  RateLimited,
+} from '../access/access.decorators.ts';
 import type { Viewer } from '../access/viewer.ts';
 import { IdParam, Returns, ReturnsNothing } from '../core/http/decorators.ts';
 import { BlocksService } from './blocks.service.ts';
@@ -27,6 +31,7 @@ export class BlocksController {
 
   @Put(':userId')
   @Access('member')
+  @RateLimited('occasional')
   @ReturnsNothing()
   blockUser(
     @CurrentViewer() viewer: Viewer,
@@ -37,6 +42,7 @@ export class BlocksController {
 
   @Delete(':userId')
   @Access('member')
+  @RateLimited('occasional')
   @ReturnsNothing()
   unblockUser(
     @CurrentViewer() viewer: Viewer,

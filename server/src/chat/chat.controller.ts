@@ -10,7 +10,11 @@ import {
   type ReadMarkRequest,
 } from '@woolgather/domain/chat/requests';
 import { pageQuerySchema, type PageQuery } from '@woolgather/domain/pagination';
-import { Access, CurrentViewer } from '../access/access.decorators.ts';
+import {
+  Access,
+  CurrentViewer,
+  RateLimited,
+} from '../access/access.decorators.ts';
 import type { Viewer } from '../access/viewer.ts';
 import { IdParam, Returns, ReturnsNothing } from '../core/http/decorators.ts';
 import { MessagesService } from './messages.service.ts';
@@ -36,6 +40,7 @@ export class ChatController {
 
   @Delete('messages/:id')
   @Access('member')
+  @RateLimited('frequent')
   @ReturnsNothing()
   deleteMessage(
     @CurrentViewer() viewer: Viewer,
@@ -46,6 +51,7 @@ export class ChatController {
 
   @Put('threads/:id/read')
   @Access('member')
+  @RateLimited('continuous')
   @ReturnsNothing()
   markRead(
     @CurrentViewer() viewer: Viewer,
@@ -57,6 +63,7 @@ export class ChatController {
 
   @Put('threads/:id/mute')
   @Access('member')
+  @RateLimited('frequent')
   @ReturnsNothing()
   setMuted(
     @CurrentViewer() viewer: Viewer,

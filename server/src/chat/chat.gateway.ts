@@ -6,7 +6,11 @@ import {
 } from '@nestjs/websockets';
 import { sendMessageSchema } from '@woolgather/domain/chat/requests';
 import type { SendMessageResult } from '@woolgather/domain/realtime/events';
-import { Access, CurrentViewer } from '../access/access.decorators.ts';
+import {
+  Access,
+  CurrentViewer,
+  RateLimited,
+} from '../access/access.decorators.ts';
 import type { Viewer } from '../access/viewer.ts';
 import { parseInput } from '../core/http/validation.pipe.ts';
 import { SocketErrorFilter } from '../realtime/socket-error.filter.ts';
@@ -19,6 +23,7 @@ export class ChatGateway {
 
   @SubscribeMessage('message:send')
   @Access('verified')
+  @RateLimited('continuous')
   async sendMessage(
     @CurrentViewer() viewer: Viewer,
     @MessageBody() payload: unknown,

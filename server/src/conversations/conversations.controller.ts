@@ -15,7 +15,11 @@ import {
   type Page,
   type PageQuery,
 } from '@woolgather/domain/pagination';
-import { Access, CurrentViewer } from '../access/access.decorators.ts';
+import {
+  Access,
+  CurrentViewer,
+  RateLimited,
+} from '../access/access.decorators.ts';
 import type { Viewer } from '../access/viewer.ts';
 import { IdParam, Returns } from '../core/http/decorators.ts';
 import { ConversationsService } from './conversations.service.ts';
@@ -36,6 +40,7 @@ export class ConversationsController {
 
   @Post()
   @Access('verified')
+  @RateLimited('occasional')
   @Returns(conversationSchema, 201)
   startConversation(
     @CurrentViewer() viewer: Viewer,

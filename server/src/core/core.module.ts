@@ -9,11 +9,19 @@ import { JobLeases } from './jobs/job-leases.ts';
 import { JobQueue } from './jobs/job-queue.ts';
 import { JobWorker } from './jobs/job-worker.ts';
 import { MediaUrls } from './media-urls.ts';
+import { LocalRateLimiter } from './rate-limits/local-rate-limiter.ts';
 import { RateLimiter } from './rate-limits/rate-limiter.ts';
 import { Settings } from './settings.ts';
 import { TemporaryFileSweeper } from './temporary-file-sweeper.ts';
 
-const services = [EventBus, JobQueue, JobWorker, MediaUrls, RateLimiter];
+const services = [
+  EventBus,
+  JobQueue,
+  JobWorker,
+  LocalRateLimiter,
+  MediaUrls,
+  RateLimiter,
+];
 
 @Global()
 @Module({

@@ -1,5 +1,9 @@
 import { Controller, Delete } from '@nestjs/common';
-import { Access, CurrentViewer } from '../access/access.decorators.ts';
+import {
+  Access,
+  CurrentViewer,
+  RateLimited,
+} from '../access/access.decorators.ts';
 import type { Viewer } from '../access/viewer.ts';
 import { IdParam, ReturnsNothing } from '../core/http/decorators.ts';
 import { CommentsService } from './comments.service.ts';
@@ -10,6 +14,7 @@ export class CommentsController {
 
   @Delete(':id')
   @Access('member')
+  @RateLimited('frequent')
   @ReturnsNothing()
   deleteComment(
     @CurrentViewer() viewer: Viewer,

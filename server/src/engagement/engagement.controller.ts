@@ -16,7 +16,11 @@ import {
   type Page,
   type PageQuery,
 } from '@woolgather/domain/pagination';
-import { Access, CurrentViewer } from '../access/access.decorators.ts';
+import {
+  Access,
+  CurrentViewer,
+  RateLimited,
+} from '../access/access.decorators.ts';
 import type { Viewer } from '../access/viewer.ts';
 import { IdParam, Returns } from '../core/http/decorators.ts';
 import { CommentsService } from './comments.service.ts';
@@ -31,6 +35,7 @@ export abstract class EngagementController {
 
   @Put(':id/like')
   @Access('member')
+  @RateLimited('frequent')
   @Returns(likeStateSchema)
   addLike(
     @CurrentViewer() viewer: Viewer,
@@ -41,6 +46,7 @@ export abstract class EngagementController {
 
   @Delete(':id/like')
   @Access('member')
+  @RateLimited('frequent')
   @Returns(likeStateSchema)
   removeLike(
     @CurrentViewer() viewer: Viewer,
@@ -66,6 +72,7 @@ export abstract class EngagementController {
 
   @Post(':id/comments')
   @Access('verified')
+  @RateLimited('frequent')
   @Returns(commentSchema, 201)
   createComment(
     @CurrentViewer() viewer: Viewer,

@@ -11,7 +11,11 @@ import {
 } from '@woolgather/domain/gifts/requests';
 import { definePage, type Page } from '@woolgather/domain/pagination';
 import type { FastifyReply } from 'fastify';
-import { Access, CurrentViewer } from '../access/access.decorators.ts';
+import {
+  Access,
+  CurrentViewer,
+  RateLimited,
+} from '../access/access.decorators.ts';
 import type { Viewer } from '../access/viewer.ts';
 import { IdParam, Returns } from '../core/http/decorators.ts';
 import { GiftCatalogService } from './gift-catalog.service.ts';
@@ -46,6 +50,7 @@ export class GiftsController {
 
   @Post('videos/:id/gifts')
   @Access('verified')
+  @RateLimited('frequent')
   @Returns(giftSendSchema, 201)
   sendGift(
     @CurrentViewer() viewer: Viewer,

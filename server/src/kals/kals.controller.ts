@@ -27,7 +27,11 @@ import {
   type UpdateKalRequest,
 } from '@woolgather/domain/kals/requests';
 import { definePage, type Page } from '@woolgather/domain/pagination';
-import { Access, CurrentViewer } from '../access/access.decorators.ts';
+import {
+  Access,
+  CurrentViewer,
+  RateLimited,
+} from '../access/access.decorators.ts';
 import type { Viewer } from '../access/viewer.ts';
 import { IdParam, Returns, ReturnsNothing } from '../core/http/decorators.ts';
 import { HostingService } from './hosting.service.ts';
@@ -54,6 +58,7 @@ export class KalsController {
 
   @Post()
   @Access('verified')
+  @RateLimited('frequent')
   @Returns(kalDetailSchema, 201)
   async createKal(
     @CurrentViewer() viewer: Viewer,
@@ -75,6 +80,7 @@ export class KalsController {
 
   @Patch(':id')
   @Access('verified')
+  @RateLimited('frequent')
   @Returns(kalDetailSchema)
   async updateKal(
     @CurrentViewer() viewer: Viewer,
@@ -87,6 +93,7 @@ export class KalsController {
 
   @Delete(':id')
   @Access('member')
+  @RateLimited('frequent')
   @ReturnsNothing()
   deleteKal(
     @CurrentViewer() viewer: Viewer,
@@ -97,6 +104,7 @@ export class KalsController {
 
   @Post(':id/close')
   @Access('member')
+  @RateLimited('occasional')
   @Returns(kalDetailSchema)
   async closeKal(
     @CurrentViewer() viewer: Viewer,
@@ -108,6 +116,7 @@ export class KalsController {
 
   @Put(':id/host')
   @Access('member')
+  @RateLimited('occasional')
   @Returns(kalDetailSchema)
   async transferKal(
     @CurrentViewer() viewer: Viewer,
@@ -120,6 +129,7 @@ export class KalsController {
 
   @Put(':id/announcement')
   @Access('verified')
+  @RateLimited('announcements')
   @ReturnsNothing()
   pinAnnouncement(
     @CurrentViewer() viewer: Viewer,
@@ -131,6 +141,7 @@ export class KalsController {
 
   @Delete(':id/announcement')
   @Access('member')
+  @RateLimited('frequent')
   @ReturnsNothing()
   unpinAnnouncement(
     @CurrentViewer() viewer: Viewer,

@@ -30,7 +30,11 @@ import {
   type Page,
   type PageQuery,
 } from '@woolgather/domain/pagination';
-import { Access, CurrentViewer } from '../access/access.decorators.ts';
+import {
+  Access,
+  CurrentViewer,
+  RateLimited,
+} from '../access/access.decorators.ts';
 import type { Viewer } from '../access/viewer.ts';
 import { IdParam, Returns, ReturnsNothing } from '../core/http/decorators.ts';
 import { FinishersService } from './finishers.service.ts';
@@ -49,6 +53,7 @@ export class KalMembersController {
 
   @Post('join')
   @Access('member')
+  @RateLimited('occasional')
   @Returns(kalDetailSchema)
   async joinKal(
     @CurrentViewer() viewer: Viewer,
@@ -60,6 +65,7 @@ export class KalMembersController {
 
   @Post('leave')
   @Access('member')
+  @RateLimited('occasional')
   @ReturnsNothing()
   leaveKal(
     @CurrentViewer() viewer: Viewer,
@@ -70,6 +76,7 @@ export class KalMembersController {
 
   @Patch('membership')
   @Access('member')
+  @RateLimited('frequent')
   @ReturnsNothing()
   updateMembership(
     @CurrentViewer() viewer: Viewer,
@@ -92,6 +99,7 @@ export class KalMembersController {
 
   @Delete('members/:userId')
   @Access('member')
+  @RateLimited('frequent')
   @ReturnsNothing()
   removeMember(
     @CurrentViewer() viewer: Viewer,
@@ -114,6 +122,7 @@ export class KalMembersController {
 
   @Put('finished-project')
   @Access('verified')
+  @RateLimited('frequent')
   @ReturnsNothing()
   setFinishedProject(
     @CurrentViewer() viewer: Viewer,

@@ -18,7 +18,11 @@ import {
   type ListMilestonesQuery,
 } from '@woolgather/domain/kals/requests';
 import { definePage, type Page } from '@woolgather/domain/pagination';
-import { Access, CurrentViewer } from '../access/access.decorators.ts';
+import {
+  Access,
+  CurrentViewer,
+  RateLimited,
+} from '../access/access.decorators.ts';
 import type { Viewer } from '../access/viewer.ts';
 import { IdParam, Returns, ReturnsNothing } from '../core/http/decorators.ts';
 import { MilestoneReactionsService } from './milestone-reactions.service.ts';
@@ -46,6 +50,7 @@ export class MilestonesController {
 
   @Post()
   @Access('verified')
+  @RateLimited('frequent')
   @Returns(milestoneSchema, 201)
   createMilestone(
     @CurrentViewer() viewer: Viewer,
@@ -57,6 +62,7 @@ export class MilestonesController {
 
   @Delete(':milestoneId')
   @Access('member')
+  @RateLimited('frequent')
   @ReturnsNothing()
   deleteMilestone(
     @CurrentViewer() viewer: Viewer,
@@ -68,6 +74,7 @@ export class MilestonesController {
 
   @Put(':milestoneId/cheer')
   @Access('member')
+  @RateLimited('frequent')
   @ReturnsNothing()
   addCheer(
     @CurrentViewer() viewer: Viewer,
@@ -79,6 +86,7 @@ export class MilestonesController {
 
   @Delete(':milestoneId/cheer')
   @Access('member')
+  @RateLimited('frequent')
   @ReturnsNothing()
   removeCheer(
     @CurrentViewer() viewer: Viewer,
@@ -90,6 +98,7 @@ export class MilestonesController {
 
   @Post(':milestoneId/reveal')
   @Access('member')
+  @RateLimited('frequent')
   @Returns(milestoneSchema)
   revealSpoiler(
     @CurrentViewer() viewer: Viewer,

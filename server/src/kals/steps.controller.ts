@@ -6,7 +6,11 @@ import {
   type CreateStepRequest,
   type UpdateStepRequest,
 } from '@woolgather/domain/kals/requests';
-import { Access, CurrentViewer } from '../access/access.decorators.ts';
+import {
+  Access,
+  CurrentViewer,
+  RateLimited,
+} from '../access/access.decorators.ts';
 import type { Viewer } from '../access/viewer.ts';
 import { IdParam, Returns, ReturnsNothing } from '../core/http/decorators.ts';
 import { KalReader } from './kal-reader.ts';
@@ -22,6 +26,7 @@ export class KalStepsController {
 
   @Post()
   @Access('verified')
+  @RateLimited('frequent')
   @Returns(kalStepSchema, 201)
   async createStep(
     @CurrentViewer() viewer: Viewer,
@@ -34,6 +39,7 @@ export class KalStepsController {
 
   @Patch(':stepId')
   @Access('verified')
+  @RateLimited('frequent')
   @Returns(kalStepSchema)
   async updateStep(
     @CurrentViewer() viewer: Viewer,
@@ -47,6 +53,7 @@ export class KalStepsController {
 
   @Delete(':stepId')
   @Access('member')
+  @RateLimited('frequent')
   @ReturnsNothing()
   deleteStep(
     @CurrentViewer() viewer: Viewer,

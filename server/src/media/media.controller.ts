@@ -10,7 +10,11 @@ import {
 import { photoSchema } from '@woolgather/domain/media/records';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import parseRange from 'range-parser';
-import { Access, CurrentViewer } from '../access/access.decorators.ts';
+import {
+  Access,
+  CurrentViewer,
+  RateLimited,
+} from '../access/access.decorators.ts';
 import type { Viewer } from '../access/viewer.ts';
 import { ApiError, NotFoundError, UnavailableError } from '../core/errors.ts';
 import { Returns } from '../core/http/decorators.ts';
@@ -57,6 +61,7 @@ export class MediaController {
   // An unverified member may keep a stash with photos. The routes that show a photo to others need verification.
   @Post()
   @Access('member')
+  @RateLimited('continuous')
   @AcceptsFile()
   @Returns(photoSchema, 201)
   uploadFile(

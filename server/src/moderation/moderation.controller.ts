@@ -29,7 +29,11 @@ import {
   type Page,
   type PageQuery,
 } from '@woolgather/domain/pagination';
-import { Access, CurrentViewer } from '../access/access.decorators.ts';
+import {
+  Access,
+  CurrentViewer,
+  RateLimited,
+} from '../access/access.decorators.ts';
 import type { Viewer } from '../access/viewer.ts';
 import { Database } from '../core/database/database.ts';
 import { IdParam, Returns } from '../core/http/decorators.ts';
@@ -49,6 +53,7 @@ export class ModerationController {
 
   @Post('reports')
   @Access('member')
+  @RateLimited('frequent')
   @Returns(reportSchema, 201)
   createReport(
     @CurrentViewer() viewer: Viewer,
@@ -68,6 +73,7 @@ export class ModerationController {
 
   @Post('moderation/reports/:id')
   @Access('moderator')
+  @RateLimited('frequent')
   @Returns(moderationLogEntrySchema)
   resolveReport(
     @CurrentViewer() viewer: Viewer,
@@ -88,6 +94,7 @@ export class ModerationController {
 
   @Post('moderation/actions/:id/undo')
   @Access('moderator')
+  @RateLimited('frequent')
   @Returns(moderationLogEntrySchema)
   undoAction(
     @CurrentViewer() viewer: Viewer,
@@ -98,6 +105,7 @@ export class ModerationController {
 
   @Put('projects/:id/featured')
   @Access('moderator')
+  @RateLimited('frequent')
   @Returns(moderationLogEntrySchema)
   featureProject(
     @CurrentViewer() viewer: Viewer,
@@ -108,6 +116,7 @@ export class ModerationController {
 
   @Delete('projects/:id/featured')
   @Access('moderator')
+  @RateLimited('frequent')
   @Returns(moderationLogEntrySchema)
   unfeatureProject(
     @CurrentViewer() viewer: Viewer,

@@ -21,7 +21,11 @@ import {
   type Page,
   type PageQuery,
 } from '@woolgather/domain/pagination';
-import { Access, CurrentViewer } from '../access/access.decorators.ts';
+import {
+  Access,
+  CurrentViewer,
+  RateLimited,
+} from '../access/access.decorators.ts';
 import type { Viewer } from '../access/viewer.ts';
 import { Returns, ReturnsNothing } from '../core/http/decorators.ts';
 import { NotificationsService } from './notifications.service.ts';
@@ -49,6 +53,7 @@ export class NotificationsController {
 
   @Put('read')
   @Access('member')
+  @RateLimited('continuous')
   @ReturnsNothing()
   markRead(
     @CurrentViewer() viewer: Viewer,
@@ -67,6 +72,7 @@ export class NotificationsController {
 
   @Patch('settings')
   @Access('member')
+  @RateLimited('frequent')
   @ReturnsNothing()
   changeSetting(
     @CurrentViewer() viewer: Viewer,

@@ -1,12 +1,4 @@
-import {
-  Body,
-  Controller,
-  Get,
-  Post,
-  Query,
-  Redirect,
-  UseGuards,
-} from '@nestjs/common';
+import { Body, Controller, Get, Post, Query, Redirect } from '@nestjs/common';
 import {
   authorizeQuerySchema,
   exchangeCodeSchema,
@@ -29,9 +21,8 @@ import {
   makeOptional,
   type Infer,
 } from '@woolgather/domain/validation/schema';
-import { Access } from '../access/access.decorators.ts';
+import { Access, RateLimited } from '../access/access.decorators.ts';
 import { Returns } from '../core/http/decorators.ts';
-import { AddressLimitGuard } from '../core/rate-limits/address-limit.guard.ts';
 import { PlatformSignInService } from './platform-sign-in.service.ts';
 import { SignInRelayService } from './sign-in-relay.service.ts';
 
@@ -41,7 +32,6 @@ const callbackQuerySchema = defineObject({
 });
 
 @Controller('auth/platform')
-@UseGuards(AddressLimitGuard)
 export class PlatformAuthController {
   constructor(
     private readonly relay: SignInRelayService,
@@ -50,6 +40,7 @@ export class PlatformAuthController {
 
   @Get()
   @Access('guest')
+  @RateLimited('signIns')
   @Returns(platformAvailabilitySchema)
   getAvailability(): PlatformAvailability {
     return { available: this.relay.hasProvider() };
@@ -57,6 +48,7 @@ export class PlatformAuthController {
 
   @Get('authorize')
   @Access('guest')
+  @RateLimited('signIns')
   @Redirect()
   async startAttempt(
     @Query({ schema: authorizeQuerySchema }) query: AuthorizeQuery,
@@ -66,6 +58,7 @@ export class PlatformAuthController {
 
   @Get('callback')
   @Access('guest')
+  @RateLimited('signIns')
   @Redirect()
   async handleCallback(
     @Query({ schema: callbackQuerySchema })
@@ -76,6 +69,7 @@ export class PlatformAuthController {
 
   @Post('token')
   @Access('guest')
+  @RateLimited('signIns')
   @Returns(identityTokenSchema)
   async exchangeCode(
     @Body({ schema: exchangeCodeSchema }) body: ExchangeCodeRequest,
@@ -85,6 +79,7 @@ export class PlatformAuthController {
 
   @Post()
   @Access('guest')
+  @RateLimited('signIns')
   @Returns(sessionSchema)
   signInUser(
     @Body({ schema: platformSignInSchema }) body: PlatformSignInRequest,

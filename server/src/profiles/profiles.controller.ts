@@ -9,7 +9,11 @@ import {
   updateProfileSchema,
   type UpdateProfileRequest,
 } from '@woolgather/domain/users/requests';
-import { Access, CurrentViewer } from '../access/access.decorators.ts';
+import {
+  Access,
+  CurrentViewer,
+  RateLimited,
+} from '../access/access.decorators.ts';
 import type { Viewer } from '../access/viewer.ts';
 import { Returns } from '../core/http/decorators.ts';
 import { ProfilesService } from './profiles.service.ts';
@@ -27,6 +31,7 @@ export class ProfilesController {
 
   @Patch('me')
   @Access('verified')
+  @RateLimited('frequent')
   @Returns(currentUserSchema)
   updateProfile(
     @CurrentViewer() viewer: Viewer,

@@ -9,7 +9,11 @@ import {
   type CreateProjectRequest,
   type UpdateProjectRequest,
 } from '@woolgather/domain/projects/requests';
-import { Access, CurrentViewer } from '../access/access.decorators.ts';
+import {
+  Access,
+  CurrentViewer,
+  RateLimited,
+} from '../access/access.decorators.ts';
 import type { Viewer } from '../access/viewer.ts';
 import { IdParam, Returns, ReturnsNothing } from '../core/http/decorators.ts';
 import { EngagementController } from '../engagement/engagement.controller.ts';
@@ -25,6 +29,7 @@ export class ProjectsController {
 
   @Post()
   @Access('verified')
+  @RateLimited('frequent')
   @Returns(projectSchema, 201)
   publishProject(
     @CurrentViewer() viewer: Viewer,
@@ -45,6 +50,7 @@ export class ProjectsController {
 
   @Patch(':id')
   @Access('verified')
+  @RateLimited('frequent')
   @Returns(projectSchema)
   updateProject(
     @CurrentViewer() viewer: Viewer,
@@ -56,6 +62,7 @@ export class ProjectsController {
 
   @Delete(':id')
   @Access('member')
+  @RateLimited('frequent')
   @ReturnsNothing()
   deleteProject(
     @CurrentViewer() viewer: Viewer,

@@ -3,7 +3,11 @@ import {
   pushTokenSchema,
   type PushTokenRequest,
 } from '@woolgather/domain/users/requests';
-import { Access, CurrentViewer } from '../access/access.decorators.ts';
+import {
+  Access,
+  CurrentViewer,
+  RateLimited,
+} from '../access/access.decorators.ts';
 import type { Viewer } from '../access/viewer.ts';
 import { ReturnsNothing } from '../core/http/decorators.ts';
 import { PushService } from './push.service.ts';
@@ -14,6 +18,7 @@ export class PushController {
 
   @Put('me/push-token')
   @Access('member')
+  @RateLimited('frequent')
   @ReturnsNothing()
   registerToken(
     @CurrentViewer() viewer: Viewer,

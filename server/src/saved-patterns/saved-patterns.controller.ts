@@ -9,7 +9,11 @@ import {
   checkPatternsSchema,
   type CheckPatternsRequest,
 } from '@woolgather/domain/saved-patterns/requests';
-import { Access, CurrentViewer } from '../access/access.decorators.ts';
+import {
+  Access,
+  CurrentViewer,
+  RateLimited,
+} from '../access/access.decorators.ts';
 import type { Viewer } from '../access/viewer.ts';
 import { IdParam, Returns } from '../core/http/decorators.ts';
 import { SavedPatternsService } from './saved-patterns.service.ts';
@@ -31,6 +35,7 @@ export class SavedPatternsController {
   /** Open to every member, because copies outlast a lapse until the next launch. */
   @Post('check')
   @Access('member')
+  @RateLimited('frequent')
   @Returns(patternStatusListSchema)
   checkPatterns(
     @CurrentViewer() viewer: Viewer,

@@ -26,7 +26,11 @@ import {
 } from '@woolgather/domain/stash/requests';
 import { stringSchema } from '@woolgather/domain/validation/scalars';
 import type { FastifyRequest } from 'fastify';
-import { Access, CurrentViewer } from '../access/access.decorators.ts';
+import {
+  Access,
+  CurrentViewer,
+  RateLimited,
+} from '../access/access.decorators.ts';
 import type { Viewer } from '../access/viewer.ts';
 import { Returns } from '../core/http/decorators.ts';
 import { AcceptsFile, readUploadedFile } from '../core/http/multipart.ts';
@@ -44,6 +48,7 @@ export class StashFilesController {
 
   @Post('import/preview')
   @Access('member')
+  @RateLimited('frequent')
   @AcceptsFile()
   @Returns(importPreviewSchema)
   async previewFile(
@@ -60,6 +65,7 @@ export class StashFilesController {
 
   @Post('import')
   @Access('member')
+  @RateLimited('frequent')
   @RouteConfig({ bodyLimit: MAX_STASH_IMPORT_BODY_BYTES })
   @Returns(importResultSchema, 201)
   async importYarns(

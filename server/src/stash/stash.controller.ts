@@ -25,7 +25,11 @@ import {
   type CreateStashYarnRequest,
   type UpdateStashYarnRequest,
 } from '@woolgather/domain/stash/requests';
-import { Access, CurrentViewer } from '../access/access.decorators.ts';
+import {
+  Access,
+  CurrentViewer,
+  RateLimited,
+} from '../access/access.decorators.ts';
 import type { Viewer } from '../access/viewer.ts';
 import { IdParam, Returns, ReturnsNothing } from '../core/http/decorators.ts';
 import { StashService } from './stash.service.ts';
@@ -54,6 +58,7 @@ export class StashController {
 
   @Post()
   @Access('member')
+  @RateLimited('frequent')
   @Returns(stashYarnSchema, 201)
   createYarn(
     @CurrentViewer() viewer: Viewer,
@@ -74,6 +79,7 @@ export class StashController {
 
   @Patch(':id')
   @Access('member')
+  @RateLimited('frequent')
   @Returns(stashYarnSchema)
   updateYarn(
     @CurrentViewer() viewer: Viewer,
@@ -85,6 +91,7 @@ export class StashController {
 
   @Post(':id/use-up')
   @Access('member')
+  @RateLimited('frequent')
   @Returns(stashYarnSchema)
   markYarnUsedUp(
     @CurrentViewer() viewer: Viewer,
@@ -95,6 +102,7 @@ export class StashController {
 
   @Delete(':id')
   @Access('member')
+  @RateLimited('frequent')
   @ReturnsNothing()
   deleteYarn(
     @CurrentViewer() viewer: Viewer,

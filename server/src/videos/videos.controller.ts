@@ -7,7 +7,11 @@ import {
   type CreateVideoRequest,
   type VideoQuery,
 } from '@woolgather/domain/videos/requests';
-import { Access, CurrentViewer } from '../access/access.decorators.ts';
+import {
+  Access,
+  CurrentViewer,
+  RateLimited,
+} from '../access/access.decorators.ts';
 import type { Viewer } from '../access/viewer.ts';
 import { IdParam, Returns, ReturnsNothing } from '../core/http/decorators.ts';
 import { EngagementController } from '../engagement/engagement.controller.ts';
@@ -33,6 +37,7 @@ export class VideosController {
 
   @Post()
   @Access('verified')
+  @RateLimited('frequent')
   @Returns(videoSchema, 201)
   publishVideo(
     @CurrentViewer() viewer: Viewer,
@@ -53,6 +58,7 @@ export class VideosController {
 
   @Delete(':id')
   @Access('member')
+  @RateLimited('frequent')
   @ReturnsNothing()
   deleteVideo(
     @CurrentViewer() viewer: Viewer,
