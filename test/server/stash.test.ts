@@ -24,6 +24,8 @@ describe('POST /stash', () => {
       yardsPerSkein: 350 / 0.9144,
       skeins: 80 / 113,
       gramsPerSkein: 113,
+      colorPattern: 'speckled',
+      extraColorHexes: ['#C0222F', '#FFFFFF'],
       location: 'Cedar chest',
       notes: 'One has a knot',
       photoUrl: (await uploadPhoto(owner)).url,
@@ -42,6 +44,8 @@ describe('POST /stash', () => {
     ['yardsPerSkein', 0],
     ['weight', 'heavy'],
     ['colorHex', null],
+    ['colorPattern', 'plaid'],
+    ['extraColorHexes', Array(6).fill('#FFFFFF')],
     ['notes', 'a\0b'],
   ])('rejects %s = %j', async (field, value) => {
     const response = await owner.post(

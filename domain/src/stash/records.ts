@@ -16,6 +16,7 @@ import {
 } from '../validation/schema.ts';
 import { fiberSchema } from '../yarn/fiber.ts';
 import { yarnWeightSchema } from '../yarn/weights.ts';
+import { colorPatternSchema } from './color-patterns.ts';
 
 /** Text that the member left out is empty, never null. */
 const descriptionFields = {
@@ -38,6 +39,9 @@ export const stashYarnSchema = defineObject({
   ...descriptionFields,
   ownerId: uuidSchema,
   weight: yarnWeightSchema,
+  colorPattern: colorPatternSchema,
+  /** The further colors of a yarn that is not solid. Only `colorHex` decides a match. */
+  extraColorHexes: defineArray(stringSchema),
   yardsPerSkein: numberSchema,
   /** 0 once the yarn is used up. */
   skeins: numberSchema,

@@ -17,6 +17,7 @@ import { defineText } from '../validation/text.ts';
 import { fiberSchema } from '../yarn/fiber.ts';
 import { yardsSchema } from '../yarn/length.ts';
 import { yarnWeightSchema } from '../yarn/weights.ts';
+import { colorPatternSchema, extraColorHexesSchema } from './color-patterns.ts';
 import type { StashYarn } from './records.ts';
 
 export const MAX_STASH_YARNS = 10_000;
@@ -45,6 +46,8 @@ const requiredFields = {
 };
 
 const optionalFields = {
+  colorPattern: makeOptional(colorPatternSchema),
+  extraColorHexes: makeOptional(extraColorHexesSchema),
   fiber: makeOptional(fiberSchema),
   brand: makeOptional(labelSchema.allow('')),
   name: makeOptional(labelSchema.allow('')),

@@ -82,6 +82,8 @@ export const LIST_SECTIONS: Record<string, ExportSection> = {
       'weight',
       'colorName',
       'colorHex',
+      'colorPattern',
+      'extraColorHexes',
       'dyeLot',
       'fiber',
       'yardsPerSkein',

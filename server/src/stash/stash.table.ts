@@ -1,3 +1,4 @@
+import { COLOR_PATTERNS } from '@woolgather/domain/stash/color-patterns';
 import type { FiberContent } from '@woolgather/domain/yarn/fiber';
 import { YARN_WEIGHTS } from '@woolgather/domain/yarn/weights';
 import { sql } from 'drizzle-orm';
@@ -17,6 +18,7 @@ import { defineUploadKey } from '../media/uploads.table.ts';
 import { users } from '../users/users.table.ts';
 
 export const yarnWeight = pgEnum('yarn_weight', YARN_WEIGHTS);
+export const colorPattern = pgEnum('color_pattern', COLOR_PATTERNS);
 
 export const stashYarns = pgTable(
   'stash_yarns',
@@ -29,6 +31,8 @@ export const stashYarns = pgTable(
     colorHex: text(),
     colorName: text().notNull().default(''),
     colorGuessed: boolean().notNull().default(false),
+    colorPattern: colorPattern().notNull().default('solid'),
+    extraColorHexes: jsonb().$type<string[]>().notNull().default([]),
     fiber: jsonb().$type<FiberContent>().notNull().default({}),
     yardsPerSkein: doublePrecision().notNull(),
     skeins: doublePrecision().notNull(),

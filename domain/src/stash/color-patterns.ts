@@ -1,0 +1,27 @@
+import { colorHexSchema } from '../color/hex.ts';
+import { defineArray, defineEnum, limitEntries } from '../validation/schema.ts';
+
+export const COLOR_PATTERNS = [
+  'solid',
+  'variegated',
+  'self_striping',
+  'speckled',
+] as const;
+export type ColorPattern = (typeof COLOR_PATTERNS)[number];
+
+export const COLOR_PATTERN_LABELS: Record<ColorPattern, string> = {
+  solid: 'Solid',
+  variegated: 'Variegated',
+  self_striping: 'Self-striping',
+  speckled: 'Speckled',
+};
+
+export const MAX_EXTRA_COLORS = 5;
+
+export const colorPatternSchema = defineEnum(COLOR_PATTERNS);
+
+export const extraColorHexesSchema = limitEntries(
+  defineArray(colorHexSchema),
+  MAX_EXTRA_COLORS,
+  `Add at most ${MAX_EXTRA_COLORS} more colors`,
+);
