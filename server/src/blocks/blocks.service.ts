@@ -12,7 +12,7 @@ import { EventBus } from '../core/event-bus.ts';
 import { MediaUrls } from '../core/media-urls.ts';
 import { toUserSummary, userSummaryColumns } from '../users/user-mappers.ts';
 import { users } from '../users/users.table.ts';
-import { UserBlockedEvent } from './blocks.events.ts';
+import { UserBlockedEvent, UserUnblockedEvent } from './blocks.events.ts';
 import { blocks } from './blocks.table.ts';
 
 @Injectable()
@@ -74,10 +74,16 @@ export class BlocksService {
   }
 
   async unblockUser(viewer: Viewer, blockedId: string): Promise<void> {
-    await this.database
-      .delete(blocks)
-      .where(
-        and(eq(blocks.blockerId, viewer.id), eq(blocks.blockedId, blockedId)),
+    await runTransaction(this.database, async transaction => {
+      await transaction
+        .delete(blocks)
+        .where(
+          and(eq(blocks.blockerId, viewer.id), eq(blocks.blockedId, blockedId)),
+        );
+      await this.events.emit(
+        transaction,
+        new UserUnblockedEvent(viewer.id, blockedId),
       );
+    });
   }
 }

@@ -33,6 +33,8 @@ export const threadMembers = pgTable(
       .references(() => users.id, { onDelete: 'cascade' }),
     lastReadSequence: integer().notNull().default(0),
     muted: boolean().notNull().default(false),
+    /** The user is out of the thread for now, and returns with the same read mark and mute. */
+    dormant: boolean().notNull().default(false),
   },
   table => [
     primaryKey({ columns: [table.threadId, table.userId] }),

@@ -18,7 +18,7 @@ import { recordCreate } from '../core/rate-limits/create-receipts.ts';
 import { toUserSummary, userSummaryColumns } from '../users/user-mappers.ts';
 import { users } from '../users/users.table.ts';
 import { EngagementTargets } from './engagement-targets.ts';
-import { CommentAddedEvent } from './engagement.events.ts';
+import { CommentAddedEvent, CommentDeletedEvent } from './engagement.events.ts';
 import { hasTarget, isCommentVisible } from './engagement.queries.ts';
 import { commentReceipts, comments } from './engagement.table.ts';
 
@@ -146,6 +146,10 @@ export class CommentsService {
           userId: comment.authorId,
           change: -1,
         });
+        await this.events.emit(
+          transaction,
+          new CommentDeletedEvent(target, commentId),
+        );
       }
     });
   }

@@ -12,11 +12,22 @@ export class LikeAddedEvent {
   ) {}
 }
 
+export class LikeRemovedEvent {
+  constructor(readonly target: OwnedTarget) {}
+}
+
 /** Not emitted for a retry. `authorId` may be the target's owner. */
 export class CommentAddedEvent {
   constructor(
     readonly target: OwnedTarget,
     readonly commentId: string,
     readonly authorId: string,
+  ) {}
+}
+
+export class CommentDeletedEvent {
+  constructor(
+    readonly target: OwnedTarget,
+    readonly commentId: string,
   ) {}
 }

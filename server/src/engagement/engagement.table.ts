@@ -48,6 +48,7 @@ export const likes = pgTable(
   table => [
     primaryKey({ columns: [table.targetId, table.targetType, table.userId] }),
     index('likes_user_index').on(table.userId, table.createdAt, table.targetId),
+    index('likes_target_index').on(table.targetId, table.createdAt),
   ],
 );
 

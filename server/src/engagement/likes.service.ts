@@ -8,7 +8,7 @@ import { Database } from '../core/database/database.ts';
 import { runTransaction } from '../core/database/transactions.ts';
 import { EventBus } from '../core/event-bus.ts';
 import { EngagementTargets } from './engagement-targets.ts';
-import { LikeAddedEvent } from './engagement.events.ts';
+import { LikeAddedEvent, LikeRemovedEvent } from './engagement.events.ts';
 import { hasTarget } from './engagement.queries.ts';
 import { likes } from './engagement.table.ts';
 
@@ -62,12 +62,12 @@ export class LikesService {
         userId,
         change,
       });
-      if (liked) {
-        await this.events.emit(
-          transaction,
-          new LikeAddedEvent(ownedTarget, userId),
-        );
-      }
+      await this.events.emit(
+        transaction,
+        liked
+          ? new LikeAddedEvent(ownedTarget, userId)
+          : new LikeRemovedEvent(ownedTarget),
+      );
       return { liked, likeCount: likeCount + change };
     });
   }

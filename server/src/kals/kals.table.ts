@@ -1,4 +1,8 @@
 import type { ProgressHistogram } from '@woolgather/domain/kals/progress';
+import {
+  EMPTY_SUPPLIES,
+  type KalSupplies,
+} from '@woolgather/domain/kals/supplies';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -31,6 +35,8 @@ export const kals = pgTable(
     coverKey: defineUploadKey(),
     startDate: date().notNull(),
     endDate: date().notNull(),
+    /** The last day on which a finish enters the prize draws. Null means until the KAL closes. */
+    finishByDate: date(),
     timeZone: text().notNull(),
     /** The first instant of `startDate` in `timeZone`. */
     startsAt: defineTimestamp().notNull(),
@@ -38,12 +44,15 @@ export const kals = pgTable(
     endsAt: defineTimestamp().notNull(),
     startAnnounced: boolean().notNull().default(false),
     endAnnounced: boolean().notNull().default(false),
+    /** The host has been reminded of the current `endDate`. */
+    endReminded: boolean().notNull().default(false),
     premiumOnly: boolean().notNull(),
     mystery: boolean().notNull(),
     hidden: boolean().notNull().default(false),
+    supplies: jsonb().$type<KalSupplies>().notNull().default(EMPTY_SUPPLIES),
     announcement: text(),
     announcedAt: defineTimestamp(),
-    /** The source of every count and average. */
+    /** The source of every count and average. It leaves out dormant members. */
     progressHistogram: jsonb().$type<ProgressHistogram>().notNull().default({}),
     createdAt: defineTimestamp().notNull(),
   },

@@ -29,6 +29,9 @@ export const kalMembers = pgTable(
       onDelete: 'set null',
     }),
     showsSpoilers: boolean().notNull().default(false),
+    archived: boolean().notNull().default(false),
+    /** A block exists between the member and the host. Until it is lifted, the row counts as absent. */
+    dormant: boolean().notNull().default(false),
     joinedAt: defineTimestamp().notNull(),
   },
   table => [

@@ -49,6 +49,7 @@ function defineMilestoneUserTable<Name extends string>(name: Name) {
       userId: uuid()
         .notNull()
         .references(() => users.id, { onDelete: 'cascade' }),
+      createdAt: defineTimestamp().notNull().defaultNow(),
     },
     table => [
       primaryKey({ columns: [table.milestoneId, table.userId] }),

@@ -5,11 +5,14 @@ import {
   date,
   index,
   pgTable,
+  primaryKey,
   smallint,
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { defineTimestamp } from '../core/database/columns.ts';
+import { defineUploadKey } from '../media/uploads.table.ts';
+import { users } from '../users/users.table.ts';
 import { kals } from './kals.table.ts';
 
 export const kalSteps = pgTable(
@@ -26,6 +29,8 @@ export const kalSteps = pgTable(
     releasesAt: defineTimestamp().notNull(),
     releaseAnnounced: boolean().notNull().default(false),
     targetPercent: smallint().notNull(),
+    /** When the host last changed its notes, photos or file after its release. */
+    correctedAt: defineTimestamp(),
   },
   table => [
     index('kal_steps_kal_index').on(table.kalId, table.date),
@@ -40,3 +45,35 @@ export const kalSteps = pgTable(
 );
 
 export type KalStepRow = typeof kalSteps.$inferSelect;
+
+export const kalStepPhotos = pgTable(
+  'kal_step_photos',
+  {
+    stepId: uuid()
+      .notNull()
+      .references(() => kalSteps.id, { onDelete: 'cascade' }),
+    position: smallint().notNull(),
+    key: defineUploadKey().notNull(),
+  },
+  table => [
+    primaryKey({ columns: [table.stepId, table.position] }),
+    index('kal_step_photos_key_index').on(table.key),
+  ],
+);
+
+/** The members who have opened a step, and so are told when it is corrected. */
+export const kalStepReaders = pgTable(
+  'kal_step_readers',
+  {
+    stepId: uuid()
+      .notNull()
+      .references(() => kalSteps.id, { onDelete: 'cascade' }),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+  },
+  table => [
+    primaryKey({ columns: [table.stepId, table.userId] }),
+    index('kal_step_readers_user_index').on(table.userId),
+  ],
+);

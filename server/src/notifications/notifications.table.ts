@@ -6,6 +6,8 @@ import { isNotNull, not } from 'drizzle-orm';
 import {
   boolean,
   index,
+  integer,
+  jsonb,
   pgTable,
   primaryKey,
   text,
@@ -13,9 +15,11 @@ import {
   uuid,
   type AnyPgColumn,
 } from 'drizzle-orm/pg-core';
+import { messages } from '../chat/messages.table.ts';
 import { defineTimestamp } from '../core/database/columns.ts';
 import { comments } from '../engagement/engagement.table.ts';
 import { giftSends } from '../gifts/gifts.table.ts';
+import { kalDraws } from '../kals/draws.table.ts';
 import { kals } from '../kals/kals.table.ts';
 import { milestones } from '../kals/milestones.table.ts';
 import { kalSteps } from '../kals/steps.table.ts';
@@ -23,19 +27,29 @@ import { projects } from '../projects/projects.table.ts';
 import { users } from '../users/users.table.ts';
 import { videos } from '../videos/videos.table.ts';
 
+export interface NotificationText {
+  /** Names the project, video or KAL. */
+  title: string;
+  body: string;
+  path: string;
+}
+
 function defineReference(target: AnyPgColumn) {
   return uuid().references(() => target, { onDelete: 'cascade' });
 }
 
-/** A row holds references and no text, so what is later edited, hidden or deleted never lingers here. */
+/** A row holds references, not their text, so what is later edited, hidden or deleted never lingers here. */
 export const notifications = pgTable(
   'notifications',
   {
     id: uuid().primaryKey().defaultRandom(),
     recipientId: defineReference(users.id).notNull(),
     kind: text().$type<NotificationKind>().notNull(),
-    /** Equal for repeats of one event, such as a like that was removed and added again. */
+    /** The kind and its subject's id. Events with the same key share a row. */
     eventKey: text().notNull(),
+    /** Hashes of the latest `occurrenceId`s, by which a repeat is recognized. */
+    occurrenceHashes: integer().array().notNull().default([]),
+    /** Null for a kind whose actors are read from their own table. */
     actorId: defineReference(users.id),
     projectId: defineReference(projects.id),
     videoId: defineReference(videos.id),
@@ -44,7 +58,15 @@ export const notifications = pgTable(
     kalId: defineReference(kals.id),
     stepId: defineReference(kalSteps.id),
     milestoneId: defineReference(milestones.id),
+    messageId: defineReference(messages.id),
+    drawId: defineReference(kalDraws.id),
+    /** Only for a notice about something that the recipient may no longer see. */
+    text: jsonb().$type<NotificationText>(),
     read: boolean().notNull().default(false),
+    /** The recipient has seen the row's actors up to this time. */
+    readThrough: defineTimestamp(),
+    /** The recipient's phones were told that the row's unread events were undone. */
+    retracted: boolean().notNull().default(false),
     /** Whether the recipient had Premium at the time. Other rows wait for a digest. */
     priority: boolean().notNull(),
     /** Null once the push has been sent or dropped. */
@@ -77,6 +99,8 @@ export const notifications = pgTable(
       kal: table.kalId,
       step: table.stepId,
       milestone: table.milestoneId,
+      message: table.messageId,
+      draw: table.drawId,
     }).map(([name, column]) =>
       index(`notifications_${name}_index`).on(column).where(isNotNull(column)),
     ),
