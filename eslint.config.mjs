@@ -13,6 +13,7 @@ const SERVER_FEATURES = [
   'push',
   'auth',
   'platform-auth',
+  'follows',
   'engagement',
   'stash',
   'stash-files',

@@ -9,6 +9,7 @@ import { ChatModule } from './chat/chat.module.ts';
 import { ConversationsModule } from './conversations/conversations.module.ts';
 import { CoreModule } from './core/core.module.ts';
 import { FeedModule } from './feed/feed.module.ts';
+import { FollowsModule } from './follows/follows.module.ts';
 import { GiftsModule } from './gifts/gifts.module.ts';
 import { HealthController } from './health.controller.ts';
 import { ModerationModule } from './moderation/moderation.module.ts';
@@ -31,6 +32,7 @@ import { VideosModule } from './videos/videos.module.ts';
     CoreModule,
     AccessModule,
     BlocksModule,
+    FollowsModule,
     MediaModule,
     PushModule,
     AuthModule,

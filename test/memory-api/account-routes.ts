@@ -151,6 +151,10 @@ export const accountRoutes = {
       verified,
       createdAt,
       projectCount,
+      categories: [],
+      followerCount: 0,
+      followingCount: 0,
+      followed: false,
     };
   },
 

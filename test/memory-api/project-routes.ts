@@ -28,6 +28,14 @@ function serializeProject(
 ) {
   const createEntryIds = () => ({ id: randomUUID(), projectId: fields.id });
   return parseInput(schema, {
+    category: null,
+    audience: null,
+    techniques: [],
+    size: '',
+    gauge: '',
+    otherNeedlesMm: [],
+    heldWeight: null,
+    finishedOn: null,
     patternNotes: '',
     patternName: '',
     patternDesigner: '',
@@ -45,6 +53,7 @@ function serializeProject(
       ...createEntryIds(),
       name: '',
       colorName: '',
+      heldTogether: false,
       stashYarnId: null,
       ...yarn,
     })),

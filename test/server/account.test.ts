@@ -47,6 +47,7 @@ describe('the export', () => {
       'codes.user_id',
       'conversations.recipient_id',
       'conversations.starter_id',
+      'follows.followed_id',
       'kal_removals.user_id',
       'milestone_reveals.user_id',
       'uploads.owner_id',

@@ -111,6 +111,8 @@ export async function createActiveMember(server) {
     formerKal.host.delete(`${formerKal.path}/members/${member.id}`),
   );
 
+  await getBody(member.put(`/follows/${other.id}`));
+  await getBody(other.put(`/follows/${member.id}`));
   await getBody(member.put(`/blocks/${formerKal.member.id}`));
   await getBody(formerKal.host.put(`/blocks/${member.id}`));
   await getBody(postReport(member, 'project', otherProject, { note: ownText }));

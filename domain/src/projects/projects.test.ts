@@ -73,10 +73,31 @@ describe('yarn summary', () => {
     weight,
   });
 
-  test('the first of the longest entries sets the weight', () => {
+  test('the weight with the most length in all is the main one', () => {
+    const colors = [...'abc'].map(color => createYarn(color, 400));
+    expect(getMainWeight([createYarn('d', 450, 'lace'), ...colors])).toBe('dk');
+  });
+
+  test.each([
+    [900, 'dk'],
+    [50, 'aran'],
+  ])(
+    'two strands of %d yd held as DK beside 600 yd of aran give %s',
+    (yards, expected) => {
+      const strands = ['fingering', 'lace'].map(weight => ({
+        ...createYarn('a', yards, weight),
+        heldTogether: true,
+      }));
+      expect(
+        getMainWeight([...strands, createYarn('b', 600, 'aran')], 'dk'),
+      ).toBe(expected);
+    },
+  );
+
+  test('the first of two weights of equal length is the main one', () => {
     expect(
       getMainWeight([
-        createYarn('a', 5),
+        createYarn('a', 5, 'aran'),
         createYarn('b', 90, 'lace'),
         createYarn('c', 90),
       ]),

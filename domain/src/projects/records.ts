@@ -17,8 +17,11 @@ import {
 } from '../validation/schema.ts';
 import { fiberSchema } from '../yarn/fiber.ts';
 import { yarnWeightSchema } from '../yarn/weights.ts';
+import { audienceSchema } from './audiences.ts';
+import { categorySchema } from './categories.ts';
 import { craftSchema } from './crafts.ts';
 import { difficultySchema } from './difficulties.ts';
+import { techniqueSchema } from './techniques.ts';
 
 /** Drafts stay on the phone. A hidden project is under review, and only its owner receives it. */
 export const PROJECT_STATUSES = ['published', 'hidden'] as const;
@@ -43,6 +46,7 @@ export const projectYarnSchema = defineObject({
   yardsNeeded: numberSchema,
   name: stringSchema,
   colorName: stringSchema,
+  heldTogether: booleanSchema,
   /** Null for every viewer but the owner, since a stash is private. */
   stashYarnId: makeNullable(uuidSchema),
 });
@@ -54,6 +58,7 @@ const summaryFields = {
   owner: userSummarySchema,
   title: stringSchema,
   craft: craftSchema,
+  category: makeNullable(categorySchema),
   difficulty: difficultySchema,
   yarnWeight: yarnWeightSchema,
   needleMm: numberSchema,
@@ -67,6 +72,7 @@ const summaryFields = {
   /** A list item counts every comment. The full project counts only those that the viewer sees. */
   commentCount: countSchema,
   liked: booleanSchema,
+  /** Its place in lists. See `getListingDate`. */
   createdAt: timestampSchema,
 };
 
@@ -79,6 +85,13 @@ export const projectSchema = defineObject({
   ...summaryFields,
   photos: defineArray(projectPhotoSchema),
   yarns: defineArray(projectYarnSchema),
+  audience: makeNullable(audienceSchema),
+  techniques: defineArray(techniqueSchema),
+  size: stringSchema,
+  gauge: stringSchema,
+  otherNeedlesMm: defineArray(numberSchema),
+  heldWeight: makeNullable(yarnWeightSchema),
+  finishedOn: makeNullable(stringSchema),
   patternNotes: stringSchema,
   patternName: stringSchema,
   patternDesigner: stringSchema,

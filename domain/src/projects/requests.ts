@@ -1,3 +1,5 @@
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
 import Joi from 'joi';
 import { colorHexSchema } from '../color/hex.ts';
 import {
@@ -19,9 +21,12 @@ import { defineText } from '../validation/text.ts';
 import { fiberSchema } from '../yarn/fiber.ts';
 import { yardsSchema } from '../yarn/length.ts';
 import { yarnWeightSchema } from '../yarn/weights.ts';
+import { audienceSchema } from './audiences.ts';
+import { categorySchema } from './categories.ts';
 import { craftSchema } from './crafts.ts';
 import { difficultySchema } from './difficulties.ts';
 import { getNeedleError } from './needles.ts';
+import { TECHNIQUES, techniqueSchema } from './techniques.ts';
 
 export const MAX_TITLE_LENGTH = 80;
 export const MAX_PATTERN_NOTES_LENGTH = 5000;
@@ -29,6 +34,9 @@ export const MAX_PATTERN_CREDIT_LENGTH = 120;
 export const MAX_YARN_NAME_LENGTH = 200;
 export const MAX_PROJECT_PHOTOS = 10;
 export const MAX_PROJECT_YARNS = 20;
+export const MAX_SIZE_LENGTH = 40;
+export const MAX_GAUGE_LENGTH = 80;
+export const MAX_OTHER_NEEDLES = 4;
 
 const SCHEME_PATTERN = /^[a-z][a-z\d+-]*:/i;
 const WEB_URL_PATTERN =
@@ -47,13 +55,22 @@ const patternUrlSchema = defineText(2000).custom((text: string, helpers) => {
       });
 });
 
-/** Takes its range from the `craft` field beside it. */
+/** Takes its range from the request's `craft`. */
 const needleMmSchema = Joi.number().custom((needleMm: number, helpers) => {
-  const craft =
-    helpers.state.ancestors[0].craft === 'crochet' ? 'crochet' : 'knit';
+  const craft = helpers.state.ancestors.some(
+    (parent: { craft?: string }) => parent.craft === 'crochet',
+  )
+    ? 'crochet'
+    : 'knit';
   const error = getNeedleError(craft, needleMm);
   return error ? helpers.message({ custom: error }) : needleMm;
 });
+
+const finishedOnSchema = Joi.string().custom((day: string, helpers) =>
+  /^(19|2\d)\d\d-\d\d-\d\d$/.test(day) && isValid(parseISO(day))
+    ? day
+    : helpers.message({ custom: 'Enter a date such as 2024-03-31' }),
+);
 
 export const projectYarnInputSchema = defineObject({
   weight: yarnWeightSchema,
@@ -65,8 +82,20 @@ export const projectYarnInputSchema = defineObject({
     defineText(MAX_YARN_NAME_LENGTH).allow('').empty(null),
   ),
   stashYarnId: makeOptional(makeNullable(uuidSchema)),
+  /** Worked as one strand with the project's other yarns that have this mark. */
+  heldTogether: makeOptional(booleanSchema),
 });
 export type ProjectYarnInput = Infer<typeof projectYarnInputSchema>;
+
+function defineOtherNeedles(
+  sizeSchema: Joi.NumberSchema,
+): Joi.ArraySchema<number[]> {
+  return limitEntries(
+    defineArray(sizeSchema),
+    MAX_OTHER_NEEDLES,
+    `Add at most ${MAX_OTHER_NEEDLES} more sizes`,
+  );
+}
 
 const detailFields = {
   title: defineText(MAX_TITLE_LENGTH).messages({
@@ -75,6 +104,21 @@ const detailFields = {
   craft: setDefault(craftSchema, 'knit'),
   difficulty: difficultySchema,
   needleMm: needleMmSchema,
+  otherNeedlesMm: makeOptional(defineOtherNeedles(needleMmSchema)),
+  category: makeOptional(makeNullable(categorySchema)),
+  audience: makeOptional(makeNullable(audienceSchema)),
+  techniques: makeOptional(
+    limitEntries(
+      defineArray(techniqueSchema).unique(),
+      TECHNIQUES.length,
+      'Choose each technique once',
+    ),
+  ),
+  size: makeOptional(defineText(MAX_SIZE_LENGTH).allow('')),
+  gauge: makeOptional(defineText(MAX_GAUGE_LENGTH).allow('')),
+  /** The weight that the yarns marked `heldTogether` make. */
+  heldWeight: makeOptional(makeNullable(yarnWeightSchema)),
+  finishedOn: makeOptional(makeNullable(finishedOnSchema)),
   patternNotes: makeOptional(defineText(MAX_PATTERN_NOTES_LENGTH).allow('')),
   patternName: makeOptional(defineText(MAX_PATTERN_CREDIT_LENGTH).allow('')),
   patternDesigner: makeOptional(
@@ -113,11 +157,12 @@ export const createProjectSchema = defineObject({
 });
 export type CreateProjectRequest = Infer<typeof createProjectSchema>;
 
-/** The server checks `needleMm` against the craft that results from the change. */
+/** The server checks the needle sizes against the craft that results from the change. */
 export const updateProjectSchema = definePartial({
   ...detailFields,
   ...listFields,
   craft: craftSchema,
   needleMm: Joi.number(),
+  otherNeedlesMm: defineOtherNeedles(Joi.number()),
 });
 export type UpdateProjectRequest = Infer<typeof updateProjectSchema>;

@@ -7,6 +7,7 @@ interface YarnEntry {
   weight: YarnWeight;
   colorHex: string;
   yardsNeeded: number;
+  heldTogether?: boolean;
 }
 
 /** Entries of equal length keep their order. */
@@ -18,9 +19,22 @@ function sortLongestFirst(yarns: readonly YarnEntry[]): YarnEntry[] {
   );
 }
 
-/** The weight of the longest entry. `yarns` must not be empty. */
-export function getMainWeight(yarns: readonly YarnEntry[]): YarnWeight {
-  return sortLongestFirst(yarns)[0].weight;
+/**
+ * The weight with the most length in all, or the first of several such. Yarns held together count as one yarn of
+ * `heldWeight`, of which each is one of two strands. `yarns` must not be empty.
+ */
+export function getMainWeight(
+  yarns: readonly YarnEntry[],
+  heldWeight?: YarnWeight | null,
+): YarnWeight {
+  const lengths = new Map<YarnWeight, number>();
+  for (const yarn of yarns) {
+    const isHeld = heldWeight && yarn.heldTogether;
+    const weight = isHeld ? heldWeight : yarn.weight;
+    const length = convertToCentiyards(yarn.yardsNeeded) / (isHeld ? 2 : 1);
+    lengths.set(weight, (lengths.get(weight) ?? 0) + length);
+  }
+  return [...lengths].sort(([, first], [, second]) => second - first)[0][0];
 }
 
 /** The distinct colors of the longest entries. */

@@ -1,3 +1,4 @@
+import { categorySchema } from '../projects/categories.ts';
 import {
   booleanSchema,
   countSchema,
@@ -6,6 +7,7 @@ import {
   uuidSchema,
 } from '../validation/scalars.ts';
 import {
+  defineArray,
   defineEnum,
   defineObject,
   makeNullable,
@@ -15,26 +17,26 @@ import {
 export const USER_ROLES = ['member', 'moderator'] as const;
 export type UserRole = (typeof USER_ROLES)[number];
 
-const summaryFields = {
+export const userSummaryFields = {
   id: uuidSchema,
   username: stringSchema,
   avatarUrl: makeNullable(stringSchema),
 };
 
 const publicFields = {
-  ...summaryFields,
+  ...userSummaryFields,
   bio: stringSchema,
   verified: booleanSchema,
   createdAt: timestampSchema,
 };
 
 /** The author shown beside a project, comment or message. Its avatar is the thumbnail. */
-export const userSummarySchema = defineObject(summaryFields);
+export const userSummarySchema = defineObject(userSummaryFields);
 export type UserSummary = Infer<typeof userSummarySchema>;
 
 /** A block, with the summary of the blocked user. */
 export const blockSchema = defineObject({
-  ...summaryFields,
+  ...userSummaryFields,
   blockerId: uuidSchema,
   blockedId: uuidSchema,
 });
@@ -43,8 +45,18 @@ export type Block = Infer<typeof blockSchema>;
 export const userProfileSchema = defineObject({
   ...publicFields,
   projectCount: countSchema,
+  /** The categories in the portfolio, most projects first. */
+  categories: defineArray(
+    defineObject({ category: categorySchema, projectCount: countSchema }),
+  ),
+  followerCount: countSchema,
+  followingCount: countSchema,
+  /** Whether the viewer follows this user. */
+  followed: booleanSchema,
 });
 export type UserProfile = Infer<typeof userProfileSchema>;
+
+export type PublicUser = Pick<UserProfile, keyof typeof publicFields>;
 
 /** The signed-in member's own account. */
 export const currentUserSchema = defineObject({

@@ -1,6 +1,7 @@
 import { defineEnum } from '../validation/schema.ts';
 
 export const YARN_WEIGHTS = [
+  'thread',
   'lace',
   'fingering',
   'sport',
@@ -19,6 +20,7 @@ export const YARN_WEIGHT_LABELS: Record<
   YarnWeight,
   { name: string; ply: string }
 > = {
+  thread: { name: 'Thread', ply: 'No. 3–30' },
   lace: { name: 'Lace', ply: '2 ply' },
   fingering: { name: 'Fingering', ply: '4 ply' },
   sport: { name: 'Sport', ply: '5 ply' },

@@ -5,6 +5,7 @@ import { blocks } from '../blocks/blocks.table.ts';
 import { messages } from '../chat/messages.table.ts';
 import { threadMembers } from '../chat/threads.table.ts';
 import { comments, likes } from '../engagement/engagement.table.ts';
+import { follows } from '../follows/follows.table.ts';
 import { giftSends } from '../gifts/gifts.table.ts';
 import { kals } from '../kals/kals.table.ts';
 import { kalMembers } from '../kals/members.table.ts';
@@ -49,6 +50,14 @@ export const LIST_SECTIONS: Record<string, ExportSection> = {
       'craft',
       'difficulty',
       'needleMm',
+      'otherNeedlesMm',
+      'category',
+      'audience',
+      'techniques',
+      'size',
+      'gauge',
+      'heldWeight',
+      'finishedOn',
       'status',
       'patternName',
       'patternDesigner',
@@ -69,6 +78,7 @@ export const LIST_SECTIONS: Record<string, ExportSection> = {
           'colorHex',
           'fiber',
           'yardsNeeded',
+          'heldTogether',
         ],
       }),
     },
@@ -155,6 +165,9 @@ export const LIST_SECTIONS: Record<string, ExportSection> = {
   }),
   tokenLedger: defineSection(ledgerEntries, 'userId', {
     fields: ['createdAt', 'amount', 'reason'],
+  }),
+  follows: defineSection(follows, 'followerId', {
+    fields: ['createdAt', 'followedId'],
   }),
   blocks: defineSection(blocks, 'blockerId', {
     fields: ['createdAt', 'blockedId'],

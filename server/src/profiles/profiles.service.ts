@@ -7,7 +7,7 @@ import {
   usernameSchema,
   type UpdateProfileRequest,
 } from '@woolgather/domain/users/requests';
-import { and, count, eq } from 'drizzle-orm';
+import { and, count, desc, eq } from 'drizzle-orm';
 import type { Viewer } from '../access/viewer.ts';
 import { isContentVisibleOrOwn } from '../blocks/content-visibility.ts';
 import { isUserVisible } from '../blocks/visibility.ts';
@@ -15,6 +15,7 @@ import { Clock } from '../core/clock.ts';
 import { Database, type Transaction } from '../core/database/database.ts';
 import { runTransaction } from '../core/database/transactions.ts';
 import { MediaUrls } from '../core/media-urls.ts';
+import { isFollowedBy, selectFollowCount } from '../follows/follows.queries.ts';
 import { UploadsService } from '../media/uploads.service.ts';
 import { projects } from '../projects/projects.table.ts';
 import { toCurrentUser, toPublicUser } from '../users/user-mappers.ts';
@@ -67,25 +68,51 @@ export class ProfilesService {
     if (!row) {
       throw new UserNotFoundError();
     }
+    const { id } = row.user;
+    const [portfolio, [followCounts]] = await Promise.all([
+      this.countPortfolio(viewer, id),
+      this.database
+        .select({
+          followerCount: selectFollowCount(viewer.id, id, 'followers'),
+          followingCount: selectFollowCount(viewer.id, id, 'following'),
+        })
+        .from(users)
+        .where(eq(users.id, id)),
+    ]);
     return {
       ...toPublicUser(row.user, this.mediaUrls),
-      projectCount: row.projectCount,
+      ...portfolio,
+      ...followCounts,
+      followed: row.followed,
     };
   }
 
   private selectProfile(viewer: Viewer, username: string) {
     return this.database
-      .select({ user: users, projectCount: count(projects.id) })
+      .select({ user: users, followed: isFollowedBy(viewer.id, users.id) })
       .from(users)
-      .leftJoin(
-        projects,
-        and(
-          eq(projects.ownerId, users.id),
-          isContentVisibleOrOwn(viewer.id, projects),
-        ),
+      .where(and(hasUsername(username), isUserVisible(viewer.id)));
+  }
+
+  private async countPortfolio(
+    viewer: Viewer,
+    userId: string,
+  ): Promise<Pick<UserProfile, 'projectCount' | 'categories'>> {
+    const rows = await this.database
+      .select({ category: projects.category, projectCount: count() })
+      .from(projects)
+      .innerJoin(users, eq(users.id, projects.ownerId))
+      .where(
+        and(eq(users.id, userId), isContentVisibleOrOwn(viewer.id, projects)),
       )
-      .where(and(hasUsername(username), isUserVisible(viewer.id)))
-      .groupBy(users.id);
+      .groupBy(projects.category)
+      .orderBy(desc(count()), projects.category);
+    return {
+      projectCount: rows.reduce((sum, row) => sum + row.projectCount, 0),
+      categories: rows.flatMap(({ category, projectCount }) =>
+        category ? { category, projectCount } : [],
+      ),
+    };
   }
 
   private async replaceAvatar(

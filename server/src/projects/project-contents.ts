@@ -1,3 +1,4 @@
+import { getListingDate } from '@woolgather/domain/projects/listing-date';
 import type { ProjectYarnInput } from '@woolgather/domain/projects/requests';
 import {
   getMainWeight,
@@ -16,12 +17,20 @@ import {
 
 export function getYarnColumns(
   yarns: ProjectYarnInput[],
+  heldWeight?: ProjectRow['heldWeight'],
 ): Pick<ProjectRow, 'yarnWeight' | 'palette' | 'totalYards'> {
   return {
-    yarnWeight: getMainWeight(yarns),
+    yarnWeight: getMainWeight(yarns, heldWeight),
     palette: getPalette(yarns),
     totalYards: getTotalYards(yarns),
   };
+}
+
+export function getDateColumns(
+  publishedAt: Date,
+  finishedOn?: ProjectRow['finishedOn'],
+): Pick<ProjectRow, 'publishedAt' | 'createdAt'> {
+  return { publishedAt, createdAt: getListingDate(publishedAt, finishedOn) };
 }
 
 export function getCoverColumns([cover]: StoredPhoto[]): Pick<

@@ -18,6 +18,7 @@ import { uploads } from '../media/uploads.table.ts';
 import { users } from '../users/users.table.ts';
 import {
   getProjectSummaryColumns,
+  projectDetailColumns,
   toProjectSummary,
 } from './projects.queries.ts';
 import { projectPhotos, projects, projectYarns } from './projects.table.ts';
@@ -47,6 +48,7 @@ export function selectProjectYarns(
       'yardsNeeded', ${projectYarns.yardsNeeded},
       'name', ${projectYarns.name},
       'colorName', ${projectYarns.colorName},
+      'heldTogether', ${projectYarns.heldTogether},
       'stashYarnId', case when ${projects.ownerId} = ${viewerId} then ${projectYarns.stashYarnId} end)
     from ${projectYarns}
     where ${projectYarns.projectId} = ${projects.id}
@@ -62,10 +64,7 @@ function prepareProjectQuery(database: Database) {
         type: 'project',
         id: projects.id,
       }),
-      patternNotes: projects.patternNotes,
-      patternName: projects.patternName,
-      patternDesigner: projects.patternDesigner,
-      patternUrl: projects.patternUrl,
+      ...projectDetailColumns,
       photos: sql<(StoredPhoto & { id: string })[]>`to_json(array(
         select json_build_object(
           'id', ${selectEntryId(projectPhotos)},

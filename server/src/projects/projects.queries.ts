@@ -16,6 +16,7 @@ export const storedSummaryColumns = {
   owner: userSummaryColumns,
   title: projects.title,
   craft: projects.craft,
+  category: projects.category,
   difficulty: projects.difficulty,
   yarnWeight: projects.yarnWeight,
   needleMm: projects.needleMm,
@@ -32,6 +33,21 @@ export const storedSummaryColumns = {
   likeCount: projects.likeCount,
   commentCount: projects.commentCount,
   createdAt: projects.createdAt,
+};
+
+/** The stored fields that a whole project has and its summary lacks. */
+export const projectDetailColumns = {
+  audience: projects.audience,
+  techniques: projects.techniques,
+  size: projects.size,
+  gauge: projects.gauge,
+  otherNeedlesMm: projects.otherNeedlesMm,
+  heldWeight: projects.heldWeight,
+  finishedOn: projects.finishedOn,
+  patternNotes: projects.patternNotes,
+  patternName: projects.patternName,
+  patternDesigner: projects.patternDesigner,
+  patternUrl: projects.patternUrl,
 };
 
 type SummaryColumns = typeof storedSummaryColumns & { liked: SQL<boolean> };
@@ -82,6 +98,7 @@ export function toProjectSummary(
     owner: toUserSummary(row.owner, mediaUrls),
     title: row.title,
     craft: row.craft,
+    category: row.category,
     difficulty: row.difficulty,
     yarnWeight: row.yarnWeight,
     needleMm: row.needleMm,

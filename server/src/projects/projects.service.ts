@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { RATE_LIMITS } from '@woolgather/domain/limits';
-import { getNeedleError } from '@woolgather/domain/projects/needles';
 import type { Project } from '@woolgather/domain/projects/records';
 import type {
   CreateProjectRequest,
@@ -13,7 +12,7 @@ import { isContentVisibleOrOwn } from '../blocks/content-visibility.ts';
 import { Clock } from '../core/clock.ts';
 import { Database, type Transaction } from '../core/database/database.ts';
 import { runTransaction } from '../core/database/transactions.ts';
-import { ForbiddenError, InvalidInputError } from '../core/errors.ts';
+import { ForbiddenError } from '../core/errors.ts';
 import { EventBus } from '../core/event-bus.ts';
 import { recordCreate } from '../core/rate-limits/create-receipts.ts';
 import { deleteEngagement } from '../engagement/engagement.queries.ts';
@@ -25,12 +24,17 @@ import {
   deletePhotos,
   deleteYarns,
   getCoverColumns,
+  getDateColumns,
   getYarnColumns,
   insertPhotos,
   insertYarns,
   listYarns,
 } from './project-contents.ts';
 import { ProjectNotFoundError, ProjectReader } from './project-reader.ts';
+import {
+  assertAlreadyFinished,
+  assertNeedlesFitCraft,
+} from './project-validation.ts';
 import { ProjectSavedEvent } from './projects.events.ts';
 import {
   projects,
@@ -96,16 +100,17 @@ export class ProjectsService {
       if (isRetry) {
         return;
       }
+      assertAlreadyFinished(details.finishedOn, createdAt);
       const photos = await this.getOwnPhotos(transaction, viewer, photoUrls);
       const [project] = await transaction
         .insert(projects)
         .values({
           ...details,
           ...getCoverColumns(photos),
-          ...getYarnColumns(yarns),
+          ...getYarnColumns(yarns, details.heldWeight),
+          ...getDateColumns(createdAt, details.finishedOn),
           id,
           ownerId: viewer.id,
-          createdAt,
         })
         .returning();
       await insertPhotos(transaction, id, photos);
@@ -127,14 +132,12 @@ export class ProjectsService {
     { photoUrls, yarns, ...details }: UpdateProjectRequest,
   ): Promise<Project> {
     await runTransaction(this.database, async transaction => {
-      const { craft, needleMm } = {
+      const edited = {
         ...(await lockOwnProject(transaction, viewer, id)),
         ...details,
       };
-      const needleError = getNeedleError(craft, needleMm);
-      if (needleError) {
-        throw new InvalidInputError({ needleMm: needleError });
-      }
+      assertNeedlesFitCraft(edited);
+      assertAlreadyFinished(details.finishedOn, this.clock.now());
       const photos =
         photoUrls && (await this.getOwnPhotos(transaction, viewer, photoUrls));
       if (photos) {
@@ -151,7 +154,11 @@ export class ProjectsService {
         .set({
           ...details,
           ...(photos && getCoverColumns(photos)),
-          ...getYarnColumns(currentYarns),
+          ...getYarnColumns(currentYarns, edited.heldWeight),
+          ...getDateColumns(
+            edited.publishedAt ?? edited.createdAt,
+            edited.finishedOn,
+          ),
         })
         .where(eq(projects.id, id))
         .returning();

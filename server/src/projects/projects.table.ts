@@ -1,3 +1,5 @@
+import { AUDIENCES } from '@woolgather/domain/projects/audiences';
+import { CATEGORIES } from '@woolgather/domain/projects/categories';
 import { CRAFTS } from '@woolgather/domain/projects/crafts';
 import {
   ENGAGEMENT_DOUBLING_BONUS_MS,
@@ -6,12 +8,14 @@ import {
 } from '@woolgather/domain/projects/curated-score';
 import { DIFFICULTIES } from '@woolgather/domain/projects/difficulties';
 import { PROJECT_STATUSES } from '@woolgather/domain/projects/records';
+import type { Technique } from '@woolgather/domain/projects/techniques';
 import type { FiberContent } from '@woolgather/domain/yarn/fiber';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
   check,
+  date,
   doublePrecision,
   index,
   integer,
@@ -32,6 +36,8 @@ import { users } from '../users/users.table.ts';
 
 export const projectCraft = pgEnum('craft', CRAFTS);
 export const projectDifficulty = pgEnum('difficulty', DIFFICULTIES);
+export const projectCategory = pgEnum('project_category', CATEGORIES);
+export const projectAudience = pgEnum('project_audience', AUDIENCES);
 export const projectStatus = pgEnum('project_status', PROJECT_STATUSES);
 
 const CURATED_SCORE = sql.raw(`(
@@ -47,7 +53,10 @@ export const projects = pgTable(
     ownerId: uuid()
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
+    /** Its place in lists. See `getListingDate`. */
     createdAt: defineTimestamp().notNull(),
+    /** Null stands for `createdAt`. */
+    publishedAt: defineTimestamp(),
     curatedScore: bigint({ mode: 'number' })
       .notNull()
       .generatedAlwaysAs(CURATED_SCORE),
@@ -65,6 +74,14 @@ export const projects = pgTable(
     featured: boolean().notNull().default(false),
     title: text().notNull(),
     palette: jsonb().$type<string[]>().notNull(),
+    category: projectCategory(),
+    audience: projectAudience(),
+    techniques: text().array().$type<Technique[]>().notNull().default([]),
+    size: text().notNull().default(''),
+    gauge: text().notNull().default(''),
+    otherNeedlesMm: jsonb().$type<number[]>().notNull().default([]),
+    heldWeight: yarnWeight(),
+    finishedOn: date(),
     patternName: text().notNull().default(''),
     patternDesigner: text().notNull().default(''),
     patternUrl: text().notNull().default(''),
@@ -116,6 +133,7 @@ export const projectYarns = pgTable(
     colorHex: text().notNull(),
     colorName: text().notNull().default(''),
     name: text().notNull().default(''),
+    heldTogether: boolean().notNull().default(false),
     fiber: jsonb().$type<FiberContent>().notNull(),
   },
   table => [

@@ -1,6 +1,6 @@
 import type {
   CurrentUser,
-  UserProfile,
+  PublicUser,
   UserSummary,
 } from '@woolgather/domain/users/records';
 import type { MediaUrls } from '../core/media-urls.ts';
@@ -32,10 +32,7 @@ export function toUserSummary(
   };
 }
 
-export function toPublicUser(
-  user: UserRow,
-  mediaUrls: MediaUrls,
-): Omit<UserProfile, 'projectCount'> {
+export function toPublicUser(user: UserRow, mediaUrls: MediaUrls): PublicUser {
   return {
     id: user.id,
     username: user.username,

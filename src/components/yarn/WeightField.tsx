@@ -15,7 +15,7 @@ interface WeightPickerProps {
   role?: 'radio' | 'checkbox';
 }
 
-/** The eight weights, each with its US name and its ply name. */
+/** The weights, each with its US name and its ply name. */
 export function WeightPicker({
   selectedWeights,
   onPress,
@@ -23,7 +23,7 @@ export function WeightPicker({
 }: WeightPickerProps): ReactElement {
   const widthClass = useResponsive().hasLargeText
     ? 'basis-[40%]'
-    : 'basis-[22%]';
+    : 'basis-[30%]';
 
   return (
     <View className="flex-row flex-wrap gap-1.5">

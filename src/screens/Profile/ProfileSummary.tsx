@@ -1,4 +1,4 @@
-import type { UserProfile } from '@woolgather/domain/users/records';
+import type { PublicUser } from '@woolgather/domain/users/records';
 import { format } from 'date-fns/format';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
@@ -10,7 +10,7 @@ import { joinFacts, t, tPlural } from '../../i18n';
 const MAX_LARGE_NAME_LENGTH = 16;
 
 interface ProfileSummaryProps {
-  user: Omit<UserProfile, 'projectCount'>;
+  user: PublicUser;
   projectCount?: number;
   children?: ReactNode;
 }

@@ -6,7 +6,7 @@ test.each([
   ['super_chunky', ['super_bulky']],
   ['Light Fingering', ['fingering']],
   ['light worsted', ['dk']],
-  ['Thread, size 40', ['lace']],
+  ['Thread, size 40', ['thread']],
   ['4-ply', ['fingering']],
   ['Aran, 2 ply', ['aran']],
   ['4 - Medium', ['worsted']],

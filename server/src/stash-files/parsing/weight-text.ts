@@ -15,7 +15,8 @@ const NAME_PATTERNS: WeightPatterns = [
   ['bulky', /\b(bulky|chunky)\b/g],
   ['sport', /\bsport(weight)?\b/g],
   ['fingering', /\bfingering\b/g],
-  ['lace', /\b(lace(weight)?|cobweb|thread)\b/g],
+  ['lace', /\b(lace(weight)?|cobweb)\b/g],
+  ['thread', /\bthread\b/g],
 ];
 
 /** These count only when no name above does, as in "Light fingering" and "DK sock". */
