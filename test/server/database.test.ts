@@ -26,6 +26,26 @@ test('both sides of a deadlock commit, once each', async () => {
   expect(committedKeys.sort()).toEqual(['a', 'b']);
 });
 
+test('aborting a transaction stops its statement and frees its locks', async () => {
+  const caller = new AbortController();
+  const outcome = runTransaction(
+    database,
+    async transaction => {
+      await acquireLock(transaction, 'aborted');
+      setTimeout(() => caller.abort(), 20);
+      await transaction.execute(sql`select pg_sleep(600)`);
+    },
+    { signal: caller.signal },
+  );
+
+  await expect(outcome).rejects.toThrow();
+  await expect(
+    runTransaction(database, transaction =>
+      acquireLock(transaction, 'aborted'),
+    ),
+  ).resolves.toBeUndefined();
+});
+
 test('every foreign key has an index', async () => {
   const { rows } = await database.execute(sql`
     select conname from pg_constraint

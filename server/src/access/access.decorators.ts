@@ -6,7 +6,8 @@ import {
 import { ApiBearerAuth, ApiExtension } from '@nestjs/swagger';
 import type { RouteLimitName } from '@woolgather/domain/route-limits';
 import type { FastifyRequest } from 'fastify';
-import type { AccessLevel, Viewer } from './viewer.ts';
+import { createCallerSignal } from '../core/http/caller-signal.ts';
+import type { AccessLevel, Caller, Viewer } from './viewer.ts';
 
 export const ACCESS_LEVEL_KEY = 'accessLevel';
 export const RATE_LIMIT_KEY = 'rateLimit';
@@ -41,3 +42,12 @@ export const CurrentViewer = createParamDecorator(
   (_data, context): Viewer =>
     context.switchToHttp().getRequest<AuthenticatedRequest>().viewer,
 );
+
+/** For a route that starts `CostlyWork`. */
+export const CurrentCaller = createParamDecorator((_data, context): Caller => {
+  const http = context.switchToHttp();
+  return {
+    ...http.getRequest<AuthenticatedRequest>().viewer,
+    signal: createCallerSignal(http.getResponse()),
+  };
+});

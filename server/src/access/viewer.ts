@@ -13,6 +13,11 @@ export interface Viewer {
   moderator: boolean;
 }
 
+export interface Caller extends Viewer {
+  /** Aborts when the caller hangs up. */
+  signal: AbortSignal;
+}
+
 export type AccessLevel =
   'guest' | 'member' | 'verified' | 'premium' | 'moderator';
 

@@ -13,8 +13,10 @@ import { LocalRateLimiter } from './rate-limits/local-rate-limiter.ts';
 import { RateLimiter } from './rate-limits/rate-limiter.ts';
 import { Settings } from './settings.ts';
 import { TemporaryFileSweeper } from './temporary-file-sweeper.ts';
+import { CostlyWork } from './work/costly-work.ts';
 
 const services = [
+  CostlyWork,
   EventBus,
   JobQueue,
   JobWorker,

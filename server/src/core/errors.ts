@@ -89,14 +89,22 @@ export class UnsupportedFileError extends ApiError {
   }
 }
 
-export class RateLimitError extends ApiError {
-  readonly retryAfterSeconds: number;
-
-  constructor(now: Date, retryAt: Date) {
+export class TooManyRequestsError extends ApiError {
+  constructor(readonly retryAfterSeconds: number = 5) {
     super(429, 'rate_limited', 'Try again later');
-    this.retryAfterSeconds = Math.ceil(
-      (retryAt.getTime() - now.getTime()) / 1000,
-    );
+  }
+}
+
+export class RateLimitError extends TooManyRequestsError {
+  constructor(now: Date, retryAt: Date) {
+    super(Math.ceil((retryAt.getTime() - now.getTime()) / 1000));
+  }
+}
+
+/** Nobody receives it. 499 is the status that nginx logs for the same case. */
+export class CallerLeftError extends ApiError {
+  constructor() {
+    super(499, 'unavailable', 'The connection closed');
   }
 }
 
@@ -104,5 +112,11 @@ export class RateLimitError extends ApiError {
 export class UnavailableError extends ApiError {
   constructor(message: string, cause?: unknown) {
     super(503, 'unavailable', message, { cause });
+  }
+}
+
+export class DatabaseUnavailableError extends UnavailableError {
+  constructor(cause: unknown) {
+    super('Woolgather is unavailable right now. Try again in a moment', cause);
   }
 }

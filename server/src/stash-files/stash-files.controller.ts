@@ -17,7 +17,6 @@ import {
 import {
   importPreviewSchema,
   importResultSchema,
-  type ImportPreview,
   type ImportResult,
 } from '@woolgather/domain/stash/records';
 import {
@@ -28,12 +27,17 @@ import { stringSchema } from '@woolgather/domain/validation/scalars';
 import type { FastifyRequest } from 'fastify';
 import {
   Access,
+  CurrentCaller,
   CurrentViewer,
   RateLimited,
 } from '../access/access.decorators.ts';
-import type { Viewer } from '../access/viewer.ts';
+import type { Caller, Viewer } from '../access/viewer.ts';
 import { Returns } from '../core/http/decorators.ts';
-import { AcceptsFile, readUploadedFile } from '../core/http/multipart.ts';
+import {
+  AcceptsFile,
+  limitByteCount,
+  readFileChunks,
+} from '../core/http/multipart.ts';
 import { StashService } from '../stash/stash.service.ts';
 import { validateImportedYarns } from './import-validation.ts';
 import { PreviewService } from './preview.service.ts';
@@ -52,15 +56,17 @@ export class StashFilesController {
   @AcceptsFile()
   @Returns(importPreviewSchema)
   async previewFile(
-    @CurrentViewer() viewer: Viewer,
+    @CurrentCaller() caller: Caller,
     @Req() request: FastifyRequest,
-  ): Promise<ImportPreview> {
-    const bytes = await readUploadedFile(
-      request,
+  ): Promise<StreamableFile> {
+    const chunks = limitByteCount(
+      readFileChunks(request),
       MAX_STASH_FILE_BYTES,
       `A stash file can be up to ${convertToMegabytes(MAX_STASH_FILE_BYTES)} MB`,
     );
-    return this.previews.previewFile(viewer, bytes);
+    return new StreamableFile(await this.previews.previewFile(caller, chunks), {
+      type: 'application/json; charset=utf-8',
+    });
   }
 
   @Post('import')

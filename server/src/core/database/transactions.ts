@@ -12,6 +12,11 @@ import {
 
 const MAX_ATTEMPTS = 3;
 
+export interface TransactionOptions extends PgTransactionConfig {
+  /** Aborting it stops the running statement and rolls back. */
+  signal?: AbortSignal;
+}
+
 const logger = new Logger('Transactions');
 const commitCallbacks = new WeakMap<Transaction, (() => unknown)[]>();
 const drizzleClients = new WeakMap<pg.PoolClient, NodePgDatabase>();
@@ -24,19 +29,40 @@ function getDrizzleClient(connection: pg.PoolClient): NodePgDatabase {
   return client;
 }
 
+/** PostgreSQL notices a closed connection only once the statement has finished, so that is canceled too. */
+function abortConnection(pool: pg.Pool, connection: pg.PoolClient): void {
+  const { processID } = connection as pg.PoolClient & { processID: number };
+  connection.release(true);
+  pool
+    .query('select pg_cancel_backend($1)', [processID])
+    .catch(error => logger.warn('A statement was not canceled', error));
+}
+
 async function attemptTransaction<Result>(
   database: Database,
   work: (transaction: Transaction) => Promise<Result>,
-  config?: PgTransactionConfig,
+  { signal, ...config }: TransactionOptions,
 ): Promise<Result> {
   const callbacks: (() => unknown)[] = [];
   const connection = await database.$client.connect();
+  let isReleased = false;
+  const handleAbort = () => {
+    isReleased = true;
+    abortConnection(database.$client, connection);
+  };
+  signal?.addEventListener('abort', handleAbort);
   const result = await getDrizzleClient(connection)
     .transaction(transaction => {
+      signal?.throwIfAborted();
       commitCallbacks.set(transaction, callbacks);
       return work(transaction);
     }, config)
-    .finally(() => connection.release());
+    .finally(() => {
+      signal?.removeEventListener('abort', handleAbort);
+      if (!isReleased) {
+        connection.release();
+      }
+    });
   for (const callback of callbacks) {
     try {
       await callback();
@@ -58,11 +84,11 @@ async function attemptTransaction<Result>(
 export async function runTransaction<Result>(
   database: Database,
   work: (transaction: Transaction) => Promise<Result>,
-  config?: PgTransactionConfig,
+  options: TransactionOptions = {},
 ): Promise<Result> {
   for (let attempt = 1; ; attempt++) {
     try {
-      return await attemptTransaction(database, work, config);
+      return await attemptTransaction(database, work, options);
     } catch (error) {
       if (!isDeadlock(error) || attempt === MAX_ATTEMPTS) {
         throw error;

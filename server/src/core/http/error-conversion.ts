@@ -9,10 +9,10 @@ import {
 } from '../database/database-errors.ts';
 import {
   ApiError,
+  DatabaseUnavailableError,
   InvalidInputError,
   NotFoundError,
   TooLargeError,
-  UnavailableError,
   UnsupportedFileError,
 } from '../errors.ts';
 
@@ -35,10 +35,7 @@ function convertError(error: unknown, maxBodyBytes: number): ApiError {
     return new NotFoundError();
   }
   if (isTransientDatabaseError(error)) {
-    return new UnavailableError(
-      'Woolgather is unavailable right now. Try again in a moment',
-      error,
-    );
+    return new DatabaseUnavailableError(error);
   }
   const status = getFrameworkStatus(error);
   switch (status) {

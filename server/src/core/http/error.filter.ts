@@ -4,12 +4,12 @@ import {
   type ExceptionFilter,
 } from '@nestjs/common';
 import type { FastifyReply } from 'fastify';
-import { RateLimitError, TooLargeError } from '../errors.ts';
+import { TooLargeError, TooManyRequestsError } from '../errors.ts';
 import { resolveApiError } from './error-conversion.ts';
 
 export function sendError(reply: FastifyReply, thrown: unknown): void {
   const error = resolveApiError(thrown, reply.request.routeOptions.bodyLimit);
-  if (error instanceof RateLimitError) {
+  if (error instanceof TooManyRequestsError) {
     reply.header('retry-after', error.retryAfterSeconds);
   }
   // Fastify would close the connection, and a client that is still sending would see that instead of the message.

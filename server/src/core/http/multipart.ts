@@ -47,20 +47,18 @@ export async function* readFileChunks(
   }
 }
 
-/** Reads the uploaded file into memory. Throws `TooLargeError` as soon as it exceeds `maxBytes`. */
-export async function readUploadedFile(
-  request: FastifyRequest,
+/** Passes `chunks` on, and throws `TooLargeError` as soon as they exceed `maxBytes`. */
+export async function* limitByteCount(
+  chunks: AsyncIterable<Buffer>,
   maxBytes: number,
   tooLargeMessage: string,
-): Promise<Buffer> {
-  const chunks: Buffer[] = [];
+): AsyncGenerator<Buffer> {
   let byteCount = 0;
-  for await (const chunk of readFileChunks(request)) {
+  for await (const chunk of chunks) {
     byteCount += chunk.length;
     if (byteCount > maxBytes) {
       throw new TooLargeError(tooLargeMessage);
     }
-    chunks.push(chunk);
+    yield chunk;
   }
-  return Buffer.concat(chunks);
 }

@@ -1,4 +1,10 @@
 import { MAX_STASH_FILE_ROWS } from '@woolgather/domain/stash/requests';
+import {
+  InvalidInputError,
+  TooLargeError,
+  UnsupportedFileError,
+  type ApiError,
+} from '../../core/errors.ts';
 import { MAX_COLUMNS } from './sheet.ts';
 
 export interface FileRefusal {
@@ -7,10 +13,20 @@ export interface FileRefusal {
   message: string;
 }
 
-/** Carries plain data, because an error's class does not survive the trip from a worker thread. */
 export class FileRefusedError extends Error {
   constructor(readonly refusal: FileRefusal) {
     super(refusal.message);
+  }
+}
+
+export function toApiError({ reason, message }: FileRefusal): ApiError {
+  switch (reason) {
+    case 'invalid':
+      return new InvalidInputError({ file: message });
+    case 'too_large':
+      return new TooLargeError(message);
+    case 'unsupported':
+      return new UnsupportedFileError(message);
   }
 }
 
