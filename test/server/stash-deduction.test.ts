@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { getBody } from '../support/api-client.ts';
 import {
   buildProjectYarn,
@@ -63,4 +63,55 @@ test('changing and deleting the yarn leaves the project as it was', async () => 
   await getBody(user.patch(yarnPath, { colorHex: '#000000', weight: 'lace' }));
   await getBody(user.delete(yarnPath));
   expect(await getBody(user.get(`/projects/${project.id}`))).toEqual(project);
+});
+
+describe('adding skeins', () => {
+  async function createAdder() {
+    const owner = await createOwner();
+    return {
+      ...owner,
+      addSkeins: (id, fields, user = owner.user) =>
+        user.put(`${owner.yarnPath}/additions/${id}`, { yardsPerSkein: 200, ...fields }),
+    };
+  }
+
+  test('counts simultaneous retries once, notes included', async () => {
+    const { addSkeins } = await createAdder();
+    const id = randomUUID();
+    const responses = await Promise.all(
+      [1, 2, 3].map(() => addSkeins(id, { skeins: 2, notes: 'From the fair' })),
+    );
+    for (const { body } of responses) {
+      expect(body).toMatchObject({ skeins: 4, notes: 'From the fair' });
+    }
+  });
+
+  test('adds up across phones, whatever the size of the skeins', async () => {
+    const { addSkeins, getSkeins } = await createAdder();
+    await Promise.all([
+      addSkeins(randomUUID(), { skeins: 2 }),
+      addSkeins(randomUUID(), { skeins: 1, yardsPerSkein: 100 }),
+    ]);
+    expect(await getSkeins()).toBe(4.5);
+  });
+
+  test.each([[3, 5], [0, 2]])('corrected to %d leaves %d', async (skeins, expected) => {
+    const { addSkeins, getSkeins } = await createAdder();
+    const id = randomUUID();
+    await addSkeins(id, { skeins: 2 });
+    await addSkeins(id, { skeins });
+    expect(await getSkeins()).toBe(expected);
+  });
+
+  test('is refused past the limit', async () => {
+    const { addSkeins } = await createAdder();
+    const { body } = await addSkeins(randomUUID(), { skeins: 998 });
+    expect(body.fields).toEqual({ skeins: 'One yarn holds at most 999 skeins' });
+  });
+
+  test('to another user’s yarn answers 404', async () => {
+    const { addSkeins } = await createAdder();
+    const stranger = await server.createUser();
+    expect((await addSkeins(randomUUID(), { skeins: 1 }, stranger)).status).toBe(404);
+  });
 });

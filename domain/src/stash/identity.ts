@@ -1,7 +1,6 @@
 import { getHexDeltaE, CLOSE_MATCH_DELTA_E } from '../color/distance.ts';
 import { foldText } from '../validation/text.ts';
-import { hasUnconfirmedColor } from './listing.ts';
-import { getTotalYards, type YarnQuantity } from './quantity.ts';
+import { combineDetails, getAddedSkeins } from './additions.ts';
 import type { PreviewYarn, StashYarn } from './records.ts';
 import {
   MAX_SKEINS,
@@ -22,11 +21,6 @@ export function getLabelKey(yarn: YarnLabel): string {
   ).replace(/\s+/g, '');
 }
 
-/** The skeins of `yarn` after adding `addition`, whose skeins may have another length. */
-function getCombinedSkeins(yarn: YarnQuantity, addition: YarnQuantity): number {
-  return yarn.skeins + getTotalYards(addition) / yarn.yardsPerSkein;
-}
-
 /** Finds the stash yarn of the same label and lot that has room for the skeins of `addition`. */
 export function findSameLot(
   yarns: readonly StashYarn[],
@@ -45,24 +39,17 @@ export function findSameLot(
       yarn.weight === addition.weight &&
       getLabelKey(yarn) === labelKey &&
       hasSameColor(yarn) &&
-      getCombinedSkeins(yarn, addition) <= MAX_SKEINS,
+      yarn.skeins + getAddedSkeins(yarn, addition) <= MAX_SKEINS,
   );
 }
 
-/** The changes that add `addition` to `yarn`. Its details fill in what `yarn` lacks, and both notes are kept. */
+/** The changes that add `addition` to `yarn`. */
 export function combineLots(
   yarn: StashYarn,
   addition: CreateStashYarnRequest,
 ): UpdateStashYarnRequest {
   return {
-    skeins: getCombinedSkeins(yarn, addition),
-    colorHex: hasUnconfirmedColor(yarn) ? addition.colorHex : undefined,
-    fiber: Object.keys(yarn.fiber).length > 0 ? yarn.fiber : addition.fiber,
-    gramsPerSkein: yarn.gramsPerSkein ?? addition.gramsPerSkein,
-    photoUrl: yarn.photoUrl ?? addition.photoUrl,
-    location: yarn.location || addition.location,
-    notes: [...new Set([yarn.notes, addition.notes])]
-      .filter(Boolean)
-      .join('\n'),
+    ...combineDetails(yarn, addition),
+    skeins: yarn.skeins + getAddedSkeins(yarn, addition),
   };
 }

@@ -1,23 +1,39 @@
 import {
-  getRemainingSkeins,
-  sumUsedYards,
-  type YarnUsage,
-} from '@woolgather/domain/stash/quantity';
+  NO_DEDUCTION,
+  reviseDeduction,
+} from '@woolgather/domain/stash/deductions';
+import { sumUsedYards, type YarnUsage } from '@woolgather/domain/stash/quantity';
 import { and, eq, inArray } from 'drizzle-orm';
 import type { Transaction } from '../core/database/database.ts';
+import { acquireLock } from '../core/database/transactions.ts';
+import { deductionReceipts } from './stash-ledger.table.ts';
 import { stashYarns } from './stash.table.ts';
 
 /**
- * Subtracts `usages` from the stash of `ownerId`, stopping at zero. Ignores an id that is not in that stash, since a
- * draft can outlive its yarn.
+ * Makes `usages` the total that `sourceId` has deducted from the stash of `ownerId`, so a repeat changes nothing and
+ * `[]` returns what was taken. Ignores an id that is not in that stash, since a draft can outlive its yarn.
  */
-export async function deductFromStash(
+export async function settleDeduction(
   transaction: Transaction,
   ownerId: string,
-  usages: YarnUsage[],
+  sourceId: string,
+  usages: readonly YarnUsage[],
   now: Date,
 ): Promise<void> {
-  const yarnIds = usages.flatMap(usage => usage.stashYarnId ?? []);
+  await acquireLock(transaction, `deduction:${ownerId}:${sourceId}`);
+  const receipts = await transaction
+    .select()
+    .from(deductionReceipts)
+    .where(
+      and(
+        eq(deductionReceipts.ownerId, ownerId),
+        eq(deductionReceipts.sourceId, sourceId),
+      ),
+    );
+  const yarnIds = [
+    ...receipts.map(receipt => receipt.yarnId),
+    ...usages.flatMap(usage => usage.stashYarnId ?? []),
+  ];
   const yarns = await transaction
     .select()
     .from(stashYarns)
@@ -26,11 +42,38 @@ export async function deductFromStash(
     )
     .orderBy(stashYarns.id)
     .for('no key update');
+
   for (const yarn of yarns) {
-    const usedYards = sumUsedYards(usages, yarn.id);
+    const previous =
+      receipts.find(({ yarnId }) => yarnId === yarn.id) ?? NO_DEDUCTION;
+    const claimedYards = sumUsedYards(usages, yarn.id);
+    if (claimedYards === previous.claimedYards) {
+      continue;
+    }
+    const { skeins, ...deduction } = reviseDeduction(
+      yarn,
+      previous,
+      claimedYards,
+    );
     await transaction
       .update(stashYarns)
-      .set({ skeins: getRemainingSkeins(yarn, usedYards), updatedAt: now })
+      .set({ skeins, updatedAt: now })
       .where(eq(stashYarns.id, yarn.id));
+    await transaction
+      .insert(deductionReceipts)
+      .values({ ...deduction, ownerId, sourceId, yarnId: yarn.id })
+      .onConflictDoUpdate({
+        target: [
+          deductionReceipts.ownerId,
+          deductionReceipts.sourceId,
+          deductionReceipts.yarnId,
+        ],
+        set: deduction,
+      });
   }
+}
+
+/** Deducts `usages` for a source that is never settled again. */
+export function deductFromStash(transaction: Transaction, ownerId: string, usages: YarnUsage[], now: Date): Promise<void> {
+  return settleDeduction(transaction, ownerId, crypto.randomUUID(), usages, now);
 }

@@ -5,6 +5,7 @@ import {
   Get,
   Patch,
   Post,
+  Put,
   Query,
 } from '@nestjs/common';
 import {
@@ -13,6 +14,7 @@ import {
   type Page,
   type PageQuery,
 } from '@woolgather/domain/pagination';
+import { stashAdditionSchema, type StashAddition } from '@woolgather/domain/stash/additions';
 import {
   stashSchema,
   stashYarnSchema,
@@ -87,6 +89,19 @@ export class StashController {
     @Body({ schema: updateStashYarnSchema }) request: UpdateStashYarnRequest,
   ): Promise<StashYarn> {
     return this.stash.updateYarn(viewer, yarnId, request);
+  }
+
+  @Put(':id/additions/:additionId')
+  @Access('member')
+  @RateLimited('frequent')
+  @Returns(stashYarnSchema)
+  addSkeins(
+    @CurrentViewer() viewer: Viewer,
+    @IdParam() yarnId: string,
+    @IdParam('additionId') additionId: string,
+    @Body({ schema: stashAdditionSchema }) addition: StashAddition,
+  ): Promise<StashYarn> {
+    return this.stash.addSkeins(viewer, yarnId, additionId, addition);
   }
 
   @Post(':id/use-up')

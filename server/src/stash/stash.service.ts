@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import type { Page, PageQuery } from '@woolgather/domain/pagination';
+import { combineDetails, getAddedSkeins, type StashAddition } from '@woolgather/domain/stash/additions';
 import type { ImportResult, StashYarn } from '@woolgather/domain/stash/records';
-import type {
-  CreateStashYarnRequest,
-  ImportedYarn,
-  UpdateStashYarnRequest,
+import {
+  MAX_SKEINS,
+  type CreateStashYarnRequest,
+  type ImportedYarn,
+  type UpdateStashYarnRequest,
 } from '@woolgather/domain/stash/requests';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Viewer } from '../access/viewer.ts';
@@ -17,13 +19,14 @@ import {
 } from '../core/database/database.ts';
 import { createTimeKeyset, mapPage } from '../core/database/pagination.ts';
 import { runTransaction } from '../core/database/transactions.ts';
-import { NotFoundError } from '../core/errors.ts';
+import { InvalidInputError, NotFoundError } from '../core/errors.ts';
 import { MediaUrls } from '../core/media-urls.ts';
 import {
   UNUSED_UPLOAD_HOURS,
   UploadsService,
 } from '../media/uploads.service.ts';
 import { uploads } from '../media/uploads.table.ts';
+import { additionReceipts } from './stash-ledger.table.ts';
 import {
   insertNewYarns,
   isOwnYarn,
@@ -97,22 +100,44 @@ export class StashService {
   updateYarn(
     viewer: Viewer,
     yarnId: string,
-    { photoUrl, ...changes }: UpdateStashYarnRequest,
+    changes: UpdateStashYarnRequest,
+  ): Promise<StashYarn> {
+    return runTransaction(this.database, transaction =>
+      this.applyChanges(transaction, viewer, yarnId, changes),
+    );
+  }
+
+  /** Each `additionId` counts once, with the amount that it was last sent with. */
+  addSkeins(
+    viewer: Viewer,
+    yarnId: string,
+    additionId: string,
+    addition: StashAddition,
   ): Promise<StashYarn> {
     return runTransaction(this.database, async transaction => {
-      if (photoUrl !== undefined) {
-        await this.expirePhoto(transaction, viewer, yarnId);
+      const [row] = await transaction
+        .select()
+        .from(stashYarns)
+        .where(isOwnYarn(viewer.id, yarnId))
+        .for('no key update');
+      const yarn = this.toRecord(row);
+      const [previous] = await transaction
+        .delete(additionReceipts)
+        .where(and(eq(additionReceipts.yarnId, yarnId), eq(additionReceipts.id, additionId)))
+        .returning();
+      const addedSkeins = getAddedSkeins(yarn, addition);
+      const skeins = yarn.skeins + (addedSkeins - (previous?.skeins ?? 0));
+      if (skeins > MAX_SKEINS) {
+        throw new InvalidInputError({
+          skeins: `One yarn holds at most ${MAX_SKEINS} skeins`,
+        });
       }
-      return this.updateRow(transaction, viewer, yarnId, {
-        ...changes,
-        ...(changes.colorHex && { colorGuessed: false }),
-        photoKey:
-          photoUrl &&
-          (await this.uploadsService.getOwnPhotoKey(
-            transaction,
-            viewer.id,
-            photoUrl,
-          )),
+      await transaction
+        .insert(additionReceipts)
+        .values({ yarnId, id: additionId, skeins: addedSkeins });
+      return this.applyChanges(transaction, viewer, yarnId, {
+        ...combineDetails(yarn, addition),
+        skeins: Math.max(skeins, 0),
       });
     });
   }
@@ -153,6 +178,28 @@ export class StashService {
       return {
         importedCount: await insertNewYarns(transaction, viewer.id, rows),
       };
+    });
+  }
+
+  private async applyChanges(
+    transaction: Transaction,
+    viewer: Viewer,
+    yarnId: string,
+    { photoUrl, ...changes }: UpdateStashYarnRequest,
+  ): Promise<StashYarn> {
+    if (photoUrl !== undefined) {
+      await this.expirePhoto(transaction, viewer, yarnId);
+    }
+    return this.updateRow(transaction, viewer, yarnId, {
+      ...changes,
+      ...(changes.colorHex && { colorGuessed: false }),
+      photoKey:
+        photoUrl &&
+        (await this.uploadsService.getOwnPhotoKey(
+          transaction,
+          viewer.id,
+          photoUrl,
+        )),
     });
   }
 

@@ -122,6 +122,7 @@ function getFieldValues({
     projectId: project.id,
     yarnId: yarn.id,
     stashYarnId: yarn.id,
+    additionId: yarn.id,
     stepId: step.id,
     milestoneId: milestone.id,
     itemId: 'button',
