@@ -1,3 +1,4 @@
+import { APP_VERSION_PATTERN } from '@woolgather/domain/app-version';
 import { booleanSchema } from '@woolgather/domain/validation/scalars';
 import {
   defineCommaList,
@@ -44,6 +45,7 @@ export const environmentSchema = defineObject({
   ),
   TRUSTED_PROXIES: setDefault(defineCommaList(Joi.string().ip(), 100), []),
   GUEST_REQUESTS_PER_MINUTE: setDefault(Joi.number().integer().min(1), 300),
+  MIN_APP_VERSION: makeOptional(Joi.string().pattern(APP_VERSION_PATTERN).message('{#label} must be a version such as 1.1.0')),
   LOG_LEVEL: setDefault(
     defineEnum(['debug', 'info', 'warn', 'error', 'silent']),
     'info',
@@ -86,6 +88,7 @@ export function toSettings(environment: Environment): Settings {
     trustedProxies: environment.TRUSTED_PROXIES,
     allowedOrigins: [],
     guestRequestsPerMinute: environment.GUEST_REQUESTS_PER_MINUTE,
+    minAppVersion: environment.MIN_APP_VERSION,
     logLevel: environment.LOG_LEVEL,
   };
 }

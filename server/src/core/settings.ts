@@ -15,5 +15,7 @@ export abstract class Settings {
   abstract readonly allowedOrigins: (string | RegExp)[];
   /** The cap per client address on sign-in routes. Null lifts it. */
   abstract readonly guestRequestsPerMinute: number | null;
+  /** Apps that send a lower version are told to update. */
+  abstract readonly minAppVersion?: string;
   abstract readonly logLevel: LevelWithSilent;
 }

@@ -9,9 +9,11 @@ import type { Server, Socket } from 'socket.io';
 import { getHandshakeToken } from '../access/handshake-token.ts';
 import { Authenticator } from '../access/authenticator.ts';
 import { TokenSigner } from '../access/token-signer.ts';
+import { assertSupportedVersion } from '../core/app-version.ts';
 import { Clock } from '../core/clock.ts';
 import { UnavailableError } from '../core/errors.ts';
 import { resolveApiError } from '../core/http/error-conversion.ts';
+import { Settings } from '../core/settings.ts';
 import { Relay } from './relay.ts';
 import { getSessionRoom, getThreadRoom, getUserRoom } from './rooms.ts';
 
@@ -42,6 +44,7 @@ export class RealtimeGateway
     private readonly tokens: TokenSigner,
     private readonly clock: Clock,
     private readonly relay: Relay,
+    private readonly settings: Settings,
   ) {}
 
   registerThreadIdLoader(loader: ThreadIdLoader): void {
@@ -99,6 +102,7 @@ export class RealtimeGateway
 
   /** Joins before the client hears `connect`, so that nothing falls between its catch-up and its first event. */
   private async admitSocket(socket: Socket): Promise<void> {
+    assertSupportedVersion(this.settings, socket.handshake.auth.appVersion);
     const { exp } = await this.tokens.verifyAccessToken(
       getHandshakeToken(socket),
     );

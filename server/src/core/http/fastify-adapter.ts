@@ -1,7 +1,9 @@
 import { FastifyAdapter } from '@nestjs/platform-fastify';
+import { APP_VERSION_HEADER } from '@woolgather/domain/app-version';
 import { MAX_JSON_BODY_BYTES } from '@woolgather/domain/limits';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import type { Logger } from 'pino';
+import { assertSupportedVersion } from '../app-version.ts';
 import { NotFoundError } from '../errors.ts';
 import type { Settings } from '../settings.ts';
 import { sendError } from './error.filter.ts';
@@ -60,6 +62,10 @@ export function createFastifyAdapter(
   // A phone's HTTP cache would otherwise keep private responses on disk. Media routes override the header.
   fastify.addHook('onRequest', (_request, reply, done) => {
     reply.header('cache-control', 'no-store');
+    done();
+  });
+  fastify.addHook('preParsing', (request, _reply, _payload, done) => {
+    assertSupportedVersion(settings, request.headers[APP_VERSION_HEADER]);
     done();
   });
   addJsonParser(fastify);
