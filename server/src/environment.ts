@@ -45,7 +45,11 @@ export const environmentSchema = defineObject({
   ),
   TRUSTED_PROXIES: setDefault(defineCommaList(Joi.string().ip(), 100), []),
   GUEST_REQUESTS_PER_MINUTE: setDefault(Joi.number().integer().min(1), 300),
-  MIN_APP_VERSION: makeOptional(Joi.string().pattern(APP_VERSION_PATTERN).message('{#label} must be a version such as 1.1.0')),
+  MIN_APP_VERSION: makeOptional(
+    Joi.string()
+      .pattern(APP_VERSION_PATTERN)
+      .message('{#label} must be a version such as 1.1.0'),
+  ),
   LOG_LEVEL: setDefault(
     defineEnum(['debug', 'info', 'warn', 'error', 'silent']),
     'info',

@@ -16,26 +16,32 @@ const CASES = [
   ['0-nightly', undefined],
 ];
 
-test.each(CASES)('a request of version %s gets the code %s', async (version, expected) => {
-  const response = await fetch(`${server.url}/me`, {
-    headers: {
-      authorization: `Bearer ${user.accessToken}`,
-      ...(version && { [APP_VERSION_HEADER]: version }),
-    },
-  });
-  expect(response.status).toBe(expected ? 426 : 200);
-  expect((await response.json()).code).toBe(expected);
-});
+test.each(CASES)(
+  'a request of version %s gets the code %s',
+  async (version, expected) => {
+    const response = await fetch(`${server.url}/me`, {
+      headers: {
+        authorization: `Bearer ${user.accessToken}`,
+        ...(version && { [APP_VERSION_HEADER]: version }),
+      },
+    });
+    expect(response.status).toBe(expected ? 426 : 200);
+    expect((await response.json()).code).toBe(expected);
+  },
+);
 
-test.each(CASES)('a socket of version %s gets the code %s', async (appVersion, expected) => {
-  const socket = io(server.url, {
-    transports: ['websocket'],
-    auth: { token: user.accessToken, appVersion },
-    forceNew: true,
-  });
-  const error = await new Promise(resolve =>
-    socket.once('connect', resolve).once('connect_error', resolve),
-  );
-  socket.close();
-  expect(error?.data.code).toBe(expected);
-});
+test.each(CASES)(
+  'a socket of version %s gets the code %s',
+  async (appVersion, expected) => {
+    const socket = io(server.url, {
+      transports: ['websocket'],
+      auth: { token: user.accessToken, appVersion },
+      forceNew: true,
+    });
+    const error = await new Promise(resolve =>
+      socket.once('connect', resolve).once('connect_error', resolve),
+    );
+    socket.close();
+    expect(error?.data.code).toBe(expected);
+  },
+);

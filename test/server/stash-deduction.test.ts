@@ -71,7 +71,10 @@ describe('adding skeins', () => {
     return {
       ...owner,
       addSkeins: (id, fields, user = owner.user) =>
-        user.put(`${owner.yarnPath}/additions/${id}`, { yardsPerSkein: 200, ...fields }),
+        user.put(`${owner.yarnPath}/additions/${id}`, {
+          yardsPerSkein: 200,
+          ...fields,
+        }),
     };
   }
 
@@ -95,7 +98,10 @@ describe('adding skeins', () => {
     expect(await getSkeins()).toBe(4.5);
   });
 
-  test.each([[3, 5], [0, 2]])('corrected to %d leaves %d', async (skeins, expected) => {
+  test.each([
+    [3, 5],
+    [0, 2],
+  ])('corrected to %d leaves %d', async (skeins, expected) => {
     const { addSkeins, getSkeins } = await createAdder();
     const id = randomUUID();
     await addSkeins(id, { skeins: 2 });
@@ -106,12 +112,16 @@ describe('adding skeins', () => {
   test('is refused past the limit', async () => {
     const { addSkeins } = await createAdder();
     const { body } = await addSkeins(randomUUID(), { skeins: 998 });
-    expect(body.fields).toEqual({ skeins: 'One yarn holds at most 999 skeins' });
+    expect(body.fields).toEqual({
+      skeins: 'One yarn holds at most 999 skeins',
+    });
   });
 
   test('to another user’s yarn answers 404', async () => {
     const { addSkeins } = await createAdder();
     const stranger = await server.createUser();
-    expect((await addSkeins(randomUUID(), { skeins: 1 }, stranger)).status).toBe(404);
+    expect(
+      (await addSkeins(randomUUID(), { skeins: 1 }, stranger)).status,
+    ).toBe(404);
   });
 });

@@ -16,8 +16,11 @@ import { createUser, type UserOptions } from './user-fixtures.ts';
  * Starts the real server on its own database.
  * Jobs and sweeps run only through `runJobs` and `runSweeps`, so a test controls their order.
  */
-export async function createTestServer(overrides: DependencyOverrides = {}) {
-  const testDatabase = await createTestDatabase();
+export async function createTestServer(
+  overrides: DependencyOverrides = {},
+  existingDatabase?: Awaited<ReturnType<typeof createTestDatabase>>,
+) {
+  const testDatabase = existingDatabase ?? (await createTestDatabase());
   const mediaDirectory = await mkdtemp(join(tmpdir(), 'woolgather-media-'));
   const port = await findFreePort();
   const server = await createDevServer(

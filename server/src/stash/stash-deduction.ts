@@ -2,7 +2,10 @@ import {
   NO_DEDUCTION,
   reviseDeduction,
 } from '@woolgather/domain/stash/deductions';
-import { sumUsedYards, type YarnUsage } from '@woolgather/domain/stash/quantity';
+import {
+  sumUsedYards,
+  type YarnUsage,
+} from '@woolgather/domain/stash/quantity';
 import { and, eq, inArray } from 'drizzle-orm';
 import type { Transaction } from '../core/database/database.ts';
 import { acquireLock } from '../core/database/transactions.ts';
@@ -74,6 +77,17 @@ export async function settleDeduction(
 }
 
 /** Deducts `usages` for a source that is never settled again. */
-export function deductFromStash(transaction: Transaction, ownerId: string, usages: YarnUsage[], now: Date): Promise<void> {
-  return settleDeduction(transaction, ownerId, crypto.randomUUID(), usages, now);
+export function deductFromStash(
+  transaction: Transaction,
+  ownerId: string,
+  usages: YarnUsage[],
+  now: Date,
+): Promise<void> {
+  return settleDeduction(
+    transaction,
+    ownerId,
+    crypto.randomUUID(),
+    usages,
+    now,
+  );
 }

@@ -14,7 +14,10 @@ import {
   type Page,
   type PageQuery,
 } from '@woolgather/domain/pagination';
-import { stashAdditionSchema, type StashAddition } from '@woolgather/domain/stash/additions';
+import {
+  stashAdditionSchema,
+  type StashAddition,
+} from '@woolgather/domain/stash/additions';
 import {
   stashSchema,
   stashYarnSchema,

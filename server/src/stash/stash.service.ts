@@ -1,7 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import type { Page, PageQuery } from '@woolgather/domain/pagination';
-import { combineDetails, getAddedSkeins, type StashAddition } from '@woolgather/domain/stash/additions';
+import {
+  combineDetails,
+  getAddedSkeins,
+  type StashAddition,
+} from '@woolgather/domain/stash/additions';
 import type { ImportResult, StashYarn } from '@woolgather/domain/stash/records';
 import {
   MAX_SKEINS,
@@ -123,7 +127,12 @@ export class StashService {
       const yarn = this.toRecord(row);
       const [previous] = await transaction
         .delete(additionReceipts)
-        .where(and(eq(additionReceipts.yarnId, yarnId), eq(additionReceipts.id, additionId)))
+        .where(
+          and(
+            eq(additionReceipts.yarnId, yarnId),
+            eq(additionReceipts.id, additionId),
+          ),
+        )
         .returning();
       const addedSkeins = getAddedSkeins(yarn, addition);
       const skeins = yarn.skeins + (addedSkeins - (previous?.skeins ?? 0));

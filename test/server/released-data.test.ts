@@ -1,0 +1,162 @@
+import { readdir, readFile } from 'node:fs/promises';
+import { basename } from 'node:path';
+import { readMigrationFiles } from 'drizzle-orm/migrator';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { MIGRATIONS_DIRECTORY } from '../../server/src/core/database/migrate.ts';
+import { getBody, TestUser } from '../support/api-client.ts';
+import {
+  getFixturePath,
+  readFixture,
+  RELEASE,
+} from '../support/release-fixtures.ts';
+import { createUpgradedServer } from '../support/released-server.ts';
+
+/** Indexes and counters, which a release may rebuild or drop. */
+const DERIVED_TABLES = ['project_needs', 'project_search', 'rate_limits'];
+
+const server = await createUpgradedServer();
+afterAll(server.close);
+
+const { ids } = RELEASE;
+const rowsByTable = readFixture('database.json');
+
+async function signIn(username) {
+  const user = Object.assign(new TestUser(server.url), { username });
+  await user.startSession();
+  return user;
+}
+
+describe('migrating the database of release 1.0.0', () => {
+  // Drizzle skips a migration that is dated before the last one applied.
+  test('applies every later migration', async () => {
+    const { rows } = await server.database.execute(
+      'select hash from drizzle.__drizzle_migrations order by id',
+    );
+    const files = readMigrationFiles({
+      migrationsFolder: MIGRATIONS_DIRECTORY,
+    });
+    expect(rows).toEqual(files.map(({ hash }) => ({ hash })));
+  });
+
+  test.each(
+    Object.keys(rowsByTable).filter(table => !DERIVED_TABLES.includes(table)),
+  )('keeps every row and value of %s', async table => {
+    const columns = Object.keys(rowsByTable[table][0]).map(name => `"${name}"`);
+    const { rows: lostRows } = await server.database.$client.query(
+      `select ${columns} from json_populate_recordset(null::${table}, $1)
+       except select ${columns} from ${table}`,
+      [JSON.stringify(rowsByTable[table])],
+    );
+    expect(lostRows).toEqual([]);
+  });
+});
+
+describe('the upgraded server', () => {
+  let user;
+  beforeAll(async () => {
+    await server.runJobs();
+    await server.runSweeps();
+    await server.runJobs();
+    user = await signIn('yarnfox');
+  });
+
+  test('finishes the jobs that were queued', async () => {
+    const { rows } = await server.database.$client.query(
+      'select task_identifier from graphile_worker.jobs where id <= $1',
+      [readFixture('jobs.json').length],
+    );
+    expect(rows).toEqual([]);
+  });
+
+  test('keeps the phone signed in', async () => {
+    const { refreshToken } = JSON.parse(
+      readFixture('phone-storage.json')['session#0'],
+    ).value;
+    const { body } = await server.guest.post('/auth/refresh', { refreshToken });
+    expect(body.user.id).toBe(ids.users.yarnfox);
+  });
+
+  test.each(Object.entries(readFixture('responses.json', server.url)))(
+    'answers GET %s with all that the release did',
+    async (path, expected) => {
+      expect(await getBody(user.get(path))).toMatchObject(expected);
+    },
+  );
+
+  test('exports all that the release did', async () => {
+    const expected = readFixture('account-export.json', server.url);
+    expect(await getBody(user.get('/me/export'))).toMatchObject({
+      ...expected,
+      exportedAt: expect.any(String),
+      sessions: expect.arrayContaining(
+        expected.sessions.map(expect.objectContaining),
+      ),
+    });
+  });
+
+  test('imports the release’s stash CSV without loss', async () => {
+    const importer = await server.createUser();
+    const csv = await readFile(getFixturePath('stash.csv'));
+    const { rows } = await getBody(
+      importer.uploadFile('/stash/import/preview', csv, 'stash.csv'),
+    );
+    await getBody(
+      importer.post('/stash/import', { yarns: rows.map(row => row.yarn) }),
+    );
+
+    const { items } = readFixture('responses.json')['/stash/all'];
+    expect((await getBody(importer.get('/stash/all'))).items).toEqual(
+      expect.arrayContaining(
+        items.map(yarn =>
+          expect.objectContaining({
+            ...yarn,
+            id: expect.any(String),
+            ownerId: importer.id,
+            photoUrl: null,
+            updatedAt: expect.any(String),
+          }),
+        ),
+      ),
+    );
+  });
+
+  test('keeps every media file', async () => {
+    const listFiles = async directory =>
+      (await readdir(directory, { recursive: true })).map(path =>
+        basename(path),
+      );
+    expect(await listFiles(server.mediaDirectory)).toEqual(
+      expect.arrayContaining(await listFiles(getFixturePath('media'))),
+    );
+  });
+
+  test('serves a project’s photos', async () => {
+    const { cover } = await getBody(user.get(`/projects/${ids.projects.own}`));
+    for (const url of [cover.url, cover.thumbUrl]) {
+      expect((await server.guest.get(url)).status).toBe(200);
+    }
+  });
+
+  test.each([
+    ['a blocked member’s project', `/projects/${ids.projects.blocked}`],
+    ['a suspended member', '/users/spambobbin'],
+    ...['hiddenByReports', 'hiddenByModerator'].flatMap(state =>
+      ['project', 'video', 'kal'].map(type => [
+        `a ${type} that is ${state}`,
+        `/${type}s/${ids[state][type]}`,
+      ]),
+    ),
+  ])('still hides %s', async (_description, path) => {
+    expect((await user.get(path)).status).toBe(404);
+  });
+
+  test('still lists for moderators what three reports hid', async () => {
+    const moderator = await signIn('steekwarden');
+    const { items } = await getBody(
+      moderator.get('/moderation/reports?limit=100'),
+    );
+    expect(items.map(report => report.targetId)).toEqual(
+      expect.arrayContaining(Object.values(ids.hiddenByReports)),
+    );
+  });
+});
