@@ -120,6 +120,15 @@ describe('the upgraded server', () => {
     );
   });
 
+  test('does not deduct again for a project that the release published', async () => {
+    const yarnPath = `/stash/${ids.stashYarns.deducted}`;
+    const { skeins } = await getBody(user.get(yarnPath));
+    await getBody(
+      user.patch(`/projects/${ids.projects.own}`, { stashDeducted: true }),
+    );
+    expect(await getBody(user.get(yarnPath))).toMatchObject({ skeins });
+  });
+
   test('keeps every media file', async () => {
     const listFiles = async directory =>
       (await readdir(directory, { recursive: true })).map(path =>

@@ -65,6 +65,60 @@ test('changing and deleting the yarn leaves the project as it was', async () => 
   expect(await getBody(user.get(`/projects/${project.id}`))).toEqual(project);
 });
 
+test.each([
+  [350, 100, 1.5],
+  [100, 300, 0.5],
+  [900, 100, 1.5],
+  [900, 500, 0],
+])(
+  'correcting a publish from %d yd to %d leaves %d skeins',
+  async (firstYards, secondYards, expected) => {
+    const { user, buildUsage, getSkeins } = await createOwner();
+    const { id } = await publishProject(user, buildUsage(firstYards));
+    const correction = { ...buildUsage(secondYards), stashDeducted: true };
+    await Promise.all(
+      [1, 2].map(() => getBody(user.patch(`/projects/${id}`, correction))),
+    );
+    expect(await getSkeins()).toBe(expected);
+  },
+);
+
+test('an edit as release 1.0.0 sends it leaves the stash as it is', async () => {
+  const { user, buildUsage, getSkeins } = await createOwner();
+  const { id } = await publishProject(user, buildUsage(100));
+  await getBody(user.patch(`/projects/${id}`, buildUsage(300)));
+  expect(await getSkeins()).toBe(1.5);
+});
+
+describe('withdrawing a publish', () => {
+  test('deletes the project and returns only what it took', async () => {
+    const { user, buildUsage, getSkeins } = await createOwner();
+    const { id } = await publishProject(user, buildUsage(900));
+    await Promise.all(
+      [1, 2].map(() => getBody(user.post(`/projects/${id}/withdraw`))),
+    );
+    expect((await user.get(`/projects/${id}`)).status).toBe(404);
+    expect(await getSkeins()).toBe(2);
+  });
+
+  test('stops a request that arrives afterwards', async () => {
+    const { user, buildUsage, getSkeins } = await createOwner();
+    const id = randomUUID();
+    await getBody(user.post(`/projects/${id}/withdraw`));
+    await expect(
+      publishProject(user, { id, ...buildUsage(100) }),
+    ).rejects.toThrow('404');
+    expect(await getSkeins()).toBe(2);
+  });
+
+  test('of another user leaves their project', async () => {
+    const [maker, stranger] = await server.createUsers(2);
+    const { id } = await publishProject(maker);
+    await stranger.post(`/projects/${id}/withdraw`);
+    expect((await maker.get(`/projects/${id}`)).status).toBe(200);
+  });
+});
+
 describe('adding skeins', () => {
   async function createAdder() {
     const owner = await createOwner();

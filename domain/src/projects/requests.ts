@@ -164,5 +164,7 @@ export const updateProjectSchema = definePartial({
   craft: craftSchema,
   needleMm: Joi.number(),
   otherNeedlesMm: defineOtherNeedles(Joi.number()),
+  /** True settles the publish's deduction to the project's yarns, and false returns it. Absent, the stash stays as it is. */
+  stashDeducted: booleanSchema,
 });
 export type UpdateProjectRequest = Infer<typeof updateProjectSchema>;

@@ -60,6 +60,17 @@ export class ProjectsController {
     return this.projects.updateProject(viewer, id, request);
   }
 
+  @Post(':id/withdraw')
+  @Access('verified')
+  @RateLimited('frequent')
+  @ReturnsNothing()
+  withdrawPublish(
+    @CurrentViewer() viewer: Viewer,
+    @IdParam() id: string,
+  ): Promise<void> {
+    return this.projects.withdrawPublish(viewer, id);
+  }
+
   @Delete(':id')
   @Access('member')
   @RateLimited('frequent')

@@ -18,7 +18,7 @@ import { recordCreate } from '../core/rate-limits/create-receipts.ts';
 import { deleteEngagement } from '../engagement/engagement.queries.ts';
 import type { StoredPhoto } from '../media/media-keys.ts';
 import { UploadsService } from '../media/uploads.service.ts';
-import { deductFromStash } from '../stash/stash-deduction.ts';
+import { settleDeduction } from '../stash/stash-deduction.ts';
 import { users } from '../users/users.table.ts';
 import {
   deletePhotos,
@@ -116,7 +116,7 @@ export class ProjectsService {
       await insertPhotos(transaction, id, photos);
       await insertYarns(transaction, id, yarns);
       if (shouldDeduct) {
-        await deductFromStash(transaction, viewer.id, yarns, createdAt);
+        await settleDeduction(transaction, viewer.id, id, yarns, createdAt);
       }
       await this.events.emit(
         transaction,
@@ -129,7 +129,7 @@ export class ProjectsService {
   async updateProject(
     viewer: Viewer,
     id: string,
-    { photoUrls, yarns, ...details }: UpdateProjectRequest,
+    { photoUrls, yarns, stashDeducted, ...details }: UpdateProjectRequest,
   ): Promise<Project> {
     await runTransaction(this.database, async transaction => {
       const edited = {
@@ -149,6 +149,15 @@ export class ProjectsService {
         await insertYarns(transaction, id, yarns);
       }
       const currentYarns = yarns ?? (await listYarns(transaction, id));
+      if (stashDeducted !== undefined) {
+        await settleDeduction(
+          transaction,
+          viewer.id,
+          id,
+          stashDeducted ? currentYarns : [],
+          this.clock.now(),
+        );
+      }
       const [project] = await transaction
         .update(projects)
         .set({
@@ -173,10 +182,38 @@ export class ProjectsService {
   deleteProject(viewer: Viewer, id: string): Promise<void> {
     return runTransaction(this.database, async transaction => {
       await lockOwnProject(transaction, viewer, id);
-      await this.releasePhotos(transaction, id);
-      await transaction.delete(projects).where(eq(projects.id, id));
-      await deleteEngagement(transaction, { type: 'project', id });
+      await this.deleteRows(transaction, id);
     });
+  }
+
+  /** Undoes the publish of `id` with its deduction. If that request has yet to arrive, it will count as a retry. */
+  withdrawPublish(viewer: Viewer, id: string): Promise<void> {
+    return runTransaction(this.database, async transaction => {
+      const createdAt = this.clock.now();
+      await recordCreate(transaction, publishReceipts, RATE_LIMITS.publishes, {
+        id,
+        userId: viewer.id,
+        createdAt,
+      });
+      const [project] = await transaction
+        .select({ id: projects.id })
+        .from(projects)
+        .where(and(eq(projects.id, id), eq(projects.ownerId, viewer.id)))
+        .for('no key update');
+      if (project) {
+        await this.deleteRows(transaction, id);
+      }
+      await settleDeduction(transaction, viewer.id, id, [], createdAt);
+    });
+  }
+
+  private async deleteRows(
+    transaction: Transaction,
+    id: string,
+  ): Promise<void> {
+    await this.releasePhotos(transaction, id);
+    await transaction.delete(projects).where(eq(projects.id, id));
+    await deleteEngagement(transaction, { type: 'project', id });
   }
 
   private getOwnPhotos(

@@ -75,19 +75,3 @@ export async function settleDeduction(
       });
   }
 }
-
-/** Deducts `usages` for a source that is never settled again. */
-export function deductFromStash(
-  transaction: Transaction,
-  ownerId: string,
-  usages: YarnUsage[],
-  now: Date,
-): Promise<void> {
-  return settleDeduction(
-    transaction,
-    ownerId,
-    crypto.randomUUID(),
-    usages,
-    now,
-  );
-}
