@@ -27,7 +27,10 @@ export const RATE_LIMITS = {
   /** Each costs a call to the store, whose quota all users share. */
   purchaseSubmissions: { maxCount: 120, windowSeconds: 60 },
   failedSignIns: { maxCount: 10, windowSeconds: 900 },
+  /** All the phones on which an account has signed in, together. */
+  failedKnownDeviceSignIns: { maxCount: 50, windowSeconds: 900 },
   codes: { maxCount: 5, windowSeconds: 3600 },
+  mailboxCodes: { maxCount: 10, windowSeconds: 3600 },
 } satisfies Record<string, RateLimit>;
 
 export function convertToMegabytes(byteCount: number): number {

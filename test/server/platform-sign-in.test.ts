@@ -110,6 +110,23 @@ describe('signing in', () => {
     ).toBe(first.body.user.id);
   });
 
+  test('a sign-up whose answer was lost can be repeated', async () => {
+    const request = {
+      ...(await obtainCredentials(server)),
+      requestId: randomUUID(),
+    };
+    const first = await postSignIn(request, 'apple_repeat');
+    expect((await postSignIn(request, 'apple_repeat')).body.user.id).toBe(
+      first.body.user.id,
+    );
+  });
+
+  test('a staff-like username is refused', async () => {
+    expect(
+      (await postSignIn(await obtainCredentials(server), 'Support')).body.code,
+    ).toBe('username_taken');
+  });
+
   test('an identity token cannot be replayed', async () => {
     const credentials = await obtainCredentials(server);
     await postSignIn(credentials, 'apple_replay');

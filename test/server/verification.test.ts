@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, test, vi } from 'vitest';
 import { codes } from '../../server/src/auth/codes.table.ts';
-import { readCode } from '../support/api-client.ts';
+import { updateUser } from '../../server/src/users/users.queries.ts';
+import { getBody, readCode } from '../support/api-client.ts';
 import { startTestServer } from '../support/test-server.ts';
 
 const server = await startTestServer();
@@ -22,24 +24,36 @@ async function createUserWithKeptEmail() {
   return user;
 }
 
-async function resetPassword(user) {
+async function requestResetCode(user) {
   await server.guest.post('/auth/reset-code', { username: user.username });
-  const code = await readCode(server.url, getEmail(user));
+  return readCode(server.url, getEmail(user));
+}
+
+async function verifyByPush(user, token) {
+  await getBody(user.put('/me/push-token', { token }));
+  await getBody(user.post('/auth/code'));
+  return user.post('/auth/verify', { code: await readCode(server.url, token) });
+}
+
+const setSuspended = (user, suspended) =>
+  updateUser(server.database, user.id, { suspended });
+
+const resetPassword = async user =>
+  postReset(user, await requestResetCode(user));
+
+function postReset(user, code, requestId?) {
   return server.guest.post('/auth/reset', {
     username: user.username,
     code,
     newPassword: NEW_PASSWORD,
+    requestId,
   });
 }
 
 describe('verification codes', () => {
   test('a pushed code verifies the account', async () => {
     const user = await createUnverifiedUser();
-    await user.put('/me/push-token', { token: 'device-1' });
-    await user.post('/auth/code');
-    const { body } = await user.post('/auth/verify', {
-      code: await readCode(server.url, 'device-1'),
-    });
+    const { body } = await verifyByPush(user, 'device-1');
     expect(body.verified).toBe(true);
   });
 
@@ -86,6 +100,38 @@ describe('verification codes', () => {
     ).toBe(429);
   });
 
+  test('a mailed code outlives a later code by push', async () => {
+    const user = await createUnverifiedUser();
+    const code = await requestMailedCode(user, { keepEmail: true });
+    await user.put('/me/push-token', { token: randomUUID() });
+    await getBody(user.post('/auth/code'));
+    expect((await user.post('/auth/verify', { code })).body.email).toBe(
+      getEmail(user),
+    );
+  });
+
+  test('a restarted app learns that a code is on its way', async () => {
+    const user = await createUnverifiedUser();
+    await requestMailedCode(user, { keepEmail: true });
+    expect((await user.get('/auth/code')).body).toEqual({
+      channel: 'mail',
+      email: getEmail(user),
+    });
+  });
+
+  test('a mailbox gets ten codes an hour, and reset codes apart from them', async () => {
+    const owner = await createUserWithKeptEmail();
+    const responses = await Promise.all(
+      (await server.createUsers(10)).map((user, index) =>
+        user.post('/auth/code', {
+          email: `${owner.username}+${index}@EXAMPLE.com`,
+        }),
+      ),
+    );
+    expect(responses.filter(({ status }) => status === 429)).toHaveLength(1);
+    expect((await resetPassword(owner)).status).toBe(200);
+  });
+
   test('a mail failure leaves the previous code valid', async () => {
     const user = await createUnverifiedUser();
     const code = await requestMailedCode(user);
@@ -110,9 +156,30 @@ describe('recovery address', () => {
     expect(body.email).toBe('kept@example.com');
   });
 
+  test('needs no password straight after verification', async () => {
+    const user = await createUnverifiedUser();
+    await verifyByPush(user, randomUUID());
+    await user.post('/auth/first-email', { email: getEmail(user) });
+    const code = await readCode(server.url, getEmail(user));
+    expect((await user.post('/auth/verify', { code })).body.email).toBe(
+      getEmail(user),
+    );
+  });
+
+  test('needs the password half an hour after verification', async () => {
+    const user = await createUnverifiedUser();
+    await verifyByPush(user, randomUUID());
+    await server.advanceClock(30 * 60, user);
+    const { body } = await user.post('/auth/first-email', {
+      email: getEmail(user),
+    });
+    expect(body.code).toBe('password_required');
+  });
+
   test('cannot be replaced without the password', async () => {
     const user = await createUserWithKeptEmail();
     const email = 'other@example.com';
+    expect((await user.post('/auth/first-email', { email })).status).toBe(409);
     expect(
       (await user.post('/auth/code', { email, keepEmail: true })).status,
     ).toBe(403);
@@ -142,6 +209,53 @@ describe('passwords', () => {
         })
       ).status,
     ).toBe(200);
+  });
+
+  test('a reset lifts the limit that wrong guesses reached', async () => {
+    const user = await createUserWithKeptEmail();
+    const signIn = password =>
+      server.guest.post('/auth/login', { username: user.username, password });
+    await Promise.all(Array.from({ length: 10 }, () => signIn('wrong')));
+    await resetPassword(user);
+    expect((await signIn(NEW_PASSWORD)).status).toBe(200);
+  });
+
+  test('a reset code outlives a later one', async () => {
+    const user = await createUserWithKeptEmail();
+    const code = await requestResetCode(user);
+    await requestResetCode(user);
+    expect((await postReset(user, code)).status).toBe(200);
+  });
+
+  test('a change of password revokes a reset code', async () => {
+    const user = await createUserWithKeptEmail();
+    const code = await requestResetCode(user);
+    await getBody(
+      user.post('/auth/password', {
+        currentPassword: user.password,
+        newPassword: 'knit-front-and-back',
+      }),
+    );
+    expect((await postReset(user, code)).status).toBe(400);
+  });
+
+  test('a change of address revokes a reset code', async () => {
+    const user = await createUserWithKeptEmail();
+    const code = await requestResetCode(user);
+    const email = `new.${getEmail(user)}`;
+    await user.post('/auth/email', { email, password: user.password });
+    await getBody(
+      user.post('/auth/verify', { code: await readCode(server.url, email) }),
+    );
+    expect((await postReset(user, code)).status).toBe(400);
+  });
+
+  test('a suspended member’s reset leaves the password as it was', async () => {
+    const user = await createUserWithKeptEmail();
+    await setSuspended(user, true);
+    expect((await resetPassword(user)).body.code).toBe('suspended');
+    await setSuspended(user, false);
+    await expect(user.startSession()).resolves.toBeUndefined();
   });
 
   test('a reset ends existing sessions', async () => {
@@ -189,5 +303,78 @@ describe('passwords', () => {
         })
       ).status,
     ).toBe(401);
+  });
+});
+
+describe('while an account is suspended', () => {
+  test('its mailbox verifies no other, in any spelling', async () => {
+    const suspendedUser = await createUnverifiedUser();
+    await suspendedUser.post('/auth/verify', {
+      code: await requestMailedCode(suspendedUser),
+    });
+    await setSuspended(suspendedUser, true);
+    const user = await createUnverifiedUser();
+    const email = `${suspendedUser.username.toUpperCase()}+new@example.com`;
+    await user.post('/auth/code', { email });
+    const code = await readCode(server.url, email);
+    expect((await user.post('/auth/verify', { code })).body.code).toBe(
+      'verifier_barred',
+    );
+    await setSuspended(suspendedUser, false);
+    expect((await user.post('/auth/verify', { code })).status).toBe(200);
+  });
+
+  test('its push token falls back to mail', async () => {
+    const token = randomUUID();
+    const suspendedUser = await createUnverifiedUser();
+    await verifyByPush(suspendedUser, token);
+    await setSuspended(suspendedUser, true);
+    const user = await createUnverifiedUser();
+    await user.put('/me/push-token', { token });
+    expect((await user.post('/auth/code')).body.code).toBe('email_required');
+  });
+});
+
+describe('a write whose answer was lost', () => {
+  /** Returns the statuses of a request, of its repeat, and of the same request under another id. */
+  async function listStatuses(sendRequest) {
+    const requestId = randomUUID();
+    const responses = [
+      await sendRequest(requestId),
+      await sendRequest(requestId),
+      await sendRequest(randomUUID()),
+    ];
+    return responses.map(response => response.status);
+  }
+
+  test('can be repeated for a verification', async () => {
+    const user = await createUnverifiedUser();
+    const code = await requestMailedCode(user);
+    expect(
+      await listStatuses(requestId =>
+        user.post('/auth/verify', { requestId, code }),
+      ),
+    ).toEqual([200, 200, 400]);
+  });
+
+  test('can be repeated for a reset', async () => {
+    const user = await createUserWithKeptEmail();
+    const code = await requestResetCode(user);
+    expect(
+      await listStatuses(requestId => postReset(user, code, requestId)),
+    ).toEqual([200, 200, 400]);
+  });
+
+  test('can be repeated for a change of password', async () => {
+    const user = await server.createUser();
+    const request = {
+      currentPassword: user.password,
+      newPassword: NEW_PASSWORD,
+    };
+    expect(
+      await listStatuses(requestId =>
+        user.post('/auth/password', { ...request, requestId }),
+      ),
+    ).toEqual([204, 204, 400]);
   });
 });

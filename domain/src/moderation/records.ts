@@ -38,6 +38,13 @@ const reportFields = {
 export const reportSchema = defineObject({ ...reportFields, ...targetFields });
 export type Report = Infer<typeof reportSchema>;
 
+export const reportedMessageSchema = defineObject({
+  fromReporter: booleanSchema,
+  body: stringSchema,
+  createdAt: timestampSchema,
+});
+export type ReportedMessage = Infer<typeof reportedMessageSchema>;
+
 const reportedContentSchema = defineObject({
   text: stringSchema,
   photoUrls: defineArray(stringSchema),

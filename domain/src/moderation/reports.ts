@@ -16,6 +16,7 @@ export const REPORT_TARGET_TYPES = [
   'kal',
   'milestone',
   'ad',
+  'bio',
 ] as const;
 export type ReportTargetType = (typeof REPORT_TARGET_TYPES)[number];
 

@@ -5,7 +5,7 @@ import {
   makeOptional,
   type Infer,
 } from '../validation/schema.ts';
-import { usernameSchema } from './requests.ts';
+import { requestIdSchema, usernameSchema } from './requests.ts';
 
 /** Has its own scheme, because AppAuth's redirect activity on Android claims every link of the scheme it is given. */
 export const PLATFORM_REDIRECT_URL = 'com.woolgather.auth://callback';
@@ -34,6 +34,7 @@ export const identityTokenSchema = defineObject({
 export type IdentityTokenResponse = Infer<typeof identityTokenSchema>;
 
 export const platformSignInSchema = defineObject({
+  requestId: requestIdSchema,
   identityToken: opaqueStringSchema,
   nonce: parameterSchema,
   /** Required by a first sign-in, which otherwise answers `username_required`. */

@@ -75,11 +75,22 @@ export type CurrentUser = Infer<typeof currentUserSchema>;
 export const sessionSchema = defineObject({
   accessToken: stringSchema,
   refreshToken: stringSchema,
+  /** Grants nothing. Sent with a later sign-in, it gives this phone its own limit of wrong passwords. */
+  deviceToken: stringSchema,
   user: currentUserSchema,
 });
 export type Session = Infer<typeof sessionSchema>;
 
-export const codeDeliverySchema = defineObject({
-  channel: defineEnum(['push', 'mail']),
-});
+const codeChannelSchema = defineEnum(['push', 'mail']);
+
+export const codeDeliverySchema = defineObject({ channel: codeChannelSchema });
 export type CodeDelivery = Infer<typeof codeDeliverySchema>;
+
+/** The newest verification code that can still be entered. */
+export const pendingCodeSchema = defineObject({
+  /** Null when there is none. */
+  channel: makeNullable(codeChannelSchema),
+  /** The address that confirming the code will keep. */
+  email: makeNullable(stringSchema),
+});
+export type PendingCode = Infer<typeof pendingCodeSchema>;

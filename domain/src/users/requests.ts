@@ -1,5 +1,9 @@
 import Joi from 'joi';
-import { booleanSchema, opaqueStringSchema } from '../validation/scalars.ts';
+import {
+  booleanSchema,
+  opaqueStringSchema,
+  uuidSchema,
+} from '../validation/scalars.ts';
 import {
   defineObject,
   definePartial,
@@ -59,7 +63,11 @@ const codeSchema = Joi.string()
     'string.pattern.base': 'Enter the 6-digit code',
   });
 
+/** Random and secret. Repeating a request with the same one succeeds as the first did, and changes nothing. */
+export const requestIdSchema = makeOptional(uuidSchema);
+
 export const registerSchema = defineObject({
+  requestId: requestIdSchema,
   username: usernameSchema,
   password: newPasswordSchema,
 });
@@ -68,6 +76,8 @@ export type RegisterRequest = Infer<typeof registerSchema>;
 export const loginSchema = defineObject({
   username: usernameLookupSchema,
   password: existingPasswordSchema,
+  /** From this phone's last session of the account. */
+  deviceToken: makeOptional(opaqueStringSchema),
 });
 export type LoginRequest = Infer<typeof loginSchema>;
 
@@ -83,8 +93,14 @@ export const sendCodeSchema = defineObject({
 });
 export type SendCodeRequest = Infer<typeof sendCodeSchema>;
 
-export const verifyCodeSchema = defineObject({ code: codeSchema });
+export const verifyCodeSchema = defineObject({
+  requestId: requestIdSchema,
+  code: codeSchema,
+});
 export type VerifyCodeRequest = Infer<typeof verifyCodeSchema>;
+
+export const firstEmailSchema = defineObject({ email: emailSchema });
+export type FirstEmailRequest = Infer<typeof firstEmailSchema>;
 
 export const changeEmailSchema = defineObject({
   email: emailSchema,
@@ -93,6 +109,7 @@ export const changeEmailSchema = defineObject({
 export type ChangeEmailRequest = Infer<typeof changeEmailSchema>;
 
 export const changePasswordSchema = defineObject({
+  requestId: requestIdSchema,
   currentPassword: existingPasswordSchema,
   newPassword: newPasswordSchema,
 });
@@ -104,6 +121,7 @@ export const sendResetCodeSchema = defineObject({
 export type SendResetCodeRequest = Infer<typeof sendResetCodeSchema>;
 
 export const resetPasswordSchema = defineObject({
+  requestId: requestIdSchema,
   username: usernameLookupSchema,
   code: codeSchema,
   newPassword: newPasswordSchema,

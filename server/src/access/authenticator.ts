@@ -6,11 +6,16 @@ import {
   selectIdArray,
 } from '../core/database/batch-loader.ts';
 import { Database } from '../core/database/database.ts';
-import { SuspendedError, UnauthorizedError } from '../core/errors.ts';
+import { SuspendedError } from '../core/errors.ts';
 import { hasPremium } from '../users/user-mappers.ts';
 import { users } from '../users/users.table.ts';
 import { sessions } from './sessions.table.ts';
-import { TokenSigner } from './token-signer.ts';
+import {
+  ExpiredTokenError,
+  TokenSigner,
+  type AccessClaims,
+} from './token-signer.ts';
+import { TombstonesService } from './tombstones.service.ts';
 import type { Viewer } from './viewer.ts';
 
 function createSessionUserLoader(database: Database) {
@@ -49,15 +54,27 @@ export class Authenticator {
     database: Database,
     private readonly tokens: TokenSigner,
     private readonly clock: Clock,
+    private readonly tombstones: TombstonesService,
   ) {
     this.sessionUserLoader = createSessionUserLoader(database);
   }
 
+  async getClaims(accessToken: string): Promise<AccessClaims> {
+    try {
+      return await this.tokens.verifyAccessToken(accessToken);
+    } catch (error) {
+      throw error instanceof ExpiredTokenError
+        ? await this.tombstones.getTokenError(error.claims)
+        : error;
+    }
+  }
+
   async getViewer(accessToken: string): Promise<Viewer> {
-    const { sessionId } = await this.tokens.verifyAccessToken(accessToken);
+    const claims = await this.getClaims(accessToken);
+    const { sessionId } = claims;
     const user = await this.sessionUserLoader.load(sessionId);
     if (!user) {
-      throw new UnauthorizedError();
+      throw await this.tombstones.getTokenError(claims);
     }
     if (user.suspended) {
       throw new SuspendedError();

@@ -4,7 +4,11 @@ import type { Session } from '@woolgather/domain/users/records';
 import { addDays } from 'date-fns/addDays';
 import { and, eq, gt, lte, ne, type SQL } from 'drizzle-orm';
 import { Clock } from '../core/clock.ts';
-import { Database, type Transaction } from '../core/database/database.ts';
+import {
+  Database,
+  type Executor,
+  type Transaction,
+} from '../core/database/database.ts';
 import { runTransaction } from '../core/database/transactions.ts';
 import { SuspendedError, UnauthorizedError } from '../core/errors.ts';
 import { EventBus } from '../core/event-bus.ts';
@@ -15,8 +19,9 @@ import { toCurrentUser } from '../users/user-mappers.ts';
 import { getUser } from '../users/users.queries.ts';
 import type { UserRow } from '../users/users.table.ts';
 import { SessionsEndedEvent } from './access.events.ts';
-import { sessions } from './sessions.table.ts';
-import { TokenSigner, type RefreshClaims } from './token-signer.ts';
+import { sessions, type SessionRow } from './sessions.table.ts';
+import { TokenSigner } from './token-signer.ts';
+import { TombstonesService } from './tombstones.service.ts';
 
 const SESSION_DAYS = 365;
 
@@ -36,6 +41,7 @@ export class SessionsService implements OnModuleInit {
     private readonly mediaUrls: MediaUrls,
     private readonly rateLimiter: LocalRateLimiter,
     private readonly tokens: TokenSigner,
+    private readonly tombstones: TombstonesService,
   ) {}
 
   onModuleInit(): void {
@@ -50,15 +56,35 @@ export class SessionsService implements OnModuleInit {
   }
 
   async startSession(user: UserRow): Promise<Session> {
+    return this.issueFirstTokens(
+      await this.insertSession(this.database, user, null),
+    );
+  }
+
+  /** `requestHash` comes from `RequestDeduplicator`. */
+  async insertSession(
+    executor: Executor,
+    user: UserRow,
+    requestHash: string | null,
+  ): Promise<SessionRow> {
     assertNotSuspended(user);
-    const [session] = await this.database
+    const [session] = await executor
       .insert(sessions)
       .values({
         userId: user.id,
+        requestHash,
         expiresAt: addDays(this.clock.now(), SESSION_DAYS),
       })
       .returning();
-    return this.issueTokens(user, { sessionId: session.id, generation: 0 });
+    return session;
+  }
+
+  /** Refuses a session that has rotated its tokens: its first answer was not lost, so the request is a copy. */
+  async issueFirstTokens(session: SessionRow): Promise<Session> {
+    if (session.redeemedGeneration > 0) {
+      throw new UnauthorizedError();
+    }
+    return this.issueTokens(session, 0);
   }
 
   /**
@@ -66,8 +92,8 @@ export class SessionsService implements OnModuleInit {
    * one can only be a copy, so redeeming it ends the session.
    */
   async refreshSession(refreshToken: string): Promise<Session> {
-    const { sessionId, generation } =
-      await this.tokens.verifyRefreshToken(refreshToken);
+    const claims = await this.tokens.verifyRefreshToken(refreshToken);
+    const { sessionId, generation } = claims;
     this.rateLimiter.consumeAttempt(
       `refresh:${sessionId}`,
       REFRESH_TOKEN_LIMIT,
@@ -85,11 +111,9 @@ export class SessionsService implements OnModuleInit {
       .returning();
     if (!session) {
       await this.endSession(refreshToken);
-      throw new UnauthorizedError();
+      throw await this.tombstones.getTokenError(claims);
     }
-    const user = await getUser(this.database, session.userId);
-    assertNotSuspended(user);
-    return this.issueTokens(user, { sessionId, generation: generation + 1 });
+    return this.issueTokens(session, generation + 1);
   }
 
   async endSession(refreshToken: string): Promise<void> {
@@ -131,12 +155,19 @@ export class SessionsService implements OnModuleInit {
   }
 
   private async issueTokens(
-    user: UserRow,
-    claims: RefreshClaims,
+    { id: sessionId, userId }: SessionRow,
+    generation: number,
   ): Promise<Session> {
+    const user = await getUser(this.database, userId);
+    assertNotSuspended(user);
+    const claims = { sessionId, userId };
     return {
-      accessToken: await this.tokens.signAccessToken(claims.sessionId),
-      refreshToken: await this.tokens.signRefreshToken(claims),
+      accessToken: await this.tokens.signAccessToken(claims),
+      refreshToken: await this.tokens.signRefreshToken({
+        ...claims,
+        generation,
+      }),
+      deviceToken: await this.tokens.signDeviceToken(claims),
       user: toCurrentUser(user, this.mediaUrls, this.clock.now()),
     };
   }

@@ -1,7 +1,7 @@
 import { createSecretKey, type KeyObject } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { addMinutes } from 'date-fns/addMinutes';
-import { jwtVerify, SignJWT } from 'jose';
+import { decodeJwt, errors, jwtVerify, SignJWT } from 'jose';
 import { LRUCache } from 'lru-cache';
 import { Clock } from '../core/clock.ts';
 import { UnauthorizedError } from '../core/errors.ts';
@@ -10,15 +10,32 @@ import { Settings } from '../core/settings.ts';
 const ALGORITHM = 'HS256';
 const ACCESS_TOKEN_MINUTES = 15;
 
-export interface AccessClaims {
+export interface SessionClaims {
   sessionId: string;
+  /** Absent from the tokens of version 1.0.0. */
+  userId?: string;
+}
+
+export interface AccessClaims extends SessionClaims {
   /** The expiry, in seconds since the epoch. */
   exp: number;
 }
 
-export interface RefreshClaims {
-  sessionId: string;
+export interface RefreshClaims extends SessionClaims {
   generation: number;
+}
+
+/** The token's signature is valid, so `claims` can be trusted. */
+export class ExpiredTokenError extends UnauthorizedError {
+  constructor(readonly claims: SessionClaims) {
+    super();
+  }
+}
+
+function buildToken(claims: SessionClaims, audience: string): SignJWT {
+  return new SignJWT({ ...claims })
+    .setProtectedHeader({ alg: ALGORITHM })
+    .setAudience(audience);
 }
 
 @Injectable()
@@ -36,20 +53,20 @@ export class TokenSigner {
     this.key = createSecretKey(settings.signingSecret, 'utf8');
   }
 
-  signAccessToken(sessionId: string): Promise<string> {
-    return new SignJWT({ sessionId })
-      .setProtectedHeader({ alg: ALGORITHM })
-      .setAudience('access')
+  signAccessToken(claims: SessionClaims): Promise<string> {
+    return buildToken(claims, 'access')
       .setExpirationTime(addMinutes(this.clock.now(), ACCESS_TOKEN_MINUTES))
       .sign(this.key);
   }
 
   /** The token has no expiry of its own: it ends with its session. */
   signRefreshToken(claims: RefreshClaims): Promise<string> {
-    return new SignJWT({ ...claims })
-      .setProtectedHeader({ alg: ALGORITHM })
-      .setAudience('refresh')
-      .sign(this.key);
+    return buildToken(claims, 'refresh').sign(this.key);
+  }
+
+  /** The token outlives its session, and proves only that the phone once held it. */
+  signDeviceToken(claims: SessionClaims): Promise<string> {
+    return buildToken(claims, 'device').sign(this.key);
   }
 
   async verifyAccessToken(token: string): Promise<AccessClaims> {
@@ -66,6 +83,13 @@ export class TokenSigner {
     return this.verifyToken(token, 'refresh');
   }
 
+  /** Returns undefined for a token that is not valid, which makes its sender a stranger. */
+  readDeviceToken(token: string): Promise<SessionClaims | undefined> {
+    return this.verifyToken<SessionClaims>(token, 'device').catch(
+      () => undefined,
+    );
+  }
+
   private async verifyToken<Claims>(
     token: string,
     audience: string,
@@ -77,8 +101,10 @@ export class TokenSigner {
         currentDate: this.clock.now(),
       });
       return payload;
-    } catch {
-      throw new UnauthorizedError();
+    } catch (error) {
+      throw error instanceof errors.JWTExpired
+        ? new ExpiredTokenError(decodeJwt<SessionClaims>(token))
+        : new UnauthorizedError();
     }
   }
 }

@@ -1,6 +1,7 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { and, eq, isNull } from 'drizzle-orm';
 import { SessionsService } from '../access/sessions.service.ts';
+import { TombstonesService } from '../access/tombstones.service.ts';
 import type { Viewer } from '../access/viewer.ts';
 import { PasswordChecker } from '../auth/password-checker.ts';
 import { Clock } from '../core/clock.ts';
@@ -24,6 +25,7 @@ export class AccountDeletionService implements OnModuleInit {
     private readonly jobs: JobQueue,
     private readonly passwordChecker: PasswordChecker,
     private readonly sessions: SessionsService,
+    private readonly tombstones: TombstonesService,
   ) {}
 
   onModuleInit(): void {
@@ -41,7 +43,7 @@ export class AccountDeletionService implements OnModuleInit {
       if (!password) {
         throw new InvalidInputError({ password: 'Enter your password' });
       }
-      await this.passwordChecker.assertPassword(user, password, 'password');
+      await this.passwordChecker.assertPassword(viewer, password, 'password');
     }
     await this.deleteAccount(viewer.id);
   }
@@ -49,11 +51,13 @@ export class AccountDeletionService implements OnModuleInit {
   /** Setting `deletedAt` hides all of the user's content at once. A job then removes it. */
   deleteAccount(userId: string): Promise<void> {
     return runTransaction(this.database, async transaction => {
-      const { rowCount } = await transaction
+      const [user] = await transaction
         .update(users)
         .set({ deletedAt: this.clock.now(), email: null })
-        .where(and(eq(users.id, userId), isNull(users.deletedAt)));
-      if (rowCount === 1) {
+        .where(and(eq(users.id, userId), isNull(users.deletedAt)))
+        .returning();
+      if (user) {
+        await this.tombstones.recordDeletion(transaction, user);
         await this.sessions.endUserSessions(transaction, userId);
         await this.events.emit(transaction, new UserDeletedEvent(userId));
         await this.jobs.enqueue(transaction, PURGE_USER_JOB, { userId });

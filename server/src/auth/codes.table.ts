@@ -1,4 +1,5 @@
 import {
+  boolean,
   integer,
   pgEnum,
   pgTable,
@@ -21,10 +22,16 @@ export const codes = pgTable(
     codeHash: text().notNull(),
     /** Becomes the user's address for password reset once the code is confirmed. */
     pendingEmail: text(),
+    /** The keyed hash of the mailbox or push token that the code was sent to. */
+    verifierHash: text(),
+    mailed: boolean().notNull().default(false),
     attemptCount: integer().notNull(),
     expiresAt: defineTimestamp().notNull(),
   },
-  table => [primaryKey({ columns: [table.userId, table.purpose] })],
+  table => [
+    primaryKey({ columns: [table.userId, table.purpose, table.codeHash] }),
+  ],
 );
 
 export type CodeRow = typeof codes.$inferSelect;
+export type CodePurpose = CodeRow['purpose'];

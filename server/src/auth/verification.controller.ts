@@ -1,15 +1,19 @@
-import { Body, Controller, Delete, Post } from '@nestjs/common';
+import { Body, Controller, Delete, Get, Post } from '@nestjs/common';
 import {
   codeDeliverySchema,
   currentUserSchema,
+  pendingCodeSchema,
   type CodeDelivery,
   type CurrentUser,
+  type PendingCode,
 } from '@woolgather/domain/users/records';
 import {
   changeEmailSchema,
+  firstEmailSchema,
   sendCodeSchema,
   verifyCodeSchema,
   type ChangeEmailRequest,
+  type FirstEmailRequest,
   type SendCodeRequest,
   type VerifyCodeRequest,
 } from '@woolgather/domain/users/requests';
@@ -25,6 +29,13 @@ import { VerificationService } from './verification.service.ts';
 @Controller('auth')
 export class VerificationController {
   constructor(private readonly verification: VerificationService) {}
+
+  @Get('code')
+  @Access('member')
+  @Returns(pendingCodeSchema)
+  getPendingCode(@CurrentViewer() viewer: Viewer): Promise<PendingCode> {
+    return this.verification.getPendingCode(viewer);
+  }
 
   @Post('code')
   @Access('member')
@@ -43,9 +54,9 @@ export class VerificationController {
   @Returns(currentUserSchema)
   confirmCode(
     @CurrentViewer() viewer: Viewer,
-    @Body({ schema: verifyCodeSchema }) { code }: VerifyCodeRequest,
+    @Body({ schema: verifyCodeSchema }) body: VerifyCodeRequest,
   ): Promise<CurrentUser> {
-    return this.verification.confirmCode(viewer, code);
+    return this.verification.confirmCode(viewer, body);
   }
 
   @Post('email')
@@ -57,6 +68,17 @@ export class VerificationController {
     @Body({ schema: changeEmailSchema }) body: ChangeEmailRequest,
   ): Promise<void> {
     return this.verification.requestEmailChange(viewer, body);
+  }
+
+  @Post('first-email')
+  @Access('member')
+  @RateLimited('occasional')
+  @ReturnsNothing()
+  requestFirstEmail(
+    @CurrentViewer() viewer: Viewer,
+    @Body({ schema: firstEmailSchema }) { email }: FirstEmailRequest,
+  ): Promise<void> {
+    return this.verification.requestFirstEmail(viewer, email);
   }
 
   @Delete('email')

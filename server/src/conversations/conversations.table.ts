@@ -9,18 +9,19 @@ export const conversations = pgTable(
     id: uuid()
       .primaryKey()
       .references(() => threads.id, { onDelete: 'cascade' }),
-    starterId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
-    recipientId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    // Either member is null once their account has been purged.
+    starterId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    recipientId: uuid().references(() => users.id, { onDelete: 'set null' }),
   },
   table => [
-    uniqueIndex('conversations_pair_index').on(
-      sql`least(${table.starterId}, ${table.recipientId})`,
-      sql`greatest(${table.starterId}, ${table.recipientId})`,
-    ),
+    uniqueIndex('conversations_pair_index')
+      .on(
+        sql`least(${table.starterId}, ${table.recipientId})`,
+        sql`greatest(${table.starterId}, ${table.recipientId})`,
+      )
+      .where(
+        sql`${table.starterId} is not null and ${table.recipientId} is not null`,
+      ),
     index('conversations_starter_index').on(table.starterId, table.recipientId),
     index('conversations_recipient_index').on(table.recipientId),
     check(

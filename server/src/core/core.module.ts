@@ -8,6 +8,7 @@ import { EventBus } from './event-bus.ts';
 import { JobLeases } from './jobs/job-leases.ts';
 import { JobQueue } from './jobs/job-queue.ts';
 import { JobWorker } from './jobs/job-worker.ts';
+import { KeyedHasher } from './keyed-hasher.ts';
 import { MediaUrls } from './media-urls.ts';
 import { LocalRateLimiter } from './rate-limits/local-rate-limiter.ts';
 import { RateLimiter } from './rate-limits/rate-limiter.ts';
@@ -20,6 +21,7 @@ const services = [
   EventBus,
   JobQueue,
   JobWorker,
+  KeyedHasher,
   LocalRateLimiter,
   MediaUrls,
   RateLimiter,

@@ -32,6 +32,13 @@ export class UnauthorizedError extends ApiError {
   }
 }
 
+/** The app erases the account's local data on this code, so an expired or revoked sign-in must never get it. */
+export class AccountDeletedError extends ApiError {
+  constructor() {
+    super(401, 'account_deleted', 'This account has been deleted');
+  }
+}
+
 export class ForbiddenError extends ApiError {
   constructor(message = 'You can’t do that') {
     super(403, 'forbidden', message);

@@ -19,7 +19,7 @@ import { uploads, type UploadRow } from './uploads.table.ts';
 
 export const UNUSED_UPLOAD_HOURS = 24;
 
-export type NewUpload = Omit<UploadRow, 'createdAt' | 'checkAt'>;
+export type NewUpload = Omit<UploadRow, 'attached' | 'createdAt' | 'checkAt'>;
 
 function hasKeyIn(keys: (string | null)[]): SQL {
   return inArray(

@@ -1,4 +1,5 @@
 import {
+  boolean,
   index,
   integer,
   pgEnum,
@@ -23,6 +24,8 @@ export const uploads = pgTable(
     kind: uploadKind().notNull(),
     width: integer().notNull(),
     height: integer().notNull(),
+    /** A record has used the file. From then on it is served only while one does. */
+    attached: boolean().notNull().default(false),
     createdAt: defineTimestamp().notNull(),
     /** When the sweep next checks whether any record uses the file. */
     checkAt: defineTimestamp().notNull(),

@@ -1,4 +1,5 @@
 import { MODERATION_ACTIONS } from '@woolgather/domain/moderation/actions';
+import type { ReportedMessage } from '@woolgather/domain/moderation/records';
 import {
   REPORT_REASONS,
   REPORT_STATUSES,
@@ -8,6 +9,7 @@ import { sql } from 'drizzle-orm';
 import {
   boolean,
   index,
+  jsonb,
   pgEnum,
   pgTable,
   text,
@@ -35,6 +37,10 @@ export const moderationCases = pgTable(
     ownerId: uuid().references(() => users.id, { onDelete: 'cascade' }),
     reportedText: text().notNull(),
     hidden: boolean().notNull().default(false),
+    /** A moderator decided against the target. One that is hidden but not removed is under review. */
+    removed: boolean().notNull().default(false),
+    /** The files of the removed target have been erased, so the removal is final. */
+    erased: boolean().notNull().default(false),
     /** The time of the oldest open report. Null when the case is not in the queue. */
     openedAt: defineTimestamp(),
   },
@@ -88,6 +94,10 @@ export const reports = pgTable(
     reporterId: uuid().references(() => users.id, { onDelete: 'set null' }),
     reason: reportReason().notNull(),
     note: text().notNull(),
+    /** Set on a report that the term filter made. */
+    matchedTerm: text(),
+    /** The latest direct messages between the reporter and the target's owner, oldest first. */
+    messages: jsonb().$type<ReportedMessage[]>().notNull().default([]),
     status: reportStatus().notNull(),
     /** Whether it counts toward `REPORT_THRESHOLD`. */
     counted: boolean().notNull(),

@@ -35,8 +35,9 @@ interface TargetColumns {
   videoKey?: PgColumn;
   /** The conversation or KAL whose members alone can see the target. */
   threadId?: PgColumn;
-  /** Holds `published` or `hidden`. A table without it has a boolean `hidden` column. */
+  /** Holds `published` or `hidden`. A table without it has a boolean column, by default `hidden`. */
   status?: PgColumn;
+  hiddenColumnName?: string;
   exists?: SQL;
 }
 
@@ -46,6 +47,12 @@ const TARGET_COLUMNS: Record<ReportTargetType, TargetColumns> = {
     ownerId: users.id,
     texts: [users.username, users.bio],
     photoKeys: sql`array[${users.avatarKey}]`,
+  },
+  bio: {
+    id: users.id,
+    ownerId: users.id,
+    texts: [users.bio],
+    hiddenColumnName: 'bioHidden',
   },
   project: {
     id: projects.id,
@@ -151,10 +158,18 @@ export async function setTargetHidden(
   { targetType, targetId }: TargetReference,
   hidden: boolean,
 ): Promise<void> {
-  const { id, status } = TARGET_COLUMNS[targetType];
+  const {
+    id,
+    status,
+    hiddenColumnName = 'hidden',
+  } = TARGET_COLUMNS[targetType];
   await executor
     .update(id.table)
-    .set(status ? { status: hidden ? 'hidden' : 'published' } : { hidden })
+    .set(
+      status
+        ? { status: hidden ? 'hidden' : 'published' }
+        : { [hiddenColumnName]: hidden },
+    )
     .where(
       and(eq(id, targetId), status && inArray(status, ['published', 'hidden'])),
     );

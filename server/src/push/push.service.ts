@@ -43,11 +43,6 @@ export class PushService {
     });
   }
 
-  /** Sends to each of the user's devices now. Returns whether the sender accepted at least one. */
-  async sendToUser(userId: string, content: PushContent): Promise<boolean> {
-    return this.sendToDevices(await this.listDevices([userId]), content);
-  }
-
   /** Returns the deliveries worth retrying: those whose user has a device, but for which the sender accepted none. */
   async sendToUsers<Delivery extends PushDelivery>(
     deliveries: Delivery[],

@@ -8,7 +8,6 @@ import {
 import type { Server, Socket } from 'socket.io';
 import { getHandshakeToken } from '../access/handshake-token.ts';
 import { Authenticator } from '../access/authenticator.ts';
-import { TokenSigner } from '../access/token-signer.ts';
 import { assertSupportedVersion } from '../core/app-version.ts';
 import { Clock } from '../core/clock.ts';
 import { UnavailableError } from '../core/errors.ts';
@@ -41,7 +40,6 @@ export class RealtimeGateway
 
   constructor(
     private readonly authenticator: Authenticator,
-    private readonly tokens: TokenSigner,
     private readonly clock: Clock,
     private readonly relay: Relay,
     private readonly settings: Settings,
@@ -103,7 +101,7 @@ export class RealtimeGateway
   /** Joins before the client hears `connect`, so that nothing falls between its catch-up and its first event. */
   private async admitSocket(socket: Socket): Promise<void> {
     assertSupportedVersion(this.settings, socket.handshake.auth.appVersion);
-    const { exp } = await this.tokens.verifyAccessToken(
+    const { exp } = await this.authenticator.getClaims(
       getHandshakeToken(socket),
     );
     socket.data.expiresAtMs = exp * 1000;

@@ -1,3 +1,8 @@
+/** A listener may refuse the username by throwing. */
+export class UserCreatedEvent {
+  constructor(readonly username: string) {}
+}
+
 export class UserSuspendedEvent {
   constructor(readonly userId: string) {}
 }

@@ -9,6 +9,12 @@ export class UserNotFoundError extends NotFoundError {
   }
 }
 
+export class UsernameTakenError extends ConflictError {
+  constructor() {
+    super('username_taken', 'Username taken');
+  }
+}
+
 /** Matches without regard to case. */
 export function hasUsername(username: string): SQL {
   return sql`lower(${users.username}) = ${username.toLowerCase()}`;
@@ -50,7 +56,7 @@ export async function insertUser(
     .onConflictDoNothing()
     .returning();
   if (!user) {
-    throw new ConflictError('username_taken', 'Username taken');
+    throw new UsernameTakenError();
   }
   return user;
 }

@@ -20,13 +20,18 @@ export const users = pgTable(
     username: text().notNull(),
     /** Null for an account that uses platform sign-in. */
     passwordHash: text(),
-    /** Kept only when the user chose it for password reset. */
+    /** The recovery address, which receives reset codes. */
     email: text(),
     verified: boolean().notNull().default(false),
+    verifiedAt: defineTimestamp(),
+    /** Keyed hashes of the mailboxes, push tokens and platform identity that the user has proved to hold. */
+    verifierHashes: text().array().notNull().default([]),
     role: userRole().notNull().default('member'),
     premiumUntil: defineTimestamp(),
     avatarKey: text(),
     bio: text().notNull().default(''),
+    /** The bio is under review or removed, so only its author receives it. */
+    bioHidden: boolean().notNull().default(false),
     suspended: boolean().notNull().default(false),
     /** Set from the request to delete the account until a job removes the row. */
     deletedAt: defineTimestamp(),

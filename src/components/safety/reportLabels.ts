@@ -12,6 +12,7 @@ export const REPORT_TITLES: Record<ReportTargetType, string> = {
   kal: 'Report KAL',
   milestone: 'Report milestone',
   ad: 'Report ad',
+  bio: 'Report bio',
 };
 
 export const REPORT_REASON_LABELS: Record<ReportReason, string> = {

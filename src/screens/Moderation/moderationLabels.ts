@@ -10,6 +10,7 @@ export const TARGET_LABELS: Record<ReportTargetType, string> = {
   kal: 'KAL',
   milestone: 'Milestone',
   ad: 'Ad',
+  bio: 'Bio',
 };
 
 export const ACTION_LABELS: Record<ModerationAction, string> = {

@@ -123,6 +123,7 @@ function getFieldValues({
     yarnId: yarn.id,
     stashYarnId: yarn.id,
     additionId: yarn.id,
+    requestId: user.id,
     stepId: step.id,
     milestoneId: milestone.id,
     itemId: 'button',
