@@ -20,6 +20,7 @@ const SERVER_FEATURES = [
   'projects',
   'feed',
   'suggestions',
+  'notebook',
   'chat',
   'conversations',
   'kals',

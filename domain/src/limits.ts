@@ -23,6 +23,8 @@ export const RATE_LIMITS = {
   clips: { maxCount: 30, windowSeconds: 3600 },
   kals: { maxCount: 30, windowSeconds: 3600 },
   milestones: { maxCount: 30, windowSeconds: 60 },
+  /** Entries and journal notes together. */
+  notebookCreates: { maxCount: 5000, windowSeconds: 3600 },
   accountExports: { maxCount: 5, windowSeconds: 3600 },
   /** Each costs a call to the store, whose quota all users share. */
   purchaseSubmissions: { maxCount: 120, windowSeconds: 60 },

@@ -13,6 +13,7 @@ import { FollowsModule } from './follows/follows.module.ts';
 import { GiftsModule } from './gifts/gifts.module.ts';
 import { HealthController } from './health.controller.ts';
 import { ModerationModule } from './moderation/moderation.module.ts';
+import { NotebookModule } from './notebook/notebook.module.ts';
 import { NotificationsModule } from './notifications/notifications.module.ts';
 import { PlatformAuthModule } from './platform-auth/platform-auth.module.ts';
 import { KalsModule } from './kals/kals.module.ts';
@@ -42,6 +43,7 @@ import { VideosModule } from './videos/videos.module.ts';
     PlatformAuthModule,
     StashModule,
     StashFilesModule,
+    NotebookModule,
     ChatModule,
     ConversationsModule,
     KalsModule,

@@ -3,6 +3,7 @@ import { getBody, readCode } from './api-client.ts';
 import { sendDirectMessage } from './conversation-fixtures.ts';
 import { buildKalRequest, createKal, getDay } from './kal-fixtures.ts';
 import { postDecision, postReport, postUndo } from './moderation-fixtures.ts';
+import { createEntry } from './notebook-fixtures.ts';
 import { publishProject, uploadPhoto } from './project-fixtures.ts';
 import { createStashYarn } from './stash-fixtures.ts';
 import { buyProduct } from './purchase-fixtures.ts';
@@ -54,7 +55,18 @@ export async function createActiveMember(server) {
   await buyProduct(member, 'premium_monthly');
 
   await createStashYarn(member, { notes: ownText, photoUrl: await addPhoto() });
+  const entry = await createEntry(member, {
+    title: ownText,
+    counters: [{ name: ownText }],
+  });
+  await getBody(
+    member.post(`/notebook/${entry.id}/notes`, {
+      body: ownText,
+      photoUrl: await addPhoto(),
+    }),
+  );
   const project = await publishProject(member, {
+    notebookEntryId: entry.id,
     title: ownText,
     photoUrls: [await addPhoto(), await addPhoto()],
   });

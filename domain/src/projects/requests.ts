@@ -72,7 +72,7 @@ const finishedOnSchema = Joi.string().custom((day: string, helpers) =>
     : helpers.message({ custom: 'Enter a date such as 2024-03-31' }),
 );
 
-export const projectYarnInputSchema = defineObject({
+export const projectYarnFields = {
   weight: yarnWeightSchema,
   colorHex: colorHexSchema,
   fiber: setDefault(fiberSchema, {}),
@@ -84,10 +84,12 @@ export const projectYarnInputSchema = defineObject({
   stashYarnId: makeOptional(makeNullable(uuidSchema)),
   /** Worked as one strand with the project's other yarns that have this mark. */
   heldTogether: makeOptional(booleanSchema),
-});
+};
+
+export const projectYarnInputSchema = defineObject(projectYarnFields);
 export type ProjectYarnInput = Infer<typeof projectYarnInputSchema>;
 
-function defineOtherNeedles(
+export function defineOtherNeedles(
   sizeSchema: Joi.NumberSchema,
 ): Joi.ArraySchema<number[]> {
   return limitEntries(
@@ -97,7 +99,7 @@ function defineOtherNeedles(
   );
 }
 
-const detailFields = {
+export const projectDetailFields = {
   title: defineText(MAX_TITLE_LENGTH).messages({
     'string.empty': 'Enter a title',
   }),
@@ -146,20 +148,22 @@ const listFields = {
 };
 
 /** The Publish form without its photos and yarns. */
-export const projectDetailsSchema = defineObject(detailFields);
+export const projectDetailsSchema = defineObject(projectDetailFields);
 export type ProjectDetails = Infer<typeof projectDetailsSchema>;
 
 export const createProjectSchema = defineObject({
   id: makeOptional(uuidSchema),
-  ...detailFields,
+  ...projectDetailFields,
   ...listFields,
   deductFromStash: makeOptional(booleanSchema),
+  /** Finishes that entry, if it is not finished. What it has deducted is not deducted again. */
+  notebookEntryId: makeOptional(makeNullable(uuidSchema)),
 });
 export type CreateProjectRequest = Infer<typeof createProjectSchema>;
 
 /** The server checks the needle sizes against the craft that results from the change. */
 export const updateProjectSchema = definePartial({
-  ...detailFields,
+  ...projectDetailFields,
   ...listFields,
   craft: craftSchema,
   needleMm: Joi.number(),

@@ -2,9 +2,10 @@ import type { Message } from '../chat/records.ts';
 import type { ThreadReference } from '../chat/threads.ts';
 import type { ErrorBody } from '../errors.ts';
 import type { KalServerEvents } from '../kals/events.ts';
+import type { NotebookServerEvents } from '../notebook/events.ts';
 
 /** The payload of each event that the server emits. */
-export interface ServerEvents extends KalServerEvents {
+export interface ServerEvents extends NotebookServerEvents, KalServerEvents {
   /** A purchase, renewal, lapse or refund was applied to the member's account. */
   'billing:changed': { purchaseId: string };
   'message:new': Message;

@@ -15,6 +15,16 @@ export function getTotalYards(yarn: YarnQuantity): number {
   return yarn.yardsPerSkein * yarn.skeins;
 }
 
+/** The length that no notebook entry has set aside. */
+export function getFreeYards(
+  yarn: YarnQuantity & { reservedYards: number },
+): number {
+  const totalYards = getTotalYards(yarn);
+  return coversLength(yarn.reservedYards, totalYards)
+    ? 0
+    : totalYards - yarn.reservedYards;
+}
+
 export function isUsedUp(yarn: Pick<YarnQuantity, 'skeins'>): boolean {
   return yarn.skeins === 0;
 }

@@ -45,6 +45,8 @@ export const stashYarnSchema = defineObject({
   yardsPerSkein: numberSchema,
   /** 0 once the yarn is used up. */
   skeins: numberSchema,
+  /** Set aside by the owner's open notebook entries. It can exceed the yarn's length. */
+  reservedYards: numberSchema,
   photoUrl: makeNullable(stringSchema),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,

@@ -12,6 +12,11 @@ import { kalMembers } from '../kals/members.table.ts';
 import { milestoneCheers, milestones } from '../kals/milestones.table.ts';
 import { kalSteps } from '../kals/steps.table.ts';
 import { reports } from '../moderation/moderation.table.ts';
+import {
+  notebookCounters,
+  notebookEntries,
+  notebookNotes,
+} from '../notebook/notebook.table.ts';
 import { notificationOptOuts } from '../notifications/notifications.table.ts';
 import { platformIdentities } from '../platform-auth/platform-auth.table.ts';
 import {
@@ -103,6 +108,57 @@ export const LIST_SECTIONS: Record<string, ExportSection> = {
       'notes',
     ],
     media: { photoUrl: 'photoKey' },
+  }),
+  notebook: defineSection(notebookEntries, 'ownerId', {
+    fields: [
+      'createdAt',
+      'id',
+      'title',
+      'status',
+      'craft',
+      'category',
+      'audience',
+      'techniques',
+      'difficulty',
+      'needleMm',
+      'otherNeedlesMm',
+      'heldWeight',
+      'patternName',
+      'patternDesigner',
+      'patternUrl',
+      'size',
+      'gauge',
+      'recipient',
+      'startedOn',
+      'finishBy',
+      'finishedOn',
+      'progress',
+      'queuePosition',
+      'yarns',
+      'sourceProjectId',
+      'kalId',
+      'publishedProjectId',
+    ],
+    children: {
+      counters: defineSection(notebookCounters, 'entryId', {
+        fields: [
+          'position',
+          'id',
+          'name',
+          'count',
+          'unit',
+          'goal',
+          'drivesProgress',
+          'repeatLength',
+          'linkedCounterId',
+          'reminders',
+        ],
+      }),
+      notes: defineSection(notebookNotes, 'entryId', {
+        fields: ['createdAt', 'body'],
+        media: { photoUrl: 'photoKey' },
+      }),
+    },
   }),
   videos: defineSection(videos, 'ownerId', {
     fields: ['createdAt', 'id', 'caption', 'durationSec', 'status'],

@@ -12,3 +12,13 @@ export class ProjectSavedEvent {
     return this.project.id;
   }
 }
+
+/** A project was published from the notebook entry `entryId`. */
+export class EntryPublishedEvent {
+  constructor(
+    readonly project: ProjectRow,
+    readonly entryId: string,
+    /** The stash yarns that the request asked to deduct. */
+    readonly deductedYarns: ProjectYarnInput[],
+  ) {}
+}

@@ -4,6 +4,7 @@ import { RATE_LIMITS } from '@woolgather/domain/limits';
 import type { Project } from '@woolgather/domain/projects/records';
 import type {
   CreateProjectRequest,
+  ProjectYarnInput,
   UpdateProjectRequest,
 } from '@woolgather/domain/projects/requests';
 import { and, eq } from 'drizzle-orm';
@@ -35,7 +36,7 @@ import {
   assertAlreadyFinished,
   assertNeedlesFitCraft,
 } from './project-validation.ts';
-import { ProjectSavedEvent } from './projects.events.ts';
+import { EntryPublishedEvent, ProjectSavedEvent } from './projects.events.ts';
 import {
   projects,
   publishReceipts,
@@ -115,9 +116,7 @@ export class ProjectsService {
         .returning();
       await insertPhotos(transaction, id, photos);
       await insertYarns(transaction, id, yarns);
-      if (shouldDeduct) {
-        await settleDeduction(transaction, viewer.id, id, yarns, createdAt);
-      }
+      await this.deductYarns(transaction, project, shouldDeduct ? yarns : []);
       await this.events.emit(
         transaction,
         new ProjectSavedEvent(project, yarns),
@@ -149,15 +148,6 @@ export class ProjectsService {
         await insertYarns(transaction, id, yarns);
       }
       const currentYarns = yarns ?? (await listYarns(transaction, id));
-      if (stashDeducted !== undefined) {
-        await settleDeduction(
-          transaction,
-          viewer.id,
-          id,
-          stashDeducted ? currentYarns : [],
-          this.clock.now(),
-        );
-      }
       const [project] = await transaction
         .update(projects)
         .set({
@@ -171,6 +161,13 @@ export class ProjectsService {
         })
         .where(eq(projects.id, id))
         .returning();
+      if (stashDeducted !== undefined) {
+        await this.deductYarns(
+          transaction,
+          project,
+          stashDeducted ? currentYarns : [],
+        );
+      }
       await this.events.emit(
         transaction,
         new ProjectSavedEvent(project, currentYarns),
@@ -214,6 +211,22 @@ export class ProjectsService {
     await this.releasePhotos(transaction, id);
     await transaction.delete(projects).where(eq(projects.id, id));
     await deleteEngagement(transaction, { type: 'project', id });
+  }
+
+  /** Makes `yarns` the total that `project` has deducted. A project from the notebook leaves that to its entry. */
+  private deductYarns(
+    transaction: Transaction,
+    project: ProjectRow,
+    yarns: ProjectYarnInput[],
+  ): Promise<void> {
+    const { id, ownerId, notebookEntryId } = project;
+    const usages = yarns.filter(yarn => yarn.stashYarnId);
+    return notebookEntryId
+      ? this.events.emit(
+          transaction,
+          new EntryPublishedEvent(project, notebookEntryId, usages),
+        )
+      : settleDeduction(transaction, ownerId, id, usages, this.clock.now());
   }
 
   private getOwnPhotos(

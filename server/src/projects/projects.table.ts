@@ -86,6 +86,8 @@ export const projects = pgTable(
     patternDesigner: text().notNull().default(''),
     patternUrl: text().notNull().default(''),
     patternNotes: text().notNull().default(''),
+    /** The entry that holds the project's deduction. Not a foreign key, since the deduction outlives it. */
+    notebookEntryId: uuid(),
   },
   table => [
     index('projects_curated_index')

@@ -20,6 +20,13 @@ export function isOwnYarn(ownerId: string, yarnId: string): SQL | undefined {
   return and(eq(stashYarns.id, yarnId), eq(stashYarns.ownerId, ownerId));
 }
 
+export function lockStash(
+  transaction: Transaction,
+  ownerId: string,
+): Promise<void> {
+  return acquireLock(transaction, `stash:${ownerId}`);
+}
+
 /** Newest first. */
 export function listStashRows(
   executor: Executor,
@@ -56,7 +63,7 @@ export async function insertNewYarns(
   ownerId: string,
   rows: NewYarnRow[],
 ): Promise<number> {
-  await acquireLock(transaction, `stash:${ownerId}`);
+  await lockStash(transaction, ownerId);
   const existingRows = await transaction
     .select({ id: stashYarns.id, ownerId: stashYarns.ownerId })
     .from(stashYarns)

@@ -24,6 +24,7 @@ import {
 import { createTimeKeyset, mapPage } from '../core/database/pagination.ts';
 import { runTransaction } from '../core/database/transactions.ts';
 import { InvalidInputError, NotFoundError } from '../core/errors.ts';
+import { EventBus } from '../core/event-bus.ts';
 import { MediaUrls } from '../core/media-urls.ts';
 import {
   UNUSED_UPLOAD_HOURS,
@@ -31,6 +32,7 @@ import {
 } from '../media/uploads.service.ts';
 import { uploads } from '../media/uploads.table.ts';
 import { additionReceipts } from './stash-ledger.table.ts';
+import { StashYarnsAddedEvent } from './stash.events.ts';
 import {
   insertNewYarns,
   isOwnYarn,
@@ -50,6 +52,7 @@ export class StashService {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
+    private readonly events: EventBus,
     private readonly mediaUrls: MediaUrls,
     private readonly uploadsService: UploadsService,
   ) {}
@@ -97,6 +100,7 @@ export class StashService {
         updatedAt: now,
       };
       await insertNewYarns(transaction, viewer.id, [row]);
+      await this.events.emit(transaction, new StashYarnsAddedEvent(viewer.id));
     });
     return this.getYarn(viewer, id);
   }
@@ -184,9 +188,9 @@ export class StashService {
           updatedAt: now,
         };
       });
-      return {
-        importedCount: await insertNewYarns(transaction, viewer.id, rows),
-      };
+      const importedCount = await insertNewYarns(transaction, viewer.id, rows);
+      await this.events.emit(transaction, new StashYarnsAddedEvent(viewer.id));
+      return { importedCount };
     });
   }
 

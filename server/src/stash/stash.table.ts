@@ -36,6 +36,8 @@ export const stashYarns = pgTable(
     fiber: jsonb().$type<FiberContent>().notNull().default({}),
     yardsPerSkein: doublePrecision().notNull(),
     skeins: doublePrecision().notNull(),
+    /** Written only by the notebook, which derives it from the open entries. */
+    reservedYards: doublePrecision().notNull().default(0),
     brand: text().notNull().default(''),
     name: text().notNull().default(''),
     dyeLot: text().notNull().default(''),

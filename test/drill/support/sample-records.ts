@@ -37,7 +37,15 @@ export async function createSampleRecords(
     targetId: comment.id,
     reason: 'spam',
   });
+  const entry = await createRecord('/notebook', {
+    title: 'Socks',
+    counters: [{ name: 'Rows' }],
+  });
   return {
+    entry,
+    note: await createRecord(`/notebook/${entry.id}/notes`, {
+      body: 'Cast on',
+    }),
     user,
     otherUser,
     project,

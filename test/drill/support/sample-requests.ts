@@ -69,6 +69,7 @@ const ROUTE_SETUPS: Record<
   'PUT /kals/{id}/finished-project': async ({ user, kal }) => {
     await getBody(user.post(`/kals/${kal.id}/milestones`, { percent: 100 }));
   },
+  'GET /notebook': async () => ({ status: 'queued' }),
   'GET /kals': async () => ({ status: 'active' }),
   'GET /projects': async () => ({ fiber: 'wool' }),
   'GET /stash/suggestions': async () => ({ fiber: 'wool' }),
@@ -82,6 +83,8 @@ function getRecordId(path: string, records: Records) {
     '/videos': records.video.id,
     '/comments': records.comment.id,
     '/stash': records.yarn.id,
+    '/notebook': records.entry.id,
+    '/counters': records.entry.counters[0].id,
     '/kals': records.kal.id,
     '/messages': records.message.id,
     '/conversations': records.message.conversationId,
@@ -144,6 +147,24 @@ function getFieldValues({
   };
 }
 
+function getNotebookValues({ project, kal, entry, note }: Records) {
+  const today = getDay({ clock: systemClock }, 0);
+  return {
+    notebookEntryId: entry.id,
+    noteId: note.id,
+    counterId: entry.counters[0].id,
+    linkedCounterId: entry.counters[0].id,
+    sourceProjectId: project.id,
+    kalId: kal.id,
+    changeId: undefined,
+    removedYarnIds: [entry.id],
+    removedCounterIds: [entry.id],
+    startedOn: today,
+    finishBy: today,
+    createdAt: note.createdAt,
+  };
+}
+
 /** Fills every field of a JSON schema, from `values` where that has the field's name. */
 function buildValue(name: string, schema, values: object) {
   if (name in values) {
@@ -178,6 +199,7 @@ export async function buildSampleRequest(
   records: Records,
 ) {
   const values = {
+    ...getNotebookValues(records),
     ...getFieldValues(records),
     id: getRecordId(path, records),
     ...(await ROUTE_SETUPS[`${method} ${path}`]?.(records)),

@@ -1,0 +1,15 @@
+import type { StashYarn } from '../stash/records.ts';
+import type { JournalNote, NotebookEntry } from './records.ts';
+
+/** Sent to the owner's own phones. */
+export interface NotebookServerEvents {
+  'notebook:entry': NotebookEntry;
+  'notebook:entry-deleted': { id: string };
+  'notebook:note': JournalNote;
+  'notebook:note-deleted': { id: string; entryId: string };
+  /** An entry set these yarns aside, used them or freed them. */
+  'notebook:stash-amounts': Pick<
+    StashYarn,
+    'id' | 'skeins' | 'reservedYards'
+  >[];
+}

@@ -1,0 +1,18 @@
+import { defineEnum } from '../validation/schema.ts';
+
+/** An open entry sets its yarn aside. */
+export const OPEN_STATUSES = ['active', 'paused', 'queued'] as const;
+
+/** In the order that the notebook lists them. */
+export const ENTRY_STATUSES = [
+  ...OPEN_STATUSES,
+  'finished',
+  'frogged',
+] as const;
+export type EntryStatus = (typeof ENTRY_STATUSES)[number];
+
+export const entryStatusSchema = defineEnum(ENTRY_STATUSES);
+
+export function isOpen({ status }: { status: EntryStatus }): boolean {
+  return status !== 'finished' && status !== 'frogged';
+}

@@ -1,0 +1,3 @@
+export class StashYarnsAddedEvent {
+  constructor(readonly ownerId: string) {}
+}
