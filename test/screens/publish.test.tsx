@@ -167,6 +167,14 @@ describe('the yarn sheet', () => {
     ).toBeOnTheScreen();
   });
 
+  test('switching the unit keeps the number that was typed', async () => {
+    await fillField('Length used', '200');
+
+    await pressControl('Meters', 'radio');
+
+    expect(screen.getByLabelText('Length used')).toHaveDisplayValue('200');
+  });
+
   test('fiber percentages that do not total 100 are refused', async () => {
     await pressControl('75% wool, 25% nylon', 'radio');
     await fillField('Percent of nylon', '20');

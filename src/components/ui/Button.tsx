@@ -3,6 +3,7 @@ import { Icon, type IconComponent } from './Icon';
 import { Spinner } from './Spinner';
 import { Text, type Tone } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 const VARIANTS = {
   primary: { tone: 'page', enabledClass: 'bg-ink', disabledClass: 'bg-well' },
@@ -30,6 +31,8 @@ export interface ButtonProps extends Omit<
   icon?: IconComponent;
   /** Shows a spinner and ignores presses. */
   loading?: boolean;
+  /** What a press acts on, if a press replaces it. A double tap then acts only on the one that was shown. */
+  subjectId?: string;
 }
 
 export function Button({
@@ -40,9 +43,11 @@ export function Button({
   icon,
   loading = false,
   disabled = false,
+  subjectId,
   className = '',
   ...props
 }: ButtonProps): ReactElement {
+  const isGuarded = useDoubleTapGuard(subjectId);
   const { tone: enabledTone, enabledClass, disabledClass } = VARIANTS[variant];
   const tone = disabled ? 'soft' : enabledTone;
   const sizeClass =
@@ -54,7 +59,7 @@ export function Button({
     <Touchable
       aria-label={label}
       aria-busy={loading}
-      disabled={disabled || loading}
+      disabled={disabled || loading || isGuarded}
       onPress={() => onPress()}
       className={`flex-row items-center justify-center gap-2 rounded-md py-2 ${sizeClass} ${disabled ? disabledClass : enabledClass} ${className}`}
       {...props}

@@ -2,6 +2,7 @@ import { Children, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useResponsive } from '../../hooks/useResponsive';
 import { t } from '../../i18n';
+import { useErrorRef } from './errorReveal';
 import { SectionLabel } from './Section';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
@@ -22,11 +23,14 @@ export function ErrorText({
 }: {
   message?: string;
 }): ReactElement | null {
+  const ref = useErrorRef();
   useAnnouncement(message);
   return message ? (
-    <Text role="alert" aria-live="polite" variant="caption" tone="danger">
-      {message}
-    </Text>
+    <View ref={ref}>
+      <Text role="alert" aria-live="polite" variant="caption" tone="danger">
+        {message}
+      </Text>
+    </View>
   ) : null;
 }
 

@@ -1,4 +1,10 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import {
   StyleSheet,
   View,
@@ -14,6 +20,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { SCREEN_PADDING } from '../../theme/tokens';
+import { ErrorRefsContext, useErrorReveal } from './errorReveal';
 import { useScrollDivider } from './useScrollDivider';
 
 /** Leaves room under the focused field for its error. */
@@ -101,7 +108,7 @@ interface ScrollScreenProps
   hero?: ReactNode;
   /** Drawn over the top of the content, in place of `header`. */
   floatingHeader?: ReactNode;
-  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
+  scrollRef?: RefObject<KeyboardAwareScrollViewRef | null>;
 }
 
 /** A form or a page of text: a padded column, with 20 dp between children, that keeps the focused field in view. */
@@ -110,12 +117,16 @@ export function ScrollScreen({
   footer,
   hero,
   floatingHeader,
-  scrollRef,
+  scrollRef: givenScrollRef,
   refreshControl,
   onScroll,
   children,
 }: ScrollScreenProps): ReactElement {
   const bottomInset = useBottomInset();
+  const ownScrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const scrollRef = givenScrollRef ?? ownScrollRef;
+  const contentRef = useRef<View>(null);
+  const errorRefs = useErrorReveal(scrollRef, contentRef);
   const [footerHeight, setFooterHeight] = useState(0);
   const { divider, handleScroll } = useScrollDivider(onScroll);
   const paddingBottom = SCREEN_PADDING + (footer ? 0 : bottomInset);
@@ -134,10 +145,12 @@ export function ScrollScreen({
         style={styles.fill}
         contentContainerStyle={styles.grow}
       >
-        {hero}
-        <Column className="grow gap-5 px-4 pt-2" style={{ paddingBottom }}>
-          {children}
-        </Column>
+        <View ref={contentRef} className="grow">
+          {hero}
+          <Column className="grow gap-5 px-4 pt-2" style={{ paddingBottom }}>
+            <ErrorRefsContext value={errorRefs}>{children}</ErrorRefsContext>
+          </Column>
+        </View>
       </KeyboardAwareScrollView>
       {footer ? (
         <KeyboardStickyView offset={{ opened: bottomInset }}>

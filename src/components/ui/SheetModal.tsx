@@ -23,6 +23,7 @@ import { SPRINGS } from '../../animations/springs';
 import { useResponsive } from '../../hooks/useResponsive';
 import { t } from '../../i18n';
 import { MAX_BAR_FONT_SCALE } from '../../theme/tokens';
+import { ErrorRefsContext, useErrorReveal } from './errorReveal';
 import { IconButton } from './IconButton';
 import { OverlayHostContext } from './overlayContexts';
 import { SheetBackdrop, SheetBackground, SheetDialog } from './SheetLayers';
@@ -61,6 +62,7 @@ export function SheetModal({
   const { height: windowHeight } = useWindowDimensions();
   const { windowWidth, columnWidth } = useResponsive();
   const { contentRef, scrollViewProps } = useRevealFocusedInput();
+  const errorRefs = useErrorReveal(scrollViewProps.ref, contentRef);
   const { divider, handleScroll } = useScrollDivider(scrollViewProps.onScroll);
   const modalRef = useRef<BottomSheetModal>(null);
   const onCloseRef = useRef<(() => void) | null>(null);
@@ -182,7 +184,7 @@ export function SheetModal({
                 setContentHeight(event.nativeEvent.layout.height)
               }
             >
-              {children}
+              <ErrorRefsContext value={errorRefs}>{children}</ErrorRefsContext>
             </View>
           </BottomSheetScrollView>
         )}

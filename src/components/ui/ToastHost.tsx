@@ -1,6 +1,6 @@
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,8 +10,9 @@ import Toast, {
 } from 'react-native-toast-message';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import type { ToastOptions } from './toast';
+import { clearUndos, type ToastOptions } from './toast';
 import { Touchable } from './Touchable';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 /** Clears the tab bar and a screen's footer. */
 const BOTTOM_OFFSET = 84;
@@ -22,6 +23,30 @@ const TONE_ICONS = {
   success: CheckCircleIcon,
   error: WarningCircleIcon,
 };
+
+function ToastAction({
+  action,
+  onHide,
+}: {
+  action: NonNullable<ToastOptions['action']>;
+  onHide: () => void;
+}): ReactElement {
+  const isGuarded = useDoubleTapGuard(action);
+  return (
+    <Touchable
+      disabled={isGuarded}
+      className="-mr-2 min-h-touch justify-center px-2"
+      onPress={() => {
+        onHide();
+        action.onPress();
+      }}
+    >
+      <Text variant="label" weight="bold" tone="page" className="underline">
+        {action.label}
+      </Text>
+    </Touchable>
+  );
+}
 
 function renderToast({
   text1,
@@ -51,24 +76,7 @@ function renderToast({
         >
           {text1}
         </Text>
-        {action && (
-          <Touchable
-            className="-mr-2 min-h-touch justify-center px-2"
-            onPress={() => {
-              hide();
-              action.onPress();
-            }}
-          >
-            <Text
-              variant="label"
-              weight="bold"
-              tone="page"
-              className="underline"
-            >
-              {action.label}
-            </Text>
-          </Touchable>
-        )}
+        {action && <ToastAction action={action} onHide={hide} />}
       </View>
     </View>
   );
@@ -79,6 +87,8 @@ const TOAST_CONFIG: ToastConfig = { message: renderToast };
 export function ToastHost(): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  // The host unmounts when the account changes.
+  useEffect(() => clearUndos, []);
   return (
     <Toast
       config={TOAST_CONFIG}

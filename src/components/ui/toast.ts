@@ -5,6 +5,8 @@ import { getErrorMessage } from '../../services/errors';
 
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 7000;
+/** A longer pause between two changes starts a new series of undos. */
+const MAX_UNDO_GAP_MS = 30_000;
 
 export interface ToastOptions {
   tone?: 'neutral' | 'success' | 'error';
@@ -28,6 +30,40 @@ export function showErrorToast(error: unknown): void {
   showToast(getErrorMessage(error), { tone: 'error' });
 }
 
+interface Undo {
+  message: string;
+  onUndo: () => void;
+  offeredAtMs: number;
+}
+
+/** The changes of the current series, oldest first. */
+let undos: Undo[] = [];
+
+export function clearUndos(): void {
+  undos = [];
+}
+
+function undoLastChange(): void {
+  undos.pop()?.onUndo();
+  offerLastUndo();
+}
+
+function offerLastUndo(): void {
+  const undo = undos.at(-1);
+  if (undo) {
+    undo.offeredAtMs = Date.now();
+    showToast(undo.message, {
+      action: { label: t('Undo'), onPress: undoLastChange },
+    });
+  }
+}
+
+/** Undoing the last of several quick changes offers the one before it. */
 export function showUndoToast(message: string, onUndo: () => void): void {
-  showToast(message, { action: { label: t('Undo'), onPress: onUndo } });
+  const offeredAtMs = Date.now();
+  if (offeredAtMs - (undos.at(-1)?.offeredAtMs ?? 0) > MAX_UNDO_GAP_MS) {
+    clearUndos();
+  }
+  undos.push({ message, onUndo, offeredAtMs });
+  offerLastUndo();
 }

@@ -1,6 +1,7 @@
 import { joiResolver } from '@hookform/resolvers/joi';
 import { VALIDATION_OPTIONS } from '@woolgather/domain/validation/validate';
 import type Joi from 'joi';
+import { useEffect } from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -11,11 +12,12 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import { getFieldErrors } from '../../services/errors';
+import { revealErrors } from './errorReveal';
 import { showErrorToast } from './toast';
 
 /**
  * A form validated by a domain schema. `Values` is what the fields hold while they are edited, where it differs from the
- * schema's `Output`, such as null in an empty number field.
+ * schema's `Output`, such as null in an empty number field. A submission that ends in errors scrolls to the first.
  */
 export function useSchemaForm<
   Output extends FieldValues,
@@ -28,7 +30,16 @@ export function useSchemaForm<
   const resolver = joiResolver(schema as Joi.Schema, VALIDATION_OPTIONS, {
     mode: 'sync',
   }) as Resolver<Values, unknown, Output>;
-  return useForm({ resolver, defaultValues, mode });
+  const form = useForm({ resolver, defaultValues, mode });
+  const { submitCount } = form.formState;
+
+  useEffect(() => {
+    if (submitCount > 0) {
+      revealErrors();
+    }
+  }, [submitCount]);
+
+  return form;
 }
 
 type ErrorTarget<Values extends FieldValues> = Pick<

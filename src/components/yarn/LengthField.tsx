@@ -5,8 +5,9 @@ import {
 import {
   convertFromYards,
   convertToYards,
+  type LengthUnit,
 } from '@woolgather/domain/yarn/length';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { usePreferences } from '../../hooks/usePreferences';
 import { t } from '../../i18n';
 import {
@@ -20,34 +21,49 @@ export type LengthFieldProps = Omit<
   'suffix' | 'parseText' | 'formatValue' | 'onChangeText'
 >;
 
-/** A length typed in the member's unit. `value` and `onChange` are in yards. */
+function parseYards(text: string, unit: LengthUnit): number | null {
+  const length = parseLength(text);
+  return length === null ? null : convertToYards(length, unit);
+}
+
+/**
+ * A length typed in the member's unit. `value` and `onChange` are in yards. Switching the unit keeps a number that was
+ * just typed, and converts any other.
+ */
 export function LengthField({
   error,
   ...props
 }: LengthFieldProps): ReactElement {
   const { lengthUnit } = usePreferences();
-  const [typedText, setTypedText] = useState('');
+  const [typed, setTyped] = useState({ text: '', unit: lengthUnit });
 
-  function parseYards(text: string): number | null {
-    const length = parseLength(text);
-    return length === null ? null : convertToYards(length, lengthUnit);
-  }
+  const applyUnit = useEffectEvent((unit: LengthUnit) => {
+    if (
+      unit !== typed.unit &&
+      typed.text &&
+      props.value === parseYards(typed.text, typed.unit)
+    ) {
+      setTyped({ ...typed, unit });
+      props.onChange(parseYards(typed.text, unit));
+    }
+  });
+  useEffect(() => applyUnit(lengthUnit), [lengthUnit]);
 
   const ambiguityError =
-    isAmbiguousLength(typedText) &&
+    isAmbiguousLength(typed.text) &&
     t('Type {{digits}} without the dot, or use at most two decimals', {
-      digits: typedText.replace(/\D/g, ''),
+      digits: typed.text.replace(/\D/g, ''),
     });
 
   return (
     <NumberField
       key={lengthUnit}
       suffix={t(lengthUnit)}
-      parseText={parseYards}
+      parseText={text => parseYards(text, lengthUnit)}
       formatValue={yards =>
         formatEditableNumber(convertFromYards(yards, lengthUnit))
       }
-      onChangeText={setTypedText}
+      onChangeText={text => setTyped({ text, unit: lengthUnit })}
       error={error && (ambiguityError || error)}
       {...props}
     />

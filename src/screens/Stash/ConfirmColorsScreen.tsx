@@ -102,12 +102,14 @@ function ColorReview({ queue }: { queue: StashYarn[] }): ReactElement {
     <View className="flex-row flex-wrap gap-2">
       <Button
         label={t('Skip')}
+        subjectId={yarn.id}
         variant="secondary"
         className="grow"
         onPress={showNext}
       />
       <Button
         label={t('Looks right')}
+        subjectId={yarn.id}
         disabled={!colorHex || !isOnline}
         className="grow-[3]"
         onPress={() => colorHex && confirmColor(colorHex)}
