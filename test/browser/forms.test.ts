@@ -6,7 +6,11 @@ import {
 } from '../support/stash-fixtures.ts';
 import { expect, test } from './support/fixtures.ts';
 
-test('a server’s field error is scrolled into view', async ({ server, phone, page }) => {
+test('a server’s field error is scrolled into view', async ({
+  server,
+  phone,
+  page,
+}) => {
   await server.createUser({ username: 'yarnfox1' });
   await phone.launchApp();
   await phone.getButton('Create account').click();
@@ -21,9 +25,14 @@ test('a server’s field error is scrolled into view', async ({ server, phone, p
   await expect(phone.getText('Username taken')).toBeInViewport();
 });
 
-test('a double tap confirms only the color that was shown', async ({ server, phone }) => {
+test('a double tap confirms only the color that was shown', async ({
+  server,
+  phone,
+}) => {
   const user = await server.createUser();
-  const yarns = [3, 2, 1].map(skeins => buildStashYarn({ skeins, colorGuessed: true }));
+  const yarns = [3, 2, 1].map(skeins =>
+    buildStashYarn({ skeins, colorGuessed: true }),
+  );
   await getBody(user.post('/stash/import', { yarns }));
   await phone.launchApp(user, 'stash');
   await phone.getButton('Review').click();
@@ -34,7 +43,10 @@ test('a double tap confirms only the color that was shown', async ({ server, pho
   await expect(phone.getText('2 of 3')).toBeVisible();
 });
 
-test('two quick deletions are undone one after the other', async ({ server, phone }) => {
+test('two quick deletions are undone one after the other', async ({
+  server,
+  phone,
+}) => {
   const user = await server.createUser();
   await createStashYarn(user);
   await createStashYarn(user, { colorName: 'Poppy' });

@@ -11,8 +11,13 @@ import {
 } from '../support/release-fixtures.ts';
 import { createUpgradedServer } from '../support/released-server.ts';
 
-/** Indexes and counters, which a release may rebuild or drop. */
-const DERIVED_TABLES = ['project_needs', 'project_search', 'rate_limits'];
+/** Derived from other tables, so a release may regroup, rebuild or drop them. The responses below cover them. */
+const DERIVED_TABLES = [
+  'notifications',
+  'project_needs',
+  'project_search',
+  'rate_limits',
+];
 
 const server = await createUpgradedServer();
 afterAll(server.close);
@@ -131,9 +136,9 @@ describe('the upgraded server', () => {
 
   test('keeps every media file but the originals of transcoded clips', async () => {
     const listFiles = async directory =>
-      (await readdir(directory, { recursive: true })).filter(path => !path.endsWith('.clip')).map(path =>
-        basename(path),
-      );
+      (await readdir(directory, { recursive: true }))
+        .filter(path => !path.endsWith('.clip'))
+        .map(path => basename(path));
     expect(await listFiles(server.mediaDirectory)).toEqual(
       expect.arrayContaining(await listFiles(getFixturePath('media'))),
     );
