@@ -23,6 +23,7 @@ const SWC_PACKAGES = [
   'react-redux',
   'reanimated-color-picker',
   'standard-navigation',
+  'stemmer',
   'uuid',
 ].join('|');
 
