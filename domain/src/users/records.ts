@@ -61,6 +61,8 @@ export type PublicUser = Pick<UserProfile, keyof typeof publicFields>;
 /** The signed-in member's own account. */
 export const currentUserSchema = defineObject({
   ...publicFields,
+  /** The bio is under review or removed, so other members receive an empty one. */
+  bioHidden: booleanSchema,
   role: defineEnum(USER_ROLES),
   suspended: booleanSchema,
   premiumUntil: makeNullable(timestampSchema),

@@ -11,11 +11,12 @@ import {
   makeOptional,
   type Infer,
 } from '../validation/schema.ts';
-import { countCharacters, defineText } from '../validation/text.ts';
+import { countCharacters, countLines, defineText } from '../validation/text.ts';
 
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 256;
 export const MAX_BIO_LENGTH = 300;
+export const MAX_BIO_LINES = 8;
 export const CODE_LENGTH = 6;
 export const CODE_MINUTES = 10;
 
@@ -129,7 +130,13 @@ export const resetPasswordSchema = defineObject({
 export type ResetPasswordRequest = Infer<typeof resetPasswordSchema>;
 
 export const updateProfileSchema = definePartial({
-  bio: defineText(MAX_BIO_LENGTH).allow(''),
+  bio: defineText(MAX_BIO_LENGTH)
+    .allow('')
+    .custom((bio: string, helpers) =>
+      countLines(bio) > MAX_BIO_LINES
+        ? helpers.message({ custom: `Use at most ${MAX_BIO_LINES} lines` })
+        : bio,
+    ),
   avatarUrl: makeNullable(opaqueStringSchema),
 });
 export type UpdateProfileRequest = Infer<typeof updateProfileSchema>;

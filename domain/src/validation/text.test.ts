@@ -57,8 +57,24 @@ describe('foldText', () => {
   });
 });
 
-test('text of only invisible characters counts as empty', () => {
-  expect(validateInput(defineText(10), '\u200b \u3164').fields).toEqual({
+test.each([
+  '\u200b \u3164',
+  '\u180e',
+  '\ufe0f',
+  '\uffa0',
+  '\u{e0020}',
+  '\u2800',
+  '\u115f\u0007',
+])('text of only the invisible characters %j counts as empty', text => {
+  expect(validateInput(defineText(10), text).fields).toEqual({
     '': 'This is required',
   });
+});
+
+test.each([
+  [`Hi${'\n'.repeat(200)}there`, 'Hi\n\nthere'],
+  [`Hi${'\r\n\u3164 '.repeat(20)}\nthere`, 'Hi\n\nthere'],
+  ['Row 1\n\n\n  k2, p2', 'Row 1\n\n\n  k2, p2'],
+])('only a long run of blank lines is shortened (%#)', (text, expected) => {
+  expect(defineText(300).validate(text)).toEqual({ value: expected });
 });

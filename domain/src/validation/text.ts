@@ -8,9 +8,28 @@ const MAX_CODE_UNITS_PER_CHARACTER = 16;
 const UNSTORABLE_PATTERN =
   /\0|[\ud800-\udbff](?![\udc00-\udfff])|(?<![\ud800-\udbff])[\udc00-\udfff]/;
 
-// Spaces, zero-width characters, direction marks and blank fillers. `trim` removes only the first.
+// Characters that draw nothing. The blank Braille pattern is the only one that Unicode puts in no such class.
 const BLANK_PATTERN =
-  /^[\s\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\u2800\u3164]+$/;
+  /^[\p{White_Space}\p{Default_Ignorable_Code_Point}\p{Control}\p{Format}\u2800]+$/u;
+
+// From the first to the last line break of a run of such characters.
+const BLANK_LINES_PATTERN =
+  /[\n\v\f\r\u0085\u2028\u2029][\p{White_Space}\p{Default_Ignorable_Code_Point}\u2800]*[\n\v\f\r\u0085\u2028\u2029]/gu;
+
+const LINE_BREAK_PATTERN = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/;
+
+const MAX_CONSECUTIVE_BLANK_LINES = 2;
+
+export function countLines(text: string): number {
+  return text.split(LINE_BREAK_PATTERN).length;
+}
+
+/** Reduces each run of more than `MAX_CONSECUTIVE_BLANK_LINES` blank lines to one. */
+export function collapseBlankLines(text: string): string {
+  return text.replace(BLANK_LINES_PATTERN, run =>
+    countLines(run) - 2 > MAX_CONSECUTIVE_BLANK_LINES ? '\n\n' : run,
+  );
+}
 
 /** Counts characters as a person sees them: a family emoji is one. */
 export function countCharacters(text: string): number {
@@ -41,7 +60,7 @@ export function defineText(maxCharacters: number): Joi.StringSchema {
           custom: 'Remove the character that can’t be displayed',
         });
       }
-      return text;
+      return collapseBlankLines(text);
     });
 }
 

@@ -27,6 +27,12 @@ export function getServedContentType(key: string): string | undefined {
   return SERVED_CONTENT_TYPES.get(KEY_PATTERN.exec(key)?.[1] ?? '');
 }
 
+/** The keys that the `uploads` row of a served file may have. A thumbnail's row is its photo's or its video's. */
+export function listSourceKeys(key: string): string[] {
+  const [name, extension] = key.split('.');
+  return extension === 'webp' ? [`${name}.jpg`, `${name}.mp4`] : [key];
+}
+
 export function toPhoto(
   { key, width, height }: StoredPhoto,
   mediaUrls: MediaUrls,

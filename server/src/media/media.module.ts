@@ -1,12 +1,14 @@
 import { Module } from '@nestjs/common';
+import { MediaAccess } from './media-access.ts';
+import { MediaFilesController } from './media-files.controller.ts';
 import { MediaController } from './media.controller.ts';
 import { UploadReceiver } from './upload-receiver.ts';
 import { UploadSweeper } from './upload-sweeper.ts';
 import { UploadsService } from './uploads.service.ts';
 
 @Module({
-  controllers: [MediaController],
-  providers: [UploadsService, UploadReceiver, UploadSweeper],
-  exports: [UploadsService, UploadReceiver],
+  controllers: [MediaController, MediaFilesController],
+  providers: [MediaAccess, UploadsService, UploadReceiver, UploadSweeper],
+  exports: [MediaAccess, UploadSweeper, UploadsService, UploadReceiver],
 })
 export class MediaModule {}

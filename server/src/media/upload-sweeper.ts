@@ -2,18 +2,15 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { addDays } from 'date-fns/addDays';
 import { and, eq, inArray, lte, sql, type SQL } from 'drizzle-orm';
 import { Clock } from '../core/clock.ts';
-import {
-  Database,
-  type Executor,
-  type Transaction,
-} from '../core/database/database.ts';
+import { Database, type Transaction } from '../core/database/database.ts';
 import { runTransaction } from '../core/database/transactions.ts';
 import { EventBus } from '../core/event-bus.ts';
 import { JobQueue, type JobType } from '../core/jobs/job-queue.ts';
 import { getThumbnailKey } from '../core/media-urls.ts';
 import { UserPurgingEvent } from '../users/users.events.ts';
-import { users } from '../users/users.table.ts';
 import { MediaStore } from './media-store.ts';
+import { retainedUploads } from './retained-uploads.table.ts';
+import { buildUsedCondition, isUploadRetained } from './upload-usage.ts';
 import { uploads } from './uploads.table.ts';
 
 const BATCH_SIZE = 500;
@@ -22,26 +19,6 @@ const RECHECK_DAYS = 7;
 const DELETE_FILES_JOB: JobType<{ keys: string[] }> = {
   name: 'delete_media_files',
 };
-
-/** No foreign key refers to the `uploads` row. Reading the catalog means that a new column needs no registration. */
-async function buildUnusedCondition(executor: Executor): Promise<SQL> {
-  const { rows } = await executor.execute<{
-    tableName: string;
-    columnName: string;
-  }>(sql`
-    select conrelid::regclass::text as "tableName", attname as "columnName"
-    from pg_constraint join pg_attribute on attrelid = conrelid and attnum = conkey[1]
-    where confrelid = 'uploads'::regclass`);
-  const references = [
-    ...rows.map(
-      ({ tableName, columnName }) =>
-        sql`select from ${sql.identifier(tableName)} where ${sql.identifier(columnName)} = ${uploads.key}`,
-    ),
-    // An avatar has no foreign key, because `users` cannot import `media`.
-    sql`select from ${users} where ${users.id} = ${uploads.ownerId} and ${users.avatarKey} = ${uploads.key}`,
-  ];
-  return sql`not exists (${sql.join(references, sql` union all `)})`;
-}
 
 /** Deletes the uploads that no record uses. */
 @Injectable()
@@ -63,15 +40,41 @@ export class UploadSweeper implements OnModuleInit {
       }
     });
     this.events.subscribe(UserPurgingEvent, ({ userId }, transaction) =>
-      transaction
-        .update(uploads)
-        .set({ checkAt: this.clock.now() })
-        .where(eq(uploads.ownerId, userId)),
+      this.releaseUserUploads(transaction, userId),
     );
   }
 
+  /** Erases the files and their thumbnails, even if rows still refer to them. */
+  async deleteFiles(transaction: Transaction, keys: string[]): Promise<void> {
+    if (keys.length > 0) {
+      await this.jobs.enqueue(transaction, DELETE_FILES_JOB, { keys });
+    }
+  }
+
+  private async releaseUserUploads(
+    transaction: Transaction,
+    userId: string,
+  ): Promise<void> {
+    const isOwnedByUser = eq(uploads.ownerId, userId);
+    await transaction
+      .delete(retainedUploads)
+      .where(
+        inArray(
+          retainedUploads.key,
+          transaction
+            .select({ key: uploads.key })
+            .from(uploads)
+            .where(isOwnedByUser),
+        ),
+      );
+    await transaction
+      .update(uploads)
+      .set({ attached: true, checkAt: this.clock.now() })
+      .where(isOwnedByUser);
+  }
+
   private async sweepUploads(): Promise<void> {
-    const isUnused = await buildUnusedCondition(this.database);
+    const isUnused = sql`not ${await buildUsedCondition(this.database)} and not ${isUploadRetained()}`;
     let checkedCount: number;
     do {
       checkedCount = await runTransaction(this.database, transaction =>
@@ -105,11 +108,10 @@ export class UploadSweeper implements OnModuleInit {
       .update(uploads)
       .set({ checkAt: addDays(now, RECHECK_DAYS) })
       .where(isDue);
-    if (deletedUploads.length > 0) {
-      await this.jobs.enqueue(transaction, DELETE_FILES_JOB, {
-        keys: deletedUploads.map(upload => upload.key),
-      });
-    }
+    await this.deleteFiles(
+      transaction,
+      deletedUploads.map(upload => upload.key),
+    );
     return dueUploads.length;
   }
 }

@@ -76,8 +76,8 @@ export class UploadsService {
   }
 
   /**
-   * Returns the upload at `url`, locked against the sweep until `transaction` ends. Throws `InvalidInputError` for
-   * `fieldName` unless `ownerId` uploaded it.
+   * Marks the upload at `url` as attached and returns it, locked against the sweep until `transaction` ends.
+   * Throws `InvalidInputError` for `fieldName` unless `ownerId` uploaded it.
    */
   async getOwnUpload(
     transaction: Transaction,
@@ -118,8 +118,8 @@ export class UploadsService {
       this.mediaUrls.getKey(url),
     );
     const rows = await transaction
-      .select()
-      .from(uploads)
+      .update(uploads)
+      .set({ attached: true })
       .where(
         and(
           inArray(uploads.key, keys),
@@ -127,7 +127,7 @@ export class UploadsService {
           eq(uploads.kind, kind),
         ),
       )
-      .for('key share');
+      .returning();
     const orderedRows = keys.map(key => rows.find(row => row.key === key));
     if (orderedRows.every(row => row !== undefined)) {
       return orderedRows;
@@ -167,7 +167,7 @@ export class UploadsService {
   ): Promise<void> {
     await executor
       .update(uploads)
-      .set({ checkAt: addHours(this.clock.now(), graceHours) })
+      .set({ attached: true, checkAt: addHours(this.clock.now(), graceHours) })
       .where(hasKeyIn(keys));
   }
 }

@@ -3,6 +3,7 @@ import type {
   PublicUser,
   UserSummary,
 } from '@woolgather/domain/users/records';
+import { collapseBlankLines } from '@woolgather/domain/validation/text';
 import type { MediaUrls } from '../core/media-urls.ts';
 import { users, type UserRow } from './users.table.ts';
 
@@ -37,7 +38,7 @@ export function toPublicUser(user: UserRow, mediaUrls: MediaUrls): PublicUser {
     id: user.id,
     username: user.username,
     avatarUrl: mediaUrls.getOptionalUrl(user.avatarKey),
-    bio: user.bio,
+    bio: user.bioHidden ? '' : collapseBlankLines(user.bio),
     verified: user.verified,
     createdAt: user.createdAt.toISOString(),
   };
@@ -50,6 +51,8 @@ export function toCurrentUser(
 ): CurrentUser {
   return {
     ...toPublicUser(user, mediaUrls),
+    bio: collapseBlankLines(user.bio),
+    bioHidden: user.bioHidden,
     role: user.role,
     suspended: user.suspended,
     premiumUntil: user.premiumUntil?.toISOString() ?? null,
