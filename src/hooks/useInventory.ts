@@ -12,7 +12,9 @@ interface InventoryState extends StashState {
 }
 
 // Shared between screens, so that opening a project does not convert every color of the stash again.
-const getInventory = weakMapMemoize(createInventory<StashYarn>);
+const getInventory = weakMapMemoize((yarns: StashYarn[], yarnId?: string) =>
+  createInventory(yarns, { yarnId }),
+);
 
 /** The viewer's stash, prepared for matching against projects. */
 export function useInventory(requiredYarnId?: string): InventoryState {

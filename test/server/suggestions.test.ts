@@ -1,6 +1,11 @@
 import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { projects } from '../../server/src/projects/projects.table.ts';
+import { runTransaction } from '../../server/src/core/database/transactions.ts';
+import {
+  projects,
+  projectYarns,
+} from '../../server/src/projects/projects.table.ts';
+import { recordChange } from '../../server/src/suggestions/index/change-log.ts';
 import { updateUser } from '../../server/src/users/users.queries.ts';
 import { getBody } from '../support/api-client.ts';
 import {
@@ -46,6 +51,36 @@ async function listTitles(query = {}) {
   );
 }
 
+async function listBest(query = '') {
+  return (await getBody(viewer.get(`/stash/suggestions/best?${query}`))).items;
+}
+
+describe('Best for my stash', () => {
+  test.each([{ colorPattern: 'variegated' }, { fiber: {} }])(
+    'does not use a yarn with %j',
+    async changes => {
+      await publishWithYarns('Hat', {});
+      await getBody(viewer.patch(`/stash/${blueYarn.id}`, changes));
+      expect(await listBest()).toEqual([]);
+    },
+  );
+
+  test('leaves out a Ready project whose colors would share one yarn', async () => {
+    await publishWithYarns('Hat', {}, { colorHex: BLUE });
+    expect(await listTitles()).toEqual(['Hat']);
+    expect(await listBest()).toEqual([]);
+  });
+
+  test('keeps to yarnId', async () => {
+    const { id } = await createStashYarn(viewer, { weight: 'lace' });
+    await publishWithYarns('Hat', {});
+    await publishWithYarns('Shawl', { weight: 'lace' });
+    expect(await listBest(`yarnId=${id}`)).toMatchObject([
+      { project: { title: 'Shawl' } },
+    ]);
+  });
+});
+
 describe('Ready', () => {
   test('returns the project with its yarns and average ΔE', async () => {
     const project = await publishWithYarns('Hat', {
@@ -83,6 +118,34 @@ describe('Ready', () => {
     await getBody(
       maker.patch(`/projects/${project.id}`, { yarns: [buildProjectYarn()] }),
     );
+    expect(await listTitles()).toEqual(['Hat']);
+  });
+
+  test('lists a project once after an edit moves it to another date', async () => {
+    const project = await publishWithYarns('Hat', {});
+    await listTitles();
+    await getBody(
+      maker.patch(`/projects/${project.id}`, { finishedOn: '2020-03-01' }),
+    );
+    expect(await listTitles()).toEqual(['Hat']);
+  });
+
+  test('follows an edit that commits after a later one', async () => {
+    const { id } = await publishWithYarns('Slow', { colorHex: RED });
+    await runTransaction(server.database, async transaction => {
+      await transaction.update(projectYarns).set({ colorHex: BLUE });
+      await recordChange(transaction, id);
+      await publishWithYarns('Quick', {});
+      await listTitles();
+    });
+    expect(await listTitles()).toEqual(['Slow', 'Quick']);
+  });
+
+  test('lists a project that was restored', async () => {
+    await publishWithYarns('Hat', {});
+    await server.database.update(projects).set({ status: 'hidden' });
+    await listTitles();
+    await server.database.update(projects).set({ status: 'published' });
     expect(await listTitles()).toEqual(['Hat']);
   });
 
@@ -131,6 +194,32 @@ describe.each([
     expect(await listTitles({ mode })).toEqual(['Hat']);
     await hideProject(project);
     expect(await listTitles({ mode })).toEqual([]);
+  });
+
+  test('counts a reserved length only with includeReserved', async () => {
+    await publishWithYarns('Hat', ...yarns);
+    await getBody(
+      viewer.post('/notebook', {
+        title: 'Mittens',
+        status: 'queued',
+        yarns: [
+          buildProjectYarn({ stashYarnId: blueYarn.id, yardsNeeded: 51 }),
+        ],
+      }),
+    );
+    expect(await listTitles({ mode })).toEqual([]);
+    expect(await listTitles({ mode, includeReserved: true })).toEqual(['Hat']);
+  });
+
+  test('gives Best for my stash a project of like fiber', async () => {
+    await publishWithYarns('Hat', ...yarns);
+    await publishWithYarns(
+      'Dishcloth',
+      ...yarns.map(yarn => ({ ...yarn, fiber: { cotton: 100 } })),
+    );
+    expect(await listBest()).toMatchObject([
+      { project: { title: 'Hat' }, mode },
+    ]);
   });
 
   test('is empty for an empty stash', async () => {

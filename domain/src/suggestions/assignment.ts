@@ -1,21 +1,18 @@
 import { munkres } from 'munkres';
-import {
-  listSupplies,
-  type Inventory,
-  type Need,
-  type OwnedYarn,
-  type Supply,
-} from './supplies.ts';
+import type { Inventory, Need, OwnedYarn, Supply } from './supplies.ts';
 
 /** Infinity rules the pair out. */
-export type CostFunction = (supply: Supply, need: Need) => number;
+export type CostFunction<Yarn extends OwnedYarn = OwnedYarn> = (
+  supply: Supply<Yarn>,
+  need: Need,
+) => number;
 
-/** The stash yarn for each need, in the order of the needs. */
-export type Assignment<Yarn extends OwnedYarn> = (Yarn | null)[];
+/** The supply for each need, in the order of the needs. */
+export type Assignment<Yarn extends OwnedYarn> = (Supply<Yarn> | null)[];
 
-// Each outweighs any sum of what follows it: assigning one more need, then using the required supply, then color.
-export const UNASSIGNED_COST = 1e6;
-const REQUIRED_SUPPLY_DISCOUNT = 1e4;
+// Each outweighs any sum of what follows it: assigning one more need, then using the required supply, then the rest.
+export const UNASSIGNED_COST = 1e9;
+const REQUIRED_SUPPLY_DISCOUNT = 1e7;
 
 export function preferRequiredSupply(
   inventory: Inventory,
@@ -28,11 +25,11 @@ export function preferRequiredSupply(
 
 /** The supplies that `getCost` allows for `need`, cheapest first. */
 export function rankSupplies<Yarn extends OwnedYarn>(
-  inventory: Inventory<Yarn>,
+  supplies: Supply<Yarn>[],
   need: Need,
-  getCost: CostFunction,
+  getCost: CostFunction<Yarn>,
 ): Supply<Yarn>[] {
-  return listSupplies(inventory, need.weight)
+  return supplies
     .map(supply => ({ supply, cost: getCost(supply, need) }))
     .filter(({ cost }) => cost < Infinity)
     .sort((first, second) => first.cost - second.cost)
@@ -40,26 +37,26 @@ export function rankSupplies<Yarn extends OwnedYarn>(
 }
 
 /** Gives as many needs as possible a supply of their own, at the least total cost. */
-export function assignDistinctYarns<Yarn extends OwnedYarn>(
-  inventory: Inventory<Yarn>,
+export function assignDistinctSupplies<Yarn extends OwnedYarn>(
+  supplies: Supply<Yarn>[],
   needs: Need[],
-  getCost: CostFunction,
+  getCost: CostFunction<Yarn>,
 ): Assignment<Yarn> {
   // The other needs can take at most `needs.length - 1` of a need's cheapest supplies, so no further one matters.
-  const supplies = [
+  const shortlist = [
     ...new Set(
       needs.flatMap(need =>
-        rankSupplies(inventory, need, getCost).slice(0, needs.length),
+        rankSupplies(supplies, need, getCost).slice(0, needs.length),
       ),
     ),
   ];
   const costs = needs.map(need =>
-    supplies.map(supply => Math.min(getCost(supply, need), UNASSIGNED_COST)),
+    shortlist.map(supply => Math.min(getCost(supply, need), UNASSIGNED_COST)),
   );
   const assignment: Assignment<Yarn> = needs.map(() => null);
   for (const [needIndex, supplyIndex] of munkres(costs)) {
     if (costs[needIndex][supplyIndex] < UNASSIGNED_COST) {
-      assignment[needIndex] = supplies[supplyIndex].yarn;
+      assignment[needIndex] = shortlist[supplyIndex];
     }
   }
   return assignment;

@@ -8,7 +8,7 @@ import {
   createNeed,
   fitsNeed,
   getCoveringDeltaE,
-  listAnchorSupplies,
+  listAllSupplies,
 } from './supplies.ts';
 
 const COLORS = {
@@ -23,7 +23,7 @@ const COLORS = {
 };
 
 function buildNeed(color, yardsNeeded = 100) {
-  return { weight: 'dk', colorHex: COLORS[color], yardsNeeded };
+  return { weight: 'dk', colorHex: COLORS[color], fiber: {}, yardsNeeded };
 }
 
 function buildYarn(color, yards = 200) {
@@ -33,6 +33,9 @@ function buildYarn(color, yards = 200) {
     colorHex: COLORS[color] ?? null,
     yardsPerSkein: yards,
     skeins: 1,
+    reservedYards: 0,
+    colorPattern: 'solid',
+    fiber: {},
   };
 }
 
@@ -120,10 +123,9 @@ describe('pairYarns', () => {
   });
 
   test('uses the required yarn instead of a nearer one', () => {
-    const inventory = createInventory(
-      [buildYarn('navy'), buildYarn('black')],
-      'black',
-    );
+    const inventory = createInventory([buildYarn('navy'), buildYarn('black')], {
+      yarnId: 'black',
+    });
     expect(
       listIds(pairYarns(inventory, [buildNeed('navy')]).stashYarns),
     ).toEqual(['black']);
@@ -135,7 +137,7 @@ describe('pairYarns', () => {
         const { stashYarns, sharedYarns } = pairYarns(inventory, projectYarns);
         expect(!stashYarns.includes(null) && sharedYarns.length === 0).toBe(
           canAssignDistinctly(
-            listAnchorSupplies(inventory),
+            listAllSupplies(inventory),
             projectYarns,
             (supply, need) => getCoveringDeltaE(supply, need) < Infinity,
           ),
@@ -194,7 +196,7 @@ describe('proposeYarns', () => {
     fc.assert(
       fc.property(inventories, needs, (inventory, projectYarns) => {
         const expected = canAssignDistinctly(
-          listAnchorSupplies(inventory),
+          listAllSupplies(inventory),
           projectYarns,
           fitsNeed,
         );

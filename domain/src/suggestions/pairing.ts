@@ -1,13 +1,13 @@
 import { getTotalYards } from '../stash/quantity.ts';
 import { coversLength } from '../yarn/length.ts';
-import {
-  assignDistinctYarns,
-  preferRequiredSupply,
-  rankSupplies,
-} from './assignment.ts';
+import { assignDistinctSupplies, rankSupplies } from './assignment.ts';
+import type { LabeledYarn } from './labels.ts';
+import { addPreferences, solvePreferringOneLine } from './preferences.ts';
 import {
   createNeed,
   getCoveringDeltaE,
+  inheritFiberKinds,
+  listAllSupplies,
   type Inventory,
   type NeededYarn,
   type OwnedYarn,
@@ -66,23 +66,23 @@ export function listSharedYarns<Yarn extends OwnedYarn>(
  * Pairs each project yarn with a stash yarn that covers it. A stash yarn repeats only where no distinct pairing
  * exists, and then one with length to spare goes before a nearer color.
  */
-export function pairYarns<Yarn extends OwnedYarn>(
+export function pairYarns<Yarn extends LabeledYarn>(
   inventory: Inventory<Yarn>,
   projectYarns: readonly NeededYarn[],
 ): Pairing<Yarn> {
-  const needs = projectYarns.map(createNeed);
-  const stashYarns = assignDistinctYarns(
-    inventory,
+  const needs = inheritFiberKinds(projectYarns.map(createNeed));
+  const supplies = listAllSupplies(inventory);
+  const stashYarns = solvePreferringOneLine(
+    assignDistinctSupplies,
+    supplies,
     needs,
-    preferRequiredSupply(inventory, getCoveringDeltaE),
-  );
+    addPreferences(inventory, getCoveringDeltaE),
+  ).map(supply => supply?.yarn ?? null);
   needs.forEach((need, index) => {
     if (stashYarns[index] === null) {
-      const coveringYarns = rankSupplies(
-        inventory,
-        need,
-        getCoveringDeltaE,
-      ).map(supply => supply.yarn);
+      const coveringYarns = rankSupplies(supplies, need, getCoveringDeltaE).map(
+        supply => supply.yarn,
+      );
       const hasSpareLength = (yarn: Yarn) =>
         getShortfallYards(yarn, [
           ...listUses(yarn, projectYarns, stashYarns),

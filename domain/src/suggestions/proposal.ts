@@ -1,15 +1,23 @@
-import { convertHexToLab, getDeltaE } from '../color/distance.ts';
+import { convertHexToLab } from '../color/distance.ts';
 import {
-  assignDistinctYarns,
-  preferRequiredSupply,
+  assignDistinctSupplies,
   UNASSIGNED_COST,
   type Assignment,
   type CostFunction,
 } from './assignment.ts';
+import type { LabeledYarn } from './labels.ts';
+import {
+  addPreferences,
+  getColorCost,
+  solvePreferringOneLine,
+  sumCosts,
+  type Solver,
+} from './preferences.ts';
 import {
   createNeed,
   fitsNeed,
-  listSupplies,
+  inheritFiberKinds,
+  listAllSupplies,
   type Inventory,
   type Need,
   type NeededYarn,
@@ -20,14 +28,8 @@ import {
 /** Colors closer than this in L* read as equally light, so they have no order to keep. */
 const VISIBLE_LIGHTNESS_STEP = 5;
 
-/** Exceeds the ΔE of any two colors, so a yarn with no color is the last choice. */
-const UNKNOWN_COLOR_COST = 300;
-
 function getFittingCost(supply: Supply, need: Need): number {
-  if (!fitsNeed(supply, need)) {
-    return Infinity;
-  }
-  return supply.lab ? getDeltaE(supply.lab, need.lab) : UNKNOWN_COLOR_COST;
+  return fitsNeed(supply, need) ? getColorCost(supply, need) : Infinity;
 }
 
 /** False when a color that is visibly darker than another in the design has the lighter stash yarn. */
@@ -57,15 +59,14 @@ export function keepsLightnessOrder(
 
 /** Aligns the needs with the supplies, both sorted dark to light, at the least total cost. */
 function assignInLightnessOrder<Yarn extends OwnedYarn>(
-  inventory: Inventory<Yarn>,
+  unsortedSupplies: Supply<Yarn>[],
   needs: Need[],
-  getCost: CostFunction,
+  getCost: CostFunction<Yarn>,
 ): Assignment<Yarn> {
   const sortedNeeds = [...needs].sort(
     (first, second) => first.lab.l - second.lab.l,
   );
-  const supplies = [...new Set(needs.map(need => need.weight))]
-    .flatMap(weight => listSupplies(inventory, weight))
+  const supplies = unsortedSupplies
     .flatMap(supply =>
       supply.lab ? [{ supply, lightness: supply.lab.l }] : [],
     )
@@ -104,30 +105,41 @@ function assignInLightnessOrder<Yarn extends OwnedYarn>(
       suppliesByNeed.set(sortedNeeds[needCount], supplies[supplyCount]);
     }
   }
-  return needs.map(need => suppliesByNeed.get(need)?.yarn ?? null);
+  return needs.map(need => suppliesByNeed.get(need) ?? null);
 }
 
 /**
  * Proposes a different stash yarn of the right weight and length for each project yarn, as near in color as the
  * design's light and dark order allows. That order gives way only where keeping it would leave more yarns without a
- * pick, or leave out the required supply.
+ * pick, leave out the required supply, or add a warning.
  */
-export function proposeYarns<Yarn extends OwnedYarn>(
+export function proposeYarns<Yarn extends LabeledYarn>(
   inventory: Inventory<Yarn>,
   projectYarns: readonly NeededYarn[],
 ): (Yarn | null)[] {
-  const needs = projectYarns.map(createNeed);
-  const getCost = preferRequiredSupply(inventory, getFittingCost);
-  const nearest = assignDistinctYarns(inventory, needs, getCost);
-  if (keepsLightnessOrder(projectYarns, nearest)) {
-    return nearest;
+  const needs = inheritFiberKinds(projectYarns.map(createNeed));
+  const propose = (solve: Solver) => {
+    const supplies = solvePreferringOneLine(
+      solve,
+      listAllSupplies(inventory),
+      needs,
+      addPreferences(inventory, getFittingCost),
+    );
+    return {
+      yarns: supplies.map(supply => supply?.yarn ?? null),
+      costBesidesColor: sumCosts(
+        supplies,
+        needs,
+        addPreferences(inventory, () => 0),
+      ),
+    };
+  };
+  const nearest = propose(assignDistinctSupplies);
+  if (keepsLightnessOrder(projectYarns, nearest.yarns)) {
+    return nearest.yarns;
   }
-  const ordered = assignInLightnessOrder(inventory, needs, getCost);
-  const requiredYarn = nearest.find(
-    yarn => yarn === inventory.requiredSupply?.yarn,
-  );
-  const isAsComplete =
-    ordered.filter(Boolean).length === nearest.filter(Boolean).length &&
-    (!requiredYarn || ordered.includes(requiredYarn));
-  return isAsComplete ? ordered : nearest;
+  const ordered = propose(assignInLightnessOrder);
+  return ordered.costBesidesColor <= nearest.costBesidesColor
+    ? ordered.yarns
+    : nearest.yarns;
 }

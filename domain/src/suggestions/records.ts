@@ -1,9 +1,10 @@
+import { audienceSchema } from '../projects/audiences.ts';
 import {
   projectSummarySchema,
   projectYarnSchema,
 } from '../projects/records.ts';
-import type { ProjectSummary, ProjectYarn } from '../projects/records.ts';
-import { numberSchema } from '../validation/scalars.ts';
+import type { Project, ProjectSummary } from '../projects/records.ts';
+import { numberSchema, stringSchema } from '../validation/scalars.ts';
 import {
   defineArray,
   defineObject,
@@ -11,14 +12,16 @@ import {
   type Infer,
   type Schema,
 } from '../validation/schema.ts';
+import { suggestionModeSchema } from './requests.ts';
 
-export interface SuggestedProject extends ProjectSummary {
-  yarns: ProjectYarn[];
-}
+export type SuggestedProject = ProjectSummary &
+  Pick<Project, 'yarns' | 'size' | 'audience'>;
 
 const suggestedProjectSchema: Schema<SuggestedProject> =
   projectSummarySchema.append<SuggestedProject>({
     yarns: defineArray(projectYarnSchema).required(),
+    size: stringSchema.required(),
+    audience: makeNullable(audienceSchema).required(),
   });
 
 export const suggestionSchema = defineObject({
@@ -27,3 +30,15 @@ export const suggestionSchema = defineObject({
   averageDeltaE: makeNullable(numberSchema),
 });
 export type Suggestion = Infer<typeof suggestionSchema>;
+
+const bestSuggestionSchema = defineObject({
+  project: suggestedProjectSchema,
+  /** The mode in which the project needs no warning. */
+  mode: suggestionModeSchema,
+});
+export type BestSuggestion = Infer<typeof bestSuggestionSchema>;
+
+export const bestSuggestionsSchema = defineObject({
+  items: defineArray(bestSuggestionSchema),
+});
+export type BestSuggestions = Infer<typeof bestSuggestionsSchema>;

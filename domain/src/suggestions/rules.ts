@@ -1,4 +1,5 @@
-import { getDeltaE, SIMILAR_DELTA_E } from '../color/distance.ts';
+import { SIMILAR_DELTA_E } from '../color/distance.ts';
+import { findNearestDeltaE } from './color-tree.ts';
 import type { SuggestionMode } from './requests.ts';
 import {
   fitsNeed,
@@ -19,17 +20,11 @@ function discardFloatError(average: number): number {
 
 /** The ΔE of the nearest supply that covers `need`, or Infinity. */
 function getNearestDeltaE(inventory: Inventory, need: Need): number {
-  let nearest = Infinity;
-  for (const { centiyards, lab } of listSupplies(inventory, need.weight)) {
-    if (centiyards < need.centiyards) {
-      break;
-    }
-    const deltaE = lab ? getDeltaE(lab, need.lab) : Infinity;
-    if (deltaE < nearest) {
-      nearest = deltaE;
-    }
-  }
-  return nearest <= SIMILAR_DELTA_E ? nearest : Infinity;
+  return findNearestDeltaE(
+    inventory.colorTreesByWeight.get(need.weight),
+    need,
+    SIMILAR_DELTA_E,
+  );
 }
 
 /**

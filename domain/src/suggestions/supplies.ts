@@ -5,18 +5,27 @@ import {
   type Lab,
 } from '../color/distance.ts';
 import type { ProjectYarn } from '../projects/records.ts';
-import { getTotalYards, isUsedUp } from '../stash/quantity.ts';
+import { getFreeYards, getTotalYards } from '../stash/quantity.ts';
 import type { StashYarn } from '../stash/records.ts';
+import { getFiberKind, type FiberKind } from '../yarn/fiber-kinds.ts';
 import { convertToCentiyards } from '../yarn/length.ts';
 import type { YarnWeight } from '../yarn/weights.ts';
+import { insertColor, type ColorTree } from './color-tree.ts';
 
 export type NeededYarn = Pick<
   ProjectYarn,
-  'weight' | 'colorHex' | 'yardsNeeded'
+  'weight' | 'colorHex' | 'fiber' | 'yardsNeeded'
 >;
 export type OwnedYarn = Pick<
   StashYarn,
-  'id' | 'weight' | 'colorHex' | 'yardsPerSkein' | 'skeins'
+  | 'id'
+  | 'weight'
+  | 'colorHex'
+  | 'colorPattern'
+  | 'fiber'
+  | 'yardsPerSkein'
+  | 'skeins'
+  | 'reservedYards'
 >;
 
 /** A project's yarn, prepared for matching. */
@@ -24,20 +33,31 @@ export interface Need {
   weight: YarnWeight;
   centiyards: number;
   lab: Lab;
+  fiberKind: FiberKind | null;
 }
 
 /** A stash yarn, prepared for matching. */
 export interface Supply<Yarn extends OwnedYarn = OwnedYarn> {
   yarn: Yarn;
+  /** The length that a project may use. */
   centiyards: number;
   lab: Lab | null;
+  fiberKind: FiberKind | null;
 }
 
 export interface Inventory<Yarn extends OwnedYarn = OwnedYarn> {
-  /** Each list is sorted longest first. */
+  /** Each list is sorted longest first, and has no supply without length. */
   suppliesByWeight: Map<YarnWeight, Supply<Yarn>[]>;
+  colorTreesByWeight: Map<YarnWeight, ColorTree>;
   /** The yarn that every result must use, for "What can I make with this?". */
   requiredSupply?: Supply<Yarn>;
+}
+
+export interface InventoryOptions {
+  /** The id of the required supply's yarn. */
+  yarnId?: string;
+  /** Also counts the lengths that notebook entries have set aside. */
+  includeReserved?: boolean;
 }
 
 export function createNeed(yarn: NeededYarn): Need {
@@ -45,30 +65,69 @@ export function createNeed(yarn: NeededYarn): Need {
     weight: yarn.weight,
     centiyards: convertToCentiyards(yarn.yardsNeeded),
     lab: convertHexToLab(yarn.colorHex),
+    fiberKind: getFiberKind(yarn.fiber),
+  };
+}
+
+/** A yarn whose fiber the maker left out is taken to be like the project's others. */
+export function inheritFiberKinds(needs: Need[]): Need[] {
+  const mainKind = needs.find(need => need.fiberKind)?.fiberKind ?? null;
+  return needs.map(need => ({
+    ...need,
+    fiberKind: need.fiberKind ?? mainKind,
+  }));
+}
+
+export function createSupply<Yarn extends OwnedYarn>(
+  yarn: Yarn,
+  { includeReserved }: InventoryOptions,
+): Supply<Yarn> {
+  return {
+    yarn,
+    centiyards: convertToCentiyards(
+      includeReserved ? getTotalYards(yarn) : getFreeYards(yarn),
+    ),
+    lab: yarn.colorHex === null ? null : convertHexToLab(yarn.colorHex),
+    fiberKind: getFiberKind(yarn.fiber),
+  };
+}
+
+export function indexSupplies<Yarn extends OwnedYarn>(
+  supplies: readonly Supply<Yarn>[],
+  { yarnId }: InventoryOptions,
+): Inventory<Yarn> {
+  const suppliesByWeight = new Map<YarnWeight, Supply<Yarn>[]>();
+  const colorTreesByWeight = new Map<YarnWeight, ColorTree>();
+  const longestFirst = supplies
+    .filter(supply => supply.centiyards > 0)
+    .sort((first, second) => second.centiyards - first.centiyards);
+  for (const supply of longestFirst) {
+    const { yarn, lab, centiyards } = supply;
+    const group = suppliesByWeight.get(yarn.weight) ?? [];
+    group.push(supply);
+    suppliesByWeight.set(yarn.weight, group);
+    if (lab) {
+      colorTreesByWeight.set(
+        yarn.weight,
+        insertColor(colorTreesByWeight.get(yarn.weight), { lab, centiyards }),
+      );
+    }
+  }
+  return {
+    suppliesByWeight,
+    colorTreesByWeight,
+    requiredSupply: supplies.find(({ yarn }) => yarn.id === yarnId),
   };
 }
 
 export function createInventory<Yarn extends OwnedYarn>(
   stash: readonly Yarn[],
-  requiredYarnId?: string,
+  options: InventoryOptions = {},
 ): Inventory<Yarn> {
-  const supplies = stash
-    .map(yarn => ({
-      yarn,
-      centiyards: convertToCentiyards(getTotalYards(yarn)),
-      lab: yarn.colorHex === null ? null : convertHexToLab(yarn.colorHex),
-    }))
-    .sort((first, second) => second.centiyards - first.centiyards);
-  const suppliesByWeight = new Map<YarnWeight, Supply<Yarn>[]>();
-  for (const supply of supplies.filter(({ yarn }) => !isUsedUp(yarn))) {
-    const group = suppliesByWeight.get(supply.yarn.weight) ?? [];
-    group.push(supply);
-    suppliesByWeight.set(supply.yarn.weight, group);
-  }
-  return {
-    suppliesByWeight,
-    requiredSupply: supplies.find(({ yarn }) => yarn.id === requiredYarnId),
-  };
+  return indexSupplies(
+    stash.map(yarn => createSupply(yarn, options)),
+    options,
+  );
 }
 
 /** A supply fits a need when it has the same weight and enough length. */
@@ -95,12 +154,8 @@ export function listSupplies<Yarn extends OwnedYarn>(
   return inventory.suppliesByWeight.get(weight) ?? [];
 }
 
-/** Every matching project uses at least one of these supplies. */
-export function listAnchorSupplies({
-  requiredSupply,
-  suppliesByWeight,
-}: Inventory): Supply[] {
-  return requiredSupply
-    ? [requiredSupply]
-    : [...suppliesByWeight.values()].flat();
+export function listAllSupplies<Yarn extends OwnedYarn>(
+  inventory: Inventory<Yarn>,
+): Supply<Yarn>[] {
+  return [...inventory.suppliesByWeight.values()].flat();
 }

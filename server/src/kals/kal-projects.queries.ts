@@ -10,7 +10,7 @@ import {
   toProjectSummary,
 } from '../projects/projects.queries.ts';
 import { projects, projectYarns } from '../projects/projects.table.ts';
-import { loadInventory } from '../stash/stash.queries.ts';
+import { loadInventory } from '../suggestions/inventory.queries.ts';
 
 /** Accepts null as a key, so that an optional reference needs no check. */
 export type ProjectsById = Map<string | null, ProjectSummary>;

@@ -96,6 +96,9 @@ export const projects = pgTable(
     index('projects_newest_index')
       .on(table.createdAt, table.id)
       .where(isPublished(table)),
+    index('projects_hidden_index')
+      .on(table.createdAt)
+      .where(sql`not ${isPublished(table)}`),
     index('projects_owner_index').on(table.ownerId, table.createdAt, table.id),
     check(
       'projects_counters',

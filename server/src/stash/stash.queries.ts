@@ -1,9 +1,5 @@
 import type { StashYarn } from '@woolgather/domain/stash/records';
 import { MAX_STASH_YARNS } from '@woolgather/domain/stash/requests';
-import {
-  createInventory,
-  type Inventory,
-} from '@woolgather/domain/suggestions/supplies';
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { Executor, Transaction } from '../core/database/database.ts';
 import { acquireLock } from '../core/database/transactions.ts';
@@ -37,24 +33,6 @@ export function listStashRows(
     .from(stashYarns)
     .where(eq(stashYarns.ownerId, ownerId))
     .orderBy(desc(stashYarns.createdAt), desc(stashYarns.id));
-}
-
-export async function loadInventory(
-  executor: Executor,
-  userId: string,
-  requiredYarnId?: string,
-): Promise<Inventory> {
-  const yarns = await executor
-    .select({
-      id: stashYarns.id,
-      weight: stashYarns.weight,
-      colorHex: stashYarns.colorHex,
-      yardsPerSkein: stashYarns.yardsPerSkein,
-      skeins: stashYarns.skeins,
-    })
-    .from(stashYarns)
-    .where(eq(stashYarns.ownerId, userId));
-  return createInventory(yarns, requiredYarnId);
 }
 
 /** Skips the rows whose id `ownerId` already has, which makes a retry safe. Returns the number inserted. */

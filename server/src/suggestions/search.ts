@@ -1,18 +1,81 @@
-import type { Page } from '@woolgather/domain/pagination';
-import type { SuggestionQuery } from '@woolgather/domain/suggestions/requests';
 import type { Match } from '@woolgather/domain/suggestions/rules';
-import type { Inventory } from '@woolgather/domain/suggestions/supplies';
-import type { Transaction } from '../core/database/database.ts';
-
-/** A batch that does not fill the page is followed by one this many times as large. */
-export const BATCH_GROWTH_FACTOR = 4;
-export const MAX_BATCH_SIZE = 2000;
+import type { Inventory, Need } from '@woolgather/domain/suggestions/supplies';
+import type { Database } from '../core/database/database.ts';
+import { readNeeds, readProjectId, type Block } from './index/block.ts';
+import { passesFilters, type FilterTest } from './index/filter-columns.ts';
+import type { TimeSlicer } from './time-slicer.ts';
 
 export interface Search {
-  transaction: Transaction;
-  viewerId: string;
+  database: Database;
+  /** Newest first. */
+  blocks: Block[];
+  filterTests: FilterTest[];
+  /** A search rules out the projects that its mode would not match with this inventory. */
   inventory: Inventory;
-  query: SuggestionQuery;
+  /** Decides on each project that was not ruled out. */
+  matchNeeds(needs: Need[]): Match | null;
+  slicer: TimeSlicer;
 }
 
-export type MatchPage = Page<Match & { id: string }>;
+/** A quick test of the project whose needs run from `start` up to `end`. */
+export type Prefilter = (block: Block, start: number, end: number) => boolean;
+
+/** A match in the index. The project may be invisible to the viewer, or since deleted. */
+export interface ProjectMatch extends Match {
+  id: string;
+  publishedMs: number;
+}
+
+/** One of the orders in which matches are listed. */
+export interface MatchFinder<Position> {
+  /** The next `count` matches. Fewer mean that no more follow. */
+  findMatches(
+    after: Position,
+    count: number,
+  ): Promise<(ProjectMatch & Position)[]>;
+  decodePosition(cursor: string | undefined): Position;
+  getPosition(match: Position): Position;
+}
+
+/** An edit can move a project to another time. Its outdated entry in the index then has a key that no project has. */
+export function getEntryKey({
+  id,
+  publishedMs,
+}: Pick<ProjectMatch, 'id' | 'publishedMs'>): string {
+  return `${id} ${publishedMs}`;
+}
+
+/** Orders as PostgreSQL's `order by id desc`. */
+export function compareIds(
+  first: { id: string },
+  second: { id: string },
+): number {
+  return Number(first.id < second.id) - Number(first.id > second.id);
+}
+
+/** The matches among the projects of `block`, from index `start` up to `end`. */
+export function scanBlock(
+  search: Search,
+  block: Block,
+  prefilter: Prefilter,
+  start: number = 0,
+  end: number = block.projectCount,
+): ProjectMatch[] {
+  const { needOffsets, filterColumns } = block;
+  const { filterTests } = search;
+  const matches: ProjectMatch[] = [];
+  for (let index = start; index < end; index++) {
+    const match =
+      passesFilters(filterTests, filterColumns, index) &&
+      prefilter(block, needOffsets[index], needOffsets[index + 1]) &&
+      search.matchNeeds(readNeeds(block, index));
+    if (match) {
+      matches.push({
+        averageDeltaE: match.averageDeltaE,
+        id: readProjectId(block, index),
+        publishedMs: block.publishedMs[index],
+      });
+    }
+  }
+  return matches;
+}

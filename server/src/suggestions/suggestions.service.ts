@@ -1,80 +1,112 @@
 import { Injectable } from '@nestjs/common';
 import type { Page } from '@woolgather/domain/pagination';
-import type { Suggestion } from '@woolgather/domain/suggestions/records';
-import type { SuggestionQuery } from '@woolgather/domain/suggestions/requests';
-import { eq, inArray } from 'drizzle-orm';
-import type { Viewer } from '../access/viewer.ts';
-import { Database } from '../core/database/database.ts';
-import { runTransaction } from '../core/database/transactions.ts';
-import { NotFoundError } from '../core/errors.ts';
-import { MediaUrls } from '../core/media-urls.ts';
-import { assertFiltersAllowed } from '../feed/filter-conditions.ts';
-import { selectProjectYarns } from '../projects/project-reader.ts';
+import { canBeBest, needsNoWarning } from '@woolgather/domain/suggestions/best';
+import type {
+  BestSuggestion,
+  Suggestion,
+} from '@woolgather/domain/suggestions/records';
+import type {
+  BestSuggestionsQuery,
+  SuggestionMode,
+  SuggestionQuery,
+} from '@woolgather/domain/suggestions/requests';
+import { matchProject } from '@woolgather/domain/suggestions/rules';
 import {
-  getProjectSummaryColumns,
-  toProjectSummary,
-} from '../projects/projects.queries.ts';
-import { projects } from '../projects/projects.table.ts';
-import { loadInventory } from '../stash/stash.queries.ts';
-import { users } from '../users/users.table.ts';
-import { findPageInFeedOrder } from './feed-order-search.ts';
-import { ReadySearch } from './ready-search.ts';
-import type { MatchPage, Search } from './search.ts';
+  indexSupplies,
+  listAllSupplies,
+} from '@woolgather/domain/suggestions/supplies';
+import type { Caller } from '../access/viewer.ts';
+import { Database } from '../core/database/database.ts';
+import { NotFoundError } from '../core/errors.ts';
+import { CostlyWork } from '../core/work/costly-work.ts';
+import { assertFiltersAllowed } from '../feed/filter-conditions.ts';
+import { SuggestionIndex } from './index/suggestion-index.ts';
+import { loadInventory } from './inventory.queries.ts';
+import type { Search } from './search.ts';
+import { SuggestionPages } from './suggestion-pages.ts';
+import { TimeSlicer } from './time-slicer.ts';
+
+/** How many projects each mode gives to "Best for my stash", in order. */
+const BEST_LIMITS: [SuggestionMode, limit: number][] = [
+  ['ready', 4],
+  ['any_color', 6],
+  ['one_short', 2],
+];
 
 @Injectable()
 export class SuggestionsService {
   constructor(
     private readonly database: Database,
-    private readonly mediaUrls: MediaUrls,
+    private readonly costlyWork: CostlyWork,
+    private readonly index: SuggestionIndex,
+    private readonly pages: SuggestionPages,
   ) {}
 
-  async listSuggestions(
-    viewer: Viewer,
+  listSuggestions(
+    caller: Caller,
     query: SuggestionQuery,
   ): Promise<Page<Suggestion>> {
-    assertFiltersAllowed(viewer, query);
-    // A search takes several queries, and all of them must see the same projects.
-    return runTransaction(
-      this.database,
-      async transaction => {
-        const inventory = await loadInventory(
-          transaction,
-          viewer.id,
-          query.yarnId,
-        );
-        if (query.yarnId && !inventory.requiredSupply) {
-          throw new NotFoundError('This yarn is no longer in your stash');
-        }
-        const search = { transaction, viewerId: viewer.id, inventory, query };
-        const page =
-          query.mode === 'ready'
-            ? await new ReadySearch(search).findPage()
-            : await findPageInFeedOrder(search);
-        return this.loadProjects(search, page);
-      },
-      { isolationLevel: 'repeatable read', accessMode: 'read only' },
+    return this.runSearch(caller, query, search =>
+      this.pages.findPage(
+        caller.id,
+        {
+          ...search,
+          matchNeeds: needs =>
+            matchProject(query.mode, search.inventory, needs),
+        },
+        query,
+      ),
     );
   }
 
-  private async loadProjects(
-    { transaction, viewerId }: Search,
-    { items: matches, nextCursor }: MatchPage,
-  ): Promise<Page<Suggestion>> {
-    const ids = matches.map(match => match.id);
-    const rows = await transaction
-      .select({
-        ...getProjectSummaryColumns(viewerId),
-        yarns: selectProjectYarns(viewerId),
-      })
-      .from(projects)
-      .innerJoin(users, eq(users.id, projects.ownerId))
-      .where(inArray(projects.id, ids));
-    const items = rows
-      .sort((first, second) => ids.indexOf(first.id) - ids.indexOf(second.id))
-      .map((row, index) => ({
-        project: { ...toProjectSummary(row, this.mediaUrls), yarns: row.yarns },
-        averageDeltaE: matches[index].averageDeltaE,
-      }));
-    return { items, nextCursor };
+  listBestSuggestions(
+    caller: Caller,
+    query: BestSuggestionsQuery,
+  ): Promise<BestSuggestion[]> {
+    return this.runSearch(caller, query, async search => {
+      const inventory = indexSupplies(
+        listAllSupplies(search.inventory).filter(canBeBest),
+        query,
+      );
+      if (query.yarnId && !inventory.requiredSupply) {
+        return [];
+      }
+      const best = new Map<string, BestSuggestion>();
+      for (const [mode, limit] of BEST_LIMITS) {
+        const matchNeeds: Search['matchNeeds'] = needs =>
+          needsNoWarning(mode, search.inventory, needs)
+            ? matchProject(mode, inventory, needs)
+            : null;
+        const { items } = await this.pages.findPage(
+          caller.id,
+          { ...search, inventory, matchNeeds },
+          { mode, limit },
+        );
+        for (const { project } of items) {
+          best.set(project.id, best.get(project.id) ?? { project, mode });
+        }
+      }
+      return [...best.values()];
+    });
+  }
+
+  private async runSearch<Result>(
+    caller: Caller,
+    query: BestSuggestionsQuery,
+    findResult: (search: Omit<Search, 'matchNeeds'>) => Promise<Result>,
+  ): Promise<Result> {
+    assertFiltersAllowed(caller, query);
+    // Outside the queue, so that callers who wait for the first build hold none of its slots.
+    const blocks = await this.index.getCurrentBlocks();
+    return this.costlyWork.runTask('queries', caller, async signal => {
+      const { database } = this;
+      const slicer = new TimeSlicer(signal);
+      const inventory = await loadInventory(database, caller.id, query, slicer);
+      if (query.yarnId && !inventory.requiredSupply) {
+        throw new NotFoundError('This yarn is no longer in your stash');
+      }
+      const filterTests = this.index.filterEncoder.encodeFilters(query);
+      return findResult({ database, blocks, filterTests, inventory, slicer });
+    });
   }
 }

@@ -1,7 +1,7 @@
 import type { StashYarn } from '@woolgather/domain/stash/records';
 import type { SuggestionMode } from '@woolgather/domain/suggestions/requests';
 import {
-  listAnchorSupplies,
+  listAllSupplies,
   type Inventory,
 } from '@woolgather/domain/suggestions/supplies';
 import { SparkleIcon } from 'phosphor-react-native/src/icons/Sparkle';
@@ -28,7 +28,10 @@ function getReason({
   const { requiredSupply } = inventory;
   if (
     mode !== 'any_color' &&
-    listAnchorSupplies(inventory).every(({ lab }) => lab === null)
+    (inventory.requiredSupply
+      ? [inventory.requiredSupply]
+      : listAllSupplies(inventory)
+    ).every(({ lab }) => lab === null)
   ) {
     return t('Yarn with no color can’t be matched. Give it one in your stash.');
   }

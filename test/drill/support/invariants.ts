@@ -42,6 +42,6 @@ export const VIOLATION_QUERIES = {
   'every project has its photo, yarn and search rows': `
     select id from projects except (
       select project_id from project_photos intersect select project_id from project_yarns
-      intersect select project_id from project_search intersect select project_id from project_needs)`,
+      intersect select project_id from project_search)`,
   'every clip is published': `select id, status from videos where status <> 'published'`,
 };

@@ -72,6 +72,7 @@ const ROUTE_SETUPS: Record<
   'GET /notebook': async () => ({ status: 'queued' }),
   'GET /kals': async () => ({ status: 'active' }),
   'GET /projects': async () => ({ fiber: 'wool' }),
+  'GET /stash/suggestions/best': async () => ({ fiber: 'wool' }),
   'GET /stash/suggestions': async () => ({ fiber: 'wool' }),
   'GET /legal/{name}': async () => ({ name: 'terms' }),
 };
