@@ -10,6 +10,7 @@ import type { DevEnvironment } from '../server/dev-environment.ts';
 import { seedPremium } from './premium.ts';
 import { seedConversations } from './conversations.ts';
 import { seedKals } from './kals.ts';
+import { seedNotebook } from './notebook.ts';
 import { seedNotifications } from './notifications.ts';
 import { seedProjects } from './projects.ts';
 import { seedReports } from './reports.ts';
@@ -26,6 +27,7 @@ const SEED_STEPS: ((context: SeedContext) => Promise<void>)[] = [
   seedStashes,
   seedConversations,
   seedKals,
+  seedNotebook,
   seedVideos,
   seedReports,
   seedNotifications,

@@ -75,6 +75,8 @@ const STASHES: Record<string, SampleYarn[]> = {
       3,
       { dyeLot: '9014', location: 'Under the bed' },
     ],
+    ['worsted', 'Pine', '#2A5544', 6, { dyeLot: '0933' }],
+    ['worsted', 'Gull', '#E4E1D6', 1],
     ['superBulky', 'Lagoon', '#2F7779', 0, { usedUp: true }],
   ],
   [TEST_USERNAMES.premium]: [

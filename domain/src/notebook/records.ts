@@ -107,7 +107,7 @@ const contentFields = {
   yarns: defineArray(entryYarnSchema),
   counters: defineArray(counterSchema),
   statusChangedAt: timestampSchema,
-  /** When a count or the progress last changed. */
+  /** The time of the latest count, progress or note. */
   workedAt: makeNullable(timestampSchema),
 };
 
@@ -127,6 +127,11 @@ export const notebookEntrySchema = defineObject({
 });
 export type NotebookEntry = Infer<typeof notebookEntrySchema>;
 export type EntryContent = Pick<NotebookEntry, keyof typeof contentFields>;
+
+export const entryListSchema = defineObject({
+  items: defineArray(notebookEntrySchema),
+});
+export type EntryList = Infer<typeof entryListSchema>;
 
 export const entryCountsSchema = defineObject({
   active: countSchema,

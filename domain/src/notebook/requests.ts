@@ -20,6 +20,7 @@ import {
 import {
   defineArray,
   defineCommaList,
+  defineEnum,
   defineObject,
   definePartial,
   limitEntries,
@@ -39,9 +40,13 @@ import {
   MAX_COUNTERS,
 } from './counter-requests.ts';
 import type { EntryYarn } from './records.ts';
-import { ENTRY_STATUSES, entryStatusSchema } from './statuses.ts';
+import {
+  ENTRY_STATUSES,
+  entryStatusSchema,
+  OPEN_STATUSES,
+} from './statuses.ts';
 
-export const MAX_NOTEBOOK_ENTRIES = 10_000;
+export const MAX_NOTEBOOK_ENTRIES = 5000;
 export const MAX_RECIPIENT_LENGTH = 60;
 export const MAX_NOTE_LENGTH = 5000;
 export const MAX_WEIGHINGS = 20;
@@ -153,6 +158,11 @@ export const entryQuerySchema = defineObject({
   q: makeOptional(defineText(MAX_TITLE_LENGTH).allow('')),
 });
 export type EntryQuery = Infer<typeof entryQuerySchema>;
+
+export const wholeListQuerySchema = defineObject({
+  status: setDefault(defineEnum(OPEN_STATUSES), 'active'),
+});
+export type WholeListQuery = Infer<typeof wholeListQuerySchema>;
 
 const noteFields = {
   body: defineText(MAX_NOTE_LENGTH).allow(''),

@@ -2,6 +2,7 @@ import { defineEnum } from '../validation/schema.ts';
 
 /** An open entry sets its yarn aside. */
 export const OPEN_STATUSES = ['active', 'paused', 'queued'] as const;
+export type OpenStatus = (typeof OPEN_STATUSES)[number];
 
 /** In the order that the notebook lists them. */
 export const ENTRY_STATUSES = [

@@ -154,12 +154,14 @@ export class EntryReader {
       ownerId,
       rows.flatMap(row => row.content.sourceProjectId ?? []),
     );
+    const sourcesById = new Map<string | null, ProjectSummary>(
+      sources.map(source => [source.id, source]),
+    );
     return rows.map(({ content, photo, ...row }) => ({
       id: row.id,
       ...toEntryContent(content),
       photo: photo && toPhoto(photo, this.mediaUrls),
-      sourceProject:
-        sources.find(({ id }) => id === content.sourceProjectId) ?? null,
+      sourceProject: sourcesById.get(content.sourceProjectId) ?? null,
       publishedProjectId: row.publishedProjectId,
       revision: row.revision,
       recentChangeIds: row.recentChangeIds,

@@ -9,17 +9,22 @@ import {
 } from '@nestjs/common';
 import {
   entryCountsSchema,
+  entryListSchema,
   notebookEntrySchema,
   type EntryCounts,
+  type EntryList,
   type NotebookEntry,
 } from '@woolgather/domain/notebook/records';
 import {
   createEntrySchema,
   entryChangeSchema,
   entryQuerySchema,
+  MAX_NOTEBOOK_ENTRIES,
+  wholeListQuerySchema,
   type CreateEntryRequest,
   type EntryChange,
   type EntryQuery,
+  type WholeListQuery,
 } from '@woolgather/domain/notebook/requests';
 import { definePage, type Page } from '@woolgather/domain/pagination';
 import {
@@ -47,6 +52,21 @@ export class NotebookController {
     @Query({ schema: entryQuerySchema }) query: EntryQuery,
   ): Promise<Page<NotebookEntry>> {
     return this.reader.listEntries(viewer.id, query);
+  }
+
+  /** The app keeps every open entry, to count rows and read the shopping list offline. */
+  @Get('all')
+  @Access('member')
+  @Returns(entryListSchema)
+  async listAllEntries(
+    @CurrentViewer() viewer: Viewer,
+    @Query({ schema: wholeListQuerySchema }) { status }: WholeListQuery,
+  ): Promise<EntryList> {
+    const { items } = await this.reader.listEntries(viewer.id, {
+      status: [status],
+      limit: MAX_NOTEBOOK_ENTRIES,
+    });
+    return { items };
   }
 
   @Get('counts')

@@ -8,7 +8,7 @@ import type {
 } from '@woolgather/domain/notebook/requests';
 import type { Page, PageQuery } from '@woolgather/domain/pagination';
 import { min } from 'date-fns/min';
-import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import { Clock } from '../core/clock.ts';
 import { Database, type Transaction } from '../core/database/database.ts';
@@ -27,7 +27,11 @@ import {
   hasOwnEntry,
   lockEntryContent,
 } from './entry-rows.ts';
-import { notebookNotes, notebookReceipts } from './notebook.table.ts';
+import {
+  notebookEntries,
+  notebookNotes,
+  notebookReceipts,
+} from './notebook.table.ts';
 
 const noteColumns = getTableColumns(notebookNotes);
 
@@ -182,7 +186,9 @@ export class NotesService {
   ): Promise<JournalNote> {
     const note = this.toNote(await getNoteRow(transaction, entryId, noteId));
     this.broadcaster.emitToUsers(transaction, [ownerId], 'notebook:note', note);
-    await this.entries.reviseEntry(transaction, ownerId, entryId);
+    await this.entries.reviseEntry(transaction, ownerId, entryId, {
+      workedAt: sql`greatest(${notebookEntries.workedAt}, ${note.createdAt})`,
+    });
     return note;
   }
 
