@@ -19,9 +19,11 @@ import { PlatformAuthModule } from './platform-auth/platform-auth.module.ts';
 import { KalsModule } from './kals/kals.module.ts';
 import { LegalModule } from './legal/legal.module.ts';
 import { MediaModule } from './media/media.module.ts';
+import { PatternFilesModule } from './pattern-files/pattern-files.module.ts';
 import { ProfilesModule } from './profiles/profiles.module.ts';
 import { ProjectsModule } from './projects/projects.module.ts';
 import { PushModule } from './push/push.module.ts';
+import { ReadingsModule } from './readings/readings.module.ts';
 import { SavedPatternsModule } from './saved-patterns/saved-patterns.module.ts';
 import { SuggestionsModule } from './suggestions/suggestions.module.ts';
 import { StashFilesModule } from './stash-files/stash-files.module.ts';
@@ -51,6 +53,8 @@ import { VideosModule } from './videos/videos.module.ts';
     AdsModule,
     VideosModule,
     GiftsModule,
+    PatternFilesModule,
+    ReadingsModule,
     SavedPatternsModule,
     ModerationModule,
     NotificationsModule,

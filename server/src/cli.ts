@@ -1,6 +1,10 @@
 import { Command } from 'commander';
 import { createAccountsCommand } from './account/accounts.commands.ts';
 import { createAdsCommand } from './ads/ads.commands.ts';
+import {
+  createPremiumCommand,
+  createTokensCommand,
+} from './billing/grants.commands.ts';
 import type { RunWithApp } from './core/commands.ts';
 import { ApiError } from './core/errors.ts';
 import { environmentSchema, readEnvironment } from './environment.ts';
@@ -17,6 +21,8 @@ const program: Command = new Command('operator')
   .description('Administers Woolgather. Reads the same settings as the server.')
   .addCommand(createAccountsCommand(runWithApp))
   .addCommand(createAdsCommand(runWithApp))
+  .addCommand(createPremiumCommand(runWithApp))
+  .addCommand(createTokensCommand(runWithApp))
   .addCommand(createModeratorsCommand(runWithApp));
 
 try {

@@ -122,14 +122,6 @@ describe.each([
     'a moderator suspends the maker for it',
     pattern => moderateProject(pattern, 'suspend'),
   ],
-  [
-    'the maker blocks the subscriber',
-    ({ owner }) => owner.put(`/blocks/${subscriber.id}`),
-  ],
-  [
-    'the subscriber blocks the maker',
-    ({ owner }) => subscriber.put(`/blocks/${owner.id}`),
-  ],
 ])('when %s', (_name, revokePattern) => {
   test('the copy is revoked', async () => {
     const pattern = await savePattern();
@@ -142,6 +134,24 @@ describe.each([
     await revokePattern(pattern);
     await pattern.owner.delete(`/projects/${pattern.id}`);
     expect((await getStatus(pattern)).revoked).toBe(true);
+  });
+});
+
+test.each([
+  [
+    'the maker blocks the subscriber',
+    ({ owner }) => owner.put(`/blocks/${subscriber.id}`),
+  ],
+  [
+    'the subscriber blocks the maker',
+    ({ owner }) => subscriber.put(`/blocks/${owner.id}`),
+  ],
+])('the copy is hidden, not revoked, when %s', async (_name, blockUser) => {
+  const pattern = await savePattern();
+  await blockUser(pattern);
+  expect(await getStatus(pattern)).toMatchObject({
+    hidden: true,
+    revoked: false,
   });
 });
 

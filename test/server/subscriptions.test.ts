@@ -1,8 +1,11 @@
+import { addDays } from 'date-fns/addDays';
 import { secondsInDay } from 'date-fns/constants';
 import { describe, expect, test, vi } from 'vitest';
 import { LocalStore } from '../../dev/server/local-store/local-store.ts';
+import { GrantsService } from '../../server/src/billing/grants.service.ts';
 import { PurchaseVerifier } from '../../server/src/billing/purchase-verifier.ts';
 import { ApiClient } from '../support/api-client.ts';
+import { runOperator } from '../support/operator.ts';
 import { buyProduct, sendStoreEvent } from '../support/purchase-fixtures.ts';
 import { startTestServer } from '../support/test-server.ts';
 import { connectSocket } from '../support/test-socket.ts';
@@ -209,5 +212,69 @@ describe('a second account that subscribes under the same subscription id', () =
     await expect(subscribeAgain(transactionId)).rejects.toThrow(
       'purchase_other_account',
     );
+  });
+});
+
+describe('an operator’s grant', () => {
+  const grants = server.app.get(GrantsService);
+
+  test('of Premium is made from the command line, and listed as a purchase', async () => {
+    const user = await server.createUser();
+    await runOperator(server, [
+      'premium',
+      'grant',
+      user.username,
+      '--days',
+      '3660',
+    ]);
+    expect((await getMembership(user)).premium).toBe(true);
+    expect((await user.get('/purchases')).body.items).toMatchObject([
+      { productId: 'premium_grant', kind: 'subscription' },
+    ]);
+  });
+
+  test('of Premium adds its days to the last one', async () => {
+    const user = await server.createUser();
+    const firstEnd = await grants.grantPremium(user.id, 30);
+    const secondEnd = await grants.grantPremium(user.id, 1);
+    expect(secondEnd).toEqual(addDays(firstEnd, 1));
+  });
+
+  test('of Premium ends when it is revoked', async () => {
+    const user = await server.createUser();
+    await grants.grantPremium(user.id, 30);
+    await grants.revokePremium(user.id);
+    expect((await getMembership(user)).premium).toBe(false);
+  });
+
+  test('of Premium leaves a subscription when it is revoked', async () => {
+    const { user, transactionId } = await createSubscriber();
+    await grants.grantPremium(user.id, 90);
+    await grants.revokePremium(user.id);
+    expect((await getMembership(user)).premiumUntil).toBe(
+      await getStoreExpiry(transactionId),
+    );
+  });
+
+  test('of Premium outlasts a refunded subscription', async () => {
+    const { user, transactionId } = await createSubscriber();
+    await grants.grantPremium(user.id, 90);
+    await sendStoreEvent(user, transactionId, 'refund');
+    expect((await getMembership(user)).premium).toBe(true);
+  });
+
+  test('of tokens is in the ledger, as is its revocation, which spares bought ones', async () => {
+    const user = await server.createUser();
+    await buyProduct(user, 'tokens_50');
+    await grants.grantTokens(user.id, 25);
+    await grants.revokeTokens(user.id);
+    await expect(grants.revokeTokens(user.id)).rejects.toThrow(
+      'no granted tokens',
+    );
+    expect((await user.get('/wallet/ledger')).body.items).toMatchObject([
+      { reason: 'grant_revocation', amount: -25 },
+      { reason: 'grant', amount: 25 },
+      { reason: 'purchase', amount: 50 },
+    ]);
   });
 });

@@ -4,6 +4,7 @@ import { sendDirectMessage } from './conversation-fixtures.ts';
 import { buildKalRequest, createKal, getDay } from './kal-fixtures.ts';
 import { postDecision, postReport, postUndo } from './moderation-fixtures.ts';
 import { createEntry } from './notebook-fixtures.ts';
+import { buildMark, uploadPattern } from './pattern-fixtures.ts';
 import { publishProject, uploadPhoto } from './project-fixtures.ts';
 import { createStashYarn } from './stash-fixtures.ts';
 import { buyProduct } from './purchase-fixtures.ts';
@@ -63,6 +64,12 @@ export async function createActiveMember(server) {
     member.post(`/notebook/${entry.id}/notes`, {
       body: ownText,
       photoUrl: await addPhoto(),
+    }),
+  );
+  const pattern = await getBody(uploadPattern(member, undefined, ownText));
+  await getBody(
+    member.patch(`/readings/${pattern.id}?entryId=${entry.id}`, {
+      savedMarks: [buildMark(ownText)],
     }),
   );
   const project = await publishProject(member, {

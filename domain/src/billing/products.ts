@@ -12,6 +12,10 @@ export type TokenPackId = (typeof TOKEN_PACK_IDS)[number];
 export const PRODUCT_IDS = [...PLAN_IDS, ...TOKEN_PACK_IDS] as const;
 export type ProductId = (typeof PRODUCT_IDS)[number];
 
+/** What an operator gives without a store. */
+export const GRANT_IDS = ['premium_grant', 'tokens_grant'] as const;
+export type GrantId = (typeof GRANT_IDS)[number];
+
 export const PLAN_MONTH_COUNTS: Record<PlanId, number> = {
   premium_yearly: 12,
   premium_monthly: 1,
@@ -23,7 +27,7 @@ export const PACK_TOKEN_COUNTS: Record<TokenPackId, number> = {
   tokens_600: 600,
 };
 
-export function isPlanId(productId: ProductId): productId is PlanId {
+export function isPlanId(productId: ProductId | GrantId): productId is PlanId {
   return productId in PLAN_MONTH_COUNTS;
 }
 

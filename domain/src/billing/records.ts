@@ -12,7 +12,7 @@ import {
   makeNullable,
   type Infer,
 } from '../validation/schema.ts';
-import { PLAN_IDS, PRODUCT_IDS } from './products.ts';
+import { GRANT_IDS, PLAN_IDS, PRODUCT_IDS } from './products.ts';
 
 /** After a failed renewal a store keeps access during `grace`, then retries the payment without access in `on_hold`. */
 export const SUBSCRIPTION_STATES = [
@@ -29,13 +29,15 @@ export const LEDGER_REASONS = [
   'gift',
   'refund',
   'refund_reversal',
+  'grant',
+  'grant_revocation',
 ] as const;
 export type LedgerReason = (typeof LEDGER_REASONS)[number];
 
 export const purchaseSchema = defineObject({
   id: uuidSchema,
   userId: uuidSchema,
-  productId: defineEnum(PRODUCT_IDS),
+  productId: defineEnum([...PRODUCT_IDS, ...GRANT_IDS]),
   transactionId: stringSchema,
   kind: defineEnum(['tokens', 'subscription']),
   tokensGranted: countSchema,

@@ -43,6 +43,7 @@ const EMPTY_CONTENT: Omit<EntryContent, 'statusChangedAt'> = {
   queuePosition: 0,
   sourceProjectId: null,
   kalId: null,
+  patternFileId: null,
   yarns: [],
   counters: [],
   workedAt: null,

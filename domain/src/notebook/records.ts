@@ -104,6 +104,7 @@ const contentFields = {
   queuePosition: numberSchema,
   sourceProjectId: makeNullable(uuidSchema),
   kalId: makeNullable(uuidSchema),
+  patternFileId: makeNullable(uuidSchema),
   yarns: defineArray(entryYarnSchema),
   counters: defineArray(counterSchema),
   statusChangedAt: timestampSchema,

@@ -124,6 +124,7 @@ const entryFields = {
   queuePosition: makeOptional(numberSchema),
   sourceProjectId: makeOptional(makeNullable(uuidSchema)),
   kalId: makeOptional(makeNullable(uuidSchema)),
+  patternFileId: makeOptional(makeNullable(uuidSchema)),
   yarns: defineList(entryYarnInputSchema, MAX_PROJECT_YARNS),
 };
 

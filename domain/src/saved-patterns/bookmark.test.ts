@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { createBookmark, findBookmarkedLine, splitLines } from './bookmark.ts';
 
 test('splits on the line breaks of pasted text', () => {
@@ -23,6 +23,14 @@ test('keeps a short row whole', () => {
   expect(splitLines('Row 3: k2, p2. Turn.')).toHaveLength(1);
 });
 
+test('keeps an abbreviation with its sentence', () => {
+  const sentences = [
+    'Rep. Rows 1 and 2 until the piece measures 14 cm from the cast-on edge.',
+    'Work the heel flap back and forth over the first 32 stitches.',
+  ];
+  expect(splitLines(sentences.join(' '))).toEqual(sentences);
+});
+
 test('a bookmark keeps its line among identical ones', () => {
   const linesArbitrary = fc.array(
     fc.constantFrom('Knit', 'Purl', 'k2tog, '.repeat(40)),
@@ -30,25 +38,51 @@ test('a bookmark keeps its line among identical ones', () => {
   );
   fc.assert(
     fc.property(linesArbitrary, fc.nat(), (lines, seed) => {
-      const index = seed % lines.length;
+      const lineIndex = seed % lines.length;
       expect(
-        findBookmarkedLine(lines, createBookmark(lines[index], index)),
-      ).toBe(index);
+        findBookmarkedLine(lines, createBookmark(lines, lineIndex)),
+      ).toEqual({ lineIndex, isCertain: true });
     }),
   );
 });
 
-test('a bookmark follows its line when an update inserts others above it', () => {
-  expect(
-    findBookmarkedLine(
-      ['Errata', '', 'Row 1', 'Row 2'],
-      createBookmark('Row 2', 1),
-    ),
-  ).toBe(3);
-});
+describe('the first "Purl." under "LEG", after an update', () => {
+  const rows = ['Knit.', 'Purl.', 'Knit.', 'Purl.'];
+  const lines = ['CUFF', ...rows, '', 'LEG', ...rows, 'HEEL', ...rows];
+  const bookmark = createBookmark(lines, 8);
 
-test('a bookmark marks nothing when an update removes its line', () => {
-  expect(
-    findBookmarkedLine(['Row 1', 'Row 3'], createBookmark('Row 2', 1)),
-  ).toBeUndefined();
+  function findAfterSplice(start, deleteCount, ...added) {
+    const updated = [...lines];
+    updated.splice(start, deleteCount, ...added);
+    return findBookmarkedLine(updated, bookmark);
+  }
+
+  test('follows lines added at the top', () => {
+    expect(findAfterSplice(0, 0, 'Errata', 'Purl.', 'Knit.', '')).toEqual({
+      lineIndex: 12,
+      isCertain: true,
+    });
+  });
+
+  test('follows a line added just above it', () => {
+    expect(findAfterSplice(8, 0, 'Place a marker.')).toEqual({
+      lineIndex: 9,
+      isCertain: true,
+    });
+  });
+
+  test('stays on its corrected line, with doubt', () => {
+    expect(findAfterSplice(8, 1, 'Purl to last 2.')).toEqual({
+      lineIndex: 8,
+      isCertain: false,
+    });
+  });
+
+  test('is doubted when its line is removed', () => {
+    expect(findAfterSplice(8, 1)?.isCertain).toBe(false);
+  });
+
+  test('is doubted when the repeat around it grows', () => {
+    expect(findAfterSplice(7, 0, 'Knit.', 'Purl.')?.isCertain).toBe(false);
+  });
 });

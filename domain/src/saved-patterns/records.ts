@@ -22,8 +22,10 @@ const patternStatusSchema = defineObject({
   projectId: uuidSchema,
   /** Null when the project can't be fetched. That alone never removes a saved copy. */
   revision: makeNullable(stringSchema),
-  /** The phone must remove its copy. */
+  /** A moderator removed the project, so the phone must remove its copy. */
   revoked: booleanSchema,
+  /** The phone keeps its copy out of sight, without a message, while this is true. */
+  hidden: booleanSchema,
 });
 export type PatternStatus = Infer<typeof patternStatusSchema>;
 

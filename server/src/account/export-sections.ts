@@ -18,12 +18,14 @@ import {
   notebookNotes,
 } from '../notebook/notebook.table.ts';
 import { notificationOptOuts } from '../notifications/notifications.table.ts';
+import { patternFiles } from '../pattern-files/pattern-files.table.ts';
 import { platformIdentities } from '../platform-auth/platform-auth.table.ts';
 import {
   projectPhotos,
   projects,
   projectYarns,
 } from '../projects/projects.table.ts';
+import { readings } from '../readings/readings.table.ts';
 import { stashYarns } from '../stash/stash.table.ts';
 import { users } from '../users/users.table.ts';
 import { videos } from '../videos/videos.table.ts';
@@ -136,6 +138,7 @@ export const LIST_SECTIONS: Record<string, ExportSection> = {
       'queuePosition',
       'yarns',
       'sourceProjectId',
+      'patternFileId',
       'kalId',
       'publishedProjectId',
     ],
@@ -159,6 +162,12 @@ export const LIST_SECTIONS: Record<string, ExportSection> = {
         media: { photoUrl: 'photoKey' },
       }),
     },
+  }),
+  patternFiles: defineSection(patternFiles, 'ownerId', {
+    fields: ['createdAt', 'id', 'title', 'kind', 'pageCount', 'deletedAt'],
+  }),
+  patternMarks: defineSection(readings, 'ownerId', {
+    fields: ['documentId', 'entryId', 'content'],
   }),
   videos: defineSection(videos, 'ownerId', {
     fields: ['createdAt', 'id', 'caption', 'durationSec', 'status'],

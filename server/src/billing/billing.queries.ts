@@ -1,4 +1,5 @@
-import { desc, eq } from 'drizzle-orm';
+import { max as getLatestDate } from 'date-fns/max';
+import { and, desc, eq, max, not } from 'drizzle-orm';
 import type { Executor } from '../core/database/database.ts';
 import { users } from '../users/users.table.ts';
 import { purchases, subscriptions } from './billing.table.ts';
@@ -62,4 +63,20 @@ export async function findLatestSubscription(
     .orderBy(desc(subscriptions.expiresAt))
     .limit(1);
   return subscription;
+}
+
+/** Returns the latest end among the user's subscriptions and grants of Premium. */
+export async function findPremiumEnd(
+  executor: Executor,
+  userId: string,
+): Promise<Date | null> {
+  const subscription = await findLatestSubscription(executor, userId);
+  const [{ grantedUntil }] = await executor
+    .select({ grantedUntil: max(purchases.grantedUntil) })
+    .from(purchases)
+    .where(and(eq(purchases.userId, userId), not(purchases.refunded)));
+  const ends = [subscription?.expiresAt, grantedUntil].flatMap(
+    end => end ?? [],
+  );
+  return ends.length > 0 ? getLatestDate(ends) : null;
 }

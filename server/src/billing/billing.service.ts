@@ -35,7 +35,8 @@ function toPurchase(row: PurchaseRow, viewer: Viewer): Purchase {
     userId: viewer.id,
     productId: row.productId,
     transactionId: row.transactionId,
-    kind: isPlanId(row.productId) ? 'subscription' : 'tokens',
+    kind:
+      isPlanId(row.productId) || row.grantedUntil ? 'subscription' : 'tokens',
     tokensGranted: row.tokensGranted,
     refunded: row.refunded,
     createdAt: row.createdAt.toISOString(),

@@ -1,4 +1,8 @@
-import type { PlanId, ProductId } from '@woolgather/domain/billing/products';
+import type {
+  GrantId,
+  PlanId,
+  ProductId,
+} from '@woolgather/domain/billing/products';
 import { SUBSCRIPTION_STATES } from '@woolgather/domain/billing/records';
 import { sql } from 'drizzle-orm';
 import {
@@ -28,10 +32,12 @@ export const purchases = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     userId: uuid().references(() => users.id, { onDelete: 'set null' }),
     transactionId: text().notNull(),
-    productId: text().$type<ProductId>().notNull(),
+    productId: text().$type<ProductId | GrantId>().notNull(),
     tokensGranted: integer().notNull().default(0),
     /** The tokens that a refund took back. The rest of `tokensGranted` had been spent. */
     tokensRevoked: integer().notNull().default(0),
+    /** When a grant of Premium ends. */
+    grantedUntil: defineTimestamp(),
     refunded: boolean().notNull(),
     signedAt: defineTimestamp().notNull(),
     createdAt: defineTimestamp().notNull(),

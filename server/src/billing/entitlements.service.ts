@@ -12,7 +12,7 @@ import { acquireLock } from '../core/database/transactions.ts';
 import { Broadcaster } from '../realtime/broadcaster.ts';
 import { updateUser } from '../users/users.queries.ts';
 import { WalletService } from '../wallet/wallet.service.ts';
-import { findLatestSubscription } from './billing.queries.ts';
+import { findPremiumEnd } from './billing.queries.ts';
 import { purchases, subscriptions, type PurchaseRow } from './billing.table.ts';
 import type {
   StoreSubscription,
@@ -36,6 +36,13 @@ function getRecheckTime(
     : null;
 }
 
+export function lockEntitlements(
+  transaction: Transaction,
+  userId: string,
+): Promise<void> {
+  return acquireLock(transaction, `entitlements:${userId}`);
+}
+
 /** Brings a user's tokens and `premiumUntil` in line with what the store says. Applying one answer twice changes nothing. */
 @Injectable()
 export class EntitlementsService {
@@ -51,7 +58,7 @@ export class EntitlementsService {
     userId: string,
     storeTransaction: StoreTransaction,
   ): Promise<PurchaseRow> {
-    await acquireLock(transaction, `entitlements:${userId}`);
+    await lockEntitlements(transaction, userId);
     const { subscription } = storeTransaction;
     if (subscription) {
       await this.saveSubscription(
@@ -66,10 +73,27 @@ export class EntitlementsService {
       userId,
       storeTransaction,
     );
-    this.broadcaster.emitToUsers(transaction, [userId], 'billing:changed', {
-      purchaseId: purchase.id,
-    });
+    this.announcePurchase(transaction, userId, purchase.id);
     return purchase;
+  }
+
+  async updatePremiumUntil(
+    transaction: Transaction,
+    userId: string,
+  ): Promise<void> {
+    await updateUser(transaction, userId, {
+      premiumUntil: await findPremiumEnd(transaction, userId),
+    });
+  }
+
+  announcePurchase(
+    transaction: Transaction,
+    userId: string,
+    purchaseId: string,
+  ): void {
+    this.broadcaster.emitToUsers(transaction, [userId], 'billing:changed', {
+      purchaseId,
+    });
   }
 
   private async saveSubscription(
@@ -94,8 +118,7 @@ export class EntitlementsService {
         set: values,
         setWhere: lte(subscriptions.signedAt, signedAt),
       });
-    const latest = await findLatestSubscription(transaction, userId);
-    await updateUser(transaction, userId, { premiumUntil: latest?.expiresAt });
+    await this.updatePremiumUntil(transaction, userId);
   }
 
   private async savePurchase(

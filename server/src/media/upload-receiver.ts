@@ -8,7 +8,7 @@ import {
   MAX_PHOTO_BYTES,
   RATE_LIMITS,
 } from '@woolgather/domain/limits';
-import { fileTypeFromBuffer } from 'file-type';
+import { fileTypeFromBuffer, type FileTypeResult } from 'file-type';
 import type { Viewer } from '../access/viewer.ts';
 import { TooLargeError, UnsupportedFileError } from '../core/errors.ts';
 import { RateLimiter } from '../core/rate-limits/rate-limiter.ts';
@@ -17,17 +17,26 @@ import { UploadsService } from './uploads.service.ts';
 // The sample size that file-type documents as enough for detection.
 const HEADER_BYTES = 4100;
 
-const PHOTO_TYPE_PATTERN =
+export const PHOTO_TYPE_PATTERN =
   /^image\/(jpeg|a?png|webp|gif|tiff|avif|hei[cf](-sequence)?)$/;
 
-/** Handles one kind of file sent to `POST /media`. */
+/** Handles one kind of file. */
 export interface UploadHandler {
   /** Tested against the MIME type detected from the file's bytes. */
   typePattern: RegExp;
   maxBytes: number;
   tooLargeMessage: string;
   /** Returns the response body. The temporary file at `path` is deleted afterwards. */
-  storeFile(ownerId: string, path: string): Promise<object>;
+  storeFile(
+    ownerId: string,
+    path: string,
+    type: FileTypeResult,
+  ): Promise<object>;
+}
+
+export interface AcceptedUploads {
+  handlers: UploadHandler[];
+  unsupportedMessage: string;
 }
 
 /** Leaves `chunks` open at the first byte after the returned ones. */
@@ -62,7 +71,12 @@ async function* limitFileSize(
 /** Streams an upload to a temporary file, so that slow or waiting uploads hold no memory. */
 @Injectable()
 export class UploadReceiver {
-  private readonly handlers: UploadHandler[] = [];
+  /** What `POST /media` takes. */
+  private readonly mediaUploads: AcceptedUploads = {
+    handlers: [],
+    unsupportedMessage:
+      'This type of file isn’t supported. Choose a photo or a video',
+  };
 
   constructor(
     private readonly rateLimiter: RateLimiter,
@@ -77,12 +91,13 @@ export class UploadReceiver {
   }
 
   registerHandler(handler: UploadHandler): void {
-    this.handlers.push(handler);
+    this.mediaUploads.handlers.push(handler);
   }
 
   async receiveUpload(
     viewer: Viewer,
     chunks: AsyncGenerator<Buffer>,
+    { handlers, unsupportedMessage }: AcceptedUploads = this.mediaUploads,
   ): Promise<object> {
     await this.rateLimiter.consumeAttempt(
       `uploads:${viewer.id}`,
@@ -91,28 +106,20 @@ export class UploadReceiver {
     const path = join(tmpdir(), `woolgather-upload-${randomUUID()}`);
     try {
       const header = await readHeader(chunks);
-      const handler = await this.getHandler(header);
+      // file-type throws on some truncated headers.
+      const type = await fileTypeFromBuffer(header).catch(() => undefined);
+      const handler =
+        type && handlers.find(({ typePattern }) => typePattern.test(type.mime));
+      if (!handler) {
+        throw new UnsupportedFileError(unsupportedMessage);
+      }
       await writeFile(path, limitFileSize(header, chunks, handler), {
         mode: 0o600,
       });
-      return await handler.storeFile(viewer.id, path);
+      return await handler.storeFile(viewer.id, path, type);
     } finally {
       await chunks.return(undefined);
       await rm(path, { force: true });
     }
-  }
-
-  private async getHandler(header: Buffer): Promise<UploadHandler> {
-    // file-type throws on some truncated headers.
-    const fileType = await fileTypeFromBuffer(header).catch(() => undefined);
-    const handler = this.handlers.find(
-      ({ typePattern }) => fileType && typePattern.test(fileType.mime),
-    );
-    if (!handler) {
-      throw new UnsupportedFileError(
-        'This type of file isn’t supported. Choose a photo or a video',
-      );
-    }
-    return handler;
   }
 }

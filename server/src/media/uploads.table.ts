@@ -12,7 +12,12 @@ import { defineTimestamp } from '../core/database/columns.ts';
 import { users } from '../users/users.table.ts';
 
 /** A `clip` is a file as uploaded, and a `video` is its transcoded copy. */
-export const uploadKind = pgEnum('upload_kind', ['photo', 'clip', 'video']);
+export const uploadKind = pgEnum('upload_kind', [
+  'photo',
+  'clip',
+  'video',
+  'pattern',
+]);
 
 /** One row for each file in the media store, together with its thumbnail. */
 export const uploads = pgTable(

@@ -31,6 +31,7 @@ import {
 } from '../core/errors.ts';
 import { recordCreate } from '../core/rate-limits/create-receipts.ts';
 import { UploadsService } from '../media/uploads.service.ts';
+import { resolveOwnFileId } from '../pattern-files/pattern-files.queries.ts';
 import {
   ProjectNotFoundError,
   ProjectReader,
@@ -129,6 +130,11 @@ export class EntriesService {
         { ...sourceFields, queuePosition, ...request },
         this.createContext(),
       );
+      entry.patternFileId &&= await resolveOwnFileId(
+        transaction,
+        ownerId,
+        entry.patternFileId,
+      );
       await transaction
         .insert(notebookEntries)
         .values({ ...toEntryColumns(entry), id, ownerId, createdAt });
@@ -214,6 +220,11 @@ export class EntriesService {
     if (rowCount === 0) {
       return this.reader.getEntry(ownerId, id, transaction);
     }
+    change.patternFileId &&= await resolveOwnFileId(
+      transaction,
+      ownerId,
+      change.patternFileId,
+    );
     const entry = applyEntryChange(previous, change, this.createContext());
     assertListLimits(entry);
     await saveCounters(transaction, id, entry.counters, previous.counters);

@@ -10,6 +10,7 @@ import { EntryStash } from './entry-stash.ts';
 import { NotebookController } from './notebook.controller.ts';
 import { NotesController } from './notes.controller.ts';
 import { NotesService } from './notes.service.ts';
+import { PatternFileListener } from './pattern-file-listener.ts';
 import { PublishListener } from './publish-listener.ts';
 
 @Module({
@@ -21,6 +22,7 @@ import { PublishListener } from './publish-listener.ts';
     EntryStash,
     NotesService,
     CountersService,
+    PatternFileListener,
     PublishListener,
   ],
   exports: [EntriesService],

@@ -23,6 +23,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { defineTimestamp } from '../core/database/columns.ts';
 import { defineUploadKey } from '../media/uploads.table.ts';
+import { definePatternFileId } from '../pattern-files/pattern-files.table.ts';
 import {
   projectAudience,
   projectCategory,
@@ -76,6 +77,7 @@ export const notebookEntries = pgTable(
     // Neither is a foreign key: an entry outlives its source, and may reach the server after the source is deleted.
     sourceProjectId: uuid(),
     kalId: uuid(),
+    patternFileId: definePatternFileId(),
     publishedProjectId: uuid().references(() => projects.id, {
       onDelete: 'set null',
     }),
@@ -93,6 +95,9 @@ export const notebookEntries = pgTable(
       table.sortKey,
       table.id,
     ),
+    index('notebook_entries_pattern_file_index')
+      .on(table.patternFileId)
+      .where(sql`${table.patternFileId} is not null`),
     index('notebook_entries_project_index')
       .on(table.publishedProjectId)
       .where(sql`${table.publishedProjectId} is not null`),

@@ -60,7 +60,8 @@ export class SavedPatternsService {
       items: patterns.map(({ projectId, ownerId }) => ({
         projectId,
         revision: revisions.get(projectId) ?? null,
-        revoked: moderatedIds.has(projectId) || blockedOwnerIds.has(ownerId),
+        revoked: moderatedIds.has(projectId),
+        hidden: blockedOwnerIds.has(ownerId),
       })),
     };
   }

@@ -59,7 +59,7 @@ export class WalletService {
   async creditTokens(
     transaction: Transaction,
     change: BalanceChange,
-    reason: 'purchase' | 'refund_reversal',
+    reason: 'purchase' | 'refund_reversal' | 'grant',
   ): Promise<void> {
     await transaction
       .insert(wallets)
@@ -83,6 +83,7 @@ export class WalletService {
   async revokeTokens(
     transaction: Transaction,
     change: BalanceChange,
+    reason: 'refund' | 'grant_revocation' = 'refund',
   ): Promise<number> {
     const [{ balance }] = await transaction
       .select({ balance: wallets.balance })
@@ -90,7 +91,7 @@ export class WalletService {
       .where(eq(wallets.userId, change.userId))
       .for('update');
     const tokenCount = Math.min(balance, change.tokenCount);
-    await this.debitTokens(transaction, { ...change, tokenCount }, 'refund');
+    await this.debitTokens(transaction, { ...change, tokenCount }, reason);
     return tokenCount;
   }
 

@@ -1,6 +1,7 @@
 import {
   isPlanId,
   PACK_TOKEN_COUNTS,
+  type GrantId,
   type PlanId,
   type ProductId,
 } from '@woolgather/domain/billing/products';
@@ -14,7 +15,13 @@ export function getPlanName(planId: PlanId): string {
   return planId === 'premium_yearly' ? t('Yearly') : t('Monthly');
 }
 
-export function getStoreProductName(productId: ProductId): string {
+export function getStoreProductName(productId: ProductId | GrantId): string {
+  if (productId === 'premium_grant') {
+    return t('Premium from Woolgather');
+  }
+  if (productId === 'tokens_grant') {
+    return t('Tokens from Woolgather');
+  }
   if (!isPlanId(productId)) {
     return formatTokenCount(PACK_TOKEN_COUNTS[productId]);
   }

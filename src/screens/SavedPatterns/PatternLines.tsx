@@ -1,5 +1,5 @@
 import {
-  createBookmark,
+  EXCERPT_LENGTH,
   findBookmarkedLine,
   splitLines,
 } from '@woolgather/domain/saved-patterns/bookmark';
@@ -38,7 +38,9 @@ const PatternLine = memo(function PatternLineContent({
     dispatch(
       bookmarkChanged({
         projectId,
-        bookmark: isBookmarked ? undefined : createBookmark(line, index),
+        bookmark: isBookmarked
+          ? undefined
+          : { lineIndex: index, excerpt: line.slice(0, EXCERPT_LENGTH) },
       }),
     );
   }
@@ -73,7 +75,8 @@ export function PatternLines({
   const bookmark = useAppSelector(
     state => selectProgress(state, projectId).bookmark,
   );
-  const bookmarkedIndex = bookmark && findBookmarkedLine(lines, bookmark);
+  const bookmarkedIndex =
+    bookmark && findBookmarkedLine(lines, bookmark)?.lineIndex;
 
   return (
     <View className="-mx-4">

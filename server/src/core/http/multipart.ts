@@ -29,10 +29,12 @@ export function AcceptsFile(): MethodDecorator {
 /** Yields the uploaded file as it arrives. Throws `InvalidInputError` if the file is absent or the body is malformed. */
 export async function* readFileChunks(
   request: FastifyRequest,
+  onFileName?: (fileName: string) => void,
 ): AsyncGenerator<Buffer> {
   let part: MultipartFile | undefined;
   try {
     part = await request.file({ limits: PARSER_LIMITS });
+    onFileName?.(part?.filename ?? '');
     yield* part?.file ?? [];
   } catch {
     throw new InvalidInputError({
