@@ -1,7 +1,7 @@
 import Joi from 'joi';
 import { colorHexSchema } from '../color/hex.ts';
 import { pageQueryFields } from '../pagination.ts';
-import { uuidSchema } from '../validation/scalars.ts';
+import { booleanSchema, uuidSchema } from '../validation/scalars.ts';
 import {
   defineCommaList,
   defineEnum,
@@ -15,10 +15,13 @@ import { defineText } from '../validation/text.ts';
 import { COMMON_FIBERS, fiberNameSchema } from '../yarn/fiber.ts';
 import { MAX_YARDS } from '../yarn/length.ts';
 import { YARN_WEIGHTS, yarnWeightSchema } from '../yarn/weights.ts';
+import { AUDIENCES, audienceSchema } from './audiences.ts';
+import { CATEGORIES, categorySchema } from './categories.ts';
 import { CRAFTS, craftSchema } from './crafts.ts';
 import { DIFFICULTIES, difficultySchema } from './difficulties.ts';
 import { MAX_NEEDLE_MM } from './needles.ts';
 import { MAX_PROJECT_YARNS } from './requests.ts';
+import { TECHNIQUES, techniqueSchema } from './techniques.ts';
 
 export const FEED_SORTS = ['curated', 'newest'] as const;
 export type FeedSort = (typeof FEED_SORTS)[number];
@@ -66,6 +69,9 @@ export const advancedFilterFields = {
 export const projectFilterFields = {
   q: defineFilter(defineText(MAX_SEARCH_LENGTH)),
   craft: defineFilter(defineCommaList(craftSchema, CRAFTS.length)),
+  category: defineFilter(defineCommaList(categorySchema, CATEGORIES.length)),
+  audience: defineFilter(defineCommaList(audienceSchema, AUDIENCES.length)),
+  technique: defineFilter(defineCommaList(techniqueSchema, TECHNIQUES.length)),
   difficulty: defineFilter(
     defineCommaList(difficultySchema, DIFFICULTIES.length),
   ),
@@ -77,11 +83,25 @@ export const projectFilterFields = {
 export const projectFiltersSchema = defineObject(projectFilterFields);
 export type ProjectFilters = Infer<typeof projectFiltersSchema>;
 
+/** Whose projects are listed. */
+const feedScopeFields = {
+  ownerId: defineFilter(uuidSchema),
+  following: defineFilter(booleanSchema),
+  /** Lists the other projects with that project's pattern credit or link. */
+  samePatternAs: defineFilter(uuidSchema),
+};
+
+export const scopedFiltersSchema = defineObject({
+  ...projectFilterFields,
+  ...feedScopeFields,
+});
+export type ScopedFilters = Infer<typeof scopedFiltersSchema>;
+
 export const feedQuerySchema = defineObject({
   ...pageQueryFields,
   ...projectFilterFields,
   sort: setDefault(defineEnum(FEED_SORTS).empty(''), 'curated'),
-  ownerId: defineFilter(uuidSchema),
+  ...feedScopeFields,
 });
 export type FeedQuery = Infer<typeof feedQuerySchema>;
 
@@ -102,3 +122,20 @@ const FILTER_NAMES = Object.keys(
 export function hasFilters(filters: ProjectFilters): boolean {
   return FILTER_NAMES.some(name => filters[name] !== undefined);
 }
+
+export const searchTextSchema = defineObject({ q: projectFilterFields.q });
+
+/** The parameters of each control of the filter sheet. */
+export const FILTER_GROUPS = {
+  palette: ['palette'],
+  technique: ['technique'],
+  fiber: ['fiber'],
+  needle: ['needleMin', 'needleMax'],
+  yards: ['yardsMin', 'yardsMax'],
+  weight: ['weight'],
+  difficulty: ['difficulty'],
+  audience: ['audience'],
+  craft: ['craft'],
+  category: ['category'],
+} satisfies Record<string, (keyof ProjectFilters)[]>;
+export type FilterGroup = keyof typeof FILTER_GROUPS;

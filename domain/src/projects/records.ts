@@ -52,7 +52,7 @@ export const projectYarnSchema = defineObject({
 });
 export type ProjectYarn = Infer<typeof projectYarnSchema>;
 
-const summaryFields = {
+export const projectSummaryFields = {
   id: uuidSchema,
   ownerId: uuidSchema,
   owner: userSummarySchema,
@@ -77,12 +77,12 @@ const summaryFields = {
 };
 
 /** A list item: enough for the card, and for the detail screen while the rest loads. */
-export const projectSummarySchema = defineObject(summaryFields);
+export const projectSummarySchema = defineObject(projectSummaryFields);
 export type ProjectSummary = Infer<typeof projectSummarySchema>;
 
 /** Text that the maker left out is empty. */
 export const projectSchema = defineObject({
-  ...summaryFields,
+  ...projectSummaryFields,
   photos: defineArray(projectPhotoSchema),
   yarns: defineArray(projectYarnSchema),
   audience: makeNullable(audienceSchema),

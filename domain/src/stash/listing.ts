@@ -3,7 +3,8 @@ import {
   getColorSortKey,
   type ColorGroup,
 } from '../color/color-groups.ts';
-import { foldText } from '../validation/text.ts';
+import { getAttributeKey } from '../search/keys.ts';
+import { createListSearch } from '../search/list-search.ts';
 import { YARN_WEIGHT_LABELS, type YarnWeight } from '../yarn/weights.ts';
 import { getTotalYards } from './quantity.ts';
 import type { StashYarn } from './records.ts';
@@ -60,31 +61,27 @@ export function sortYarns(
 }
 
 /** Includes the color's group, so "blue" finds a yarn named Midnight. */
-const getSearchText = memoizeByYarn(yarn =>
-  foldText(
-    [
-      yarn.colorName,
-      getYarnColorGroup(yarn),
-      yarn.brand,
-      yarn.name,
-      yarn.dyeLot,
-      YARN_WEIGHT_LABELS[yarn.weight].name,
-      ...Object.keys(yarn.fiber),
-      yarn.location,
-      yarn.notes,
-    ].join(' '),
-  ),
+const searchYarns = createListSearch<StashYarn>(
+  yarn => [
+    yarn.colorName,
+    getYarnColorGroup(yarn) ?? '',
+    yarn.brand,
+    yarn.name,
+    yarn.dyeLot,
+    YARN_WEIGHT_LABELS[yarn.weight].name,
+    ...Object.keys(yarn.fiber),
+    yarn.location,
+    yarn.notes,
+  ],
+  yarn => [getAttributeKey('weight', yarn.weight)],
 );
 
 export function filterYarns(
   yarns: readonly StashYarn[],
   { query, weights }: StashFilter,
 ): StashYarn[] {
-  const words = foldText(query).match(/\S+/g) ?? [];
-  return yarns.filter(
-    yarn =>
-      (weights.length === 0 || weights.includes(yarn.weight)) &&
-      words.every(word => getSearchText(yarn).includes(word)),
+  return searchYarns(yarns, query).filter(
+    yarn => weights.length === 0 || weights.includes(yarn.weight),
   );
 }
 

@@ -13,17 +13,6 @@ export function isUnblocked(viewerId: UserId, otherUserId: UserId): SQL {
     select blocker_id from ${blocks} where blocked_id = ${viewerId})`;
 }
 
-/** `isUnblocked` for several viewers at once: those in the uuid array who do have a block, either way. */
-export function selectBlockedViewerIds(
-  viewerIds: SQL,
-  otherUserId: UserId,
-): SQL<string[]> {
-  return sql`to_json(array(
-    select blocker_id from ${blocks} where blocked_id = ${otherUserId} and blocker_id = any(${viewerIds})
-    union all
-    select blocked_id from ${blocks} where blocker_id = ${otherUserId} and blocked_id = any(${viewerIds})))`;
-}
-
 /** The joined `users` row is neither suspended nor deleted. */
 export function isUserActive(): SQL {
   return sql`(not ${users.suspended} and ${users.deletedAt} is null)`;

@@ -5,6 +5,7 @@ import {
   DatabaseShutdown,
 } from './database/database.ts';
 import { EventBus } from './event-bus.ts';
+import { IndexRebuilder } from './jobs/index-rebuilder.ts';
 import { JobLeases } from './jobs/job-leases.ts';
 import { JobQueue } from './jobs/job-queue.ts';
 import { JobWorker } from './jobs/job-worker.ts';
@@ -19,6 +20,7 @@ import { CostlyWork } from './work/costly-work.ts';
 const services = [
   CostlyWork,
   EventBus,
+  IndexRebuilder,
   JobQueue,
   JobWorker,
   KeyedHasher,

@@ -33,15 +33,6 @@ export function selectLiked(
   return sql`(select true from ${likes} where ${hasTarget(likes, target)} and ${likes.userId} = ${viewerId}) is not null`;
 }
 
-/** `selectLiked` for several viewers at once: those in the uuid array who like the target. */
-export function selectLikingViewerIds(
-  viewerIds: SQL,
-  target: TargetReference,
-): SQL<string[]> {
-  return sql`to_json(array(
-    select ${likes.userId} from ${likes} where ${hasTarget(likes, target)} and ${likes.userId} = any(${viewerIds})))`;
-}
-
 /** Counts the comments that the viewer's list shows. The stored counter includes hidden and blocked ones. */
 export function selectVisibleCommentCount(
   viewerId: string | SQLWrapper,

@@ -1,5 +1,4 @@
-import type { Page } from '@woolgather/domain/pagination';
-import type { ProjectSummary } from '@woolgather/domain/projects/records';
+import type { FeedPage } from '@woolgather/domain/search/records';
 import { buildPage, mapPage } from '../core/database/pagination.ts';
 import type { MediaUrls } from '../core/media-urls.ts';
 import {
@@ -8,8 +7,6 @@ import {
 } from '../projects/projects.queries.ts';
 import { getFeedPosition } from './feed-order.ts';
 import type { FeedSearch } from './filtered-feed.ts';
-
-export type FeedPage = Page<ProjectSummary>;
 
 /** `rowCount` is one more than the page size. */
 export type PageFormat = Pick<FeedSearch, 'order' | 'rowCount'>;

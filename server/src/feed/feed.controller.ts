@@ -1,29 +1,44 @@
 import { Controller, Get, Query } from '@nestjs/common';
-import { definePage, type Page } from '@woolgather/domain/pagination';
 import {
   feedQuerySchema,
   type FeedQuery,
 } from '@woolgather/domain/projects/filters';
 import {
-  projectSummarySchema,
-  type ProjectSummary,
-} from '@woolgather/domain/projects/records';
-import { Access, CurrentViewer } from '../access/access.decorators.ts';
-import type { Viewer } from '../access/viewer.ts';
-import { Returns } from '../core/http/decorators.ts';
+  feedPageSchema,
+  relatedProjectsSchema,
+  type FeedPage,
+  type RelatedProjects,
+} from '@woolgather/domain/search/records';
+import { Access, CurrentCaller } from '../access/access.decorators.ts';
+import type { Caller } from '../access/viewer.ts';
+import { IdParam, Returns } from '../core/http/decorators.ts';
 import { FeedService } from './feed.service.ts';
+import { RelatedProjectsService } from './related-projects.service.ts';
 
 @Controller('projects')
 export class FeedController {
-  constructor(private readonly feed: FeedService) {}
+  constructor(
+    private readonly feed: FeedService,
+    private readonly related: RelatedProjectsService,
+  ) {}
 
   @Get()
   @Access('member')
-  @Returns(definePage(projectSummarySchema))
+  @Returns(feedPageSchema)
   listProjects(
-    @CurrentViewer() viewer: Viewer,
+    @CurrentCaller() caller: Caller,
     @Query({ schema: feedQuerySchema }) query: FeedQuery,
-  ): Promise<Page<ProjectSummary>> {
-    return this.feed.listProjects(viewer, query);
+  ): Promise<FeedPage> {
+    return this.feed.listProjects(caller, query);
+  }
+
+  @Get(':id/related')
+  @Access('member')
+  @Returns(relatedProjectsSchema)
+  getRelatedProjects(
+    @CurrentCaller() caller: Caller,
+    @IdParam() id: string,
+  ): Promise<RelatedProjects> {
+    return this.related.getRelatedProjects(caller, id);
   }
 }

@@ -1,18 +1,39 @@
-import type { ProjectFilters } from '@woolgather/domain/projects/filters';
+import type { FeedSort } from '@woolgather/domain/projects/filters';
 import { millisecondsInDay } from 'date-fns/constants';
-import { and, sql, type SQL } from 'drizzle-orm';
-import { isPublished } from '../blocks/content-visibility.ts';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { isContentVisibleOrOwn } from '../blocks/content-visibility.ts';
 import type { Executor } from '../core/database/database.ts';
-import { isProjectVisible } from '../projects/projects.queries.ts';
+import { isIndexCurrent } from '../core/jobs/index-rebuilder.ts';
+import {
+  isProjectVisible,
+  selectProjectSummaries,
+  type ProjectSummaryRow,
+} from '../projects/projects.queries.ts';
 import { projects } from '../projects/projects.table.ts';
 import {
+  decodeFeedCursor,
+  FEED_ORDERS,
   getOrderTerms,
   getPositionBelow,
   isAfterPosition,
   type FeedOrder,
   type FeedPosition,
 } from './feed-order.ts';
-import { matchesFilters, matchesFiltersInIndex } from './filter-conditions.ts';
+import {
+  isFoundInIndex,
+  listExactKeyConditions,
+  listKeyConditions,
+  matchesColumns,
+  matchesFilters,
+} from './filter-conditions.ts';
+import type { ResolvedFilters } from './filter-definitions.ts';
+import {
+  hasFewFollowedProjects,
+  isFoundByFollows,
+  isOwnerFollowed,
+} from './followed-projects.ts';
+import { PROJECT_INDEX } from './project-search.table.ts';
+import { isInPeriod } from './search-rows.ts';
 
 /** How many projects are tested in feed order before the inverted index takes over. */
 export const SCAN_ROW_COUNT = 1000;
@@ -26,7 +47,7 @@ const MAX_PERIOD_DAYS = 730;
 
 export interface FeedSearch {
   viewerId: string;
-  filters: ProjectFilters;
+  filters: ResolvedFilters;
   order: FeedOrder;
   after: FeedPosition;
   rowCount: number;
@@ -38,6 +59,59 @@ export type RowFetcher<Row> = (
   rowCount: number,
 ) => Promise<Row[]>;
 
+/** Finds the matches among at least the projects listed between the two times. */
+type PeriodLookup = (earliestMs: number, latestMs: number) => SQL | undefined;
+
+export function createFirstSearch(
+  viewerId: string,
+  filters: ResolvedFilters,
+  rowCount: number,
+  sort: FeedSort = 'curated',
+): FeedSearch {
+  const after = decodeFeedCursor(undefined);
+  return { viewerId, filters, order: FEED_ORDERS[sort], after, rowCount };
+}
+
+function isInScope({ viewerId, filters }: FeedSearch): SQL | undefined {
+  return and(
+    filters.ownerId ? eq(projects.ownerId, filters.ownerId) : undefined,
+    filters.following ? isOwnerFollowed(viewerId) : undefined,
+  );
+}
+
+/** Returns null while the inverted index is being rebuilt, since some projects may then lack a period's keys. */
+async function choosePeriodLookup(
+  executor: Executor,
+  { viewerId, filters }: FeedSearch,
+): Promise<PeriodLookup | null> {
+  const conditions = listKeyConditions(filters);
+  if (
+    filters.following &&
+    (conditions.length === 0 ||
+      (await hasFewFollowedProjects(executor, viewerId)))
+  ) {
+    return (earliestMs, latestMs) =>
+      and(
+        isFoundByFollows(viewerId, earliestMs, latestMs),
+        matchesFilters(filters),
+      );
+  }
+  if (!(await isIndexCurrent(executor, PROJECT_INDEX))) {
+    return null;
+  }
+  return (earliestMs, latestMs) => {
+    // A period with no start holds most projects, so its keys would only slow down those of the filters.
+    const period =
+      earliestMs > 0 || conditions.length === 0
+        ? isInPeriod(earliestMs, latestMs)
+        : [];
+    return and(
+      isFoundInIndex([...period, ...conditions]),
+      matchesColumns(filters),
+    );
+  };
+}
+
 /** Returns 0 if fewer than `SCAN_ROW_COUNT` projects follow `after`. */
 async function findLowestScannedScore(
   executor: Executor,
@@ -47,7 +121,7 @@ async function findLowestScannedScore(
   const [row] = await executor
     .select({ value: order.column })
     .from(projects)
-    .where(and(isPublished(projects), isAfterPosition(order, after)))
+    .where(isAfterPosition(order, after))
     .orderBy(...getOrderTerms(order))
     .offset(SCAN_ROW_COUNT)
     .limit(1);
@@ -75,12 +149,14 @@ function extendPeriod(
  */
 export async function findMatchingProjects<Row>(
   executor: Executor,
-  { viewerId, filters, order, after, rowCount }: FeedSearch,
+  search: FeedSearch,
   fetchRows: RowFetcher<Row>,
 ): Promise<Row[]> {
+  const { viewerId, filters, order, after, rowCount } = search;
   const isVisibleInRange = (start: FeedPosition, lowestScore: number) =>
     and(
       isProjectVisible(viewerId),
+      isInScope(search),
       isAfterPosition(order, start),
       sql`${order.column} >= ${order.toColumnValue(lowestScore)}`,
     );
@@ -96,9 +172,14 @@ export async function findMatchingProjects<Row>(
   );
 
   const neededCount = rowCount - scannedRows.length;
+  if (neededCount === 0 || lowestScannedScore === 0) {
+    return scannedRows;
+  }
+
+  const lookUpPeriod = await choosePeriodLookup(executor, search);
   const rows: Row[] = [];
   let lowestScore = lowestScannedScore;
-  let dayCount = FIRST_PERIOD_DAYS;
+  let dayCount = lookUpPeriod ? FIRST_PERIOD_DAYS : Infinity;
   while (rows.length < neededCount && lowestScore > 0) {
     const start = getPositionBelow(lowestScore);
     lowestScore = Math.max(
@@ -106,11 +187,12 @@ export async function findMatchingProjects<Row>(
       0,
     );
     const condition = and(
-      matchesFiltersInIndex(
-        filters,
-        lowestScore - order.maxBonusMs,
-        start.score,
-      ),
+      lookUpPeriod
+        ? lookUpPeriod(lowestScore - order.maxBonusMs, start.score)
+        : and(
+            isFoundInIndex(listExactKeyConditions(filters)),
+            matchesColumns(filters),
+          ),
       // IS TRUE hides the range from the planner, which could otherwise scan it in feed order.
       sql`${isVisibleInRange(start, lowestScore)} is true`,
     );
@@ -118,4 +200,30 @@ export async function findMatchingProjects<Row>(
     dayCount = extendPeriod(dayCount, rows.length, neededCount);
   }
   return [...scannedRows, ...rows];
+}
+
+/** The next matches that also meet `extraCondition`. A portfolio is small enough to read in order. */
+export function findSummaries(
+  executor: Executor,
+  search: FeedSearch,
+  extraCondition?: SQL,
+): Promise<ProjectSummaryRow[]> {
+  const { viewerId, filters, order, after } = search;
+  const fetchRows: RowFetcher<ProjectSummaryRow> = (condition, rowCount) =>
+    selectProjectSummaries(executor, viewerId)
+      .where(and(condition, extraCondition))
+      .orderBy(...getOrderTerms(order))
+      .limit(rowCount);
+  if (!filters.ownerId) {
+    return findMatchingProjects(executor, search, fetchRows);
+  }
+  return fetchRows(
+    and(
+      isInScope(search),
+      isContentVisibleOrOwn(viewerId, projects),
+      isAfterPosition(order, after),
+      matchesFilters(filters),
+    ),
+    search.rowCount,
+  );
 }

@@ -1,12 +1,15 @@
-import {
-  doublePrecision,
-  index,
-  integer,
-  pgTable,
-  text,
-  uuid,
-} from 'drizzle-orm/pg-core';
+import { SEARCH_KEYS_VERSION } from '@woolgather/domain/search/keys';
+import { index, pgTable, uuid } from 'drizzle-orm/pg-core';
+import { defineSearchKeys } from '../core/database/text-search.ts';
 import { projects } from '../projects/projects.table.ts';
+
+/** Raise it when a filter's stored keys change. */
+const FILTER_KEYS_VERSION = 1;
+
+export const PROJECT_INDEX = {
+  name: 'project_search',
+  version: SEARCH_KEYS_VERSION + FILTER_KEYS_VERSION,
+};
 
 /** The inverted index of projects. It is a table of its own so that a like, which updates a project, leaves it untouched. */
 export const projectSearch = pgTable(
@@ -15,13 +18,8 @@ export const projectSearch = pgTable(
     projectId: uuid()
       .primaryKey()
       .references(() => projects.id, { onDelete: 'cascade' }),
-    /** L, a and b of each palette color in turn. */
-    paletteLabs: doublePrecision().array().notNull(),
-    fibers: text().array().notNull(),
-    /** Each word has a space before it. */
-    words: text().notNull(),
-    /** Narrows a search to candidates. See search-keys.ts. */
-    keys: integer().array().notNull(),
+    /** See filter-definitions.ts. */
+    keys: defineSearchKeys().notNull(),
   },
   table => [
     // With fastupdate, every search would also scan the list of entries that are not yet merged.

@@ -1,60 +1,87 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { convertHexToLab } from '@woolgather/domain/color/distance';
-import type { ProjectYarnInput } from '@woolgather/domain/projects/requests';
+import { desc, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
+import type { Transaction } from '../core/database/database.ts';
+import { createTimeKeyset } from '../core/database/pagination.ts';
 import { EventBus } from '../core/event-bus.ts';
+import { IndexRebuilder } from '../core/jobs/index-rebuilder.ts';
 import { ProjectSavedEvent } from '../projects/projects.events.ts';
-import type { ProjectRow } from '../projects/projects.table.ts';
-import {
-  projectSearch,
-  type ProjectSearchRow,
-} from './project-search.table.ts';
-import { getProjectKeys, type IndexedColumns } from './search-keys.ts';
-import { getFiberTerms, getSearchableWords } from './search-terms.ts';
+import { projects, projectYarns } from '../projects/projects.table.ts';
+import { users } from '../users/users.table.ts';
+import type { IndexedProject } from './filter-definitions.ts';
+import { PROJECT_INDEX, projectSearch } from './project-search.table.ts';
+import { buildSearchRow } from './search-rows.ts';
 
-type IndexedProject = IndexedColumns &
-  Pick<
-    ProjectRow,
-    'id' | 'title' | 'palette' | 'patternName' | 'patternDesigner'
-  >;
+/** Small enough that building one batch's keys holds the event loop for only a few tens of milliseconds. */
+export const REBUILD_BATCH_SIZE = 200;
 
-export function buildSearchRow(
-  project: IndexedProject,
-  yarns: ProjectYarnInput[],
-): ProjectSearchRow {
-  const fiberNames = yarns.flatMap(yarn => Object.keys(yarn.fiber));
-  const text = [
-    project.title,
-    project.patternName,
-    project.patternDesigner,
-    ...yarns.flatMap(yarn => [yarn.name, yarn.colorName]),
-    ...fiberNames,
-  ].join(' ');
-  const words = getSearchableWords(text);
-  const fibers = getFiberTerms(fiberNames);
-  const colors = project.palette.map(convertHexToLab);
-  return {
-    projectId: project.id,
-    paletteLabs: colors.flatMap(({ l, a, b }) => [l, a, b]),
-    fibers,
-    words: ` ${words.join(' ')}`,
-    keys: getProjectKeys(project, { words, fibers, colors }),
-  };
+/** The caller must have locked the projects, or an edit could be overwritten with older keys. */
+async function indexProjects(
+  transaction: Transaction,
+  projectIds: string[],
+): Promise<void> {
+  const rows = await transaction
+    .select({
+      ...getTableColumns(projects),
+      ownerUsername: users.username,
+      yarns: sql<IndexedProject['yarns']>`to_json(array(
+        select json_build_object(
+          'name', ${projectYarns.name}, 'colorName', ${projectYarns.colorName}, 'fiber', ${projectYarns.fiber})
+        from ${projectYarns} where ${projectYarns.projectId} = ${projects.id}))`,
+    })
+    .from(projects)
+    .innerJoin(users, eq(users.id, projects.ownerId))
+    .where(inArray(projects.id, projectIds))
+    // Rows stored in time order let a search of one period skip the rest of the index.
+    .orderBy(desc(projects.createdAt));
+  if (rows.length > 0) {
+    await transaction
+      .insert(projectSearch)
+      .values(rows.map(buildSearchRow))
+      .onConflictDoUpdate({
+        target: projectSearch.projectId,
+        set: { keys: sql`excluded.keys` },
+        setWhere: sql`${projectSearch.keys} <> excluded.keys`,
+      });
+  }
+}
+
+async function rebuildBatch(
+  transaction: Transaction,
+  cursor: string | undefined,
+): Promise<string | null> {
+  const keyset = createTimeKeyset(projects, {
+    cursor,
+    limit: REBUILD_BATCH_SIZE,
+  });
+  const { items, nextCursor } = keyset.toPage(
+    await transaction
+      .select({ id: projects.id, createdAt: projects.createdAt })
+      .from(projects)
+      .where(keyset.condition)
+      .orderBy(...keyset.order)
+      .limit(keyset.fetchCount),
+  );
+  const projectIds = items.map(item => item.id);
+  await transaction
+    .select({ id: projects.id })
+    .from(projects)
+    .where(inArray(projects.id, projectIds))
+    .for('share');
+  await indexProjects(transaction, projectIds);
+  return nextCursor;
 }
 
 @Injectable()
 export class SearchIndexer implements OnModuleInit {
-  constructor(private readonly events: EventBus) {}
+  constructor(
+    private readonly events: EventBus,
+    private readonly rebuilder: IndexRebuilder,
+  ) {}
 
   onModuleInit(): void {
-    this.events.subscribe(
-      ProjectSavedEvent,
-      ({ project, yarns }, transaction) => {
-        const row = buildSearchRow(project, yarns);
-        return transaction
-          .insert(projectSearch)
-          .values(row)
-          .onConflictDoUpdate({ target: projectSearch.projectId, set: row });
-      },
+    this.events.subscribe(ProjectSavedEvent, ({ projectId }, transaction) =>
+      indexProjects(transaction, [projectId]),
     );
+    this.rebuilder.registerIndex(PROJECT_INDEX, rebuildBatch);
   }
 }

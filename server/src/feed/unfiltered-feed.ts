@@ -1,35 +1,39 @@
 import { Injectable } from '@nestjs/common';
+import type { FeedPage } from '@woolgather/domain/search/records';
 import { Database } from '../core/database/database.ts';
 import { MediaUrls } from '../core/media-urls.ts';
-import type { FeedPage } from './feed-page.ts';
+import { toFeedPage } from './feed-page.ts';
+import { buildFeedQuery } from './feed.queries.ts';
 import type { FeedSearch } from './filtered-feed.ts';
-import { PageLoader } from './page-loader.ts';
+
+type FeedStatement = ReturnType<ReturnType<typeof buildFeedQuery>['prepare']>;
 
 /** The feed without filters, on statements that are prepared once for each order and page size. */
 @Injectable()
 export class UnfilteredFeed {
-  private readonly pageLoaders = new Map<string, PageLoader>();
+  private readonly statements = new Map<string, FeedStatement>();
 
   constructor(
     private readonly database: Database,
     private readonly mediaUrls: MediaUrls,
   ) {}
 
-  findPage({
-    viewerId,
-    order,
-    after,
-    rowCount,
-  }: FeedSearch): Promise<FeedPage> {
-    const key = `${order.name} ${rowCount}`;
-    let pageLoader = this.pageLoaders.get(key);
-    if (!pageLoader) {
-      pageLoader = new PageLoader(this.database, this.mediaUrls, {
-        order,
-        rowCount,
-      });
-      this.pageLoaders.set(key, pageLoader);
-    }
-    return pageLoader.loadPage(viewerId, after);
+  async findPage(search: FeedSearch): Promise<FeedPage> {
+    const { viewerId, order, after } = search;
+    const rows = await this.getStatement(search).execute({
+      viewerId,
+      afterValue: order.toColumnValue(after.score),
+      afterId: after.id,
+    });
+    return toFeedPage(rows, search, this.mediaUrls);
+  }
+
+  private getStatement({ order, rowCount }: FeedSearch): FeedStatement {
+    const name = `feed_${order.name}_${rowCount}`;
+    const statement =
+      this.statements.get(name) ??
+      buildFeedQuery(this.database, order, rowCount).prepare(name);
+    this.statements.set(name, statement);
+    return statement;
   }
 }

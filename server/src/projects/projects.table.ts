@@ -90,12 +90,8 @@ export const projects = pgTable(
     notebookEntryId: uuid(),
   },
   table => [
-    index('projects_curated_index')
-      .on(table.curatedScore, table.id)
-      .where(isPublished(table)),
-    index('projects_newest_index')
-      .on(table.createdAt, table.id)
-      .where(isPublished(table)),
+    index('projects_curated_index').on(table.curatedScore, table.id),
+    index('projects_newest_index').on(table.createdAt, table.id),
     index('projects_hidden_index')
       .on(table.createdAt)
       .where(sql`not ${isPublished(table)}`),

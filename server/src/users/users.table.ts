@@ -1,5 +1,5 @@
 import { USER_ROLES } from '@woolgather/domain/users/records';
-import { sql } from 'drizzle-orm';
+import { sql, type Column, type SQL } from 'drizzle-orm';
 import {
   boolean,
   index,
@@ -12,6 +12,11 @@ import {
 import { defineTimestamp } from '../core/database/columns.ts';
 
 export const userRole = pgEnum('user_role', USER_ROLES);
+
+/** What a search for makers compares. */
+export function getSearchName(username: Column): SQL {
+  return sql`replace(lower(${username}), '_', '')`;
+}
 
 export const users = pgTable(
   'users',
@@ -39,6 +44,10 @@ export const users = pgTable(
   },
   table => [
     uniqueIndex('users_username_index').on(sql`lower(${table.username})`),
+    index('users_search_index').using(
+      'gin',
+      sql`${getSearchName(table.username)} gin_trgm_ops`,
+    ),
     index('users_inactive_index')
       .on(table.id)
       .where(sql`${table.suspended} or ${table.deletedAt} is not null`),
