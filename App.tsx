@@ -6,10 +6,9 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ApiContext } from './src/contexts/ApiContext';
 import { DeviceContext } from './src/contexts/DeviceContext';
 import { LinkProvider } from './src/contexts/LinkContext';
-import { RealtimeContext } from './src/contexts/RealtimeContext';
 import { RootNavigator } from './src/navigation/RootNavigator';
-import type { AppDependencies } from './src/store/dependencies';
-import { StoreProvider } from './src/store/StoreProvider';
+import { StoreProvider } from './src/navigation/StoreProvider';
+import type { AppDependencies } from './src/services/dependencies';
 
 export function App(dependencies: AppDependencies): ReactElement {
   return (
@@ -20,9 +19,7 @@ export function App(dependencies: AppDependencies): ReactElement {
             <DeviceContext value={dependencies.device}>
               <LinkProvider>
                 <StoreProvider dependencies={dependencies}>
-                  <RealtimeContext value={dependencies.realtime}>
-                    <RootNavigator />
-                  </RealtimeContext>
+                  <RootNavigator />
                 </StoreProvider>
               </LinkProvider>
             </DeviceContext>

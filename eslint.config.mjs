@@ -37,6 +37,17 @@ const SERVER_FEATURES = [
   'legal',
 ];
 
+// A layer of the app may import only the layers listed before it.
+const APP_LAYERS = [
+  'device',
+  'services',
+  'store',
+  'contexts',
+  'hooks',
+  'components',
+  'screens',
+];
+
 const NO_TOOLING = {
   regex: '^(\\.{1,2}/)+(dev|test|bench)/',
   message: 'Product code must not import dev/, test/ or bench/.',
@@ -63,6 +74,15 @@ const NO_DATE_BARREL = {
 const NO_RUNTIME = {
   regex: '^(node:|react)',
   message: 'domain must run unchanged on Hermes and on Node.',
+};
+const NO_NAVIGATORS = {
+  regex: '^(\\.\\./)+navigation/(?!(links|navigationRef|routeOptions|types)$)',
+  message: 'The navigators import the screens, never the reverse.',
+};
+const NO_NATIVE_RUNTIME = {
+  regex: '^(@?react-native|@react-navigation)',
+  message:
+    'Services and the store also run under Node. Reach the phone through `device`.',
 };
 const APP_RESTRICTIONS = [
   NO_TOOLING,
@@ -92,6 +112,23 @@ function restrictServerFeature(feature, index) {
         regex: `^(\\.\\./)+(?!(${allowedFeatures})/)(${SERVER_FEATURES.join('|')})/`,
         message: `${feature} may import only the features before it in SERVER_FEATURES. Emit an event or a job instead.`,
       },
+    ],
+  );
+}
+
+function restrictAppLayer(layer, index) {
+  const laterLayers = APP_LAYERS.slice(index + 1);
+  return restrictImports(
+    [`src/${layer}/**`],
+    [
+      ...APP_RESTRICTIONS,
+      NO_NATIVE_ADAPTERS,
+      NO_NAVIGATORS,
+      ...(['services', 'store'].includes(layer) ? [NO_NATIVE_RUNTIME] : []),
+      ...laterLayers.map(laterLayer => ({
+        regex: `^(\\.\\./)+${laterLayer}(/|$)`,
+        message: `${layer} may import only the layers before it in APP_LAYERS.`,
+      })),
     ],
   );
 }
@@ -158,6 +195,7 @@ export default [
     ['App.tsx', 'src/**/*.{ts,tsx}'],
     [...APP_RESTRICTIONS, NO_NATIVE_ADAPTERS],
   ),
+  ...APP_LAYERS.map(restrictAppLayer),
   restrictImports(
     ['domain/src/**'],
     [NO_TOOLING, NO_SERVER, NO_APP, NO_RUNTIME, NO_DATE_BARREL],

@@ -20,6 +20,7 @@ export default defineConfig({
       'domain/src/**/*.test.ts',
       'server/src/**/*.test.ts',
       'test/server/**/*.test.ts',
+      'test/store/**/*.test.ts',
     ],
     setupFiles: ['test/support/seed-properties.ts'],
     // A larger young generation means less garbage collection. The other suites set it in package.json.

@@ -7,7 +7,7 @@ import { App } from '../../App';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import { createAxiosApi } from '../../src/services/axiosApi';
 import { createSocketRealtime } from '../../src/services/socketRealtime';
-import { writeStoredSession } from '../../src/store/storedSession';
+import { writeStoredSession } from '../../src/store/storage/storedSession';
 import { apiUrl } from './apiUrl';
 import { createBrowserFormData } from './device/browserFiles';
 import { createBrowserDevice } from './device/createBrowserDevice';
@@ -16,8 +16,9 @@ import { parseLaunchUrl } from './launchUrl';
 const { session, path } = parseLaunchUrl(location.href);
 // A reload is then an ordinary cold start.
 history.replaceState(null, '', location.pathname);
+const device = await createBrowserDevice(path);
 if (session) {
-  await writeStoredSession(session);
+  await writeStoredSession(device.storage, session);
 }
 
 // The screen catalog opens routes through this.
@@ -28,7 +29,6 @@ const api = createAxiosApi({
   createFormData: createBrowserFormData,
 });
 const realtime = createSocketRealtime(apiUrl, api);
-const device = await createBrowserDevice(path);
 
 createRoot(document.getElementById('root')!).render(
   <App api={api} device={device} realtime={realtime} />,

@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { useOpenUrl } from '../hooks/useOpenUrl';
 import { splitAtUrls } from '../navigation/links';
+import { useOpenUrl } from './hooks/useOpenUrl';
 import { Text } from './ui';
 
 interface LinkedTextProps extends Pick<

@@ -1,8 +1,8 @@
 import { CameraIcon } from 'phosphor-react-native/src/icons/Camera';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { PhotoUpload } from '../hooks/usePhotoUpload';
 import { t } from '../i18n';
+import type { PhotoUpload } from './hooks/usePhotoUpload';
 import { Button, Field, Photo, ProgressBar, type FieldProps } from './ui';
 
 interface PhotoFieldProps extends FieldProps {

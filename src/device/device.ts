@@ -13,6 +13,7 @@ import type { Push } from './push';
 import type { RemoteImageProps } from './remoteImage';
 import type { Sharing } from './sharing';
 import type { Splash } from './splash';
+import type { KeyValueStorage } from './storage';
 import type { SystemNotifications } from './systemNotifications';
 import type { VideoPlayerProps } from './videoPlayer';
 import type { ViewCapture } from './viewCapture';
@@ -33,6 +34,7 @@ export interface Device {
   push: Push | null;
   sharing: Sharing;
   splash: Splash;
+  storage: KeyValueStorage;
   viewCapture: ViewCapture;
   Gradient: ComponentType<GradientProps>;
   Pager: ComponentType<PagerProps>;

@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
-import { showToast } from '../components/ui';
 import { t } from '../i18n';
-import { useGetMembershipQuery } from '../services/billingEndpoints';
+import { postNotice } from '../services/notices';
 import { useAppStore } from '../store/hooks';
 import { selectSavedPattern } from '../store/savedPatternsSlice';
 import {
@@ -21,9 +20,7 @@ function logFailure(error: unknown): void {
 export function useLibrarySync(): void {
   const store = useAppStore();
   const { premium } = useViewer();
-  const { statuses, checkedAt } = usePatternStatuses();
-  // Keeps the stored membership current, since an offline launch reads it.
-  useGetMembershipQuery(undefined, { refetchOnFocus: true });
+  const { statuses, isChecking } = usePatternStatuses();
 
   useEffect(() => {
     store.dispatch(pruneLibrary()).catch(logFailure);
@@ -35,18 +32,18 @@ export function useLibrarySync(): void {
         revoked && selectSavedPattern(store.getState(), projectId);
       if (pattern) {
         store.dispatch(removePattern(projectId)).catch(logFailure);
-        showToast(
-          t('“{{title}}” is no longer available offline.', {
+        postNotice({
+          message: t('“{{title}}” is no longer available offline.', {
             title: pattern.title,
           }),
-        );
+        });
       }
     }
   }, [statuses, store]);
 
   useEffect(() => {
-    if (premium && statuses) {
+    if (premium && statuses && !isChecking) {
       store.dispatch(restoreCopies(statuses)).catch(logFailure);
     }
-  }, [premium, statuses, checkedAt, store]);
+  }, [premium, statuses, isChecking, store]);
 }

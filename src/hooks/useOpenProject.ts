@@ -5,5 +5,5 @@ import type { ProjectSummary } from '@woolgather/domain/projects/records';
 export function useOpenProject(): (summary: ProjectSummary) => void {
   const navigation = useNavigation();
   return summary =>
-    navigation.navigate('ProjectDetail', { projectId: summary.id, summary });
+    navigation.navigate('ProjectDetail', { projectId: summary.id });
 }

@@ -1,25 +1,18 @@
 import type { Page } from '@woolgather/domain/pagination';
-import { useCallback, useMemo, useState } from 'react';
-import { flattenPages } from '../services/pagination';
-import { useRetryOnConnect } from './useRetryOnConnect';
+import type { Query } from '../services/cache/query';
+import { useQuery } from './useQuery';
 
-interface InfiniteQueryResult<Item> {
-  currentData?: { pages: Page<Item>[] };
-  error?: unknown;
-  isFetching: boolean;
-  isFetchingNextPage: boolean;
-  hasNextPage: boolean;
-  fetchNextPage: () => unknown;
-  refetch: (options: { refetchCachedPages: boolean }) => PromiseLike<unknown>;
-}
-
-export interface PagedList<Item> {
-  /** `undefined` until the first page for the current argument has loaded. */
+export interface PagedList<Item, Result = Page<Item>> {
+  /** The loaded pages as one. Undefined until the first has loaded. */
+  data: Result | undefined;
   items: Item[] | undefined;
+  /** Why the first page could not be loaded or refreshed. */
   error: unknown;
+  nextPageError: unknown;
+  isSavedCopy: boolean;
   isLoading: boolean;
   isLoadingMore: boolean;
-  /** True during `refresh` only, so a background refetch shows no spinner. */
+  /** True during `refresh` only, so a background request shows no spinner. */
   isRefreshing: boolean;
   hasMore: boolean;
   loadMore: () => void;
@@ -27,53 +20,24 @@ export interface PagedList<Item> {
   refresh: () => Promise<void>;
 }
 
-function getRecordId(item: unknown): string {
-  return (item as { id: string }).id;
-}
-
-/** Adapts an infinite query to a list. Items without an `id` need a stable `getId`. */
-export function usePagedList<Item extends { id: string }>(
-  query: InfiniteQueryResult<Item>,
-): PagedList<Item>;
-export function usePagedList<Item>(
-  query: InfiniteQueryResult<Item>,
-  getId: (item: Item) => string,
-): PagedList<Item>;
-export function usePagedList<Item>(
-  query: InfiniteQueryResult<Item>,
-  getId: (item: Item) => string = getRecordId,
-): PagedList<Item> {
-  const { currentData, isFetching, hasNextPage, fetchNextPage, refetch } =
-    query;
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  useRetryOnConnect(query.error, () => refetch({ refetchCachedPages: true }));
-
-  const items = useMemo(
-    () => currentData && flattenPages(currentData.pages, getId),
-    [currentData, getId],
-  );
-
-  const loadMore = useCallback(() => {
-    if (hasNextPage && !isFetching) {
-      fetchNextPage();
-    }
-  }, [hasNextPage, isFetching, fetchNextPage]);
-
-  const refresh = useCallback(async () => {
-    setIsRefreshing(true);
-    await refetch({ refetchCachedPages: false });
-    setIsRefreshing(false);
-  }, [refetch]);
-
+/** `useQuery` for a paged list. */
+export function usePagedList<Result extends Page<unknown>>(
+  query: Query<Result> | undefined,
+): PagedList<Result['items'][number], Result> {
+  const { data, error, isFetching, isSavedCopy, mode, refetch, fetchNextPage } =
+    useQuery(query);
+  const isNextPage = mode === 'nextPage' && data !== undefined;
   return {
-    items,
-    error: isFetching ? undefined : query.error,
-    isLoading: isFetching && !items,
-    isLoadingMore: query.isFetchingNextPage,
-    isRefreshing,
-    hasMore: hasNextPage,
-    loadMore,
-    refresh,
+    data,
+    items: data?.items,
+    error: isNextPage ? undefined : error,
+    nextPageError: isNextPage ? error : undefined,
+    isSavedCopy,
+    isLoading: query !== undefined && !data && !error,
+    isLoadingMore: isFetching && isNextPage,
+    isRefreshing: isFetching && mode === 'refresh',
+    hasMore: Boolean(data?.nextCursor),
+    loadMore: fetchNextPage,
+    refresh: refetch,
   };
 }

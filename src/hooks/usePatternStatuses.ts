@@ -1,33 +1,28 @@
 import type { PatternStatus } from '@woolgather/domain/saved-patterns/records';
-import { useCheckPatternsQuery } from '../services/savedPatternEndpoints';
+import { queryPatternStatuses } from '../services/savedPatternEndpoints';
 import { useAppSelector } from '../store/hooks';
 import {
   selectPatternReferences,
   type SavedPattern,
 } from '../store/savedPatternsSlice';
+import { useQuery } from './useQuery';
 
 interface PatternStatuses {
   /** Undefined until the server has answered once. */
   statuses: PatternStatus[] | undefined;
-  /** Changes with each answer, even an identical one. */
-  checkedAt: number | undefined;
+  isChecking: boolean;
   refetchStatuses: () => void;
 }
 
 /** Asks the server about the whole library on mount, on reconnecting, in the foreground and after a block. */
 export function usePatternStatuses(): PatternStatuses {
   const references = useAppSelector(selectPatternReferences);
-  const { data, fulfilledTimeStamp, refetch } = useCheckPatternsQuery(
-    references,
-    {
-      skip: references.length === 0,
-      refetchOnFocus: true,
-      refetchOnMountOrArgChange: true,
-    },
+  const { data, isFetching, refetch } = useQuery(
+    references.length > 0 ? queryPatternStatuses(references) : undefined,
   );
   return {
-    statuses: data,
-    checkedAt: fulfilledTimeStamp,
+    statuses: data?.items,
+    isChecking: isFetching,
     refetchStatuses: refetch,
   };
 }

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useDevice } from '../contexts/DeviceContext';
-import { logPushFailure } from '../hooks/useNotificationSync';
+import { logPushFailure } from '../hooks/usePushNotifications';
 
 /** Keeps the previous account's notifications off the phone, even if its sign-out never reached the server. */
 export function GuestEffects(): null {

@@ -1,19 +1,23 @@
-import { useChatSync } from '../hooks/useChatSync';
-import { useKalSync } from '../hooks/useKalSync';
+import { useEffect } from 'react';
+import { useIsAppActive } from '../hooks/useIsAppActive';
 import { useLibrarySync } from '../hooks/useLibrarySync';
-import { useMembershipSync } from '../hooks/useMembershipSync';
-import { useNotificationSync } from '../hooks/useNotificationSync';
-import { useUnfinishedPurchases } from '../hooks/useUnfinishedPurchases';
-import { useGetViewerQuery } from '../services/userEndpoints';
+import { usePushNotifications } from '../hooks/usePushNotifications';
+import { useAppDispatch } from '../store/hooks';
+import { refreshPremium } from '../store/premiumThunks';
+import { queueUnfinishedPurchases } from '../store/purchaseThunks';
 
 /** Runs the hooks that live as long as a user is signed in. */
 export function MemberEffects(): null {
-  useChatSync();
-  useKalSync();
-  useNotificationSync();
-  useMembershipSync();
-  useUnfinishedPurchases();
+  const dispatch = useAppDispatch();
+  const isAppActive = useIsAppActive();
+  usePushNotifications();
   useLibrarySync();
-  useGetViewerQuery(undefined, { refetchOnFocus: true });
+
+  useEffect(() => {
+    if (isAppActive) {
+      dispatch(refreshPremium());
+      dispatch(queueUnfinishedPurchases());
+    }
+  }, [dispatch, isAppActive]);
   return null;
 }

@@ -3,12 +3,12 @@ import {
   NavigationContainer,
   type Theme,
 } from '@react-navigation/native';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StatusBar } from 'react-native';
-import { OverlayProvider } from '../components/ui';
+import { OverlayProvider, showToast } from '../components/ui';
 import { useDevice } from '../contexts/DeviceContext';
 import { usePreferences } from '../hooks/usePreferences';
-import { useRefetchTriggers } from '../hooks/useRefetchTriggers';
+import { subscribeToNotices } from '../services/notices';
 import { useAppSelector } from '../store/hooks';
 import { ThemeProvider, useTheme } from '../theme/ThemeProvider';
 import { GuestEffects } from './GuestEffects';
@@ -47,7 +47,11 @@ function ThemedNavigator(): ReactElement {
   );
   const [isReady, setIsReady] = useState(false);
   const [isVerifyOpen, setIsVerifyOpen] = useState(startsOnVerify);
-  useRefetchTriggers();
+  useEffect(
+    () =>
+      subscribeToNotices(({ message, tone }) => showToast(message, { tone })),
+    [],
+  );
   usePendingLink(isReady && isSignedIn && !isVerifyOpen);
 
   function handleReady(): void {

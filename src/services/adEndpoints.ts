@@ -1,13 +1,12 @@
 import type { Ad } from '@woolgather/domain/ads/records';
 import { MAX_PAGE_SIZE, type Page } from '@woolgather/domain/pagination';
-import { baseApi } from './baseApi';
+import type { Query } from './cache/query';
+import { FEED_MAX_AGE_MS } from './projectEndpoints';
 
-export const { useListAdsQuery } = baseApi.injectEndpoints({
-  endpoints: build => ({
-    listAds: build.query<Ad[], void>({
-      query: () => ({ url: '/ads', params: { limit: MAX_PAGE_SIZE } }),
-      transformResponse: (page: Page<Ad>) => page.items,
-      providesTags: ['Viewer'],
-    }),
-  }),
-});
+export function queryAds(): Query<Page<Ad>> {
+  return {
+    url: '/ads',
+    params: { limit: MAX_PAGE_SIZE },
+    maxAgeMs: FEED_MAX_AGE_MS,
+  };
+}

@@ -1,3 +1,4 @@
+import { isAnyOf } from '@reduxjs/toolkit';
 import type {
   ExchangeCodeRequest,
   IdentityTokenResponse,
@@ -13,16 +14,18 @@ import type {
   ChangeEmailRequest,
   ChangePasswordRequest,
   LoginRequest,
+  RefreshTokenRequest,
   RegisterRequest,
   ResetPasswordRequest,
   SendCodeRequest,
   SendResetCodeRequest,
   VerifyCodeRequest,
 } from '@woolgather/domain/users/requests';
-import { signedIn, viewerUpdated } from '../store/sessionSlice';
 import { baseApi } from './baseApi';
-import { dispatchOnSuccess } from './dispatchOnSuccess';
+import type { Query } from './cache/query';
 import type { ApiFailure } from './errors';
+import { listViewerChanges } from './userEndpoints';
+import type { WriteDefinition } from './writeDefinition';
 
 function addUsernameFieldError(failure: ApiFailure): ApiFailure {
   return failure.code === 'username_taken'
@@ -34,15 +37,10 @@ const authEndpoints = baseApi.injectEndpoints({
   endpoints: build => ({
     signIn: build.mutation<Session, LoginRequest>({
       query: body => ({ url: '/auth/login', method: 'POST', body }),
-      onQueryStarted: dispatchOnSuccess(signedIn),
     }),
     registerUser: build.mutation<Session, RegisterRequest>({
       query: body => ({ url: '/auth/register', method: 'POST', body }),
       transformErrorResponse: addUsernameFieldError,
-      onQueryStarted: dispatchOnSuccess(signedIn),
-    }),
-    getPlatformAvailability: build.query<PlatformAvailability, void>({
-      query: () => ({ url: '/auth/platform' }),
     }),
     exchangeCode: build.mutation<IdentityTokenResponse, ExchangeCodeRequest>({
       query: body => ({ url: '/auth/platform/token', method: 'POST', body }),
@@ -50,22 +48,27 @@ const authEndpoints = baseApi.injectEndpoints({
     signInWithPlatform: build.mutation<Session, PlatformSignInRequest>({
       query: body => ({ url: '/auth/platform', method: 'POST', body }),
       transformErrorResponse: addUsernameFieldError,
-      onQueryStarted: dispatchOnSuccess(signedIn),
     }),
     sendCode: build.mutation<CodeDelivery, SendCodeRequest>({
       query: body => ({ url: '/auth/code', method: 'POST', body }),
     }),
     confirmCode: build.mutation<CurrentUser, VerifyCodeRequest>({
-      query: body => ({ url: '/auth/verify', method: 'POST', body }),
-      invalidatesTags: user => (user ? ['Profile'] : []),
-      onQueryStarted: dispatchOnSuccess(viewerUpdated),
+      query: body => ({
+        url: '/auth/verify',
+        method: 'POST',
+        body,
+        listChanges: listViewerChanges,
+      }),
     }),
     changeEmail: build.mutation<null, ChangeEmailRequest>({
       query: body => ({ url: '/auth/email', method: 'POST', body }),
     }),
     removeEmail: build.mutation<CurrentUser, void>({
-      query: () => ({ url: '/auth/email', method: 'DELETE' }),
-      onQueryStarted: dispatchOnSuccess(viewerUpdated),
+      query: () => ({
+        url: '/auth/email',
+        method: 'DELETE',
+        listChanges: listViewerChanges,
+      }),
     }),
     changePassword: build.mutation<null, ChangePasswordRequest>({
       query: body => ({ url: '/auth/password', method: 'POST', body }),
@@ -75,7 +78,6 @@ const authEndpoints = baseApi.injectEndpoints({
     }),
     resetPassword: build.mutation<Session, ResetPasswordRequest>({
       query: body => ({ url: '/auth/reset', method: 'POST', body }),
-      onQueryStarted: dispatchOnSuccess(signedIn),
     }),
   }),
 });
@@ -83,7 +85,6 @@ const authEndpoints = baseApi.injectEndpoints({
 export const {
   useSignInMutation,
   useRegisterUserMutation,
-  useGetPlatformAvailabilityQuery,
   useExchangeCodeMutation,
   useSignInWithPlatformMutation,
   useSendCodeMutation,
@@ -94,3 +95,23 @@ export const {
   useSendResetCodeMutation,
   useResetPasswordMutation,
 } = authEndpoints;
+
+/** Matches the action of each mutation that starts a session. */
+export const isSignInAction = isAnyOf(
+  authEndpoints.endpoints.signIn.matchFulfilled,
+  authEndpoints.endpoints.registerUser.matchFulfilled,
+  authEndpoints.endpoints.signInWithPlatform.matchFulfilled,
+  authEndpoints.endpoints.resetPassword.matchFulfilled,
+);
+
+export function queryPlatformAvailability(): Query<PlatformAvailability> {
+  return { url: '/auth/platform' };
+}
+
+/** Ends the session on the server, which also forgets its push token. */
+export const signOutWrite: WriteDefinition<RefreshTokenRequest> = {
+  getQueueId: () => 'signOuts',
+  send: ({ payload }, { api }) =>
+    api.request({ url: '/auth/logout', method: 'POST', body: payload }),
+  isSilent: true,
+};

@@ -1,30 +1,108 @@
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
-import type { AppDependencies } from '../store/dependencies';
 import type { ApiRequest } from './api';
-import { CACHE_TAG_TYPES } from './cacheTags';
-import { convertToFailure, type ApiFailure } from './errors';
+import { cacheChanged } from './cache/changes';
+import {
+  createEntry,
+  getQueryKey,
+  type CacheChange,
+  type CacheEntry,
+} from './cache/query';
+import type { QueryFetch } from './cache/responses';
+import type { AppDependencies } from './dependencies';
+import {
+  convertToFailure,
+  getErrorStatus,
+  isOutcomeUnknown,
+  type ApiFailure,
+} from './errors';
 
-const STALE_AFTER_SECONDS = 30;
+/** A write that the user waits for. One that can wait goes through the outbox. */
+export interface MutationRequest extends ApiRequest {
+  /** Sending it again has no further effect. The default is true, except for a POST whose body has no `id`. */
+  isIdempotent?: boolean;
+  /** What the reply says about cached records. */
+  listChanges?(result: unknown): CacheChange[];
+  /** Applied after a failure, which may mean that the cache is outdated, or that the write happened unanswered. */
+  failureChanges?: CacheChange[];
+}
 
-const sendRequest: BaseQueryFn<ApiRequest, unknown, ApiFailure> = async (
+const REPEAT_DELAYS_MS = [300, 1500];
+
+function hasIdempotentForm({ method, body }: ApiRequest): boolean {
+  return method !== 'POST' || Boolean((body as { id?: string })?.id);
+}
+
+/** Repeats an idempotent request whose answer was lost, since the repeat's answer says whether it happened. */
+async function sendUntilAnswered(
+  { api, device }: AppDependencies,
+  request: MutationRequest,
+): Promise<unknown> {
+  const { isIdempotent = hasIdempotentForm(request) } = request;
+  for (let attempt = 0; ; attempt++) {
+    try {
+      return await api.request(request);
+    } catch (error) {
+      if (request.method === 'DELETE' && getErrorStatus(error) === 404) {
+        return null;
+      }
+      const canRepeat =
+        isIdempotent &&
+        attempt < REPEAT_DELAYS_MS.length &&
+        isOutcomeUnknown(error) &&
+        device.connectivity.isOnline();
+      if (!canRepeat) {
+        throw error;
+      }
+      await new Promise<void>(resolve =>
+        setTimeout(resolve, REPEAT_DELAYS_MS[attempt]),
+      );
+    }
+  }
+}
+
+const sendMutation: BaseQueryFn<MutationRequest, unknown, ApiFailure> = async (
   request,
-  { extra, signal },
+  { dispatch, extra, signal },
 ) => {
-  const { api } = extra as AppDependencies;
   try {
-    return { data: (await api.request({ signal, ...request })) ?? null };
+    const result = await sendUntilAnswered(extra as AppDependencies, {
+      signal,
+      ...request,
+    });
+    dispatch(cacheChanged(request.listChanges?.(result) ?? []));
+    return { data: result ?? null };
   } catch (error) {
+    dispatch(cacheChanged(request.failureChanges ?? []));
     return { error: convertToFailure(error) };
   }
 };
 
-/** Each area adds its endpoints with `injectEndpoints`. */
+/** Each area adds its mutations with `injectEndpoints`. Every read of the server goes through `fetchEntry`. */
 export const baseApi = createApi({
-  baseQuery: sendRequest,
-  tagTypes: CACHE_TAG_TYPES,
-  refetchOnReconnect: true,
-  refetchOnMountOrArgChange: STALE_AFTER_SECONDS,
-  endpoints: () => ({}),
+  baseQuery: sendMutation,
+  endpoints: build => ({
+    fetchEntry: build.query<CacheEntry, QueryFetch>({
+      async queryFn({ query, cursor }, { extra, signal }) {
+        const { url, method, params, body, timeoutMs } = query;
+        try {
+          const result = await (extra as AppDependencies).api.request({
+            url,
+            method,
+            params: { ...params, cursor },
+            body,
+            timeoutMs,
+            signal,
+          });
+          return { data: createEntry(query, result) };
+        } catch (error) {
+          return getErrorStatus(error) === 404
+            ? { data: createEntry(query, undefined) }
+            : { error: convertToFailure(error) };
+        }
+      },
+      serializeQueryArgs: ({ queryArgs }) => getQueryKey(queryArgs.query),
+      // `combineResponse` shares by id, which also holds when items move.
+      structuralSharing: false,
+    }),
+  }),
 });
-
-export const { invalidateTags } = baseApi.util;

@@ -1,35 +1,92 @@
-import { PRODUCT_IDS } from '@woolgather/domain/billing/products';
+import {
+  PRODUCT_IDS,
+  type ProductId,
+} from '@woolgather/domain/billing/products';
 import type {
   Membership,
   Purchase,
   Wallet,
 } from '@woolgather/domain/billing/records';
-import type { SubmitPurchaseRequest } from '@woolgather/domain/billing/requests';
 import type { Page } from '@woolgather/domain/pagination';
+import type { CurrentUser } from '@woolgather/domain/users/records';
 import type { StoreProduct } from '../device/billing';
-import type { AppDependencies } from '../store/dependencies';
 import { baseApi } from './baseApi';
-import type { CacheTag } from './cacheTags';
-import { convertToFailure } from './errors';
-import { createPagedQuery, type Cursor } from './pagination';
+import { expireQueries, mergeRecords } from './cache/changes';
+import type { Query } from './cache/query';
+import type { AppDependencies } from './dependencies';
+import { convertToFailure, getErrorCode } from './errors';
+import { queryViewer } from './userEndpoints';
+import type { WriteDefinition } from './writeDefinition';
 
-/** Everything that a purchase, a renewal or a refund can change. */
-export const BILLING_TAGS: CacheTag[] = ['Viewer', 'Membership', 'Wallet'];
+/** Expires everything that a purchase, a renewal or a refund can change. */
+export const BILLING_CHANGES = [
+  expireQueries('user'),
+  expireQueries('membership'),
+  expireQueries('purchase'),
+  expireQueries('wallet'),
+];
 
-export const billingEndpoints = baseApi.injectEndpoints({
+export function queryMembership(): Query<Membership> {
+  return { url: '/membership', kind: 'membership', maxAgeMs: 0 };
+}
+
+export function queryWallet(): Query<Wallet> {
+  return { url: '/wallet', kind: 'wallet', isSaved: true };
+}
+
+export function queryPurchases(): Query<Page<Purchase>> {
+  return { url: '/purchases', kind: 'purchase' };
+}
+
+export interface PaidTransaction {
+  transactionId: string;
+  /** Absent when the store delivered the transaction by itself. */
+  productId?: ProductId;
+}
+
+/** Has the server credit a paid transaction, and only then finishes it in the store. */
+export const purchaseWrite: WriteDefinition<
+  PaidTransaction,
+  [CurrentUser, Wallet]
+> = {
+  getQueueId: ({ transactionId }) => `purchase:${transactionId}`,
+  async send({ payload: { transactionId } }, { api, device }) {
+    // After a failure the store delivers the transaction again, and the server does not credit it twice.
+    const finishTransaction = () =>
+      device.billing
+        ?.finish(transactionId)
+        .catch(error => console.warn('Billing.finish failed', error));
+    try {
+      await api.request({
+        url: '/purchases',
+        method: 'POST',
+        body: { transactionId },
+      });
+      await finishTransaction();
+      // The purchase is then confirmed together with what it bought.
+      return await Promise.all([
+        api.request<CurrentUser>(queryViewer()),
+        api.request<Wallet>(queryWallet()),
+      ]);
+    } catch (error) {
+      // Any other refused transaction stays unfinished, for the account that owns it.
+      if (getErrorCode(error) === 'purchase_refunded') {
+        await finishTransaction();
+      }
+      throw error;
+    }
+  },
+  listChanges: ([viewer, wallet]) => [
+    mergeRecords('user', viewer),
+    mergeRecords('wallet', wallet),
+    expireQueries('membership'),
+    expireQueries('purchase'),
+  ],
+  isSilent: true,
+};
+
+export const { useListStoreProductsQuery } = baseApi.injectEndpoints({
   endpoints: build => ({
-    getMembership: build.query<Membership, void>({
-      query: () => ({ url: '/membership' }),
-      providesTags: ['Membership'],
-    }),
-    getWallet: build.query<Wallet, void>({
-      query: () => ({ url: '/wallet' }),
-      providesTags: ['Wallet'],
-    }),
-    listPurchases: build.infiniteQuery<Page<Purchase>, void, Cursor>({
-      ...createPagedQuery<void>(() => ({ url: '/purchases' })),
-      providesTags: ['Membership'],
-    }),
     /** Empty in a build without a store. */
     listStoreProducts: build.query<StoreProduct[], void>({
       async queryFn(_argument, { extra }) {
@@ -41,16 +98,5 @@ export const billingEndpoints = baseApi.injectEndpoints({
         }
       },
     }),
-    submitPurchase: build.mutation<Purchase, SubmitPurchaseRequest>({
-      query: body => ({ url: '/purchases', method: 'POST', body }),
-      invalidatesTags: purchase => (purchase ? BILLING_TAGS : []),
-    }),
   }),
 });
-
-export const {
-  useGetMembershipQuery,
-  useGetWalletQuery,
-  useListPurchasesInfiniteQuery,
-  useListStoreProductsQuery,
-} = billingEndpoints;

@@ -8,35 +8,57 @@ import type { StartConversationRequest } from '@woolgather/domain/chat/requests'
 import type { ThreadReference } from '@woolgather/domain/chat/threads';
 import type { Page } from '@woolgather/domain/pagination';
 import { baseApi } from './baseApi';
-import { createPagedQuery, type Cursor } from './pagination';
+import { expireLists, expireQueries, updateRecord } from './cache/changes';
+import type { Query } from './cache/query';
+import { listDeletedMessageChanges } from './chatChanges';
+import { updateMembership } from './kalChanges';
 
 const MESSAGE_PAGE_SIZE = 50;
 
 const THREAD_PATHS = { conversation: 'conversations', kal: 'kals' };
 
+export function queryMessages({
+  kind,
+  id,
+}: ThreadReference): Query<MessagePage> {
+  return {
+    url: `/${THREAD_PATHS[kind]}/${encodeURIComponent(id)}/messages`,
+    params: { limit: MESSAGE_PAGE_SIZE },
+    kind: 'message',
+    subjectId: id,
+    match: { threadId: id },
+    isSaved: true,
+  };
+}
+
+export function queryConversations(): Query<Page<Conversation>> {
+  return { url: '/conversations', kind: 'conversation', isSaved: true };
+}
+
+export function queryConversation(id: string): Query<Conversation> {
+  return {
+    url: `/conversations/${encodeURIComponent(id)}`,
+    kind: 'conversation',
+    subjectId: id,
+    isSaved: true,
+  };
+}
+
+export function queryUnreadConversations(): Query<UnreadCount> {
+  return {
+    url: '/conversations/unread-count',
+    kind: 'unreadConversations',
+    isSaved: true,
+  };
+}
+
 export const chatEndpoints = baseApi.injectEndpoints({
   endpoints: build => ({
-    listMessages: build.infiniteQuery<MessagePage, ThreadReference, Cursor>({
-      ...createPagedQuery<ThreadReference>(({ kind, id }) => ({
-        url: `/${THREAD_PATHS[kind]}/${encodeURIComponent(id)}/messages`,
-        params: { limit: MESSAGE_PAGE_SIZE },
-      })),
-      providesTags: (_result, _error, { id }) => [
-        { type: 'Messages', id },
-        'MemberContent',
-      ],
-    }),
-    deleteMessage: build.mutation<null, Message['id']>({
-      query: id => ({ url: `/messages/${id}`, method: 'DELETE' }),
-    }),
-    markThreadRead: build.mutation<
-      null,
-      { threadId: string; sequence: number }
-    >({
-      query: ({ threadId, sequence }) => ({
-        url: `/threads/${threadId}/read`,
-        method: 'PUT',
-        body: { sequence },
+    deleteMessage: build.mutation<null, Pick<Message, 'id' | 'threadId'>>({
+      query: message => ({
+        url: `/messages/${message.id}`,
+        method: 'DELETE',
+        listChanges: () => listDeletedMessageChanges(message),
       }),
     }),
     muteThread: build.mutation<null, { threadId: string; muted: boolean }>({
@@ -44,34 +66,27 @@ export const chatEndpoints = baseApi.injectEndpoints({
         url: `/threads/${threadId}/mute`,
         method: 'PUT',
         body: { muted },
+        listChanges: () => [
+          updateRecord('conversation', threadId, () => ({ muted })),
+          updateMembership(threadId, () => ({ muted })),
+          expireQueries('unreadConversations'),
+        ],
       }),
-      invalidatesTags: ['Conversations', 'Threads'],
-    }),
-    listConversations: build.infiniteQuery<Page<Conversation>, void, Cursor>({
-      ...createPagedQuery(() => ({ url: '/conversations' })),
-      providesTags: ['Conversations', 'MemberContent'],
-    }),
-    getConversation: build.query<Conversation, string>({
-      query: id => ({ url: `/conversations/${encodeURIComponent(id)}` }),
-      providesTags: ['Conversations', 'MemberContent'],
-    }),
-    countUnreadConversations: build.query<UnreadCount, void>({
-      query: () => ({ url: '/conversations/unread-count' }),
-      providesTags: ['Conversations', 'MemberContent'],
     }),
     startConversation: build.mutation<Conversation, StartConversationRequest>({
-      query: body => ({ url: '/conversations', method: 'POST', body }),
-      invalidatesTags: result => (result ? ['Conversations'] : []),
+      query: body => ({
+        url: '/conversations',
+        method: 'POST',
+        body,
+        isIdempotent: true,
+        listChanges: () => [expireLists('conversation')],
+      }),
     }),
   }),
 });
 
 export const {
-  useCountUnreadConversationsQuery,
   useDeleteMessageMutation,
-  useGetConversationQuery,
-  useListConversationsInfiniteQuery,
-  useListMessagesInfiniteQuery,
   useMuteThreadMutation,
   useStartConversationMutation,
 } = chatEndpoints;

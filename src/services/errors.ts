@@ -12,6 +12,13 @@ export interface ApiFailure extends ErrorBody {
   status?: number;
 }
 
+/** The error of a query whose record is deleted, or hidden from the viewer. */
+export const NOT_FOUND_FAILURE: ApiFailure = {
+  status: 404,
+  code: 'not_found',
+  message: t('This isn’t available'),
+};
+
 export class ApiError extends Error {
   readonly failure: ApiFailure;
 
@@ -57,6 +64,30 @@ export function getFieldErrors(error: unknown): Record<string, string> {
 
 export function isConnectionError(error: unknown): boolean {
   return getErrorCode(error) === NETWORK_ERROR_CODE;
+}
+
+/** 426 is retried by the updated app. */
+const RETRYABLE_STATUSES = [408, 426, 429, 500, 502, 503, 504];
+
+/** Whether the same request may succeed later. */
+export function isRetryable(error: unknown): boolean {
+  const status = getErrorStatus(error);
+  return status === undefined || RETRYABLE_STATUSES.includes(status);
+}
+
+/** Whether the server may have applied the request although it failed. */
+export function isOutcomeUnknown(error: unknown): boolean {
+  const { code, status = 500 } = convertToFailure(error);
+  return status >= 500 && code !== CANCELLED_ERROR_CODE;
+}
+
+const MIN_RETRY_DELAY_MS = 1000;
+const MAX_RETRY_DELAY_MS = 30_000;
+
+/** Doubles with each failure. The jitter keeps many phones from returning to a restarted server together. */
+export function getRetryDelayMs(failureCount: number): number {
+  const delayMs = MIN_RETRY_DELAY_MS * 2 ** (failureCount - 1);
+  return Math.min(delayMs, MAX_RETRY_DELAY_MS) * (1 + Math.random() / 2);
 }
 
 /** Returns a sentence fit to show. */

@@ -20,112 +20,148 @@ import type {
 } from '@woolgather/domain/kals/requests';
 import type { Page } from '@woolgather/domain/pagination';
 import type { ApiRequest } from './api';
-import { baseApi } from './baseApi';
-import type { CacheTag } from './cacheTags';
-import { createPagedQuery, type Cursor } from './pagination';
+import { baseApi, type MutationRequest } from './baseApi';
+import { expireLists, mergeRecords, removeRecord } from './cache/changes';
+import type { CacheChange, Query } from './cache/query';
+import { listKalExpirations, updateMembership } from './kalChanges';
+import type { WriteDefinition } from './writeDefinition';
 
 type KalListQuery = Partial<Omit<ListKalsQuery, 'cursor'>>;
 export type WithKalId<Fields = object> = Fields & { kalId: string };
-
-type MemberListQuery = WithKalId<Partial<Omit<ListMembersQuery, 'cursor'>>>;
 
 export function getKalUrl(kalId: string, path: string = ''): string {
   return `/kals/${encodeURIComponent(kalId)}${path}`;
 }
 
-export function getKalTag(kalId: string): CacheTag {
-  return { type: 'Kal', id: kalId };
-}
-
-export function getMilestonesTag(kalId: string): CacheTag {
-  return { type: 'Milestones', id: kalId };
-}
-
-/** Includes the timeline, because membership, progress and settings decide which milestones show, and as what. */
-export function listKalTags(kalId: string): CacheTag[] {
-  return [getKalTag(kalId), getMilestonesTag(kalId), 'KalList'];
-}
-
-/** A refusal invalidates the KAL too, since it often means that the KAL has changed. */
-function defineKalMutation<Argument extends WithKalId>(
-  method: ApiRequest['method'],
-  getPath: (argument: Argument) => string = () => '',
-) {
+export function queryKals(params: KalListQuery): Query<Page<KalSummary>> {
+  const isOwn = params.scope === 'mine';
   return {
-    query: (argument: Argument): ApiRequest => {
+    url: '/kals',
+    params,
+    kind: 'kal',
+    isSaved: isOwn,
+    isRanked: !isOwn,
+  };
+}
+
+export function queryKal(kalId: string): Query<KalDetail> {
+  return {
+    url: getKalUrl(kalId),
+    kind: 'kal',
+    subjectId: kalId,
+    isSaved: true,
+  };
+}
+
+export function queryKalMembers(
+  kalId: string,
+  params: Partial<Omit<ListMembersQuery, 'cursor'>> = {},
+): Query<Page<KalMember>> {
+  return {
+    url: getKalUrl(kalId, '/members'),
+    params,
+    kind: 'kalMember',
+    subjectId: kalId,
+    isSaved: !params.q,
+  };
+}
+
+export function queryKalFinishers(kalId: string): Query<Page<KalFinisher>> {
+  return {
+    url: getKalUrl(kalId, '/finishers'),
+    kind: 'kalFinisher',
+    subjectId: kalId,
+  };
+}
+
+export function queryTimeZones(): Query<Page<TimeZoneOption>> {
+  return { url: '/time-zones' };
+}
+
+/** Shared with milestones, since only a member who has finished can add a project. */
+export function getProgressQueueId(kalId: string): string {
+  return `progress:${kalId}`;
+}
+
+type FinishedProjectChange = WithKalId<FinishedProjectRequest>;
+
+function setFinishedProject({
+  kalId,
+  projectId,
+}: FinishedProjectChange): CacheChange {
+  return updateMembership(kalId, () => ({ finishedProjectId: projectId }));
+}
+
+export const finishedProjectWrite: WriteDefinition<FinishedProjectChange> = {
+  getQueueId: ({ kalId }) => getProgressQueueId(kalId),
+  send: ({ payload: { kalId, projectId } }, { api }) =>
+    api.request({
+      url: getKalUrl(kalId, '/finished-project'),
+      method: 'PUT',
+      body: { projectId },
+    }),
+  listPendingChanges: ({ payload }) => [setFinishedProject(payload)],
+  listChanges: (_result, payload) => [
+    setFinishedProject(payload),
+    ...listKalExpirations(payload.kalId),
+  ],
+};
+
+/** A refusal expires the KAL too, since it often means that the KAL has changed. */
+function defineKalMutation<Argument extends WithKalId, Result>(
+  method: ApiRequest['method'],
+  getPath: (argument: Argument) => string,
+  getChange?: (result: Result, argument: Argument) => CacheChange,
+): { query: (argument: Argument) => MutationRequest } {
+  return {
+    query(argument) {
       const { kalId, ...body } = argument;
+      const expirations = listKalExpirations(kalId);
       return {
         url: getKalUrl(kalId, getPath(argument)),
         method,
         body: method === 'DELETE' ? undefined : body,
+        isIdempotent: true,
+        listChanges: (result: Result) =>
+          getChange
+            ? [getChange(result, argument), ...expirations]
+            : expirations,
+        failureChanges: expirations,
       };
     },
-    invalidatesTags: (_result: unknown, _error: unknown, { kalId }: Argument) =>
-      listKalTags(kalId),
   };
+}
+
+function mergeKal(kal: KalDetail): CacheChange {
+  return mergeRecords('kal', kal);
 }
 
 export const kalEndpoints = baseApi.injectEndpoints({
   endpoints: build => ({
-    listKals: build.infiniteQuery<Page<KalSummary>, KalListQuery, Cursor>({
-      ...createPagedQuery((params: KalListQuery) => ({
-        url: '/kals',
-        params,
-      })),
-      providesTags: (_result, _error, { scope }) => [
-        'KalList',
-        'MemberContent',
-        scope === 'mine' ? 'Threads' : 'Suggestions',
-      ],
-    }),
-    getKal: build.query<KalDetail, string>({
-      query: kalId => ({ url: getKalUrl(kalId) }),
-      providesTags: (_result, _error, kalId) => [
-        getKalTag(kalId),
-        'MemberContent',
-        'Suggestions',
-        'Threads',
-      ],
-    }),
-    listKalMembers: build.infiniteQuery<
-      Page<KalMember>,
-      MemberListQuery,
-      Cursor
-    >({
-      ...createPagedQuery(({ kalId, ...params }: MemberListQuery) => ({
-        url: getKalUrl(kalId, '/members'),
-        params,
-      })),
-      providesTags: (_result, _error, { kalId }) => [
-        getKalTag(kalId),
-        'MemberContent',
-      ],
-    }),
-    listKalFinishers: build.infiniteQuery<Page<KalFinisher>, string, Cursor>({
-      ...createPagedQuery((kalId: string) => ({
-        url: getKalUrl(kalId, '/finishers'),
-      })),
-      providesTags: (_result, _error, kalId) => [
-        getKalTag(kalId),
-        'MemberContent',
-      ],
-    }),
-    listTimeZones: build.query<Page<TimeZoneOption>, void>({
-      query: () => ({ url: '/time-zones' }),
-    }),
     createKal: build.mutation<KalDetail, CreateKalRequest>({
-      query: body => ({ url: '/kals', method: 'POST', body }),
-      invalidatesTags: ['KalList'],
+      query: body => ({
+        url: '/kals',
+        method: 'POST',
+        body,
+        listChanges: () => [expireLists('kal')],
+        failureChanges: [expireLists('kal')],
+      }),
     }),
     updateKal: build.mutation<KalDetail, WithKalId<UpdateKalRequest>>(
-      defineKalMutation('PATCH'),
+      defineKalMutation('PATCH', () => '', mergeKal),
     ),
-    deleteKal: build.mutation<null, WithKalId>(defineKalMutation('DELETE')),
+    deleteKal: build.mutation<null, WithKalId>(
+      defineKalMutation(
+        'DELETE',
+        () => '',
+        (_result, { kalId }) => removeRecord(kalId),
+      ),
+    ),
     closeKal: build.mutation<KalDetail, WithKalId>(
-      defineKalMutation('POST', () => '/close'),
+      defineKalMutation('POST', () => '/close', mergeKal),
     ),
     transferKal: build.mutation<KalDetail, WithKalId<TransferKalRequest>>(
-      defineKalMutation('PUT', () => '/host'),
+      defineKalMutation('PUT', () => '/host', mergeKal),
     ),
     pinAnnouncement: build.mutation<null, WithKalId<AnnouncementRequest>>(
       defineKalMutation('PUT', () => '/announcement'),
@@ -134,7 +170,7 @@ export const kalEndpoints = baseApi.injectEndpoints({
       defineKalMutation('DELETE', () => '/announcement'),
     ),
     joinKal: build.mutation<KalDetail, WithKalId>(
-      defineKalMutation('POST', () => '/join'),
+      defineKalMutation('POST', () => '/join', mergeKal),
     ),
     leaveKal: build.mutation<null, WithKalId>(
       defineKalMutation('POST', () => '/leave'),
@@ -145,9 +181,6 @@ export const kalEndpoints = baseApi.injectEndpoints({
     >(defineKalMutation('PATCH', () => '/membership')),
     removeKalMember: build.mutation<null, WithKalId<{ userId: string }>>(
       defineKalMutation('DELETE', ({ userId }) => `/members/${userId}`),
-    ),
-    setFinishedProject: build.mutation<null, WithKalId<FinishedProjectRequest>>(
-      defineKalMutation('PUT', () => '/finished-project'),
     ),
     createKalStep: build.mutation<KalStep, WithKalId<CreateStepRequest>>(
       defineKalMutation('POST', () => '/steps'),
@@ -168,16 +201,10 @@ export const {
   useCreateKalStepMutation,
   useDeleteKalMutation,
   useDeleteKalStepMutation,
-  useGetKalQuery,
   useJoinKalMutation,
   useLeaveKalMutation,
-  useListKalFinishersInfiniteQuery,
-  useListKalMembersInfiniteQuery,
-  useListKalsInfiniteQuery,
-  useListTimeZonesQuery,
   usePinAnnouncementMutation,
   useRemoveKalMemberMutation,
-  useSetFinishedProjectMutation,
   useTransferKalMutation,
   useUnpinAnnouncementMutation,
   useUpdateKalMembershipMutation,

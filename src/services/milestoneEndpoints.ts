@@ -2,66 +2,102 @@ import type { MilestoneKey } from '@woolgather/domain/kals/events';
 import type { Milestone } from '@woolgather/domain/kals/records';
 import type { CreateMilestoneRequest } from '@woolgather/domain/kals/requests';
 import type { Page } from '@woolgather/domain/pagination';
-import {
-  getKalUrl,
-  getMilestonesTag,
-  kalEndpoints,
-  listKalTags,
-  type WithKalId,
-} from './kalEndpoints';
-import { createPagedQuery, type Cursor } from './pagination';
-
-export type MilestoneListQuery = WithKalId<{ userId?: string }>;
+import { t } from '../i18n';
+import { baseApi } from './baseApi';
+import { addRecord, mergeRecords, removeRecord } from './cache/changes';
+import type { Query } from './cache/query';
+import { listKalExpirations, raiseProgress, setOwnCheer } from './kalChanges';
+import { getKalUrl, getProgressQueueId, type WithKalId } from './kalEndpoints';
+import type { WriteDefinition } from './writeDefinition';
 
 function getMilestoneUrl({ kalId, milestoneId }: MilestoneKey): string {
   return getKalUrl(kalId, `/milestones/${milestoneId}`);
 }
 
-export const milestoneEndpoints = kalEndpoints.injectEndpoints({
-  endpoints: build => ({
-    listMilestones: build.infiniteQuery<
-      Page<Milestone>,
-      MilestoneListQuery,
-      Cursor
-    >({
-      ...createPagedQuery(({ kalId, userId }: MilestoneListQuery) => ({
-        url: getKalUrl(kalId, '/milestones'),
-        params: { userId },
-      })),
-      providesTags: (_result, _error, { kalId }) => [
-        getMilestonesTag(kalId),
-        'MemberContent',
-      ],
+/** A KAL's timeline, or with `userId` that member's part of it. */
+export function queryMilestones(
+  kalId: string,
+  userId?: string,
+): Query<Page<Milestone>> {
+  return {
+    url: getKalUrl(kalId, '/milestones'),
+    params: { userId },
+    kind: 'milestone',
+    subjectId: kalId,
+    match: userId ? { kalId, userId } : { kalId },
+    isSaved: true,
+  };
+}
+
+export type OutgoingMilestone = WithKalId<Omit<CreateMilestoneRequest, 'id'>>;
+
+export const milestoneWrite: WriteDefinition<OutgoingMilestone, Milestone> = {
+  getQueueId: ({ kalId }) => getProgressQueueId(kalId),
+  send: ({ id, payload: { kalId, ...fields } }, { api }) =>
+    api.request({
+      url: getKalUrl(kalId, '/milestones'),
+      method: 'POST',
+      body: { ...fields, id },
     }),
-    createMilestone: build.mutation<
-      Milestone,
-      WithKalId<CreateMilestoneRequest>
-    >({
-      query: ({ kalId, ...body }) => ({
-        url: getKalUrl(kalId, '/milestones'),
-        method: 'POST',
-        body,
+  listPendingChanges: ({ payload, createdAt }) => [
+    raiseProgress({ ...payload, createdAt }),
+  ],
+  listChanges: milestone => [
+    addRecord('milestone', milestone),
+    raiseProgress(milestone),
+    ...listKalExpirations(milestone.kalId),
+  ],
+  listRefusalChanges: (_failure, { kalId }) => listKalExpirations(kalId),
+  createdKind: 'milestone',
+  describe: ({ percent, note }) => ({
+    title: t('Your milestone at {{percent}}%', { percent }),
+    text: note,
+  }),
+};
+
+export const cheerWrite: WriteDefinition<MilestoneKey & { cheered: boolean }> =
+  {
+    getQueueId: ({ milestoneId }) => `cheer:${milestoneId}`,
+    send: ({ payload }, { api }) =>
+      api.request({
+        url: `${getMilestoneUrl(payload)}/cheer`,
+        method: payload.cheered ? 'PUT' : 'DELETE',
       }),
-      invalidatesTags: (_result, _error, { kalId }) => listKalTags(kalId),
-    }),
+    listPendingChanges: ({ payload }) => [
+      setOwnCheer(payload.milestoneId, payload.cheered),
+    ],
+    listChanges: (_result, { milestoneId, cheered }) => [
+      setOwnCheer(milestoneId, cheered),
+    ],
+    listRefusalChanges: (_failure, { kalId }) => listKalExpirations(kalId),
+    mergePayloads: (_earlier, later) => later,
+  };
+
+export const milestoneEndpoints = baseApi.injectEndpoints({
+  endpoints: build => ({
     deleteMilestone: build.mutation<null, MilestoneKey>({
-      query: key => ({ url: getMilestoneUrl(key), method: 'DELETE' }),
-      invalidatesTags: (_result, _error, { kalId }) => listKalTags(kalId),
-    }),
-    setCheered: build.mutation<null, MilestoneKey & { cheered: boolean }>({
-      query: ({ cheered, ...key }) => ({
-        url: `${getMilestoneUrl(key)}/cheer`,
-        method: cheered ? 'PUT' : 'DELETE',
+      query: key => ({
+        url: getMilestoneUrl(key),
+        method: 'DELETE',
+        listChanges: () => [
+          removeRecord(key.milestoneId),
+          ...listKalExpirations(key.kalId),
+        ],
+        failureChanges: listKalExpirations(key.kalId),
       }),
     }),
     revealSpoiler: build.mutation<Milestone, MilestoneKey>({
-      query: key => ({ url: `${getMilestoneUrl(key)}/reveal`, method: 'POST' }),
+      query: key => ({
+        url: `${getMilestoneUrl(key)}/reveal`,
+        method: 'POST',
+        isIdempotent: true,
+        listChanges: (milestone: Milestone) => [
+          mergeRecords('milestone', milestone),
+        ],
+      }),
     }),
   }),
 });
 
-export const {
-  useCreateMilestoneMutation,
-  useDeleteMilestoneMutation,
-  useListMilestonesInfiniteQuery,
-} = milestoneEndpoints;
+export const { useDeleteMilestoneMutation, useRevealSpoilerMutation } =
+  milestoneEndpoints;

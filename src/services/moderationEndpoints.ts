@@ -5,23 +5,29 @@ import type {
 } from '@woolgather/domain/moderation/records';
 import type { Page } from '@woolgather/domain/pagination';
 import { baseApi } from './baseApi';
-import { createPagedQuery, type Cursor } from './pagination';
+import { expireAllQueries } from './cache/changes';
+import type { Query } from './cache/query';
 
-// An action can change what any list shows, so each one invalidates `MemberContent`.
+export function queryReportGroups(): Query<Page<ReportGroup>> {
+  return {
+    url: '/moderation/reports',
+    kind: 'reportGroup',
+    pollIntervalMs: 30_000,
+  };
+}
+
+export function queryModerationLog(): Query<Page<ModerationLogEntry>> {
+  return { url: '/moderation/actions', kind: 'moderationAction' };
+}
+
+/** An action can change what any list shows, and a refusal means that another moderator has acted. */
+const ACTION_CHANGES = {
+  listChanges: () => [expireAllQueries],
+  failureChanges: [expireAllQueries],
+};
+
 const moderationEndpoints = baseApi.injectEndpoints({
   endpoints: build => ({
-    listReportGroups: build.infiniteQuery<Page<ReportGroup>, void, Cursor>({
-      ...createPagedQuery(() => ({ url: '/moderation/reports' })),
-      providesTags: ['MemberContent', 'Reports'],
-    }),
-    listModerationLog: build.infiniteQuery<
-      Page<ModerationLogEntry>,
-      void,
-      Cursor
-    >({
-      ...createPagedQuery(() => ({ url: '/moderation/actions' })),
-      providesTags: ['MemberContent'],
-    }),
     resolveReport: build.mutation<
       ModerationLogEntry,
       { reportId: string; action: ReportDecision }
@@ -30,15 +36,15 @@ const moderationEndpoints = baseApi.injectEndpoints({
         url: `/moderation/reports/${reportId}`,
         method: 'POST',
         body: { action },
+        ...ACTION_CHANGES,
       }),
-      invalidatesTags: ['MemberContent'],
     }),
     undoModerationAction: build.mutation<ModerationLogEntry, string>({
       query: actionId => ({
         url: `/moderation/actions/${actionId}/undo`,
         method: 'POST',
+        ...ACTION_CHANGES,
       }),
-      invalidatesTags: ['MemberContent'],
     }),
     setProjectFeatured: build.mutation<
       ModerationLogEntry,
@@ -47,15 +53,13 @@ const moderationEndpoints = baseApi.injectEndpoints({
       query: ({ projectId, featured }) => ({
         url: `/projects/${projectId}/featured`,
         method: featured ? 'PUT' : 'DELETE',
+        ...ACTION_CHANGES,
       }),
-      invalidatesTags: ['MemberContent'],
     }),
   }),
 });
 
 export const {
-  useListReportGroupsInfiniteQuery,
-  useListModerationLogInfiniteQuery,
   useResolveReportMutation,
   useUndoModerationActionMutation,
   useSetProjectFeaturedMutation,

@@ -10,66 +10,89 @@ import type {
 import type { Page } from '@woolgather/domain/pagination';
 import type { PushTokenRequest } from '@woolgather/domain/users/requests';
 import { baseApi } from './baseApi';
-import { createPagedQuery, type Cursor } from './pagination';
+import { expireQueries, updateRecords } from './cache/changes';
+import type { CacheChange, Query } from './cache/query';
+import type { WriteDefinition } from './writeDefinition';
 
-export const notificationEndpoints = baseApi.injectEndpoints({
-  endpoints: build => ({
-    listNotifications: build.infiniteQuery<
-      Page<NotificationRecord>,
-      void,
-      Cursor
-    >({
-      ...createPagedQuery(() => ({ url: '/notifications' })),
-      providesTags: ['Notifications', 'MemberContent'],
+export function queryNotifications(): Query<Page<NotificationRecord>> {
+  return {
+    url: '/notifications',
+    kind: 'notification',
+    isSaved: true,
+    maxAgeMs: 0,
+  };
+}
+
+export function queryUnreadNotifications(): Query<UnreadCount> {
+  return {
+    url: '/notifications/unread-count',
+    kind: 'unreadNotifications',
+    isSaved: true,
+  };
+}
+
+export function queryNotificationSettings(): Query<NotificationSettings> {
+  return {
+    url: '/notifications/settings',
+    kind: 'notificationSettings',
+    isSaved: true,
+  };
+}
+
+function listReadChanges({ through }: ReadNotificationsRequest): CacheChange[] {
+  return [
+    updateRecords('notification', ({ read, createdAt }) => ({
+      read: read || !through || createdAt <= through,
+    })),
+    updateRecords('unreadNotifications', () => ({ unreadCount: 0 })),
+  ];
+}
+
+export const activityReadWrite: WriteDefinition<ReadNotificationsRequest> = {
+  getQueueId: () => 'activityReadMarks',
+  send: ({ payload }, { api }) =>
+    api.request({ url: '/notifications/read', method: 'PUT', body: payload }),
+  listPendingChanges: ({ payload }) => listReadChanges(payload),
+  listChanges: (_result, payload) => [
+    ...listReadChanges(payload),
+    // Entries later than the mark stay unread.
+    expireQueries('unreadNotifications'),
+  ],
+  listRefusalChanges: (_failure, payload) => listReadChanges(payload),
+  mergePayloads: (_earlier, later) => later,
+  isSilent: true,
+};
+
+function listSettingChanges({
+  category,
+  enabled,
+}: ChangeNotificationSettingRequest): CacheChange[] {
+  return [
+    updateRecords('notificationSettings', ({ disabledCategories }) => {
+      const others = disabledCategories.filter(other => other !== category);
+      return { disabledCategories: enabled ? others : [...others, category] };
     }),
-    countUnreadNotifications: build.query<UnreadCount, void>({
-      query: () => ({ url: '/notifications/unread-count' }),
-      providesTags: ['Notifications', 'MemberContent'],
-    }),
-    markNotificationsRead: build.mutation<null, ReadNotificationsRequest>({
-      query: body => ({ url: '/notifications/read', method: 'PUT', body }),
-    }),
-    getNotificationSettings: build.query<NotificationSettings, void>({
-      query: () => ({ url: '/notifications/settings' }),
-    }),
-    changeNotificationSetting: build.mutation<
-      null,
-      ChangeNotificationSettingRequest
-    >({
-      query: body => ({
+  ];
+}
+
+export const notificationSettingWrite: WriteDefinition<ChangeNotificationSettingRequest> =
+  {
+    getQueueId: ({ category }) => `notificationSetting:${category}`,
+    send: ({ payload }, { api }) =>
+      api.request({
         url: '/notifications/settings',
         method: 'PATCH',
-        body,
+        body: payload,
       }),
-      onQueryStarted({ category, enabled }, { dispatch, queryFulfilled }) {
-        const patch = dispatch(
-          notificationEndpoints.util.updateQueryData(
-            'getNotificationSettings',
-            undefined,
-            settings => {
-              const others = settings.disabledCategories.filter(
-                disabled => disabled !== category,
-              );
-              settings.disabledCategories = enabled
-                ? others
-                : [...others, category];
-            },
-          ),
-        );
-        queryFulfilled.catch(patch.undo);
-      },
-    }),
+    listPendingChanges: ({ payload }) => listSettingChanges(payload),
+    listChanges: (_result, payload) => listSettingChanges(payload),
+    mergePayloads: (_earlier, later) => later,
+  };
+
+export const { useRegisterPushTokenMutation } = baseApi.injectEndpoints({
+  endpoints: build => ({
     registerPushToken: build.mutation<null, PushTokenRequest>({
       query: body => ({ url: '/me/push-token', method: 'PUT', body }),
     }),
   }),
 });
-
-export const {
-  useChangeNotificationSettingMutation,
-  useCountUnreadNotificationsQuery,
-  useGetNotificationSettingsQuery,
-  useListNotificationsInfiniteQuery,
-  useMarkNotificationsReadMutation,
-  useRegisterPushTokenMutation,
-} = notificationEndpoints;

@@ -3,15 +3,13 @@ import type { FileStore } from '../device/files';
 import { t } from '../i18n';
 import { ApiError } from './errors';
 
-/** Stored with each copy. Increment it, and convert older copies in `readPatternFiles`, when `Project` changes shape. */
-const FORMAT_VERSION = 1;
 /** More than one photo takes. */
 const MIN_FREE_BYTES = 5_000_000;
 /** Android counts the blocks that it reserves for the system as free. */
 const RESERVED_BYTES = 200_000_000;
 
-function getRecordPath(directory: string): string {
-  return `${directory}/project.json`;
+export function getRecordPath(directory: string): string {
+  return `${directory}/record.json`;
 }
 
 function getPhotoPath(directory: string, index: number): string {
@@ -62,7 +60,7 @@ export async function writePatternFiles(
   project: Project,
   onProgress: (percent: number) => void,
 ): Promise<number> {
-  const record = JSON.stringify({ version: FORMAT_VERSION, project });
+  const record = JSON.stringify(project);
   const downloads = project.photos.flatMap(({ url, thumbUrl }, index) => [
     { url: thumbUrl, path: getThumbnailPath(directory, index) },
     { url, path: getPhotoPath(directory, index) },
@@ -84,7 +82,7 @@ export async function readPatternFiles(
   files: FileStore,
   directory: string,
 ): Promise<Project> {
-  const { project }: { project: Project } = JSON.parse(
+  const project: Project = JSON.parse(
     await files.readText(getRecordPath(directory)),
   );
   const photos = project.photos.map((photo, index) => ({

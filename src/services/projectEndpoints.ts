@@ -9,39 +9,79 @@ import type {
   UpdateProjectRequest,
 } from '@woolgather/domain/projects/requests';
 import { baseApi } from './baseApi';
-import { createPagedQuery, type Cursor } from './pagination';
+import {
+  addRecord,
+  expireLists,
+  expireQueries,
+  mergeRecords,
+  removeRecord,
+} from './cache/changes';
+import type { Query } from './cache/query';
+import { serializeParams } from './queryParams';
+import { STASH_CHANGES } from './stashEndpoints';
 
 export type ProjectListQuery = Partial<Omit<FeedQuery, 'cursor'>>;
 
+/** Long enough that a list is not reordered each time that the user returns to it from a project. */
+export const FEED_MAX_AGE_MS = 5 * 60_000;
+
+/** The feed and portfolios are saved on the phone, unless they are filtered. */
+export function queryProjects(
+  params: ProjectListQuery,
+): Query<Page<ProjectSummary>> {
+  const { sort, ownerId, ...filters } = params;
+  const isFiltered = Object.keys(serializeParams(filters)).length > 0;
+  return {
+    url: '/projects',
+    params,
+    kind: 'project',
+    subjectId: ownerId,
+    match: ownerId && !isFiltered ? { ownerId } : undefined,
+    isSaved: !isFiltered,
+    isRanked: sort !== 'newest',
+    maxAgeMs: ownerId ? undefined : FEED_MAX_AGE_MS,
+  };
+}
+
+export function queryLikedProjects(): Query<Page<ProjectSummary>> {
+  return {
+    url: '/me/liked-projects',
+    kind: 'project',
+    isSaved: true,
+    maxAgeMs: 0,
+  };
+}
+
+export function queryProject(id: string): Query<Project> {
+  return {
+    url: `/projects/${encodeURIComponent(id)}`,
+    kind: 'project',
+    subjectId: id,
+    isSaved: true,
+    maxAgeMs: 0,
+  };
+}
+
+/** A publish enters lists at places that only the server knows, raises the profile's count and deducts from the stash. */
+const PUBLISH_CHANGES = [
+  expireLists('project'),
+  expireQueries('user'),
+  ...STASH_CHANGES,
+];
+
 export const projectEndpoints = baseApi.injectEndpoints({
   endpoints: build => ({
-    listProjects: build.infiniteQuery<
-      Page<ProjectSummary>,
-      ProjectListQuery,
-      Cursor
-    >({
-      ...createPagedQuery((params: ProjectListQuery) => ({
-        url: '/projects',
-        params,
-      })),
-      providesTags: ['ProjectList', 'MemberContent'],
-    }),
-    listLikedProjects: build.infiniteQuery<Page<ProjectSummary>, void, Cursor>({
-      ...createPagedQuery(() => ({ url: '/me/liked-projects' })),
-      providesTags: ['MemberContent'],
-    }),
-
-    getProject: build.query<Project, string>({
-      query: id => ({ url: `/projects/${encodeURIComponent(id)}` }),
-      providesTags: (_project, _error, id) => [
-        { type: 'CommentCount', id },
-        'MemberContent',
-      ],
-    }),
     createProject: build.mutation<Project, CreateProjectRequest>({
-      query: body => ({ url: '/projects', method: 'POST', body }),
-      invalidatesTags: (_project, error) =>
-        error ? [] : ['ProjectList', 'Profile', 'Stash', 'Suggestions'],
+      query: body => ({
+        url: '/projects',
+        method: 'POST',
+        body,
+        listChanges: (project: Project) => [
+          addRecord('project', project),
+          ...PUBLISH_CHANGES,
+        ],
+        failureChanges: PUBLISH_CHANGES,
+      }),
     }),
     updateProject: build.mutation<
       Project,
@@ -51,20 +91,28 @@ export const projectEndpoints = baseApi.injectEndpoints({
         url: `/projects/${id}`,
         method: 'PATCH',
         body,
+        listChanges: (project: Project) => [
+          mergeRecords('project', project),
+          expireQueries('patternStatus'),
+          ...(body.yarns ? STASH_CHANGES : []),
+        ],
+        failureChanges: [expireQueries('project', id)],
       }),
-      // KALs, suggestions and saved patterns show the project too.
-      invalidatesTags: (_project, error) => (error ? [] : ['MemberContent']),
     }),
-    deleteProject: build.mutation<void, string>({
-      query: id => ({ url: `/projects/${id}`, method: 'DELETE' }),
-      invalidatesTags: (_result, error) => (error ? [] : ['MemberContent']),
+    deleteProject: build.mutation<null, string>({
+      query: id => ({
+        url: `/projects/${id}`,
+        method: 'DELETE',
+        listChanges: () => [
+          removeRecord(id),
+          expireQueries('user'),
+          expireQueries('kal'),
+          expireQueries('patternStatus'),
+        ],
+        failureChanges: [expireQueries('project', id)],
+      }),
     }),
   }),
 });
 
-export const {
-  useListProjectsInfiniteQuery,
-  useListLikedProjectsInfiniteQuery,
-  useGetProjectQuery,
-  useDeleteProjectMutation,
-} = projectEndpoints;
+export const { useDeleteProjectMutation } = projectEndpoints;

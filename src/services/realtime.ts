@@ -1,8 +1,6 @@
+import type { Message } from '@woolgather/domain/chat/records';
 import type { SendMessageRequest } from '@woolgather/domain/chat/requests';
-import type {
-  SendMessageResult,
-  ServerEvents,
-} from '@woolgather/domain/realtime/events';
+import type { ServerEvents } from '@woolgather/domain/realtime/events';
 
 export interface RealtimeEvents extends ServerEvents {
   /** Follows every connection and reconnection. Events before it may have been missed. */
@@ -15,12 +13,11 @@ export interface Realtime {
   /** Connects as the signed-in user, and keeps reconnecting until `disconnect`. */
   connect(): void;
   disconnect(): void;
-  isConnected(): boolean;
   /** Returns the function that unsubscribes. */
   subscribe<Name extends RealtimeEventName>(
     name: Name,
     listener: (payload: RealtimeEvents[Name]) => void,
   ): () => void;
-  /** Emits `message:send`. Rejects if the connection ends first, in which case the message may or may not be stored. */
-  sendMessage(request: SendMessageRequest): Promise<SendMessageResult>;
+  /** Emits `message:send`. Rejects with an `ApiError`, as a request does. */
+  sendMessage(request: SendMessageRequest): Promise<Message>;
 }

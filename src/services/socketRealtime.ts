@@ -2,10 +2,24 @@ import type { ErrorBody } from '@woolgather/domain/errors';
 import type { SendMessageResult } from '@woolgather/domain/realtime/events';
 import { io, type Socket } from 'socket.io-client';
 import type { Api } from './api';
+import { ApiError, NETWORK_ERROR_CODE } from './errors';
 import type { Realtime } from './realtime';
 
 const MIN_RETRY_DELAY_MS = 100;
 const MAX_RETRY_DELAY_MS = 10_000;
+const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000;
+
+/** An acknowledgement has no status. Any other code is a refusal. */
+const STATUSES_BY_CODE: Record<string, number | undefined> = {
+  not_found: 404,
+  rate_limited: 429,
+  internal: 500,
+  unavailable: 503,
+};
+
+function throwConnectionError(cause: unknown): never {
+  throw new ApiError({ code: NETWORK_ERROR_CODE, message: String(cause) });
+}
 
 interface Connection {
   socket: Socket;
@@ -90,7 +104,6 @@ export function createSocketRealtime(baseUrl: string, api: Api): Realtime {
       connection?.close();
       connection = undefined;
     },
-    isConnected: () => connection?.socket.connected ?? false,
     subscribe(name, listener) {
       const subscription = { name, listener };
       subscriptions.add(subscription);
@@ -99,18 +112,22 @@ export function createSocketRealtime(baseUrl: string, api: Api): Realtime {
     async sendMessage(request) {
       const socket = connection?.socket;
       if (!socket?.connected) {
-        throw new Error('sendMessage was called without a connection');
+        throwConnectionError('The socket is not connected');
       }
-      const result: SendMessageResult = await socket.emitWithAck(
-        'message:send',
-        request,
-      );
-      if (result.error?.code === 'unauthorized') {
+      const { message, error }: SendMessageResult = await socket
+        .timeout(ACKNOWLEDGEMENT_TIMEOUT_MS)
+        .emitWithAck('message:send', request)
+        .catch(throwConnectionError);
+      if (error?.code === 'unauthorized') {
         // The next handshake refreshes the token.
         socket.io.engine.close();
-        throw new Error('The connection’s access token has expired');
+        throwConnectionError('The connection’s access token has expired');
       }
-      return result;
+      if (error) {
+        const status = STATUSES_BY_CODE[error.code] ?? 400;
+        throw new ApiError({ ...error, status });
+      }
+      return message;
     },
   };
 }

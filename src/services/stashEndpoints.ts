@@ -1,4 +1,3 @@
-import type { ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
 import type {
   ImportPreview,
   ImportResult,
@@ -12,7 +11,14 @@ import type {
 } from '@woolgather/domain/stash/requests';
 import type { LocalFile } from '../device/files';
 import type { Api } from './api';
-import { baseApi, invalidateTags } from './baseApi';
+import { baseApi } from './baseApi';
+import {
+  addRecord,
+  expireQueries,
+  mergeRecords,
+  removeRecord,
+} from './cache/changes';
+import type { Query } from './cache/query';
 
 /** A full stash is several megabytes. */
 const WHOLE_STASH_TIMEOUT_MS = 120_000;
@@ -22,84 +28,68 @@ interface StashYarnUpdate {
   changes: UpdateStashYarnRequest;
 }
 
-const stashQueries = baseApi.injectEndpoints({
-  endpoints: build => ({
-    getStash: build.query<StashYarn[], void>({
-      query: () => ({ url: '/stash/all', timeoutMs: WHOLE_STASH_TIMEOUT_MS }),
-      transformResponse: (stash: Stash) => stash.items,
-      providesTags: ['Stash'],
-    }),
-  }),
-});
+/** Many screens read the whole stash, and this phone's own edits keep it current. */
+const STASH_MAX_AGE_MS = 5 * 60_000;
 
-type ApiState = { api: ReturnType<typeof stashQueries.reducer> };
-
-interface MutationLifecycle<Result> {
-  dispatch: ThunkDispatch<ApiState, unknown, UnknownAction>;
-  getState: () => ApiState;
-  queryFulfilled: Promise<{ data: Result }>;
+export function queryStash(): Query<Stash> {
+  return {
+    url: '/stash/all',
+    timeoutMs: WHOLE_STASH_TIMEOUT_MS,
+    kind: 'stashYarn',
+    match: {},
+    isSaved: true,
+    maxAgeMs: STASH_MAX_AGE_MS,
+  };
 }
 
-/** Applies a mutation's result to the cache, which saves downloading the whole stash again. */
-async function editCachedStash<Result>(
-  { dispatch, getState, queryFulfilled }: MutationLifecycle<Result>,
-  edit: (yarns: StashYarn[], result: Result) => StashYarn[],
-): Promise<void> {
-  // The caller of the mutation shows its error.
-  const response = await queryFulfilled.catch(() => null);
-  const { util, endpoints } = stashQueries;
-  const { isSuccess, data: yarns } = endpoints.getStash.select()(getState());
-  if (response && isSuccess) {
-    dispatch(
-      util.updateQueryData('getStash', undefined, () =>
-        edit(yarns, response.data),
-      ),
-    );
-  } else {
-    // A failure may mean that the cache is stale, and a download in progress may predate this change.
-    dispatch(invalidateTags(['Stash']));
-  }
-}
+/** Expires what the server computes from the stash. */
+const MATCHING_CHANGES = [expireQueries('suggestion'), expireQueries('kal')];
 
-function cacheSavedYarn(
-  _: unknown,
-  lifecycle: MutationLifecycle<StashYarn>,
-): Promise<void> {
-  return editCachedStash(lifecycle, (yarns, savedYarn) =>
-    yarns.some(yarn => yarn.id === savedYarn.id)
-      ? yarns.map(yarn => (yarn.id === savedYarn.id ? savedYarn : yarn))
-      : [savedYarn, ...yarns],
-  );
-}
+/** For a change to the stash whose reply does not hold the yarns. */
+export const STASH_CHANGES = [expireQueries('stashYarn'), ...MATCHING_CHANGES];
 
-const stashMutations = stashQueries.injectEndpoints({
+const SAVED_YARN_CHANGES = {
+  listChanges: (yarn: StashYarn) => [
+    mergeRecords('stashYarn', yarn),
+    addRecord('stashYarn', yarn),
+    ...MATCHING_CHANGES,
+  ],
+  failureChanges: STASH_CHANGES,
+};
+
+export const stashEndpoints = baseApi.injectEndpoints({
   endpoints: build => ({
     createStashYarn: build.mutation<StashYarn, CreateStashYarnRequest>({
-      query: body => ({ url: '/stash', method: 'POST', body }),
-      invalidatesTags: ['Suggestions'],
-      onQueryStarted: cacheSavedYarn,
+      query: body => ({
+        url: '/stash',
+        method: 'POST',
+        body,
+        ...SAVED_YARN_CHANGES,
+      }),
     }),
     updateStashYarn: build.mutation<StashYarn, StashYarnUpdate>({
       query: ({ id, changes }) => ({
         url: `/stash/${id}`,
         method: 'PATCH',
         body: changes,
+        ...SAVED_YARN_CHANGES,
       }),
-      invalidatesTags: ['Suggestions'],
-      onQueryStarted: cacheSavedYarn,
     }),
     markStashYarnUsedUp: build.mutation<StashYarn, string>({
-      query: id => ({ url: `/stash/${id}/use-up`, method: 'POST' }),
-      invalidatesTags: ['Suggestions'],
-      onQueryStarted: cacheSavedYarn,
+      query: id => ({
+        url: `/stash/${id}/use-up`,
+        method: 'POST',
+        isIdempotent: true,
+        ...SAVED_YARN_CHANGES,
+      }),
     }),
     deleteStashYarn: build.mutation<null, string>({
-      query: id => ({ url: `/stash/${id}`, method: 'DELETE' }),
-      invalidatesTags: ['Suggestions'],
-      onQueryStarted: (id, lifecycle) =>
-        editCachedStash(lifecycle, yarns =>
-          yarns.filter(yarn => yarn.id !== id),
-        ),
+      query: id => ({
+        url: `/stash/${id}`,
+        method: 'DELETE',
+        listChanges: () => [removeRecord(id), ...MATCHING_CHANGES],
+        failureChanges: STASH_CHANGES,
+      }),
     }),
     importStashYarns: build.mutation<ImportResult, ImportedYarn[]>({
       query: yarns => ({
@@ -107,20 +97,20 @@ const stashMutations = stashQueries.injectEndpoints({
         method: 'POST',
         body: { yarns },
         timeoutMs: WHOLE_STASH_TIMEOUT_MS,
+        listChanges: () => STASH_CHANGES,
+        failureChanges: STASH_CHANGES,
       }),
-      invalidatesTags: ['Stash', 'Suggestions'],
     }),
   }),
 });
 
 export const {
-  useGetStashQuery,
   useCreateStashYarnMutation,
   useUpdateStashYarnMutation,
   useMarkStashYarnUsedUpMutation,
   useDeleteStashYarnMutation,
   useImportStashYarnsMutation,
-} = stashMutations;
+} = stashEndpoints;
 
 export function previewStashFile(
   api: Api,

@@ -1,25 +1,16 @@
 import type { Page } from '@woolgather/domain/pagination';
 import type { Suggestion } from '@woolgather/domain/suggestions/records';
 import type { SuggestionQuery } from '@woolgather/domain/suggestions/requests';
-import { baseApi } from './baseApi';
-import { createPagedQuery, type Cursor } from './pagination';
+import type { Query } from './cache/query';
+import { FEED_MAX_AGE_MS } from './projectEndpoints';
 
-type SuggestionListQuery = Omit<SuggestionQuery, 'cursor' | 'limit'>;
-
-const suggestionEndpoints = baseApi.injectEndpoints({
-  endpoints: build => ({
-    listSuggestions: build.infiniteQuery<
-      Page<Suggestion>,
-      SuggestionListQuery,
-      Cursor
-    >({
-      ...createPagedQuery((params: SuggestionListQuery) => ({
-        url: '/stash/suggestions',
-        params,
-      })),
-      providesTags: ['Suggestions', 'MemberContent'],
-    }),
-  }),
-});
-
-export const { useListSuggestionsInfiniteQuery } = suggestionEndpoints;
+export function querySuggestions(
+  params: Omit<SuggestionQuery, 'cursor' | 'limit'>,
+): Query<Page<Suggestion>> {
+  return {
+    url: '/stash/suggestions',
+    params,
+    kind: 'suggestion',
+    maxAgeMs: FEED_MAX_AGE_MS,
+  };
+}

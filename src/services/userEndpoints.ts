@@ -3,33 +3,39 @@ import type {
   UserProfile,
 } from '@woolgather/domain/users/records';
 import type { UpdateProfileRequest } from '@woolgather/domain/users/requests';
-import { viewerUpdated } from '../store/sessionSlice';
 import { baseApi } from './baseApi';
-import { dispatchOnSuccess } from './dispatchOnSuccess';
+import { expireQueries, mergeRecords } from './cache/changes';
+import type { CacheChange, Query } from './cache/query';
+
+/** Screens read the viewer through `useViewer`, which this query keeps current. */
+export function queryViewer(): Query<CurrentUser> {
+  return { url: '/me', kind: 'user' };
+}
+
+export function queryProfile(username: string): Query<UserProfile> {
+  return {
+    url: `/users/${encodeURIComponent(username)}`,
+    kind: 'user',
+    isSaved: true,
+  };
+}
+
+export function listViewerChanges(viewer: CurrentUser): CacheChange[] {
+  return [mergeRecords('user', viewer)];
+}
 
 export const userEndpoints = baseApi.injectEndpoints({
   endpoints: build => ({
-    /** Always subscribed, so invalidating the tag `Viewer` updates `useViewer`. */
-    getViewer: build.query<CurrentUser, void>({
-      query: () => ({ url: '/me' }),
-      providesTags: ['Viewer'],
-      onQueryStarted: dispatchOnSuccess(viewerUpdated),
-    }),
-    getProfile: build.query<UserProfile, string>({
-      query: username => ({ url: `/users/${encodeURIComponent(username)}` }),
-      providesTags: ['Profile', 'MemberContent'],
-    }),
     updateProfile: build.mutation<CurrentUser, UpdateProfileRequest>({
-      query: body => ({ url: '/me', method: 'PATCH', body }),
-      // The avatar shows beside everything that the viewer has posted.
-      invalidatesTags: user => (user ? ['MemberContent'] : []),
-      onQueryStarted: dispatchOnSuccess(viewerUpdated),
+      query: body => ({
+        url: '/me',
+        method: 'PATCH',
+        body,
+        listChanges: listViewerChanges,
+        failureChanges: [expireQueries('user')],
+      }),
     }),
   }),
 });
 
-export const {
-  useGetViewerQuery,
-  useGetProfileQuery,
-  useUpdateProfileMutation,
-} = userEndpoints;
+export const { useUpdateProfileMutation } = userEndpoints;

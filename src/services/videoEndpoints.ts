@@ -1,68 +1,101 @@
 import type { GiftItem, GiftSend } from '@woolgather/domain/gifts/records';
-import type { SendGiftRequest } from '@woolgather/domain/gifts/requests';
 import type { Page } from '@woolgather/domain/pagination';
 import type { Video } from '@woolgather/domain/videos/records';
-import type {
-  CreateVideoRequest,
-  VideoQuery,
-} from '@woolgather/domain/videos/requests';
+import type { CreateVideoRequest } from '@woolgather/domain/videos/requests';
+import { t } from '../i18n';
 import { baseApi } from './baseApi';
-import { createPagedQuery, type Cursor } from './pagination';
+import {
+  addRecord,
+  expireLists,
+  expireQueries,
+  mergeRecords,
+  removeRecord,
+} from './cache/changes';
+import type { CacheChange, Query } from './cache/query';
+import type { WriteDefinition } from './writeDefinition';
 
-type VideoListQuery = Pick<VideoQuery, 'ownerId'>;
+/** Every published video, or with `ownerId` that user's. */
+export function queryVideos(ownerId?: string): Query<Page<Video>> {
+  return {
+    url: '/videos',
+    params: { ownerId },
+    kind: 'video',
+    subjectId: ownerId,
+    match: ownerId ? { ownerId } : { status: 'published' },
+  };
+}
+
+export function queryVideo(id: string): Query<Video> {
+  return {
+    url: `/videos/${encodeURIComponent(id)}`,
+    kind: 'video',
+    subjectId: id,
+    maxAgeMs: 0,
+  };
+}
+
+export function queryGiftItems(): Query<Page<GiftItem>> {
+  return { url: '/gifts' };
+}
+
+export function listVideoChanges(video: Video): CacheChange[] {
+  return [mergeRecords('video', video), addRecord('video', video)];
+}
+
+export interface OutgoingGift {
+  videoId: string;
+  giftItemId: string;
+  giftName: string;
+  /** The recipient's. */
+  username: string;
+}
+
+export function getGiftQueueId(videoId: string): string {
+  return `gifts:${videoId}`;
+}
+
+/** The user waits for a gift. It is in the outbox so that one whose answer was lost is settled under its own id. */
+export const giftWrite: WriteDefinition<OutgoingGift, GiftSend> = {
+  getQueueId: ({ videoId }) => getGiftQueueId(videoId),
+  send: ({ id, payload: { videoId, giftItemId } }, { api }) =>
+    api.request({
+      url: `/videos/${videoId}/gifts`,
+      method: 'POST',
+      body: { id, giftItemId },
+    }),
+  listChanges: (_gift, { videoId }) => [
+    expireQueries('wallet'),
+    expireQueries('video', videoId),
+  ],
+  getConfirmation: (_gift, { giftName, username }) =>
+    t('{{giftName}} sent to {{username}}', { giftName, username }),
+  listRefusalChanges: (_failure, { videoId }) => [
+    expireQueries('wallet'),
+    expireQueries('video', videoId),
+  ],
+};
 
 export const videoEndpoints = baseApi.injectEndpoints({
   endpoints: build => ({
-    listVideos: build.infiniteQuery<Page<Video>, VideoListQuery, Cursor>({
-      ...createPagedQuery((params: VideoListQuery) => ({
-        url: '/videos',
-        params,
-      })),
-      providesTags: (_pages, _error, { ownerId }) => [
-        'VideoList',
-        'MemberContent',
-        ownerId ? 'Profile' : null,
-      ],
-    }),
-    getVideo: build.query<Video, string>({
-      query: id => ({ url: `/videos/${encodeURIComponent(id)}` }),
-      providesTags: (_video, _error, id) => [
-        { type: 'Video', id },
-        { type: 'CommentCount', id },
-        'MemberContent',
-      ],
-    }),
     createVideo: build.mutation<Video, CreateVideoRequest>({
-      query: body => ({ url: '/videos', method: 'POST', body }),
-      invalidatesTags: (_video, error) => (error ? [] : ['VideoList']),
-    }),
-    deleteVideo: build.mutation<void, string>({
-      query: id => ({ url: `/videos/${id}`, method: 'DELETE' }),
-      invalidatesTags: (_result, error, id) =>
-        error ? [] : ['VideoList', { type: 'Video', id }],
-    }),
-    listGiftItems: build.query<Page<GiftItem>, void>({
-      query: () => ({ url: '/gifts' }),
-    }),
-    sendGift: build.mutation<GiftSend, SendGiftRequest & { videoId: string }>({
-      query: ({ videoId, ...body }) => ({
-        url: `/videos/${videoId}/gifts`,
+      query: body => ({
+        url: '/videos',
         method: 'POST',
         body,
+        listChanges: (video: Video) => [addRecord('video', video)],
+        failureChanges: [expireLists('video')],
       }),
-      invalidatesTags: (_gift, _error, { videoId }) => [
-        'Wallet',
-        { type: 'Video', id: videoId },
-      ],
+    }),
+    deleteVideo: build.mutation<null, string>({
+      query: id => ({
+        url: `/videos/${id}`,
+        method: 'DELETE',
+        listChanges: () => [removeRecord(id)],
+        failureChanges: [expireQueries('video', id)],
+      }),
     }),
   }),
 });
 
-export const {
-  useListVideosInfiniteQuery,
-  useGetVideoQuery,
-  useCreateVideoMutation,
-  useDeleteVideoMutation,
-  useListGiftItemsQuery,
-  useSendGiftMutation,
-} = videoEndpoints;
+export const { useCreateVideoMutation, useDeleteVideoMutation } =
+  videoEndpoints;

@@ -1,13 +1,14 @@
 import { MISSING_UPLOAD_MESSAGE } from '@woolgather/domain/media/uploads';
 import type { Project } from '@woolgather/domain/projects/records';
 import type { ProjectDetails } from '@woolgather/domain/projects/requests';
-import { getFieldErrors, isConnectionError } from '../services/errors';
-import { kalEndpoints } from '../services/kalEndpoints';
-import { projectEndpoints } from '../services/projectEndpoints';
+import { getFieldErrors } from '../services/errors';
+import { projectEndpoints, queryProject } from '../services/projectEndpoints';
+import { seedQuery } from './cache/queryThunks';
 import type { AppThunk } from './createAppStore';
 import { draftChanged, type Draft } from './draftsSlice';
 import { deleteDraft } from './draftThunks';
 import { uploadDraftPhoto } from './draftUploads';
+import { queueWrite } from './outbox/outboxThunks';
 
 const { createProject, updateProject } = projectEndpoints.endpoints;
 
@@ -60,27 +61,6 @@ function removeExpiredUrls(draft: Draft, error: unknown): Draft {
   };
 }
 
-/**
- * Adds a published draft to the gallery of the KAL that it was started from. Only a lost connection rejects: a refusal,
- * as after leaving the KAL, would never succeed on retry, and the project is published regardless.
- */
-function addToKalGallery({ id, kal }: Draft): AppThunk<Promise<void>> {
-  return async dispatch => {
-    if (!kal) {
-      return;
-    }
-    const { error } = await dispatch(
-      kalEndpoints.endpoints.setFinishedProject.initiate(
-        { kalId: kal.id, projectId: id },
-        { track: false },
-      ),
-    );
-    if (isConnectionError(error)) {
-      throw error;
-    }
-  };
-}
-
 /** Uploads the photos, then the record. The draft is deleted only once the server has the project. */
 export function publishDraft(
   draft: Draft,
@@ -90,10 +70,15 @@ export function publishDraft(
     const project = await dispatch(sendDraft(draft, details)).catch(error =>
       dispatch(sendDraft(removeExpiredUrls(draft, error), details)),
     );
-    await dispatch(
-      projectEndpoints.util.upsertQueryData('getProject', project.id, project),
-    );
-    await dispatch(addToKalGallery(draft));
+    dispatch(seedQuery(queryProject(project.id), project));
+    if (draft.kal) {
+      dispatch(
+        queueWrite('finishedProject', {
+          kalId: draft.kal.id,
+          projectId: project.id,
+        }),
+      );
+    }
     dispatch(deleteDraft(draft.id));
     return project;
   };

@@ -5,32 +5,30 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import { baseApi } from '../services/baseApi';
+import { billingSlice } from './billingSlice';
+import { copiesSlice } from './cache/copiesSlice';
+import { composersSlice } from './composersSlice';
+import { connectionSlice } from './connectionSlice';
 import { draftsSlice } from './draftsSlice';
-import { likesSlice } from './likesSlice';
-import { outboxSlice } from './outboxSlice';
+import { outboxSlice } from './outbox/outboxSlice';
 import { patternReaderSlice } from './patternReaderSlice';
-import { persistSlice } from './persistSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { savedPatternsSlice } from './savedPatternsSlice';
 import { sessionSlice } from './sessionSlice';
+import { persistSlice, type AccountStorage } from './storage/persistSlice';
 
-function createReducers(accountPrefix: string) {
+function createReducers(account: AccountStorage) {
   return {
     api: baseApi.reducer,
-    drafts: persistSlice(accountPrefix, draftsSlice, {
-      version: 1,
-      blacklist: ['uploads'],
-    }),
-    likes: likesSlice.reducer,
-    outbox: persistSlice(accountPrefix, outboxSlice, { version: 1 }),
-    patternReader: persistSlice(accountPrefix, patternReaderSlice, {
-      version: 1,
-    }),
-    preferences: persistSlice(accountPrefix, preferencesSlice, { version: 1 }),
-    savedPatterns: persistSlice(accountPrefix, savedPatternsSlice, {
-      version: 1,
-      blacklist: ['downloads'],
-    }),
+    billing: persistSlice(account, billingSlice),
+    composers: persistSlice(account, composersSlice),
+    connection: connectionSlice.reducer,
+    copies: copiesSlice.reducer,
+    drafts: persistSlice(account, draftsSlice, ['uploads']),
+    outbox: persistSlice(account, outboxSlice, ['unattemptedIds']),
+    patternReader: persistSlice(account, patternReaderSlice),
+    preferences: persistSlice(account, preferencesSlice),
+    savedPatterns: persistSlice(account, savedPatternsSlice, ['downloads']),
     session: sessionSlice.reducer,
   };
 }
@@ -40,7 +38,7 @@ export type RootState = StateFromReducersMapObject<
 >;
 
 export function createRootReducer(
-  accountPrefix: string,
+  account: AccountStorage,
 ): Reducer<RootState, UnknownAction, Partial<RootState>> {
-  return combineReducers(createReducers(accountPrefix));
+  return combineReducers(createReducers(account));
 }

@@ -1,4 +1,4 @@
-import { hasOfflineAccess } from '@woolgather/domain/billing/offline-access';
+import { isAwaitingRenewal } from '@woolgather/domain/billing/premium';
 import type { Project } from '@woolgather/domain/projects/records';
 import type {
   PatternDownload,
@@ -8,10 +8,13 @@ import { MAX_SAVED_PATTERNS } from '@woolgather/domain/saved-patterns/requests';
 import { foldText } from '@woolgather/domain/validation/text';
 import { v4 as createUuid } from 'uuid';
 import { t } from '../i18n';
-import { billingEndpoints } from '../services/billingEndpoints';
+import { queryMembership } from '../services/billingEndpoints';
 import { ApiError } from '../services/errors';
+import { postNotice } from '../services/notices';
 import { writePatternFiles } from '../services/patternFiles';
+import { loadQuery } from './cache/queryThunks';
 import type { AppThunk } from './createAppStore';
+import { refreshPremium } from './premiumThunks';
 import type { RootState } from './rootReducer';
 import {
   copiesExpired,
@@ -30,13 +33,6 @@ import { selectViewer } from './sessionSlice';
 
 /** Keeps the whole library within one storage row. */
 const MAX_SEARCH_TEXT_LENGTH = 600;
-
-function fetchMembership() {
-  return billingEndpoints.endpoints.getMembership.initiate(undefined, {
-    subscribe: false,
-    forceRefetch: true,
-  });
-}
 
 function getPatternDirectory(state: RootState, projectId: string): string {
   return `${selectViewer(state).id}/patterns/${projectId}`;
@@ -96,7 +92,7 @@ export function savePattern(projectId: string): AppThunk<Promise<void>> {
       const [{ project, revision }] = await Promise.all([
         api.request<PatternDownload>({ url: `/saved-patterns/${projectId}` }),
         // An offline launch decides by the stored membership whether this copy stays.
-        dispatch(fetchMembership()).unwrap(),
+        dispatch(loadQuery(queryMembership())),
       ]);
       const byteCount = await writePatternFiles(
         files,
@@ -140,21 +136,21 @@ export function pruneLibrary(): AppThunk<Promise<void>> {
     await dispatch(
       removeDirectories(getState().savedPatterns.unusedDirectories),
     );
+    await dispatch(refreshPremium());
     const directories = selectSavedPatterns(getState()).flatMap(
       ({ copy }) => copy?.directory ?? [],
     );
-    if (directories.length === 0) {
-      return;
-    }
-    const { isSuccess } = await dispatch(fetchMembership());
-    const { membership } = getState().savedPatterns;
-    // The server's confirmation overrides the phone's clock.
-    const isConfirmed = isSuccess && membership?.premium;
-    if (
-      membership &&
-      !isConfirmed &&
-      !hasOfflineAccess(membership, new Date())
-    ) {
+    const viewer = selectViewer(getState());
+    const subscription = getState().billing.membership?.subscription ?? null;
+    const hasLapsed =
+      !viewer.premium &&
+      !isAwaitingRenewal({ ...viewer, subscription }, new Date());
+    if (hasLapsed && directories.length > 0) {
+      postNotice({
+        message: t(
+          'Your Premium has ended, so saved patterns were removed from this phone. Your row counts are kept.',
+        ),
+      });
       dispatch(copiesExpired());
       await dispatch(removeDirectories(directories));
     }

@@ -3,8 +3,6 @@ import {
   createSlice,
   type PayloadAction,
 } from '@reduxjs/toolkit';
-import type { Membership } from '@woolgather/domain/billing/records';
-import { billingEndpoints } from '../services/billingEndpoints';
 
 interface PatternCopy {
   directory: string;
@@ -30,8 +28,6 @@ interface SavedPatternsState {
   patterns: SavedPattern[];
   /** Directories of unfinished downloads and replaced copies. The next launch removes them. */
   unusedDirectories: string[];
-  /** As last received from the server, for a launch with no connection. */
-  membership: Membership | null;
   /** The percent done of each running download, by project id. */
   downloads: Record<string, number | undefined>;
 }
@@ -39,7 +35,6 @@ interface SavedPatternsState {
 const initialState: SavedPatternsState = {
   patterns: [],
   unusedDirectories: [],
-  membership: null,
   downloads: {},
 };
 
@@ -110,13 +105,6 @@ export const savedPatternsSlice = createSlice({
       );
     },
   },
-  extraReducers: builder =>
-    builder.addMatcher(
-      billingEndpoints.endpoints.getMembership.matchFulfilled,
-      (state, { payload }) => {
-        state.membership = payload;
-      },
-    ),
   selectors: {
     selectSavedPatterns: state => state.patterns,
     selectSavedPattern: (state, projectId: string) =>

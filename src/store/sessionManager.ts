@@ -1,84 +1,108 @@
 import type { Middleware } from '@reduxjs/toolkit';
 import { t } from '../i18n';
+import { accountEndpoints } from '../services/accountEndpoints';
 import type { Credentials, SessionEvent } from '../services/api';
+import { isSignInAction } from '../services/authEndpoints';
+import type { AppDependencies } from '../services/dependencies';
 import type { ApiFailure } from '../services/errors';
 import {
   createAppStore,
   type AppStore,
-  type PersistedStore,
+  type RunningStore,
 } from './createAppStore';
-import type { AppDependencies } from './dependencies';
-import {
-  accountDeleted,
-  signedIn,
-  signedOut,
-  viewerUpdated,
-  type SessionState,
-} from './sessionSlice';
-import { getAccountKeyPrefix, removeByKeyPrefix } from './storage';
-import { reportStorageFailure } from './storageFailure';
+import { queueWrite } from './outbox/outboxThunks';
+import type { RootState } from './rootReducer';
+import { signedOut, viewerUpdated } from './sessionSlice';
+import { migrateStorage } from './storage/migrateStorage';
+import { reportStorageFailure } from './storage/storageFailure';
 import {
   readStoredSession,
   removeStoredSession,
   writeStoredSession,
   type StoredSession,
-} from './storedSession';
+} from './storage/storedSession';
+import {
+  getAccountKeyPrefix,
+  listKeys,
+  removeTexts,
+} from './storage/textStorage';
+
+/** The only refusal that erases the account's data on the phone. */
+const ACCOUNT_DELETED: ApiFailure = {
+  code: 'account_deleted',
+  message: t('Your account has been deleted'),
+};
 
 /**
  * Restores the stored session and keeps it current. Calls `onStoreReady` with a new store at launch and at each sign-in
- * and sign-out, so neither cached data nor a late response can reach another account. Returns the function that stops it.
+ * and sign-out, so neither cached data nor a late response can reach another account. Resolves to the function that
+ * stops it. Rejects, having changed nothing, if storage can't be read or migrated.
  */
-export function startSessionManager(
+export async function startSessionManager(
   dependencies: AppDependencies,
   onStoreReady: (store: AppStore) => void,
-): () => void {
+): Promise<() => Promise<unknown>> {
   const { api, device } = dependencies;
+  const { storage } = device;
   let session: StoredSession | undefined;
-  let current: PersistedStore | undefined;
+  let member: RunningStore | undefined;
+  // Also runs beside a member's store, because its outbox holds the sign-outs that the server has yet to receive.
+  let guest: RunningStore | undefined;
 
-  async function replaceStore(state: SessionState): Promise<void> {
-    current?.persistor.pause();
-    await current?.persistor.flush();
-    current = await createAppStore(dependencies, state, sessionMiddleware);
-    onStoreReady(current.store);
+  async function replaceGuestStore(
+    revocation?: ApiFailure,
+  ): Promise<RunningStore> {
+    await guest?.stop();
+    const state = { viewer: null, revocation };
+    guest = await createAppStore(dependencies, state, sessionMiddleware);
+    return guest;
   }
 
   function saveSession(nextSession: StoredSession): void {
     session = nextSession;
-    writeStoredSession(nextSession).catch(reportStorageFailure);
+    writeStoredSession(storage, nextSession).catch(reportStorageFailure);
   }
 
-  function startSession(
+  async function startSession(
     nextSession: StoredSession & Credentials,
     isNewSignIn: boolean,
-  ): void {
+  ): Promise<void> {
+    const stopping = member?.stop();
     saveSession(nextSession);
     api.setCredentials(nextSession);
-    replaceStore({ viewer: nextSession.user, isNewSignIn });
+    await stopping;
+    const state = { viewer: nextSession.user, isNewSignIn };
+    member = await createAppStore(dependencies, state, sessionMiddleware);
+    onStoreReady(member.store);
   }
 
-  function endSession(revocation?: ApiFailure): Promise<void> {
+  async function eraseAccount(userId: string): Promise<void> {
+    await removeTexts(
+      storage,
+      await listKeys(storage, getAccountKeyPrefix(userId)),
+    );
+    await device.files.remove(userId);
+  }
+
+  /** Without `revocation` the user signed out. The stored session goes last, so that the next launch repeats what was interrupted. */
+  async function endSession(revocation?: ApiFailure): Promise<void> {
+    if (!session) {
+      return;
+    }
+    const { refreshToken, user } = session;
     session = undefined;
     api.setCredentials(null);
-    removeStoredSession().catch(reportStorageFailure);
-    return replaceStore({ viewer: null, revocation });
-  }
-
-  function signOut({ refreshToken }: StoredSession): void {
-    endSession();
-    // Signing out must work offline. The discarded token then expires on its own.
-    api
-      .request({ url: '/auth/logout', method: 'POST', body: { refreshToken } })
-      .catch(error => console.warn('POST /auth/logout failed', error));
-  }
-
-  async function eraseAccount({ user }: StoredSession): Promise<void> {
-    await endSession({
-      code: 'account_deleted',
-      message: t('Your account has been deleted'),
-    });
-    await removeByKeyPrefix(getAccountKeyPrefix(user.id));
-    await device.files.remove(user.id);
+    await member?.stop();
+    member = undefined;
+    const { store, flush } = await replaceGuestStore(revocation);
+    if (!revocation) {
+      store.dispatch(queueWrite('signOut', { refreshToken }));
+      await flush();
+    } else if (revocation.code === ACCOUNT_DELETED.code) {
+      await eraseAccount(user.id).catch(reportStorageFailure);
+    }
+    await removeStoredSession(storage).catch(reportStorageFailure);
+    onStoreReady(store);
   }
 
   function handleSessionEvent(event: SessionEvent): void {
@@ -86,32 +110,46 @@ export function startSessionManager(
       endSession(event.failure);
     } else {
       saveSession(event.session);
-      current?.store.dispatch(viewerUpdated(event.session.user));
+      member?.store.dispatch(viewerUpdated(event.session.user));
     }
   }
 
-  const sessionMiddleware: Middleware = () => next => action => {
-    const result = next(action);
-    if (signedIn.match(action)) {
-      startSession(action.payload, true);
-    } else if (session && signedOut.match(action)) {
-      signOut(session);
-    } else if (session && accountDeleted.match(action)) {
-      eraseAccount(session).catch(reportStorageFailure);
-    } else if (
-      viewerUpdated.match(action) &&
-      session?.user.id === action.payload.id
-    ) {
-      saveSession({ ...session, user: action.payload });
-    }
-    return result;
+  const sessionMiddleware: Middleware<object, RootState> =
+    ({ getState }) =>
+    next =>
+    action => {
+      const previousViewer = getState().session.viewer;
+      const result = next(action);
+      const { viewer } = getState().session;
+      if (isSignInAction(action)) {
+        startSession(action.payload, true);
+      } else if (!viewer || viewer.id !== session?.user.id) {
+        return result;
+      } else if (signedOut.match(action)) {
+        endSession();
+      } else if (
+        accountEndpoints.endpoints.deleteAccount.matchFulfilled(action)
+      ) {
+        endSession(ACCOUNT_DELETED);
+      } else if (viewer !== previousViewer) {
+        saveSession({ ...session, user: viewer });
+      }
+      return result;
+    };
+
+  await migrateStorage(device);
+  const storedSession = await readStoredSession(storage);
+  const unsubscribe = api.subscribeToSession(handleSessionEvent);
+  const [{ store: guestStore }] = await Promise.all([
+    replaceGuestStore(),
+    storedSession && startSession(storedSession, false),
+  ]);
+  if (!storedSession) {
+    onStoreReady(guestStore);
+  }
+
+  return () => {
+    unsubscribe();
+    return Promise.all([member?.stop(), guest?.stop()]);
   };
-
-  readStoredSession()
-    .catch(reportStorageFailure)
-    .then(stored =>
-      stored ? startSession(stored, false) : replaceStore({ viewer: null }),
-    );
-
-  return api.subscribeToSession(handleSessionEvent);
 }

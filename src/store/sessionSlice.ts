@@ -2,12 +2,14 @@ import {
   createAction,
   createSlice,
   isRejectedWithValue,
+  original,
   type PayloadAction,
 } from '@reduxjs/toolkit';
-import type { CurrentUser, Session } from '@woolgather/domain/users/records';
+import type { CurrentUser } from '@woolgather/domain/users/records';
 import type { SendCodeRequest } from '@woolgather/domain/users/requests';
+import { cacheChanged } from '../services/cache/changes';
+import { applyChanges, createEntry } from '../services/cache/query';
 import { getErrorCode, type ApiFailure } from '../services/errors';
-import { userBlocked } from './blockActions';
 
 export interface SessionState {
   /** `null` in the guest's store. Never changes identity, since each account has its own store. */
@@ -18,22 +20,14 @@ export interface SessionState {
   isPushRegistered?: boolean;
   /** The last verification code sent. Reopening Verify reuses it, since codes are rate limited. */
   sentCode?: { request: SendCodeRequest; expiresAtMs: number };
-  /** Blocks made since launch. Offline copies are read again after each. */
-  blockCount?: number;
   /** The refusal that ended the previous session. */
   revocation?: ApiFailure;
 }
 
 const initialState: SessionState = { viewer: null };
 
-/** Replaces the store with the signed-in account's. */
-export const signedIn = createAction<Session>('session/signedIn');
-
 /** Replaces the store with the guest's. The account's local data stays for its next sign-in. */
 export const signedOut = createAction('session/signedOut');
-
-/** Signs out and erases the account's local data. */
-export const accountDeleted = createAction('session/accountDeleted');
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -56,8 +50,13 @@ export const sessionSlice = createSlice({
     },
   },
   extraReducers: builder => {
-    builder.addCase(userBlocked, state => {
-      state.blockCount = (state.blockCount ?? 0) + 1;
+    // The viewer is one more copy of a user record.
+    builder.addCase(cacheChanged, (state, { payload: changes }) => {
+      const entry = createEntry({ kind: 'user' }, original(state)?.viewer);
+      const viewer = applyChanges(entry, changes).result as CurrentUser | null;
+      if (viewer && viewer !== entry.result) {
+        state.viewer = viewer;
+      }
     });
     // A refusal can be the first sign of a lapse.
     builder.addMatcher(isRejectedWithValue, (state, { payload }) => {

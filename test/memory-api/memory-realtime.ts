@@ -15,9 +15,7 @@ export class MemoryRealtime {
   messages = [];
 
   /** Answers `message:send`. A test can replace it. */
-  handleSend = async request => ({
-    message: this.storeMessage(this.viewer, request),
-  });
+  handleSend = async request => this.storeMessage(this.viewer, request);
 
   constructor(viewer?) {
     this.viewer = viewer;
@@ -30,10 +28,6 @@ export class MemoryRealtime {
 
   disconnect() {
     this.connected = false;
-  }
-
-  isConnected() {
-    return this.connected;
   }
 
   subscribe(name, listener) {

@@ -1,6 +1,9 @@
 import { beforeEach, expect, test } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
-import { getAccountKeyPrefix, listKeys } from '../../src/store/storage';
+import {
+  getAccountKeyPrefix,
+  listKeys,
+} from '../../src/store/storage/textStorage';
 import { MemoryServer } from '../memory-api/memory-server';
 import { throwInvalid } from '../memory-api/state';
 import { fillField, launchApp, pressControl } from './support/launch-app';
@@ -28,16 +31,20 @@ test('deleting the account erases its data on the phone', async () => {
   await confirmDeletion();
 
   await waitFor(() => expect(device.files.remove).toHaveBeenCalledWith(userId));
-  expect(await listKeys(getAccountKeyPrefix(userId))).toEqual([]);
+  expect(await listKeys(device.storage, getAccountKeyPrefix(userId))).toEqual(
+    [],
+  );
 });
 
 test('a refused deletion keeps the data on the phone', async () => {
   server.routes['DELETE /me'] = () =>
     throwInvalid({ password: 'Wrong password' });
-  const { userId } = await openDeleteAccount();
+  const { device, userId } = await openDeleteAccount();
   await fillField('Password', 'not-the-password');
   await confirmDeletion();
 
   await screen.findByText('Wrong password');
-  expect(await listKeys(getAccountKeyPrefix(userId))).not.toEqual([]);
+  expect(
+    await listKeys(device.storage, getAccountKeyPrefix(userId)),
+  ).not.toEqual([]);
 });

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, jest, test } from '@jest/globals';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { ApiError, NETWORK_ERROR_CODE } from '../../src/services/errors';
 import { MemoryRealtime } from '../memory-api/memory-realtime';
 import { MemoryServer } from '../memory-api/memory-server';
+import { throwError } from '../memory-api/state';
 import { fillField, launchApp, pressControl } from './support/launch-app';
 
 const FAILED_CAPTION = 'Failed to send · Tap to retry';
@@ -42,11 +44,13 @@ async function sendMessage(body) {
   await pressControl('Send');
 }
 
-function dropNextAcknowledgement() {
-  jest.spyOn(realtime, 'handleSend').mockImplementationOnce(request => {
-    realtime.storeMessage(session.user, request);
-    return new Promise(() => {});
-  });
+function dropAcknowledgements() {
+  return jest
+    .spyOn(realtime, 'handleSend')
+    .mockImplementation(async request => {
+      realtime.storeMessage(session.user, request);
+      throw new ApiError({ code: NETWORK_ERROR_CODE, message: 'Timeout' });
+    });
 }
 
 test('a message that arrives is shown and marked as read', async () => {
@@ -85,7 +89,7 @@ test('a message that arrives while the history loads is kept', async () => {
 });
 
 test('an unacknowledged message fails after 30 seconds, not before', async () => {
-  dropNextAcknowledgement();
+  dropAcknowledgements();
   await openConversation();
   await sendMessage('Hello');
 
@@ -96,10 +100,11 @@ test('an unacknowledged message fails after 30 seconds, not before', async () =>
 });
 
 test('a retry after a lost acknowledgement does not double the message', async () => {
-  dropNextAcknowledgement();
+  const handleSend = dropAcknowledgements();
   await openConversation();
   await sendMessage('Hello');
   await advanceSeconds(30);
+  handleSend.mockRestore();
   await pressControl(/Tap to retry/);
 
   await waitFor(() =>
@@ -110,7 +115,7 @@ test('a retry after a lost acknowledgement does not double the message', async (
 });
 
 test('catching up clears a failed message that the server did store', async () => {
-  dropNextAcknowledgement();
+  dropAcknowledgements();
   await openConversation();
   await sendMessage('Hello');
   await advanceSeconds(30);
@@ -121,9 +126,8 @@ test('catching up clears a failed message that the server did store', async () =
 });
 
 test('a refused message keeps its text and shows the reason', async () => {
-  realtime.handleSend = async () => ({
-    error: { code: 'rate_limited', message: 'Try again later' },
-  });
+  realtime.handleSend = async () =>
+    throwError(429, 'rate_limited', 'Try again later');
   await openConversation();
   await sendMessage('Hello');
 

@@ -1,7 +1,8 @@
 import { beforeAll, expect, jest, test } from '@jest/globals';
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { render, screen } from '@testing-library/react-native';
 import { AppRegistry, Linking } from 'react-native';
-import { writeStoredSession } from '../../src/store/storedSession';
+import { writeStoredSession } from '../../src/store/storage/storedSession';
 import { MemoryServer } from '../memory-api/memory-server';
 import { TEST_PASSWORD } from '../support/api-client';
 import { createMemoryXhr } from './support/memory-xhr';
@@ -68,7 +69,7 @@ test('signing in loads the feed from the configured server', async () => {
 test('a launch link opens the project in the native pager', async () => {
   const session = server.createSession('fernloop');
   const project = await server.publishProject(session);
-  await writeStoredSession(session);
+  await writeStoredSession(createAsyncStorage('woolgather'), session);
   launchReleaseApp(`woolgather://projects/${project.id}`);
 
   expect(

@@ -13,6 +13,11 @@ import {
   removePattern,
   savePattern,
 } from '../../src/store/savedPatternThunks';
+import { MemoryRealtime } from '../memory-api/memory-realtime';
+import {
+  createConnectivity,
+  createMemoryStorage,
+} from '../support/memory-device';
 
 const PROJECT_ID = 'project';
 const PREMIUM_UNTIL = '2030-06-01T00:00:00.000Z';
@@ -22,7 +27,8 @@ let membership;
 let isOnline;
 let files;
 let store;
-let persistor;
+let running;
+let storage;
 
 function createMemoryFiles() {
   const contents = new Map();
@@ -50,19 +56,32 @@ async function handleRequest({ url }) {
       message: 'The device is offline',
     });
   }
+  if (url === '/me') {
+    return buildViewer();
+  }
   return url === '/membership'
     ? membership
     : { project, revision: project.patternNotes };
 }
 
+function buildViewer() {
+  const { premium, premiumUntil } = membership;
+  return { id: 'viewer', premium, premiumUntil };
+}
+
 /** Replaces the store with one loaded from storage, and runs the launch check. */
 async function launchStore() {
-  await persistor?.flush();
-  ({ store, persistor } = await createAppStore(
-    { api: { request: handleRequest }, device: { files } },
-    { viewer: { id: 'viewer' } },
+  await running?.stop();
+  running = await createAppStore(
+    {
+      api: { request: handleRequest },
+      device: { files, storage, connectivity: createConnectivity() },
+      realtime: new MemoryRealtime(),
+    },
+    { viewer: running?.store.getState().session.viewer ?? buildViewer() },
     () => next => action => next(action),
-  ));
+  );
+  ({ store } = running);
   await store.dispatch(pruneLibrary());
 }
 
@@ -104,7 +123,8 @@ beforeEach(async () => {
   };
   isOnline = true;
   files = createMemoryFiles();
-  persistor = undefined;
+  storage = createMemoryStorage();
+  running = undefined;
   await launchStore();
 });
 

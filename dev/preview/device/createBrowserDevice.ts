@@ -1,3 +1,4 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { Device } from '../../../src/device/device';
 import { createLocalBilling } from '../../device/localBilling';
 import { createLocalPush } from '../../device/localPush';
@@ -34,6 +35,7 @@ export async function createBrowserDevice(
     sharing: browserSharing,
     // Browser tests wait for this attribute.
     splash: { hide: async () => document.body.setAttribute('data-ready', '') },
+    storage: createAsyncStorage('woolgather'),
     viewCapture: browserViewCapture,
     Gradient: BrowserGradient,
     Pager: BrowserPager,

@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { hasOfflineAccess } from './offline-access.ts';
+import { isAwaitingRenewal, isPremium } from './premium.ts';
 import { getYearlySavingPercent } from './products.ts';
 
 describe('getYearlySavingPercent', () => {
@@ -24,11 +24,11 @@ describe('getYearlySavingPercent', () => {
   });
 });
 
-describe('hasOfflineAccess', () => {
+describe('isPremium', () => {
   const expiresAt = '2030-06-01T00:00:00.000Z';
 
-  function hasAccessAfter(dayCount, { premium = true, ...subscription } = {}) {
-    const membership = {
+  function buildMembership({ premium = true, ...subscription } = {}) {
+    return {
       premium,
       premiumUntil: expiresAt,
       subscription: {
@@ -37,7 +37,10 @@ describe('hasOfflineAccess', () => {
         ...subscription,
       },
     };
-    return hasOfflineAccess(membership, addDays(expiresAt, dayCount));
+  }
+
+  function hasAccessAfter(dayCount, fields?) {
+    return isPremium(buildMembership(fields), addDays(expiresAt, dayCount));
   }
 
   test('a renewing plan is trusted for 14 days past its date', () => {
@@ -45,8 +48,9 @@ describe('hasOfflineAccess', () => {
     expect(hasAccessAfter(14)).toBe(false);
   });
 
-  test('a renewing plan is trusted while the server has not heard from the store either', () => {
-    expect(hasAccessAfter(1, { premium: false })).toBe(true);
+  test('a renewal is awaited while the server has not heard from the store either', () => {
+    const membership = buildMembership({ premium: false });
+    expect(isAwaitingRenewal(membership, addDays(expiresAt, 1))).toBe(true);
   });
 
   test('a cancelled plan ends on its date', () => {

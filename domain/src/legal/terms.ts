@@ -1,4 +1,4 @@
-import { RENEWAL_TRUST_DAYS } from '../billing/offline-access.ts';
+import { RENEWAL_TRUST_DAYS } from '../billing/premium.ts';
 import type { LegalDocument } from './document.ts';
 
 export const TERMS: LegalDocument = {

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { isRenewing } from '@woolgather/domain/billing/offline-access';
+import { isRenewing } from '@woolgather/domain/billing/premium';
 import {
   isPlanId,
   PACK_TOKEN_COUNTS,

@@ -4,11 +4,11 @@ import { ChatsCircleIcon } from 'phosphor-react-native/src/icons/ChatsCircle';
 import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
 import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { shallowEqual } from 'react-redux';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useViewer } from '../../hooks/useViewer';
+import { useWrites } from '../../hooks/useWrites';
 import { t } from '../../i18n';
-import { useAppSelector } from '../../store/hooks';
+import { getMessageQueueId } from '../../services/chatWrites';
 import {
   Banner,
   Column,
@@ -79,11 +79,7 @@ function ThreadChat({
   const listRef = useRef<MessageListHandle>(null);
   const history = useChatHistory(thread);
   const { items, firstUnreadId } = history;
-  const outbox = useAppSelector(
-    state =>
-      state.outbox.messages.filter(message => message.thread.id === thread.id),
-    shallowEqual,
-  );
+  const outbox = useWrites('message', getMessageQueueId(thread.id));
   const rows = useMemo(
     () =>
       buildChatRows({ history: items ?? [], outbox, viewerId, firstUnreadId }),

@@ -6,12 +6,10 @@ import { countCharacters } from '@woolgather/domain/validation/text';
 import { ArrowUpIcon } from 'phosphor-react-native/src/icons/ArrowUp';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useComposerText } from '../../hooks/useComposerText';
 import { formatNumber, t } from '../../i18n';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import {
-  messageDraftChanged,
-  outboxMessageQueued,
-} from '../../store/outboxSlice';
+import { useAppDispatch } from '../../store/hooks';
+import { queueWrite } from '../../store/outbox/outboxThunks';
 import { ErrorText, IconButton, Input } from '../ui';
 
 interface MessageComposerProps {
@@ -24,18 +22,12 @@ export function MessageComposer({
   onSend,
 }: MessageComposerProps): ReactElement {
   const dispatch = useAppDispatch();
-  const draft = useAppSelector(
-    state => state.outbox.draftsByThreadId[thread.id] ?? '',
-  );
+  const [draft, setDraft] = useComposerText(thread.id);
   const body = draft.trim();
   const isTooLong = countCharacters(body) > MAX_MESSAGE_LENGTH;
 
-  function setDraft(text: string): void {
-    dispatch(messageDraftChanged({ threadId: thread.id, text }));
-  }
-
   function handleSend(): void {
-    dispatch(outboxMessageQueued({ thread, body }));
+    dispatch(queueWrite('message', { thread, body }));
     setDraft('');
     onSend();
   }

@@ -5,8 +5,9 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { joinFacts, t } from '../../i18n';
 import { formatRelativeDay, formatTime } from '../../i18n/dates';
+import { getErrorMessage } from '../../services/errors';
 import { useAppDispatch } from '../../store/hooks';
-import { outboxMessageQueued } from '../../store/outboxSlice';
+import { writeRetried } from '../../store/outbox/outboxSlice';
 import { Avatar, Icon, Text, Touchable } from '../ui';
 import type { ChatMessage, ChatRow } from './chatRows';
 
@@ -55,9 +56,9 @@ function getCaption({ message, endsGroup }: ChatRow): string | undefined {
     case 'sending':
       return t('Sending…');
     case 'failed':
-      return message.errorMessage
+      return message.failure
         ? t('Failed to send: {{reason}} · Tap to retry', {
-            reason: message.errorMessage,
+            reason: getErrorMessage(message.failure),
           })
         : t('Failed to send · Tap to retry');
     case 'sent':
@@ -112,9 +113,7 @@ export const MessageRow = memo(function MessageRowContent({
           accessibilityHint={isOwn ? t('Sent by you') : undefined}
           className={`shrink gap-1 ${isOwn ? 'items-end' : 'items-start'}`}
           onPress={() =>
-            isFailed
-              ? dispatch(outboxMessageQueued(message))
-              : onOpenMenu(message)
+            isFailed ? dispatch(writeRetried(message)) : onOpenMenu(message)
           }
           onLongPress={() => onOpenMenu(message)}
         >

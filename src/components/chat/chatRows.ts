@@ -1,11 +1,12 @@
 import type { Message } from '@woolgather/domain/chat/records';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { isSameDay } from 'date-fns/isSameDay';
-import type { OutboxMessage } from '../../store/outboxSlice';
+import type { OutgoingMessage } from '../../services/chatWrites';
+import type { Write } from '../../services/writes';
 
 const MAX_GROUP_GAP_MINUTES = 5;
 
-export type ChatMessage = Message | OutboxMessage;
+export type ChatMessage = Message | (Write<'message'> & OutgoingMessage);
 
 export interface ChatRow {
   message: ChatMessage;
@@ -20,7 +21,7 @@ export interface ChatRow {
 interface ChatRowSources {
   /** Newest first. */
   history: readonly Message[];
-  outbox: readonly OutboxMessage[];
+  outbox: readonly Write<'message'>[];
   viewerId: string;
   firstUnreadId?: string;
 }
@@ -34,7 +35,9 @@ export function buildChatRows({
 }: ChatRowSources): ChatRow[] {
   const messages: ChatMessage[] = [
     ...[...history].reverse(),
-    ...outbox.filter(({ id }) => !history.some(message => message.id === id)),
+    ...outbox
+      .filter(({ id }) => !history.some(message => message.id === id))
+      .map(write => ({ ...write, ...write.payload })),
   ];
   const getSenderId = (message: ChatMessage) =>
     message.status === 'sent' ? message.senderId : viewerId;

@@ -3,17 +3,13 @@ import { ArrowClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowClockwi
 import { ArrowSquareOutIcon } from 'phosphor-react-native/src/icons/ArrowSquareOut';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { useCallback } from 'react';
-import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useViewer } from '../../hooks/useViewer';
 import { t } from '../../i18n';
 import { listUrls } from '../../navigation/links';
 import { useDeleteMessageMutation } from '../../services/chatEndpoints';
 import { useAppDispatch } from '../../store/hooks';
-import { removeMessage } from '../../store/messageCache';
-import {
-  outboxMessageQueued,
-  outboxMessageRemoved,
-} from '../../store/outboxSlice';
+import { writeRemoved, writeRetried } from '../../store/outbox/outboxSlice';
+import { useOpenUrl } from '../hooks/useOpenUrl';
 import { useSafetyActions } from '../safety/useSafetyActions';
 import {
   showErrorToast,
@@ -65,11 +61,9 @@ export function useMessageMenu(
         return;
       }
       if (message.status === 'sent') {
-        deleteMessage(message.id)
-          .unwrap()
-          .then(() => dispatch(removeMessage(message)), showErrorToast);
+        deleteMessage(message).unwrap().catch(showErrorToast);
       } else {
-        dispatch(outboxMessageRemoved(message.id));
+        dispatch(writeRemoved(message.id));
       }
     },
     [confirm, deleteMessage, dispatch],
@@ -90,7 +84,7 @@ export function useMessageMenu(
             {
               label: t('Retry'),
               icon: ArrowClockwiseIcon,
-              onPress: () => dispatch(outboxMessageQueued(message)),
+              onPress: () => dispatch(writeRetried(message)),
             },
             deleteAction,
           ],

@@ -1,8 +1,8 @@
 import { CameraIcon } from 'phosphor-react-native/src/icons/Camera';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { usePhotoPicker } from '../../hooks/usePhotoPicker';
 import { t } from '../../i18n';
+import { usePhotoPicker } from '../hooks/usePhotoPicker';
 import { Button, Text } from '../ui';
 import type { ColorSource } from '../yarn/ColorSheet';
 import { PhotoSampler } from './PhotoSampler';

@@ -3,11 +3,15 @@ import type { FlashListRef } from '@shopify/flash-list';
 import type { Comment } from '@woolgather/domain/engagement/records';
 import type { EngagementTarget } from '@woolgather/domain/engagement/targets';
 import { ChatCircleIcon } from 'phosphor-react-native/src/icons/ChatCircle';
-import { useRef, useState, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { usePagedList } from '../../hooks/usePagedList';
 import { useViewer } from '../../hooks/useViewer';
 import { t } from '../../i18n';
-import { useListCommentsInfiniteQuery } from '../../services/engagementEndpoints';
+import {
+  getCommentQueueId,
+  queryComments,
+} from '../../services/engagementEndpoints';
+import { UnsentWrites } from '../outbox/UnsentWrites';
 import { Button, EmptyState, PagedList, Sheet } from '../ui';
 import { CommentComposer } from './CommentComposer';
 import { CommentRow } from './CommentRow';
@@ -26,24 +30,19 @@ export function CommentsSheet({
 }: CommentsSheetProps): ReactElement {
   const navigation = useNavigation();
   const { verified } = useViewer();
-  const comments = usePagedList(useListCommentsInfiniteQuery(target));
+  const comments = usePagedList(queryComments(target));
   const listRef = useRef<FlashListRef<Comment>>(null);
-  // Held here too, because the composer unmounts while a profile covers the screen.
-  const [unsentText, setUnsentText] = useState('');
 
   return (
     <Sheet
       visible
       fullHeight
       title={t('Comments')}
-      hasUnsavedChanges={unsentText.trim() !== ''}
       onClose={onClose}
       footer={
         verified ? (
           <CommentComposer
             target={target}
-            initialText={unsentText}
-            onChangeText={setUnsentText}
             onPosted={() => listRef.current?.scrollToTop()}
           />
         ) : (
@@ -57,6 +56,9 @@ export function CommentsSheet({
       <PagedList
         ref={listRef}
         list={comments}
+        header={
+          <UnsentWrites kind="comment" queueId={getCommentQueueId(target.id)} />
+        }
         keyExtractor={comment => comment.id}
         renderItem={({ item }) => (
           <CommentRow comment={item} ownerId={ownerId} />

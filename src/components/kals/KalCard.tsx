@@ -6,6 +6,7 @@ import type {
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { t, tPlural } from '../../i18n';
+import { useUnsentStatus } from '../chat/useUnsentStatus';
 import { Badge, Card, Skeleton, SkeletonGroup, Text, Touchable } from '../ui';
 import { KalCover } from './KalCover';
 import { KalTags } from './KalTags';
@@ -67,6 +68,7 @@ export const KalCard = memo(function KalCardContent({
   const navigation = useNavigation();
   const { runUnlocked } = useKalLock(kal);
   const unreadCount = kal.membership?.unreadCount ?? 0;
+  const unsentStatus = useUnsentStatus(kal.id);
 
   function openKal(): void {
     navigation.navigate('KalDetail', { kalId: kal.id });
@@ -94,6 +96,11 @@ export const KalCard = memo(function KalCardContent({
           </View>
         </View>
         <CardDetails kal={kal} />
+        {unsentStatus && (
+          <Text variant="caption" tone={unsentStatus.tone}>
+            {unsentStatus.label}
+          </Text>
+        )}
       </Card>
     </Touchable>
   );

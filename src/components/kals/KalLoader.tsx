@@ -2,10 +2,10 @@ import type { KalDetail } from '@woolgather/domain/kals/records';
 import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
 import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useOfflineCopy } from '../../hooks/useOfflineCopy';
+import { useQuery } from '../../hooks/useQuery';
 import { t } from '../../i18n';
-import { getErrorStatus, isConnectionError } from '../../services/errors';
-import { useGetKalQuery } from '../../services/kalEndpoints';
+import { getErrorStatus } from '../../services/errors';
+import { queryKal } from '../../services/kalEndpoints';
 import { NotFoundState } from '../NotFoundState';
 import {
   Column,
@@ -43,14 +43,7 @@ interface KalLoaderProps {
 
 /** Renders a screen's loading and error states. Offline it gives the KAL as last seen, so its steps stay readable. */
 export function KalLoader({ kalId, children }: KalLoaderProps): ReactElement {
-  const { currentData, error, refetch } = useGetKalQuery(kalId, {
-    refetchOnFocus: true,
-  });
-  const offlineCopy = useOfflineCopy(
-    { name: `kal-${kalId}`, version: 1, hasMemberContent: true },
-    currentData,
-  );
-  const kal = isConnectionError(error) ? offlineCopy : currentData;
+  const { data: kal, error, refetch } = useQuery(queryKal(kalId));
 
   if (getErrorStatus(error) === 404) {
     return (

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { usePagedList } from '../../hooks/usePagedList';
 import { useVerifiedAction } from '../../hooks/useVerifiedAction';
 import { t } from '../../i18n';
-import { useListKalsInfiniteQuery } from '../../services/kalEndpoints';
+import { queryKals } from '../../services/kalEndpoints';
 import { Banner, Button, Card, IconTile, ListRow, Section } from '../ui';
 import { KalCard } from './KalCard';
 
@@ -20,7 +20,7 @@ export function ProjectKalsSection({
   const navigation = useNavigation();
   const runVerified = useVerifiedAction();
   const list = usePagedList(
-    useListKalsInfiniteQuery({ projectId: project.id, limit: PAGE_SIZE }),
+    queryKals({ projectId: project.id, limit: PAGE_SIZE }),
   );
 
   return (

@@ -6,8 +6,9 @@ import {
 import { CoinsIcon } from 'phosphor-react-native/src/icons/Coins';
 import type { ReactElement } from 'react';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useQuery } from '../../hooks/useQuery';
 import { t } from '../../i18n';
-import { useGetWalletQuery } from '../../services/billingEndpoints';
+import { queryWallet } from '../../services/billingEndpoints';
 import {
   Banner,
   Button,
@@ -44,9 +45,10 @@ function TokenPacks({
   neededTokens,
   onClose,
 }: TokenPackSheetProps): ReactElement {
-  const { data: wallet } = useGetWalletQuery();
+  const { data: wallet } = useQuery(queryWallet());
   const store = useStoreProducts(TOKEN_PACK_IDS);
-  const { buyProduct, activeProductId, notice } = usePurchase();
+  const { buyProduct, activeProductId, isWaiting, notice } =
+    usePurchase(TOKEN_PACK_IDS);
   const isOnline = useIsOnline();
 
   async function handleBuy(packId: TokenPackId): Promise<void> {
@@ -80,7 +82,7 @@ function TokenPacks({
             size="small"
             className="min-w-20"
             loading={activeProductId === id}
-            disabled={!isOnline || isBuyingAnother}
+            disabled={!isOnline || isBuyingAnother || isWaiting}
             onPress={() => handleBuy(id)}
           />
         }

@@ -1,7 +1,8 @@
 import type { ProductId } from '@woolgather/domain/billing/products';
 import type { StoreProduct } from '../../device/billing';
+import { useQuery } from '../../hooks/useQuery';
 import {
-  useGetMembershipQuery,
+  queryMembership,
   useListStoreProductsQuery,
 } from '../../services/billingEndpoints';
 
@@ -19,7 +20,7 @@ export function useStoreProducts<Id extends ProductId>(
   productIds: readonly Id[],
 ): StoreProducts<Id> {
   const productsQuery = useListStoreProductsQuery();
-  const membershipQuery = useGetMembershipQuery();
+  const membershipQuery = useQuery(queryMembership());
   const allProducts =
     membershipQuery.data &&
     (membershipQuery.data.acceptsPurchases ? productsQuery.data : []);

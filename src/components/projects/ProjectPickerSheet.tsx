@@ -7,7 +7,7 @@ import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { usePagedList } from '../../hooks/usePagedList';
 import { useViewer } from '../../hooks/useViewer';
 import { t } from '../../i18n';
-import { useListProjectsInfiniteQuery } from '../../services/projectEndpoints';
+import { queryProjects } from '../../services/projectEndpoints';
 import {
   Chip,
   EmptyState,
@@ -33,7 +33,7 @@ function ProjectSearch({
   const [searchText, setSearchText] = useState('');
   const [isOwnOnly, setIsOwnOnly] = useState(isPortfolioOnly);
   const list = usePagedList(
-    useListProjectsInfiniteQuery({
+    queryProjects({
       q: useDebouncedValue(searchText).trim() || undefined,
       ...(isOwnOnly && { ownerId: viewer.id, sort: 'newest' }),
     }),

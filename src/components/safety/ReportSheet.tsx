@@ -6,9 +6,9 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { v4 as createUuid } from 'uuid';
-import { useSubmit } from '../../hooks/useSubmit';
 import { t } from '../../i18n';
 import { useCreateReportMutation } from '../../services/safetyEndpoints';
+import { useSubmit } from '../hooks/useSubmit';
 import {
   Button,
   createOptions,

@@ -3,7 +3,7 @@ import { FlagIcon } from 'phosphor-react-native/src/icons/Flag';
 import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
 import { use, useMemo } from 'react';
 import { t } from '../../i18n';
-import { blockUser } from '../../store/blockUser';
+import { safetyEndpoints } from '../../services/safetyEndpoints';
 import { useAppDispatch } from '../../store/hooks';
 import { showErrorToast, showToast, useConfirm, type MenuAction } from '../ui';
 import { OverlayHostContext } from '../ui/overlayContexts';
@@ -49,7 +49,9 @@ export function useSafetyActions(): SafetyActions {
         return false;
       }
       try {
-        await dispatch(blockUser(id));
+        await dispatch(
+          safetyEndpoints.endpoints.blockUser.initiate(id, { track: false }),
+        ).unwrap();
         showToast(t('You blocked {{username}}', { username }));
         return true;
       } catch (error) {

@@ -5,8 +5,8 @@ import { validateInput } from '@woolgather/domain/validation/validate';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useFormatLength } from '../../hooks/useFormatLength';
-import { useSubmit } from '../../hooks/useSubmit';
 import { joinFacts, t } from '../../i18n';
+import { useSubmit } from '../hooks/useSubmit';
 import {
   Button,
   Card,

@@ -1,9 +1,11 @@
+import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import { WifiSlashIcon } from 'phosphor-react-native/src/icons/WifiSlash';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useResponsive } from '../../hooks/useResponsive';
 import { t } from '../../i18n';
+import { isConnectionError } from '../../services/errors';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
@@ -71,6 +73,28 @@ export function Banner({
         )}
       </View>
     </View>
+  );
+}
+
+interface RefreshFailureBannerProps extends Pick<BannerProps, 'className'> {
+  error: unknown;
+  onRetry: () => void;
+}
+
+/** For a screen that shows an earlier result after the server failed. A lost connection is `OfflineBanner`'s to show. */
+export function RefreshFailureBanner({
+  error,
+  onRetry,
+  className,
+}: RefreshFailureBannerProps): ReactElement | null {
+  return !error || isConnectionError(error) ? null : (
+    <Banner
+      icon={WarningCircleIcon}
+      title={t('Couldn’t refresh')}
+      message={t('This is what you last loaded.')}
+      action={{ label: t('Try again'), onPress: onRetry }}
+      className={className}
+    />
   );
 }
 

@@ -11,6 +11,7 @@ import { t } from '../../i18n';
 import { getErrorMessage } from '../../services/errors';
 import { useTheme } from '../../theme/ThemeProvider';
 import { SCREEN_PADDING } from '../../theme/tokens';
+import { RefreshFailureBanner } from './Banner';
 import { Button } from './Button';
 import { ErrorState } from './EmptyState';
 import { IsInSheetContext } from './overlayContexts';
@@ -24,6 +25,7 @@ export interface ListState<Item> {
   /** Undefined until the first page has loaded. */
   items: readonly Item[] | undefined;
   error?: unknown;
+  nextPageError?: unknown;
   refresh: () => void;
   isRefreshing?: boolean;
   hasMore?: boolean;
@@ -76,19 +78,19 @@ function NextPageStatus({
       </View>
     );
   }
-  if (!list.error || !list.items?.length) {
+  if (!list.nextPageError) {
     return null;
   }
   return (
     <View className="items-center pt-4">
       <Text variant="label" tone="soft" className="text-center">
-        {getErrorMessage(list.error)}
+        {getErrorMessage(list.nextPageError)}
       </Text>
       <Button
         label={t('Try again')}
         variant="link"
         size="small"
-        onPress={(list.hasMore && list.loadMore) || list.refresh}
+        onPress={list.loadMore ?? list.refresh}
       />
     </View>
   );
@@ -123,6 +125,13 @@ export function PagedList<Item>({
 
   return (
     <>
+      {list.items && (
+        <RefreshFailureBanner
+          error={list.error}
+          onRetry={list.refresh}
+          className="mx-4 mb-2"
+        />
+      )}
       {divider}
       <FlashList
         data={list.items}

@@ -1,7 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useDevice } from '../../contexts/DeviceContext';
-import { useRealtimeEvent } from '../../hooks/useRealtimeEvent';
+import { useAppSelector } from '../../store/hooks';
 
 interface PhotoProps extends ViewProps {
   uri: string;
@@ -12,7 +12,15 @@ interface PhotoProps extends ViewProps {
 }
 
 function ConnectListener({ onConnect }: { onConnect: () => void }): null {
-  useRealtimeEvent('connect', onConnect);
+  const connectionCount = useAppSelector(
+    state => state.connection.connectionCount,
+  );
+  const [countAtMount] = useState(connectionCount);
+  useEffect(() => {
+    if (connectionCount !== countAtMount) {
+      onConnect();
+    }
+  }, [connectionCount, countAtMount, onConnect]);
   return null;
 }
 

@@ -1,6 +1,6 @@
 export { Avatar } from './Avatar';
 export { Badge } from './Badge';
-export { Banner, OfflineBanner } from './Banner';
+export { Banner, OfflineBanner, RefreshFailureBanner } from './Banner';
 export { Button, type ButtonProps } from './Button';
 export { Card, Divider, ListGroup, ListGroupItem } from './Card';
 export { Chip, ChipGroup, ChipRow, RemovableChip } from './Chip';

@@ -1,3 +1,4 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import BootSplash from 'react-native-bootsplash';
 import type { Device } from '../device';
 import { createNativeConnectivity } from './nativeConnectivity';
@@ -29,6 +30,7 @@ export function createNativeDevice(apiUrl: string): Device {
     push: null,
     sharing: nativeSharing,
     splash: { hide: () => BootSplash.hide({ fade: true }) },
+    storage: createAsyncStorage('woolgather'),
     viewCapture: nativeViewCapture,
     Gradient: NativeGradient,
     Pager: NativePager,

@@ -2,12 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
 import type { ReactElement } from 'react';
 import { IconButton } from '../../components/ui';
+import { useQuery } from '../../hooks/useQuery';
 import { t } from '../../i18n';
-import { useCountUnreadNotificationsQuery } from '../../services/notificationEndpoints';
+import { queryUnreadNotifications } from '../../services/notificationEndpoints';
 
 export function ActivityButton(): ReactElement {
   const navigation = useNavigation();
-  const { data } = useCountUnreadNotificationsQuery();
+  const { data } = useQuery(queryUnreadNotifications());
   return (
     <IconButton
       icon={BellIcon}

@@ -16,10 +16,9 @@ import { useIsAppActive } from '../../hooks/useIsAppActive';
 import { usePagedList } from '../../hooks/usePagedList';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
-import {
-  useListNotificationsInfiniteQuery,
-  useMarkNotificationsReadMutation,
-} from '../../services/notificationEndpoints';
+import { queryNotifications } from '../../services/notificationEndpoints';
+import { useAppDispatch } from '../../store/hooks';
+import { queueWrite } from '../../store/outbox/outboxThunks';
 import { ActivityRow } from './ActivityRow';
 
 /** Marks `items` read while the screen shows. Returns the ids that this visit marked, which keep their highlight. */
@@ -28,7 +27,7 @@ function useMarkAsRead(
 ): ReadonlySet<string> {
   const isFocused = useIsFocused();
   const isAppActive = useIsAppActive();
-  const [markRead] = useMarkNotificationsReadMutation();
+  const dispatch = useAppDispatch();
   const [markedIds, setMarkedIds] = useState(new Set<string>());
 
   useEffect(() => {
@@ -37,9 +36,11 @@ function useMarkAsRead(
       setMarkedIds(
         ids => new Set([...ids, ...unreadItems.map(item => item.id)]),
       );
-      markRead({ through: unreadItems[0].createdAt });
+      dispatch(
+        queueWrite('activityRead', { through: unreadItems[0].createdAt }),
+      );
     }
-  }, [items, isFocused, isAppActive, markRead]);
+  }, [items, isFocused, isAppActive, dispatch]);
 
   return markedIds;
 }
@@ -47,11 +48,7 @@ function useMarkAsRead(
 export function ActivityScreen({
   navigation,
 }: ScreenProps<'Activity'>): ReactElement {
-  const list = usePagedList(
-    useListNotificationsInfiniteQuery(undefined, {
-      refetchOnMountOrArgChange: true,
-    }),
-  );
+  const list = usePagedList(queryNotifications());
   const markedIds = useMarkAsRead(list.items);
 
   return (

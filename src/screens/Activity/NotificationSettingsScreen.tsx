@@ -14,19 +14,18 @@ import {
   ListGroup,
   ScrollScreen,
   Section,
-  showErrorToast,
   SkeletonRows,
   Text,
   ToggleRow,
 } from '../../components/ui';
 import { useDevice } from '../../contexts/DeviceContext';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
+import { useQuery } from '../../hooks/useQuery';
 import { useViewer } from '../../hooks/useViewer';
 import { t } from '../../i18n';
-import {
-  useChangeNotificationSettingMutation,
-  useGetNotificationSettingsQuery,
-} from '../../services/notificationEndpoints';
+import { queryNotificationSettings } from '../../services/notificationEndpoints';
+import { useAppDispatch } from '../../store/hooks';
+import { queueWrite } from '../../store/outbox/outboxThunks';
 import { CATEGORY_DISPLAY } from './categoryDisplay';
 
 function DeliveryBanner(): ReactElement {
@@ -95,7 +94,7 @@ function CategorySection({
   categories,
   settings,
 }: CategorySectionProps): ReactElement {
-  const [changeSetting] = useChangeNotificationSettingMutation();
+  const dispatch = useAppDispatch();
   return (
     <Section title={title}>
       <ListGroup>
@@ -106,9 +105,7 @@ function CategorySection({
             icon={CATEGORY_DISPLAY[category].icon}
             checked={!settings.disabledCategories.includes(category)}
             onChange={enabled =>
-              changeSetting({ category, enabled })
-                .unwrap()
-                .catch(showErrorToast)
+              dispatch(queueWrite('notificationSetting', { category, enabled }))
             }
           />
         ))}
@@ -118,7 +115,11 @@ function CategorySection({
 }
 
 function CategorySections(): ReactElement {
-  const { data: settings, error, refetch } = useGetNotificationSettingsQuery();
+  const {
+    data: settings,
+    error,
+    refetch,
+  } = useQuery(queryNotificationSettings());
   if (!settings) {
     return error ? (
       <ErrorState error={error} onRetry={refetch} />

@@ -1,5 +1,6 @@
 import { changePasswordSchema } from '@woolgather/domain/users/requests';
 import type { ReactElement } from 'react';
+import { useSubmit } from '../../components/hooks/useSubmit';
 import {
   Button,
   FormTextField,
@@ -10,7 +11,6 @@ import {
   useSchemaForm,
 } from '../../components/ui';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
-import { useSubmit } from '../../hooks/useSubmit';
 import { t } from '../../i18n';
 import { useChangePasswordMutation } from '../../services/authEndpoints';
 import { CURRENT_PASSWORD_INPUT, NEXT_FIELD_INPUT } from './inputProps';

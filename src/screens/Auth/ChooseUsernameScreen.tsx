@@ -1,8 +1,8 @@
 import { platformSignInSchema } from '@woolgather/domain/users/platform-sign-in';
 import type { ReactElement } from 'react';
+import { useSubmit } from '../../components/hooks/useSubmit';
 import { Text, useSchemaForm } from '../../components/ui';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
-import { useSubmit } from '../../hooks/useSubmit';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { useSignInWithPlatformMutation } from '../../services/authEndpoints';

@@ -1,6 +1,7 @@
 import { sendResetCodeSchema } from '@woolgather/domain/users/requests';
 import { KeyIcon } from 'phosphor-react-native/src/icons/Key';
 import type { ReactElement } from 'react';
+import { useSubmit } from '../../components/hooks/useSubmit';
 import {
   Button,
   FormTextField,
@@ -8,7 +9,6 @@ import {
   ScrollScreen,
   useSchemaForm,
 } from '../../components/ui';
-import { useSubmit } from '../../hooks/useSubmit';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { useSendResetCodeMutation } from '../../services/authEndpoints';

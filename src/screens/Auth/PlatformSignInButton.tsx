@@ -5,10 +5,11 @@ import { useState, type ReactElement } from 'react';
 import { v4 as createUuid } from 'uuid';
 import { Button, showErrorToast } from '../../components/ui';
 import { useDevice } from '../../contexts/DeviceContext';
+import { useQuery } from '../../hooks/useQuery';
 import { t } from '../../i18n';
 import {
+  queryPlatformAvailability,
   useExchangeCodeMutation,
-  useGetPlatformAvailabilityQuery,
   useSignInWithPlatformMutation,
 } from '../../services/authEndpoints';
 import { getErrorCode } from '../../services/errors';
@@ -21,9 +22,7 @@ function FilledAppleLogo(props: IconProps): ReactElement {
 export function PlatformSignInButton(): ReactElement | null {
   const navigation = useNavigation();
   const { platformAuth } = useDevice();
-  const { data: availability } = useGetPlatformAvailabilityQuery(undefined, {
-    refetchOnFocus: true,
-  });
+  const { data: availability } = useQuery(queryPlatformAvailability());
   const [exchangeCode] = useExchangeCodeMutation();
   const [signInWithPlatform] = useSignInWithPlatformMutation();
   const [isSigningIn, setIsSigningIn] = useState(false);

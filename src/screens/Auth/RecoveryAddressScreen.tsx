@@ -4,6 +4,8 @@ import {
 } from '@woolgather/domain/users/requests';
 import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
 import { useState, type ReactElement } from 'react';
+import { useConfirmedRequest } from '../../components/hooks/useConfirmedRequest';
+import { useSubmit } from '../../components/hooks/useSubmit';
 import {
   Button,
   Card,
@@ -16,8 +18,6 @@ import {
   useSchemaForm,
 } from '../../components/ui';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
-import { useConfirmedRequest } from '../../hooks/useConfirmedRequest';
-import { useSubmit } from '../../hooks/useSubmit';
 import { useViewer } from '../../hooks/useViewer';
 import { t } from '../../i18n';
 import {

@@ -1,7 +1,7 @@
 import { registerSchema } from '@woolgather/domain/users/requests';
 import type { ReactElement } from 'react';
+import { useSubmit } from '../../components/hooks/useSubmit';
 import { useSchemaForm } from '../../components/ui';
-import { useSubmit } from '../../hooks/useSubmit';
 import { t } from '../../i18n';
 import { useRegisterUserMutation } from '../../services/authEndpoints';
 import { NEXT_FIELD_INPUT } from './inputProps';

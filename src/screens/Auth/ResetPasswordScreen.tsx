@@ -1,13 +1,13 @@
 import { resetPasswordSchema } from '@woolgather/domain/users/requests';
 import { EnvelopeSimpleOpenIcon } from 'phosphor-react-native/src/icons/EnvelopeSimpleOpen';
 import type { ReactElement } from 'react';
+import { useSubmit } from '../../components/hooks/useSubmit';
 import {
   Button,
   Header,
   ScrollScreen,
   useSchemaForm,
 } from '../../components/ui';
-import { useSubmit } from '../../hooks/useSubmit';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import {

@@ -2,6 +2,7 @@ import { loginSchema } from '@woolgather/domain/users/requests';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useSubmit } from '../../components/hooks/useSubmit';
 import {
   Banner,
   Button,
@@ -10,7 +11,6 @@ import {
   Text,
   useSchemaForm,
 } from '../../components/ui';
-import { useSubmit } from '../../hooks/useSubmit';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { useSignInMutation } from '../../services/authEndpoints';

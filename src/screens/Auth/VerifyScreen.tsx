@@ -3,6 +3,7 @@ import { booleanSchema } from '@woolgather/domain/validation/scalars';
 import { defineObject } from '@woolgather/domain/validation/schema';
 import { SealCheckIcon } from 'phosphor-react-native/src/icons/SealCheck';
 import type { ReactElement } from 'react';
+import { useSubmit } from '../../components/hooks/useSubmit';
 import {
   Button,
   CheckboxRow,
@@ -14,7 +15,6 @@ import {
   useSchemaForm,
 } from '../../components/ui';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
-import { useSubmit } from '../../hooks/useSubmit';
 import { t } from '../../i18n';
 import { ConfirmCodeStep } from './ConfirmCodeStep';
 import { EMAIL_INPUT } from './inputProps';

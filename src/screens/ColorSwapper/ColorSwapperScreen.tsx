@@ -1,7 +1,7 @@
-import { skipToken } from '@reduxjs/toolkit/query';
 import { CameraIcon } from 'phosphor-react-native/src/icons/Camera';
 import { PaletteIcon } from 'phosphor-react-native/src/icons/Palette';
 import { useState, type ReactElement } from 'react';
+import { usePhotoPicker } from '../../components/hooks/usePhotoPicker';
 import {
   EmptyState,
   ErrorState,
@@ -11,10 +11,10 @@ import {
   Skeleton,
   SkeletonGroup,
 } from '../../components/ui';
-import { usePhotoPicker } from '../../hooks/usePhotoPicker';
+import { useQuery } from '../../hooks/useQuery';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
-import { useGetProjectQuery } from '../../services/projectEndpoints';
+import { queryProject } from '../../services/projectEndpoints';
 import { SwapEditor } from './SwapEditor';
 
 export function ColorSwapperScreen({
@@ -22,10 +22,10 @@ export function ColorSwapperScreen({
 }: ScreenProps<'ColorSwapper'>): ReactElement {
   const { projectId, colorHex } = route.params;
   const {
-    currentData: project,
+    data: project,
     error,
     refetch,
-  } = useGetProjectQuery(projectId ?? skipToken);
+  } = useQuery(projectId ? queryProject(projectId) : undefined);
   const pickPhotos = usePhotoPicker();
   const [ownPhotoUri, setOwnPhotoUri] = useState<string>();
 

@@ -4,8 +4,9 @@ import { useMemo, type ReactElement } from 'react';
 import { ProjectCard } from '../../components/projects/ProjectCard';
 import { CardGrid } from '../../components/projects/ProjectGrid';
 import type { ListState, PagedListProps } from '../../components/ui';
+import { useQuery } from '../../hooks/useQuery';
 import { useViewer } from '../../hooks/useViewer';
-import { useListAdsQuery } from '../../services/adEndpoints';
+import { queryAds } from '../../services/adEndpoints';
 import { AdCard } from './AdCard';
 
 type FeedItem = ProjectSummary | AdSlot;
@@ -32,10 +33,7 @@ function renderCard(item: FeedItem): ReactElement {
 /** The project grid, with ads unless the viewer has Premium. */
 export function FeedGrid({ list, ...props }: FeedGridProps): ReactElement {
   const { premium } = useViewer();
-  const { currentData: ads } = useListAdsQuery(undefined, {
-    skip: premium,
-    refetchOnFocus: true,
-  });
+  const ads = useQuery(premium ? undefined : queryAds()).data?.items;
   const items = useMemo(
     () => list.items && insertAds(list.items, ads ?? []),
     [list.items, ads],

@@ -20,16 +20,17 @@ import {
   SearchField,
 } from '../../components/ui';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { usePagedList } from '../../hooks/usePagedList';
 import { useStartDraft } from '../../hooks/useStartDraft';
 import { useVerifiedAction } from '../../hooks/useVerifiedAction';
 import { t } from '../../i18n';
 import { isConnectionError } from '../../services/errors';
+import { queryProjects } from '../../services/projectEndpoints';
 import { ActivityButton } from '../Activity/ActivityButton';
 import { MessagesButton } from '../Messages/MessagesButton';
 import { useSavedPatternsAction } from '../SavedPatterns/useSavedPatternsAction';
 import { FeedGrid } from './FeedGrid';
 import { FeedToolbar } from './FeedToolbar';
-import { useFeed } from './useFeed';
 
 export function HomeScreen(): ReactElement {
   const savedPatternsAction = useSavedPatternsAction();
@@ -42,7 +43,7 @@ export function HomeScreen(): ReactElement {
     ...filters,
     q: useDebouncedValue(searchText.trim()) || undefined,
   };
-  const feed = useFeed({ sort, ...appliedFilters });
+  const feed = usePagedList(queryProjects({ sort, ...appliedFilters }));
   const listRef = useRef(null);
   useScrollToTop(listRef);
   useAdvancedFilterLapse(filters, setFilters);

@@ -4,6 +4,7 @@ import {
   MAX_ANNOUNCEMENT_LENGTH,
 } from '@woolgather/domain/kals/requests';
 import type { ReactElement } from 'react';
+import { useSubmit } from '../../components/hooks/useSubmit';
 import {
   Button,
   FormTextField,
@@ -11,7 +12,6 @@ import {
   showErrorToast,
   useSchemaForm,
 } from '../../components/ui';
-import { useSubmit } from '../../hooks/useSubmit';
 import { t } from '../../i18n';
 import {
   usePinAnnouncementMutation,

@@ -3,16 +3,10 @@ import { ConfettiIcon } from 'phosphor-react-native/src/icons/Confetti';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ProjectPickerSheet } from '../../components/projects/ProjectPickerSheet';
-import {
-  Button,
-  Card,
-  Icon,
-  showErrorToast,
-  showUndoToast,
-  Text,
-} from '../../components/ui';
+import { Button, Card, Icon, showUndoToast, Text } from '../../components/ui';
 import { t } from '../../i18n';
-import { useSetFinishedProjectMutation } from '../../services/kalEndpoints';
+import { useAppDispatch } from '../../store/hooks';
+import { queueWrite } from '../../store/outbox/outboxThunks';
 import { useKalPermissions, type JoinedKal } from './kalPermissions';
 import { usePublishFinishedProject } from './usePublishFinishedProject';
 
@@ -32,22 +26,19 @@ function GalleryActions({
   showsRemove,
 }: CompletionBannerProps): ReactElement | null {
   const { isLoading, openPublish } = usePublishFinishedProject(kal);
-  const [setFinishedProject] = useSetFinishedProjectMutation();
+  const dispatch = useAppDispatch();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { finishedProjectId } = kal.membership;
 
-  function setProject(projectId: string | null, onSuccess?: () => void): void {
+  function setProject(projectId: string | null): void {
     setIsPickerOpen(false);
-    setFinishedProject({ kalId: kal.id, projectId })
-      .unwrap()
-      .then(onSuccess, showErrorToast);
+    dispatch(queueWrite('finishedProject', { kalId: kal.id, projectId }));
   }
 
   function handleRemove(): void {
-    setProject(null, () =>
-      showUndoToast(t('Removed from the gallery'), () =>
-        setProject(finishedProjectId),
-      ),
+    setProject(null);
+    showUndoToast(t('Removed from the gallery'), () =>
+      setProject(finishedProjectId),
     );
   }
 

@@ -21,7 +21,7 @@ import {
 import { usePagedList } from '../../hooks/usePagedList';
 import { t } from '../../i18n';
 import { formatDate } from '../../i18n/dates';
-import { useListKalFinishersInfiniteQuery } from '../../services/kalEndpoints';
+import { queryKalFinishers } from '../../services/kalEndpoints';
 import { CompletionBanner } from './CompletionBanner';
 import type { JoinedKal } from './kalPermissions';
 
@@ -71,7 +71,7 @@ function renderFinisher(finisher: KalFinisher): ReactElement {
 }
 
 export function FinishedSection({ kal }: { kal: JoinedKal }): ReactElement {
-  const list = usePagedList(useListKalFinishersInfiniteQuery(kal.id));
+  const list = usePagedList(queryKalFinishers(kal.id));
   const isClosed = kal.status === 'closed';
   return (
     <CardGrid

@@ -3,9 +3,10 @@ import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button, Card, Divider, IconTile } from '../../components/ui';
+import { useQuery } from '../../hooks/useQuery';
 import { useViewer } from '../../hooks/useViewer';
 import { t, tPlural } from '../../i18n';
-import { useListKalMembersInfiniteQuery } from '../../services/kalEndpoints';
+import { queryKalMembers } from '../../services/kalEndpoints';
 import type { JoinedKal } from './kalPermissions';
 import { MemberProgressRow } from './MemberProgressRow';
 import { ProgressRow } from './ProgressRow';
@@ -17,11 +18,10 @@ export function GroupProgressCard({ kal }: { kal: JoinedKal }): ReactElement {
   const navigation = useNavigation();
   const viewer = useViewer();
   const shareKal = useShareKal(kal);
-  const { data } = useListKalMembersInfiniteQuery({
-    kalId: kal.id,
-    limit: LEADER_COUNT + 1,
-  });
-  const leaders = data?.pages[0].items
+  const { data } = useQuery(
+    queryKalMembers(kal.id, { limit: LEADER_COUNT + 1 }),
+  );
+  const leaders = data?.items
     .filter(member => member.userId !== viewer.id)
     .slice(0, LEADER_COUNT);
   const action =

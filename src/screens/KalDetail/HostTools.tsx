@@ -10,6 +10,7 @@ import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
 import { UserSwitchIcon } from 'phosphor-react-native/src/icons/UserSwitch';
 import { useState, type ReactElement } from 'react';
+import { useConfirmedRequest } from '../../components/hooks/useConfirmedRequest';
 import { DaySheet } from '../../components/kals/DaySheet';
 import { getStepLabels } from '../../components/kals/stepLabels';
 import {
@@ -20,7 +21,6 @@ import {
   type MenuAction,
 } from '../../components/ui';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
-import { useConfirmedRequest } from '../../hooks/useConfirmedRequest';
 import { t } from '../../i18n';
 import { formatDate } from '../../i18n/dates';
 import {

@@ -18,7 +18,7 @@ import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { usePagedList } from '../../hooks/usePagedList';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
-import { useListKalMembersInfiniteQuery } from '../../services/kalEndpoints';
+import { queryKalMembers } from '../../services/kalEndpoints';
 import { MemberProgressRow } from './MemberProgressRow';
 import { useMemberActions } from './useMemberActions';
 
@@ -36,10 +36,7 @@ function MemberList({
   const { openMember, confirmTransfer } = useMemberActions(kal);
   const [searchText, setSearchText] = useState('');
   const q = useDebouncedValue(searchText).trim() || undefined;
-  const list = usePagedList(
-    useListKalMembersInfiniteQuery({ kalId: kal.id, q }),
-    getMemberId,
-  );
+  const list = usePagedList(queryKalMembers(kal.id, { q }));
 
   return (
     <Screen

@@ -22,8 +22,9 @@ import { useDevice } from '../../contexts/DeviceContext';
 import { useViewer } from '../../hooks/useViewer';
 import { formatNumber, t, tPlural } from '../../i18n';
 import { formatRelativeTime } from '../../i18n/dates';
+import { useRevealSpoilerMutation } from '../../services/milestoneEndpoints';
 import { useAppDispatch } from '../../store/hooks';
-import { revealSpoiler, setCheered } from '../../store/milestoneCache';
+import { queueWrite } from '../../store/outbox/outboxThunks';
 import { useMilestoneActions } from './useMilestoneActions';
 
 interface MilestoneCardProps {
@@ -57,9 +58,7 @@ function CheerButton({
 
   function handlePress(): void {
     haptics.trigger('selection');
-    dispatch(setCheered({ kalId, milestoneId }, !cheered)).catch(
-      showErrorToast,
-    );
+    dispatch(queueWrite('cheer', { kalId, milestoneId, cheered: !cheered }));
   }
 
   return (
@@ -93,7 +92,7 @@ function CheerButton({
 
 function MilestoneBody({ milestone }: { milestone: Milestone }): ReactElement {
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
+  const [revealSpoiler] = useRevealSpoilerMutation();
   const { id: milestoneId, kalId, note, photoUrl } = milestone;
 
   if (milestone.spoiler) {
@@ -101,7 +100,7 @@ function MilestoneBody({ milestone }: { milestone: Milestone }): ReactElement {
       <Touchable
         pressedScale={1}
         onPress={() =>
-          dispatch(revealSpoiler({ kalId, milestoneId })).catch(showErrorToast)
+          revealSpoiler({ kalId, milestoneId }).unwrap().catch(showErrorToast)
         }
         className="min-h-20 flex-row items-center justify-center gap-1.5 bg-well px-3"
       >

@@ -2,12 +2,11 @@ import {
   createMilestoneSchema,
   getLowerPercentMessage,
   MAX_MILESTONE_NOTE_LENGTH,
-  type CreateMilestoneRequest,
 } from '@woolgather/domain/kals/requests';
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { shallowEqual } from 'react-redux';
-import { v4 as createUuid } from 'uuid';
+import { usePhotoUpload } from '../../components/hooks/usePhotoUpload';
+import { useSubmit } from '../../components/hooks/useSubmit';
 import { PhotoField } from '../../components/PhotoField';
 import {
   Button,
@@ -15,10 +14,9 @@ import {
   Sheet,
   useSchemaForm,
 } from '../../components/ui';
-import { usePhotoUpload } from '../../hooks/usePhotoUpload';
-import { useSubmit } from '../../hooks/useSubmit';
 import { t } from '../../i18n';
-import { useCreateMilestoneMutation } from '../../services/milestoneEndpoints';
+import { useAppDispatch } from '../../store/hooks';
+import { queueWrite } from '../../store/outbox/outboxThunks';
 import type { JoinedKal } from './kalPermissions';
 import { PercentField } from './PercentField';
 
@@ -34,7 +32,7 @@ export function MilestoneSheet({
   onClose,
 }: MilestoneSheetProps): ReactElement {
   const { progress } = kal.membership;
-  const lastAttempt = useRef<CreateMilestoneRequest>(undefined);
+  const dispatch = useAppDispatch();
   const form = useSchemaForm(createMilestoneSchema, {
     percent: progress,
     note: '',
@@ -43,7 +41,6 @@ export function MilestoneSheet({
   const percent = useController({ control: form.control, name: 'percent' });
   const photo = useController({ control: form.control, name: 'photoUrl' });
   const upload = usePhotoUpload(({ url }) => photo.field.onChange(url));
-  const [createMilestone] = useCreateMilestoneMutation();
   const { isDirty, dirtyFields } = form.formState;
 
   const { submitForm, isSubmitting } = useSubmit(form, async values => {
@@ -55,16 +52,8 @@ export function MilestoneSheet({
       );
       return;
     }
-    // Only an unchanged retry reuses its id, since the server would ignore the changes.
-    const retry = { ...values, id: lastAttempt.current?.id };
-    lastAttempt.current = shallowEqual(retry, lastAttempt.current)
-      ? retry
-      : { ...values, id: createUuid() };
-    const milestone = await createMilestone({
-      ...lastAttempt.current,
-      kalId: kal.id,
-    }).unwrap();
-    onPosted(milestone.percent);
+    dispatch(queueWrite('milestone', { ...values, kalId: kal.id }));
+    onPosted(values.percent);
   });
 
   return (

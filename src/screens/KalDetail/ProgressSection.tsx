@@ -3,6 +3,7 @@ import type { KalDetail, Milestone } from '@woolgather/domain/kals/records';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { KalTags } from '../../components/kals/KalTags';
+import { UnsentWrites } from '../../components/outbox/UnsentWrites';
 import {
   Card,
   Chip,
@@ -15,7 +16,8 @@ import {
 import { usePagedList } from '../../hooks/usePagedList';
 import { useViewer } from '../../hooks/useViewer';
 import { t } from '../../i18n';
-import { useListMilestonesInfiniteQuery } from '../../services/milestoneEndpoints';
+import { getProgressQueueId } from '../../services/kalEndpoints';
+import { queryMilestones } from '../../services/milestoneEndpoints';
 import { AnnouncementCard } from './AnnouncementCard';
 import { CompletionBanner } from './CompletionBanner';
 import { GroupProgressCard } from './GroupProgressCard';
@@ -58,10 +60,7 @@ export function ProgressSection({
   const listRef = useRef<FlashListRef<Milestone>>(null);
   const [isOwnOnly, setIsOwnOnly] = useState(false);
   const list = usePagedList(
-    useListMilestonesInfiniteQuery({
-      kalId: kal.id,
-      userId: isOwnOnly ? viewer.id : undefined,
-    }),
+    queryMilestones(kal.id, isOwnOnly ? viewer.id : undefined),
   );
   const { completedAt } = kal.membership;
 
@@ -96,6 +95,7 @@ export function ProgressSection({
           />
         </View>
       )}
+      <UnsentWrites kind="milestone" queueId={getProgressQueueId(kal.id)} />
     </View>
   );
 

@@ -6,6 +6,7 @@ import { EyeIcon } from 'phosphor-react-native/src/icons/Eye';
 import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
 import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import { SignOutIcon } from 'phosphor-react-native/src/icons/SignOut';
+import { useConfirmedRequest } from '../../components/hooks/useConfirmedRequest';
 import { useSafetyActions } from '../../components/safety/useSafetyActions';
 import {
   showErrorToast,
@@ -14,7 +15,6 @@ import {
   type MenuAction,
 } from '../../components/ui';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
-import { useConfirmedRequest } from '../../hooks/useConfirmedRequest';
 import { t } from '../../i18n';
 import { useMuteThreadMutation } from '../../services/chatEndpoints';
 import {

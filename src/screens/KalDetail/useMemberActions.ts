@@ -4,9 +4,9 @@ import type { UserSummary } from '@woolgather/domain/users/records';
 import { UserIcon } from 'phosphor-react-native/src/icons/User';
 import { UserMinusIcon } from 'phosphor-react-native/src/icons/UserMinus';
 import { UserSwitchIcon } from 'phosphor-react-native/src/icons/UserSwitch';
+import { useConfirmedRequest } from '../../components/hooks/useConfirmedRequest';
 import { showToast, useActionMenu } from '../../components/ui';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
-import { useConfirmedRequest } from '../../hooks/useConfirmedRequest';
 import { t } from '../../i18n';
 import {
   useRemoveKalMemberMutation,

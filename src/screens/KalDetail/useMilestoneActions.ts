@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { Milestone } from '@woolgather/domain/kals/records';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { UserIcon } from 'phosphor-react-native/src/icons/User';
+import { useConfirmedRequest } from '../../components/hooks/useConfirmedRequest';
 import { useSafetyActions } from '../../components/safety/useSafetyActions';
 import type { MenuAction } from '../../components/ui';
-import { useConfirmedRequest } from '../../hooks/useConfirmedRequest';
 import { t } from '../../i18n';
 import { useDeleteMilestoneMutation } from '../../services/milestoneEndpoints';
 

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { KalSummary } from '@woolgather/domain/kals/records';
+import { useState } from 'react';
 import { useStartDraft } from '../../hooks/useStartDraft';
-import { projectEndpoints } from '../../services/projectEndpoints';
+import { queryProject } from '../../services/projectEndpoints';
+import { loadQuery } from '../../store/cache/queryThunks';
 import { createDraftFromProject } from '../../store/draftFromProject';
 import { selectDrafts } from '../../store/draftsSlice';
-import { useAppSelector } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 
 interface FinishedProjectPublisher {
   isLoading: boolean;
@@ -23,16 +25,20 @@ export function usePublishFinishedProject({
   const existingDraft = useAppSelector(selectDrafts).find(
     draft => draft.kal?.id === id,
   );
-  const [getProject, { isFetching }] =
-    projectEndpoints.useLazyGetProjectQuery();
+  const dispatch = useAppDispatch();
+  const [isLoading, setIsLoading] = useState(false);
 
   async function openPublish(): Promise<void> {
     if (existingDraft) {
       return navigation.navigate('Publish', { draftId: existingDraft.id });
     }
+    setIsLoading(true);
     const project = projectId
-      ? (await getProject(projectId, true)).data
+      ? await dispatch(loadQuery(queryProject(projectId))).catch(
+          () => undefined,
+        )
       : undefined;
+    setIsLoading(false);
     startDraft({
       kal: { id, name },
       craft,
@@ -40,5 +46,5 @@ export function usePublishFinishedProject({
     });
   }
 
-  return { isLoading: isFetching, openPublish };
+  return { isLoading, openPublish };
 }

@@ -1,5 +1,5 @@
 import type { KalSummary } from '@woolgather/domain/kals/records';
-import { useShareLink } from '../../hooks/useShareLink';
+import { useShareLink } from '../../components/hooks/useShareLink';
 import { t } from '../../i18n';
 
 export function useShareKal({ id, name }: KalSummary): () => void {

@@ -10,6 +10,8 @@ import {
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { useState, type ReactElement } from 'react';
 import { v4 as createUuid } from 'uuid';
+import { useConfirmedRequest } from '../../components/hooks/useConfirmedRequest';
+import { useSubmit } from '../../components/hooks/useSubmit';
 import { KalLoader } from '../../components/kals/KalLoader';
 import { getStepLabels } from '../../components/kals/stepLabels';
 import {
@@ -25,8 +27,6 @@ import {
   useSchemaForm,
 } from '../../components/ui';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
-import { useConfirmedRequest } from '../../hooks/useConfirmedRequest';
-import { useSubmit } from '../../hooks/useSubmit';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import {

@@ -13,6 +13,8 @@ import type { ProjectSummary } from '@woolgather/domain/projects/records';
 import { stringSchema } from '@woolgather/domain/validation/scalars';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
+import { usePhotoUpload } from '../../components/hooks/usePhotoUpload';
+import { useSubmit } from '../../components/hooks/useSubmit';
 import { PhotoField } from '../../components/PhotoField';
 import {
   Button,
@@ -26,8 +28,6 @@ import {
   useDiscardGuard,
   useSchemaForm,
 } from '../../components/ui';
-import { usePhotoUpload } from '../../hooks/usePhotoUpload';
-import { useSubmit } from '../../hooks/useSubmit';
 import { t } from '../../i18n';
 import { FormDayField } from './FormDayField';
 import { KalOptions } from './KalOptions';

@@ -13,8 +13,9 @@ import {
   SelectField,
   Sheet,
 } from '../../components/ui';
+import { useQuery } from '../../hooks/useQuery';
 import { t } from '../../i18n';
-import { useListTimeZonesQuery } from '../../services/kalEndpoints';
+import { queryTimeZones } from '../../services/kalEndpoints';
 
 /** 345 becomes "GMT+5:45". */
 function formatOffset(offsetMinutes: number): string {
@@ -39,7 +40,7 @@ function TimeZoneSearch({
 }: {
   onSelect: (timeZone: string) => void;
 }): ReactElement {
-  const { data, error, refetch } = useListTimeZonesQuery();
+  const { data, error, refetch } = useQuery(queryTimeZones());
   const [searchText, setSearchText] = useState('');
   const items = useMemo(() => {
     const foldedText = foldText(searchText.trim());

@@ -22,7 +22,7 @@ import {
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { usePagedList } from '../../hooks/usePagedList';
 import { t } from '../../i18n';
-import { useListKalsInfiniteQuery } from '../../services/kalEndpoints';
+import { queryKals } from '../../services/kalEndpoints';
 
 export function DiscoverList({
   onStartKal,
@@ -37,9 +37,7 @@ export function DiscoverList({
     status: statuses.length > 0 ? statuses : undefined,
     craft,
   };
-  const list = usePagedList(
-    useListKalsInfiniteQuery({ scope: 'discover', ...filters }),
-  );
+  const list = usePagedList(queryKals({ scope: 'discover', ...filters }));
 
   function clearFilters(): void {
     setSearchText('');

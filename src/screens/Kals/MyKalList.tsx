@@ -5,10 +5,9 @@ import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { KalCard, KalCardSkeletons } from '../../components/kals/KalCard';
 import { EmptyState, PagedList, SectionLabel } from '../../components/ui';
-import { useOfflineList } from '../../hooks/useOfflineList';
 import { usePagedList } from '../../hooks/usePagedList';
 import { t } from '../../i18n';
-import { useListKalsInfiniteQuery } from '../../services/kalEndpoints';
+import { queryKals } from '../../services/kalEndpoints';
 
 /** In display order. */
 const GROUP_TITLES: Record<KalStatus, string> = {
@@ -28,14 +27,7 @@ export function MyKalList({
 }: {
   onDiscover: () => void;
 }): ReactElement {
-  const query = useListKalsInfiniteQuery(
-    { scope: 'mine' },
-    { refetchOnFocus: true },
-  );
-  const list = useOfflineList(usePagedList(query), {
-    name: 'my-kals',
-    version: 1,
-  });
+  const list = usePagedList(queryKals({ scope: 'mine' }));
   const kals = list.items;
   const items = useMemo(() => kals && groupByStatus(kals), [kals]);
 

@@ -3,10 +3,10 @@ import type { Conversation } from '@woolgather/domain/chat/records';
 import { BellSlashIcon } from 'phosphor-react-native/src/icons/BellSlash';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useUnsentStatus } from '../../components/chat/useUnsentStatus';
 import { Avatar, Badge, Icon, Text, Touchable } from '../../components/ui';
 import { t } from '../../i18n';
 import { formatRelativeTime } from '../../i18n/dates';
-import { useAppSelector } from '../../store/hooks';
 
 function formatPreview({ lastMessage, peer }: Conversation): string {
   if (!lastMessage) {
@@ -23,14 +23,8 @@ export function ConversationRow({
 }): ReactElement {
   const navigation = useNavigation();
   const { id, peer, unreadCount } = conversation;
-  const hasFailedMessage = useAppSelector(state =>
-    state.outbox.messages.some(
-      message => message.thread.id === id && message.status === 'failed',
-    ),
-  );
-  const preview = hasFailedMessage
-    ? t('A message wasn’t sent')
-    : formatPreview(conversation);
+  const unsentStatus = useUnsentStatus(id);
+  const preview = unsentStatus?.label ?? formatPreview(conversation);
   const previewTone = unreadCount > 0 ? 'ink' : 'soft';
   const time = formatRelativeTime(conversation.lastMessageAt);
   const labelValues = { username: peer.username, unreadCount, time, preview };
@@ -64,7 +58,7 @@ export function ConversationRow({
         <View className="flex-row items-center gap-2">
           <Text
             variant="label"
-            tone={hasFailedMessage ? 'danger' : previewTone}
+            tone={unsentStatus?.tone ?? previewTone}
             numberOfLines={1}
             className="flex-1"
           >

@@ -15,10 +15,11 @@ import {
   Text,
   Touchable,
 } from '../../components/ui';
-import { useOfflineCopy } from '../../hooks/useOfflineCopy';
+import { useQuery } from '../../hooks/useQuery';
+import { useRecord } from '../../hooks/useRecord';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
-import { useGetConversationQuery } from '../../services/chatEndpoints';
+import { queryConversation } from '../../services/chatEndpoints';
 import { getErrorStatus } from '../../services/errors';
 import { MAX_BAR_FONT_SCALE } from '../../theme/tokens';
 import { ConversationMenuButton } from './ConversationMenuButton';
@@ -60,15 +61,9 @@ export function ConversationScreen({
   navigation,
 }: ScreenProps<'Conversation'>): ReactElement {
   const { conversationId } = route.params;
-  const { currentData, error } = useGetConversationQuery(conversationId);
-  const conversation = useOfflineCopy(
-    {
-      name: `conversation:${conversationId}`,
-      version: 1,
-      hasMemberContent: true,
-    },
-    currentData,
-  );
+  const { data, error } = useQuery(queryConversation(conversationId));
+  const listed = useRecord('conversation', data ? undefined : conversationId);
+  const conversation = data ?? listed;
 
   if (getErrorStatus(error) === 404) {
     return (

@@ -12,12 +12,11 @@ import {
   Screen,
   ScrollScreen,
 } from '../../components/ui';
-import { useOfflineList } from '../../hooks/useOfflineList';
 import { usePagedList } from '../../hooks/usePagedList';
 import { useViewer } from '../../hooks/useViewer';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
-import { useListConversationsInfiniteQuery } from '../../services/chatEndpoints';
+import { queryConversations } from '../../services/chatEndpoints';
 import { ConversationRow } from './ConversationRow';
 
 function ConversationList({
@@ -25,10 +24,7 @@ function ConversationList({
 }: {
   onCompose: () => void;
 }): ReactElement {
-  const list = useOfflineList(
-    usePagedList(useListConversationsInfiniteQuery()),
-    { name: 'conversations', version: 1 },
-  );
+  const list = usePagedList(queryConversations());
 
   return (
     <PagedList

@@ -1,5 +1,6 @@
 import { startConversationSchema } from '@woolgather/domain/chat/requests';
 import type { ReactElement } from 'react';
+import { useSubmit } from '../../components/hooks/useSubmit';
 import {
   Button,
   FormTextField,
@@ -8,7 +9,6 @@ import {
   useSchemaForm,
 } from '../../components/ui';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
-import { useSubmit } from '../../hooks/useSubmit';
 import { t } from '../../i18n';
 import { useStartConversationMutation } from '../../services/chatEndpoints';
 import { getErrorMessage } from '../../services/errors';

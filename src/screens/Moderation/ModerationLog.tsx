@@ -15,7 +15,7 @@ import { usePagedList } from '../../hooks/usePagedList';
 import { joinFacts, t } from '../../i18n';
 import { formatRelativeTime } from '../../i18n/dates';
 import {
-  useListModerationLogInfiniteQuery,
+  queryModerationLog,
   useUndoModerationActionMutation,
 } from '../../services/moderationEndpoints';
 import { ACTION_LABELS, TARGET_LABELS } from './moderationLabels';
@@ -78,7 +78,7 @@ function LogRow({ entry }: { entry: ModerationLogEntry }): ReactElement {
 }
 
 export function ModerationLog(): ReactElement {
-  const list = usePagedList(useListModerationLogInfiniteQuery());
+  const list = usePagedList(queryModerationLog());
   return (
     <PagedList
       list={list}

@@ -1,22 +1,13 @@
-import { useIsFocused } from '@react-navigation/native';
 import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
 import type { ReactElement } from 'react';
 import { EmptyState, PagedList } from '../../components/ui';
 import { usePagedList } from '../../hooks/usePagedList';
 import { t } from '../../i18n';
-import { useListReportGroupsInfiniteQuery } from '../../services/moderationEndpoints';
+import { queryReportGroups } from '../../services/moderationEndpoints';
 import { ReportCard } from './ReportCard';
 
-const POLL_INTERVAL_MS = 30_000;
-
 export function ReportQueue(): ReactElement {
-  const isFocused = useIsFocused();
-  const list = usePagedList(
-    useListReportGroupsInfiniteQuery(undefined, {
-      pollingInterval: isFocused ? POLL_INTERVAL_MS : 0,
-      skipPollingIfUnfocused: true,
-    }),
-  );
+  const list = usePagedList(queryReportGroups());
 
   return (
     <PagedList

@@ -20,7 +20,8 @@ export function ChangePlanSheet({
 }: ChangePlanSheetProps): ReactElement {
   const isOnline = useIsOnline();
   const store = useStoreProducts(PLAN_IDS);
-  const { buyProduct, activeProductId, notice } = usePurchase();
+  const { buyProduct, activeProductId, isWaiting, notice } =
+    usePurchase(PLAN_IDS);
   const [selectedId, setSelectedId] = useState<PlanId>(
     subscription.renewalPlanId ?? subscription.planId,
   );
@@ -51,7 +52,11 @@ export function ChangePlanSheet({
           <Button
             label={t('Continue')}
             loading={activeProductId !== undefined}
-            disabled={!isOnline || selectedId === subscription.renewalPlanId}
+            disabled={
+              !isOnline ||
+              isWaiting ||
+              selectedId === subscription.renewalPlanId
+            }
             onPress={handleConfirm}
           />
         </>

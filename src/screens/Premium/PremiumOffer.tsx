@@ -11,7 +11,7 @@ import { useResponsive } from '../../hooks/useResponsive';
 import { useViewer } from '../../hooks/useViewer';
 import { t } from '../../i18n';
 import { formatLongDate } from '../../i18n/dates';
-import { useGetMembershipQuery } from '../../services/billingEndpoints';
+import { useAppSelector } from '../../store/hooks';
 import { BenefitList } from './BenefitList';
 import { listBenefits } from './benefits';
 import { PaymentProblemBanner } from './PaymentProblemBanner';
@@ -46,9 +46,10 @@ export function PremiumOffer({
   const isOnline = useIsOnline();
   const { hasLargeText } = useResponsive();
   const { height } = useWindowDimensions();
-  const { data: membership } = useGetMembershipQuery();
+  const membership = useAppSelector(state => state.billing.membership);
   const store = useStoreProducts(PLAN_IDS);
-  const { buyProduct, activeProductId, notice } = usePurchase();
+  const { buyProduct, activeProductId, isWaiting, notice } =
+    usePurchase(PLAN_IDS);
   const [selectedId, setSelectedId] = useState<PlanId>();
 
   const plans = store.products ?? [];
@@ -77,7 +78,7 @@ export function PremiumOffer({
       <Button
         label={getSubscribeLabel(selectedPlan)}
         loading={activeProductId !== undefined}
-        disabled={!isOnline}
+        disabled={!isOnline || isWaiting}
         onPress={() => buyProduct(selectedPlan.id)}
       />
       {areTermsPinned && terms}

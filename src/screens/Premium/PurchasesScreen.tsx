@@ -21,12 +21,10 @@ import {
   Tag,
 } from '../../components/ui';
 import { usePagedList } from '../../hooks/usePagedList';
+import { useQuery } from '../../hooks/useQuery';
 import { t } from '../../i18n';
 import { formatLongDate } from '../../i18n/dates';
-import {
-  useGetWalletQuery,
-  useListPurchasesInfiniteQuery,
-} from '../../services/billingEndpoints';
+import { queryPurchases, queryWallet } from '../../services/billingEndpoints';
 
 function PurchaseRow({ purchase }: { purchase: Purchase }): ReactElement {
   return (
@@ -40,8 +38,8 @@ function PurchaseRow({ purchase }: { purchase: Purchase }): ReactElement {
 }
 
 export function PurchasesScreen(): ReactElement {
-  const list = usePagedList(useListPurchasesInfiniteQuery());
-  const { data: wallet } = useGetWalletQuery();
+  const list = usePagedList(queryPurchases());
+  const { data: wallet } = useQuery(queryWallet());
   const [isBuyingTokens, setIsBuyingTokens] = useState(false);
 
   const walletCard = wallet && (

@@ -13,11 +13,13 @@ import {
   OfflineBanner,
   Section,
 } from '../../components/ui';
+import { useQuery } from '../../hooks/useQuery';
 import { useViewer } from '../../hooks/useViewer';
 import { t } from '../../i18n';
 import { formatLongDate } from '../../i18n/dates';
-import { useGetMembershipQuery } from '../../services/billingEndpoints';
+import { queryMembership } from '../../services/billingEndpoints';
 import { isConnectionError } from '../../services/errors';
+import { useAppSelector } from '../../store/hooks';
 import { BenefitList } from './BenefitList';
 import { listBenefits } from './benefits';
 import { ChangePlanSheet } from './ChangePlanSheet';
@@ -50,10 +52,8 @@ function describePeriod(
 export function SubscriptionOverview(): ReactElement {
   const navigation = useNavigation();
   const { premiumUntil } = useViewer();
-  const { data: membership, error } = useGetMembershipQuery(undefined, {
-    refetchOnFocus: true,
-    refetchOnMountOrArgChange: true,
-  });
+  const { error } = useQuery(queryMembership());
+  const membership = useAppSelector(state => state.billing.membership);
   const { manageSubscription } = useStoreAccount();
   const [isChangingPlan, setIsChangingPlan] = useState(false);
   const subscription = membership?.subscription;

@@ -4,10 +4,10 @@ import { useDevice } from '../../contexts/DeviceContext';
 import type { Billing } from '../../device/billing';
 import { useViewer } from '../../hooks/useViewer';
 import { t } from '../../i18n';
-import { invalidateTags } from '../../services/baseApi';
-import { BILLING_TAGS } from '../../services/billingEndpoints';
+import { BILLING_CHANGES } from '../../services/billingEndpoints';
+import { cacheChanged } from '../../services/cache/changes';
 import { useAppDispatch } from '../../store/hooks';
-import { creditTransactions } from '../../store/purchaseThunks';
+import { sendWrite } from '../../store/outbox/outboxThunks';
 
 interface StoreAccountActions {
   restorePurchases: () => void;
@@ -26,12 +26,19 @@ export function useStoreAccount(): StoreAccountActions {
       ...(await store.restore(viewerId)),
       ...(await store.getUnfinished(viewerId)),
     ]);
-    const { creditedCount, lastError } = await dispatch(
-      creditTransactions(store, [...transactionIds]),
+    const outcomes = await Promise.all(
+      [...transactionIds].map(transactionId =>
+        dispatch(sendWrite('purchase', { transactionId })),
+      ),
     );
-    if (lastError) {
-      showErrorToast(lastError);
-    } else if (creditedCount > 0) {
+    const refusal = outcomes.find(({ status }) => status === 'refused');
+    if (refusal) {
+      showErrorToast(refusal.failure);
+    } else if (outcomes.some(({ status }) => status === 'waiting')) {
+      showToast(
+        t('We’ll restore your purchases as soon as Woolgather can be reached'),
+      );
+    } else if (outcomes.length > 0) {
       showToast(t('Purchases restored'), { tone: 'success' });
     } else {
       showToast(t('This store account has nothing to restore'));
@@ -40,7 +47,7 @@ export function useStoreAccount(): StoreAccountActions {
 
   async function manageSubscription(store: Billing): Promise<void> {
     await store.openSubscriptionSettings(viewerId);
-    dispatch(invalidateTags(BILLING_TAGS));
+    dispatch(cacheChanged(BILLING_CHANGES));
   }
 
   async function runWithStore(

@@ -5,19 +5,19 @@ import {
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
+import { usePhotoUpload } from '../../components/hooks/usePhotoUpload';
+import { useSubmit } from '../../components/hooks/useSubmit';
 import {
   Avatar,
   Button,
+  ErrorText,
   FormTextField,
   Header,
   ScrollScreen,
   useDiscardGuard,
   useSchemaForm,
-  ErrorText,
 } from '../../components/ui';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
-import { usePhotoUpload } from '../../hooks/usePhotoUpload';
-import { useSubmit } from '../../hooks/useSubmit';
 import { useViewer } from '../../hooks/useViewer';
 import { t } from '../../i18n';
 import { useUpdateProfileMutation } from '../../services/userEndpoints';

@@ -5,17 +5,13 @@ import { EmptyState, Header, OfflineBanner, Screen } from '../../components/ui';
 import { usePagedList } from '../../hooks/usePagedList';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
-import { useListLikedProjectsInfiniteQuery } from '../../services/projectEndpoints';
+import { queryLikedProjects } from '../../services/projectEndpoints';
 
 /** An unliked project stays until the next visit, so that it can be liked again. */
 export function LikedProjectsScreen({
   navigation,
 }: ScreenProps<'LikedProjects'>): ReactElement {
-  const list = usePagedList(
-    useListLikedProjectsInfiniteQuery(undefined, {
-      refetchOnMountOrArgChange: true,
-    }),
-  );
+  const list = usePagedList(queryLikedProjects());
 
   return (
     <Screen header={<Header title={t('Liked projects')} />}>

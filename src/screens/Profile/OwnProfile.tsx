@@ -6,11 +6,12 @@ import { YarnIcon } from 'phosphor-react-native/src/icons/Yarn';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Banner, Button, EmptyState } from '../../components/ui';
+import { useQuery } from '../../hooks/useQuery';
 import { useStartDraft } from '../../hooks/useStartDraft';
 import { useVerifiedAction } from '../../hooks/useVerifiedAction';
 import { useViewer } from '../../hooks/useViewer';
 import { t } from '../../i18n';
-import { useGetProfileQuery } from '../../services/userEndpoints';
+import { queryProfile } from '../../services/userEndpoints';
 import { DraftList } from '../Publish/DraftList';
 import { Portfolio } from './Portfolio';
 import { ProfileSummary } from './ProfileSummary';
@@ -23,7 +24,7 @@ export function OwnProfile(): ReactElement {
   const runVerified = useVerifiedAction();
   const startDraft = useStartDraft();
   const shareProfile = useShareProfile();
-  const { data: profile } = useGetProfileQuery(viewer.username);
+  const { data: profile } = useQuery(queryProfile(viewer.username));
 
   return (
     <Portfolio

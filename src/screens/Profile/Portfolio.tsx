@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { ProjectGrid } from '../../components/projects/ProjectGrid';
 import { SectionLabel } from '../../components/ui';
-import { useOfflineList } from '../../hooks/useOfflineList';
 import { usePagedList } from '../../hooks/usePagedList';
-import { useViewer } from '../../hooks/useViewer';
 import { t } from '../../i18n';
-import { invalidateTags } from '../../services/baseApi';
-import { useListProjectsInfiniteQuery } from '../../services/projectEndpoints';
+import { cacheChanged, expireQueries } from '../../services/cache/changes';
+import { queryProjects } from '../../services/projectEndpoints';
 import { useAppDispatch } from '../../store/hooks';
 import { ProfileVideos } from '../Videos/ProfileVideos';
 
@@ -22,15 +20,12 @@ export function Portfolio({
   empty,
 }: PortfolioProps): ReactElement {
   const dispatch = useAppDispatch();
-  const isOwn = useViewer().id === ownerId;
-  const list = useOfflineList(
-    usePagedList(useListProjectsInfiniteQuery({ ownerId, sort: 'newest' })),
-    { name: 'portfolio', version: 1 },
-    isOwn,
-  );
+  const list = usePagedList(queryProjects({ ownerId, sort: 'newest' }));
 
   function refreshProfile(): void {
-    dispatch(invalidateTags(['Profile']));
+    dispatch(
+      cacheChanged([expireQueries('user'), expireQueries('video', ownerId)]),
+    );
     list.refresh();
   }
 

@@ -9,11 +9,12 @@ import {
   Skeleton,
   SkeletonGroup,
 } from '../../components/ui';
+import { useQuery } from '../../hooks/useQuery';
 import { useViewer } from '../../hooks/useViewer';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { getErrorStatus } from '../../services/errors';
-import { useGetProfileQuery } from '../../services/userEndpoints';
+import { queryProfile } from '../../services/userEndpoints';
 import { MemberProfile } from './MemberProfile';
 import { OwnProfile } from './OwnProfile';
 import { ProfileMenuButton } from './ProfileMenuButton';
@@ -33,11 +34,8 @@ function ProfileSkeleton(): ReactElement {
 export function ProfileScreen({ route }: ScreenProps<'Profile'>): ReactElement {
   const { username } = route.params;
   const isOwn = useViewer().username.toLowerCase() === username.toLowerCase();
-  const { currentData, error, isFetching, refetch } =
-    useGetProfileQuery(username);
+  const { data: profile, error, refetch } = useQuery(queryProfile(username));
   const isMissing = getErrorStatus(error) === 404;
-  // The cache keeps the last profile after a 404, as when the user has just been blocked.
-  const profile = isMissing ? undefined : currentData;
 
   function renderContent(): ReactElement {
     if (isOwn) {
@@ -46,7 +44,7 @@ export function ProfileScreen({ route }: ScreenProps<'Profile'>): ReactElement {
     if (profile) {
       return <MemberProfile profile={profile} />;
     }
-    if (isFetching) {
+    if (!error) {
       return <ProfileSkeleton />;
     }
     return isMissing ? (

@@ -1,4 +1,4 @@
-import { useShareLink } from '../../hooks/useShareLink';
+import { useShareLink } from '../../components/hooks/useShareLink';
 import { t } from '../../i18n';
 
 export function useShareProfile(): (username: string) => void {

@@ -13,16 +13,19 @@ import {
   Column,
   ErrorState,
   Header,
+  RefreshFailureBanner,
   Screen,
   ScrollScreen,
   Skeleton,
   SkeletonGroup,
   SkeletonRows,
 } from '../../components/ui';
+import { useQuery } from '../../hooks/useQuery';
+import { useRecord } from '../../hooks/useRecord';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { getErrorStatus } from '../../services/errors';
-import { useGetProjectQuery } from '../../services/projectEndpoints';
+import { queryProject } from '../../services/projectEndpoints';
 import { PatternSections } from './PatternSections';
 import { ProjectFooter } from './ProjectFooter';
 import { ProjectHeading } from './ProjectHeading';
@@ -47,24 +50,18 @@ export function ProjectDetailScreen({
   route,
   navigation,
 }: ScreenProps<'ProjectDetail'>): ReactElement {
-  const {
-    currentData: project,
-    error,
-    isFetching,
-    refetch,
-  } = useGetProjectQuery(route.params.projectId, {
-    refetchOnMountOrArgChange: true,
-  });
-  const summary = project ?? route.params.summary;
+  const { projectId } = route.params;
+  const { data: project, error, refetch } = useQuery(queryProject(projectId));
+  const listed = useRecord('project', project ? undefined : projectId);
+  const summary = project ?? listed;
   const carouselHeight = useCarouselHeight(summary?.cover);
   const [isPastPhotos, setIsPastPhotos] = useState(false);
 
   // The first frame shows the summary alone, also for a cached project, so that the screen opens at once.
   const isBodyReady = useDeferredValue(true, false);
-  const errorState =
-    error && !isFetching ? (
-      <ErrorState error={error} onRetry={refetch} />
-    ) : null;
+  const errorState = error ? (
+    <ErrorState error={error} onRetry={refetch} />
+  ) : null;
 
   function openComments(): void {
     navigation.setParams({ section: 'comments' });
@@ -115,6 +112,7 @@ export function ProjectDetailScreen({
       }
     >
       <ProjectHeading summary={summary} />
+      {project && <RefreshFailureBanner error={error} onRetry={refetch} />}
       {summary.status === 'hidden' && (
         <Banner
           icon={EyeSlashIcon}

@@ -1,10 +1,14 @@
 import type { Project } from '@woolgather/domain/projects/records';
 import type { ReactElement } from 'react';
 import { CommentRow } from '../../components/comments/CommentRow';
+import { UnsentWrites } from '../../components/outbox/UnsentWrites';
 import { Button, Section, SkeletonRows } from '../../components/ui';
 import { usePagedList } from '../../hooks/usePagedList';
 import { t } from '../../i18n';
-import { useListCommentsInfiniteQuery } from '../../services/engagementEndpoints';
+import {
+  getCommentQueueId,
+  queryComments,
+} from '../../services/engagementEndpoints';
 
 const SHOWN_COMMENT_COUNT = 3;
 
@@ -27,11 +31,12 @@ export function RecentComments({
   onOpenComments,
 }: RecentCommentsProps): ReactElement {
   const { items, isLoading } = usePagedList(
-    useListCommentsInfiniteQuery({ type: 'project', id }),
+    queryComments({ type: 'project', id }),
   );
 
   return (
     <Section title={t('Comments')}>
+      <UnsentWrites kind="comment" queueId={getCommentQueueId(id)} />
       {isLoading && commentCount > 0 && (
         <SkeletonRows count={Math.min(commentCount, SHOWN_COMMENT_COUNT)} />
       )}

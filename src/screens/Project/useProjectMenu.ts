@@ -6,10 +6,10 @@ import type {
 import { PaletteIcon } from 'phosphor-react-native/src/icons/Palette';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
+import { useConfirmedRequest } from '../../components/hooks/useConfirmedRequest';
 import { useSafetyActions } from '../../components/safety/useSafetyActions';
 import { showToast, useActionMenu } from '../../components/ui';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
-import { useConfirmedRequest } from '../../hooks/useConfirmedRequest';
 import { useViewer } from '../../hooks/useViewer';
 import { t } from '../../i18n';
 import { useDeleteProjectMutation } from '../../services/projectEndpoints';

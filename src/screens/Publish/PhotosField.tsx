@@ -7,6 +7,7 @@ import { StarIcon } from 'phosphor-react-native/src/icons/Star';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { usePhotoPicker } from '../../components/hooks/usePhotoPicker';
 import { formatPhotoLabel } from '../../components/projects/PhotoCarousel';
 import {
   Field,
@@ -17,7 +18,6 @@ import {
   useActionMenu,
 } from '../../components/ui';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { usePhotoPicker } from '../../hooks/usePhotoPicker';
 import { useResponsive } from '../../hooks/useResponsive';
 import { t } from '../../i18n';
 import { getErrorMessage } from '../../services/errors';

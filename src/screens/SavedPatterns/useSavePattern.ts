@@ -6,9 +6,9 @@ import {
 import { useDevice } from '../../contexts/DeviceContext';
 import { usePremiumAction } from '../../hooks/usePremiumAction';
 import { t } from '../../i18n';
-import { invalidateTags } from '../../services/baseApi';
 import { getErrorCode } from '../../services/errors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { refreshPremium } from '../../store/premiumThunks';
 import { selectDownloadPercent } from '../../store/savedPatternsSlice';
 import { savePattern } from '../../store/savedPatternThunks';
 
@@ -39,7 +39,7 @@ export function useSavePattern(projectId: string): PatternSaving {
     } catch (error) {
       showErrorToast(error);
       if (getErrorCode(error) === 'premium_required') {
-        dispatch(invalidateTags(['Viewer']));
+        dispatch(refreshPremium());
       }
     }
   }

@@ -1,6 +1,7 @@
 import type { UserSummary } from '@woolgather/domain/users/records';
 import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
 import type { ReactElement } from 'react';
+import { useConfirmedRequest } from '../../components/hooks/useConfirmedRequest';
 import {
   Avatar,
   Button,
@@ -12,11 +13,10 @@ import {
   Screen,
   showToast,
 } from '../../components/ui';
-import { useConfirmedRequest } from '../../hooks/useConfirmedRequest';
 import { usePagedList } from '../../hooks/usePagedList';
 import { t } from '../../i18n';
 import {
-  useListBlockedUsersInfiniteQuery,
+  queryBlockedUsers,
   useUnblockUserMutation,
 } from '../../services/safetyEndpoints';
 
@@ -56,7 +56,7 @@ function BlockedMemberRow({ user }: { user: UserSummary }): ReactElement {
 }
 
 export function BlockedMembersScreen(): ReactElement {
-  const list = usePagedList(useListBlockedUsersInfiniteQuery());
+  const list = usePagedList(queryBlockedUsers());
   return (
     <Screen header={<Header title={t('Blocked members')} />}>
       <PagedList

@@ -10,8 +10,9 @@ import {
   showToast,
   SkeletonRows,
 } from '../../components/ui';
+import { useQuery } from '../../hooks/useQuery';
 import { t } from '../../i18n';
-import { useGetContactQuery } from '../../services/accountEndpoints';
+import { queryContact } from '../../services/accountEndpoints';
 
 function composeMail(email: string): void {
   Linking.openURL(`mailto:${email}`).catch(() =>
@@ -20,11 +21,11 @@ function composeMail(email: string): void {
 }
 
 export function ContactScreen(): ReactElement {
-  const { data: contact, error, isFetching, refetch } = useGetContactQuery();
-  const pendingState = isFetching ? (
-    <SkeletonRows count={4} />
-  ) : (
+  const { data: contact, error, refetch } = useQuery(queryContact());
+  const pendingState = error ? (
     <ErrorState error={error} onRetry={refetch} />
+  ) : (
+    <SkeletonRows count={4} />
   );
 
   return (

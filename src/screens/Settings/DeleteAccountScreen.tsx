@@ -3,6 +3,7 @@ import { deleteAccountSchema } from '@woolgather/domain/users/requests';
 import { CrownSimpleIcon } from 'phosphor-react-native/src/icons/CrownSimple';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useSubmit } from '../../components/hooks/useSubmit';
 import { LegalSections } from '../../components/LegalSections';
 import {
   Banner,
@@ -15,7 +16,6 @@ import {
   useConfirm,
   useSchemaForm,
 } from '../../components/ui';
-import { useSubmit } from '../../hooks/useSubmit';
 import { useViewer } from '../../hooks/useViewer';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';

@@ -23,6 +23,7 @@ import { PremiumSettings } from '../Premium/PremiumSettings';
 import { ExportDataRow } from './ExportDataRow';
 import { PreferenceFields } from './PreferenceFields';
 import { SignOutRow } from './SignOutRow';
+import { UnsentSettings } from './UnsentScreen';
 
 export function SettingsScreen({
   navigation,
@@ -31,6 +32,7 @@ export function SettingsScreen({
 
   return (
     <ScrollScreen header={<Header title={t('Settings')} />}>
+      <UnsentSettings />
       <PremiumSettings />
       <Section title={t('Account')}>
         <ListGroup>

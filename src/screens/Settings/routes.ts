@@ -4,6 +4,7 @@ import { ContactScreen } from './ContactScreen';
 import { DeleteAccountScreen } from './DeleteAccountScreen';
 import { LegalScreen } from './LegalScreen';
 import { SettingsScreen } from './SettingsScreen';
+import { UnsentScreen } from './UnsentScreen';
 
 declare module '../../navigation/types' {
   interface RouteParams {
@@ -14,6 +15,7 @@ declare module '../../navigation/types' {
     Privacy: undefined;
     Contact: undefined;
     DeleteAccount: undefined;
+    Unsent: undefined;
   }
 }
 
@@ -33,5 +35,6 @@ export const settingsRoutes: StackRoute[] = [
     path: 'settings/blocked',
   },
   { name: 'DeleteAccount', component: DeleteAccountScreen },
+  { name: 'Unsent', component: UnsentScreen },
   ...legalRoutes,
 ];

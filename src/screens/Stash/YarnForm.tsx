@@ -9,6 +9,7 @@ import {
 import { useController, useWatch, type UseFormReturn } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { usePhotoUpload } from '../../components/hooks/usePhotoUpload';
 import { PhotoField } from '../../components/PhotoField';
 import {
   YarnFields,
@@ -22,7 +23,6 @@ import {
   showSubmitError,
   type ButtonProps,
 } from '../../components/ui';
-import { usePhotoUpload } from '../../hooks/usePhotoUpload';
 import { t } from '../../i18n';
 
 interface SubmitAction extends Pick<ButtonProps, 'label' | 'variant'> {

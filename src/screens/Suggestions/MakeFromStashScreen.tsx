@@ -6,18 +6,19 @@ import {
   SkeletonRows,
 } from '../../components/ui';
 import { useInventory } from '../../hooks/useInventory';
+import { useQuery } from '../../hooks/useQuery';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
-import { useGetProjectQuery } from '../../services/projectEndpoints';
+import { queryProject } from '../../services/projectEndpoints';
 import { EmptyStash } from './EmptyStash';
 import { YarnProposal } from './YarnProposal';
 
 export function MakeFromStashScreen({
   route,
 }: ScreenProps<'MakeFromStash'>): ReactElement {
-  const projectQuery = useGetProjectQuery(route.params.projectId);
+  const projectQuery = useQuery(queryProject(route.params.projectId));
   const stash = useInventory(route.params.yarnId);
-  const project = projectQuery.currentData;
+  const project = projectQuery.data;
   const error = projectQuery.error ?? stash.error;
   const header = (
     <Header title={t('Make it from my stash')} subtitle={project?.title} />

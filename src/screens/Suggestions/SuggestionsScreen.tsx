@@ -30,7 +30,7 @@ import { useInventory } from '../../hooks/useInventory';
 import { usePagedList } from '../../hooks/usePagedList';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
-import { useListSuggestionsInfiniteQuery } from '../../services/suggestionEndpoints';
+import { querySuggestions } from '../../services/suggestionEndpoints';
 import { EmptyStash } from './EmptyStash';
 import { MODE_LABELS, MODE_TEXTS } from './modes';
 import { NoSuggestions } from './NoSuggestions';
@@ -60,8 +60,7 @@ export function SuggestionsScreen({
   }, [isYarnUsedUp, navigation]);
 
   const suggestions = usePagedList(
-    useListSuggestionsInfiniteQuery({ mode, yarnId, ...filters }),
-    getProjectId,
+    querySuggestions({ mode, yarnId, ...filters }),
   );
 
   // The cards pair yarns from this device's copy of the stash, so both reload together.

@@ -10,9 +10,10 @@ import {
   Touchable,
 } from '../../components/ui';
 import { useDevice } from '../../contexts/DeviceContext';
+import { useQuery } from '../../hooks/useQuery';
 import { useResponsive } from '../../hooks/useResponsive';
 import { t } from '../../i18n';
-import { useListGiftItemsQuery } from '../../services/videoEndpoints';
+import { queryGiftItems } from '../../services/videoEndpoints';
 
 const SKELETON_TILE_COUNT = 6;
 
@@ -26,13 +27,13 @@ export function GiftCatalog({
   onSelect,
 }: GiftCatalogProps): ReactElement {
   const { RemoteImage } = useDevice();
-  const { data: catalog, error, isFetching, refetch } = useListGiftItemsQuery();
+  const { data: catalog, error, refetch } = useQuery(queryGiftItems());
   const tileClass = useResponsive().hasLargeText
     ? 'grow basis-[45%]'
     : 'grow basis-[30%]';
 
   if (!catalog) {
-    return error && !isFetching ? (
+    return error ? (
       <ErrorState error={error} onRetry={refetch} />
     ) : (
       <SkeletonGroup className="flex-row flex-wrap gap-2">

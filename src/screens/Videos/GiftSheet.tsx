@@ -1,24 +1,28 @@
 import type { GiftItem } from '@woolgather/domain/gifts/records';
 import type { Video } from '@woolgather/domain/videos/records';
 import { CoinsIcon } from 'phosphor-react-native/src/icons/Coins';
+import { HourglassIcon } from 'phosphor-react-native/src/icons/Hourglass';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { v4 as createUuid } from 'uuid';
 import { formatTokenCount } from '../../components/premium/productNames';
 import { TokenPackSheet } from '../../components/premium/TokenPackSheet';
 import {
+  Banner,
   Button,
-  ErrorText,
   Icon,
+  OfflineBanner,
   Sheet,
-  showToast,
   Text,
 } from '../../components/ui';
 import { useDevice } from '../../contexts/DeviceContext';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useQuery } from '../../hooks/useQuery';
+import { useWrites } from '../../hooks/useWrites';
 import { t } from '../../i18n';
-import { useGetWalletQuery } from '../../services/billingEndpoints';
-import { getErrorCode, getErrorMessage } from '../../services/errors';
-import { useSendGiftMutation } from '../../services/videoEndpoints';
+import { queryWallet } from '../../services/billingEndpoints';
+import { getGiftQueueId } from '../../services/videoEndpoints';
+import { useAppDispatch } from '../../store/hooks';
+import { sendWrite } from '../../store/outbox/outboxThunks';
 import { GiftCatalog } from './GiftCatalog';
 
 interface GiftSheetProps {
@@ -26,45 +30,38 @@ interface GiftSheetProps {
   onClose: () => void;
 }
 
-interface Selection {
-  item: GiftItem;
-  /** Kept across attempts, so that sending again after a lost reply is charged once. */
-  giftSendId: string;
-}
-
 export function GiftSheet({ video, onClose }: GiftSheetProps): ReactElement {
   const { haptics } = useDevice();
-  const { data: wallet } = useGetWalletQuery();
-  const [sendGift, { isLoading }] = useSendGiftMutation();
-  const [selection, setSelection] = useState<Selection>();
-  const [errorMessage, setErrorMessage] = useState<string>();
+  const dispatch = useAppDispatch();
+  const isOnline = useIsOnline();
+  const { data: wallet } = useQuery(queryWallet());
+  const isSending = useWrites('gift', getGiftQueueId(video.id)).length > 0;
+  const [selectedItem, setSelectedItem] = useState<GiftItem>();
+  const [isAwaitingAnswer, setIsAwaitingAnswer] = useState(false);
   const [arePacksOpen, setArePacksOpen] = useState(false);
   const { username } = video.owner;
 
-  function handleSelect(item: GiftItem): void {
-    if (item.id !== selection?.item.id) {
-      setSelection({ item, giftSendId: createUuid() });
+  async function handleSend({ id, name, tokenCost }: GiftItem): Promise<void> {
+    if (wallet && wallet.balance < tokenCost) {
+      return setArePacksOpen(true);
     }
-  }
-
-  async function handleSend({ item, giftSendId }: Selection): Promise<void> {
-    setErrorMessage(undefined);
-    const { error } = await sendGift({
-      videoId: video.id,
-      id: giftSendId,
-      giftItemId: item.id,
-    });
-    if (!error) {
+    setIsAwaitingAnswer(true);
+    const { status, failure } = await dispatch(
+      sendWrite('gift', {
+        videoId: video.id,
+        giftItemId: id,
+        giftName: name,
+        username,
+      }),
+    );
+    setIsAwaitingAnswer(false);
+    if (status === 'confirmed') {
       haptics.trigger('success');
-      showToast(
-        t('{{gift}} sent to {{username}}', { gift: item.name, username }),
-        { tone: 'success' },
-      );
       onClose();
-    } else if (getErrorCode(error) === 'insufficient_tokens') {
-      setArePacksOpen(true);
+    } else if (status === 'waiting') {
+      setSelectedItem(undefined);
     } else {
-      setErrorMessage(getErrorMessage(error));
+      setArePacksOpen(failure?.code === 'insufficient_tokens');
     }
   }
 
@@ -76,18 +73,30 @@ export function GiftSheet({ video, onClose }: GiftSheetProps): ReactElement {
         onClose={onClose}
         footer={
           <>
-            <ErrorText message={errorMessage} />
+            {isSending && !isAwaitingAnswer ? (
+              <Banner
+                icon={HourglassIcon}
+                title={t('Your gift is on its way')}
+                message={t(
+                  'We’ll confirm it as soon as Woolgather can be reached. You pay for it only once.',
+                )}
+              />
+            ) : (
+              <OfflineBanner />
+            )}
             <Button
               label={
-                selection
+                selectedItem
                   ? t('Send for {{cost}}', {
-                      cost: formatTokenCount(selection.item.tokenCost),
+                      cost: formatTokenCount(selectedItem.tokenCost),
                     })
                   : t('Choose a gift')
               }
-              disabled={!selection}
-              loading={isLoading}
-              onPress={() => selection && handleSend(selection)}
+              disabled={
+                !selectedItem || !isOnline || (isSending && !isAwaitingAnswer)
+              }
+              loading={isAwaitingAnswer}
+              onPress={() => selectedItem && handleSend(selectedItem)}
             />
           </>
         }
@@ -108,11 +117,11 @@ export function GiftSheet({ video, onClose }: GiftSheetProps): ReactElement {
             onPress={() => setArePacksOpen(true)}
           />
         </View>
-        <GiftCatalog selectedId={selection?.item.id} onSelect={handleSelect} />
+        <GiftCatalog selectedId={selectedItem?.id} onSelect={setSelectedItem} />
       </Sheet>
       <TokenPackSheet
         visible={arePacksOpen}
-        neededTokens={selection?.item.tokenCost}
+        neededTokens={selectedItem?.tokenCost}
         onClose={() => setArePacksOpen(false)}
       />
     </>

@@ -16,8 +16,7 @@ import {
 import { usePagedList } from '../../hooks/usePagedList';
 import { t } from '../../i18n';
 import { formatDate } from '../../i18n/dates';
-import { useListVideosInfiniteQuery } from '../../services/videoEndpoints';
-import { useProcessingPoll } from './useProcessingPoll';
+import { queryVideos } from '../../services/videoEndpoints';
 
 function getTileLabel({ status, durationSec }: Video): string {
   switch (status) {
@@ -35,7 +34,6 @@ function getTileLabel({ status, durationSec }: Video): string {
 function VideoTile({ video }: { video: Video }): ReactElement {
   const navigation = useNavigation();
   const label = getTileLabel(video);
-  useProcessingPoll(video);
 
   return (
     <Touchable
@@ -75,9 +73,7 @@ export function ProfileVideos({
 }: {
   ownerId: string;
 }): ReactElement | null {
-  const { items, loadMore } = usePagedList(
-    useListVideosInfiniteQuery({ ownerId }),
-  );
+  const { items, loadMore } = usePagedList(queryVideos(ownerId));
   if (!items?.length) {
     return null;
   }

@@ -5,6 +5,7 @@ import {
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { v4 as createUuid } from 'uuid';
+import { useSubmit } from '../../components/hooks/useSubmit';
 import {
   Button,
   FormTextField,
@@ -15,7 +16,6 @@ import {
   useSchemaForm,
 } from '../../components/ui';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
-import { useSubmit } from '../../hooks/useSubmit';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { useCreateVideoMutation } from '../../services/videoEndpoints';

@@ -11,12 +11,12 @@ import {
   Spinner,
 } from '../../components/ui';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
+import { useQuery } from '../../hooks/useQuery';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { getErrorStatus } from '../../services/errors';
-import { useGetVideoQuery } from '../../services/videoEndpoints';
+import { queryVideo } from '../../services/videoEndpoints';
 import { PlayerFrame } from './PlayerFrame';
-import { useProcessingPoll } from './useProcessingPoll';
 import { useDeleteVideoAction } from './useVideoMenu';
 import { VideoPage } from './VideoPage';
 import { VideoSheet, type OpenSheet } from './VideoSheet';
@@ -68,7 +68,6 @@ function VideoDetail({
   onSheetChange: (name?: OpenSheet['name']) => void;
 }): ReactElement {
   const { closeScreen } = useCloseScreen();
-  useProcessingPoll(video);
 
   if (!video.url) {
     return <UnplayableVideo video={video} onDeleted={closeScreen} />;
@@ -101,12 +100,7 @@ export function VideoDetailScreen({
   navigation,
 }: ScreenProps<'VideoDetail'>): ReactElement {
   const { videoId, section } = route.params;
-  const {
-    currentData: video,
-    error,
-    isFetching,
-    refetch,
-  } = useGetVideoQuery(videoId, { refetchOnMountOrArgChange: true });
+  const { data: video, error, refetch } = useQuery(queryVideo(videoId));
   const header = <Header title={t('Video')} />;
 
   if (error && getErrorStatus(error) === 404) {
@@ -134,7 +128,7 @@ export function VideoDetailScreen({
       />
     );
   }
-  return error && !isFetching ? (
+  return error ? (
     <Screen header={header}>
       <ErrorState error={error} onRetry={refetch} />
     </Screen>

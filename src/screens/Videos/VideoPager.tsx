@@ -2,7 +2,8 @@ import type { Video } from '@woolgather/domain/videos/records';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../contexts/DeviceContext';
-import { useGetVideoQuery } from '../../services/videoEndpoints';
+import { useQuery } from '../../hooks/useQuery';
+import { queryVideo } from '../../services/videoEndpoints';
 import { VideoPage, type VideoPageProps } from './VideoPage';
 
 const LOAD_MORE_THRESHOLD = 5;
@@ -16,14 +17,6 @@ interface VideoPagerProps extends Pick<
   onEndReached: () => void;
 }
 
-/** The visible page reads its own record, so that a comment or a gift updates it without reloading the list. */
-function PagerPage({ video, ...props }: VideoPageProps): ReactElement {
-  const { data = video } = useGetVideoQuery(video.id, {
-    skip: !props.isVisible,
-  });
-  return <VideoPage video={data} {...props} />;
-}
-
 export function VideoPager({
   videos,
   onEndReached,
@@ -35,6 +28,9 @@ export function VideoPager({
     videoId: videos[0].id,
     pagerKey: 0,
   });
+
+  // Brings the visible video's counts up to date without reloading the list.
+  useQuery(queryVideo(selection.videoId));
 
   // A reload moved or removed the selected video. The pager counts by index, so it restarts on that video or the next.
   if (videos[selection.index]?.id !== selection.videoId) {
@@ -70,7 +66,7 @@ export function VideoPager({
       {videos.map((video, index) => (
         <View key={video.id} collapsable={false}>
           {Math.abs(index - selection.index) <= 1 && (
-            <PagerPage
+            <VideoPage
               video={video}
               isVisible={index === selection.index}
               {...pageProps}

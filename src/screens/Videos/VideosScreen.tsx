@@ -10,12 +10,13 @@ import {
   Header,
   IconButton,
   Screen,
-  showErrorToast,
+  showToast,
 } from '../../components/ui';
 import { usePagedList } from '../../hooks/usePagedList';
 import { useVerifiedAction } from '../../hooks/useVerifiedAction';
 import { t } from '../../i18n';
-import { useListVideosInfiniteQuery } from '../../services/videoEndpoints';
+import { getErrorMessage } from '../../services/errors';
+import { queryVideos } from '../../services/videoEndpoints';
 import { PlayerFrame } from './PlayerFrame';
 import { useClipPicker } from './useClipPicker';
 import { VideoPager } from './VideoPager';
@@ -34,19 +35,20 @@ export function VideosScreen(): ReactElement {
     isRefreshing,
     refresh,
     loadMore,
-  } = usePagedList(useListVideosInfiniteQuery({}));
+  } = usePagedList(queryVideos());
   const [openSheet, setOpenSheet] = useState<OpenSheet>();
   const uploadAction = {
     label: t('Upload video'),
     onPress: () => runVerified(pickClip),
   };
-  const reloadError = videos && error;
+  const reloadErrorMessage =
+    videos && error ? getErrorMessage(error) : undefined;
 
   useEffect(() => {
-    if (reloadError && navigation.isFocused()) {
-      showErrorToast(reloadError);
+    if (reloadErrorMessage && navigation.isFocused()) {
+      showToast(reloadErrorMessage, { tone: 'error' });
     }
-  }, [reloadError, navigation]);
+  }, [reloadErrorMessage, navigation]);
 
   if (videos ? videos.length === 0 : error) {
     return (

@@ -4,10 +4,10 @@ import {
   CLIP_TOO_LONG_MESSAGE,
   isClipTooLong,
 } from '@woolgather/domain/videos/clip-limits';
+import { useMediaSourceMenu } from '../../components/hooks/useMediaSourceMenu';
 import { showToast } from '../../components/ui';
 import { useDevice } from '../../contexts/DeviceContext';
 import type { LocalClip } from '../../device/mediaPicker';
-import { useMediaSourceMenu } from '../../hooks/useMediaSourceMenu';
 import { t } from '../../i18n';
 
 /** Returns a function that asks for a clip. One that the picker reports as over a limit is refused before any upload. */

@@ -1,8 +1,8 @@
 import type { Video } from '@woolgather/domain/videos/records';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
+import { useConfirmedRequest } from '../../components/hooks/useConfirmedRequest';
 import { useSafetyActions } from '../../components/safety/useSafetyActions';
 import { showToast, useActionMenu, type MenuAction } from '../../components/ui';
-import { useConfirmedRequest } from '../../hooks/useConfirmedRequest';
 import { useViewer } from '../../hooks/useViewer';
 import { t } from '../../i18n';
 import { useDeleteVideoMutation } from '../../services/videoEndpoints';

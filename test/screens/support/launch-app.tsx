@@ -1,4 +1,4 @@
-import { expect } from '@jest/globals';
+import { expect, jest } from '@jest/globals';
 import {
   render,
   screen,
@@ -9,7 +9,7 @@ import { App } from '../../../App';
 import { createLink } from '../../../src/navigation/links';
 import { createAuthenticatedApi } from '../../../src/services/authenticatedApi';
 import { ApiError, NETWORK_ERROR_CODE } from '../../../src/services/errors';
-import { writeStoredSession } from '../../../src/store/storedSession';
+import { writeStoredSession } from '../../../src/store/storage/storedSession';
 import { MemoryRealtime } from '../../memory-api/memory-realtime';
 import { createTestDevice } from './test-device';
 
@@ -26,8 +26,10 @@ export async function launchApp(
     realtime = new MemoryRealtime(),
   } = {},
 ) {
+  // Lets the previous launch finish writing.
+  await jest.advanceTimersByTimeAsync(0);
   if (session) {
-    await writeStoredSession(session);
+    await writeStoredSession(device.storage, session);
   }
   if (path) {
     device.incomingLinks.getInitialUrl.mockResolvedValueOnce(createLink(path));

@@ -1,7 +1,7 @@
 import { afterEach, jest } from '@jest/globals';
-import { configure } from '@testing-library/react-native';
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { cleanup, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
-import { removeByKeyPrefix } from '../../../src/store/storage';
 
 // Each of these is the mock that the library documents for its native module.
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -24,4 +24,9 @@ jest.useFakeTimers();
 setUpTests();
 configure({ asyncUtilTimeout: 20_000 });
 
-afterEach(() => removeByKeyPrefix(''));
+afterEach(async () => {
+  // Unmounting stops the store, which then writes its last changes.
+  cleanup();
+  await jest.advanceTimersByTimeAsync(0);
+  await createAsyncStorage('woolgather').clear();
+});

@@ -1,29 +1,7 @@
 import { jest } from '@jest/globals';
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { Image, View } from 'react-native';
-
-function createEmitter() {
-  const listeners = new Set();
-  return {
-    emit: value => listeners.forEach(listener => listener(value)),
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-  };
-}
-
-function createConnectivity() {
-  const { emit, subscribe } = createEmitter();
-  let isOnline = true;
-  return {
-    subscribe,
-    isOnline: () => isOnline,
-    setOnline(value) {
-      isOnline = value;
-      emit();
-    },
-  };
-}
+import { createConnectivity, createEmitter } from '../../support/memory-device';
 
 function RemoteImage({ uri, ...props }) {
   return <Image source={{ uri }} {...props} />;
@@ -69,6 +47,7 @@ export function createTestDevice() {
     push: null,
     sharing: { shareLink: jest.fn(async () => {}) },
     splash: { hide: jest.fn(async () => {}) },
+    storage: createAsyncStorage('woolgather'),
     Gradient: View,
     Pager: View,
     RemoteImage,

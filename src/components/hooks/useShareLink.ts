@@ -1,0 +1,10 @@
+import { useDevice } from '../../contexts/DeviceContext';
+import { createLink } from '../../navigation/links';
+import { showErrorToast } from '../ui';
+
+/** Returns a function that opens the system's share sheet with the link to `path`, such as `projects/1`. */
+export function useShareLink(): (title: string, path: string) => void {
+  const { sharing } = useDevice();
+  return (title, path) =>
+    sharing.shareLink({ title, url: createLink(path) }).catch(showErrorToast);
+}

@@ -1,0 +1,180 @@
+import type {
+  Membership,
+  Purchase,
+  Wallet,
+} from '@woolgather/domain/billing/records';
+import type {
+  Conversation,
+  Message,
+  UnreadCount,
+} from '@woolgather/domain/chat/records';
+import type { Comment } from '@woolgather/domain/engagement/records';
+import type {
+  KalDetail,
+  KalFinisher,
+  KalMember,
+  KalSummary,
+  Milestone,
+} from '@woolgather/domain/kals/records';
+import type {
+  ModerationLogEntry,
+  ReportGroup,
+} from '@woolgather/domain/moderation/records';
+import type {
+  NotificationRecord,
+  NotificationSettings,
+} from '@woolgather/domain/notifications/records';
+import type {
+  Project,
+  ProjectSummary,
+} from '@woolgather/domain/projects/records';
+import type { PatternStatus } from '@woolgather/domain/saved-patterns/records';
+import type { StashYarn } from '@woolgather/domain/stash/records';
+import type { Suggestion } from '@woolgather/domain/suggestions/records';
+import type {
+  Block,
+  CurrentUser,
+  UserProfile,
+  UserSummary,
+} from '@woolgather/domain/users/records';
+import type { Video } from '@woolgather/domain/videos/records';
+
+/** The record of each kind. A field that only some copies have is optional. */
+export interface Records {
+  block: Block;
+  comment: Comment;
+  conversation: Conversation;
+  kal: KalSummary & Partial<KalDetail>;
+  kalFinisher: KalFinisher;
+  kalMember: KalMember;
+  membership: Membership;
+  message: Message;
+  milestone: Milestone;
+  moderationAction: ModerationLogEntry;
+  notification: NotificationRecord;
+  notificationSettings: NotificationSettings;
+  patternStatus: PatternStatus;
+  project: ProjectSummary & Partial<Project>;
+  purchase: Purchase;
+  reportGroup: ReportGroup;
+  stashYarn: StashYarn;
+  suggestion: Suggestion;
+  unreadConversations: UnreadCount;
+  unreadNotifications: UnreadCount;
+  user: UserSummary & Partial<UserProfile & CurrentUser>;
+  video: Video;
+  wallet: Wallet;
+}
+
+export type RecordKind = keyof Records;
+
+export interface KindDefinition<Value> {
+  /** Defaults to the field `id`. */
+  getId?(record: Value): string;
+  /** The author, and any other record whose removal removes this one. */
+  listOwnerIds?(record: Value): (string | null | undefined)[];
+  /** The fields that hold a record, or an array of records, of another kind. */
+  nestedKinds?: { [Field in keyof Value]?: RecordKind };
+  /** The order of every list of this kind. Without it a new record goes first. */
+  compare?(first: Value, second: Value): number;
+  /** The fields of `copy` that `source` must not overwrite, because they mean something else there. */
+  listUnsharedFields?(copy: Value, source: Value): string[];
+}
+
+/** The id of a record that each account has one of. */
+export const SINGLETON_ID = 'singleton';
+
+const SINGLETON = { getId: () => SINGLETON_ID };
+
+function removeExtension(url: string | null): string | undefined {
+  return url?.replace(/\.\w+$/, '');
+}
+
+const RECORD_KINDS: { [Kind in RecordKind]: KindDefinition<Records[Kind]> } = {
+  block: {},
+  comment: {
+    listOwnerIds: comment => [comment.authorId],
+    nestedKinds: { author: 'user' },
+  },
+  conversation: {
+    listOwnerIds: conversation => [conversation.peer.id],
+    nestedKinds: { peer: 'user' },
+    compare: (first, second) =>
+      Date.parse(second.lastMessageAt) - Date.parse(first.lastMessageAt),
+  },
+  kal: {
+    listOwnerIds: kal => [kal.hostId],
+    nestedKinds: { host: 'user', project: 'project' },
+  },
+  kalFinisher: {
+    // `id` is the user's, and so the same in every KAL.
+    getId: finisher => `${finisher.id}:${finisher.completedAt}`,
+    listOwnerIds: finisher => [finisher.id],
+    nestedKinds: { user: 'user', project: 'project' },
+  },
+  kalMember: {
+    getId: member => `${member.kalId}:${member.userId}`,
+    listOwnerIds: member => [member.userId],
+    nestedKinds: { user: 'user' },
+  },
+  membership: SINGLETON,
+  message: {
+    listOwnerIds: message => [message.senderId],
+    nestedKinds: { sender: 'user' },
+    compare: (first, second) => second.sequence - first.sequence,
+  },
+  milestone: {
+    listOwnerIds: milestone => [milestone.userId],
+    nestedKinds: { user: 'user' },
+  },
+  moderationAction: {},
+  notification: {
+    listOwnerIds: notification => [notification.actor?.id],
+    nestedKinds: { actor: 'user' },
+  },
+  notificationSettings: SINGLETON,
+  patternStatus: { getId: status => `status:${status.projectId}` },
+  project: {
+    listOwnerIds: project => [project.ownerId],
+    nestedKinds: { owner: 'user' },
+    // A list item counts every comment, and the full project only those that the viewer sees.
+    listUnsharedFields: (_copy, source) =>
+      source.photos ? [] : ['commentCount'],
+  },
+  purchase: {},
+  reportGroup: {},
+  stashYarn: {},
+  suggestion: {
+    getId: suggestion => suggestion.project.id,
+    listOwnerIds: suggestion => [suggestion.project.ownerId],
+    nestedKinds: { project: 'project' },
+    // Its own fields depend on the mode that was asked for.
+    listUnsharedFields: copy => Object.keys(copy),
+  },
+  unreadConversations: SINGLETON,
+  unreadNotifications: SINGLETON,
+  user: {
+    // A summary has the thumbnail of the photo that a profile has in full.
+    listUnsharedFields: (copy, source) =>
+      removeExtension(copy.avatarUrl) === removeExtension(source.avatarUrl)
+        ? ['avatarUrl']
+        : [],
+  },
+  video: {
+    listOwnerIds: video => [video.ownerId],
+    nestedKinds: { owner: 'user' },
+  },
+  wallet: SINGLETON,
+};
+
+/** A record of any kind, as the cache's generic code sees it. */
+export type AnyRecord = Record<string, unknown>;
+
+export function getKindDefinition(kind: RecordKind): KindDefinition<AnyRecord> {
+  return RECORD_KINDS[kind] as KindDefinition<AnyRecord>;
+}
+
+export function getRecordId(kind: RecordKind, record: object): string {
+  const value = record as AnyRecord;
+  return getKindDefinition(kind).getId?.(value) ?? (value.id as string);
+}

@@ -1,0 +1,47 @@
+import { signOutWrite } from './authEndpoints';
+import { purchaseWrite } from './billingEndpoints';
+import { messageWrite, threadReadWrite } from './chatWrites';
+import { commentWrite, likeWrite } from './engagementEndpoints';
+import { finishedProjectWrite } from './kalEndpoints';
+import { cheerWrite, milestoneWrite } from './milestoneEndpoints';
+import {
+  activityReadWrite,
+  notificationSettingWrite,
+} from './notificationEndpoints';
+import { giftWrite } from './videoEndpoints';
+import type { PendingWrite, WriteDefinition } from './writeDefinition';
+
+/** Stored writes name their kind, so renaming one or changing its payload needs a storage migration. */
+const WRITE_DEFINITIONS = {
+  activityRead: activityReadWrite,
+  cheer: cheerWrite,
+  comment: commentWrite,
+  finishedProject: finishedProjectWrite,
+  gift: giftWrite,
+  like: likeWrite,
+  message: messageWrite,
+  milestone: milestoneWrite,
+  notificationSetting: notificationSettingWrite,
+  purchase: purchaseWrite,
+  signOut: signOutWrite,
+  threadRead: threadReadWrite,
+};
+
+export type WriteKind = keyof typeof WRITE_DEFINITIONS;
+
+export type WritePayload<Kind extends WriteKind> = Parameters<
+  (typeof WRITE_DEFINITIONS)[Kind]['getQueueId']
+>[0];
+
+export interface Write<Kind extends WriteKind = WriteKind> extends PendingWrite<
+  WritePayload<Kind>
+> {
+  kind: Kind;
+  queueId: string;
+}
+
+export function getWriteDefinition(
+  kind: WriteKind,
+): WriteDefinition<WritePayload<WriteKind>> {
+  return WRITE_DEFINITIONS[kind];
+}

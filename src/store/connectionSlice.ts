@@ -1,0 +1,18 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+export const connectionSlice = createSlice({
+  name: 'connection',
+  initialState: {
+    isOnline: true,
+    /** Rises at each sign that the server can be reached again, which ends every backoff. */
+    connectionCount: 0,
+  },
+  reducers: {
+    connectivityChanged(state, { payload: isOnline }: PayloadAction<boolean>) {
+      state.isOnline = isOnline;
+      state.connectionCount += Number(isOnline);
+    },
+  },
+});
+
+export const { connectivityChanged } = connectionSlice.actions;
