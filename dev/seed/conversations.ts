@@ -1,5 +1,5 @@
 import { minutesInDay } from 'date-fns/constants';
-import { MessagesService } from '../../server/src/chat/messages.service.ts';
+import { MessageSender } from '../../server/src/chat/message-sender.ts';
 import { ThreadsService } from '../../server/src/chat/threads.service.ts';
 import { ConversationsService } from '../../server/src/conversations/conversations.service.ts';
 import type { SeedContext } from './seed-context.ts';
@@ -79,7 +79,7 @@ async function seedExchange(
       daysAgo - (index * MINUTES_BETWEEN_MESSAGES) / minutesInDay,
       () =>
         app
-          .get(MessagesService)
+          .get(MessageSender)
           .sendMessage(viewers[senderIndex], { conversationId, body }),
     );
     if (!isUnread) {

@@ -2,7 +2,7 @@ import {
   addDaysToDay,
   getDayInTimeZone,
 } from '@woolgather/domain/kals/calendar';
-import { MessagesService } from '../../server/src/chat/messages.service.ts';
+import { MessageSender } from '../../server/src/chat/message-sender.ts';
 import { FinishersService } from '../../server/src/kals/finishers.service.ts';
 import { HostingService } from '../../server/src/kals/hosting.service.ts';
 import { KalLifecycle } from '../../server/src/kals/kal-lifecycle.ts';
@@ -48,7 +48,7 @@ async function createKal(
     const date = addDaysToDay(today, day);
     await app
       .get(StepsService)
-      .createStep(host, kalId, { date, targetPercent, title, notes });
+      .createSteps(host, kalId, [{ date, targetPercent, title, notes }]);
   }
   for (const username of sample.members) {
     await app
@@ -101,7 +101,7 @@ async function seedKal(
   for (const [day, username, body] of sample.messages ?? []) {
     const sender = await context.getViewer(username);
     await context.runDaysAgo(-day, () =>
-      app.get(MessagesService).sendMessage(sender, { kalId, body }),
+      app.get(MessageSender).sendMessage(sender, { kalId, body }),
     );
   }
   for (const title of sample.galleryTitles ?? []) {

@@ -13,14 +13,13 @@ export async function seedNotifications({
   server,
 }: SeedContext): Promise<void> {
   await app.get(JobWorker).runQueuedJobs();
+  const readThrough = subDays(server.clock.now(), UNREAD_DAYS);
   await app
     .get(Database)
     .update(notifications)
     .set({
-      read: lt(
-        notifications.createdAt,
-        subDays(server.clock.now(), UNREAD_DAYS),
-      ),
+      read: lt(notifications.createdAt, readThrough),
+      readThrough,
       pushDueAt: null,
     });
 }

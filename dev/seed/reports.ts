@@ -1,5 +1,5 @@
 import type { CreateReportRequest } from '@woolgather/domain/moderation/reports';
-import { MessagesService } from '../../server/src/chat/messages.service.ts';
+import { MessageSender } from '../../server/src/chat/message-sender.ts';
 import { ConversationsService } from '../../server/src/conversations/conversations.service.ts';
 import { Database } from '../../server/src/core/database/database.ts';
 import { CommentsService } from '../../server/src/engagement/comments.service.ts';
@@ -62,7 +62,7 @@ export async function seedReports(context: SeedContext): Promise<void> {
   const conversation = await app
     .get(ConversationsService)
     .startConversation(spammer, { username: 'oddskein' });
-  const message = await app.get(MessagesService).sendMessage(spammer, {
+  const message = await app.get(MessageSender).sendMessage(spammer, {
     conversationId: conversation.id,
     body: 'You won a yarn box! Send your card details to cover the shipping.',
   });

@@ -49,6 +49,8 @@ describe('the export', () => {
       'conversations.starter_id',
       'follows.followed_id',
       'kal_removals.user_id',
+      'kal_step_readers.user_id',
+      'message_reveals.user_id',
       'milestone_reveals.user_id',
       'uploads.owner_id',
       'wallets.user_id',

@@ -30,6 +30,8 @@ describe('unread counts', () => {
     expect(await chat.recipientSocket.waitForEvent('thread:read')).toEqual({
       kind: 'conversation',
       id: chat.conversationId,
+      sequence: 1,
+      unreadCount: 0,
     });
     expect(await chat.senderSocket.listEvents('thread:read')).toEqual([]);
   });

@@ -1,9 +1,12 @@
 import { secondsInDay } from 'date-fns/constants';
+import { eq } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
+import { notifications } from '../../server/src/notifications/notifications.table.ts';
 import { getBody } from '../support/api-client.ts';
 import { createKal, getDay } from '../support/kal-fixtures.ts';
 import { createNotificationFixtures } from '../support/notification-fixtures.ts';
 import { startTestServer } from '../support/test-server.ts';
+import { connectSocket } from '../support/test-socket.ts';
 
 const server = await startTestServer();
 const { createRecipient, listActivity, listPushes } =
@@ -92,6 +95,64 @@ test('finishing again after deleting the milestone repeats no push', async () =>
 
   await postMilestone(member, 100);
   expect(await listPushes(recipient)).toHaveLength(1);
+});
+
+test('really finishing three days after a mistyped 100 gives a new entry and push', async () => {
+  const { path, member, recipient, postMilestone } = await createScenario();
+  const mistake = await postMilestone(member, 100);
+  await server.runJobs();
+  await getBody(member.delete(`${path}/milestones/${mistake.id}`));
+  await advanceDays(3, member, recipient);
+
+  const { createdAt } = await postMilestone(member, 100);
+  expect(await listActivity(recipient)).toMatchObject([
+    { createdAt, read: false },
+  ]);
+  expect(await listPushes(recipient)).toHaveLength(2);
+});
+
+test('a deleted finish is taken off the other members’ phones', async () => {
+  const { path, member, recipient, postMilestone } = await createScenario();
+  const socket = await connectSocket(recipient);
+  const milestone = await postMilestone(member, 100);
+  const [{ key }] = await listActivity(recipient);
+  await getBody(member.delete(`${path}/milestones/${milestone.id}`));
+  await server.runJobs();
+  expect(
+    await socket.waitForEvent(
+      'notifications:changed',
+      change => change.type === 'retracted',
+    ),
+  ).toEqual({
+    type: 'retracted',
+    key,
+    isUnread: false,
+  });
+});
+
+test('many finishers share one row for each member', async () => {
+  const { id, host, member, recipient, postMilestone } = await createScenario();
+  for (const user of [member, recipient, host]) {
+    await postMilestone(user, 100);
+  }
+  expect(await listActivity(recipient)).toMatchObject([
+    { body: `${host.username} and 1 other finished!` },
+  ]);
+  expect(
+    await server.database.$count(notifications, eq(notifications.kalId, id)),
+  ).toBe(3);
+});
+
+test('repeated announcements push once, and again after the digest interval', async () => {
+  const { host, recipient, pinAnnouncement } = await createScenario();
+  for (const body of ['First', 'Second', 'Third']) {
+    await pinAnnouncement(body);
+    await server.runJobs();
+  }
+  expect(await listPushes(recipient)).toHaveLength(1);
+  await server.advanceClock(15 * 60, host, recipient);
+  await pinAnnouncement('Fourth');
+  expect(await listPushes(recipient)).toHaveLength(2);
 });
 
 test('a cheer notifies only the milestone’s author', async () => {

@@ -9,6 +9,7 @@ import {
   getDay,
   listKalIds,
 } from '../support/kal-fixtures.ts';
+import { recountKalMembers } from '../support/kal-histogram.ts';
 import { publishProject, uploadPhoto } from '../support/project-fixtures.ts';
 import { startTestServer } from '../support/test-server.ts';
 
@@ -185,6 +186,7 @@ describe('joining', () => {
         insert into users (username, created_at)
         select 'filler_' || index, now() from generate_series(1, ${MAX_KAL_MEMBERS - 4}) index returning id)
       insert into kal_members (kal_id, user_id, joined_at) select ${kal.id}, id, now() from created`);
+    await recountKalMembers(server.database, kal.id);
     await kal.addMember();
     const joiners = await server.createUsers(2);
     const responses = await Promise.all(

@@ -64,7 +64,37 @@ describe('Activity', () => {
     const { owner, addLike } = await createScenario();
     const socket = await connectSocket(owner);
     await addLike();
-    expect(await socket.waitForEvent('notifications:changed')).toBeNull();
+    const [{ key }] = await listActivity(owner);
+    expect(await socket.waitForEvent('notifications:changed')).toEqual({
+      type: 'added',
+      key,
+    });
+  });
+
+  test('groups a project’s likes into one entry and one push', async () => {
+    const { owner, actor, projectPath, addLike } = await createScenario({
+      premium: true,
+    });
+    for (const user of await server.createUsers(2)) {
+      await getBody(user.put(`${projectPath}/like`));
+      await server.runJobs();
+    }
+    await addLike();
+    expect(await listActivity(owner)).toMatchObject([
+      { body: `${actor.username} and 2 others liked your project` },
+    ]);
+    expect(await listPushes(owner)).toHaveLength(1);
+  });
+
+  test('a further like makes a read entry unread, until it is removed', async () => {
+    const { owner, actor, projectPath, addLike } = await createScenario();
+    await getBody((await server.createUser()).put(`${projectPath}/like`));
+    await markAllRead(owner);
+    const expected = await listActivity(owner);
+    await addLike();
+    expect(await listActivity(owner)).toMatchObject([{ read: false }]);
+    await getBody(actor.delete(`${projectPath}/like`));
+    expect(await listActivity(owner)).toEqual(expected);
   });
 
   test('leaves out a member’s own actions', async () => {

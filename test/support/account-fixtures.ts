@@ -8,6 +8,7 @@ import { buildMark, uploadPattern } from './pattern-fixtures.ts';
 import { publishProject, uploadPhoto } from './project-fixtures.ts';
 import { createStashYarn } from './stash-fixtures.ts';
 import { buyProduct } from './purchase-fixtures.ts';
+import { connectSocket } from './test-socket.ts';
 import { createVideo, sendGift } from './video-fixtures.ts';
 
 /** Lists each foreign key to `users` as `table.column`. */
@@ -107,6 +108,7 @@ export async function createActiveMember(server) {
       notes: '',
       date: getDay(server, 0),
       targetPercent: 10,
+      photoUrls: [await addPhoto()],
     }),
   );
   await getBody(other.post(`/kals/${hostedKal.id}/join`));
@@ -123,6 +125,22 @@ export async function createActiveMember(server) {
   );
   await getBody(
     member.post(`${otherKal.path}/milestones/${milestone.id}/reveal`),
+  );
+  const step = await otherKal.addStep(-1);
+  await getBody(member.put(`${otherKal.path}/steps/${step.id}/opened`));
+  const { message } = await (
+    await connectSocket(other)
+  ).sendMessage({ kalId: otherKal.id, body: otherText });
+  await getBody(member.post(`/messages/${message.id}/reveal`));
+  await (
+    await connectSocket(member)
+  ).sendMessage({ kalId: otherKal.id, photoUrl: await addPhoto() });
+  const closedKal = await createKal(server);
+  await getBody(member.post(`${closedKal.path}/join`));
+  await closedKal.postMilestone(member, 100);
+  await getBody(closedKal.host.post(`${closedKal.path}/close`));
+  await getBody(
+    closedKal.host.post(`${closedKal.path}/draws`, { prize: 'A skein' }),
   );
   const formerKal = await createKal(server);
   await getBody(member.post(`${formerKal.path}/join`));

@@ -15,6 +15,16 @@ import {
   type Infer,
 } from '../validation/schema.ts';
 
+const messageQuoteSchema = defineObject({
+  id: uuidSchema,
+  sender: userSummarySchema,
+  body: stringSchema,
+  thumbUrl: makeNullable(stringSchema),
+  stepId: makeNullable(uuidSchema),
+  spoiler: booleanSchema,
+});
+export type MessageQuote = Infer<typeof messageQuoteSchema>;
+
 export const messageSchema = defineObject({
   id: uuidSchema,
   threadId: uuidSchema,
@@ -24,8 +34,17 @@ export const messageSchema = defineObject({
   sequence: countSchema,
   senderId: uuidSchema,
   sender: userSummarySchema,
-  /** Empty only in the answer to a retried send whose message has since been deleted. */
+  /** Empty for a photo alone, a spoiler, and a retried send whose message has since been deleted. */
   body: stringSchema,
+  photoUrl: makeNullable(stringSchema),
+  thumbUrl: makeNullable(stringSchema),
+  replyToId: makeNullable(uuidSchema),
+  /** Null also when the viewer may not see the quoted message. */
+  replyTo: makeNullable(messageQuoteSchema),
+  /** The KAL step that it is about, or null for a general message. */
+  stepId: makeNullable(uuidSchema),
+  /** Its text, photo and quote are withheld from the viewer. */
+  spoiler: booleanSchema,
   /** `sending` and `failed` exist only in the app's outbox. */
   status: defineEnum(['sent']),
   /** Under review, and so visible only to its sender. */
@@ -38,6 +57,8 @@ export type Message = Infer<typeof messageSchema>;
 export const messagePageSchema = defineObject({
   items: defineArray(messageSchema),
   nextCursor: makeNullable(opaqueStringSchema),
+  /** Newer messages exist. Pass the first item's `sequence` as `after` to get them. */
+  hasNewer: booleanSchema,
   /** The thread's highest sequence, counting messages that the viewer cannot see. */
   lastSequence: countSchema,
   lastReadSequence: countSchema,

@@ -1,10 +1,14 @@
+import Joi from 'joi';
+import { pageQueryFields } from '../pagination.ts';
 import {
   booleanSchema,
   countSchema,
+  opaqueStringSchema,
   uuidSchema,
 } from '../validation/scalars.ts';
 import {
   defineObject,
+  makeNullable,
   makeOptional,
   type Infer,
 } from '../validation/schema.ts';
@@ -16,7 +20,14 @@ const MAX_TYPED_USERNAME_LENGTH = 100;
 
 export const sendMessageSchema = defineObject({
   id: makeOptional(uuidSchema),
-  body: defineText(MAX_MESSAGE_LENGTH),
+  body: defineText(MAX_MESSAGE_LENGTH).when('photoUrl', {
+    is: Joi.exist(),
+    then: Joi.optional().allow('').default(''),
+  }),
+  photoUrl: makeOptional(opaqueStringSchema.empty(null)),
+  replyToId: makeOptional(uuidSchema.empty(null)),
+  /** Null makes it general. Without it, the KAL's default applies. */
+  stepId: makeOptional(makeNullable(uuidSchema)),
   conversationId: makeOptional(uuidSchema.empty(null)),
   kalId: makeOptional(uuidSchema.empty(null)),
 })
@@ -35,6 +46,19 @@ export function getRequestThread({
     ? { kind: 'kal', id: kalId }
     : { kind: 'conversation', id: conversationId! };
 }
+
+export const GENERAL_TOPIC = 'general';
+
+export const listMessagesQuerySchema = defineObject({
+  ...pageQueryFields,
+  /** Lists the messages that follow this sequence. With `unread`, the page holds the first unread message. */
+  after: makeOptional(
+    Joi.alternatives<number | 'unread'>(countSchema, Joi.valid('unread')),
+  ),
+  /** A step's id, or `GENERAL_TOPIC`. */
+  stepId: makeOptional(uuidSchema.allow(GENERAL_TOPIC)),
+});
+export type ListMessagesQuery = Infer<typeof listMessagesQuerySchema>;
 
 export const readMarkSchema = defineObject({ sequence: countSchema });
 export type ReadMarkRequest = Infer<typeof readMarkSchema>;

@@ -32,3 +32,15 @@ export function getAverageProgress(histogram: ProgressHistogram): number {
   );
   return Math.floor(percentTotal / Math.max(countMembers(histogram), 1));
 }
+
+export function getKalCounts(histogram: ProgressHistogram): {
+  memberCount: number;
+  finisherCount: number;
+  groupProgress: number;
+} {
+  return {
+    memberCount: countMembers(histogram),
+    finisherCount: countMembers(histogram, COMPLETE_PERCENT),
+    groupProgress: getAverageProgress(histogram),
+  };
+}

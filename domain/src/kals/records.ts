@@ -18,6 +18,7 @@ import {
 } from '../validation/schema.ts';
 import { daySchema } from './requests.ts';
 import { KAL_STATUSES } from './status.ts';
+import { kalSuppliesSchema } from './supplies.ts';
 
 const progressFields = {
   progress: countSchema,
@@ -29,7 +30,11 @@ const membershipSchema = defineObject({
   finishedProjectId: makeNullable(uuidSchema),
   showsSpoilers: booleanSchema,
   muted: booleanSchema,
+  archived: booleanSchema,
   unreadCount: countSchema,
+  /** `unreadCount` covers the chat's messages after `lastReadSequence`, up to `lastSequence`. */
+  lastReadSequence: countSchema,
+  lastSequence: countSchema,
 });
 export type KalMembership = Infer<typeof membershipSchema>;
 
@@ -42,7 +47,7 @@ const summaryFields = {
   /** Null when the host is suspended or has deleted their account. */
   host: makeNullable(userSummarySchema),
   projectId: makeNullable(uuidSchema),
-  /** Null also when the viewer may not see the target project. */
+  /** Null also when the viewer may not see the target project, or it would spoil a mystery. */
   project: makeNullable(projectSummarySchema),
   /** The viewer has not joined, and their stash covers the target project. */
   coveredByStash: booleanSchema,
@@ -50,7 +55,10 @@ const summaryFields = {
   /** The thumbnail of the cover, or else of the target project unless that would spoil a mystery. */
   thumbUrl: makeNullable(stringSchema),
   startDate: daySchema,
+  /** The day on which it really closed, if the host closed it early. */
   endDate: daySchema,
+  /** The last day on which a finish enters the prize draws. */
+  finishByDate: makeNullable(daySchema),
   timeZone: stringSchema,
   /** The current day in `timeZone`, by the server's clock. */
   today: daySchema,
@@ -72,19 +80,42 @@ export type KalSummary = Infer<typeof kalSummarySchema>;
 
 export const kalStepSchema = defineObject({
   id: uuidSchema,
+  /** Only the clue's number while it is `locked`. */
   title: stringSchema,
   date: daySchema,
   targetPercent: countSchema,
-  /** Null outside the KAL and, except for the host, before a clue's day. */
+  /** A clue before its day, for everyone but the host. */
+  locked: booleanSchema,
+  /** The notes, photos and file are absent outside the KAL and while `locked`. */
   notes: makeNullable(stringSchema),
+  photos: defineArray(
+    defineObject({ url: stringSchema, thumbUrl: stringSchema }),
+  ),
+  patternFileId: makeNullable(uuidSchema),
+  correctedAt: makeNullable(timestampSchema),
+  /** Hidden by moderation. Only the host gets its content. */
+  hidden: booleanSchema,
   /** The members at `targetPercent` or beyond. Null except for the host. */
   reachedCount: makeNullable(countSchema),
 });
 export type KalStep = Infer<typeof kalStepSchema>;
 
+export const kalDrawSchema = defineObject({
+  id: uuidSchema,
+  prize: stringSchema,
+  /** Null when the viewer may not see the winner. */
+  winner: makeNullable(userSummarySchema),
+  entrantCount: countSchema,
+  createdAt: timestampSchema,
+});
+export type KalDraw = Infer<typeof kalDrawSchema>;
+
 export const kalDetailSchema = defineObject({
   ...summaryFields,
+  supplies: kalSuppliesSchema,
   steps: defineArray(kalStepSchema),
+  /** Oldest first. Empty outside the KAL. */
+  draws: defineArray(kalDrawSchema),
   /** Null outside the KAL. */
   announcement: makeNullable(
     defineObject({ body: stringSchema, pinnedAt: timestampSchema }),
@@ -108,8 +139,10 @@ export const kalFinisherSchema = defineObject({
   user: userSummarySchema,
   completedAt: timestampSchema,
   project: makeNullable(projectSummarySchema),
-  /** The thumbnail of their 100 % milestone, unless it would spoil a mystery. */
+  /** The thumbnail of their 100 % milestone. */
   thumbUrl: makeNullable(stringSchema),
+  /** A project or photo exists, and both are withheld from the viewer. */
+  spoiler: booleanSchema,
 });
 export type KalFinisher = Infer<typeof kalFinisherSchema>;
 
@@ -121,6 +154,7 @@ export const milestoneSchema = defineObject({
   percent: countSchema,
   note: makeNullable(stringSchema),
   photoUrl: makeNullable(stringSchema),
+  thumbUrl: makeNullable(stringSchema),
   /** A note or photo exists, and both are withheld from the viewer. */
   spoiler: booleanSchema,
   /** Under review by a moderator, and seen only by its author. */

@@ -9,10 +9,12 @@ import {
   uuidSchema,
 } from '../validation/scalars.ts';
 import {
+  defineArray,
   defineCommaList,
   defineEnum,
   defineObject,
   definePartial,
+  limitEntries,
   makeNullable,
   makeOptional,
   setDefault,
@@ -21,6 +23,7 @@ import {
 import { defineText } from '../validation/text.ts';
 import { COMPLETE_PERCENT } from './progress.ts';
 import { KAL_STATUSES } from './status.ts';
+import { kalSuppliesSchema } from './supplies.ts';
 
 export const MAX_KAL_NAME_LENGTH = 60;
 export const MAX_KAL_DESCRIPTION_LENGTH = 2000;
@@ -30,6 +33,9 @@ export const MAX_STEP_NOTES_LENGTH = 5000;
 export const MAX_MILESTONE_NOTE_LENGTH = 500;
 export const MAX_KAL_MEMBERS = 5000;
 export const MAX_KAL_STEPS = 60;
+export const MAX_STEP_PHOTOS = 6;
+export const MAX_PRIZE_LENGTH = 80;
+export const MAX_KAL_DRAWS = 50;
 export const MAX_KAL_SEARCH_LENGTH = 100;
 
 export const END_BEFORE_START_MESSAGE = 'End on or after the start date';
@@ -88,11 +94,13 @@ const kalFields = {
       ? helpers.message({ custom: END_BEFORE_START_MESSAGE })
       : endDate,
   ),
+  finishByDate: makeNullable(daySchema),
   timeZone: timeZoneSchema,
   projectId: makeNullable(uuidSchema),
   coverUrl: makeNullable(opaqueStringSchema),
   premiumOnly: booleanSchema,
   mystery: booleanSchema,
+  supplies: kalSuppliesSchema,
 };
 
 export const createKalSchema = defineObject({
@@ -104,6 +112,8 @@ export const createKalSchema = defineObject({
   coverUrl: setDefault(kalFields.coverUrl, null),
   premiumOnly: setDefault(kalFields.premiumOnly, false),
   mystery: setDefault(kalFields.mystery, false),
+  finishByDate: makeOptional(kalFields.finishByDate),
+  supplies: makeOptional(kalFields.supplies),
 });
 export type CreateKalRequest = Infer<typeof createKalSchema>;
 
@@ -114,7 +124,8 @@ const searchSchema = makeOptional(defineText(MAX_KAL_SEARCH_LENGTH).empty(''));
 
 export const listKalsQuerySchema = defineObject({
   ...pageQueryFields,
-  scope: setDefault(defineEnum(['mine', 'discover']), 'discover'),
+  /** `mine` leaves out the KALs that the member has archived. */
+  scope: setDefault(defineEnum(['mine', 'archived', 'discover']), 'discover'),
   q: searchSchema,
   /** Without it, `discover` leaves out closed KALs. */
   status: makeOptional(
@@ -134,6 +145,8 @@ export type ListMembersQuery = Infer<typeof listMembersQuerySchema>;
 export const listMilestonesQuerySchema = defineObject({
   ...pageQueryFields,
   userId: makeOptional(uuidSchema),
+  /** Only those with a photo that is no spoiler for the viewer. */
+  hasPhoto: makeOptional(booleanSchema),
 });
 export type ListMilestonesQuery = Infer<typeof listMilestonesQuerySchema>;
 
@@ -147,9 +160,10 @@ export type AnnouncementRequest = Infer<typeof announcementSchema>;
 export const transferKalSchema = defineObject({ userId: uuidSchema });
 export type TransferKalRequest = Infer<typeof transferKalSchema>;
 
-export const updateMembershipSchema = defineObject({
+export const updateMembershipSchema = definePartial({
   showsSpoilers: booleanSchema,
-});
+  archived: booleanSchema,
+}).min(1);
 export type UpdateMembershipRequest = Infer<typeof updateMembershipSchema>;
 
 export const finishedProjectSchema = defineObject({
@@ -164,6 +178,13 @@ const stepFields = {
   notes: defineText(MAX_STEP_NOTES_LENGTH).allow(''),
   date: daySchema,
   targetPercent: definePercent(1),
+  photoUrls: makeOptional(
+    limitEntries(
+      defineArray(opaqueStringSchema),
+      MAX_STEP_PHOTOS,
+      `Add at most ${MAX_STEP_PHOTOS} photos`,
+    ),
+  ),
 };
 
 export const createStepSchema = defineObject({
@@ -172,6 +193,15 @@ export const createStepSchema = defineObject({
   notes: setDefault(stepFields.notes, ''),
 });
 export type CreateStepRequest = Infer<typeof createStepSchema>;
+
+export const createStepRunSchema = defineObject({
+  steps: limitEntries(
+    defineArray(createStepSchema).min(1),
+    MAX_KAL_STEPS,
+    `A KAL can have up to ${MAX_KAL_STEPS} steps`,
+  ),
+});
+export type CreateStepRunRequest = Infer<typeof createStepRunSchema>;
 
 export const updateStepSchema = definePartial(stepFields);
 export type UpdateStepRequest = Infer<typeof updateStepSchema>;
@@ -183,3 +213,11 @@ export const createMilestoneSchema = defineObject({
   photoUrl: setDefault(makeNullable(opaqueStringSchema), null),
 });
 export type CreateMilestoneRequest = Infer<typeof createMilestoneSchema>;
+
+export const createDrawSchema = defineObject({
+  id: makeOptional(uuidSchema),
+  prize: defineText(MAX_PRIZE_LENGTH).messages({
+    'string.empty': 'Name the prize',
+  }),
+});
+export type CreateDrawRequest = Infer<typeof createDrawSchema>;

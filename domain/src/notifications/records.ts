@@ -16,7 +16,10 @@ import { NOTIFICATION_CATEGORIES, NOTIFICATION_KINDS } from './kinds.ts';
 
 export const notificationSchema = defineObject({
   id: uuidSchema,
+  /** Names the entry in `notifications:changed`. */
+  key: stringSchema,
   kind: defineEnum(NOTIFICATION_KINDS),
+  /** The latest, when the entry groups several. */
   actor: makeNullable(userSummarySchema),
   title: stringSchema,
   body: stringSchema,
@@ -27,6 +30,11 @@ export const notificationSchema = defineObject({
   createdAt: timestampSchema,
 });
 export type NotificationRecord = Infer<typeof notificationSchema>;
+
+export const unreadActivitySchema = defineObject({
+  unreadKeys: defineArray(stringSchema),
+});
+export type UnreadActivity = Infer<typeof unreadActivitySchema>;
 
 export const notificationSettingsSchema = defineObject({
   /** These send no push. They still appear in Activity. */

@@ -3,17 +3,19 @@ import type { ThreadReference } from '../chat/threads.ts';
 import type { ErrorBody } from '../errors.ts';
 import type { KalServerEvents } from '../kals/events.ts';
 import type { NotebookServerEvents } from '../notebook/events.ts';
+import type { ActivityChange } from '../notifications/events.ts';
 
 /** The payload of each event that the server emits. */
 export interface ServerEvents extends NotebookServerEvents, KalServerEvents {
   /** A purchase, renewal, lapse or refund was applied to the member's account. */
   'billing:changed': { purchaseId: string };
   'message:new': Message;
-  'message:deleted': { id: string; threadId: string };
-  /** The member's Activity has a new entry, or was read. */
-  'notifications:changed': null;
+  /** A moderator's removal has only the ids. */
+  'message:deleted': Pick<Message, 'id' | 'threadId'> &
+    Partial<Pick<Message, 'sequence' | 'senderId'>>;
+  'notifications:changed': ActivityChange;
   /** The member's own read mark moved, perhaps on another device. */
-  'thread:read': ThreadReference;
+  'thread:read': ThreadReference & { sequence: number; unreadCount: number };
 }
 
 export type ServerEventName = keyof ServerEvents;

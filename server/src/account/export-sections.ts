@@ -7,10 +7,11 @@ import { threadMembers } from '../chat/threads.table.ts';
 import { comments, likes } from '../engagement/engagement.table.ts';
 import { follows } from '../follows/follows.table.ts';
 import { giftSends } from '../gifts/gifts.table.ts';
+import { kalDraws } from '../kals/draws.table.ts';
 import { kals } from '../kals/kals.table.ts';
 import { kalMembers } from '../kals/members.table.ts';
 import { milestoneCheers, milestones } from '../kals/milestones.table.ts';
-import { kalSteps } from '../kals/steps.table.ts';
+import { kalStepPhotos, kalSteps } from '../kals/steps.table.ts';
 import { reports } from '../moderation/moderation.table.ts';
 import {
   notebookCounters,
@@ -199,16 +200,27 @@ export const LIST_SECTIONS: Record<string, ExportSection> = {
       'timeZone',
       'premiumOnly',
       'mystery',
+      'finishByDate',
+      'supplies',
     ],
     media: { coverUrl: 'coverKey' },
     children: {
       steps: defineSection(kalSteps, 'kalId', {
         fields: ['date', 'title', 'notes', 'targetPercent'],
+        children: {
+          photos: defineSection(kalStepPhotos, 'stepId', {
+            fields: ['position'],
+            media: { url: 'key' },
+          }),
+        },
       }),
     },
   }),
   kalMemberships: defineSection(kalMembers, 'userId', {
     fields: ['joinedAt', 'kalId', 'progress', 'completedAt'],
+  }),
+  kalPrizes: defineSection(kalDraws, 'winnerId', {
+    fields: ['createdAt', 'kalId', 'prize'],
   }),
   milestones: defineSection(milestones, 'userId', {
     fields: ['createdAt', 'kalId', 'percent', 'note'],
@@ -220,6 +232,7 @@ export const LIST_SECTIONS: Record<string, ExportSection> = {
   }),
   sentMessages: defineSection(messages, 'senderId', {
     fields: ['createdAt', 'threadId', 'body'],
+    media: { photoUrl: 'photoKey' },
     condition: not(messages.deleted),
   }),
   purchases: defineSection(purchases, 'userId', {

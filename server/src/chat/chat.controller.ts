@@ -1,15 +1,26 @@
-import { Body, Controller, Delete, Get, Put, Query } from '@nestjs/common';
+import {
+  Body,
+  Controller,
+  Delete,
+  Get,
+  Post,
+  Put,
+  Query,
+} from '@nestjs/common';
 import {
   messagePageSchema,
+  messageSchema,
+  type Message,
   type MessagePage,
 } from '@woolgather/domain/chat/records';
 import {
+  listMessagesQuerySchema,
   muteThreadSchema,
   readMarkSchema,
+  type ListMessagesQuery,
   type MuteThreadRequest,
   type ReadMarkRequest,
 } from '@woolgather/domain/chat/requests';
-import { pageQuerySchema, type PageQuery } from '@woolgather/domain/pagination';
 import {
   Access,
   CurrentViewer,
@@ -17,12 +28,14 @@ import {
 } from '../access/access.decorators.ts';
 import type { Viewer } from '../access/viewer.ts';
 import { IdParam, Returns, ReturnsNothing } from '../core/http/decorators.ts';
+import { MessageReader } from './message-reader.ts';
 import { MessagesService } from './messages.service.ts';
 import { ThreadsService } from './threads.service.ts';
 
 @Controller()
 export class ChatController {
   constructor(
+    private readonly reader: MessageReader,
     private readonly messages: MessagesService,
     private readonly threads: ThreadsService,
   ) {}
@@ -33,9 +46,9 @@ export class ChatController {
   listMessages(
     @CurrentViewer() viewer: Viewer,
     @IdParam() threadId: string,
-    @Query({ schema: pageQuerySchema }) query: PageQuery,
+    @Query({ schema: listMessagesQuerySchema }) query: ListMessagesQuery,
   ): Promise<MessagePage> {
-    return this.messages.listMessages(viewer, threadId, query);
+    return this.reader.listMessages(viewer, threadId, query);
   }
 
   @Delete('messages/:id')
@@ -47,6 +60,17 @@ export class ChatController {
     @IdParam() id: string,
   ): Promise<void> {
     return this.messages.deleteMessage(viewer, id);
+  }
+
+  @Post('messages/:id/reveal')
+  @Access('member')
+  @RateLimited('continuous')
+  @Returns(messageSchema)
+  revealSpoiler(
+    @CurrentViewer() viewer: Viewer,
+    @IdParam() id: string,
+  ): Promise<Message> {
+    return this.messages.revealSpoiler(viewer, id);
   }
 
   @Put('threads/:id/read')

@@ -1,8 +1,10 @@
-import type { ThreadReference } from '@woolgather/domain/chat/threads';
+import type { Message } from '@woolgather/domain/chat/records';
 
 export class MessageSentEvent {
-  constructor(
-    readonly messageId: string,
-    readonly thread: ThreadReference,
-  ) {}
+  /** `message` is whole, with nothing withheld. */
+  constructor(readonly message: Message) {}
+}
+
+export class MessageDeletedEvent {
+  constructor(readonly messageId: string) {}
 }

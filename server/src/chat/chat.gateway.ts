@@ -14,12 +14,12 @@ import {
 import type { Viewer } from '../access/viewer.ts';
 import { parseInput } from '../core/http/validation.pipe.ts';
 import { SocketErrorFilter } from '../realtime/socket-error.filter.ts';
-import { MessagesService } from './messages.service.ts';
+import { MessageSender } from './message-sender.ts';
 
 @WebSocketGateway()
 @UseFilters(SocketErrorFilter)
 export class ChatGateway {
-  constructor(private readonly messages: MessagesService) {}
+  constructor(private readonly sender: MessageSender) {}
 
   @SubscribeMessage('message:send')
   @Access('verified')
@@ -29,6 +29,6 @@ export class ChatGateway {
     @MessageBody() payload: unknown,
   ): Promise<SendMessageResult> {
     const request = parseInput(sendMessageSchema, payload);
-    return { message: await this.messages.sendMessage(viewer, request) };
+    return { message: await this.sender.sendMessage(viewer, request) };
   }
 }

@@ -1,14 +1,23 @@
 import { Module } from '@nestjs/common';
+import { MediaModule } from '../media/media.module.ts';
 import { RealtimeModule } from '../realtime/realtime.module.ts';
 import { ChatController } from './chat.controller.ts';
 import { ChatGateway } from './chat.gateway.ts';
+import { MessageReader } from './message-reader.ts';
+import { MessageSender } from './message-sender.ts';
 import { MessagesService } from './messages.service.ts';
 import { ThreadsService } from './threads.service.ts';
 
 @Module({
-  imports: [RealtimeModule],
+  imports: [MediaModule, RealtimeModule],
   controllers: [ChatController],
-  providers: [ChatGateway, MessagesService, ThreadsService],
+  providers: [
+    ChatGateway,
+    MessageReader,
+    MessageSender,
+    MessagesService,
+    ThreadsService,
+  ],
   exports: [ThreadsService],
 })
 export class ChatModule {}

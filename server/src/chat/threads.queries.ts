@@ -2,8 +2,8 @@ import {
   MAX_UNREAD_COUNT,
   type ThreadKind,
 } from '@woolgather/domain/chat/threads';
-import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { isUserVisible } from '../blocks/visibility.ts';
+import { and, eq, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { isUnblocked, isUserVisible } from '../blocks/visibility.ts';
 import type { Executor } from '../core/database/database.ts';
 import { NotFoundError } from '../core/errors.ts';
 import { users } from '../users/users.table.ts';
@@ -19,8 +19,13 @@ export interface ThreadMembership {
   lastReadSequence: number;
 }
 
-export function isThreadMembership(threadId: Id, userId: Id): SQL {
+/** Matches a dormant row too. */
+export function isThreadMemberRow(threadId: Id, userId: Id): SQL {
   return sql`(${threadMembers.threadId} = ${threadId} and ${threadMembers.userId} = ${userId})`;
+}
+
+export function isThreadMembership(threadId: Id, userId: Id): SQL {
+  return sql`(${isThreadMemberRow(threadId, userId)} and not ${threadMembers.dormant})`;
 }
 
 /** The query must join the sender's `users` row. */
@@ -47,11 +52,6 @@ export function selectUnreadCount(viewerId: Id, threadId: Id): SQL<number> {
     where ${isThreadMembership(threadId, viewerId)})`;
 }
 
-export function selectMuted(viewerId: Id, threadId: Id): SQL<boolean> {
-  return sql<boolean>`exists (select from ${threadMembers}
-    where ${and(isThreadMembership(threadId, viewerId), threadMembers.muted)})`;
-}
-
 /** Throws `NotFoundError` unless the user is in the thread. */
 export async function getThreadMembership(
   executor: Executor,
@@ -71,4 +71,23 @@ export async function getThreadMembership(
     throw new NotFoundError();
   }
   return membership;
+}
+
+/** The thread's members who have a block with `userId`, either way. */
+export async function listBlockedMemberIds(
+  executor: Executor,
+  threadId: string,
+  userId: string,
+): Promise<string[]> {
+  const rows = await executor
+    .select({ id: threadMembers.userId })
+    .from(threadMembers)
+    .where(
+      and(
+        eq(threadMembers.threadId, threadId),
+        not(threadMembers.dormant),
+        not(isUnblocked(userId, threadMembers.userId)),
+      ),
+    );
+  return rows.map(row => row.id);
 }

@@ -3,16 +3,29 @@ import type {
   ThreadKind,
   ThreadReference,
 } from '@woolgather/domain/chat/threads';
-import { and, eq, lt, sql } from 'drizzle-orm';
+import { and, eq, lt, not, sql } from 'drizzle-orm';
 import type { Viewer } from '../access/viewer.ts';
 import { Clock } from '../core/clock.ts';
-import { Database, type Transaction } from '../core/database/database.ts';
+import {
+  Database,
+  type Executor,
+  type Transaction,
+} from '../core/database/database.ts';
 import { runTransaction } from '../core/database/transactions.ts';
 import { IdConflictError } from '../core/errors.ts';
 import { Broadcaster } from '../realtime/broadcaster.ts';
 import { RealtimeGateway } from '../realtime/realtime.gateway.ts';
-import type { ThreadPolicy } from './thread-policy.ts';
-import { getThreadMembership, isThreadMembership } from './threads.queries.ts';
+import {
+  NO_SPOILERS,
+  type SpoilerRules,
+  type ThreadPolicy,
+} from './thread-policy.ts';
+import {
+  getThreadMembership,
+  isThreadMemberRow,
+  isThreadMembership,
+  selectUnreadCount,
+} from './threads.queries.ts';
 import { threadMembers, threads } from './threads.table.ts';
 
 @Injectable()
@@ -40,6 +53,17 @@ export class ThreadsService implements OnModuleInit {
       throw new Error(`No policy is registered for thread kind ${kind}`);
     }
     return policy;
+  }
+
+  async loadSpoilerRules(
+    executor: Executor,
+    viewer: Viewer,
+    { kind, id }: ThreadReference,
+  ): Promise<SpoilerRules> {
+    return (
+      this.getPolicy(kind).loadSpoilerRules?.(executor, viewer, id) ??
+      NO_SPOILERS
+    );
   }
 
   /** Ids come from clients, so one that names another thread is refused. */
@@ -88,8 +112,25 @@ export class ThreadsService implements OnModuleInit {
   ): Promise<void> {
     await transaction
       .delete(threadMembers)
-      .where(isThreadMembership(threadId, userId));
+      .where(isThreadMemberRow(threadId, userId));
     await this.broadcaster.leaveThread(transaction, threadId, userId);
+  }
+
+  async setMemberDormant(
+    transaction: Transaction,
+    threadId: string,
+    userId: string,
+    dormant: boolean,
+  ): Promise<void> {
+    await transaction
+      .update(threadMembers)
+      .set({ dormant })
+      .where(isThreadMemberRow(threadId, userId));
+    if (dormant) {
+      await this.broadcaster.leaveThread(transaction, threadId, userId);
+    } else {
+      await this.broadcaster.joinThread(transaction, threadId, userId);
+    }
   }
 
   /** The read mark never moves back, nor past the last message. */
@@ -115,9 +156,14 @@ export class ThreadsService implements OnModuleInit {
           ),
         );
       if (rowCount) {
+        const { rows } = await transaction.execute<{ count: number }>(
+          sql`select ${selectUnreadCount(viewer.id, threadId)} as count`,
+        );
         this.broadcaster.emitToUsers(transaction, [viewer.id], 'thread:read', {
           kind,
           id: threadId,
+          sequence: lastReadSequence,
+          unreadCount: rows[0].count,
         });
       }
     });
@@ -139,7 +185,7 @@ export class ThreadsService implements OnModuleInit {
     const rows = await this.database
       .select({ threadId: threadMembers.threadId })
       .from(threadMembers)
-      .where(eq(threadMembers.userId, userId));
+      .where(and(eq(threadMembers.userId, userId), not(threadMembers.dormant)));
     return rows.map(row => row.threadId);
   }
 }

@@ -1,9 +1,13 @@
 import { Injectable } from '@nestjs/common';
 import { COMPLETE_PERCENT } from '@woolgather/domain/kals/progress';
 import type { KalFinisher } from '@woolgather/domain/kals/records';
-import { isGalleryOpen, isSpoiler } from '@woolgather/domain/kals/spoilers';
+import {
+  isDesignWithheld,
+  isGalleryOpen,
+  withholdFinisher,
+} from '@woolgather/domain/kals/spoilers';
 import type { Page, PageQuery } from '@woolgather/domain/pagination';
-import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import { and, isNotNull, sql } from 'drizzle-orm';
 import type { Viewer } from '../access/viewer.ts';
 import { isUserVisible } from '../blocks/visibility.ts';
 import { Database } from '../core/database/database.ts';
@@ -14,8 +18,8 @@ import { MediaUrls } from '../core/media-urls.ts';
 import { toUserSummary, userSummaryColumns } from '../users/user-mappers.ts';
 import { users } from '../users/users.table.ts';
 import { assertWritable, KalAccess, type JoinedKal } from './kal-access.ts';
+import { KalBroadcaster } from './kal-broadcaster.ts';
 import { findProjects } from './kal-projects.queries.ts';
-import { KalRoster } from './kal-roster.ts';
 import { isMembership } from './members.queries.ts';
 import { kalMembers } from './members.table.ts';
 import { milestones } from './milestones.table.ts';
@@ -51,7 +55,7 @@ export class FinishersService {
     private readonly database: Database,
     private readonly mediaUrls: MediaUrls,
     private readonly access: KalAccess,
-    private readonly roster: KalRoster,
+    private readonly broadcaster: KalBroadcaster,
   ) {}
 
   /** In the order in which they finished. */
@@ -76,10 +80,9 @@ export class FinishersService {
         photoKey: finalPhotoKey,
       })
       .from(kalMembers)
-      .innerJoin(users, eq(users.id, kalMembers.userId))
+      .innerJoin(users, isMembership(kalId, users.id))
       .where(
         and(
-          eq(kalMembers.kalId, kalId),
           isNotNull(kalMembers.completedAt),
           isUserVisible(viewer.id),
           keyset.condition,
@@ -93,17 +96,17 @@ export class FinishersService {
       isGalleryOpen(kal) ? rows.map(row => row.projectId) : [],
       this.mediaUrls,
     );
-    const showsPhotos = !isSpoiler(kal, COMPLETE_PERCENT, kal.member);
-    return mapPage(keyset.toPage(rows), row => ({
+    const page = mapPage(keyset.toPage(rows), row => ({
       id: row.id,
       user: toUserSummary(row, this.mediaUrls),
       completedAt: row.createdAt.toISOString(),
       project: projects.get(row.projectId) ?? null,
-      thumbUrl:
-        showsPhotos && row.photoKey
-          ? this.mediaUrls.getThumbnailUrl(row.photoKey)
-          : null,
+      thumbUrl: this.mediaUrls.getOptionalThumbnailUrl(row.photoKey),
+      spoiler: false,
     }));
+    return isDesignWithheld(kal, kal.member)
+      ? mapPage(page, withholdFinisher)
+      : page;
   }
 
   /** A null `projectId` takes the viewer's project out of the gallery. */
@@ -130,7 +133,9 @@ export class FinishersService {
         .update(kalMembers)
         .set({ finishedProjectId: projectId })
         .where(isMembership(kalId, viewer.id));
-      await this.roster.broadcastUpdate(transaction, kalId, viewer.id);
+      this.broadcaster.broadcastMembership(transaction, kalId, viewer.id, {
+        finishedProjectId: projectId,
+      });
     });
   }
 }

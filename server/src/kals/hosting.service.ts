@@ -5,15 +5,20 @@ import { Database } from '../core/database/database.ts';
 import { runTransaction } from '../core/database/transactions.ts';
 import { ConflictError } from '../core/errors.ts';
 import { EventBus } from '../core/event-bus.ts';
+import { Broadcaster } from '../realtime/broadcaster.ts';
 import {
   assertHost,
   assertOpen,
   HostCannotLeaveError,
   KalAccess,
 } from './kal-access.ts';
+import { KalBroadcaster } from './kal-broadcaster.ts';
 import { KalLifecycle } from './kal-lifecycle.ts';
 import { KalRoster } from './kal-roster.ts';
-import { KalAnnouncementPinnedEvent } from './kals.events.ts';
+import {
+  KalAnnouncementPinnedEvent,
+  KalAnnouncementUnpinnedEvent,
+} from './kals.events.ts';
 import { updateKal } from './kals.queries.ts';
 import { findEligibleHostId, hasSeveralMembers } from './members.queries.ts';
 import { kalRemovals } from './members.table.ts';
@@ -28,6 +33,8 @@ export class HostingService {
     private readonly access: KalAccess,
     private readonly roster: KalRoster,
     private readonly lifecycle: KalLifecycle,
+    private readonly broadcaster: Broadcaster,
+    private readonly kalBroadcaster: KalBroadcaster,
   ) {}
 
   /** A null `body` unpins the announcement. */
@@ -45,13 +52,13 @@ export class HostingService {
         announcement: body,
         announcedAt: body ? this.clock.now() : null,
       });
-      if (body) {
-        await this.events.emit(
-          transaction,
-          new KalAnnouncementPinnedEvent(kalId, viewer.id),
-        );
-      }
-      await this.roster.broadcastUpdate(transaction, kalId);
+      await this.events.emit(
+        transaction,
+        body
+          ? new KalAnnouncementPinnedEvent(kalId, viewer.id)
+          : new KalAnnouncementUnpinnedEvent(kalId),
+      );
+      await this.kalBroadcaster.broadcastEdit(transaction, kalId);
     });
   }
 
@@ -67,6 +74,13 @@ export class HostingService {
         .values({ kalId, userId })
         .onConflictDoNothing();
       await this.roster.removeMember(transaction, kalId, userId);
+      await this.broadcaster.emitToThread(
+        transaction,
+        kalId,
+        'kal:updated',
+        { kalId, removedUserId: userId },
+        { authorId: userId },
+      );
     });
   }
 
@@ -90,6 +104,10 @@ export class HostingService {
         );
       }
       await this.roster.changeHost(transaction, kalId, hostId);
+      this.broadcaster.emitToUsers(transaction, [viewer.id], 'kal:updated', {
+        kalId,
+        isStale: true,
+      });
     });
   }
 
@@ -111,7 +129,11 @@ export class HostingService {
           'Others have joined this KAL. Close it instead',
         );
       }
-      await this.lifecycle.deleteKal(transaction, kalId);
+      await this.roster.removeMember(transaction, kalId, viewer.id);
+      // Dormant members keep it, closed, for their return.
+      if (!(await this.lifecycle.deleteIfEmpty(transaction, kalId))) {
+        await this.lifecycle.endKal(transaction, kal, viewer.id);
+      }
     });
   }
 }

@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import { getDayInTimeZone } from '@woolgather/domain/kals/calendar';
 import {
   getKalStatus,
   getReadOnlyReason,
@@ -22,6 +23,7 @@ import { kalMembers, type KalMemberRow } from './members.table.ts';
 
 export interface VisibleKal extends KalRow {
   status: KalStatus;
+  today: string;
   /** The viewer's membership. */
   member: KalMemberRow | null;
 }
@@ -45,13 +47,17 @@ export class HostCannotLeaveError extends ConflictError {
   }
 }
 
+export function assertNotHidden(kal: KalRow): void {
+  if (kal.hidden) {
+    throw new ConflictError('kal_under_review', 'This KAL is under review');
+  }
+}
+
 export function assertOpen(kal: VisibleKal): void {
   if (kal.status === 'closed') {
     throw new ConflictError('kal_closed', 'This KAL is closed');
   }
-  if (kal.hidden) {
-    throw new ConflictError('kal_under_review', 'This KAL is under review');
-  }
+  assertNotHidden(kal);
 }
 
 export function assertWritable(kal: VisibleKal, viewer: Viewer): void {
@@ -144,6 +150,7 @@ export class KalAccess {
     return {
       ...row.kal,
       status: getKalStatus(row.kal, this.clock.now()),
+      today: getDayInTimeZone(this.clock.now(), row.kal.timeZone),
       member: row.member,
     };
   }

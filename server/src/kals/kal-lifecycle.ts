@@ -1,7 +1,9 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { END_REMINDER_DAY_COUNT } from '@woolgather/domain/kals/schedule';
 import { getKalStatus } from '@woolgather/domain/kals/status';
+import { addDays } from 'date-fns/addDays';
 import { min } from 'date-fns/min';
-import { and, eq, lte, not } from 'drizzle-orm';
+import { and, eq, lte, not, or } from 'drizzle-orm';
 import { union } from 'drizzle-orm/pg-core';
 import { ThreadsService } from '../chat/threads.service.ts';
 import { Clock } from '../core/clock.ts';
@@ -10,18 +12,24 @@ import { runTransaction } from '../core/database/transactions.ts';
 import { EventBus } from '../core/event-bus.ts';
 import { JobQueue } from '../core/jobs/job-queue.ts';
 import { Broadcaster } from '../realtime/broadcaster.ts';
-import { KalRoster } from './kal-roster.ts';
+import { KalBroadcaster } from './kal-broadcaster.ts';
 import {
   KalEndedEvent,
+  KalEndingEvent,
   KalStartedEvent,
   KalStepReleasedEvent,
 } from './kals.events.ts';
 import { lockKals, updateKal } from './kals.queries.ts';
 import { kals, type KalRow } from './kals.table.ts';
+import { kalMembers } from './members.table.ts';
 import { kalSteps } from './steps.table.ts';
 
 function isReleaseDue(now: Date) {
   return and(not(kalSteps.releaseAnnounced), lte(kalSteps.releasesAt, now));
+}
+
+function isReminderDue(kal: KalRow, now: Date): boolean {
+  return !kal.endReminded && kal.endsAt <= addDays(now, END_REMINDER_DAY_COUNT);
 }
 
 /**
@@ -37,7 +45,7 @@ export class KalLifecycle implements OnModuleInit {
     private readonly jobs: JobQueue,
     private readonly broadcaster: Broadcaster,
     private readonly threads: ThreadsService,
-    private readonly roster: KalRoster,
+    private readonly kalBroadcaster: KalBroadcaster,
   ) {}
 
   onModuleInit(): void {
@@ -65,14 +73,25 @@ export class KalLifecycle implements OnModuleInit {
       .set({ releaseAnnounced: true })
       .where(eq(kalSteps.kalId, kal.id));
     await this.events.emit(transaction, new KalEndedEvent(kal.id, actorId));
+    await this.kalBroadcaster.broadcastDetails(transaction, kal.id);
     await this.broadcaster.emitToThread(transaction, kal.id, 'kal:closed', {
       kalId: kal.id,
     });
   }
 
-  async deleteKal(transaction: Transaction, kalId: string): Promise<void> {
+  /** Returns false, and keeps the KAL, if it has any member, even a dormant one. */
+  async deleteIfEmpty(
+    transaction: Transaction,
+    kalId: string,
+  ): Promise<boolean> {
+    if (
+      (await transaction.$count(kalMembers, eq(kalMembers.kalId, kalId))) > 0
+    ) {
+      return false;
+    }
     await transaction.delete(kals).where(eq(kals.id, kalId));
     await this.threads.deleteThread(transaction, kalId);
+    return true;
   }
 
   async announceDueDates(): Promise<void> {
@@ -85,7 +104,13 @@ export class KalLifecycle implements OnModuleInit {
       this.database
         .select({ id: kals.id })
         .from(kals)
-        .where(and(not(kals.endAnnounced), lte(kals.endsAt, now))),
+        .where(
+          and(
+            not(kals.endAnnounced),
+            lte(kals.endsAt, addDays(now, END_REMINDER_DAY_COUNT)),
+            or(lte(kals.endsAt, now), not(kals.endReminded)),
+          ),
+        ),
       this.database
         .select({ id: kalSteps.kalId })
         .from(kalSteps)
@@ -113,6 +138,13 @@ export class KalLifecycle implements OnModuleInit {
       await updateKal(transaction, kal.id, { startAnnounced: true });
       await this.events.emit(transaction, new KalStartedEvent(kal.id));
     }
+    if (isReminderDue(kal, now) && kal.hostId) {
+      await updateKal(transaction, kal.id, { endReminded: true });
+      await this.events.emit(
+        transaction,
+        new KalEndingEvent(kal.id, kal.hostId),
+      );
+    }
     const releasedSteps = await transaction
       .update(kalSteps)
       .set({ releaseAnnounced: true })
@@ -124,6 +156,8 @@ export class KalLifecycle implements OnModuleInit {
         new KalStepReleasedEvent(kal.id, step.id),
       );
     }
-    await this.roster.broadcastUpdate(transaction, kal.id);
+    await this.kalBroadcaster.broadcastDetails(transaction, kal.id, {
+      stepIds: releasedSteps.map(step => step.id),
+    });
   }
 }

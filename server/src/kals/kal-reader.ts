@@ -12,6 +12,7 @@ import { Clock } from '../core/clock.ts';
 import { Database } from '../core/database/database.ts';
 import { createTimeKeyset, mapPage } from '../core/database/pagination.ts';
 import { MediaUrls } from '../core/media-urls.ts';
+import { listDraws } from './draws.queries.ts';
 import { KalNotFoundError } from './kal-access.ts';
 import {
   toKalDetail,
@@ -38,7 +39,7 @@ export class KalReader {
     query: ListKalsQuery,
   ): Promise<Page<KalSummary>> {
     const now = this.clock.now();
-    const sortKey = query.scope === 'mine' ? 'endsAt' : 'createdAt';
+    const sortKey = query.scope === 'discover' ? 'createdAt' : 'endsAt';
     const keyset = createTimeKeyset(
       { createdAt: kals[sortKey], id: kals.id },
       query,
@@ -70,8 +71,13 @@ export class KalReader {
     if (!view) {
       throw new KalNotFoundError();
     }
-    const context = await this.loadContext(viewer, [view], this.clock.now());
-    return toKalDetail(view, steps, context);
+    const [context, draws] = await Promise.all([
+      this.loadContext(viewer, [view], this.clock.now()),
+      view.member && view.hasDraws
+        ? listDraws(this.database, viewer.id, kalId, this.mediaUrls)
+        : [],
+    ]);
+    return toKalDetail(view, { steps, draws }, context);
   }
 
   async getStep(

@@ -1,17 +1,43 @@
 import { Injectable } from '@nestjs/common';
 import { COMPLETE_PERCENT } from '@woolgather/domain/kals/progress';
-import { and, asc, desc, eq, not } from 'drizzle-orm';
+import { and, asc, desc, eq, inArray, not, sql } from 'drizzle-orm';
+import { blocks } from '../blocks/blocks.table.ts';
 import { isUnblocked } from '../blocks/visibility.ts';
 import { ThreadsService } from '../chat/threads.service.ts';
 import { Clock } from '../core/clock.ts';
 import type { Transaction } from '../core/database/database.ts';
 import { EventBus } from '../core/event-bus.ts';
+import { EntriesService } from '../notebook/entries.service.ts';
 import { Broadcaster } from '../realtime/broadcaster.ts';
-import { KalHostChangedEvent } from './kals.events.ts';
+import { CrowdBroadcaster } from './crowd-broadcaster.ts';
+import { KalBroadcaster } from './kal-broadcaster.ts';
+import { KalFinishRemovedEvent, KalHostChangedEvent } from './kals.events.ts';
 import { updateKal } from './kals.queries.ts';
-import { isMembership, refreshProgressHistogram } from './members.queries.ts';
+import type { KalRow } from './kals.table.ts';
+import { adjustProgressHistogram, isMemberRow } from './members.queries.ts';
 import { kalMembers, type KalMemberRow } from './members.table.ts';
 import { milestones } from './milestones.table.ts';
+
+type Progress = Pick<KalMemberRow, 'progress' | 'completedAt'>;
+
+/** Progress is the member's highest milestone, and `completedAt` the time of their first one at 100. */
+export async function getMilestoneProgress(
+  transaction: Transaction,
+  kalId: string,
+  userId: string,
+): Promise<Progress> {
+  const [highest] = await transaction
+    .select({ percent: milestones.percent, createdAt: milestones.createdAt })
+    .from(milestones)
+    .where(and(eq(milestones.kalId, kalId), eq(milestones.userId, userId)))
+    .orderBy(desc(milestones.percent), asc(milestones.createdAt))
+    .limit(1);
+  const progress = highest?.percent ?? 0;
+  return {
+    progress,
+    completedAt: progress === COMPLETE_PERCENT ? highest.createdAt : null,
+  };
+}
 
 /** Changes a KAL's members, and keeps its counts and chat thread consistent. The caller holds the KAL's lock. */
 @Injectable()
@@ -19,8 +45,11 @@ export class KalRoster {
   constructor(
     private readonly clock: Clock,
     private readonly events: EventBus,
+    private readonly entries: EntriesService,
     private readonly threads: ThreadsService,
     private readonly broadcaster: Broadcaster,
+    private readonly kalBroadcaster: KalBroadcaster,
+    private readonly crowd: CrowdBroadcaster,
   ) {}
 
   async addMember(
@@ -28,92 +57,150 @@ export class KalRoster {
     kalId: string,
     userId: string,
   ): Promise<void> {
-    await transaction
+    const [member] = await transaction
       .insert(kalMembers)
-      .values({ kalId, userId, joinedAt: this.clock.now() });
-    await this.refreshProgress(transaction, kalId, userId);
+      .values({
+        kalId,
+        userId,
+        joinedAt: this.clock.now(),
+        ...(await getMilestoneProgress(transaction, kalId, userId)),
+      })
+      .returning();
     await this.threads.addMember(transaction, kalId, userId);
-    await this.broadcastUpdate(transaction, kalId, userId);
+    await this.recordPresence(transaction, member, true);
   }
 
-  /** Does nothing if the user is not a member. */
+  /** Removes a dormant member too. Does nothing if the user is not a member. */
   async removeMember(
     transaction: Transaction,
     kalId: string,
     userId: string,
   ): Promise<void> {
-    const { rowCount } = await transaction
+    const [member] = await transaction
       .delete(kalMembers)
-      .where(isMembership(kalId, userId));
-    if (!rowCount) {
+      .where(isMemberRow(kalId, userId))
+      .returning();
+    if (!member) {
       return;
     }
-    await refreshProgressHistogram(transaction, kalId);
     await this.threads.removeMember(transaction, kalId, userId);
-    this.broadcaster.emitToUsers(transaction, [userId], 'kal:left', { kalId });
-    await this.broadcastUpdate(transaction, kalId, userId);
+    if (!member.dormant) {
+      await this.recordPresence(transaction, member, false);
+    }
   }
 
-  /** Sets the member's progress to their highest milestone, and `completedAt` to their first one at 100. */
-  async refreshProgress(
+  /** The caller schedules the round that carries the new counts. */
+  async setProgress(
     transaction: Transaction,
-    kalId: string,
-    userId: string,
-  ): Promise<KalMemberRow> {
-    const [highest] = await transaction
-      .select({ percent: milestones.percent, createdAt: milestones.createdAt })
-      .from(milestones)
-      .where(and(eq(milestones.kalId, kalId), eq(milestones.userId, userId)))
-      .orderBy(desc(milestones.percent), asc(milestones.createdAt))
-      .limit(1);
-    const progress = highest?.percent ?? 0;
-    const [member] = await transaction
+    member: KalMemberRow,
+    { progress, completedAt }: Progress,
+  ): Promise<void> {
+    const { kalId, userId } = member;
+    await transaction
       .update(kalMembers)
-      .set({
-        progress,
-        completedAt: progress === COMPLETE_PERCENT ? highest.createdAt : null,
-      })
-      .where(isMembership(kalId, userId))
-      .returning();
-    await refreshProgressHistogram(transaction, kalId);
-    return member;
+      .set({ progress, completedAt })
+      .where(isMemberRow(kalId, userId));
+    if (progress !== member.progress) {
+      await adjustProgressHistogram(transaction, kalId, {
+        [member.progress]: -1,
+        [progress]: 1,
+      });
+      await this.entries.setKalProgress(transaction, userId, kalId, progress);
+    }
+    if (member.completedAt && !completedAt) {
+      await this.events.emit(transaction, new KalFinishRemovedEvent(kalId));
+    }
+    this.kalBroadcaster.broadcastMembership(transaction, kalId, userId, {
+      progress,
+      completedAt: completedAt?.toISOString() ?? null,
+    });
   }
 
-  /** Members who have a block with the new host leave, as they would had the block come later. */
+  /**
+   * Makes exactly those members dormant who have a block with the host. With `userIds`, it looks only at them.
+   * Returns the ids of those who became dormant.
+   */
+  async refreshDormancy(
+    transaction: Transaction,
+    { id: kalId, hostId }: Pick<KalRow, 'id' | 'hostId'>,
+    userIds?: string[],
+  ): Promise<string[]> {
+    const hasBlock = hostId
+      ? not(isUnblocked(hostId, kalMembers.userId))
+      : sql`false`;
+    const changedMembers = await transaction
+      .update(kalMembers)
+      .set({ dormant: not(kalMembers.dormant) })
+      .where(
+        and(
+          eq(kalMembers.kalId, kalId),
+          userIds && inArray(kalMembers.userId, userIds),
+          sql`${kalMembers.dormant} <> (${hasBlock})`,
+        ),
+      )
+      .returning();
+    for (const member of changedMembers) {
+      await this.threads.setMemberDormant(
+        transaction,
+        kalId,
+        member.userId,
+        member.dormant,
+      );
+      await this.recordPresence(transaction, member, !member.dormant);
+    }
+    return changedMembers
+      .filter(member => member.dormant)
+      .map(member => member.userId);
+  }
+
   async changeHost(
     transaction: Transaction,
     kalId: string,
     hostId: string,
   ): Promise<void> {
     await updateKal(transaction, kalId, { hostId });
-    const blockedMembers = await transaction
-      .select({ userId: kalMembers.userId })
-      .from(kalMembers)
+    const dormantIds = await this.refreshDormancy(transaction, {
+      id: kalId,
+      hostId,
+    });
+    const blockers = await transaction
+      .select({ id: blocks.blockerId })
+      .from(blocks)
       .where(
         and(
-          eq(kalMembers.kalId, kalId),
-          not(isUnblocked(hostId, kalMembers.userId)),
+          eq(blocks.blockedId, hostId),
+          inArray(blocks.blockerId, dormantIds),
         ),
       );
-    for (const { userId } of blockedMembers) {
-      await this.removeMember(transaction, kalId, userId);
-    }
-    await this.events.emit(transaction, new KalHostChangedEvent(kalId, hostId));
-    await this.broadcastUpdate(transaction, kalId);
+    const blockerIds = blockers.map(blocker => blocker.id);
+    await this.events.emit(
+      transaction,
+      new KalHostChangedEvent(kalId, hostId, blockerIds),
+    );
+    await this.kalBroadcaster.broadcastDetails(transaction, kalId);
+    this.broadcaster.emitToUsers(transaction, [hostId], 'kal:updated', {
+      kalId,
+      isStale: true,
+    });
   }
 
-  /** Members who have a block with `actorId` are not told. */
-  async broadcastUpdate(
+  private async recordPresence(
     transaction: Transaction,
-    kalId: string,
-    actorId?: string,
+    { kalId, userId, progress, completedAt }: KalMemberRow,
+    isPresent: boolean,
   ): Promise<void> {
-    await this.broadcaster.emitToThread(
+    await adjustProgressHistogram(transaction, kalId, {
+      [progress]: isPresent ? 1 : -1,
+    });
+    if (completedAt && !isPresent) {
+      await this.events.emit(transaction, new KalFinishRemovedEvent(kalId));
+    }
+    this.broadcaster.emitToUsers(
       transaction,
-      kalId,
-      'kal:updated',
+      [userId],
+      isPresent ? 'kal:joined' : 'kal:left',
       { kalId },
-      { authorId: actorId },
     );
+    this.crowd.scheduleRound(transaction, kalId);
   }
 }

@@ -1,6 +1,9 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { eq, inArray } from 'drizzle-orm';
-import { UserBlockedEvent } from '../blocks/blocks.events.ts';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import {
+  UserBlockedEvent,
+  UserUnblockedEvent,
+} from '../blocks/blocks.events.ts';
 import { Clock } from '../core/clock.ts';
 import type { Transaction } from '../core/database/database.ts';
 import { EventBus } from '../core/event-bus.ts';
@@ -10,10 +13,16 @@ import { KalLifecycle } from './kal-lifecycle.ts';
 import { KalRoster } from './kal-roster.ts';
 import { lockKals, updateKal } from './kals.queries.ts';
 import { kals, type KalRow } from './kals.table.ts';
-import { findEligibleHostId, hasSeveralMembers } from './members.queries.ts';
+import { findEligibleHostId } from './members.queries.ts';
 import { kalMembers } from './members.table.ts';
+import { kalStepPhotos } from './steps.table.ts';
 
-/** Updates KALs when a user blocks another or deletes their account. */
+/** A condition on `kals`, which a dormant membership meets too. */
+function hasMemberRow(userId: string): SQL {
+  return sql`${kals.id} = any(array(select ${kalMembers.kalId} from ${kalMembers} where ${kalMembers.userId} = ${userId}))`;
+}
+
+/** Updates KALs when a user blocks or unblocks another, or deletes their account. */
 @Injectable()
 export class KalUserListeners implements OnModuleInit {
   constructor(
@@ -24,9 +33,13 @@ export class KalUserListeners implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.events.subscribe(UserBlockedEvent, (event, transaction) =>
-      this.removeBlockedMembers(transaction, event),
-    );
+    for (const eventClass of [UserBlockedEvent, UserUnblockedEvent]) {
+      this.events.subscribe(
+        eventClass,
+        ({ blockerId, blockedId }, transaction) =>
+          this.refreshDormancy(transaction, [blockerId, blockedId]),
+      );
+    }
     // The purge catches a join that was in flight during the deletion.
     for (const eventClass of [UserDeletedEvent, UserPurgingEvent]) {
       this.events.subscribe(eventClass, ({ userId }, transaction) =>
@@ -35,18 +48,17 @@ export class KalUserListeners implements OnModuleInit {
     }
   }
 
-  /** Locks every KAL that either user hosts, so that a join cannot race the block. */
-  private async removeBlockedMembers(
+  /** Locks the KALs that either user hosts or both are in, so that neither a join nor a handover can race the block. */
+  private async refreshDormancy(
     transaction: Transaction,
-    { blockerId, blockedId }: UserBlockedEvent,
+    userIds: string[],
   ): Promise<void> {
-    const hostedKals = await lockKals(
+    const lockedKals = await lockKals(
       transaction,
-      inArray(kals.hostId, [blockerId, blockedId]),
+      sql`${inArray(kals.hostId, userIds)} or ${and(...userIds.map(hasMemberRow))}`,
     );
-    for (const kal of hostedKals) {
-      const memberId = kal.hostId === blockerId ? blockedId : blockerId;
-      await this.roster.removeMember(transaction, kal.id, memberId);
+    for (const kal of lockedKals) {
+      await this.roster.refreshDormancy(transaction, kal, userIds);
     }
   }
 
@@ -54,13 +66,9 @@ export class KalUserListeners implements OnModuleInit {
     transaction: Transaction,
     userId: string,
   ): Promise<void> {
-    const joinedKalIds = transaction
-      .select({ id: kalMembers.kalId })
-      .from(kalMembers)
-      .where(eq(kalMembers.userId, userId));
     for (const kal of await lockKals(
       transaction,
-      inArray(kals.id, joinedKalIds),
+      sql`${eq(kals.hostId, userId)} or ${hasMemberRow(userId)}`,
     )) {
       await this.roster.removeMember(transaction, kal.id, userId);
       if (kal.hostId === userId) {
@@ -75,19 +83,26 @@ export class KalUserListeners implements OnModuleInit {
       .update(kals)
       .set({ coverKey: null })
       .where(inArray(kals.coverKey, uploadKeys));
+    await transaction
+      .delete(kalStepPhotos)
+      .where(inArray(kalStepPhotos.key, uploadKeys));
   }
 
   private async replaceHost(
     transaction: Transaction,
     kal: KalRow,
   ): Promise<void> {
-    if (!hasSeveralMembers(kal)) {
-      return this.lifecycle.deleteKal(transaction, kal.id);
+    if (await this.lifecycle.deleteIfEmpty(transaction, kal.id)) {
+      return;
     }
     await updateKal(transaction, kal.id, {
       hostId: null,
       announcement: null,
       announcedAt: null,
+    });
+    await this.roster.refreshDormancy(transaction, {
+      id: kal.id,
+      hostId: null,
     });
     const successorId = await findEligibleHostId(
       transaction,

@@ -1,6 +1,10 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { isUserActive } from '../blocks/visibility.ts';
-import { selectMuted, selectUnreadCount } from '../chat/threads.queries.ts';
+import {
+  isThreadMembership,
+  selectUnreadCount,
+} from '../chat/threads.queries.ts';
+import { threadMembers, threads } from '../chat/threads.table.ts';
 import type { Executor } from '../core/database/database.ts';
 import type { TimeKeyset } from '../core/database/pagination.ts';
 import {
@@ -8,6 +12,7 @@ import {
   type UserSummaryRow,
 } from '../users/user-mappers.ts';
 import { users } from '../users/users.table.ts';
+import { kalDraws } from './draws.table.ts';
 import { isKalVisible } from './kals.queries.ts';
 import { kals, type KalRow } from './kals.table.ts';
 import {
@@ -24,8 +29,10 @@ export interface KalView {
   member: KalMemberRow | null;
   invisibleProgress: number[];
   unreadCount: number;
-  muted: boolean;
+  lastSequence: number;
+  threadMember: { muted: boolean; lastReadSequence: number } | null;
   removed: boolean;
+  hasDraws: boolean;
 }
 
 export function listKalViews(
@@ -40,12 +47,18 @@ export function listKalViews(
       member: kalMembers,
       invisibleProgress: selectInvisibleProgress(viewerId),
       unreadCount: selectUnreadCount(viewerId, kals.id),
-      muted: selectMuted(viewerId, kals.id),
+      lastSequence: sql<number>`(select ${threads.lastSequence} from ${threads} where ${threads.id} = ${kals.id})`,
+      threadMember: {
+        muted: threadMembers.muted,
+        lastReadSequence: threadMembers.lastReadSequence,
+      },
       removed: sql<boolean>`exists (select from ${kalRemovals} where ${isRemoval(kals.id, viewerId)})`,
+      hasDraws: sql<boolean>`exists (select from ${kalDraws} where ${kalDraws.kalId} = ${kals.id})`,
     })
     .from(kals)
     .leftJoin(users, and(eq(users.id, kals.hostId), isUserActive()))
     .leftJoin(kalMembers, isMembership(kals.id, viewerId))
+    .leftJoin(threadMembers, isThreadMembership(kals.id, viewerId))
     .where(and(isKalVisible(viewerId), condition))
     .orderBy(...order)
     .limit(fetchCount);

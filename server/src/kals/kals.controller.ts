@@ -10,17 +10,21 @@ import {
 } from '@nestjs/common';
 import {
   kalDetailSchema,
+  kalDrawSchema,
   kalSummarySchema,
   type KalDetail,
+  type KalDraw,
   type KalSummary,
 } from '@woolgather/domain/kals/records';
 import {
   announcementSchema,
+  createDrawSchema,
   createKalSchema,
   listKalsQuerySchema,
   transferKalSchema,
   updateKalSchema,
   type AnnouncementRequest,
+  type CreateDrawRequest,
   type CreateKalRequest,
   type ListKalsQuery,
   type TransferKalRequest,
@@ -34,6 +38,7 @@ import {
 } from '../access/access.decorators.ts';
 import type { Viewer } from '../access/viewer.ts';
 import { IdParam, Returns, ReturnsNothing } from '../core/http/decorators.ts';
+import { DrawsService } from './draws.service.ts';
 import { HostingService } from './hosting.service.ts';
 import { KalReader } from './kal-reader.ts';
 import { KalsService } from './kals.service.ts';
@@ -44,6 +49,7 @@ export class KalsController {
     private readonly reader: KalReader,
     private readonly kals: KalsService,
     private readonly hosting: HostingService,
+    private readonly draws: DrawsService,
   ) {}
 
   @Get()
@@ -125,6 +131,18 @@ export class KalsController {
   ): Promise<KalDetail> {
     await this.hosting.transferKal(viewer, kalId, request.userId);
     return this.reader.getKal(viewer, kalId);
+  }
+
+  @Post(':id/draws')
+  @Access('verified')
+  @RateLimited('announcements')
+  @Returns(kalDrawSchema, 201)
+  drawPrize(
+    @CurrentViewer() viewer: Viewer,
+    @IdParam() kalId: string,
+    @Body({ schema: createDrawSchema }) request: CreateDrawRequest,
+  ): Promise<KalDraw> {
+    return this.draws.drawPrize(viewer, kalId, request);
   }
 
   @Put(':id/announcement')

@@ -1,14 +1,19 @@
 import { Module } from '@nestjs/common';
 import { ChatModule } from '../chat/chat.module.ts';
 import { MediaModule } from '../media/media.module.ts';
+import { NotebookModule } from '../notebook/notebook.module.ts';
 import { RealtimeModule } from '../realtime/realtime.module.ts';
+import { CrowdBroadcaster } from './crowd-broadcaster.ts';
+import { DrawsService } from './draws.service.ts';
 import { FinishersService } from './finishers.service.ts';
 import { HostingService } from './hosting.service.ts';
 import { KalAccess } from './kal-access.ts';
+import { KalBroadcaster } from './kal-broadcaster.ts';
 import { KalChatPolicy } from './kal-chat-policy.ts';
 import { KalLifecycle } from './kal-lifecycle.ts';
 import { KalReader } from './kal-reader.ts';
 import { KalRoster } from './kal-roster.ts';
+import { KalTransactions } from './kal-transactions.ts';
 import { KalUserListeners } from './kal-user-listeners.ts';
 import { KalsController } from './kals.controller.ts';
 import { KalsService } from './kals.service.ts';
@@ -18,12 +23,13 @@ import { MilestoneReactionsService } from './milestone-reactions.service.ts';
 import { MilestoneReader } from './milestone-reader.ts';
 import { MilestonesController } from './milestones.controller.ts';
 import { MilestonesService } from './milestones.service.ts';
+import { StepAttachments } from './step-attachments.ts';
 import { KalStepsController } from './steps.controller.ts';
 import { StepsService } from './steps.service.ts';
 import { TimeZonesController } from './time-zones.controller.ts';
 
 @Module({
-  imports: [ChatModule, MediaModule, RealtimeModule],
+  imports: [ChatModule, MediaModule, NotebookModule, RealtimeModule],
   controllers: [
     KalsController,
     KalMembersController,
@@ -32,19 +38,24 @@ import { TimeZonesController } from './time-zones.controller.ts';
     TimeZonesController,
   ],
   providers: [
+    CrowdBroadcaster,
+    DrawsService,
     FinishersService,
     HostingService,
     KalAccess,
+    KalBroadcaster,
     KalChatPolicy,
     KalLifecycle,
     KalReader,
     KalRoster,
     KalsService,
+    KalTransactions,
     KalUserListeners,
     MembersService,
     MilestoneReactionsService,
     MilestoneReader,
     MilestonesService,
+    StepAttachments,
     StepsService,
   ],
 })

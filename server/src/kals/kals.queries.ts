@@ -8,6 +8,7 @@ import {
   isNotNull,
   like,
   lte,
+  ne,
   not,
   or,
   type SQL,
@@ -19,14 +20,19 @@ import { kalMembers } from './members.table.ts';
 
 /**
  * Needs `users` left-joined as the host and `kalMembers` as the viewer's membership. Members keep a KAL whose host is
- * suspended or gone. They never have a block with the host, since a block removes them.
+ * suspended or gone. They never have a block with the host, since that makes them dormant. A KAL whose members are all
+ * dormant is kept only for their return.
  */
 export function isKalVisible(viewerId: string): SQL | undefined {
   return and(
     or(not(kals.hidden), eq(kals.hostId, viewerId)),
     or(
       isNotNull(kalMembers.userId),
-      and(isNotNull(kals.hostId), isUserVisible(viewerId)),
+      and(
+        isNotNull(kals.hostId),
+        isUserVisible(viewerId),
+        ne(kals.progressHistogram, {}),
+      ),
     ),
   );
 }
@@ -49,14 +55,19 @@ export function matchesKalQuery(
   query: ListKalsQuery,
   now: Date,
 ): SQL | undefined {
-  const isMine = query.scope === 'mine';
+  const isMine = query.scope !== 'discover';
   const statuses = query.status ?? (isMine ? [] : ['upcoming', 'active']);
   const words = query.q ? foldText(query.q).split(/\s+/) : [];
   return and(
-    isMine ? isNotNull(kalMembers.userId) : not(kals.hidden),
+    isMine
+      ? eq(kalMembers.archived, query.scope === 'archived')
+      : not(kals.hidden),
     or(...statuses.map(status => hasStatus(status, now))),
     query.craft && eq(kals.craft, query.craft),
-    query.projectId ? eq(kals.projectId, query.projectId) : undefined,
+    // A project's page must not tell which mystery it solves.
+    query.projectId
+      ? and(eq(kals.projectId, query.projectId), not(kals.mystery))
+      : undefined,
     ...words.map(containsWord),
   );
 }

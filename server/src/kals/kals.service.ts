@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
+import { addDaysToDay } from '@woolgather/domain/kals/calendar';
 import type {
   CreateKalRequest,
   UpdateKalRequest,
@@ -15,10 +16,12 @@ import { MediaUrls } from '../core/media-urls.ts';
 import { recordCreate } from '../core/rate-limits/create-receipts.ts';
 import { UploadsService } from '../media/uploads.service.ts';
 import { KalAccess } from './kal-access.ts';
+import { KalBroadcaster } from './kal-broadcaster.ts';
 import {
   assertCanHost,
   assertEditAllowed,
   deriveKalColumns,
+  getScheduleShiftDays,
 } from './kal-changes.ts';
 import { findProjects } from './kal-projects.queries.ts';
 import { KalRoster } from './kal-roster.ts';
@@ -37,6 +40,7 @@ export class KalsService {
     private readonly threads: ThreadsService,
     private readonly access: KalAccess,
     private readonly roster: KalRoster,
+    private readonly broadcaster: KalBroadcaster,
   ) {}
 
   /** Returns the KAL's id. */
@@ -72,6 +76,7 @@ export class KalsService {
         createdAt: now,
       });
       await this.roster.addMember(transaction, id, viewer.id);
+      await this.broadcaster.broadcastEdit(transaction, id);
       return id;
     });
   }
@@ -84,9 +89,24 @@ export class KalsService {
     return runTransaction(this.database, async transaction => {
       const kal = await this.access.lockEditableKal(transaction, viewer, kalId);
       const now = this.clock.now();
-      const derivedColumns = deriveKalColumns({ ...kal, ...fields }, now);
-      const changes: Partial<KalRow> = {
+      const shiftDays = await getScheduleShiftDays(
+        transaction,
+        kal,
+        fields.startDate,
+      );
+      const shiftedFields = {
+        endDate: addDaysToDay(kal.endDate, shiftDays),
+        finishByDate:
+          kal.finishByDate && addDaysToDay(kal.finishByDate, shiftDays),
         ...fields,
+      };
+      const derivedColumns = deriveKalColumns(
+        { ...kal, ...shiftedFields },
+        now,
+      );
+      const changes: Partial<KalRow> = {
+        ...shiftedFields,
+        endReminded: kal.endReminded && shiftedFields.endDate === kal.endDate,
         ...derivedColumns,
         startAnnounced: kal.startAnnounced && derivedColumns.startsAt <= now,
       };
@@ -113,10 +133,22 @@ export class KalsService {
       assertCanHost(viewer, updatedKal);
       await assertEditAllowed(transaction, kal, updatedKal, now);
       await this.assertProjectVisible(transaction, viewer, fields.projectId);
-      await rescheduleSteps(transaction, updatedKal, now);
+      const stepIds = await rescheduleSteps(
+        transaction,
+        updatedKal,
+        shiftDays,
+        now,
+      );
       await updateKal(transaction, kalId, changes);
       await this.uploads.releaseUploads(transaction, [kal.coverKey]);
-      await this.roster.broadcastUpdate(transaction, kalId);
+      const hasChanged = (...names: (keyof KalRow)[]) =>
+        names.some(name => updatedKal[name] !== kal[name]);
+      await this.broadcaster.broadcastEdit(transaction, kalId, {
+        stepIds: hasChanged('startDate', 'timeZone', 'mystery') ? stepIds : [],
+        isStale:
+          hasChanged('projectId', 'mystery') ||
+          (hasChanged('coverKey') && !updatedKal.coverKey),
+      });
     });
   }
 

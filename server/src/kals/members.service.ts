@@ -12,7 +12,7 @@ import {
 import type { Page } from '@woolgather/domain/pagination';
 import { countSchema, uuidSchema } from '@woolgather/domain/validation/scalars';
 import { defineObject } from '@woolgather/domain/validation/schema';
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, sql } from 'drizzle-orm';
 import type { Viewer } from '../access/viewer.ts';
 import { isUserVisible } from '../blocks/visibility.ts';
 import { Database } from '../core/database/database.ts';
@@ -27,8 +27,15 @@ import {
   HostCannotLeaveError,
   KalAccess,
 } from './kal-access.ts';
+import { KalBroadcaster } from './kal-broadcaster.ts';
+import { KalLifecycle } from './kal-lifecycle.ts';
 import { KalRoster } from './kal-roster.ts';
-import { isMembership, isRemoval } from './members.queries.ts';
+import { KalTransactions } from './kal-transactions.ts';
+import {
+  hasSeveralMembers,
+  isMembership,
+  isRemoval,
+} from './members.queries.ts';
 import { kalMembers, kalRemovals } from './members.table.ts';
 
 const positionSchema = defineObject({
@@ -42,7 +49,10 @@ export class MembersService {
     private readonly database: Database,
     private readonly mediaUrls: MediaUrls,
     private readonly access: KalAccess,
+    private readonly transactions: KalTransactions,
     private readonly roster: KalRoster,
+    private readonly lifecycle: KalLifecycle,
+    private readonly broadcaster: KalBroadcaster,
   ) {}
 
   /** Furthest along first. */
@@ -56,10 +66,9 @@ export class MembersService {
     const rows = await this.database
       .select({ member: kalMembers, user: userSummaryColumns })
       .from(kalMembers)
-      .innerJoin(users, eq(users.id, kalMembers.userId))
+      .innerJoin(users, isMembership(kalId, users.id))
       .where(
         and(
-          eq(kalMembers.kalId, kalId),
           isUserVisible(viewer.id),
           q
             ? sql`strpos(lower(${users.username}), ${q.toLowerCase()}) > 0`
@@ -84,7 +93,7 @@ export class MembersService {
   }
 
   joinKal(viewer: Viewer, kalId: string): Promise<void> {
-    return runTransaction(this.database, async transaction => {
+    return this.transactions.runInTurn(kalId, async transaction => {
       const kal = await this.access.lockVisibleKal(transaction, viewer, kalId);
       if (kal.member) {
         return;
@@ -105,25 +114,38 @@ export class MembersService {
     });
   }
 
+  /** A host may leave only a closed KAL, and stays named as its host. */
   leaveKal(viewer: Viewer, kalId: string): Promise<void> {
-    return runTransaction(this.database, async transaction => {
+    return this.transactions.runInTurn(kalId, async transaction => {
       const kal = await this.access.lockVisibleKal(transaction, viewer, kalId);
-      if (kal.hostId === viewer.id) {
+      const isHost = kal.hostId === viewer.id;
+      if (isHost && kal.status !== 'closed') {
         throw new HostCannotLeaveError();
       }
       await this.roster.removeMember(transaction, kalId, viewer.id);
+      if (!hasSeveralMembers(kal)) {
+        await this.lifecycle.deleteIfEmpty(transaction, kalId);
+      }
     });
   }
 
-  async updateMembership(
+  updateMembership(
     viewer: Viewer,
     kalId: string,
     changes: UpdateMembershipRequest,
   ): Promise<void> {
-    await this.access.getJoinedKal(this.database, viewer, kalId);
-    await this.database
-      .update(kalMembers)
-      .set(changes)
-      .where(isMembership(kalId, viewer.id));
+    return runTransaction(this.database, async transaction => {
+      await this.access.getJoinedKal(transaction, viewer, kalId);
+      await transaction
+        .update(kalMembers)
+        .set(changes)
+        .where(isMembership(kalId, viewer.id));
+      this.broadcaster.broadcastMembership(
+        transaction,
+        kalId,
+        viewer.id,
+        changes,
+      );
+    });
   }
 }

@@ -2,12 +2,17 @@ import { Injectable } from '@nestjs/common';
 import type { Milestone } from '@woolgather/domain/kals/records';
 import { and, eq } from 'drizzle-orm';
 import type { Viewer } from '../access/viewer.ts';
+import { Clock } from '../core/clock.ts';
 import { Database } from '../core/database/database.ts';
 import { runTransaction } from '../core/database/transactions.ts';
 import { EventBus } from '../core/event-bus.ts';
 import { Broadcaster } from '../realtime/broadcaster.ts';
+import { CrowdBroadcaster } from './crowd-broadcaster.ts';
 import { assertWritable, KalAccess } from './kal-access.ts';
-import { MilestoneCheeredEvent } from './kals.events.ts';
+import {
+  MilestoneCheeredEvent,
+  MilestoneCheersRemovedEvent,
+} from './kals.events.ts';
 import { MilestoneReader } from './milestone-reader.ts';
 import { milestoneCheers, milestoneReveals } from './milestones.table.ts';
 
@@ -16,8 +21,10 @@ import { milestoneCheers, milestoneReveals } from './milestones.table.ts';
 export class MilestoneReactionsService {
   constructor(
     private readonly database: Database,
+    private readonly clock: Clock,
     private readonly events: EventBus,
     private readonly broadcaster: Broadcaster,
+    private readonly crowd: CrowdBroadcaster,
     private readonly access: KalAccess,
     private readonly reader: MilestoneReader,
   ) {}
@@ -40,7 +47,7 @@ export class MilestoneReactionsService {
       const { rowCount } = cheered
         ? await transaction
             .insert(milestoneCheers)
-            .values({ milestoneId, userId })
+            .values({ milestoneId, userId, createdAt: this.clock.now() })
             .onConflictDoNothing()
         : await transaction
             .delete(milestoneCheers)
@@ -53,24 +60,24 @@ export class MilestoneReactionsService {
       if (!rowCount) {
         return;
       }
-      await this.broadcaster.emitToThread(
-        transaction,
-        kalId,
-        'milestone:cheer',
-        { kalId, milestoneId, userId, cheered },
-        { authorId: userId },
-      );
-      if (cheered) {
-        await this.events.emit(
-          transaction,
-          new MilestoneCheeredEvent(
+      this.crowd.scheduleRound(transaction, kalId, {
+        kind: 'cheer',
+        emit: round =>
+          this.broadcaster.emitToThread(
+            round,
             kalId,
-            userId,
-            milestoneId,
-            milestone.userId,
+            'milestone:cheer',
+            { kalId, milestoneId, userId, cheered },
+            { authorId: userId },
           ),
-        );
-      }
+      });
+      const authorId = milestone.userId;
+      await this.events.emit(
+        transaction,
+        cheered
+          ? new MilestoneCheeredEvent(kalId, userId, milestoneId, authorId)
+          : new MilestoneCheersRemovedEvent(milestoneId, authorId),
+      );
     });
   }
 

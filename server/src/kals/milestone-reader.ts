@@ -1,9 +1,13 @@
 import { Injectable } from '@nestjs/common';
 import type { Milestone } from '@woolgather/domain/kals/records';
-import { isSpoiler, withholdSpoiler } from '@woolgather/domain/kals/spoilers';
+import {
+  isDesignWithheld,
+  isSpoiler,
+  withholdMilestone,
+} from '@woolgather/domain/kals/spoilers';
 import type { ListMilestonesQuery } from '@woolgather/domain/kals/requests';
 import type { Page } from '@woolgather/domain/pagination';
-import { and, eq, not, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, lte, not, or, sql, type SQL } from 'drizzle-orm';
 import type { Viewer } from '../access/viewer.ts';
 import { isUserVisible } from '../blocks/visibility.ts';
 import { Database, type Executor } from '../core/database/database.ts';
@@ -64,6 +68,15 @@ function selectMilestones(
     );
 }
 
+function hasVisiblePhoto(kal: JoinedKal): SQL | undefined {
+  return and(
+    isNotNull(milestones.photoKey),
+    isDesignWithheld(kal, kal.member)
+      ? lte(milestones.percent, kal.member.progress)
+      : undefined,
+  );
+}
+
 type MilestoneView = Awaited<ReturnType<typeof selectMilestones>>[number];
 
 /** Reads milestones as one member may see them. */
@@ -88,7 +101,11 @@ export class MilestoneReader {
     const rows = await selectMilestones(
       this.database,
       kal,
-      and(byAuthor, keyset.condition),
+      and(
+        byAuthor,
+        query.hasPhoto ? hasVisiblePhoto(kal) : undefined,
+        keyset.condition,
+      ),
     )
       .orderBy(...keyset.order)
       .limit(keyset.fetchCount);
@@ -120,6 +137,7 @@ export class MilestoneReader {
       percent: row.percent,
       note: row.note || null,
       photoUrl: this.mediaUrls.getOptionalUrl(row.photoKey),
+      thumbUrl: this.mediaUrls.getOptionalThumbnailUrl(row.photoKey),
       spoiler: false,
       hidden: row.hidden,
       cheerCount: row.cheerCount,
@@ -127,7 +145,7 @@ export class MilestoneReader {
       createdAt: row.createdAt.toISOString(),
     };
     return isSpoiler(kal, row.percent, kal.member) && !row.revealed
-      ? withholdSpoiler(milestone)
+      ? withholdMilestone(milestone)
       : milestone;
   }
 }

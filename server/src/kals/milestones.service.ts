@@ -6,26 +6,32 @@ import {
   getLowerPercentMessage,
   type CreateMilestoneRequest,
 } from '@woolgather/domain/kals/requests';
-import { isSpoiler, withholdSpoiler } from '@woolgather/domain/kals/spoilers';
+import { withholdMilestone } from '@woolgather/domain/kals/spoilers';
 import { RATE_LIMITS } from '@woolgather/domain/limits';
 import { eq } from 'drizzle-orm';
 import type { Viewer } from '../access/viewer.ts';
+import { screenContent } from '../blocks/content-screening.ts';
 import { Clock } from '../core/clock.ts';
-import { Database, type Transaction } from '../core/database/database.ts';
-import { runTransaction } from '../core/database/transactions.ts';
+import { type Transaction } from '../core/database/database.ts';
 import { ConflictError } from '../core/errors.ts';
 import { EventBus } from '../core/event-bus.ts';
 import { recordCreate } from '../core/rate-limits/create-receipts.ts';
 import { UploadsService } from '../media/uploads.service.ts';
 import { Broadcaster } from '../realtime/broadcaster.ts';
+import { CrowdBroadcaster, type CrowdEvent } from './crowd-broadcaster.ts';
 import {
   assertHost,
   assertWritable,
   KalAccess,
   type JoinedKal,
 } from './kal-access.ts';
-import { KalRoster } from './kal-roster.ts';
-import { KalMemberFinishedEvent } from './kals.events.ts';
+import { getMilestoneProgress, KalRoster } from './kal-roster.ts';
+import { KalTransactions } from './kal-transactions.ts';
+import {
+  KalMemberFinishedEvent,
+  MilestoneCheersRemovedEvent,
+} from './kals.events.ts';
+import { isMembership, listUnspoiledMemberIds } from './members.queries.ts';
 import { kalMembers } from './members.table.ts';
 import { MilestoneReader } from './milestone-reader.ts';
 import { milestones } from './milestones.table.ts';
@@ -50,11 +56,12 @@ function assertCanPost(kal: JoinedKal, viewer: Viewer, percent: number): void {
 @Injectable()
 export class MilestonesService {
   constructor(
-    private readonly database: Database,
+    private readonly transactions: KalTransactions,
     private readonly clock: Clock,
     private readonly events: EventBus,
     private readonly uploads: UploadsService,
     private readonly broadcaster: Broadcaster,
+    private readonly crowd: CrowdBroadcaster,
     private readonly access: KalAccess,
     private readonly roster: KalRoster,
     private readonly reader: MilestoneReader,
@@ -65,7 +72,7 @@ export class MilestonesService {
     kalId: string,
     { id = randomUUID(), percent, note, photoUrl }: CreateMilestoneRequest,
   ): Promise<Milestone> {
-    return runTransaction(this.database, async transaction => {
+    return this.transactions.runInTurn(kalId, async transaction => {
       const kal = await this.access.lockJoinedKal(transaction, viewer, kalId);
       const receipt = { id, userId: viewer.id, createdAt: this.clock.now() };
       const { isRetry } = await recordCreate(
@@ -86,22 +93,27 @@ export class MilestonesService {
       await transaction
         .insert(milestones)
         .values({ ...receipt, kalId, percent, note, photoKey });
-      const member = await this.roster.refreshProgress(
-        transaction,
-        kalId,
-        viewer.id,
-      );
+      const isHeld =
+        note !== '' &&
+        (await screenContent(this.events, transaction, 'milestone', id));
+      const isFinish = percent === COMPLETE_PERCENT && !kal.member.completedAt;
+      const progress = {
+        progress: percent,
+        completedAt: isFinish ? receipt.createdAt : kal.member.completedAt,
+      };
+      await this.roster.setProgress(transaction, kal.member, progress);
       const milestone = await this.reader.getMilestone(
         transaction,
-        { ...kal, member },
+        { ...kal, member: { ...kal.member, ...progress } },
         id,
       );
-      await this.broadcastMilestone(transaction, kal, milestone);
-      if (percent === COMPLETE_PERCENT && !kal.member.completedAt) {
-        await this.events.emit(
-          transaction,
-          new KalMemberFinishedEvent(kalId, viewer.id, id),
-        );
+      const event: CrowdEvent = {
+        kind: 'milestone',
+        emit: round => this.broadcastMilestone(round, kal, milestone),
+      };
+      this.crowd.scheduleRound(transaction, kalId, ...(isHeld ? [] : [event]));
+      if (isFinish) {
+        await this.events.emit(transaction, new KalMemberFinishedEvent(kalId));
       }
       return milestone;
     });
@@ -113,9 +125,9 @@ export class MilestonesService {
     kalId: string,
     milestoneId: string,
   ): Promise<void> {
-    return runTransaction(this.database, async transaction => {
+    return this.transactions.runInTurn(kalId, async transaction => {
       const kal = await this.access.lockJoinedKal(transaction, viewer, kalId);
-      const { userId } = await this.reader.getMilestone(
+      const { userId, cheerCount } = await this.reader.getMilestone(
         transaction,
         kal,
         milestoneId,
@@ -129,14 +141,35 @@ export class MilestonesService {
         .where(eq(milestones.id, milestoneId))
         .returning();
       await this.uploads.releaseUploads(transaction, [photoKey]);
-      await this.roster.refreshProgress(transaction, kalId, userId);
-      await this.broadcaster.emitToThread(
-        transaction,
+      const [member] = await transaction
+        .select()
+        .from(kalMembers)
+        .where(isMembership(kalId, userId));
+      const remaining = await getMilestoneProgress(transaction, kalId, userId);
+      await this.roster.setProgress(transaction, member, remaining);
+      const deletion = {
         kalId,
-        'milestone:deleted',
-        { kalId, milestoneId },
-        { authorId: userId },
-      );
+        milestoneId,
+        userId,
+        progress: remaining.progress,
+      };
+      this.crowd.scheduleRound(transaction, kalId, {
+        kind: 'deletion',
+        emit: round =>
+          this.broadcaster.emitToThread(
+            round,
+            kalId,
+            'milestone:deleted',
+            deletion,
+            { authorId: userId },
+          ),
+      });
+      if (cheerCount > 0) {
+        await this.events.emit(
+          transaction,
+          new MilestoneCheersRemovedEvent(milestoneId, userId),
+        );
+      }
     });
   }
 
@@ -146,32 +179,19 @@ export class MilestonesService {
     kal: JoinedKal,
     milestone: Milestone,
   ): Promise<void> {
-    const authorId = milestone.userId;
-    if (!kal.mystery) {
-      return this.broadcaster.emitToThread(
-        transaction,
-        kal.id,
-        'milestone:new',
-        milestone,
-        { authorId },
-      );
-    }
-    const { userId, progress, showsSpoilers } = kalMembers;
-    const members = await transaction
-      .select({ userId, progress, showsSpoilers })
-      .from(kalMembers)
-      .where(eq(kalMembers.kalId, kal.id));
-    const userIds = members
-      .filter(member => !isSpoiler(kal, milestone.percent, member))
-      .map(member => member.userId);
+    const readerIds = await listUnspoiledMemberIds(
+      transaction,
+      kal,
+      milestone.percent,
+    );
     await this.broadcaster.emitToThread(
       transaction,
       kal.id,
       'milestone:new',
-      withholdSpoiler(milestone),
+      readerIds ? withholdMilestone(milestone) : milestone,
       {
-        authorId,
-        variant: { userIds, payload: milestone },
+        authorId: milestone.userId,
+        variants: [{ userIds: readerIds ?? [], payload: milestone }],
       },
     );
   }

@@ -1,9 +1,16 @@
-import { Body, Controller, Delete, Patch, Post } from '@nestjs/common';
-import { kalStepSchema, type KalStep } from '@woolgather/domain/kals/records';
+import { Body, Controller, Delete, Patch, Post, Put } from '@nestjs/common';
 import {
+  kalDetailSchema,
+  kalStepSchema,
+  type KalDetail,
+  type KalStep,
+} from '@woolgather/domain/kals/records';
+import {
+  createStepRunSchema,
   createStepSchema,
   updateStepSchema,
   type CreateStepRequest,
+  type CreateStepRunRequest,
   type UpdateStepRequest,
 } from '@woolgather/domain/kals/requests';
 import {
@@ -33,8 +40,33 @@ export class KalStepsController {
     @IdParam() kalId: string,
     @Body({ schema: createStepSchema }) request: CreateStepRequest,
   ): Promise<KalStep> {
-    const stepId = await this.steps.createStep(viewer, kalId, request);
+    const [stepId] = await this.steps.createSteps(viewer, kalId, [request]);
     return this.reader.getStep(viewer, kalId, stepId);
+  }
+
+  @Post('batch')
+  @Access('verified')
+  @RateLimited('occasional')
+  @Returns(kalDetailSchema, 201)
+  async createStepRun(
+    @CurrentViewer() viewer: Viewer,
+    @IdParam() kalId: string,
+    @Body({ schema: createStepRunSchema }) request: CreateStepRunRequest,
+  ): Promise<KalDetail> {
+    await this.steps.createSteps(viewer, kalId, request.steps);
+    return this.reader.getKal(viewer, kalId);
+  }
+
+  @Put(':stepId/opened')
+  @Access('member')
+  @RateLimited('frequent')
+  @ReturnsNothing()
+  markOpened(
+    @CurrentViewer() viewer: Viewer,
+    @IdParam() kalId: string,
+    @IdParam('stepId') stepId: string,
+  ): Promise<void> {
+    return this.steps.markOpened(viewer, kalId, stepId);
   }
 
   @Patch(':stepId')

@@ -1,19 +1,42 @@
-import { getDayStart } from '@woolgather/domain/kals/calendar';
-import { eq } from 'drizzle-orm';
+import { addDaysToDay, getDayStart } from '@woolgather/domain/kals/calendar';
+import type { ClueSchedule } from '@woolgather/domain/kals/spoilers';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Executor, Transaction } from '../core/database/database.ts';
 import { InvalidInputError, NotFoundError } from '../core/errors.ts';
 import type { KalRow } from './kals.table.ts';
-import { kalSteps, type KalStepRow } from './steps.table.ts';
+import { kalStepPhotos, kalSteps, type KalStepRow } from './steps.table.ts';
+
+export type StepWithPhotos = KalStepRow & { photoKeys: string[] };
+
+const STEP_ORDER = [kalSteps.date, kalSteps.targetPercent, kalSteps.id];
 
 export function listSteps(
   executor: Executor,
   kalId: string,
-): Promise<KalStepRow[]> {
+): Promise<StepWithPhotos[]> {
   return executor
-    .select()
+    .select({
+      ...getTableColumns(kalSteps),
+      photoKeys: sql<
+        string[]
+      >`array(select key from ${kalStepPhotos} where step_id = ${kalSteps.id} order by position)`,
+    })
     .from(kalSteps)
     .where(eq(kalSteps.kalId, kalId))
-    .orderBy(kalSteps.date, kalSteps.targetPercent, kalSteps.id);
+    .orderBy(...STEP_ORDER);
+}
+
+/** The steps without their content. */
+export function listSchedule(
+  executor: Executor,
+  kalId: string,
+): Promise<ClueSchedule['steps']> {
+  const { id, date, targetPercent } = kalSteps;
+  return executor
+    .select({ id, date, targetPercent })
+    .from(kalSteps)
+    .where(eq(kalSteps.kalId, kalId))
+    .orderBy(...STEP_ORDER);
 }
 
 /** A step that moves into the future is announced again on its new day. */
@@ -29,24 +52,30 @@ export function getReleaseColumns(
   };
 }
 
-/** Applies `kal`'s new time zone to its steps. Throws `InvalidInputError` if its new dates leave a step out. */
+/**
+ * Moves `kal`'s steps by `shiftDays` and applies its time zone. Returns their ids. Throws
+ * `InvalidInputError` if one would fall after its end.
+ */
 export async function rescheduleSteps(
   transaction: Transaction,
   kal: KalRow,
+  shiftDays: number,
   now: Date,
-): Promise<void> {
-  for (const step of await listSteps(transaction, kal.id)) {
-    if (step.date < kal.startDate || step.date > kal.endDate) {
-      const field = step.date < kal.startDate ? 'startDate' : 'endDate';
+): Promise<string[]> {
+  const steps = await listSteps(transaction, kal.id);
+  for (const step of steps) {
+    const date = addDaysToDay(step.date, shiftDays);
+    if (date > kal.endDate) {
       throw new InvalidInputError({
-        [field]: `“${step.title}” would fall outside these dates. Move it first`,
+        endDate: `“${step.title}” would come after this. End later`,
       });
     }
     await transaction
       .update(kalSteps)
-      .set(getReleaseColumns(step, kal.timeZone, now))
+      .set({ date, ...getReleaseColumns({ ...step, date }, kal.timeZone, now) })
       .where(eq(kalSteps.id, step.id));
   }
+  return steps.map(step => step.id);
 }
 
 export function getStepById<Step extends { id: string }>(

@@ -166,7 +166,7 @@ export class CasesService {
         transaction,
         threadId,
         'kal:updated',
-        { kalId: threadId },
+        { kalId: threadId, isStale: true },
       );
     } else if (hidden) {
       await this.broadcaster.emitToThread(

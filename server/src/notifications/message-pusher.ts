@@ -33,12 +33,12 @@ export class MessagePusher implements OnModuleInit {
     );
     this.events.subscribe(
       MessageSentEvent,
-      async ({ messageId, thread }, transaction) => {
-        if (thread.kind === 'conversation') {
+      async ({ message }, transaction) => {
+        if (message.conversationId) {
           await this.jobs.enqueue(
             transaction,
             SEND_MESSAGE_PUSH,
-            { messageId },
+            { messageId: message.id },
             PUSH_JOB_OPTIONS,
           );
         }
@@ -83,7 +83,7 @@ export class MessagePusher implements OnModuleInit {
         userId: message.recipientId,
         content: {
           title: message.senderName,
-          body: createExcerpt(message.body),
+          body: createExcerpt(message.body) || 'Sent a photo',
           priority: 'high',
           data: { kind: 'message', path: `messages/${message.threadId}` },
         },

@@ -1,22 +1,15 @@
-import { randomUUID } from 'node:crypto';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import type { EngagementTarget } from '@woolgather/domain/engagement/targets';
 import { EventBus } from '../core/event-bus.ts';
 import {
   CommentAddedEvent,
+  CommentDeletedEvent,
   LikeAddedEvent,
+  LikeRemovedEvent,
 } from '../engagement/engagement.events.ts';
 import { GiftSentEvent } from '../gifts/gifts.events.ts';
-import {
-  KalAnnouncementPinnedEvent,
-  KalEndedEvent,
-  KalHostChangedEvent,
-  KalMemberFinishedEvent,
-  KalStartedEvent,
-  KalStepReleasedEvent,
-  MilestoneCheeredEvent,
-} from '../kals/kals.events.ts';
-import { Notifier, type NotificationEvent } from './notifier.ts';
+import type { NotificationEvent } from './notification-event.ts';
+import { Notifier } from './notifier.ts';
 
 function getTargetReference({
   type,
@@ -25,7 +18,7 @@ function getTargetReference({
   return type === 'project' ? { projectId: id } : { videoId: id };
 }
 
-/** Decides who is notified of each event. */
+/** Decides who is notified of each like, comment and gift. */
 @Injectable()
 export class NotificationListeners implements OnModuleInit {
   constructor(
@@ -34,16 +27,12 @@ export class NotificationListeners implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.subscribeToPersonalEvents();
-    this.subscribeToGroupEvents();
-  }
-
-  private subscribeToPersonalEvents(): void {
     const { events, notifier } = this;
     events.subscribe(LikeAddedEvent, ({ target, userId }, transaction) =>
       notifier.notifyUser(transaction, target.ownerId, {
         kind: 'like',
         actorId: userId,
+        occurrenceId: userId,
         ...getTargetReference(target),
       }),
     );
@@ -67,67 +56,18 @@ export class NotificationListeners implements OnModuleInit {
           giftSendId,
         }),
     );
-    events.subscribe(
-      MilestoneCheeredEvent,
-      ({ kalId, actorId, milestoneId, authorId }, transaction) =>
-        notifier.notifyUser(transaction, authorId, {
-          kind: 'cheer',
-          kalId,
-          actorId,
-          milestoneId,
-        }),
-    );
-    events.subscribe(KalHostChangedEvent, ({ kalId, hostId }, transaction) =>
-      notifier.notifyUser(transaction, hostId, {
-        kind: 'kal_host',
-        kalId,
-        occurrenceId: randomUUID(),
-      }),
-    );
-  }
-
-  private subscribeToGroupEvents(): void {
-    const { events, notifier } = this;
-    events.subscribe(
-      KalAnnouncementPinnedEvent,
-      ({ kalId, actorId }, transaction) =>
-        notifier.notifyKalMembers(transaction, {
-          kind: 'announcement',
-          kalId,
-          actorId,
-          occurrenceId: randomUUID(),
-        }),
-    );
-    events.subscribe(KalStepReleasedEvent, ({ kalId, stepId }, transaction) =>
-      notifier.notifyKalMembers(transaction, {
-        kind: 'clue',
-        kalId,
-        stepId,
-        occurrenceId: randomUUID(),
+    events.subscribe(LikeRemovedEvent, ({ target }, transaction) =>
+      notifier.retractEvent(transaction, {
+        kind: 'like',
+        ...getTargetReference(target),
       }),
     );
     events.subscribe(
-      KalMemberFinishedEvent,
-      ({ kalId, actorId }, transaction) =>
-        notifier.notifyKalMembers(transaction, {
-          kind: 'finisher',
-          kalId,
-          actorId,
-        }),
-    );
-    events.subscribe(KalStartedEvent, ({ kalId }, transaction) =>
-      notifier.notifyKalMembers(transaction, {
-        kind: 'kal_started',
-        kalId,
-        occurrenceId: randomUUID(),
-      }),
-    );
-    events.subscribe(KalEndedEvent, ({ kalId, actorId }, transaction) =>
-      notifier.notifyKalMembers(transaction, {
-        kind: 'kal_ended',
-        kalId,
-        actorId,
-      }),
+      CommentDeletedEvent,
+      ({ target, commentId }, transaction) =>
+        notifier.retractEvent(transaction, { kind: 'comment', commentId }, [
+          target.ownerId,
+        ]),
     );
   }
 }

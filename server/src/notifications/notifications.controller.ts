@@ -6,8 +6,10 @@ import {
 import {
   notificationSchema,
   notificationSettingsSchema,
+  unreadActivitySchema,
   type NotificationRecord,
   type NotificationSettings,
+  type UnreadActivity,
 } from '@woolgather/domain/notifications/records';
 import {
   changeNotificationSettingSchema,
@@ -47,8 +49,16 @@ export class NotificationsController {
   @Get('unread-count')
   @Access('member')
   @Returns(unreadCountSchema)
-  getUnreadCount(@CurrentViewer() viewer: Viewer): Promise<UnreadCount> {
-    return this.notifications.getUnreadCount(viewer);
+  async getUnreadCount(@CurrentViewer() viewer: Viewer): Promise<UnreadCount> {
+    const { unreadKeys } = await this.notifications.getUnreadActivity(viewer);
+    return { unreadCount: unreadKeys.length };
+  }
+
+  @Get('unread')
+  @Access('member')
+  @Returns(unreadActivitySchema)
+  getUnreadActivity(@CurrentViewer() viewer: Viewer): Promise<UnreadActivity> {
+    return this.notifications.getUnreadActivity(viewer);
   }
 
   @Put('read')

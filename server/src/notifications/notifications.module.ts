@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { PushModule } from '../push/push.module.ts';
 import { RealtimeModule } from '../realtime/realtime.module.ts';
+import { KalNotificationListeners } from './kal-notification-listeners.ts';
 import { MessagePusher } from './message-pusher.ts';
 import { NotificationListeners } from './notification-listeners.ts';
 import { NotificationsController } from './notifications.controller.ts';
@@ -12,11 +13,13 @@ import { PushDispatcher } from './push-dispatcher.ts';
   imports: [PushModule, RealtimeModule],
   controllers: [NotificationsController],
   providers: [
+    KalNotificationListeners,
     MessagePusher,
     NotificationListeners,
     NotificationsService,
     Notifier,
     PushDispatcher,
   ],
+  exports: [Notifier],
 })
 export class NotificationsModule {}

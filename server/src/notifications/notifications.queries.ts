@@ -1,3 +1,4 @@
+import { MAX_UNREAD_COUNT } from '@woolgather/domain/chat/threads';
 import type {
   NotificationCategory,
   NotificationKind,
@@ -15,15 +16,17 @@ import {
   type SQL,
   type SQLWrapper,
 } from 'drizzle-orm';
+import { blocks } from '../blocks/blocks.table.ts';
 import { isUserVisible } from '../blocks/visibility.ts';
+import { messages } from '../chat/messages.table.ts';
 import { isThreadMembership } from '../chat/threads.queries.ts';
 import { threadMembers } from '../chat/threads.table.ts';
 import type { Executor } from '../core/database/database.ts';
-import { comments, likes } from '../engagement/engagement.table.ts';
+import { comments } from '../engagement/engagement.table.ts';
 import { giftSends } from '../gifts/gifts.table.ts';
+import { kalDraws } from '../kals/draws.table.ts';
 import { kals } from '../kals/kals.table.ts';
-import { kalMembers } from '../kals/members.table.ts';
-import { milestoneCheers, milestones } from '../kals/milestones.table.ts';
+import { milestones } from '../kals/milestones.table.ts';
 import { kalSteps } from '../kals/steps.table.ts';
 import { projects } from '../projects/projects.table.ts';
 import {
@@ -32,16 +35,31 @@ import {
 } from '../users/user-mappers.ts';
 import { users } from '../users/users.table.ts';
 import { videos } from '../videos/videos.table.ts';
-import { notificationOptOuts, notifications } from './notifications.table.ts';
+import {
+  MAX_COUNTED_ACTORS,
+  selectLatestActionTime,
+  selectRowActorGroup,
+  type ActorGroup,
+} from './actor-groups.ts';
+import {
+  notificationOptOuts,
+  notifications,
+  type NotificationText,
+} from './notifications.table.ts';
 
-/** Has no field for a clue's notes or a milestone's note or photo, so a notification cannot reveal a spoiler. */
+/** Has no field for a clue's notes, a milestone's note or photo, or a message about a clue, so it cannot spoil. */
 export interface NotificationRow {
   id: string;
+  key: string;
   recipientId: string;
   kind: NotificationKind;
   read: boolean;
   createdAt: Date;
+  /** Earlier than `createdAt` once the latest action in a group has been undone. */
+  happenedAt: Date;
   actor: UserSummaryRow | null;
+  actorGroup: ActorGroup | null;
+  text: NotificationText | null;
   project: { id: string; title: string } | null;
   video: { id: string; caption: string } | null;
   giftItemId: string | null;
@@ -50,7 +68,11 @@ export interface NotificationRow {
     name: string;
     mystery: boolean;
     announcement: string | null;
+    endDate: string;
   } | null;
+  hostName: string | null;
+  messageBody: string | null;
+  draw: { prize: string; winnerId: string | null } | null;
   commentBody: string | null;
   stepTitle: string | null;
   milestonePercent: number | null;
@@ -58,29 +80,39 @@ export interface NotificationRow {
   isKalMuted: boolean | null;
 }
 
-/** Runs when awaited. `prepare` names the statement, so that each connection plans its nine tables only once. */
-type NotificationQuery = Promise<NotificationRow[]> & {
-  prepare(name: string): { execute(): Promise<NotificationRow[]> };
-};
+/** Runs when awaited. `prepare` names the statement, so that each connection plans its many joins only once. */
+type NotificationQuery = Promise<NotificationRow[]> &
+  SQLWrapper & {
+    prepare(name: string): { execute(): Promise<NotificationRow[]> };
+  };
 
 /** The reader's id, or the recipient column when reading for many users. */
 type RecipientId = string | SQLWrapper;
 
+const actorGroup = sql<ActorGroup | null>`actor_groups.actor_group`;
+
+/** A group's entry reads as it did before, once the action that raised it is undone. */
+export const isUnread = sql`(not ${notifications.read}
+  and coalesce(${selectLatestActionTime(actorGroup)} > ${notifications.readThrough}, true))`;
+
+export function selectHappenedAt(group: SQL): SQL<Date> {
+  return sql`least(${notifications.createdAt}, ${selectLatestActionTime(group)})`.mapWith(
+    notifications.createdAt,
+  );
+}
+
 /** False once the event has been undone or replaced. A deleted record removes its rows by cascade. */
 function isEventCurrent(): SQL {
-  const { actorId, projectId, videoId } = notifications;
   return sql`case ${notifications.kind}
-    when 'like' then exists (select from ${likes}
-      where ${likes.targetId} = coalesce(${projectId}, ${videoId})
-        and (${likes.targetType} = 'video') = (${videoId} is not null)
-        and ${likes.userId} = ${actorId})
-    when 'comment' then not ${comments.hidden}
-    when 'cheer' then not ${milestones.hidden} and exists (select from ${milestoneCheers}
-      where ${milestoneCheers.milestoneId} = ${milestones.id} and ${milestoneCheers.userId} = ${actorId})
-    when 'finisher' then exists (select from ${kalMembers}
-      where ${kalMembers.kalId} = ${kals.id} and ${kalMembers.userId} = ${actorId}
-        and ${kalMembers.completedAt} is not null)
-    when 'announcement' then ${kals.announcement} is not null and ${kals.announcedAt} <= ${notifications.createdAt}
+    when 'like' then ${actorGroup} is not null
+    when 'finisher' then ${actorGroup} is not null
+    when 'cheer' then ${actorGroup} is not null and not ${milestones.hidden}
+    when 'announcement' then ${kals.announcement} is not null
+    when 'clue_corrected' then ${kalSteps.releasesAt} <= ${notifications.createdAt}
+    when 'kal_ending' then ${kals.endReminded} and not ${kals.endAnnounced}
+      and ${kals.hostId} = ${notifications.recipientId}
+    when 'kal_paused' then exists (select from ${blocks}
+      where ${blocks.blockerId} = ${notifications.recipientId} and ${blocks.blockedId} = ${kals.hostId})
     when 'clue' then ${kalSteps.releasesAt} <= ${notifications.createdAt}
     when 'kal_started' then ${kals.startsAt} <= ${notifications.createdAt}
     when 'kal_host' then ${kals.hostId} = ${notifications.recipientId}
@@ -92,8 +124,14 @@ function isNotificationVisible(recipientId: RecipientId): SQL | undefined {
     or(isNull(notifications.actorId), isUserVisible(recipientId)),
     or(isNull(notifications.projectId), eq(projects.status, 'published')),
     or(isNull(notifications.videoId), eq(videos.status, 'published')),
+    or(isNull(notifications.commentId), not(comments.hidden)),
+    or(
+      isNull(notifications.messageId),
+      and(not(messages.hidden), not(messages.deleted)),
+    ),
     or(
       isNull(notifications.kalId),
+      eq(notifications.kind, 'kal_paused'),
       and(not(kals.hidden), isNotNull(threadMembers.userId)),
     ),
     isEventCurrent(),
@@ -106,15 +144,20 @@ export function selectVisibleNotifications(
   recipientId: RecipientId,
   condition: SQL | undefined,
   limit: number,
+  maxActorCount: number = MAX_COUNTED_ACTORS,
 ): NotificationQuery {
   return executor
     .select({
       id: notifications.id,
+      key: notifications.eventKey,
       recipientId: notifications.recipientId,
       kind: notifications.kind,
-      read: notifications.read,
+      read: sql<boolean>`not ${isUnread}`,
       createdAt: notifications.createdAt,
+      happenedAt: selectHappenedAt(actorGroup),
       actor: userSummaryColumns,
+      actorGroup,
+      text: notifications.text,
       project: { id: projects.id, title: projects.title },
       video: { id: videos.id, caption: videos.caption },
       giftItemId: giftSends.giftItemId,
@@ -123,7 +166,15 @@ export function selectVisibleNotifications(
         name: kals.name,
         mystery: kals.mystery,
         announcement: kals.announcement,
+        endDate: kals.endDate,
       },
+      hostName: sql<
+        string | null
+      >`(select ${users.username} from ${users} where ${users.id} = ${kals.hostId})`,
+      messageBody: sql<
+        string | null
+      >`case when ${messages.stepId} is null or not ${kals.mystery} then ${messages.body} end`,
+      draw: { prize: kalDraws.prize, winnerId: kalDraws.winnerId },
       commentBody: comments.body,
       stepTitle: kalSteps.title,
       milestonePercent: milestones.percent,
@@ -133,6 +184,10 @@ export function selectVisibleNotifications(
       isKalMuted: threadMembers.muted,
     })
     .from(notifications)
+    .crossJoinLateral(
+      // Without the offset, PostgreSQL would inline the subquery and run it for each use.
+      sql`(select ${selectRowActorGroup(maxActorCount)} as actor_group offset 0) as actor_groups`,
+    )
     .leftJoin(users, eq(users.id, notifications.actorId))
     .leftJoin(projects, eq(projects.id, notifications.projectId))
     .leftJoin(videos, eq(videos.id, notifications.videoId))
@@ -141,6 +196,8 @@ export function selectVisibleNotifications(
     .leftJoin(kals, eq(kals.id, notifications.kalId))
     .leftJoin(kalSteps, eq(kalSteps.id, notifications.stepId))
     .leftJoin(milestones, eq(milestones.id, notifications.milestoneId))
+    .leftJoin(messages, eq(messages.id, notifications.messageId))
+    .leftJoin(kalDraws, eq(kalDraws.id, notifications.drawId))
     .leftJoin(
       threadMembers,
       isThreadMembership(notifications.kalId, recipientId),
@@ -154,6 +211,39 @@ export function selectVisibleNotifications(
     )
     .orderBy(desc(notifications.createdAt), desc(notifications.id))
     .limit(limit);
+}
+
+export async function listUnreadRecipientIds(
+  executor: Executor,
+  key: string,
+): Promise<string[]> {
+  const entries = selectVisibleNotifications(
+    executor,
+    notifications.recipientId,
+    and(eq(notifications.eventKey, key), isUnread),
+    Number.MAX_SAFE_INTEGER,
+    1,
+  );
+  const { rows } = await executor.execute<{ id: string }>(
+    sql`select recipient_id as id from ${entries} as entries`,
+  );
+  return rows.map(row => row.id);
+}
+
+export async function listUnreadKeys(
+  executor: Executor,
+  userId: string,
+): Promise<string[]> {
+  const rows = await selectVisibleNotifications(
+    executor,
+    userId,
+    isUnread,
+    MAX_UNREAD_COUNT,
+    1,
+  )
+    .prepare('notifications_unread')
+    .execute();
+  return rows.map(row => row.key);
 }
 
 export function listOptOuts(

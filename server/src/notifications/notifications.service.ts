@@ -1,9 +1,8 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import type { UnreadCount } from '@woolgather/domain/chat/records';
-import { MAX_UNREAD_COUNT } from '@woolgather/domain/chat/threads';
 import type {
   NotificationRecord,
   NotificationSettings,
+  UnreadActivity,
 } from '@woolgather/domain/notifications/records';
 import type { ChangeNotificationSettingRequest } from '@woolgather/domain/notifications/requests';
 import type { Page, PageQuery } from '@woolgather/domain/pagination';
@@ -18,9 +17,12 @@ import { JobQueue } from '../core/jobs/job-queue.ts';
 import { MediaUrls } from '../core/media-urls.ts';
 import { Broadcaster } from '../realtime/broadcaster.ts';
 import { toUserSummary } from '../users/user-mappers.ts';
+import { selectRowActorGroup } from './actor-groups.ts';
 import { describeNotification } from './notification-text.ts';
 import {
   listOptOuts,
+  listUnreadKeys,
+  selectHappenedAt,
   selectVisibleNotifications,
   type NotificationRow,
 } from './notifications.queries.ts';
@@ -69,35 +71,35 @@ export class NotificationsService implements OnModuleInit {
     return mapPage(keyset.toPage(rows), row => this.toRecord(row));
   }
 
-  async getUnreadCount(viewer: Viewer): Promise<UnreadCount> {
-    const rows = await selectVisibleNotifications(
-      this.database,
-      viewer.id,
-      not(notifications.read),
-      MAX_UNREAD_COUNT,
-    )
-      .prepare('notifications_unread')
-      .execute();
-    return { unreadCount: rows.length };
+  async getUnreadActivity(viewer: Viewer): Promise<UnreadActivity> {
+    return { unreadKeys: await listUnreadKeys(this.database, viewer.id) };
   }
 
   async markRead(viewer: Viewer, through: Date): Promise<void> {
     await runTransaction(this.database, async transaction => {
       await transaction
         .update(notifications)
-        .set({ read: true, pushDueAt: null })
+        .set({
+          read: true,
+          readThrough: this.clock.now(),
+          retracted: false,
+          pushDueAt: null,
+        })
         .where(
           and(
             eq(notifications.recipientId, viewer.id),
             not(notifications.read),
-            lte(notifications.createdAt, through),
+            lte(selectHappenedAt(selectRowActorGroup(1)), through),
           ),
         );
       this.broadcaster.emitToUsers(
         transaction,
         [viewer.id],
         'notifications:changed',
-        null,
+        {
+          type: 'read',
+          unreadKeys: await listUnreadKeys(transaction, viewer.id),
+        },
       );
     });
   }
@@ -129,14 +131,16 @@ export class NotificationsService implements OnModuleInit {
   }
 
   private toRecord(row: NotificationRow): NotificationRecord {
+    const actor = row.actorGroup?.latest ?? row.actor;
     return {
       ...describeNotification(row),
       id: row.id,
+      key: row.key,
       kind: row.kind,
-      actor: row.actor && toUserSummary(row.actor, this.mediaUrls),
+      actor: actor && toUserSummary(actor, this.mediaUrls),
       thumbUrl: this.mediaUrls.getOptionalThumbnailUrl(row.photoKey),
       read: row.read,
-      createdAt: row.createdAt.toISOString(),
+      createdAt: row.happenedAt.toISOString(),
     };
   }
 }

@@ -1,37 +1,19 @@
-import { hash } from 'node:crypto';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import {
-  DIGEST_INTERVAL_MINUTES,
-  type NotificationKind,
-} from '@woolgather/domain/notifications/kinds';
-import { addMinutes } from 'date-fns/addMinutes';
-import { and, eq, inArray, ne, sql, type SQL } from 'drizzle-orm';
-import { isUserActive, isUserVisible } from '../blocks/visibility.ts';
+import { and, eq, inArray, not, sql, type SQL } from 'drizzle-orm';
 import { Clock } from '../core/clock.ts';
 import { isForeignKeyViolation } from '../core/database/database-errors.ts';
 import { Database, type Transaction } from '../core/database/database.ts';
-import { runTransaction } from '../core/database/transactions.ts';
+import { acquireLock, runTransaction } from '../core/database/transactions.ts';
 import { JobQueue, type JobType } from '../core/jobs/job-queue.ts';
-import { kalMembers } from '../kals/members.table.ts';
+import { isKalMember } from '../kals/members.queries.ts';
+import { kalStepReaders } from '../kals/steps.table.ts';
 import { Broadcaster } from '../realtime/broadcaster.ts';
 import { users } from '../users/users.table.ts';
+import { getEventKey, type NotificationEvent } from './notification-event.ts';
+import { upsertNotifications } from './notification-upsert.ts';
+import { listUnreadRecipientIds } from './notifications.queries.ts';
 import { notifications } from './notifications.table.ts';
 import { PUSH_JOB_OPTIONS, SEND_PRIORITY_PUSHES } from './push-dispatcher.ts';
-
-export interface NotificationEvent {
-  kind: NotificationKind;
-  /** Is never notified, and nor is anyone with a block to or from them. */
-  actorId?: string | null;
-  projectId?: string;
-  videoId?: string;
-  giftSendId?: string;
-  commentId?: string;
-  kalId?: string;
-  stepId?: string;
-  milestoneId?: string;
-  /** Tells apart events whose other fields are equal. Without it, only the first of them notifies. */
-  occurrenceId?: string;
-}
 
 type KalEvent = NotificationEvent & { kalId: string };
 
@@ -39,16 +21,20 @@ const NOTIFY_KAL_MEMBERS: JobType<{ event: KalEvent; createdAt: string }> = {
   name: 'notify_kal_members',
 };
 
-/** Sorted, so that the key does not depend on the order of the event's fields. */
-function getEventKey({ kind, ...references }: NotificationEvent): string {
-  return hash(
-    'sha1',
-    [kind, ...Object.values(references).sort()].join(),
-    'base64url',
+const RETRACT_NOTIFICATIONS: JobType<{ key: string; userIds: string[] }> = {
+  name: 'retract_notifications',
+};
+
+/** A correction concerns only the members who have opened the step. */
+function isKalRecipient({ kind, kalId, stepId }: KalEvent): SQL | undefined {
+  const readerIds = sql`(select ${kalStepReaders.userId} from ${kalStepReaders} where ${kalStepReaders.stepId} = ${stepId})`;
+  return and(
+    isKalMember(kalId),
+    kind === 'clue_corrected' ? inArray(users.id, readerIds) : undefined,
   );
 }
 
-/** Stores notifications and schedules their pushes. */
+/** Stores notifications, schedules their pushes, and tells the recipients' phones. */
 @Injectable()
 export class Notifier implements OnModuleInit {
   constructor(
@@ -62,37 +48,73 @@ export class Notifier implements OnModuleInit {
     this.jobs.registerHandler(NOTIFY_KAL_MEMBERS, ({ event, createdAt }) =>
       this.fanOutToMembers(event, new Date(createdAt)),
     );
+    this.jobs.registerHandler(RETRACT_NOTIFICATIONS, ({ key, userIds }) =>
+      this.broadcastRetraction(key, userIds),
+    );
   }
 
-  async notifyUser(
+  notifyUser(
     transaction: Transaction,
     userId: string,
     event: NotificationEvent,
   ): Promise<void> {
-    if (
-      await this.insertRows(
-        transaction,
-        eq(users.id, userId),
-        event,
-        this.clock.now(),
-      )
-    ) {
-      this.broadcaster.emitToUsers(
-        transaction,
-        [userId],
-        'notifications:changed',
-        null,
-      );
-    }
+    return this.notifyUsers(transaction, eq(users.id, userId), event);
   }
 
-  /** A job writes the rows, so the caller's time does not depend on the KAL's size. */
+  /** `isRecipient` is a condition on `users`. */
+  async notifyUsers(
+    transaction: Transaction,
+    isRecipient: SQL | undefined,
+    event: NotificationEvent,
+    createdAt: Date = this.clock.now(),
+  ): Promise<void> {
+    const entries = await upsertNotifications(
+      transaction,
+      isRecipient,
+      event,
+      createdAt,
+    );
+    if (entries.some(entry => entry.priority)) {
+      await this.jobs.enqueue(
+        transaction,
+        SEND_PRIORITY_PUSHES,
+        {},
+        PUSH_JOB_OPTIONS,
+      );
+    }
+    this.broadcaster.emitToUsers(
+      transaction,
+      entries.map(entry => entry.recipientId),
+      'notifications:changed',
+      { type: 'added', key: getEventKey(event) },
+    );
+  }
+
+  /** A job writes the rows, so the caller's time does not depend on the KAL's size. Events of one key share the job. */
   notifyKalMembers(transaction: Transaction, event: KalEvent): Promise<void> {
     return this.jobs.enqueue(
       transaction,
       NOTIFY_KAL_MEMBERS,
       { event, createdAt: this.clock.now().toISOString() },
-      PUSH_JOB_OPTIONS,
+      { ...PUSH_JOB_OPTIONS, key: `notify:${getEventKey(event)}` },
+    );
+  }
+
+  /**
+   * Tells the recipients' phones that `event` was undone. Reads leave it out without this call. Pass `userIds` when
+   * the entries go with a deleted record.
+   */
+  retractEvent(
+    transaction: Transaction,
+    event: NotificationEvent,
+    userIds: string[] = [],
+  ): Promise<void> {
+    const key = getEventKey(event);
+    return this.jobs.enqueue(
+      transaction,
+      RETRACT_NOTIFICATIONS,
+      { key, userIds },
+      { ...PUSH_JOB_OPTIONS, key: `retract:${key}` },
     );
   }
 
@@ -100,30 +122,15 @@ export class Notifier implements OnModuleInit {
     event: KalEvent,
     createdAt: Date,
   ): Promise<void> {
-    const memberIds = this.database
-      .select({ id: kalMembers.userId })
-      .from(kalMembers)
-      .where(eq(kalMembers.kalId, event.kalId));
     try {
       await runTransaction(this.database, async transaction => {
-        if (
-          await this.insertRows(
-            transaction,
-            inArray(users.id, memberIds),
-            event,
-            createdAt,
-          )
-        ) {
-          await this.broadcaster.emitToThread(
-            transaction,
-            event.kalId,
-            'notifications:changed',
-            null,
-            {
-              authorId: event.actorId ?? undefined,
-            },
-          );
-        }
+        await acquireLock(transaction, getEventKey(event));
+        await this.notifyUsers(
+          transaction,
+          isKalRecipient(event),
+          event,
+          createdAt,
+        );
       });
     } catch (error) {
       // A violation means that the step or the actor was deleted while the job waited.
@@ -133,48 +140,37 @@ export class Notifier implements OnModuleInit {
     }
   }
 
-  /** Inserts a row for each user who matches `isRecipient`. Returns whether any row was new. */
-  private async insertRows(
-    transaction: Transaction,
-    isRecipient: SQL,
-    event: NotificationEvent,
-    createdAt: Date,
-  ): Promise<boolean> {
-    const {
-      kind,
-      actorId = null,
-      projectId = null,
-      videoId = null,
-      giftSendId = null,
-      commentId = null,
-      kalId = null,
-      stepId = null,
-      milestoneId = null,
-    } = event;
-    const isEligible = actorId
-      ? and(ne(users.id, actorId), isUserVisible(actorId))
-      : isUserActive();
-    const hasPriority = sql`coalesce(${users.premiumUntil} > ${createdAt}, false)`;
-    const digestDueAt = addMinutes(createdAt, DIGEST_INTERVAL_MINUTES);
-    const { rows } = await transaction.execute<{ priority: boolean }>(sql`
-      insert into ${notifications} (
-        recipient_id, kind, event_key, actor_id, project_id, comment_id, kal_id, step_id, milestone_id,
-        video_id, gift_send_id, created_at, priority, push_due_at)
-      select
-        ${users.id}, ${kind}, ${getEventKey(event)}, ${actorId}, ${projectId}, ${commentId}, ${kalId}, ${stepId},
-        ${milestoneId}, ${videoId}, ${giftSendId}, ${createdAt}, ${hasPriority},
-        case when ${hasPriority} then ${createdAt}::timestamptz else ${digestDueAt} end
-      from ${users} where ${and(isRecipient, isEligible)}
-      on conflict do nothing
-      returning priority`);
-    if (rows.some(row => row.priority)) {
-      await this.jobs.enqueue(
-        transaction,
-        SEND_PRIORITY_PUSHES,
-        {},
-        PUSH_JOB_OPTIONS,
+  private broadcastRetraction(key: string, userIds: string[]): Promise<void> {
+    return runTransaction(this.database, async transaction => {
+      await acquireLock(transaction, key);
+      const hasKey = eq(notifications.eventKey, key);
+      const entries = await transaction
+        .select({ id: notifications.recipientId })
+        .from(notifications)
+        .where(hasKey);
+      const unreadIds = new Set(await listUnreadRecipientIds(transaction, key));
+      const clearedIds = [...userIds, ...entries.map(entry => entry.id)].filter(
+        id => !unreadIds.has(id),
       );
-    }
-    return rows.length > 0;
+      await transaction
+        .update(notifications)
+        .set({ retracted: true })
+        .where(
+          and(
+            hasKey,
+            not(notifications.read),
+            not(notifications.retracted),
+            sql`${notifications.recipientId} = any(${sql.param(clearedIds)})`,
+          ),
+        );
+      for (const isUnread of [true, false]) {
+        this.broadcaster.emitToUsers(
+          transaction,
+          isUnread ? [...unreadIds] : clearedIds,
+          'notifications:changed',
+          { type: 'retracted', key, isUnread },
+        );
+      }
+    });
   }
 }

@@ -24,6 +24,7 @@ import {
 import { PushService } from '../push/push.service.ts';
 import { createDigestPush, createSinglePush } from './notification-text.ts';
 import {
+  isUnread,
   listOptOuts,
   selectVisibleNotifications,
   type NotificationRow,
@@ -159,7 +160,7 @@ export class PushDispatcher implements OnModuleInit {
     const rows = await selectVisibleNotifications(
       this.database,
       notifications.recipientId,
-      and(hasIdIn(ids), not(notifications.read)),
+      and(hasIdIn(ids), isUnread),
       ids.length,
     );
     const optOuts = await listOptOuts(this.database, [

@@ -14,8 +14,8 @@ import { SocketCommands } from './socket-commands.ts';
 export interface BroadcastOptions<Payload> {
   /** Users with a block to or from this user receive nothing. */
   authorId?: string;
-  /** These members of the thread receive `variant.payload` in place of the default. */
-  variant?: { userIds: string[]; payload: Payload };
+  /** A member receives the first variant that lists them, in place of the default. List only the thread's members. */
+  variants?: { userIds: string[]; payload: Payload }[];
 }
 
 async function listBlockedRooms(
@@ -48,18 +48,19 @@ export class Broadcaster {
     threadId: string,
     name: Name,
     payload: ServerEvents[Name],
-    { authorId, variant }: BroadcastOptions<ServerEvents[Name]> = {},
+    { authorId, variants = [] }: BroadcastOptions<ServerEvents[Name]> = {},
   ): Promise<void> {
     const blockedRooms = authorId
       ? await listBlockedRooms(transaction, authorId)
       : [];
-    const variantRooms = variant?.userIds.map(getUserRoom) ?? [];
     runAfterCommit(transaction, () => {
-      this.emitToRooms([getThreadRoom(threadId)], name, payload, [
-        ...blockedRooms,
-        ...variantRooms,
-      ]);
-      this.emitToRooms(variantRooms, name, variant?.payload, blockedRooms);
+      let excludedRooms = blockedRooms;
+      for (const variant of variants) {
+        const rooms = variant.userIds.map(getUserRoom);
+        this.emitToRooms(rooms, name, variant.payload, excludedRooms);
+        excludedRooms = [...excludedRooms, ...rooms];
+      }
+      this.emitToRooms([getThreadRoom(threadId)], name, payload, excludedRooms);
     });
   }
 

@@ -1,5 +1,6 @@
 import { CATEGORIES_BY_KIND } from '@woolgather/domain/notifications/kinds';
 import type { NotificationRecord } from '@woolgather/domain/notifications/records';
+import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import {
@@ -21,7 +22,8 @@ function ActivityIcon({
 }: {
   notification: NotificationRecord;
 }): ReactElement {
-  const { icon } = CATEGORY_DISPLAY[CATEGORIES_BY_KIND[kind]];
+  const category = CATEGORIES_BY_KIND[kind];
+  const icon = category ? CATEGORY_DISPLAY[category].icon : ShieldCheckIcon;
   if (!actor) {
     return <IconTile icon={icon} />;
   }

@@ -1,4 +1,5 @@
 import type { NotificationCategory } from '@woolgather/domain/notifications/kinds';
+import { AtIcon } from 'phosphor-react-native/src/icons/At';
 import { CalendarCheckIcon } from 'phosphor-react-native/src/icons/CalendarCheck';
 import { ChatCircleIcon } from 'phosphor-react-native/src/icons/ChatCircle';
 import { ChatTextIcon } from 'phosphor-react-native/src/icons/ChatText';
@@ -16,6 +17,7 @@ export const CATEGORY_DISPLAY: Record<
   { label: string; icon: IconComponent }
 > = {
   messages: { label: 'Direct messages', icon: ChatCircleIcon },
+  mentions: { label: 'Replies and mentions', icon: AtIcon },
   likes: { label: 'Likes', icon: HeartIcon },
   comments: { label: 'Comments', icon: ChatTextIcon },
   gifts: { label: 'Gifts', icon: GiftIcon },

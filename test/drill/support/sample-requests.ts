@@ -59,6 +59,12 @@ const ROUTE_SETUPS: Record<
   'POST /videos/{id}/gifts': async ({ user }) => {
     await buyProduct(user, 'tokens_600');
   },
+  'POST /kals/{id}/draws': async ({ user, otherUser, kal }) => {
+    await getBody(
+      otherUser.post(`/kals/${kal.id}/milestones`, { percent: 100 }),
+    );
+    await getBody(user.post(`/kals/${kal.id}/close`));
+  },
   'PATCH /kals/{id}': async () => ({ premiumOnly: false }),
   'DELETE /kals/{id}': async ({ otherUser, kal }) => {
     await getBody(otherUser.post(`/kals/${kal.id}/leave`));
@@ -142,6 +148,9 @@ function getFieldValues({
     difficulty: 'easy',
     palette: yarn.colorHex,
     date: getDay({ clock: systemClock }, 2),
+    finishByDate: getDay({ clock: systemClock }, 2),
+    contrasts: [],
+    after: 0,
     through: new Date().toISOString(),
     limit: 1,
     cursor: undefined,
