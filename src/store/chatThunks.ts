@@ -21,6 +21,7 @@ export function seedConversation(message: Message): AppThunk {
       seedQuery(queryMessages({ kind: 'conversation', id }), {
         items: [],
         nextCursor: null,
+        hasNewer: false,
         lastSequence: knownSequence,
         lastReadSequence: knownSequence,
       }),

@@ -178,6 +178,7 @@ const stepFields = {
   notes: defineText(MAX_STEP_NOTES_LENGTH).allow(''),
   date: daySchema,
   targetPercent: definePercent(1),
+  patternFileId: makeOptional(makeNullable(uuidSchema)),
   photoUrls: makeOptional(
     limitEntries(
       defineArray(opaqueStringSchema),

@@ -118,9 +118,9 @@ export function toSteps(
         url: mediaUrls.getUrl(key),
         thumbUrl: mediaUrls.getThumbnailUrl(key),
       })),
-      patternFileId: null,
+      patternFileId: row.patternFileId,
       correctedAt: row.correctedAt?.toISOString() ?? null,
-      hidden: false,
+      hidden: row.hidden,
       reachedCount: null,
     };
     if (reader.role === 'host') {

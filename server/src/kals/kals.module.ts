@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { ChatModule } from '../chat/chat.module.ts';
 import { MediaModule } from '../media/media.module.ts';
 import { NotebookModule } from '../notebook/notebook.module.ts';
+import { PatternFilesModule } from '../pattern-files/pattern-files.module.ts';
 import { RealtimeModule } from '../realtime/realtime.module.ts';
 import { CrowdBroadcaster } from './crowd-broadcaster.ts';
 import { DrawsService } from './draws.service.ts';
@@ -23,13 +24,20 @@ import { MilestoneReactionsService } from './milestone-reactions.service.ts';
 import { MilestoneReader } from './milestone-reader.ts';
 import { MilestonesController } from './milestones.controller.ts';
 import { MilestonesService } from './milestones.service.ts';
-import { StepAttachments } from './step-attachments.ts';
+import { StepFiles } from './step-files.ts';
+import { StepPhotos } from './step-photos.ts';
 import { KalStepsController } from './steps.controller.ts';
 import { StepsService } from './steps.service.ts';
 import { TimeZonesController } from './time-zones.controller.ts';
 
 @Module({
-  imports: [ChatModule, MediaModule, NotebookModule, RealtimeModule],
+  imports: [
+    ChatModule,
+    MediaModule,
+    NotebookModule,
+    PatternFilesModule,
+    RealtimeModule,
+  ],
   controllers: [
     KalsController,
     KalMembersController,
@@ -55,7 +63,8 @@ import { TimeZonesController } from './time-zones.controller.ts';
     MilestoneReactionsService,
     MilestoneReader,
     MilestonesService,
-    StepAttachments,
+    StepFiles,
+    StepPhotos,
     StepsService,
   ],
 })

@@ -17,11 +17,12 @@ import {
   InvalidInputError,
 } from '../core/errors.ts';
 import { EventBus } from '../core/event-bus.ts';
+import { PatternFileAccess } from '../pattern-files/pattern-file-access.ts';
 import { KalAccess, type VisibleKal } from './kal-access.ts';
 import { KalBroadcaster } from './kal-broadcaster.ts';
 import { KalStepCorrectedEvent } from './kals.events.ts';
 import type { KalRow } from './kals.table.ts';
-import { StepAttachments } from './step-attachments.ts';
+import { StepPhotos } from './step-photos.ts';
 import {
   getReleaseColumns,
   getStepById,
@@ -45,7 +46,8 @@ export class StepsService {
     private readonly clock: Clock,
     private readonly events: EventBus,
     private readonly access: KalAccess,
-    private readonly attachments: StepAttachments,
+    private readonly files: PatternFileAccess,
+    private readonly photos: StepPhotos,
     private readonly broadcaster: KalBroadcaster,
   ) {}
 
@@ -96,14 +98,22 @@ export class StepsService {
       const previous = getStepById(await listSteps(transaction, kalId), stepId);
       const step = { ...previous, ...changes };
       assertWithinKal(kal, step.date);
-      const hasNewPhotos = await this.attachments.replacePhotos(
+      const hasNewFile = step.patternFileId !== previous.patternFileId;
+      if (hasNewFile && step.patternFileId) {
+        await this.files.assertOwnFile(
+          transaction,
+          viewer.id,
+          step.patternFileId,
+        );
+      }
+      const hasNewPhotos = await this.photos.replacePhotos(
         transaction,
         viewer,
         previous,
         photoUrls,
       );
       const isCorrection =
-        (hasNewPhotos || step.notes !== previous.notes) &&
+        (hasNewFile || hasNewPhotos || step.notes !== previous.notes) &&
         isStepReleased(kal, step) &&
         (await transaction.$count(
           kalStepReaders,
@@ -139,7 +149,7 @@ export class StepsService {
       if (!step) {
         return;
       }
-      await this.attachments.replacePhotos(transaction, viewer, step, []);
+      await this.photos.replacePhotos(transaction, viewer, step, []);
       await transaction.delete(kalSteps).where(eq(kalSteps.id, stepId));
       await this.broadcaster.broadcastDetails(transaction, kalId, {
         deletedStepId: stepId,
@@ -169,6 +179,13 @@ export class StepsService {
     { photoUrls, ...fields }: CreateStepRequest & { id: string },
   ): Promise<void> {
     assertWithinKal(kal, fields.date);
+    if (fields.patternFileId) {
+      await this.files.assertOwnFile(
+        transaction,
+        viewer.id,
+        fields.patternFileId,
+      );
+    }
     const step = {
       ...fields,
       kalId: kal.id,
@@ -184,7 +201,7 @@ export class StepsService {
     if (!rowCount) {
       throw new IdConflictError();
     }
-    await this.attachments.replacePhotos(
+    await this.photos.replacePhotos(
       transaction,
       viewer,
       { id: step.id, photoKeys: [] },

@@ -12,6 +12,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { defineTimestamp } from '../core/database/columns.ts';
 import { defineUploadKey } from '../media/uploads.table.ts';
+import { definePatternFileId } from '../pattern-files/pattern-files.table.ts';
 import { users } from '../users/users.table.ts';
 import { kals } from './kals.table.ts';
 
@@ -31,9 +32,12 @@ export const kalSteps = pgTable(
     targetPercent: smallint().notNull(),
     /** When the host last changed its notes, photos or file after its release. */
     correctedAt: defineTimestamp(),
+    patternFileId: definePatternFileId(),
+    hidden: boolean().notNull().default(false),
   },
   table => [
     index('kal_steps_kal_index').on(table.kalId, table.date),
+    index('kal_steps_file_index').on(table.patternFileId),
     index('kal_steps_unannounced_index')
       .on(table.releasesAt)
       .where(sql`not ${table.releaseAnnounced}`),

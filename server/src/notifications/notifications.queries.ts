@@ -125,6 +125,7 @@ function isNotificationVisible(recipientId: RecipientId): SQL | undefined {
     or(isNull(notifications.projectId), eq(projects.status, 'published')),
     or(isNull(notifications.videoId), eq(videos.status, 'published')),
     or(isNull(notifications.commentId), not(comments.hidden)),
+    or(isNull(notifications.stepId), not(kalSteps.hidden)),
     or(
       isNull(notifications.messageId),
       and(not(messages.hidden), not(messages.deleted)),

@@ -46,9 +46,11 @@ export class PatternContentService {
     page: PageReference,
     columnName: 'imageKey' | 'thumbnailKey',
   ): Promise<Readable> {
-    return this.storage.readContent(
-      await this.getPageValue(viewer, page, columnName),
-    );
+    const key = await this.getPageValue(viewer, page, columnName);
+    if (page.pageNumber === 1) {
+      await this.access.recordOpening(viewer, page.fileId);
+    }
+    return this.storage.readContent(key);
   }
 
   getPageContent(viewer: Viewer, page: PageReference): Promise<PageContent> {

@@ -13,6 +13,8 @@ export interface PatternFileHolder {
   column: PgColumn;
   /** The condition under which `viewer` may read the file whose id is in `fileId`. */
   isReadable(viewer: Viewer, fileId: PgColumn): SQL | undefined;
+  /** Called when `viewer` has read the file's record or first page. */
+  recordOpening?(viewer: Viewer, fileId: string): Promise<void>;
 }
 
 @Injectable()
@@ -29,6 +31,12 @@ export class PatternFileAccess {
       isInLibrary(viewer.id),
       ...this.holders.map(holder => holder.isReadable(viewer, patternFiles.id)),
     );
+  }
+
+  async recordOpening(viewer: Viewer, fileId: string): Promise<void> {
+    for (const holder of this.holders) {
+      await holder.recordOpening?.(viewer, fileId);
+    }
   }
 
   hasNoHolder(): SQL | undefined {

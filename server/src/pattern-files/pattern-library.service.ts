@@ -93,6 +93,7 @@ export class PatternLibraryService implements OnModuleInit {
     if (!file) {
       throw new PatternFileNotFoundError();
     }
+    await this.access.recordOpening(viewer, fileId);
     return toPatternFile(file);
   }
 

@@ -8,7 +8,7 @@ import { UploadsService } from '../media/uploads.service.ts';
 import { kalStepPhotos } from './steps.table.ts';
 
 @Injectable()
-export class StepAttachments {
+export class StepPhotos {
   constructor(
     private readonly mediaUrls: MediaUrls,
     private readonly uploads: UploadsService,
