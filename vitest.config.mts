@@ -32,6 +32,7 @@ export default defineConfig({
     // Loads the server's modules once per worker. Each file still has its own server and database.
     isolate: false,
     maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
+    expect: { poll: { timeout: 30_000 } },
     restoreMocks: true,
     unstubEnvs: true,
     slowTestThreshold: 10_000,

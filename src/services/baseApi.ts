@@ -1,20 +1,10 @@
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import type { ApiRequest } from './api';
 import { cacheChanged } from './cache/changes';
-import {
-  createEntry,
-  getQueryKey,
-  type CacheChange,
-  type CacheEntry,
-} from './cache/query';
+import { createEntry, getQueryKey, type CacheChange, type CacheEntry } from './cache/query';
 import type { QueryFetch } from './cache/responses';
 import type { AppDependencies } from './dependencies';
-import {
-  convertToFailure,
-  getErrorStatus,
-  isOutcomeUnknown,
-  type ApiFailure,
-} from './errors';
+import { convertToFailure, getErrorCode, getErrorStatus, isOutcomeUnknown, type ApiFailure } from './errors';
 
 /** A write that the user waits for. One that can wait goes through the outbox. */
 export interface MutationRequest extends ApiRequest {
@@ -27,6 +17,9 @@ export interface MutationRequest extends ApiRequest {
 }
 
 const REPEAT_DELAYS_MS = [300, 1500];
+
+/** A deletion that gets one of these has nothing left to delete. */
+const DELETED_CODES = ['not_found', 'account_deleted'];
 
 function hasIdempotentForm({ method, body }: ApiRequest): boolean {
   return method !== 'POST' || Boolean((body as { id?: string })?.id);
@@ -42,7 +35,7 @@ async function sendUntilAnswered(
     try {
       return await api.request(request);
     } catch (error) {
-      if (request.method === 'DELETE' && getErrorStatus(error) === 404) {
+      if (request.method === 'DELETE' && DELETED_CODES.includes(getErrorCode(error))) {
         return null;
       }
       const canRepeat =

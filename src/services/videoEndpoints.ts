@@ -4,14 +4,8 @@ import type { Video } from '@woolgather/domain/videos/records';
 import type { CreateVideoRequest } from '@woolgather/domain/videos/requests';
 import { t } from '../i18n';
 import { baseApi } from './baseApi';
-import {
-  addRecord,
-  expireLists,
-  expireQueries,
-  mergeRecords,
-  removeRecord,
-} from './cache/changes';
-import type { CacheChange, Query } from './cache/query';
+import { addRecord, expireLists, expireQueries, removeRecord } from './cache/changes';
+import type { Query } from './cache/query';
 import type { WriteDefinition } from './writeDefinition';
 
 /** Every published video, or with `ownerId` that user's. */
@@ -21,7 +15,7 @@ export function queryVideos(ownerId?: string): Query<Page<Video>> {
     params: { ownerId },
     kind: 'video',
     subjectId: ownerId,
-    match: ownerId ? { ownerId } : { status: 'published' },
+    match: ownerId ? { ownerId } : undefined,
   };
 }
 
@@ -36,10 +30,6 @@ export function queryVideo(id: string): Query<Video> {
 
 export function queryGiftItems(): Query<Page<GiftItem>> {
   return { url: '/gifts' };
-}
-
-export function listVideoChanges(video: Video): CacheChange[] {
-  return [mergeRecords('video', video), addRecord('video', video)];
 }
 
 export interface OutgoingGift {

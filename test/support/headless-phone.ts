@@ -1,6 +1,8 @@
 import { createAxiosApi } from '../../src/services/axiosApi.ts';
+import { getQueryKey } from '../../src/services/cache/query.ts';
 import { ApiError, NETWORK_ERROR_CODE } from '../../src/services/errors.ts';
 import { createSocketRealtime } from '../../src/services/socketRealtime.ts';
+import { selectRequestState } from '../../src/store/cache/cacheSelectors.ts';
 import { createQueryStateSelector } from '../../src/store/cache/queryState.ts';
 import { watchQuery } from '../../src/store/cache/watchQuery.ts';
 import { startSessionManager } from '../../src/store/sessionManager.ts';
@@ -27,7 +29,7 @@ export class HeadlessPhone {
 
   private baseUrl: string;
   private stopSessionManager;
-  private watchStops: (() => void)[] = [];
+  private watches: { query; stopWatching: () => void }[] = [];
 
   constructor(baseUrl: string) {
     this.baseUrl = baseUrl;
@@ -143,9 +145,9 @@ export class HeadlessPhone {
 
   /** Puts the queries in view, as a screen does, and resolves once none is being fetched. */
   async openQueries(...queries) {
-    this.watchStops.push(
-      ...queries.map(query => watchQuery(this.store, query)),
-    );
+    for (const query of queries) {
+      this.watches.push({ query, stopWatching: watchQuery(this.store, query) });
+    }
     // An outdated result is fetched again on a timer.
     await new Promise(resolve => setTimeout(resolve));
     await this.waitUntil(() =>
@@ -155,21 +157,32 @@ export class HeadlessPhone {
 
   /** Takes every query out of view. Their results stay cached. */
   closeQueries() {
-    this.watchStops.splice(0).forEach(stopWatching => stopWatching());
+    this.watches.splice(0).forEach(watch => watch.stopWatching());
   }
 
   /** `openQueries` for a screen that the user then leaves. */
   async visitQueries(...queries) {
     await this.openQueries(...queries);
-    this.watchStops
+    this.watches
       .splice(-queries.length)
-      .forEach(stopWatching => stopWatching());
+      .forEach(watch => watch.stopWatching());
   }
 
   /** Resolves once no write is left to send. */
   waitForOutbox() {
     return this.waitUntil(() =>
       this.state.outbox.writes.every(write => write.status === 'failed'),
+    );
+  }
+
+  /** Resolves once no write is left to send, and every query in view is current. */
+  async waitUntilSettled() {
+    await this.waitForOutbox();
+    await this.waitUntil(() =>
+      this.watches.every(({ query }) => {
+        const request = selectRequestState(this.state, getQueryKey(query));
+        return request?.status === 'fulfilled' && !request.data?.isExpired;
+      }),
     );
   }
 

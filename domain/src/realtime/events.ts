@@ -16,6 +16,11 @@ export interface ServerEvents extends NotebookServerEvents, KalServerEvents {
   'notifications:changed': ActivityChange;
   /** The member's own read mark moved, perhaps on another device. */
   'thread:read': ThreadReference & { sequence: number; unreadCount: number };
+  /** This user and their content are hidden from the member, for a reason that is not disclosed. */
+  'user:hidden': { userId: string };
+  'user:restored': { userId: string };
+  /** The member's own video was published, or has failed. */
+  'video:processed': { videoId: string };
 }
 
 export type ServerEventName = keyof ServerEvents;

@@ -7,6 +7,7 @@ import { MessageReader } from './message-reader.ts';
 import { MessageSender } from './message-sender.ts';
 import { MessagesService } from './messages.service.ts';
 import { ThreadsService } from './threads.service.ts';
+import { VisibilityBroadcaster } from './visibility-broadcaster.ts';
 
 @Module({
   imports: [MediaModule, RealtimeModule],
@@ -17,6 +18,7 @@ import { ThreadsService } from './threads.service.ts';
     MessageSender,
     MessagesService,
     ThreadsService,
+    VisibilityBroadcaster,
   ],
   exports: [ThreadsService],
 })

@@ -29,7 +29,7 @@ import { PlatformSignInButton } from './PlatformSignInButton';
 import { WelcomeArt } from './WelcomeArt';
 
 function describeRevocation(revocation: ApiFailure): string {
-  return revocation.status === 401
+  return revocation.code === 'unauthorized'
     ? t('You were signed out. Sign in to pick up where you left off.')
     : getErrorMessage(revocation);
 }
