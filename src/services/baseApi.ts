@@ -1,10 +1,21 @@
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import type { ApiRequest } from './api';
 import { cacheChanged } from './cache/changes';
-import { createEntry, getQueryKey, type CacheChange, type CacheEntry } from './cache/query';
+import {
+  createEntry,
+  getQueryKey,
+  type CacheChange,
+  type CacheEntry,
+} from './cache/query';
 import type { QueryFetch } from './cache/responses';
 import type { AppDependencies } from './dependencies';
-import { convertToFailure, getErrorCode, getErrorStatus, isOutcomeUnknown, type ApiFailure } from './errors';
+import {
+  convertToFailure,
+  getErrorCode,
+  getErrorStatus,
+  isOutcomeUnknown,
+  type ApiFailure,
+} from './errors';
 
 /** A write that the user waits for. One that can wait goes through the outbox. */
 export interface MutationRequest extends ApiRequest {
@@ -35,7 +46,10 @@ async function sendUntilAnswered(
     try {
       return await api.request(request);
     } catch (error) {
-      if (request.method === 'DELETE' && DELETED_CODES.includes(getErrorCode(error))) {
+      if (
+        request.method === 'DELETE' &&
+        DELETED_CODES.includes(getErrorCode(error))
+      ) {
         return null;
       }
       const canRepeat =

@@ -1,9 +1,20 @@
 import { BILLING_CHANGES } from './billingEndpoints';
-import { addRecord, expireAllQueries, expireQueries, removeRecord, removeUser } from './cache/changes';
+import {
+  addRecord,
+  expireAllQueries,
+  expireQueries,
+  removeRecord,
+  removeUser,
+} from './cache/changes';
 import type { CacheChange } from './cache/query';
 import type { RecordKind } from './cache/recordKinds';
 import { listDeletedMessageChanges, listMessageChanges } from './chatChanges';
-import { applyCheer, listKalExpirations, listProgressExpirations, raiseProgress } from './kalChanges';
+import {
+  applyCheer,
+  listKalExpirations,
+  listProgressExpirations,
+  raiseProgress,
+} from './kalChanges';
 import type { RealtimeEventName, RealtimeEvents } from './realtime';
 
 /** Events keep these current, so they are outdated after any time without a connection. */
@@ -58,7 +69,11 @@ export const EVENT_HANDLERS: EventHandlers = {
     expireQueries(kind),
     expireQueries('unreadConversations'),
   ],
-  'user:hidden': ({ userId }) => [removeUser(userId), expireQueries('unreadConversations'), expireQueries('unreadNotifications')],
+  'user:hidden': ({ userId }) => [
+    removeUser(userId),
+    expireQueries('unreadConversations'),
+    expireQueries('unreadNotifications'),
+  ],
   'user:restored': () => [expireAllQueries],
   'video:processed': () => [expireQueries('video')],
 };

@@ -4,7 +4,12 @@ import type { Video } from '@woolgather/domain/videos/records';
 import type { CreateVideoRequest } from '@woolgather/domain/videos/requests';
 import { t } from '../i18n';
 import { baseApi } from './baseApi';
-import { addRecord, expireLists, expireQueries, removeRecord } from './cache/changes';
+import {
+  addRecord,
+  expireLists,
+  expireQueries,
+  removeRecord,
+} from './cache/changes';
 import type { Query } from './cache/query';
 import type { WriteDefinition } from './writeDefinition';
 

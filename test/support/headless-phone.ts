@@ -163,9 +163,7 @@ export class HeadlessPhone {
   /** `openQueries` for a screen that the user then leaves. */
   async visitQueries(...queries) {
     await this.openQueries(...queries);
-    this.watches
-      .splice(-queries.length)
-      .forEach(watch => watch.stopWatching());
+    this.watches.splice(-queries.length).forEach(watch => watch.stopWatching());
   }
 
   /** Resolves once no write is left to send. */

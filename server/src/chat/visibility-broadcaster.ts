@@ -1,6 +1,9 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
-import { UserBlockedEvent, UserUnblockedEvent } from '../blocks/blocks.events.ts';
+import {
+  UserBlockedEvent,
+  UserUnblockedEvent,
+} from '../blocks/blocks.events.ts';
 import type { Transaction } from '../core/database/database.ts';
 import { EventBus } from '../core/event-bus.ts';
 import { Broadcaster } from '../realtime/broadcaster.ts';
@@ -34,17 +37,29 @@ export class VisibilityBroadcaster implements OnModuleInit {
     { blockerId, blockedId }: UserBlockedEvent,
     name: 'user:hidden' | 'user:restored',
   ): void {
-    this.broadcaster.emitToUsers(transaction, [blockerId], name, { userId: blockedId });
-    this.broadcaster.emitToUsers(transaction, [blockedId], name, { userId: blockerId });
+    this.broadcaster.emitToUsers(transaction, [blockerId], name, {
+      userId: blockedId,
+    });
+    this.broadcaster.emitToUsers(transaction, [blockedId], name, {
+      userId: blockerId,
+    });
   }
 
-  private async emitToThreads(transaction: Transaction, userId: string): Promise<void> {
+  private async emitToThreads(
+    transaction: Transaction,
+    userId: string,
+  ): Promise<void> {
     const memberships = await transaction
       .select({ threadId: threadMembers.threadId })
       .from(threadMembers)
       .where(eq(threadMembers.userId, userId));
     for (const { threadId } of memberships) {
-      await this.broadcaster.emitToThread(transaction, threadId, 'user:hidden', { userId });
+      await this.broadcaster.emitToThread(
+        transaction,
+        threadId,
+        'user:hidden',
+        { userId },
+      );
     }
   }
 }
