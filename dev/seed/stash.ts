@@ -119,6 +119,6 @@ export async function seedStashes(context: SeedContext): Promise<void> {
     );
     await context.app
       .get(StashService)
-      .importYarns(await context.getViewer(username), yarns);
+      .importYarns(await context.getViewer(username), [() => yarns]);
   }
 }

@@ -1,6 +1,6 @@
 import { migrateDatabase } from '../../server/src/core/database/migrate.ts';
 import { JobWorker } from '../../server/src/core/jobs/job-worker.ts';
-import { isFfmpegInstalled } from '../../server/src/videos/ffmpeg.ts';
+import { isFfmpegInstalled } from '../../server/src/videos/ffmpeg-program.ts';
 import { seedDatabase } from '../seed/seed-database.ts';
 import { createDevServer, type DevServer } from './create-dev-server.ts';
 import { ensureDatabase, SetupError } from './database-setup.ts';

@@ -1,12 +1,14 @@
 import 'reflect-metadata';
 import { Module, type DynamicModule } from '@nestjs/common';
-import { NestFactory } from '@nestjs/core';
+import { NestFactory, Reflector } from '@nestjs/core';
 import type { NestFastifyApplication } from '@nestjs/platform-fastify';
+import { AdmissionInterceptor } from './access/admission.interceptor.ts';
 import { AppModule } from './app.module.ts';
 import { PurchaseVerifier } from './billing/purchase-verifier.ts';
 import { Clock } from './core/clock.ts';
 import { ErrorFilter } from './core/http/error.filter.ts';
 import { createFastifyAdapter } from './core/http/fastify-adapter.ts';
+import { compressLargeReplies } from './core/http/large-replies.ts';
 import { serveOpenApi } from './core/http/openapi.ts';
 import { ValidationPipe } from './core/http/validation.pipe.ts';
 import { createLogger, createNestLogger } from './core/logger.ts';
@@ -69,6 +71,7 @@ export async function createServer(
       abortOnError: false,
     },
   );
+  app.useGlobalInterceptors(new AdmissionInterceptor(app.get(Reflector)));
   app.useGlobalPipes(new ValidationPipe());
   app.useGlobalFilters(new ErrorFilter());
   app.useWebSocketAdapter(new PostgresIoAdapter(app));
@@ -80,6 +83,7 @@ export async function createServer(
       maxAge: 3600,
     });
   }
+  await compressLargeReplies(app.getHttpAdapter().getInstance());
   serveOpenApi(app);
   return app.init();
 }

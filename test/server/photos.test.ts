@@ -141,6 +141,17 @@ describe('accepted photos', () => {
     expect(await getCornerDeltaE(file, RED)).toBeLessThan(3);
   });
 
+  test.each([false, true])(
+    'a whole JPEG without its end marker is stored, with progressive %s',
+    async progressive => {
+      const photo = await createImage({ color: RED })
+        .jpeg({ progressive })
+        .toBuffer();
+      const [file] = await uploadAndDownload(photo.subarray(0, -2));
+      expect(await getCornerDeltaE(file, RED)).toBeLessThan(3);
+    },
+  );
+
   test('transparency becomes white', async () => {
     const [file] = await uploadAndDownload(
       await createImage().ensureAlpha(0).png().toBuffer(),

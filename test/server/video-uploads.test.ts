@@ -1,20 +1,23 @@
 import { randomUUID } from 'node:crypto';
 import { readFile, writeFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
+import { getHexDeltaE } from '@woolgather/domain/color/distance';
 import { MAX_CLIP_BYTES } from '@woolgather/domain/limits';
 import { execa } from 'execa';
 import sharp from 'sharp';
 import { describe, expect, test, vi } from 'vitest';
 import { MediaStore } from '../../server/src/media/media-store.ts';
+import { probeClip } from '../../server/src/videos/clip-probe.ts';
 import {
-  probeClip,
+  listMissingFfmpegParts,
   UnreadableClipError,
-} from '../../server/src/videos/ffmpeg.ts';
+} from '../../server/src/videos/ffmpeg-program.ts';
 import {
   LEASE_SECONDS,
   MAX_TRANSCODE_ATTEMPTS,
 } from '../../server/src/videos/transcoder.ts';
 import { getBody } from '../support/api-client.ts';
+import { createPhoto } from '../support/project-fixtures.ts';
 import { startTestServer } from '../support/test-server.ts';
 import {
   publishClip,
@@ -23,17 +26,20 @@ import {
   uploadClip,
 } from '../support/video-fixtures.ts';
 
+const CLIP_COLOR = '#1F4E79';
+
 const server = await startTestServer({ settings: { logLevel: 'silent' } });
 const store = server.app.get(MediaStore);
 
 async function encodeClip({
   seconds = 1,
+  color = CLIP_COLOR,
   size = '64x32',
   extension = 'mp4',
   options = [],
 } = {}) {
   const path = join(server.mediaDirectory, `${randomUUID()}.${extension}`);
-  await execa`ffmpeg -f lavfi -i color=c=0x1F4E79:s=${size}:r=50:d=${seconds} ${options} ${path}`;
+  await execa`ffmpeg -f lavfi -i color=c=${color}:s=${size}:r=50:d=${seconds} ${options} ${path}`;
   return readFile(path);
 }
 
@@ -57,6 +63,18 @@ async function publishAndTranscode(bytes) {
   return getVideo(maker, video);
 }
 
+async function describeStreams(video) {
+  const input = await downloadFile(video.url);
+  return (await execa({ input })`ffprobe -show_streams -`).stdout;
+}
+
+async function getThumbnailDeltaE(video, expectedHex) {
+  const pixels = await sharp(await downloadFile(video.thumbUrl))
+    .raw()
+    .toBuffer();
+  return getHexDeltaE(`#${pixels.toString('hex', 0, 3)}`, expectedHex);
+}
+
 async function expireLease() {
   await server.advanceClock(LEASE_SECONDS);
   await server.runSweeps();
@@ -68,6 +86,20 @@ test('without FFmpeg an upload is refused as unavailable', async () => {
   expect((await uploadClip(maker)).body.message).toBe(
     'Video upload isn’t available right now',
   );
+});
+
+test('a photo sent as a clip is refused', async () => {
+  const maker = await server.createUser();
+  const { body } = await maker.uploadFile(
+    '/media?kind=clip',
+    await createPhoto(),
+    'clip.mp4',
+    'video/mp4',
+  );
+  expect(body).toEqual({
+    code: 'unsupported_file',
+    message: 'This file isn’t a video. Choose another',
+  });
 });
 
 describe.skipIf(await shouldSkipUploadTests())('with FFmpeg', () => {
@@ -205,16 +237,69 @@ describe.skipIf(await shouldSkipUploadTests())('with FFmpeg', () => {
     expect((await downloadFile(video.url)).includes('avcC')).toBe(true);
   });
 
-  test('an HDR clip is converted to BT.709', async () => {
-    const options =
-      '-pix_fmt yuv420p10le -color_trc arib-std-b67 -color_primaries bt2020 -colorspace bt2020nc'.split(
-        ' ',
+  test('nothing that transcoding needs is reported missing', async () => {
+    expect(await listMissingFfmpegParts()).toEqual([]);
+  });
+
+  // Each color is `CLIP_COLOR` as that HDR format stores it.
+  test.each([
+    ['HLG', 'arib-std-b67', '#324472', 9],
+    ['HLG with a reserved color matrix', 'arib-std-b67', '#324472', 3],
+    ['PQ', 'smpte2084', '#434F65', 9],
+  ])(
+    'a clip in %s keeps its color in BT.709',
+    async (_name, transfer, color, matrixCode) => {
+      const options =
+        `-vf format=rgb24,scale=out_color_matrix=bt2020,setparams=color_trc=${transfer}:color_primaries=bt2020 -pix_fmt yuv420p10le -bsf:v h264_metadata=matrix_coefficients=${matrixCode}`.split(
+          ' ',
+        );
+      const video = await publishAndTranscode(
+        await encodeClip({ seconds: 0.2, color, options }),
       );
-    const video = await publishAndTranscode(await encodeClip({ options }));
-    const { stdout } = await execa({
-      input: await downloadFile(video.url),
-    })`ffprobe -show_streams -`;
-    expect(stdout).toContain('color_transfer=bt709');
+      expect(await describeStreams(video)).toContain('color_transfer=bt709');
+      expect(await getThumbnailDeltaE(video, CLIP_COLOR)).toBeLessThan(4);
+    },
+  );
+
+  test('a clip with spatial audio first keeps its AAC track', async () => {
+    const options = '-f lavfi -i sine=d=1 -map 0 -map 1 -map 1'.split(' ');
+    const bytes = await encodeClip({ options });
+    // Leaves the first track as an iPhone's: tagged `apac`, with no AAC descriptor.
+    bytes.write('apac', bytes.indexOf('mp4a'));
+    bytes.write('dapa', bytes.indexOf('esds'));
+    expect(await describeStreams(await publishAndTranscode(bytes))).toContain(
+      'codec_name=aac',
+    );
+  });
+
+  test('a streamed WebM with no duration in its header is published', async () => {
+    const bytes = await encodeClip({
+      seconds: 3,
+      extension: 'webm',
+      options: ['-r', '5', '-live', '1'],
+    });
+    expect(await publishAndTranscode(bytes)).toMatchObject({
+      status: 'published',
+      durationSec: 3,
+    });
+  });
+
+  test('a streamed WebM of 61 seconds is refused', async () => {
+    const bytes = await encodeClip({
+      seconds: 61,
+      extension: 'webm',
+      options: ['-r', '1', '-live', '1'],
+    });
+    expect((await uploadClip(await server.createUser(), bytes)).status).toBe(
+      413,
+    );
+  });
+
+  test('a clip that fades in has a thumbnail from after the fade', async () => {
+    const video = await publishAndTranscode(
+      await encodeClip({ seconds: 3, options: ['-vf', 'fade=in:d=1'] }),
+    );
+    expect(await getThumbnailDeltaE(video, CLIP_COLOR)).toBeLessThan(4);
   });
 
   test('a clip whose frames cannot be decoded fails', async () => {

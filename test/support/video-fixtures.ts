@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { insertSampleVideo } from '../../dev/seed/clips/insert-sample-video.ts';
 import { getClipPath } from '../../dev/seed/clips/sample-clips.ts';
 import type { DevServer } from '../../dev/server/create-dev-server.ts';
-import { isFfmpegInstalled } from '../../server/src/videos/ffmpeg.ts';
+import { isFfmpegInstalled } from '../../server/src/videos/ffmpeg-program.ts';
 import { getBody, type ApiClient, type TestUser } from './api-client.ts';
 
 /** A 4-second portrait MP4. */

@@ -8,12 +8,18 @@ import { ROUTE_LIMITS } from '@woolgather/domain/route-limits';
 import { LocalRateLimiter } from '../core/rate-limits/local-rate-limiter.ts';
 import { RateLimiter } from '../core/rate-limits/rate-limiter.ts';
 import { Settings } from '../core/settings.ts';
+import { KeyedLimiter } from '../core/work/keyed-limiter.ts';
 import { RATE_LIMIT_KEY, type DeclaredLimit } from './access.decorators.ts';
 import type { Viewer } from './viewer.ts';
+
+const MAX_WAITING_SIGN_INS = 2000;
 
 /** Applies `@RateLimited`. Runs after `AccessGuard`, which sets `viewer` on the request or the socket. */
 @Injectable()
 export class RateLimitGuard implements CanActivate {
+  // An address's attempts all update one row, so running them together would only fill the pool.
+  private readonly addressLimiter = new KeyedLimiter(1, MAX_WAITING_SIGN_INS);
+
   constructor(
     private readonly reflector: Reflector,
     private readonly settings: Settings,
@@ -43,10 +49,12 @@ export class RateLimitGuard implements CanActivate {
   private async consumeSignIn(address: string): Promise<void> {
     const maxCount = this.settings.guestRequestsPerMinute;
     if (maxCount !== null) {
-      const key = `address:${address}`;
-      const limit = { maxCount, windowSeconds: 60 };
-      this.localLimiter.consumeAttempt(key, limit);
-      await this.sharedLimiter.consumeAttempt(key, limit);
+      await this.addressLimiter.runTask(address, () =>
+        this.sharedLimiter.consumeAttempt(`address:${address}`, {
+          maxCount,
+          windowSeconds: 60,
+        }),
+      );
     }
   }
 }

@@ -14,6 +14,7 @@ import { UserDeletedEvent, UserPurgingEvent } from '../users/users.events.ts';
 import { getUser } from '../users/users.queries.ts';
 import { users } from '../users/users.table.ts';
 
+const PURGE_TIMEOUT_SECONDS = 600;
 const PURGE_USER_JOB: JobType<{ userId: string }> = { name: 'purge_user' };
 
 @Injectable()
@@ -66,15 +67,19 @@ export class AccountDeletionService implements OnModuleInit {
   }
 
   private purgeUser(userId: string): Promise<void> {
-    return runTransaction(this.database, async transaction => {
-      // The lock keeps a request still in flight from adding a row that the listeners have already passed.
-      await transaction
-        .select({ id: users.id })
-        .from(users)
-        .where(eq(users.id, userId))
-        .for('update');
-      await this.events.emit(transaction, new UserPurgingEvent(userId));
-      await transaction.delete(users).where(eq(users.id, userId));
-    });
+    return runTransaction(
+      this.database,
+      async transaction => {
+        // The lock keeps a request still in flight from adding a row that the listeners have already passed.
+        await transaction
+          .select({ id: users.id })
+          .from(users)
+          .where(eq(users.id, userId))
+          .for('update');
+        await this.events.emit(transaction, new UserPurgingEvent(userId));
+        await transaction.delete(users).where(eq(users.id, userId));
+      },
+      { statementTimeoutSeconds: PURGE_TIMEOUT_SECONDS },
+    );
   }
 }

@@ -1,6 +1,6 @@
 import { Global, Module } from '@nestjs/common';
 import {
-  createDatabase,
+  createServerDatabase,
   Database,
   DatabaseShutdown,
 } from './database/database.ts';
@@ -32,7 +32,7 @@ const services = [
 @Global()
 @Module({
   providers: [
-    { provide: Database, useFactory: createDatabase, inject: [Settings] },
+    { provide: Database, useFactory: createServerDatabase, inject: [Settings] },
     DatabaseShutdown,
     JobLeases,
     TemporaryFileSweeper,

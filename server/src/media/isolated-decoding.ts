@@ -1,19 +1,13 @@
-import { readFile } from 'node:fs/promises';
-import { extname } from 'node:path';
 import { execaNode } from 'execa';
-import type { Metadata } from 'sharp';
+import type { FailOnOptions, Metadata } from 'sharp';
 import { UnavailableError } from '../core/errors.ts';
-
-const DECODING_TIMEOUT_MS = 60_000;
+import { lowerPriority } from '../core/work/child-processes.ts';
+import { resolveModuleUrl } from '../core/work/module-urls.ts';
 
 /** Just over 12 megapixels of 8-bit RGB. */
 const MAX_IN_PROCESS_BYTES = 40e6;
 
-// The extension is .ts when run from source and .js when built.
-const SCRIPT_URL = new URL(
-  `decoder-process${extname(import.meta.url)}`,
-  import.meta.url,
-);
+const SCRIPT_URL = resolveModuleUrl('decoder-process', import.meta.url);
 
 const SAMPLE_BYTES: Record<string, number> = { uchar: 1, ushort: 2 };
 const MAX_SAMPLE_BYTES = 16;
@@ -34,15 +28,19 @@ export function needsIsolation(photo: Metadata): boolean {
 
 /** Returns an upright PNG of the stored size. Running out of memory ends only the child process. */
 export async function decodeInChildProcess(
-  source: Buffer | string,
+  path: string,
+  failOn: FailOnOptions,
+  cancelSignal: AbortSignal,
 ): Promise<Uint8Array> {
-  const { stdout, exitCode, shortMessage } = await execaNode(SCRIPT_URL, {
-    input: Buffer.isBuffer(source) ? source : await readFile(source),
-    encoding: 'buffer',
-    ipc: false,
-    reject: false,
-    timeout: DECODING_TIMEOUT_MS,
-  });
+  const { stdout, exitCode, shortMessage } = await lowerPriority(
+    execaNode(SCRIPT_URL, [path, failOn], {
+      stdin: 'ignore',
+      encoding: 'buffer',
+      ipc: false,
+      reject: false,
+      cancelSignal,
+    }),
+  );
   // Without an exit code, the process was killed or never started, which says nothing about the photo.
   if (exitCode === undefined) {
     throw new UnavailableError(

@@ -1,12 +1,16 @@
-import { Controller, Post, Req } from '@nestjs/common';
+import { Controller, Post, Query, Req } from '@nestjs/common';
 import { photoSchema } from '@woolgather/domain/media/records';
+import {
+  uploadQuerySchema,
+  type UploadQuery,
+} from '@woolgather/domain/media/requests';
 import type { FastifyRequest } from 'fastify';
 import {
   Access,
-  CurrentViewer,
+  CurrentCaller,
   RateLimited,
 } from '../access/access.decorators.ts';
-import type { Viewer } from '../access/viewer.ts';
+import type { Caller } from '../access/viewer.ts';
 import { Returns } from '../core/http/decorators.ts';
 import { AcceptsFile, readFileChunks } from '../core/http/multipart.ts';
 import { UploadReceiver } from './upload-receiver.ts';
@@ -22,9 +26,14 @@ export class MediaController {
   @AcceptsFile()
   @Returns(photoSchema, 201)
   uploadFile(
-    @CurrentViewer() viewer: Viewer,
+    @CurrentCaller() caller: Caller,
+    @Query({ schema: uploadQuerySchema }) { kind }: UploadQuery,
     @Req() request: FastifyRequest,
   ): Promise<object> {
-    return this.receiver.receiveUpload(viewer, readFileChunks(request));
+    return this.receiver.receiveUpload(
+      caller,
+      readFileChunks(request),
+      this.receiver.getAcceptedMedia(kind),
+    );
   }
 }

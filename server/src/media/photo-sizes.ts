@@ -1,5 +1,9 @@
 import { MAX_PHOTO_EDGE_PIXELS } from '@woolgather/domain/limits';
-import sharp, { type ResizeOptions, type Sharp } from 'sharp';
+import sharp, {
+  type FailOnOptions,
+  type ResizeOptions,
+  type Sharp,
+} from 'sharp';
 
 /** Limits the longer edge. */
 export const FULL_SIZE: ResizeOptions = {
@@ -17,8 +21,13 @@ export const THUMBNAIL_SIZE: ResizeOptions = {
   withoutEnlargement: true,
 };
 
-/** Turns a photo upright and fits it into `FULL_SIZE`. `source` is its bytes or path. */
-export function resizePhoto(source: Uint8Array | string): Sharp {
-  // Some cameras write JPEGs that decode completely but with warnings.
-  return sharp(source, { failOn: 'error' }).autoOrient().resize(FULL_SIZE);
+/**
+ * Turns a photo upright and fits it into `FULL_SIZE`. `source` is its bytes or path. Warnings are tolerated by default,
+ * since some cameras write JPEGs that decode completely but with them.
+ */
+export function resizePhoto(
+  source: Uint8Array | string,
+  failOn: FailOnOptions = 'error',
+): Sharp {
+  return sharp(source, { failOn }).autoOrient().resize(FULL_SIZE);
 }

@@ -1,17 +1,16 @@
-import { randomUUID } from 'node:crypto';
-import { rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { Injectable } from '@nestjs/common';
 import {
   convertToMegabytes,
   MAX_PHOTO_BYTES,
   RATE_LIMITS,
 } from '@woolgather/domain/limits';
+import type { MediaKind } from '@woolgather/domain/media/requests';
 import { fileTypeFromBuffer, type FileTypeResult } from 'file-type';
-import type { Viewer } from '../access/viewer.ts';
-import { TooLargeError, UnsupportedFileError } from '../core/errors.ts';
+import { UnsupportedFileError } from '../core/errors.ts';
+import { limitByteCount } from '../core/http/request-bodies.ts';
 import { RateLimiter } from '../core/rate-limits/rate-limiter.ts';
+import { runWithTemporaryFile } from '../core/temporary-files.ts';
+import type { Requester } from '../core/work/work-queue.ts';
 import { UploadsService } from './uploads.service.ts';
 
 // The sample size that file-type documents as enough for detection.
@@ -19,6 +18,12 @@ const HEADER_BYTES = 4100;
 
 export const PHOTO_TYPE_PATTERN =
   /^image\/(jpeg|a?png|webp|gif|tiff|avif|hei[cf](-sequence)?)$/;
+
+const UNSUPPORTED_MESSAGES = {
+  photo: 'This file isn’t a photo. Choose another',
+  clip: 'This file isn’t a video. Choose another',
+  any: 'This type of file isn’t supported. Choose a photo or a video',
+};
 
 /** Handles one kind of file. */
 export interface UploadHandler {
@@ -31,6 +36,7 @@ export interface UploadHandler {
     ownerId: string,
     path: string,
     type: FileTypeResult,
+    signal?: AbortSignal,
   ): Promise<object>;
 }
 
@@ -52,58 +58,55 @@ async function readHeader(chunks: AsyncGenerator<Buffer>): Promise<Buffer> {
   return header;
 }
 
-async function* limitFileSize(
+async function* prependHeader(
   header: Buffer,
   chunks: AsyncGenerator<Buffer>,
-  handler: UploadHandler,
 ): AsyncGenerator<Buffer> {
   yield header;
-  let byteCount = header.length;
-  for await (const chunk of chunks) {
-    byteCount += chunk.length;
-    if (byteCount > handler.maxBytes) {
-      throw new TooLargeError(handler.tooLargeMessage);
-    }
-    yield chunk;
-  }
+  yield* chunks;
 }
 
 /** Streams an upload to a temporary file, so that slow or waiting uploads hold no memory. */
 @Injectable()
 export class UploadReceiver {
-  /** What `POST /media` takes. */
-  private readonly mediaUploads: AcceptedUploads = {
-    handlers: [],
-    unsupportedMessage:
-      'This type of file isn’t supported. Choose a photo or a video',
-  };
+  private readonly mediaHandlers = new Map<MediaKind, UploadHandler>();
 
   constructor(
     private readonly rateLimiter: RateLimiter,
     uploads: UploadsService,
   ) {
-    this.registerHandler({
+    this.registerHandler('photo', {
       typePattern: PHOTO_TYPE_PATTERN,
       maxBytes: MAX_PHOTO_BYTES,
       tooLargeMessage: `Photos can be up to ${convertToMegabytes(MAX_PHOTO_BYTES)} MB`,
-      storeFile: (ownerId, path) => uploads.storePhoto(ownerId, path),
+      storeFile: (ownerId, path, _type, signal) =>
+        uploads.storePhoto(ownerId, path, signal),
     });
   }
 
-  registerHandler(handler: UploadHandler): void {
-    this.mediaUploads.handlers.push(handler);
+  registerHandler(kind: MediaKind, handler: UploadHandler): void {
+    this.mediaHandlers.set(kind, handler);
+  }
+
+  /** What `POST /media` takes. */
+  getAcceptedMedia(expectedKind?: MediaKind): AcceptedUploads {
+    return {
+      handlers: [...this.mediaHandlers]
+        .filter(([kind]) => !expectedKind || kind === expectedKind)
+        .map(([, handler]) => handler),
+      unsupportedMessage: UNSUPPORTED_MESSAGES[expectedKind ?? 'any'],
+    };
   }
 
   async receiveUpload(
-    viewer: Viewer,
+    { id: ownerId, signal }: Requester,
     chunks: AsyncGenerator<Buffer>,
-    { handlers, unsupportedMessage }: AcceptedUploads = this.mediaUploads,
+    { handlers, unsupportedMessage }: AcceptedUploads,
   ): Promise<object> {
     await this.rateLimiter.consumeAttempt(
-      `uploads:${viewer.id}`,
+      `uploads:${ownerId}`,
       RATE_LIMITS.uploads,
     );
-    const path = join(tmpdir(), `woolgather-upload-${randomUUID()}`);
     try {
       const header = await readHeader(chunks);
       // file-type throws on some truncated headers.
@@ -113,13 +116,16 @@ export class UploadReceiver {
       if (!handler) {
         throw new UnsupportedFileError(unsupportedMessage);
       }
-      await writeFile(path, limitFileSize(header, chunks, handler), {
-        mode: 0o600,
-      });
-      return await handler.storeFile(viewer.id, path, type);
+      return await runWithTemporaryFile(
+        limitByteCount(
+          prependHeader(header, chunks),
+          handler.maxBytes,
+          handler.tooLargeMessage,
+        ),
+        path => handler.storeFile(ownerId, path, type, signal),
+      );
     } finally {
       await chunks.return(undefined);
-      await rm(path, { force: true });
     }
   }
 }

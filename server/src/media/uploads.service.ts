@@ -14,7 +14,7 @@ import { InvalidInputError, UnavailableError } from '../core/errors.ts';
 import { getThumbnailKey, MediaUrls } from '../core/media-urls.ts';
 import { createMediaKey, toPhoto } from './media-keys.ts';
 import { MediaStore } from './media-store.ts';
-import { processPhoto } from './photo-processing.ts';
+import { PhotoProcessor } from './photo-processing.ts';
 import { uploads, type UploadRow } from './uploads.table.ts';
 
 export const UNUSED_UPLOAD_HOURS = 24;
@@ -35,14 +35,19 @@ export class UploadsService {
     private readonly clock: Clock,
     private readonly store: MediaStore,
     private readonly mediaUrls: MediaUrls,
+    private readonly photos: PhotoProcessor,
   ) {}
 
   /** `source` is the uploaded file's bytes or path. */
   async storePhoto(
     ownerId: string | null,
     source: Buffer | string,
+    signal?: AbortSignal,
   ): Promise<Photo> {
-    const { image, thumbnail, width, height } = await processPhoto(source);
+    const { image, thumbnail, width, height } = await this.photos.processPhoto(
+      { id: ownerId ?? 'operator', signal },
+      source,
+    );
     const photo = { key: createMediaKey('jpg'), width, height };
     await this.storeUpload(
       { ...photo, ownerId, kind: 'photo' },

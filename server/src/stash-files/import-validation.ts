@@ -1,12 +1,15 @@
-import { setImmediate } from 'node:timers/promises';
+import { readFile } from 'node:fs/promises';
 import {
   importedYarnSchema,
+  importStashSchema,
   type ImportedYarn,
 } from '@woolgather/domain/stash/requests';
 import { validateInput } from '@woolgather/domain/validation/validate';
 import { InvalidInputError } from '../core/errors.ts';
+import { parseInput, parseJsonBody } from '../core/http/validation.pipe.ts';
 
-const BATCH_SIZE = 200;
+/** Small enough that storing one batch does not delay other requests. */
+const BATCH_SIZE = 40;
 
 function createYarnError(
   index: number,
@@ -22,16 +25,9 @@ function createYarnError(
   );
 }
 
-/** Yields to the event loop between batches, since validating a whole stash at once would stall other requests. */
-export async function validateImportedYarns(
-  inputs: unknown[],
-): Promise<ImportedYarn[]> {
-  const yarns: ImportedYarn[] = [];
+function validateYarns(inputs: unknown[]): ImportedYarn[] {
   const ids = new Set<string | undefined>();
-  for (const [index, input] of inputs.entries()) {
-    if (index % BATCH_SIZE === 0) {
-      await setImmediate();
-    }
+  return inputs.map((input, index) => {
     const { value: yarn, fields } = validateInput(importedYarnSchema, input);
     if (fields) {
       throw createYarnError(index, fields);
@@ -40,7 +36,17 @@ export async function validateImportedYarns(
       throw createYarnError(index, { id: 'This yarn is listed twice' });
     }
     ids.add(yarn.id);
-    yarns.push(yarn);
-  }
-  return yarns;
+    return yarn;
+  });
+}
+
+/** Validates the request body at `path`. Returns its yarns as JSON arrays, so that the caller can parse one at a time. */
+export async function readImportBatches(path: string): Promise<string[]> {
+  const body = parseJsonBody(await readFile(path, 'utf8'));
+  const yarns = validateYarns(parseInput(importStashSchema, body ?? {}).yarns);
+  return Array.from(
+    { length: Math.ceil(yarns.length / BATCH_SIZE) },
+    (_, index) =>
+      JSON.stringify(yarns.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE)),
+  );
 }

@@ -1,11 +1,8 @@
-import { setImmediate } from 'node:timers/promises';
 import type { StashYarn } from '@woolgather/domain/stash/records';
 import { isAmbiguousLength } from '@woolgather/domain/validation/numbers';
 import { YARN_WEIGHT_LABELS } from '@woolgather/domain/yarn/weights';
 import Papa from 'papaparse';
 import { serializeFiber } from './parsing/fiber-text.ts';
-
-const BATCH_SIZE = 200;
 
 /** Excel reads a CSV file as UTF-8 only if it starts with this. */
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -53,18 +50,16 @@ function formatRows(rows: (string | null)[][]): string {
   return `${csv}\r\n`;
 }
 
-/** Yields to the event loop between batches, so that a large export does not stall other requests. */
 export async function* generateStashCsv(
-  yarns: StashYarn[],
+  pages: AsyncIterable<StashYarn[]>,
 ): AsyncGenerator<string> {
   const getters = Object.values(COLUMNS);
   yield BYTE_ORDER_MARK + formatRows([Object.keys(COLUMNS)]);
-  for (let start = 0; start < yarns.length; start += BATCH_SIZE) {
-    await setImmediate();
-    yield formatRows(
-      yarns
-        .slice(start, start + BATCH_SIZE)
-        .map(yarn => getters.map(getValue => getValue(yarn))),
-    );
+  for await (const yarns of pages) {
+    if (yarns.length > 0) {
+      yield formatRows(
+        yarns.map(yarn => getters.map(getValue => getValue(yarn))),
+      );
+    }
   }
 }

@@ -1,13 +1,4 @@
-import { Readable } from 'node:stream';
-import {
-  Body,
-  Controller,
-  Get,
-  Post,
-  Req,
-  StreamableFile,
-} from '@nestjs/common';
-import { RouteConfig } from '@nestjs/platform-fastify';
+import { Controller, Get, Post, Req, StreamableFile } from '@nestjs/common';
 import { ApiProduces } from '@nestjs/swagger';
 import {
   convertToMegabytes,
@@ -19,33 +10,32 @@ import {
   importResultSchema,
   type ImportResult,
 } from '@woolgather/domain/stash/records';
-import {
-  importStashSchema,
-  type ImportStashRequest,
-} from '@woolgather/domain/stash/requests';
+import { importStashSchema } from '@woolgather/domain/stash/requests';
 import { stringSchema } from '@woolgather/domain/validation/scalars';
 import type { FastifyRequest } from 'fastify';
 import {
   Access,
   CurrentCaller,
-  CurrentViewer,
   RateLimited,
 } from '../access/access.decorators.ts';
-import type { Caller, Viewer } from '../access/viewer.ts';
+import type { Caller } from '../access/viewer.ts';
 import { Returns } from '../core/http/decorators.ts';
+import { createStreamedReply, JSON_TYPE } from '../core/http/large-replies.ts';
+import { AcceptsFile, readFileChunks } from '../core/http/multipart.ts';
 import {
-  AcceptsFile,
+  AcceptsLargeJson,
   limitByteCount,
-  readFileChunks,
-} from '../core/http/multipart.ts';
+  readBodyChunks,
+} from '../core/http/request-bodies.ts';
 import { StashService } from '../stash/stash.service.ts';
-import { validateImportedYarns } from './import-validation.ts';
+import { ImportService } from './import.service.ts';
 import { PreviewService } from './preview.service.ts';
 import { generateStashCsv } from './stash-csv.ts';
 
 @Controller('stash')
 export class StashFilesController {
   constructor(
+    private readonly imports: ImportService,
     private readonly previews: PreviewService,
     private readonly stash: StashService,
   ) {}
@@ -65,29 +55,33 @@ export class StashFilesController {
       `A stash file can be up to ${convertToMegabytes(MAX_STASH_FILE_BYTES)} MB`,
     );
     return new StreamableFile(await this.previews.previewFile(caller, chunks), {
-      type: 'application/json; charset=utf-8',
+      type: JSON_TYPE,
     });
   }
 
   @Post('import')
   @Access('member')
   @RateLimited('frequent')
-  @RouteConfig({ bodyLimit: MAX_STASH_IMPORT_BODY_BYTES })
+  @AcceptsLargeJson(importStashSchema)
   @Returns(importResultSchema, 201)
-  async importYarns(
-    @CurrentViewer() viewer: Viewer,
-    @Body({ schema: importStashSchema }) { yarns }: ImportStashRequest,
+  importYarns(
+    @CurrentCaller() caller: Caller,
+    @Req() request: FastifyRequest,
   ): Promise<ImportResult> {
-    return this.stash.importYarns(viewer, await validateImportedYarns(yarns));
+    return this.imports.importYarns(
+      caller,
+      readBodyChunks(request, MAX_STASH_IMPORT_BODY_BYTES),
+    );
   }
 
   @Get('export')
   @Access('member')
+  @RateLimited('occasional')
   @ApiProduces('text/csv')
   @Returns(stringSchema)
-  async exportStash(@CurrentViewer() viewer: Viewer): Promise<StreamableFile> {
-    const yarns = await this.stash.listAllYarns(viewer);
-    return new StreamableFile(Readable.from(generateStashCsv(yarns)), {
+  async exportStash(@CurrentCaller() caller: Caller): Promise<StreamableFile> {
+    const pages = await this.stash.listAllYarns(caller);
+    return createStreamedReply(generateStashCsv(pages), {
       type: 'text/csv; charset=utf-8',
       disposition: 'attachment; filename="woolgather-stash.csv"',
     });

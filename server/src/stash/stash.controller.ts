@@ -7,6 +7,7 @@ import {
   Post,
   Put,
   Query,
+  StreamableFile,
 } from '@nestjs/common';
 import {
   definePage,
@@ -21,7 +22,6 @@ import {
 import {
   stashSchema,
   stashYarnSchema,
-  type Stash,
   type StashYarn,
 } from '@woolgather/domain/stash/records';
 import {
@@ -32,11 +32,17 @@ import {
 } from '@woolgather/domain/stash/requests';
 import {
   Access,
+  CurrentCaller,
   CurrentViewer,
   RateLimited,
 } from '../access/access.decorators.ts';
-import type { Viewer } from '../access/viewer.ts';
+import type { Caller, Viewer } from '../access/viewer.ts';
 import { IdParam, Returns, ReturnsNothing } from '../core/http/decorators.ts';
+import {
+  createStreamedReply,
+  generateItemsJson,
+  JSON_TYPE,
+} from '../core/http/large-replies.ts';
 import { StashService } from './stash.service.ts';
 
 @Controller('stash')
@@ -56,9 +62,11 @@ export class StashController {
   /** The app keeps the whole stash, to search and match it offline. */
   @Get('all')
   @Access('member')
+  @RateLimited('frequent')
   @Returns(stashSchema)
-  async listAllYarns(@CurrentViewer() viewer: Viewer): Promise<Stash> {
-    return { items: await this.stash.listAllYarns(viewer) };
+  async listAllYarns(@CurrentCaller() caller: Caller): Promise<StreamableFile> {
+    const pages = await this.stash.listAllYarns(caller);
+    return createStreamedReply(generateItemsJson(pages), { type: JSON_TYPE });
   }
 
   @Post()

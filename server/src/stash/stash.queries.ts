@@ -7,9 +7,6 @@ import { ConflictError, IdConflictError } from '../core/errors.ts';
 import type { MediaUrls } from '../core/media-urls.ts';
 import { stashYarns, type StashYarnRow } from './stash.table.ts';
 
-/** Small enough that building one statement does not delay other requests. */
-const INSERT_BATCH_SIZE = 200;
-
 type NewYarnRow = typeof stashYarns.$inferInsert & { id: string };
 
 export function isOwnYarn(ownerId: string, yarnId: string): SQL | undefined {
@@ -61,10 +58,8 @@ export async function insertNewYarns(
       `A stash can hold ${MAX_STASH_YARNS.toLocaleString('en-US')} yarns. Delete some to make room`,
     );
   }
-  for (let start = 0; start < newRows.length; start += INSERT_BATCH_SIZE) {
-    await transaction
-      .insert(stashYarns)
-      .values(newRows.slice(start, start + INSERT_BATCH_SIZE));
+  if (newRows.length > 0) {
+    await transaction.insert(stashYarns).values(newRows);
   }
   return newRows.length;
 }

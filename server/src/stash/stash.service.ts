@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
-import type { Page, PageQuery } from '@woolgather/domain/pagination';
+import {
+  MAX_PAGE_SIZE,
+  type Page,
+  type PageQuery,
+} from '@woolgather/domain/pagination';
 import {
   combineDetails,
   getAddedSkeins,
@@ -14,7 +18,7 @@ import {
   type UpdateStashYarnRequest,
 } from '@woolgather/domain/stash/requests';
 import { and, eq, sql } from 'drizzle-orm';
-import type { Viewer } from '../access/viewer.ts';
+import type { Caller, Viewer } from '../access/viewer.ts';
 import { Clock } from '../core/clock.ts';
 import {
   Database,
@@ -25,7 +29,9 @@ import { createTimeKeyset, mapPage } from '../core/database/pagination.ts';
 import { runTransaction } from '../core/database/transactions.ts';
 import { InvalidInputError, NotFoundError } from '../core/errors.ts';
 import { EventBus } from '../core/event-bus.ts';
+import { iteratePages } from '../core/http/large-replies.ts';
 import { MediaUrls } from '../core/media-urls.ts';
+import { CostlyWork } from '../core/work/costly-work.ts';
 import {
   UNUSED_UPLOAD_HOURS,
   UploadsService,
@@ -33,12 +39,7 @@ import {
 import { uploads } from '../media/uploads.table.ts';
 import { additionReceipts } from './stash-ledger.table.ts';
 import { StashYarnsAddedEvent } from './stash.events.ts';
-import {
-  insertNewYarns,
-  isOwnYarn,
-  listStashRows,
-  toStashYarn,
-} from './stash.queries.ts';
+import { insertNewYarns, isOwnYarn, toStashYarn } from './stash.queries.ts';
 import { stashYarns, type StashYarnRow } from './stash.table.ts';
 
 class YarnNotFoundError extends NotFoundError {
@@ -52,6 +53,7 @@ export class StashService {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
+    private readonly costlyWork: CostlyWork,
     private readonly events: EventBus,
     private readonly mediaUrls: MediaUrls,
     private readonly uploadsService: UploadsService,
@@ -68,9 +70,13 @@ export class StashService {
     return mapPage(keyset.toPage(rows), row => this.toRecord(row));
   }
 
-  async listAllYarns(viewer: Viewer): Promise<StashYarn[]> {
-    const rows = await listStashRows(this.database, viewer.id);
-    return rows.map(row => this.toRecord(row));
+  /** Newest first. A yarn's position never changes, so the pages need no shared snapshot. */
+  listAllYarns(caller: Caller): Promise<AsyncGenerator<StashYarn[]>> {
+    return iteratePages(cursor =>
+      this.costlyWork.runTask('queries', caller, () =>
+        this.listYarns(caller, { cursor, limit: MAX_PAGE_SIZE }),
+      ),
+    );
   }
 
   async getYarn(viewer: Viewer, yarnId: string): Promise<StashYarn> {
@@ -167,31 +173,60 @@ export class StashService {
     });
   }
 
-  /** Stores all of `yarns` or none. A photo that is gone or is another user's is left out, since a file outlives it. */
-  importYarns(viewer: Viewer, yarns: ImportedYarn[]): Promise<ImportResult> {
+  /** Stores every batch or none. Other requests run between two batches. */
+  importYarns(
+    viewer: Viewer,
+    batchLoaders: (() => ImportedYarn[])[],
+    signal?: AbortSignal,
+  ): Promise<ImportResult> {
     const now = this.clock.now();
-    return runTransaction(this.database, async transaction => {
-      const ownPhotoKeys = await this.findOwnPhotoKeys(
-        transaction,
-        viewer,
-        yarns.flatMap(yarn => yarn.photoUrl ?? []),
-      );
-      const rows = yarns.map(({ id, photoUrl, createdAt, ...fields }) => {
-        const photoKey = this.mediaUrls.getKey(photoUrl ?? '');
-        return {
-          ...fields,
-          id: id ?? randomUUID(),
-          ownerId: viewer.id,
-          colorGuessed: Boolean(fields.colorGuessed && fields.colorHex),
-          photoKey: ownPhotoKeys.has(photoKey) ? photoKey : null,
-          createdAt: createdAt ? new Date(createdAt) : now,
-          updatedAt: now,
-        };
-      });
-      const importedCount = await insertNewYarns(transaction, viewer.id, rows);
-      await this.events.emit(transaction, new StashYarnsAddedEvent(viewer.id));
-      return { importedCount };
+    return runTransaction(
+      this.database,
+      async transaction => {
+        let importedCount = 0;
+        for (const loadBatch of batchLoaders) {
+          importedCount += await this.insertImportedYarns(
+            transaction,
+            viewer,
+            loadBatch(),
+            now,
+          );
+        }
+        await this.events.emit(
+          transaction,
+          new StashYarnsAddedEvent(viewer.id),
+        );
+        return { importedCount };
+      },
+      { signal },
+    );
+  }
+
+  /** A photo that is gone or is another user's is left out, since a file outlives it. */
+  private async insertImportedYarns(
+    transaction: Transaction,
+    viewer: Viewer,
+    yarns: ImportedYarn[],
+    now: Date,
+  ): Promise<number> {
+    const ownPhotoKeys = await this.findOwnPhotoKeys(
+      transaction,
+      viewer,
+      yarns.flatMap(yarn => yarn.photoUrl ?? []),
+    );
+    const rows = yarns.map(({ id, photoUrl, createdAt, ...fields }) => {
+      const photoKey = this.mediaUrls.getKey(photoUrl ?? '');
+      return {
+        ...fields,
+        id: id ?? randomUUID(),
+        ownerId: viewer.id,
+        colorGuessed: Boolean(fields.colorGuessed && fields.colorHex),
+        photoKey: ownPhotoKeys.has(photoKey) ? photoKey : null,
+        createdAt: createdAt ? new Date(createdAt) : now,
+        updatedAt: now,
+      };
     });
+    return insertNewYarns(transaction, viewer.id, rows);
   }
 
   private async applyChanges(

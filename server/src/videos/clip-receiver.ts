@@ -8,31 +8,30 @@ import {
   roundDuration,
 } from '@woolgather/domain/videos/clip-limits';
 import type { Clip } from '@woolgather/domain/videos/records';
-import pLimit from 'p-limit';
 import { Database } from '../core/database/database.ts';
 import {
+  ApiError,
   TooLargeError,
   UnavailableError,
   UnverifiedError,
 } from '../core/errors.ts';
 import { MediaUrls } from '../core/media-urls.ts';
 import { RateLimiter } from '../core/rate-limits/rate-limiter.ts';
+import { CostlyWork } from '../core/work/costly-work.ts';
 import { createMediaKey } from '../media/media-keys.ts';
 import { UploadReceiver } from '../media/upload-receiver.ts';
 import { UploadsService } from '../media/uploads.service.ts';
 import { getUser } from '../users/users.queries.ts';
-import { probeClip, UnreadableClipError } from './ffmpeg.ts';
+import { probeClip } from './clip-probe.ts';
 
 const CLIP_TYPE_PATTERN = /^video\/(mp4|quicktime|x-m4v|3gpp2?|webm|matroska)$/;
-const PROBE_CONCURRENCY = 2;
 
 /** Measures and stores the clips sent to `POST /media`. */
 @Injectable()
 export class ClipReceiver implements OnModuleInit {
-  private readonly limitProbes = pLimit(PROBE_CONCURRENCY);
-
   constructor(
     private readonly database: Database,
+    private readonly costlyWork: CostlyWork,
     private readonly rateLimiter: RateLimiter,
     private readonly receiver: UploadReceiver,
     private readonly uploads: UploadsService,
@@ -40,15 +39,20 @@ export class ClipReceiver implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.receiver.registerHandler({
+    this.receiver.registerHandler('clip', {
       typePattern: CLIP_TYPE_PATTERN,
       maxBytes: MAX_CLIP_BYTES,
       tooLargeMessage: CLIP_TOO_LARGE_MESSAGE,
-      storeFile: (ownerId, path) => this.storeClip(ownerId, path),
+      storeFile: (ownerId, path, _type, signal) =>
+        this.storeClip(ownerId, path, signal),
     });
   }
 
-  private async storeClip(ownerId: string, path: string): Promise<Clip> {
+  private async storeClip(
+    ownerId: string,
+    path: string,
+    signal?: AbortSignal,
+  ): Promise<Clip> {
     const owner = await getUser(this.database, ownerId);
     if (!owner.verified) {
       throw new UnverifiedError('Verify your account to upload videos');
@@ -57,14 +61,18 @@ export class ClipReceiver implements OnModuleInit {
       `clips:${ownerId}`,
       RATE_LIMITS.clips,
     );
-    const { width, height, durationSeconds } = await this.limitProbes(
-      probeClip,
-      path,
-    ).catch(error => {
-      throw error instanceof UnreadableClipError
-        ? error
-        : new UnavailableError('Video upload isn’t available right now', error);
-    });
+    const { width, height, durationSeconds } = await this.costlyWork
+      .runTask('decoders', { id: ownerId, signal }, taskSignal =>
+        probeClip(path, taskSignal),
+      )
+      .catch(error => {
+        throw error instanceof ApiError
+          ? error
+          : new UnavailableError(
+              'Video upload isn’t available right now',
+              error,
+            );
+      });
     if (isClipTooLong(durationSeconds)) {
       throw new TooLargeError(CLIP_TOO_LONG_MESSAGE);
     }

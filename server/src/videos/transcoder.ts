@@ -18,12 +18,9 @@ import { JobQueue, type JobType } from '../core/jobs/job-queue.ts';
 import { createMediaKey } from '../media/media-keys.ts';
 import { MediaStore } from '../media/media-store.ts';
 import { UploadsService } from '../media/uploads.service.ts';
-import {
-  createThumbnail,
-  probeClip,
-  transcodeClip,
-  UnreadableClipError,
-} from './ffmpeg.ts';
+import { createThumbnail, transcodeClip } from './clip-encoding.ts';
+import { probeClip } from './clip-probe.ts';
+import { UnreadableClipError } from './ffmpeg-program.ts';
 import { videos, type VideoRow } from './videos.table.ts';
 
 export const LEASE_SECONDS = 60;
@@ -163,7 +160,11 @@ export class Transcoder implements OnModuleInit, OnModuleDestroy {
       await writeFile(inputPath, clip);
       await transcodeClip(inputPath, outputPath, this.shutdown.signal);
       const { width, height, durationSeconds } = await probeClip(outputPath);
-      const thumbnail = await createThumbnail(outputPath);
+      const thumbnail = await createThumbnail(
+        outputPath,
+        durationSeconds,
+        this.shutdown.signal,
+      );
       const copy = { key: createMediaKey('mp4'), width, height };
       const content = createReadStream(outputPath);
       await this.uploads
@@ -186,6 +187,14 @@ export class Transcoder implements OnModuleInit, OnModuleDestroy {
         .update(videos)
         .set({ ...result, clipKey: null, transcodeAt: null })
         .where(isProcessing(video.id));
+      // The maker's other clips go to the back of the queue, so that members take turns.
+      const now = this.clock.now();
+      await transaction
+        .update(videos)
+        .set({ transcodeAt: now })
+        .where(
+          and(eq(videos.ownerId, video.ownerId), lte(videos.transcodeAt, now)),
+        );
       await this.uploads.expireUploads(transaction, [video.clipKey]);
     });
   }

@@ -13,13 +13,18 @@ const SESSION_OPTIONS = [
   '-c tcp_keepalives_idle=30 -c tcp_keepalives_interval=10 -c tcp_keepalives_count=3',
 ].join(' ');
 
+export type SessionTimeouts = Pick<
+  pg.PoolConfig,
+  'statement_timeout' | 'lock_timeout' | 'idle_in_transaction_session_timeout'
+>;
+
 const logger = new Logger('Database');
 
 /** A pool that survives lost connections. */
 export class ConnectionPool extends pg.Pool {
   private readonly openClients = new Set<pg.PoolClient>();
 
-  constructor(databaseUrl: string, size: number) {
+  constructor(databaseUrl: string, size: number, timeouts?: SessionTimeouts) {
     super({
       connectionString: databaseUrl,
       max: size,
@@ -27,6 +32,7 @@ export class ConnectionPool extends pg.Pool {
       keepAlive: true,
       keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
       options: SESSION_OPTIONS,
+      ...timeouts,
     });
     this.on('connect', client => {
       this.openClients.add(client);

@@ -22,11 +22,11 @@ export function isDeadlock(error: unknown): boolean {
   return getSqlState(error) === '40P01';
 }
 
-/** True when the same request may succeed later: a lost connection, a deadlock, exhausted resources or a shutdown. */
+/** True when the same request may succeed later: a lost connection, a deadlock, a timeout, exhausted resources or a shutdown. */
 export function isTransientDatabaseError(error: unknown): boolean {
   const sqlState = getSqlState(error);
   if (sqlState) {
-    return /^(08|40|53|57)/.test(sqlState);
+    return /^(08|25P03|40|53|55P03|57)/.test(sqlState);
   }
   const { code, message } = (getDriverError(error) ??
     {}) as NodeJS.ErrnoException;

@@ -15,6 +15,8 @@ const MAX_ATTEMPTS = 3;
 export interface TransactionOptions extends PgTransactionConfig {
   /** Aborting it stops the running statement and rolls back. */
   signal?: AbortSignal;
+  /** For a job whose statements need longer than the pool allows. */
+  statementTimeoutSeconds?: number;
 }
 
 const logger = new Logger('Transactions');
@@ -41,7 +43,7 @@ function abortConnection(pool: pg.Pool, connection: pg.PoolClient): void {
 async function attemptTransaction<Result>(
   database: Database,
   work: (transaction: Transaction) => Promise<Result>,
-  { signal, ...config }: TransactionOptions,
+  { signal, statementTimeoutSeconds, ...config }: TransactionOptions,
 ): Promise<Result> {
   const callbacks: (() => unknown)[] = [];
   const connection = await database.$client.connect();
@@ -52,8 +54,13 @@ async function attemptTransaction<Result>(
   };
   signal?.addEventListener('abort', handleAbort);
   const result = await getDrizzleClient(connection)
-    .transaction(transaction => {
+    .transaction(async transaction => {
       signal?.throwIfAborted();
+      if (statementTimeoutSeconds !== undefined) {
+        await transaction.execute(
+          sql`select set_config('statement_timeout', ${`${statementTimeoutSeconds}s`}, true)`,
+        );
+      }
       commitCallbacks.set(transaction, callbacks);
       return work(transaction);
     }, config)

@@ -1,9 +1,5 @@
 import { HttpException, Logger } from '@nestjs/common';
 import {
-  convertToMegabytes,
-  MAX_JSON_BODY_BYTES,
-} from '@woolgather/domain/limits';
-import {
   isForeignKeyViolation,
   isTransientDatabaseError,
 } from '../database/database-errors.ts';
@@ -12,7 +8,6 @@ import {
   DatabaseUnavailableError,
   InvalidInputError,
   NotFoundError,
-  TooLargeError,
   UnsupportedFileError,
 } from '../errors.ts';
 
@@ -26,7 +21,7 @@ function getFrameworkStatus(error: unknown): number {
   return (error as { statusCode?: number } | null)?.statusCode ?? 500;
 }
 
-function convertError(error: unknown, maxBodyBytes: number): ApiError {
+function convertError(error: unknown): ApiError {
   if (error instanceof ApiError) {
     return error;
   }
@@ -41,10 +36,6 @@ function convertError(error: unknown, maxBodyBytes: number): ApiError {
   switch (status) {
     case 404:
       return new NotFoundError();
-    case 413:
-      return new TooLargeError(
-        `Send at most ${convertToMegabytes(maxBodyBytes)} MB at a time`,
-      );
     case 415:
       return new UnsupportedFileError('This content type isn’t supported');
     default:
@@ -57,11 +48,8 @@ function convertError(error: unknown, maxBodyBytes: number): ApiError {
 }
 
 /** Converts anything thrown by a route or a socket handler to its reply, and logs the server's own failures. */
-export function resolveApiError(
-  error: unknown,
-  maxBodyBytes: number = MAX_JSON_BODY_BYTES,
-): ApiError {
-  const apiError = convertError(error, maxBodyBytes);
+export function resolveApiError(error: unknown): ApiError {
+  const apiError = convertError(error);
   if (apiError.status >= 500 && apiError.cause) {
     logger.error(
       `Request failed with status ${apiError.status}`,

@@ -2,7 +2,8 @@ import { applyDecorators } from '@nestjs/common';
 import { ApiBody, ApiConsumes } from '@nestjs/swagger';
 import type { MultipartFile } from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
-import { InvalidInputError, TooLargeError } from '../errors.ts';
+import { InvalidInputError } from '../errors.ts';
+import { StreamsBody } from './request-bodies.ts';
 
 // Callers count the file's bytes themselves, so that they can refuse it before the upload ends.
 const PARSER_LIMITS = {
@@ -12,9 +13,10 @@ const PARSER_LIMITS = {
   fieldSize: 1024,
 };
 
-/** Documents a route whose body is the multipart field `file`. */
+/** Declares a route whose body is the multipart field `file`. */
 export function AcceptsFile(): MethodDecorator {
   return applyDecorators(
+    StreamsBody(),
     ApiConsumes('multipart/form-data'),
     ApiBody({
       schema: {
@@ -46,21 +48,5 @@ export async function* readFileChunks(
   }
   if (!part) {
     throw new InvalidInputError({ file: 'Choose a file' });
-  }
-}
-
-/** Passes `chunks` on, and throws `TooLargeError` as soon as they exceed `maxBytes`. */
-export async function* limitByteCount(
-  chunks: AsyncIterable<Buffer>,
-  maxBytes: number,
-  tooLargeMessage: string,
-): AsyncGenerator<Buffer> {
-  let byteCount = 0;
-  for await (const chunk of chunks) {
-    byteCount += chunk.length;
-    if (byteCount > maxBytes) {
-      throw new TooLargeError(tooLargeMessage);
-    }
-    yield chunk;
   }
 }

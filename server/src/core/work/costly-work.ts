@@ -19,6 +19,8 @@ const QUEUE_LIMITS = {
   decoders: { concurrency: 2, timeoutSeconds: 60 },
   /** Child processes that take minutes: drawing a document's pages. */
   documents: { concurrency: 1, timeoutSeconds: 600 },
+  /** Storing a whole stash. */
+  imports: { concurrency: 2, timeoutSeconds: 120 },
   /** Reading a whole account. */
   exports: { concurrency: 2, timeoutSeconds: 600 },
   /** The worker thread. A second one at its heap limit would take the process past 400 MB. */

@@ -3,7 +3,7 @@ import {
   getDriverError,
   isTransientDatabaseError,
 } from '../database/database-errors.ts';
-import { createDatabase } from '../database/database.ts';
+import { createServerDatabase } from '../database/database.ts';
 import { ApiError, DatabaseUnavailableError } from '../errors.ts';
 import type {
   ThreadContext,
@@ -13,7 +13,7 @@ import type {
 
 const context: ThreadContext = {
   settings: workerData,
-  database: createDatabase({ ...workerData, databasePoolSize: 1 }),
+  database: createServerDatabase({ ...workerData, databasePoolSize: 1 }),
 };
 
 export default async function runTask({

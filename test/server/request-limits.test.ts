@@ -1,15 +1,25 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { MetadataScanner, ModulesContainer } from '@nestjs/core';
 import {
   REFRESH_TOKEN_LIMIT,
   ROUTE_LIMITS,
 } from '@woolgather/domain/route-limits';
+import { sql } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import {
   ACCESS_LEVEL_KEY,
   RATE_LIMIT_KEY,
 } from '../../server/src/access/access.decorators.ts';
+import {
+  acquireLock,
+  runTransaction,
+} from '../../server/src/core/database/transactions.ts';
+import { getBody } from '../support/api-client.ts';
+import { openRawRequest, openStalledJsonRequest } from '../support/raw-http.ts';
+import { buildStashYarn } from '../support/stash-fixtures.ts';
 import { startTestServer } from '../support/test-server.ts';
+import { waitUntil } from '../support/wait-until.ts';
 
 const server = await startTestServer();
 
@@ -95,4 +105,88 @@ test('refreshes are limited for each sign-in', async () => {
 
   expect((await refresh(first)).status).toBe(429);
   expect((await refresh(second)).status).toBe(200);
+});
+
+test('a caller with no token is refused before its body has arrived', async () => {
+  const socket = await openStalledJsonRequest(server.guest, '/stash', 1000);
+
+  const [response] = await once(socket, 'data');
+  socket.destroy();
+
+  expect(String(response)).toMatch(/^HTTP\/1.1 401/);
+});
+
+test('the pool sets statement, lock and idle timeouts', async () => {
+  const { rows } = await server.database.execute(sql`
+    select name from pg_settings
+    where name in ('statement_timeout', 'lock_timeout', 'idle_in_transaction_session_timeout') and setting <> '0'`);
+
+  expect(rows).toHaveLength(3);
+});
+
+describe('while a member’s stash is locked', () => {
+  async function countWaitingConnections() {
+    const { rowCount } = await server.database.execute(sql`
+      select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`);
+    return rowCount;
+  }
+
+  function runWithStashLocked(user, work) {
+    return runTransaction(server.database, async transaction => {
+      await acquireLock(transaction, `stash:${user.id}`);
+      return work();
+    });
+  }
+
+  test('their burst of writes holds two connections', async () => {
+    const [user, other] = await server.createUsers(2);
+
+    const { burst, waitingCount } = await runWithStashLocked(user, async () => {
+      const responses = sendBurst(30, () =>
+        user.post('/stash', buildStashYarn()),
+      );
+      await waitUntil(async () => (await countWaitingConnections()) >= 2);
+      await getBody(other.post('/stash', buildStashYarn()));
+      return {
+        burst: responses,
+        waitingCount: await countWaitingConnections(),
+      };
+    });
+
+    expect(waitingCount).toBe(2);
+    expect((await burst).filter(({ status }) => status !== 201)).toEqual([]);
+  });
+
+  test('their import stops when they hang up', async () => {
+    const user = await server.createUser();
+    const body = JSON.stringify({ yarns: [buildStashYarn()] });
+
+    await runWithStashLocked(user, async () => {
+      const socket = await openRawRequest(user, 'POST /stash/import', {
+        'content-type': 'application/json',
+        'content-length': Buffer.byteLength(body),
+      });
+      socket.write(body);
+      await waitUntil(countWaitingConnections);
+      socket.destroy();
+      await waitUntil(
+        async () => (await countWaitingConnections()) === 0,
+        8000,
+      );
+    });
+
+    expect((await getBody(user.get('/stash'))).items).toEqual([]);
+  });
+});
+
+test('a stash of several pages is sent whole and compressed', async () => {
+  const user = await server.createUser();
+  await getBody(
+    user.post('/stash/import', { yarns: Array(250).fill(buildStashYarn()) }),
+  );
+
+  const { headers, body } = await user.get('/stash/all');
+
+  expect(new Set(body.items.map(yarn => yarn.id)).size).toBe(250);
+  expect(headers.get('content-encoding')).toBe('gzip');
 });
