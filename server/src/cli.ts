@@ -7,12 +7,12 @@ import {
 } from './billing/grants.commands.ts';
 import type { RunWithApp } from './core/commands.ts';
 import { ApiError } from './core/errors.ts';
-import { environmentSchema, readEnvironment } from './environment.ts';
+import { readServerEnvironment } from './environment.ts';
 import { createModeratorsCommand } from './moderation/moderators.commands.ts';
 import { createReleaseServer } from './release-server.ts';
 
 const runWithApp: RunWithApp = async work => {
-  const environment = readEnvironment(environmentSchema);
+  const environment = readServerEnvironment();
   const app = await createReleaseServer({ ...environment, LOG_LEVEL: 'error' });
   await work(app).finally(() => app.close());
 };

@@ -1,4 +1,5 @@
 import { APP_VERSION_PATTERN } from '@woolgather/domain/app-version';
+import { existsSync } from 'node:fs';
 import { booleanSchema } from '@woolgather/domain/validation/scalars';
 import {
   defineCommaList,
@@ -12,6 +13,8 @@ import {
 import Joi from 'joi';
 import parseAddresses from 'nodemailer/lib/addressparser';
 import type { Settings } from './core/settings.ts';
+
+const DEFAULT_SETTINGS_PATH = '/etc/woolgather/server.env';
 
 export const environmentSchema = defineObject({
   DATABASE_URL: Joi.string()
@@ -37,13 +40,18 @@ export const environmentSchema = defineObject({
   APPLE_KEY_FILE: makeOptional(Joi.string()),
   HOST: setDefault(Joi.string(), '127.0.0.1'),
   PORT: setDefault(Joi.number().port(), 3000),
+  METRICS_HOST: setDefault(Joi.string(), '127.0.0.1'),
+  METRICS_PORT: makeOptional(Joi.number().port()),
   RUN_API: setDefault(booleanSchema, true),
   RUN_WORKER: setDefault(booleanSchema, true),
   SHUTDOWN_TIMEOUT_SECONDS: setDefault(
     Joi.number().integer().min(1).max(3600),
     60,
   ),
-  TRUSTED_PROXIES: setDefault(defineCommaList(Joi.string().ip(), 100), []),
+  TRUSTED_PROXIES: setDefault(defineCommaList(Joi.string().ip(), 100), [
+    '127.0.0.0/8',
+    '::1',
+  ]),
   GUEST_REQUESTS_PER_MINUTE: setDefault(Joi.number().integer().min(1), 300),
   MIN_APP_VERSION: makeOptional(
     Joi.string()
@@ -78,6 +86,21 @@ export function readEnvironment<Variables>(
     process.exit(1);
   }
   return value;
+}
+
+/** Reads the settings of the server and of the operator's commands. A variable in the environment overrides the file. */
+export function readServerEnvironment(): Environment {
+  const { SETTINGS_FILE } = process.env;
+  const path = SETTINGS_FILE || DEFAULT_SETTINGS_PATH;
+  if (SETTINGS_FILE || existsSync(path)) {
+    try {
+      process.loadEnvFile(path);
+    } catch (error) {
+      console.error(`Cannot read the settings: ${(error as Error).message}`);
+      process.exit(1);
+    }
+  }
+  return readEnvironment(environmentSchema);
 }
 
 export function toSettings(environment: Environment): Settings {

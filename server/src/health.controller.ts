@@ -7,6 +7,13 @@ import { Database } from './core/database/database.ts';
 export class HealthController {
   constructor(private readonly database: Database) {}
 
+  /** Needs no database connection, so a busy pool or an outage does not get the process restarted. */
+  @Get('live')
+  @Access('guest')
+  checkLiveness(): { status: 'ok' } {
+    return { status: 'ok' };
+  }
+
   @Get()
   @Access('guest')
   async checkHealth(): Promise<{ status: 'ok' }> {

@@ -2,13 +2,12 @@ import type { NestFastifyApplication } from '@nestjs/platform-fastify';
 import type { Logger } from 'pino';
 import { getDriverError } from './core/database/database-errors.ts';
 import { migrateDatabase } from './core/database/migrate.ts';
+import { ConnectionDrainer } from './core/http/stalled-connections.ts';
 import { JobWorker } from './core/jobs/job-worker.ts';
 import { createLogger } from './core/logger.ts';
-import {
-  environmentSchema,
-  readEnvironment,
-  type Environment,
-} from './environment.ts';
+import { readServerEnvironment, type Environment } from './environment.ts';
+import { serveMetrics } from './metrics.ts';
+import { reportDependencies } from './startup-report.ts';
 
 /** Prints `summary` and the cause on one line. */
 function exitWithFailure(summary: string, error: unknown): never {
@@ -24,9 +23,13 @@ function waitForStopSignal(): Promise<NodeJS.Signals> {
   );
 }
 
-/** Finishes the running requests, socket events and jobs. Exits with code 1 if that exceeds `timeoutSeconds`. */
+/**
+ * Finishes the running requests, socket events and jobs. Requests get half of `timeoutSeconds`, so that a slow client
+ * cannot fail the stop. Exits with code 1 after all of it.
+ */
 async function drainServer(
   app: NestFastifyApplication,
+  connections: ConnectionDrainer,
   timeoutSeconds: number,
   logger: Logger,
 ): Promise<void> {
@@ -35,7 +38,7 @@ async function drainServer(
     process.exit(1);
   }, timeoutSeconds * 1000);
   // Nest would accept new connections until the last job has finished.
-  app.getHttpServer().close();
+  connections.startDraining((timeoutSeconds * 1000) / 2);
   await app.close();
 }
 
@@ -43,8 +46,9 @@ async function drainServer(
 export async function runServer(
   createApp: (environment: Environment) => Promise<NestFastifyApplication>,
 ): Promise<never> {
-  const environment = readEnvironment(environmentSchema);
-  const { RUN_API, RUN_WORKER, HOST, PORT } = environment;
+  const environment = readServerEnvironment();
+  const { RUN_API, RUN_WORKER, HOST, PORT, METRICS_HOST, METRICS_PORT } =
+    environment;
   const logger = createLogger(environment.LOG_LEVEL);
 
   await migrateDatabase(environment.DATABASE_URL).catch(error =>
@@ -58,7 +62,13 @@ export async function runServer(
   const app = await createApp(environment).catch(error =>
     exitWithFailure('Cannot start the server', error),
   );
+  const connections = new ConnectionDrainer(app.getHttpServer());
   const stopSignal = waitForStopSignal();
+  if (METRICS_PORT !== undefined) {
+    await serveMetrics(app, METRICS_HOST, METRICS_PORT).catch(error =>
+      exitWithFailure('Cannot serve metrics on METRICS_PORT', error),
+    );
+  }
   if (RUN_API) {
     // Nest logs the cause.
     await app.listen(PORT, HOST).catch(() => process.exit(1));
@@ -70,9 +80,15 @@ export async function runServer(
     { api: RUN_API && `${HOST}:${PORT}`, worker: RUN_WORKER },
     'Server started',
   );
+  reportDependencies(environment, logger);
 
   logger.info({ signal: await stopSignal }, 'Server stopping');
-  await drainServer(app, environment.SHUTDOWN_TIMEOUT_SECONDS, logger);
+  await drainServer(
+    app,
+    connections,
+    environment.SHUTDOWN_TIMEOUT_SECONDS,
+    logger,
+  );
   logger.info('Server stopped');
   process.exit(0);
 }

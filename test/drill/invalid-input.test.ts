@@ -47,6 +47,8 @@ const STASH_ROWS = [
 // The dev entry, because purchases and platform sign-in read their input only with a store and a provider.
 const { deployment } = await setUpDrill(
   createSourceEntry('dev/server/main.ts'),
+  // nginx would refuse the most malformed requests before the server saw them.
+  { isProxied: false },
 );
 const server = await deployment.startProcess({ SEED: 'none' });
 const uploader = await deployment.createUser(server);

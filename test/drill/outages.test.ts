@@ -186,6 +186,12 @@ describe('with the database down', () => {
     );
   });
 
+  test('the liveness check passes', async () => {
+    expect(
+      (await runWithoutDatabase(() => user.get('/health/live'))).status,
+    ).toBe(200);
+  });
+
   test('sockets are closed, since they could miss a removal', async () => {
     const socket = await connectSocket(user);
     expect(await runWithoutDatabase(socket.waitForDisconnect)).toMatch(

@@ -37,8 +37,9 @@ const apiSettings = {
   GUEST_REQUESTS_PER_MINUTE: String(GUEST_REQUESTS_PER_MINUTE),
 };
 const [directApi, proxiedApi, worker] = await Promise.all([
+  deployment.startProcess({ ...apiSettings, TRUSTED_PROXIES: '192.0.2.1' }),
+  // Loopback is trusted by default.
   deployment.startProcess(apiSettings),
-  deployment.startProcess({ ...apiSettings, TRUSTED_PROXIES: '127.0.0.0/8' }),
   deployment.startProcess({ RUN_API: 'false' }),
 ]);
 

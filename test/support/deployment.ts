@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { devNull, tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
 import { registerUser, TestUser } from './api-client.ts';
@@ -12,14 +12,22 @@ export function routeUserTo(server: { url: string }, user: TestUser): TestUser {
   return Object.assign(new TestUser(server.url), user, { baseUrl: server.url });
 }
 
+interface Proxy {
+  url: string;
+  stop(): Promise<void>;
+}
+
 /** Server processes that share one database, one media directory and one signing secret. */
 export async function createDeployment(
   entry: ServerEntry,
   databaseUrl: string,
+  startProxy?: (serverPort: number) => Promise<Proxy>,
 ) {
   const directory = await mkdtemp(join(tmpdir(), 'woolgather-deployment-'));
   const processes: ServerProcess[] = [];
+  const proxies: Proxy[] = [];
   const environment = {
+    SETTINGS_FILE: devNull,
     DATABASE_URL: databaseUrl,
     MEDIA_DIR: join(directory, 'media'),
     TMPDIR: directory,
@@ -43,10 +51,14 @@ export async function createDeployment(
 
     async startProcess(overrides: Record<string, string> = {}) {
       const port = await findFreePort();
+      const proxy = await startProxy?.(port);
+      if (proxy) {
+        proxies.push(proxy);
+      }
       const server = new ServerProcess(entry, {
         ...environment,
         PORT: String(port),
-        PUBLIC_URL: `http://127.0.0.1:${port}`,
+        PUBLIC_URL: proxy?.url ?? `http://127.0.0.1:${port}`,
         // Required to start. A test that sends mail overrides it.
         SMTP_URL: `smtp://127.0.0.1:${port}`,
         ...overrides,
@@ -69,6 +81,7 @@ export async function createDeployment(
 
     async close() {
       await Promise.all(processes.map(server => server.stop('SIGKILL')));
+      await Promise.all(proxies.map(proxy => proxy.stop()));
       await rm(directory, { recursive: true, force: true, maxRetries: 3 });
     },
   };

@@ -1,3 +1,4 @@
+import { devNull } from 'node:os';
 import { execaNode } from 'execa';
 import type { TestServer } from './create-test-server.ts';
 import { TYPESCRIPT_ARGUMENTS } from './server-process.ts';
@@ -5,6 +6,7 @@ import { TYPESCRIPT_ARGUMENTS } from './server-process.ts';
 /** The settings of a release server that shares the database and media of `server`. */
 export function getReleaseEnvironment(server: TestServer) {
   return {
+    SETTINGS_FILE: devNull,
     DATABASE_URL: server.databaseUrl,
     MEDIA_DIR: server.mediaDirectory,
     PUBLIC_URL: server.url,

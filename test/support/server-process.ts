@@ -21,7 +21,9 @@ export function createSourceEntry(path: string): ServerEntry {
 
 /** A server in a child process that can be stopped and started again with the same settings. */
 export class ServerProcess {
+  /** Where clients reach it, which is its proxy if it has one. */
   readonly url: string;
+  readonly directUrl: string;
   /** The output of every run so far. */
   readonly logLines: string[] = [];
   /** The last output of each run that ended without a call to `stop`. */
@@ -34,7 +36,8 @@ export class ServerProcess {
   constructor(entry: ServerEntry, environment: Record<string, string>) {
     this.entry = entry;
     this.environment = environment;
-    this.url = `http://127.0.0.1:${environment.PORT}`;
+    this.directUrl = `http://127.0.0.1:${environment.PORT}`;
+    this.url = environment.PUBLIC_URL ?? this.directUrl;
   }
 
   get pid() {

@@ -1,10 +1,12 @@
 import { Logger, type INestApplication } from '@nestjs/common';
 import { IoAdapter } from '@nestjs/platform-socket.io';
 import { createAdapter } from '@socket.io/postgres-adapter';
-import { MAX_JSON_BODY_BYTES } from '@woolgather/domain/limits';
 import type { Server, ServerOptions } from 'socket.io';
 import { Relay } from './relay.ts';
+import { dropStalledSockets } from './socket-limits.ts';
 
+// Holds the longest message that `MAX_MESSAGE_LENGTH` allows.
+const MAX_EVENT_BYTES = 128 * 1024;
 const MAX_WAITING_EVENTS_PER_SOCKET = 200;
 
 const logger = new Logger('Realtime');
@@ -24,15 +26,17 @@ export class PostgresIoAdapter extends IoAdapter {
   }
 
   override createIOServer(port: number, options?: ServerOptions): Server {
-    return super.createIOServer(port, {
+    const server: Server = super.createIOServer(port, {
       ...options,
       transports: ['websocket'],
       serveClient: false,
-      maxHttpBufferSize: MAX_JSON_BODY_BYTES,
+      maxHttpBufferSize: MAX_EVENT_BYTES,
       adapter: createAdapter(this.relay.pool, {
         errorHandler: error => logger.warn('Packet relay failed', error),
       }),
     } as ServerOptions);
+    dropStalledSockets(server);
+    return server;
   }
 
   override async close(server: Server): Promise<void> {

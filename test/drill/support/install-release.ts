@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { TestProject } from 'vitest/node';
 import { runDocumentedCommands } from './documented-commands.ts';
+import { createCertificate } from './nginx.ts';
 
 export const VENDOR_ENTRY_PATH = 'test/drill/support/vendor-entry.mjs';
 
@@ -25,6 +26,8 @@ export async function setup(project: TestProject) {
   await runDocumentedCommands('package', { env });
   await runDocumentedCommands('install', { env, cwd: releaseDirectory });
   await cp(VENDOR_ENTRY_PATH, join(releaseDirectory, VENDOR_ENTRY_PATH));
+  // The processes that run the drill's files inherit it.
+  process.env.NODE_EXTRA_CA_CERTS = await createCertificate(releaseDirectory);
   project.provide('releaseDirectory', releaseDirectory);
 }
 
