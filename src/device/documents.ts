@@ -18,4 +18,6 @@ export interface Documents {
   pickDocument(): Promise<PickedDocument | null>;
   /** Asks where to save the file. Resolves to false if cancelled. */
   saveDocument(file: TextDocument): Promise<boolean>;
+  /** `saveDocument` for a file of the `FileStore`. iOS names the copy after its path, so that must end in `name`. */
+  saveFile(file: LocalFile): Promise<boolean>;
 }

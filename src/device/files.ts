@@ -5,6 +5,16 @@ export interface LocalFile {
   type: string;
 }
 
+/** The server answered a download with another status than 200. */
+export class DownloadStatusError extends Error {
+  readonly status: number;
+
+  constructor(status: number) {
+    super(`The download returned status ${status}`);
+    this.status = status;
+  }
+}
+
 /**
  * Files that survive a restart and an app update. Paths are relative, because iOS moves the app's container on update,
  * and start with the owner's user id. Writes create parent directories and replace an existing file.
@@ -14,7 +24,11 @@ export interface FileStore {
   getUri(path: string): string;
   copy(sourceUri: string, path: string): Promise<void>;
   /** Resolves to the size in bytes. On failure, leaves `path` as it was. */
-  download(url: string, path: string): Promise<number>;
+  download(
+    url: string,
+    path: string,
+    headers?: Record<string, string>,
+  ): Promise<number>;
   /** Writes UTF-8. Resolves to the size in bytes. */
   writeText(path: string, text: string): Promise<number>;
   readText(path: string): Promise<string>;

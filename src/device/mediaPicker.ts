@@ -13,7 +13,12 @@ export type PickResult<File extends LocalFile = LocalFile> =
 
 /** Picked files are temporary: copy one to the `FileStore` to keep it. */
 export interface MediaPicker {
-  pickPhotos(source: MediaSource, maxCount: number): Promise<PickResult>;
+  /** `maxEdgePixels` defaults to the size at which the server stores a photo. */
+  pickPhotos(
+    source: MediaSource,
+    maxCount: number,
+    maxEdgePixels?: number,
+  ): Promise<PickResult>;
   pickClip(source: MediaSource): Promise<PickResult<LocalClip>>;
   /** Opens the system page where a denied permission can be granted. */
   openSettings(): Promise<void>;

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { guestRoutes } from '../screens/Auth/routes';
 import { memberRoutes } from './routes';
 import { renderScreenLayout } from './ScreenErrorBoundary';
@@ -8,8 +9,13 @@ import type { StackParamList, StackRoute } from './types';
 
 const Stack = createNativeStackNavigator<StackParamList>();
 
-// Screens draw the kit's Header.
-const SCREEN_OPTIONS = { headerShown: false };
+const SCREEN_OPTIONS = {
+  // Screens draw the kit's Header.
+  headerShown: false,
+  // An iPhone turns only on a screen that asks for it.
+  orientation:
+    Platform.OS === 'ios' && !Platform.isPad ? 'portrait_up' : 'default',
+} as const;
 
 const TABS_ROUTE: StackRoute = { name: 'Tabs', component: TabNavigator };
 

@@ -3,6 +3,7 @@ import {
   type ProductId,
 } from '@woolgather/domain/billing/products';
 import type {
+  LedgerEntry,
   Membership,
   Purchase,
   Wallet,
@@ -24,6 +25,7 @@ export const BILLING_CHANGES = [
   expireQueries('membership'),
   expireQueries('purchase'),
   expireQueries('wallet'),
+  expireQueries('ledgerEntry'),
 ];
 
 export function queryMembership(): Query<Membership> {
@@ -32,6 +34,10 @@ export function queryMembership(): Query<Membership> {
 
 export function queryWallet(): Query<Wallet> {
   return { url: '/wallet', kind: 'wallet', isSaved: true };
+}
+
+export function queryLedger(): Query<Page<LedgerEntry>> {
+  return { url: '/wallet/ledger', kind: 'ledgerEntry', maxAgeMs: 0 };
 }
 
 export function queryPurchases(): Query<Page<Purchase>> {
@@ -81,6 +87,7 @@ export const purchaseWrite: WriteDefinition<
     mergeRecords('wallet', wallet),
     expireQueries('membership'),
     expireQueries('purchase'),
+    expireQueries('ledgerEntry'),
   ],
   isSilent: true,
 };

@@ -13,6 +13,8 @@ const lightColors = {
   tint: '#FAECF0',
   good: '#0B7552',
   danger: '#C42B2B',
+  /** Highlights and notes on a pattern's page, which is white in both schemes. */
+  marker: '#FFE14D',
   /** `white` and `black` are for content drawn over photos, so both schemes share them. */
   white: '#FFFFFF',
   black: '#000000',

@@ -1,3 +1,5 @@
+import { DownloadStatusError } from '../../src/device/files.ts';
+
 export function createEmitter() {
   const listeners = new Set<(value?) => void>();
   return {
@@ -48,8 +50,13 @@ export function createMemoryFiles() {
     contents,
     getUri: (path: string) => path,
     copy: (uri: string, path: string) => writeFile(path, contents.get(uri)),
-    download: async (url: string, path: string) =>
-      writeFile(path, await (await fetch(url)).arrayBuffer()),
+    async download(url: string, path: string, headers?) {
+      const response = await fetch(url, { headers });
+      if (!response.ok) {
+        throw new DownloadStatusError(response.status);
+      }
+      return writeFile(path, await response.arrayBuffer());
+    },
     writeText: writeFile,
     readText: async (path: string) => contents.get(path).toString(),
     getFreeBytes: async () => 1e9,

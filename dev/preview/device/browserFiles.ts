@@ -1,6 +1,10 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import axios from 'axios';
-import type { FileStore, LocalFile } from '../../../src/device/files';
+import {
+  DownloadStatusError,
+  type FileStore,
+  type LocalFile,
+} from '../../../src/device/files';
 import { getDeviceSetting } from './deviceSettings';
 
 async function readBlob(uri: string): Promise<Blob> {
@@ -52,12 +56,17 @@ export async function createBrowserFiles(): Promise<FileStore> {
   return {
     getUri,
     copy: async (sourceUri, path) => writeFile(path, await readBlob(sourceUri)),
-    async download(url, path) {
-      const { data } = await axios.get<Blob>(url, {
+    async download(url, path, headers) {
+      const { data, status } = await axios.get<Blob>(url, {
+        headers,
+        validateStatus: null,
         responseType: 'blob',
         // A response cached for an <img> lacks the CORS headers.
         params: { download: true },
       });
+      if (status !== 200) {
+        throw new DownloadStatusError(status);
+      }
       await writeFile(path, data);
       return data.size;
     },

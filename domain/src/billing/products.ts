@@ -31,6 +31,10 @@ export function isPlanId(productId: ProductId | GrantId): productId is PlanId {
   return productId in PLAN_MONTH_COUNTS;
 }
 
+export function isGrantId(productId: ProductId | GrantId): boolean {
+  return GRANT_IDS.some(grantId => grantId === productId);
+}
+
 /** The yearly plan's saving over twelve monthly payments. Rounded down, so that it is never overstated. */
 export function getYearlySavingPercent(
   monthlyPriceMicros: number,

@@ -3,6 +3,7 @@ const GIGABYTE = 1024 ** 3;
 
 export const MAX_PATTERN_FILE_BYTES = 50 * MEGABYTE;
 export const MAX_PATTERN_PAGES = 200;
+export const MAX_PATTERN_PHOTO_EDGE_PIXELS = 2600;
 export const MAX_FREE_FILES = 10;
 export const MAX_PREMIUM_FILES = 2000;
 export const MAX_LIBRARY_GIGABYTES = 5;

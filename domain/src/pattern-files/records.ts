@@ -52,6 +52,8 @@ export const patternFileSchema = defineObject({
   byteCount: countSchema,
   /** The size of the rendered pages, which is what an offline copy takes. */
   renderedByteCount: countSchema,
+  /** Rises with every change, so that a late reply never replaces a newer one. */
+  revision: countSchema,
   createdAt: timestampSchema,
 });
 export type PatternFile = Infer<typeof patternFileSchema>;

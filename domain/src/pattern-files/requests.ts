@@ -1,5 +1,6 @@
 import Joi from 'joi';
 import { pageQueryFields } from '../pagination.ts';
+import { booleanSchema } from '../validation/scalars.ts';
 import {
   defineObject,
   makeOptional,
@@ -31,3 +32,9 @@ export const addPatternFileSchema = defineObject({
   name: makeOptional(defineText(255).empty('')),
 });
 export type AddPatternFileQuery = Infer<typeof addPatternFileSchema>;
+
+export const originalQuerySchema = defineObject({
+  /** Asks for a ZIP archive even of a single file. Several photos always come as one. */
+  archive: makeOptional(booleanSchema),
+});
+export type OriginalQuery = Infer<typeof originalQuerySchema>;

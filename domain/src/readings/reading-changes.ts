@@ -59,3 +59,32 @@ export function convertToChange(reading: ReadingContent): ReadingChange {
 export function hasTooManyMarks({ marks, bars }: ReadingContent): boolean {
   return marks.length + bars.length > MAX_MARKS;
 }
+
+/** One change with the effect of both. */
+export function mergeReadingChanges(
+  earlier: ReadingChange,
+  later: ReadingChange,
+): ReadingChange {
+  const savedMarks = changeList(
+    earlier.savedMarks ?? [],
+    later.savedMarks,
+    later.removedIds,
+  );
+  const savedBars = changeList(
+    earlier.savedBars ?? [],
+    later.savedBars,
+    later.removedIds,
+  );
+  const removedIds = new Set([
+    ...(earlier.removedIds ?? []),
+    ...(later.removedIds ?? []),
+  ]);
+  [...savedMarks, ...savedBars].forEach(({ id }) => removedIds.delete(id));
+  return {
+    ...earlier,
+    ...later,
+    savedMarks,
+    savedBars,
+    removedIds: [...removedIds],
+  };
+}

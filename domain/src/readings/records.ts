@@ -23,7 +23,7 @@ import { defineText } from '../validation/text.ts';
 
 export const MAX_ZOOM = 8;
 export const MAX_PAGE_NOTE_LENGTH = 280;
-export const MAX_CHART_ROWS = 400;
+const MAX_CHART_ROWS = 400;
 
 const pageSchema = countSchema.min(1).max(MAX_PATTERN_PAGES);
 const markFields = { id: uuidSchema, page: pageSchema };
@@ -73,10 +73,12 @@ export const markSchema = defineObject({
 });
 export type Mark = Infer<typeof markSchema>;
 
+export const rowCountSchema = countSchema.min(2).max(MAX_CHART_ROWS);
+
 export const barSettingFields = {
   direction: defineEnum(['up', 'down']),
   /** The rows after which the bar starts again. Null for no repeat. */
-  rowCount: makeNullable(countSchema.min(1).max(MAX_CHART_ROWS)),
+  rowCount: makeNullable(rowCountSchema),
   counterId: makeNullable(uuidSchema),
 };
 

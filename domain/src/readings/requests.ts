@@ -10,10 +10,13 @@ import {
   type Infer,
 } from '../validation/schema.ts';
 import {
+  barSettingFields,
   bookmarkSchema,
   markSchema,
+  noteTextSchema,
   positionSchema,
   rowBarSchema,
+  rowCountSchema,
   sizeChoiceSchema,
 } from './records.ts';
 
@@ -41,3 +44,8 @@ export const readingChangeSchema = definePartial({
   removedIds: defineMarkList(uuidSchema),
 });
 export type ReadingChange = Infer<typeof readingChangeSchema>;
+
+// The reader's forms.
+export const pageNoteSchema = defineObject({ text: noteTextSchema });
+export const barSettingsSchema = defineObject(barSettingFields);
+export const chartRowsSchema = defineObject({ rowCount: rowCountSchema });

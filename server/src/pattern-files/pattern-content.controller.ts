@@ -1,8 +1,12 @@
-import { Controller, Get, Param, StreamableFile } from '@nestjs/common';
+import { Controller, Get, Param, Query, StreamableFile } from '@nestjs/common';
 import {
   pageContentSchema,
   type PageContent,
 } from '@woolgather/domain/pattern-files/records';
+import {
+  originalQuerySchema,
+  type OriginalQuery,
+} from '@woolgather/domain/pattern-files/requests';
 import { create as createDisposition } from 'content-disposition';
 import { Access, CurrentViewer } from '../access/access.decorators.ts';
 import type { Viewer } from '../access/viewer.ts';
@@ -67,8 +71,9 @@ export class PatternContentController {
   async getOriginal(
     @CurrentViewer() viewer: Viewer,
     @IdParam() fileId: string,
+    @Query({ schema: originalQuerySchema }) { archive }: OriginalQuery,
   ): Promise<StreamableFile> {
-    const original = await this.contents.readOriginal(viewer, fileId);
+    const original = await this.contents.readOriginal(viewer, fileId, archive);
     return new StreamableFile(original.content, {
       type: original.contentType,
       disposition: createDisposition(original.name),

@@ -57,10 +57,10 @@ export class PatternContentService {
     return this.getPageValue(viewer, page, 'content');
   }
 
-  /** Several photos come as one ZIP archive. */
   async readOriginal(
     viewer: Viewer,
     fileId: string,
+    asArchive: boolean = false,
   ): Promise<OriginalDownload> {
     const { title, kind, ownerId } = await this.library.getFile(viewer, fileId);
     const originals = await listOriginals(this.database, fileId);
@@ -71,7 +71,7 @@ export class PatternContentService {
     ) {
       throw new PatternFileNotFoundError();
     }
-    if (originals.length > 1) {
+    if (asArchive || originals.length > 1) {
       return {
         name: getOriginalName(title, 'zip'),
         contentType: 'application/zip',

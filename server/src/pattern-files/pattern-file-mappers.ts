@@ -29,6 +29,7 @@ export function toPatternFile(row: PatternFileRow): PatternFile {
     renderedPageCount: row.renderedPageCount,
     byteCount: row.byteCount,
     renderedByteCount: row.renderedByteCount,
+    revision: row.revision,
     createdAt: row.createdAt.toISOString(),
   };
 }

@@ -4,7 +4,7 @@ import {
   PATTERN_FILE_STATUSES,
   type PageContent,
 } from '@woolgather/domain/pattern-files/records';
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import {
   check,
   index,
@@ -52,6 +52,10 @@ export const patternFiles = pgTable(
     renderAt: defineTimestamp(),
     /** Claims since a page was last saved. */
     renderAttemptCount: integer().notNull().default(0),
+    revision: integer()
+      .notNull()
+      .default(1)
+      .$onUpdate((): SQL => sql`${patternFiles.revision} + 1`),
     createdAt: defineTimestamp().notNull(),
     /** When it left the library. The row stays while a holder refers to it. */
     deletedAt: defineTimestamp(),
@@ -124,18 +128,13 @@ export const patternPages = pgTable(
 );
 
 /** Derived from a file's title and pages. */
-export const patternSearch = pgTable(
-  'pattern_search',
-  {
-    fileId: uuid()
-      .primaryKey()
-      .references(() => patternFiles.id, { onDelete: 'cascade' }),
-    /** The distinct normalized words, each after a space. */
-    words: text().notNull(),
-    version: integer().notNull(),
-  },
-  table => [index('pattern_search_version_index').on(table.version)],
-);
+export const patternSearch = pgTable('pattern_search', {
+  fileId: uuid()
+    .primaryKey()
+    .references(() => patternFiles.id, { onDelete: 'cascade' }),
+  /** The distinct normalized words and their stems, each between spaces. */
+  words: text().notNull(),
+});
 
 /** A column that refers to a pattern file. It needs an index. */
 export function definePatternFileId(): PgUUIDBuilderInitial<''> {

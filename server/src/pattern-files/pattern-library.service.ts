@@ -13,6 +13,7 @@ import { Database, type Transaction } from '../core/database/database.ts';
 import { createTimeKeyset, mapPage } from '../core/database/pagination.ts';
 import { runTransaction } from '../core/database/transactions.ts';
 import { EventBus } from '../core/event-bus.ts';
+import { IndexRebuilder } from '../core/jobs/index-rebuilder.ts';
 import { JobQueue } from '../core/jobs/job-queue.ts';
 import { Settings } from '../core/settings.ts';
 import { sealPassword } from './password-seal.ts';
@@ -29,7 +30,8 @@ import { patternFiles } from './pattern-files.table.ts';
 import {
   indexFile,
   matchesSearch,
-  rebuildOutdatedSearch,
+  PATTERN_SEARCH_INDEX,
+  rebuildSearchBatch,
 } from './pattern-search.ts';
 import { PatternStorage } from './pattern-storage.ts';
 import { RenderQueue } from './rendering/render-queue.ts';
@@ -41,6 +43,7 @@ export class PatternLibraryService implements OnModuleInit {
     private readonly clock: Clock,
     private readonly events: EventBus,
     private readonly jobs: JobQueue,
+    private readonly rebuilder: IndexRebuilder,
     private readonly settings: Settings,
     private readonly access: PatternFileAccess,
     private readonly queue: RenderQueue,
@@ -56,9 +59,7 @@ export class PatternLibraryService implements OnModuleInit {
         );
       } while (hasErased);
     });
-    this.jobs.registerSweep('rebuild_pattern_search', () =>
-      rebuildOutdatedSearch(this.database),
-    );
+    this.rebuilder.registerIndex(PATTERN_SEARCH_INDEX, rebuildSearchBatch);
   }
 
   async listFiles(

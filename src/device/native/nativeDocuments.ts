@@ -7,6 +7,7 @@ import {
 } from '@react-native-documents/picker';
 import BlobUtil from 'react-native-blob-util';
 import type { Documents, PickedDocument, TextDocument } from '../documents';
+import type { LocalFile } from '../files';
 
 function ignoreCancellation(error: unknown): null {
   if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
@@ -34,20 +35,24 @@ async function pickAndCopy(): Promise<PickedDocument> {
   };
 }
 
+async function saveCopy({ uri, name, type }: LocalFile): Promise<true> {
+  const [{ error }] = await saveDocuments({
+    sourceUris: [encodeURI(uri)],
+    fileName: name,
+    mimeType: type,
+    copy: true,
+  });
+  if (error) {
+    throw new Error(`Saving ${name} failed: ${error}`);
+  }
+  return true;
+}
+
 async function writeAndSave({ name, type, text }: TextDocument): Promise<true> {
   const path = `${BlobUtil.fs.dirs.CacheDir}/${name}`;
   await BlobUtil.fs.writeFile(path, text, 'utf8');
   try {
-    const [{ error }] = await saveDocuments({
-      sourceUris: [encodeURI(`file://${path}`)],
-      fileName: name,
-      mimeType: type,
-      copy: true,
-    });
-    if (error) {
-      throw new Error(`Saving ${name} failed: ${error}`);
-    }
-    return true;
+    return await saveCopy({ uri: `file://${path}`, name, type });
   } finally {
     await BlobUtil.fs.unlink(path);
   }
@@ -57,4 +62,5 @@ export const nativeDocuments: Documents = {
   pickDocument: () => pickAndCopy().catch(ignoreCancellation),
   saveDocument: file =>
     writeAndSave(file).catch(ignoreCancellation).then(Boolean),
+  saveFile: file => saveCopy(file).catch(ignoreCancellation).then(Boolean),
 };

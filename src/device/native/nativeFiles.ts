@@ -1,8 +1,8 @@
 import BlobUtil from 'react-native-blob-util';
 import { v4 as createUuid } from 'uuid';
-import type { FileStore } from '../files';
+import { DownloadStatusError, type FileStore } from '../files';
 
-const DOWNLOAD_TIMEOUT_MS = 60_000;
+const STALL_TIMEOUT_MS = 30_000;
 const FILE_SCHEME = 'file://';
 
 const { fs } = BlobUtil;
@@ -33,6 +33,26 @@ async function prepareDestination(path: string): Promise<string> {
   return destination;
 }
 
+/** Resolves to the response's status. On Android blob-util ignores its `timeout` once it writes to a file. */
+async function fetchToFile(
+  url: string,
+  path: string,
+  headers?: Record<string, string>,
+): Promise<number> {
+  const task = BlobUtil.config({ path }).fetch('GET', url, headers);
+  const startTimer = () => setTimeout(() => task.cancel(), STALL_TIMEOUT_MS);
+  let timer = startTimer();
+  task.progress(() => {
+    clearTimeout(timer);
+    timer = startTimer();
+  });
+  try {
+    return (await task).info().status;
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
 export const nativeFiles: FileStore = {
   getUri: path => FILE_SCHEME + resolvePath(path),
 
@@ -44,17 +64,13 @@ export const nativeFiles: FileStore = {
     await fs.cp(source, await prepareDestination(path));
   },
 
-  async download(url, path) {
+  async download(url, path, headers) {
     // An HTTP error resolves and writes its body to the file.
     const temporaryPath = `${fs.dirs.CacheDir}/${createUuid()}`;
     try {
-      const response = await BlobUtil.config({
-        path: temporaryPath,
-        timeout: DOWNLOAD_TIMEOUT_MS,
-      }).fetch('GET', url);
-      const { status } = response.info();
+      const status = await fetchToFile(url, temporaryPath, headers);
       if (status !== 200) {
-        throw new Error(`GET ${url} returned status ${status}`);
+        throw new DownloadStatusError(status);
       }
       const { size } = await fs.stat(temporaryPath);
       await fs.mv(temporaryPath, await prepareDestination(path));

@@ -73,12 +73,12 @@ async function pickMedia(
 }
 
 export const nativeMediaPicker: MediaPicker = {
-  pickPhotos: (source, maxCount) =>
+  pickPhotos: (source, maxCount, maxEdgePixels = MAX_PHOTO_EDGE_PIXELS) =>
     pickMedia(source, {
       mediaType: 'photo',
       selectionLimit: maxCount,
-      maxWidth: MAX_PHOTO_EDGE_PIXELS,
-      maxHeight: MAX_PHOTO_EDGE_PIXELS,
+      maxWidth: maxEdgePixels,
+      maxHeight: maxEdgePixels,
       quality: 0.8,
     }),
   pickClip: source =>

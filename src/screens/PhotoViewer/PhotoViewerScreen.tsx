@@ -2,47 +2,52 @@ import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { useRef, useState, type ReactElement } from 'react';
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { StatusBar, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 import {
   formatPhotoLabel,
   PhotoCounter,
 } from '../../components/projects/PhotoCarousel';
 import { IconButton } from '../../components/ui';
 import { useDevice } from '../../contexts/DeviceContext';
-import type { PagerHandle } from '../../device/pager';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
-import { ZoomablePhoto } from './ZoomablePhoto';
 
 export function PhotoViewerScreen({
   route,
   navigation,
 }: ScreenProps<'PhotoViewer'>): ReactElement {
   const { uris, initialIndex = 0 } = route.params;
-  const { Pager } = useDevice();
+  const { RemoteImage } = useDevice();
+  const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const pagerRef = useRef<PagerHandle>(null);
+  const galleryRef = useRef<GalleryRefType>(null);
   const [pageIndex, setPageIndex] = useState(initialIndex);
+
+  function renderPhoto(uri: string, index: number): ReactElement {
+    return (
+      <RemoteImage
+        uri={uri}
+        accessibilityLabel={formatPhotoLabel(index, uris.length)}
+        resizeMode="contain"
+        style={{ width, height }}
+      />
+    );
+  }
 
   return (
     <View className="flex-1 bg-black">
       <StatusBar barStyle="light-content" />
-      <Pager
-        ref={pagerRef}
-        initialPage={initialIndex}
-        onPageSelected={setPageIndex}
-        style={StyleSheet.absoluteFill}
-      >
-        {uris.map((uri, index) => (
-          <View key={uri} collapsable={false}>
-            <ZoomablePhoto
-              uri={uri}
-              label={formatPhotoLabel(index, uris.length)}
-            />
-          </View>
-        ))}
-      </Pager>
+      <Gallery
+        ref={galleryRef}
+        data={uris}
+        initialIndex={initialIndex}
+        windowSize={3}
+        tapOnEdgeToItem={false}
+        renderItem={renderPhoto}
+        onIndexChange={setPageIndex}
+      />
       <View
         className="absolute ml-4 mt-2"
         style={{ top: insets.top, left: insets.left }}
@@ -64,7 +69,7 @@ export function PhotoViewerScreen({
             label={t('Previous photo')}
             variant="overlay"
             onPress={() =>
-              pagerRef.current?.setPage(
+              galleryRef.current?.setIndex(
                 (pageIndex + uris.length - 1) % uris.length,
               )
             }
@@ -75,7 +80,7 @@ export function PhotoViewerScreen({
             label={t('Next photo')}
             variant="overlay"
             onPress={() =>
-              pagerRef.current?.setPage((pageIndex + 1) % uris.length)
+              galleryRef.current?.setIndex((pageIndex + 1) % uris.length)
             }
           />
         </View>

@@ -6,14 +6,16 @@ import { t } from '../../i18n';
 import { formatLongDate } from '../../i18n/dates';
 import { useStoreAccount } from './useStoreAccount';
 
-/** Renders nothing unless the store is retrying a failed renewal. */
+/** Renders nothing unless the store is retrying a failed renewal, which it stops doing when the member cancels. */
 export function PaymentProblemBanner({
   subscription,
 }: {
   subscription?: Subscription | null;
 }): ReactElement | null {
   const { manageSubscription } = useStoreAccount();
-  if (subscription?.state !== 'grace' && subscription?.state !== 'on_hold') {
+  const hasFailed =
+    subscription?.state === 'grace' || subscription?.state === 'on_hold';
+  if (!hasFailed || subscription.renewalPlanId === null) {
     return null;
   }
   return (

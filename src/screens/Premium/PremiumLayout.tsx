@@ -4,7 +4,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PremiumFabric } from '../../components/premium/PremiumFabric';
-import { IconButton, ScrollScreen, Text } from '../../components/ui';
+import { Column, IconButton, ScrollScreen, Text } from '../../components/ui';
 import { useDevice } from '../../contexts/DeviceContext';
 import { useResponsive } from '../../hooks/useResponsive';
 import { t } from '../../i18n';
@@ -17,12 +17,15 @@ const SCRIM_HEIGHT_RATIO = 1.4;
 
 interface PremiumLayoutProps {
   subtitle: string;
+  /** Shown over the fabric, beside the close button. */
+  picture?: ReactNode;
   footer?: ReactNode;
   children: ReactNode;
 }
 
 export function PremiumLayout({
   subtitle,
+  picture,
   footer,
   children,
 }: PremiumLayoutProps): ReactElement {
@@ -42,6 +45,7 @@ export function PremiumLayout({
         locations={FADE_LOCATIONS}
         style={StyleSheet.absoluteFill}
       />
+      <Column className="absolute bottom-3 pl-[68px] pr-4">{picture}</Column>
     </View>
   );
 

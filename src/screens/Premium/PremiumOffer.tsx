@@ -13,13 +13,14 @@ import { t } from '../../i18n';
 import { formatLongDate } from '../../i18n/dates';
 import { useAppSelector } from '../../store/hooks';
 import { BenefitList } from './BenefitList';
-import { listBenefits } from './benefits';
+import { useBenefits } from './benefits';
 import { PaymentProblemBanner } from './PaymentProblemBanner';
 import { PlanPicker, type Plan } from './PlanPicker';
 import { PremiumLayout } from './PremiumLayout';
+import { ReaderPicture } from './ReaderPicture';
 import { StoreLinks } from './StoreLinks';
 
-/** The window height that shows all five benefits and both plans without scrolling. */
+/** The window height that shows all the benefits and both plans without scrolling. */
 const FULL_OFFER_HEIGHT = 800;
 
 function getSubscribeLabel({ id, displayPrice }: Plan): string {
@@ -55,7 +56,7 @@ export function PremiumOffer({
   const plans = store.products ?? [];
   const selectedPlan =
     plans.find(plan => plan.id === selectedId) ?? plans.at(0);
-  const benefits = listBenefits(prompt?.benefit);
+  const benefits = useBenefits(prompt?.benefit);
   // The plans then follow the first benefit, so that no one subscribes without having seen both.
   const isCompact = hasLargeText || height < FULL_OFFER_HEIGHT;
 
@@ -92,6 +93,7 @@ export function PremiumOffer({
           ? (prompt.reason ?? benefits[0].reason)
           : getDefaultSubtitle(premiumUntil)
       }
+      picture={<ReaderPicture />}
       footer={footer}
     >
       <PaymentProblemBanner subscription={membership?.subscription} />

@@ -21,7 +21,7 @@ import { queryMembership } from '../../services/billingEndpoints';
 import { isConnectionError } from '../../services/errors';
 import { useAppSelector } from '../../store/hooks';
 import { BenefitList } from './BenefitList';
-import { listBenefits } from './benefits';
+import { useBenefits } from './benefits';
 import { ChangePlanSheet } from './ChangePlanSheet';
 import { PaymentProblemBanner } from './PaymentProblemBanner';
 import { PremiumLayout } from './PremiumLayout';
@@ -32,14 +32,16 @@ function describePeriod(
   premiumUntil: string,
   subscription?: Subscription | null,
 ): string {
+  if (subscription?.renewalPlanId === null) {
+    return t('Ends on {{date}} and won’t renew', {
+      date: formatLongDate(premiumUntil),
+    });
+  }
   const date = formatLongDate(subscription?.expiresAt ?? premiumUntil);
   if (subscription?.state !== 'active') {
     return t('Active until {{date}}', { date });
   }
   const { planId, renewalPlanId } = subscription;
-  if (renewalPlanId === null) {
-    return t('Ends on {{date}} and won’t renew', { date });
-  }
   return renewalPlanId === planId
     ? t('Renews on {{date}}', { date })
     : t('Changes to {{plan}} on {{date}}', {
@@ -56,12 +58,18 @@ export function SubscriptionOverview(): ReactElement {
   const membership = useAppSelector(state => state.billing.membership);
   const { manageSubscription } = useStoreAccount();
   const [isChangingPlan, setIsChangingPlan] = useState(false);
-  const subscription = membership?.subscription;
+  const benefits = useBenefits();
+  // Premium that an operator granted can outlast a subscription.
+  const storeState = membership?.subscription?.state;
+  const subscription =
+    storeState === 'active' || storeState === 'grace'
+      ? membership?.subscription
+      : null;
 
   return (
     <PremiumLayout subtitle={t('Thank you for supporting Woolgather.')}>
       <OfflineBanner isUnreachable={isConnectionError(error)} />
-      <PaymentProblemBanner subscription={subscription} />
+      <PaymentProblemBanner subscription={membership?.subscription} />
       <ListGroup>
         <ListRow
           leading={<IconTile icon={CrownSimpleIcon} />}
@@ -83,19 +91,21 @@ export function SubscriptionOverview(): ReactElement {
             onPress={() => setIsChangingPlan(true)}
           />
         )}
-        <ListRow
-          icon={StorefrontIcon}
-          title={t('Manage or cancel')}
-          onPress={manageSubscription}
-        />
+        {subscription && (
+          <ListRow
+            icon={StorefrontIcon}
+            title={t('Manage or cancel')}
+            onPress={manageSubscription}
+          />
+        )}
         <ListRow
           icon={ReceiptIcon}
           title={t('Past purchases')}
-          onPress={() => navigation.navigate('Purchases')}
+          onPress={() => navigation.navigate('Purchases', { tab: 'purchases' })}
         />
       </ListGroup>
       <Section title={t('Your benefits')}>
-        <BenefitList benefits={listBenefits()} />
+        <BenefitList benefits={benefits} />
       </Section>
       <StoreLinks />
       {isChangingPlan && subscription && (

@@ -1,11 +1,13 @@
+import { MAX_PREMIUM_FILES } from '@woolgather/domain/pattern-files/limits';
 import { BellRingingIcon } from 'phosphor-react-native/src/icons/BellRinging';
 import { DownloadSimpleIcon } from 'phosphor-react-native/src/icons/DownloadSimple';
 import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
 import { SlidersHorizontalIcon } from 'phosphor-react-native/src/icons/SlidersHorizontal';
 import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
 import type { IconComponent } from '../../components/ui';
+import { useDevice } from '../../contexts/DeviceContext';
 import type { PremiumBenefit } from '../../hooks/usePremiumAction';
-import { t } from '../../i18n';
+import { formatNumber, t } from '../../i18n';
 
 export interface Benefit {
   id: PremiumBenefit;
@@ -16,8 +18,9 @@ export interface Benefit {
   reason: string;
 }
 
-/** All five benefits, starting with `firstId`. */
-export function listBenefits(firstId?: PremiumBenefit): Benefit[] {
+/** The benefits that this build can deliver, starting with `firstId`. */
+export function useBenefits(firstId: PremiumBenefit = 'offline'): Benefit[] {
+  const { push } = useDevice();
   const benefits: Benefit[] = [
     {
       id: 'kals',
@@ -30,7 +33,9 @@ export function listBenefits(firstId?: PremiumBenefit): Benefit[] {
       id: 'offline',
       icon: DownloadSimpleIcon,
       title: t('Patterns offline'),
-      description: t('Notes, photos and a row counter, anywhere'),
+      description: t('Charts and marks anywhere, and room for {{limit}}', {
+        limit: formatNumber(MAX_PREMIUM_FILES),
+      }),
       reason: t('Take your patterns where there’s no signal.'),
     },
     {
@@ -58,5 +63,5 @@ export function listBenefits(firstId?: PremiumBenefit): Benefit[] {
   return [
     ...benefits.filter(({ id }) => id === firstId),
     ...benefits.filter(({ id }) => id !== firstId),
-  ];
+  ].filter(({ id }) => id !== 'notifications' || push !== null);
 }

@@ -8,7 +8,7 @@ declare module '../../navigation/types' {
   interface RouteParams {
     /** With a prompt, the screen closes as soon as Premium starts. */
     Premium: PremiumPrompt | undefined;
-    Purchases: undefined;
+    Purchases: { tab: 'tokens' | 'purchases' } | undefined;
   }
 }
 

@@ -1,4 +1,5 @@
 import type {
+  LedgerEntry,
   Membership,
   Purchase,
   Wallet,
@@ -25,9 +26,14 @@ import type {
   NotificationSettings,
 } from '@woolgather/domain/notifications/records';
 import type {
+  LibraryUsage,
+  PatternFile,
+} from '@woolgather/domain/pattern-files/records';
+import type {
   Project,
   ProjectSummary,
 } from '@woolgather/domain/projects/records';
+import type { Reading } from '@woolgather/domain/readings/records';
 import type { PatternStatus } from '@woolgather/domain/saved-patterns/records';
 import type { StashYarn } from '@woolgather/domain/stash/records';
 import type { Suggestion } from '@woolgather/domain/suggestions/records';
@@ -47,15 +53,19 @@ export interface Records {
   kal: KalSummary & Partial<KalDetail>;
   kalFinisher: KalFinisher;
   kalMember: KalMember;
+  ledgerEntry: LedgerEntry;
+  libraryUsage: LibraryUsage;
   membership: Membership;
   message: Message;
   milestone: Milestone;
   moderationAction: ModerationLogEntry;
   notification: NotificationRecord;
   notificationSettings: NotificationSettings;
+  patternFile: PatternFile;
   patternStatus: PatternStatus;
   project: ProjectSummary & Partial<Project>;
   purchase: Purchase;
+  reading: Reading;
   reportGroup: ReportGroup;
   stashYarn: StashYarn;
   suggestion: Suggestion;
@@ -117,6 +127,8 @@ const RECORD_KINDS: { [Kind in RecordKind]: KindDefinition<Records[Kind]> } = {
     listOwnerIds: member => [member.userId],
     nestedKinds: { user: 'user' },
   },
+  ledgerEntry: {},
+  libraryUsage: SINGLETON,
   membership: SINGLETON,
   message: {
     listOwnerIds: message => [message.senderId],
@@ -133,6 +145,7 @@ const RECORD_KINDS: { [Kind in RecordKind]: KindDefinition<Records[Kind]> } = {
     nestedKinds: { actor: 'user' },
   },
   notificationSettings: SINGLETON,
+  patternFile: {},
   patternStatus: { getId: status => `status:${status.projectId}` },
   project: {
     listOwnerIds: project => [project.ownerId],
@@ -142,6 +155,7 @@ const RECORD_KINDS: { [Kind in RecordKind]: KindDefinition<Records[Kind]> } = {
       source.photos ? [] : ['commentCount'],
   },
   purchase: {},
+  reading: { getId: reading => `${reading.documentId}:${reading.entryId}` },
   reportGroup: {},
   stashYarn: {},
   suggestion: {

@@ -1,12 +1,12 @@
 import { readFile } from 'node:fs/promises';
 import { MAX_PHOTO_PIXELS } from '@woolgather/domain/limits';
+import { MAX_PATTERN_PHOTO_EDGE_PIXELS } from '@woolgather/domain/pattern-files/limits';
 import decodeHeic from 'heic-decode';
 import sharp, { type Raw, type Sharp } from 'sharp';
 import { detectCharts } from './chart-detection.ts';
 import type { PdfDocument } from './pdf-document.ts';
 import type { RenderedPage } from './render-protocol.ts';
 
-const MAX_PHOTO_EDGE_PIXELS = 2600;
 const THUMBNAIL_EDGE_PIXELS = 560;
 
 export const PAGE_ENCODING = { quality: 80, effort: 2 };
@@ -69,7 +69,7 @@ export async function renderPhotoPage(path: string): Promise<RenderedPage> {
   const { data, info } = await (
     await decodePhoto(path)
   )
-    .resize(MAX_PHOTO_EDGE_PIXELS, MAX_PHOTO_EDGE_PIXELS, {
+    .resize(MAX_PATTERN_PHOTO_EDGE_PIXELS, MAX_PATTERN_PHOTO_EDGE_PIXELS, {
       fit: 'inside',
       withoutEnlargement: true,
     })

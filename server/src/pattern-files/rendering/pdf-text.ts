@@ -3,7 +3,10 @@ import type {
   Area,
   PageContent,
 } from '@woolgather/domain/pattern-files/records';
-import { findSizeGroups, type TextRange } from './size-groups.ts';
+import {
+  findSizeGroups,
+  type TextRange,
+} from '@woolgather/domain/pattern-files/size-groups';
 
 /** A page of 6-point type holds about this many. */
 const MAX_CHARACTER_COUNT = 20_000;
