@@ -179,6 +179,15 @@ describe('the upgraded server', () => {
     expect((await user.get(path)).status).toBe(404);
   });
 
+  test.each([
+    ['hiddenByReports', 'under_review'],
+    ['hiddenByModerator', 'removed'],
+  ])('opens every item that was %s as %s', async (fixtureName, state) => {
+    for (const [type, id] of Object.entries(ids[fixtureName])) {
+      expect(await getBody(user.get(`/content-status?targetType=${type}&targetId=${id}`))).toMatchObject({ state });
+    }
+  });
+
   test('still lists for moderators what three reports hid', async () => {
     const moderator = await signIn('steekwarden');
     const { items } = await getBody(

@@ -1,6 +1,7 @@
-import { describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { AdsService } from '../../server/src/ads/ads.service.ts';
-import { getBody } from '../support/api-client.ts';
+import { findMatchingTerms } from '../../server/src/moderation/filter-terms.service.ts';
+import { getBody, TEST_PASSWORD } from '../support/api-client.ts';
 import { sendDirectMessage } from '../support/conversation-fixtures.ts';
 import { createKal } from '../support/kal-fixtures.ts';
 import {
@@ -233,3 +234,65 @@ test.each(['kal', 'milestone'])(
     socket.close();
   },
 );
+
+describe('the term filter', () => {
+  beforeAll(async () => {
+    const terms = await Promise.all(
+      ['buy followers', 'https://www.Spam.example/offer', '赌博'].map(text => getBody(moderator.post('/moderation/terms', { text }))),
+    );
+    return () => Promise.all(terms.map(({ id }) => moderator.delete(`/moderation/terms/${id}`)));
+  });
+
+  async function findHeldGroup(targetId) {
+    const { items } = await getBody(moderator.get('/moderation/reports?limit=100'));
+    return items.find(group => group.targetId === targetId);
+  }
+
+  test.each([
+    ['BÜY  follow\u200bers!', ['buy followers']],
+    ['see shop.spam.example/a.', ['spam.example']],
+    ['网上赌博网站', ['赌博']],
+    ['rebuy followers', []],
+    ['notspam.example, spam.example.org, a spam example', []],
+  ])('matches %j with %j', async (text, expected) => {
+    expect(await findMatchingTerms(server.database, text)).toEqual(expected);
+  });
+
+  test.each(['project', 'comment', 'message', 'kal', 'milestone'])('holds a %s until a moderator lets it through', async type => {
+    const target = await TARGET_FACTORIES[type]();
+    expect(await isListed(target)).toBe(false);
+    const group = await findHeldGroup(target.id);
+    expect(group.reports).toMatchObject([{ matchedTerm: 'buy followers' }]);
+    await getBody(postDecision(moderator, group, 'dismiss'));
+    expect(await isListed(target)).toBe(true);
+  });
+
+  test('holds an edit, and releases it when the term is edited out', async () => {
+    const owner = await server.createUser();
+    const path = `/projects/${(await publishProject(owner)).id}`;
+    expect((await owner.patch(path, { patternUrl: 'https://spam.example/hat' })).body.status).toBe('hidden');
+    expect((await owner.patch(path, { patternUrl: '' })).body.status).toBe('published');
+  });
+
+  test('withholds a removed bio until it is rewritten', async () => {
+    const user = await server.createUser();
+    async function saveAndReadBio(bio) {
+      await getBody(user.patch('/me', { bio }));
+      return (await reporters[0].get(`/users/${user.username}`)).body.bio;
+    }
+    expect(await saveAndReadBio(TEXT)).toBe('');
+    await getBody(postDecision(moderator, await findHeldGroup(user.id), 'hide'));
+    expect(await saveAndReadBio(`${TEXT}!`)).toBe('');
+    expect(await saveAndReadBio('Socks, mostly')).toBe('Socks, mostly');
+  });
+
+  test('refuses a username', async () => {
+    const { body } = await server.guest.post('/auth/register', { username: 'buy_followers9', password: TEST_PASSWORD });
+    expect(body.fields).toEqual({ username: 'Choose another username' });
+  });
+
+  test('leaves a direct message alone', async () => {
+    const message = await sendDirectMessage(reporters[0], reporters[1], TEXT);
+    expect(message.hidden).toBe(false);
+  });
+});

@@ -70,6 +70,8 @@ export const conversationSchema = defineObject({
   memberIds: defineArray(uuidSchema),
   /** The member who is not the viewer. */
   peer: userSummarySchema,
+  /** The conversation is then read-only and holds only the viewer's messages, and `peer` is a placeholder. */
+  peerDeleted: booleanSchema,
   lastMessage: makeNullable(
     defineObject({ senderId: uuidSchema, body: stringSchema }),
   ),

@@ -1,4 +1,5 @@
-import { uuidSchema } from '../validation/scalars.ts';
+import { usernameLookupSchema } from '../users/requests.ts';
+import { booleanSchema, uuidSchema } from '../validation/scalars.ts';
 import {
   defineEnum,
   defineObject,
@@ -31,16 +32,30 @@ export type ReportReason = (typeof REPORT_REASONS)[number];
 
 export const REPORT_STATUSES = ['open', 'dismissed', 'actioned'] as const;
 
-/** Reports from this many verified members hide content until a moderator reviews it. */
+/** Reports from this many verified people put an item under review. */
 export const REPORT_THRESHOLD = 3;
 
 export const MAX_REPORT_NOTE_LENGTH = 500;
 
-export const createReportSchema = defineObject({
-  id: makeOptional(uuidSchema),
+export const MAX_REPORTED_MESSAGES = 20;
+
+export const targetFields = {
   targetType: defineEnum(REPORT_TARGET_TYPES),
   targetId: uuidSchema,
+};
+
+export const targetReferenceSchema = defineObject(targetFields);
+export type TargetReference = Infer<typeof targetReferenceSchema>;
+
+export const createReportSchema = defineObject({
+  id: makeOptional(uuidSchema),
+  ...targetFields,
   reason: defineEnum(REPORT_REASONS),
   note: makeOptional(defineText(MAX_REPORT_NOTE_LENGTH).allow('')),
+  /** Attaches the latest direct messages between the reporter and the target's owner. */
+  includeMessages: makeOptional(booleanSchema),
 });
 export type CreateReportRequest = Infer<typeof createReportSchema>;
+
+export const reportableMembersQuerySchema = defineObject({ username: makeOptional(usernameLookupSchema) });
+export type ReportableMembersQuery = Infer<typeof reportableMembersQuerySchema>;

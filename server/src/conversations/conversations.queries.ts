@@ -22,18 +22,29 @@ const PREVIEW_LENGTH = 200;
 
 export interface ConversationRow {
   id: string;
-  peer: UserSummaryRow;
+  peer: UserSummaryRow | null;
   lastMessage: { senderId: string; body: string } | null;
   lastMessageAt: Date;
   unreadCount: number;
   muted: boolean;
 }
 
-/** Joins `users` as the other member, and drops the conversation if the viewer may not see them. */
-function isVisiblePeer(viewerId: string): SQL {
+/** Joins `users` as the other member, unless they have deleted their account. */
+export function isPeer(viewerId: string): SQL {
   return sql`${users.id} = case ${conversations.starterId}
       when ${viewerId} then ${conversations.recipientId} else ${conversations.starterId} end
-    and ${isUserVisible(viewerId)}`;
+    and ${users.deletedAt} is null`;
+}
+
+/** The user's peer has a message in the conversation. */
+export function hasPeerMessage(userId: string): SQL {
+  return sql`exists (select from ${messages}
+    where ${messages.threadId} = ${conversations.id} and ${messages.senderId} <> ${userId} and not ${messages.deleted})`;
+}
+
+/** For a left join on `isPeer`. A conversation outlives its peer's account, but is hidden by a block or a suspension. */
+function isConversationVisible(viewerId: string): SQL {
+  return sql`(${users.id} is null or ${isUserVisible(viewerId)})`;
 }
 
 function selectLastMessage(
@@ -52,7 +63,7 @@ export function isBetween(firstUserId: string, secondUserId: string): SQL {
 }
 
 /** Implied by the viewer's thread membership, but lets PostgreSQL skip their KAL threads. */
-function hasParticipant(userId: string): SQL {
+export function hasParticipant(userId: string): SQL {
   return sql`${userId} in (${conversations.starterId}, ${conversations.recipientId})`;
 }
 
@@ -74,24 +85,24 @@ export function listConversationRows(
     .from(conversations)
     .innerJoin(threadMembers, isThreadMembership(conversations.id, viewerId))
     .innerJoin(threads, eq(threads.id, conversations.id))
-    .innerJoin(users, isVisiblePeer(viewerId))
-    .where(and(hasParticipant(viewerId), condition, keyset?.condition))
+    .leftJoin(users, isPeer(viewerId))
+    .where(and(hasParticipant(viewerId), isConversationVisible(viewerId), condition, keyset?.condition))
     .orderBy(...(keyset?.order ?? []))
     .limit(keyset?.fetchCount ?? 1);
 }
 
-/** The caller has checked that the viewer is in the conversation. */
-export async function hasVisiblePeer(
+/** Returns undefined if the conversation is hidden. The caller has checked that the viewer is in it. */
+export async function findPeerStatus(
   executor: Executor,
   viewerId: string,
   conversationId: string,
-): Promise<boolean> {
-  const rows = await executor
-    .select({ id: users.id })
+): Promise<{ isDeleted: boolean } | undefined> {
+  const [row] = await executor
+    .select({ isDeleted: sql<boolean>`${users.id} is null` })
     .from(conversations)
-    .innerJoin(users, isVisiblePeer(viewerId))
-    .where(eq(conversations.id, conversationId));
-  return rows.length > 0;
+    .leftJoin(users, isPeer(viewerId))
+    .where(and(eq(conversations.id, conversationId), isConversationVisible(viewerId)));
+  return row;
 }
 
 /** Counts unmuted conversations with an unread message. A peer who is not visible has no visible messages. */

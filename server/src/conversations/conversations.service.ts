@@ -6,7 +6,9 @@ import type {
 } from '@woolgather/domain/chat/records';
 import type { StartConversationRequest } from '@woolgather/domain/chat/requests';
 import type { Page, PageQuery } from '@woolgather/domain/pagination';
-import { and, eq, gt, or } from 'drizzle-orm';
+import type { UserSummary } from '@woolgather/domain/users/records';
+import { and, eq, gt, not, or } from 'drizzle-orm';
+import { NIL as NIL_UUID } from 'uuid';
 import type { Viewer } from '../access/viewer.ts';
 import { isUserVisible } from '../blocks/visibility.ts';
 import { ThreadsService } from '../chat/threads.service.ts';
@@ -24,11 +26,15 @@ import { users } from '../users/users.table.ts';
 import { conversationPolicy } from './conversation-policy.ts';
 import {
   countUnreadConversations,
+  hasParticipant,
+  hasPeerMessage,
   isBetween,
   listConversationRows,
   type ConversationRow,
 } from './conversations.queries.ts';
 import { conversations } from './conversations.table.ts';
+
+const DELETED_MEMBER: UserSummary = { id: NIL_UUID, username: 'Deleted member', avatarUrl: null };
 
 @Injectable()
 export class ConversationsService implements OnModuleInit {
@@ -144,30 +150,24 @@ export class ConversationsService implements OnModuleInit {
     return recipient.id;
   }
 
-  /** The cascade from `users` stops at the conversation, and would leave its thread with the peer's messages. */
-  private async deleteUserThreads(
-    transaction: Transaction,
-    userId: string,
-  ): Promise<void> {
+  /** The user's own messages go by cascade. A conversation stays for a peer who wrote in it. */
+  private async deleteUserThreads(transaction: Transaction, userId: string): Promise<void> {
     const rows = await transaction
       .select({ id: conversations.id })
       .from(conversations)
-      .where(
-        or(
-          eq(conversations.starterId, userId),
-          eq(conversations.recipientId, userId),
-        ),
-      );
+      .where(and(hasParticipant(userId), not(hasPeerMessage(userId))));
     for (const { id } of rows) {
       await this.threadsService.deleteThread(transaction, id);
     }
   }
 
   private toConversation(viewer: Viewer, row: ConversationRow): Conversation {
+    const peer = row.peer ? toUserSummary(row.peer, this.mediaUrls) : DELETED_MEMBER;
     return {
       id: row.id,
-      memberIds: [viewer.id, row.peer.id].sort(),
-      peer: toUserSummary(row.peer, this.mediaUrls),
+      memberIds: [viewer.id, peer.id].sort(),
+      peer,
+      peerDeleted: row.peer === null,
       lastMessage: row.lastMessage,
       lastMessageAt: row.lastMessageAt.toISOString(),
       unreadCount: row.unreadCount,

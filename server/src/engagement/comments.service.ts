@@ -7,6 +7,7 @@ import { RATE_LIMITS } from '@woolgather/domain/limits';
 import type { Page, PageQuery } from '@woolgather/domain/pagination';
 import { and, eq, getTableColumns } from 'drizzle-orm';
 import type { Viewer } from '../access/viewer.ts';
+import { screenContent } from '../blocks/content-screening.ts';
 import { Clock } from '../core/clock.ts';
 import { Database, type Executor } from '../core/database/database.ts';
 import { createTimeKeyset, mapPage } from '../core/database/pagination.ts';
@@ -105,6 +106,7 @@ export class CommentsService {
           userId: viewer.id,
           change: 1,
         });
+        await screenContent(this.events, transaction, 'comment', id);
         await this.events.emit(
           transaction,
           new CommentAddedEvent(ownedTarget, id, viewer.id),

@@ -1,5 +1,6 @@
 import { timingSafeEqual } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
+import type { Photo } from '@woolgather/domain/media/records';
 import { addHours } from 'date-fns/addHours';
 import { startOfHour } from 'date-fns/startOfHour';
 import { and, not, or, sql } from 'drizzle-orm';
@@ -61,6 +62,14 @@ export class MediaAccess {
   getSignedUrl(key: string): string {
     const expiresAtMs = addHours(startOfHour(this.clock.now()), 2).getTime();
     return `${this.mediaUrls.getUrl(key)}?signature=${this.signKey(key, expiresAtMs)}`;
+  }
+
+  signPhoto<SourcePhoto extends Photo>(photo: SourcePhoto): SourcePhoto {
+    return {
+      ...photo,
+      url: this.getSignedUrl(this.mediaUrls.getKey(photo.url)),
+      thumbUrl: this.getSignedUrl(this.mediaUrls.getKey(photo.thumbUrl)),
+    };
   }
 
   isSignatureValid(key: string, signature: string): boolean {

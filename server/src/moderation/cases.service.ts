@@ -1,35 +1,59 @@
 import { Injectable } from '@nestjs/common';
-import { REPORT_THRESHOLD } from '@woolgather/domain/moderation/reports';
-import { and, eq, ne, sql } from 'drizzle-orm';
+import { REPORT_THRESHOLD, type TargetReference } from '@woolgather/domain/moderation/reports';
+import { and, eq, sql } from 'drizzle-orm';
+import { ContentVisibilityChangedEvent } from '../blocks/content.events.ts';
 import type { Transaction } from '../core/database/database.ts';
-import { NotFoundError } from '../core/errors.ts';
+import { EventBus } from '../core/event-bus.ts';
 import { Broadcaster } from '../realtime/broadcaster.ts';
-import { isActiveAction, isHidingAction } from './moderation.queries.ts';
+import { CaseMediaService } from './case-media.service.ts';
+import { ModerationNotices } from './moderation-notices.ts';
+import { getCaseState, isHidingAction } from './moderation.queries.ts';
 import {
   moderationActions,
   moderationCases,
   reports,
-  type ActionRow,
   type CaseRow,
 } from './moderation.table.ts';
 import {
   findTargetContent,
   setTargetHidden,
   type TargetContent,
-  type TargetReference,
 } from './report-targets.ts';
+
+/** An account is never hidden: for one, `removed` only withholds its avatar. */
+async function deriveCaseState(
+  transaction: Transaction,
+  { id, targetType, erased }: CaseRow,
+): Promise<Pick<CaseRow, 'hidden' | 'removed'>> {
+  const [{ isUnderReview }] = await transaction
+    .select({
+      isUnderReview: sql<boolean>`count(*) filter (where ${reports.counted}) >= ${REPORT_THRESHOLD}
+        or count(${reports.matchedTerm}) > 0`,
+    })
+    .from(reports)
+    .where(and(eq(reports.caseId, id), eq(reports.status, 'open')));
+  // Suspending its owner for something else does not hide a KAL from the members.
+  const decisionCount = await transaction.$count(moderationActions, and(eq(moderationActions.caseId, id), isHidingAction()));
+  const removed = erased || decisionCount > 0;
+  return { removed, hidden: targetType !== 'user' && (removed || isUnderReview) };
+}
 
 @Injectable()
 export class CasesService {
-  constructor(private readonly broadcaster: Broadcaster) {}
+  constructor(
+    private readonly broadcaster: Broadcaster,
+    private readonly events: EventBus,
+    private readonly media: CaseMediaService,
+    private readonly notices: ModerationNotices,
+  ) {}
 
-  /** Creates or locks the target's case. An open case keeps the owner and text that were first reported. */
+  /** Creates or locks the target's case. An open or removed case keeps the owner and text that were first reported. */
   async upsertCase(
     transaction: Transaction,
     { targetType, targetId }: TargetReference,
     content: TargetContent,
   ): Promise<CaseRow> {
-    const isClosed = sql`${moderationCases.openedAt} is null`;
+    const isClosed = sql`${moderationCases.openedAt} is null and not ${moderationCases.removed}`;
     const [row] = await transaction
       .insert(moderationCases)
       .values({
@@ -49,53 +73,44 @@ export class CasesService {
     return row;
   }
 
-  async lockCase(
-    transaction: Transaction,
-    caseId: string | undefined,
-  ): Promise<CaseRow> {
-    const [row] = caseId
-      ? await transaction
-          .select()
-          .from(moderationCases)
-          .where(eq(moderationCases.id, caseId))
-          .for('no key update')
-      : [];
-    if (!row) {
-      throw new NotFoundError();
+  /** As `upsertCase`, for a target that is about to be reported: it also retains the target's files. */
+  async openCase(transaction: Transaction, target: TargetReference, content: TargetContent): Promise<CaseRow> {
+    const row = await this.upsertCase(transaction, target, content);
+    if (row.removed) {
+      return row;
     }
+    if (row.openedAt === null) {
+      await this.media.releaseMedia(transaction, [row.id]);
+    }
+    await this.media.retainMedia(transaction, row.id, content);
     return row;
   }
 
-  async findActiveAction(
-    transaction: Transaction,
-    caseId: string,
-    action: ActionRow['action'],
-  ): Promise<ActionRow | undefined> {
-    const [row] = await transaction
-      .select()
-      .from(moderationActions)
-      .where(and(eq(moderationActions.caseId, caseId), isActiveAction(action)));
-    return row;
-  }
-
-  /** Derives the case's position in the queue, and whether its target is hidden, from its reports and actions. */
-  async refreshCase(
-    transaction: Transaction,
-    moderationCase: CaseRow,
-  ): Promise<void> {
-    const { id } = moderationCase;
-    const hidden = await this.shouldHideTarget(transaction, moderationCase);
-    await transaction
+  /** Derives the case's state and its position in the queue from its reports and actions, and applies any change. */
+  async refreshCase(transaction: Transaction, previous: CaseRow): Promise<CaseRow> {
+    const { id, targetType, targetId } = previous;
+    const [current] = await transaction
       .update(moderationCases)
       .set({
-        hidden,
+        ...(await deriveCaseState(transaction, previous)),
         openedAt: sql`(select min(created_at) from ${reports} where case_id = ${id} and status = 'open')`,
       })
-      .where(eq(moderationCases.id, id));
-    if (hidden !== moderationCase.hidden) {
-      await setTargetHidden(transaction, moderationCase, hidden);
-      await this.broadcastVisibility(transaction, moderationCase, hidden);
+      .where(eq(moderationCases.id, id))
+      .returning();
+    const content = await findTargetContent(transaction, current);
+    if (content && current.removed && !previous.removed) {
+      await this.media.retainMedia(transaction, id, content);
     }
+    await this.media.applyCaseState(transaction, current);
+    if (current.hidden !== previous.hidden) {
+      await setTargetHidden(transaction, current, current.hidden);
+      await this.broadcastVisibility(transaction, current, current.hidden);
+      await this.events.emit(transaction, new ContentVisibilityChangedEvent(targetType, targetId, current.hidden));
+    }
+    if (content && getCaseState(current) !== getCaseState(previous)) {
+      await this.notices.notifyOwner(transaction, current, content);
+    }
+    return current;
   }
 
   /**
@@ -121,30 +136,8 @@ export class CasesService {
       }
     }
     // Not left to the cascade, which fails on an action that refers to the user twice.
-    await transaction.delete(moderationCases).where(isOwnedByUser);
-  }
-
-  private async shouldHideTarget(
-    transaction: Transaction,
-    { id, targetType }: CaseRow,
-  ): Promise<boolean> {
-    if (targetType === 'user') {
-      return false;
-    }
-    const reportCount = await transaction.$count(
-      reports,
-      and(
-        eq(reports.caseId, id),
-        reports.counted,
-        ne(reports.status, 'dismissed'),
-      ),
-    );
-    // Suspending its owner does not by itself hide a KAL from the members.
-    const decisionCount = await transaction.$count(
-      moderationActions,
-      and(eq(moderationActions.caseId, id), isHidingAction()),
-    );
-    return reportCount >= REPORT_THRESHOLD || decisionCount > 0;
+    const deletedCases = await transaction.delete(moderationCases).where(isOwnedByUser).returning({ id: moderationCases.id });
+    await this.media.releaseMedia(transaction, deletedCases.map(row => row.id));
   }
 
   /** Updates the open screens of those who share a conversation or a KAL with the target. */

@@ -1,14 +1,17 @@
 import type { ReportDecision } from '@woolgather/domain/moderation/actions';
 import type { ModerationLogEntry } from '@woolgather/domain/moderation/records';
 import type { Page, PageQuery } from '@woolgather/domain/pagination';
-import { and, eq, sql, type Column, type SQL } from 'drizzle-orm';
-import type { Executor } from '../core/database/database.ts';
+import { eq, sql, type Column, type SQL } from 'drizzle-orm';
+import type { Executor, Transaction } from '../core/database/database.ts';
 import { createTimeKeyset, mapPage } from '../core/database/pagination.ts';
+import { ConflictError } from '../core/errors.ts';
 import { users } from '../users/users.table.ts';
+import { findActiveAction } from './moderation.queries.ts';
 import {
   moderationActions,
   moderationCases,
   reports,
+  type ActionRow,
 } from './moderation.table.ts';
 
 function selectUsername(userId: Column): SQL<string | null> {
@@ -23,6 +26,12 @@ function selectLogEntries(executor: Executor) {
       targetType: moderationCases.targetType,
       targetId: moderationCases.targetId,
       reportedText: moderationCases.reportedText,
+      reportId: sql<string | null>`(select id from ${reports} where case_id = ${moderationCases.id}
+        order by action_id = ${moderationActions.id} desc nulls last, created_at desc limit 1)`,
+      undoable: sql<boolean>`${moderationActions.undoneAt} is null
+        and not (${moderationActions.action} = 'hide' and ${moderationCases.erased})`,
+      ownerSuspensionCount: sql<number>`(select count(*)::int from ${moderationActions} as suspensions
+        where owner_id = ${moderationActions.ownerId} and action = 'suspend' and undone_at is null)`,
       ownerUsername: selectUsername(moderationActions.ownerId),
       moderatorUsername: selectUsername(moderationActions.moderatorId),
       undoneByUsername: selectUsername(moderationActions.undoneById),
@@ -68,18 +77,24 @@ export async function getLogEntry(
   return toLogEntry(row);
 }
 
-/** Returns the id of the action that closed the report, if that action was `decision`. */
-export async function findClosingActionId(
-  executor: Executor,
+/**
+ * Returns the action that `decision` would repeat, or undefined if it is new. Only a suspension may follow a removal:
+ * any other decision on a closed report was made without seeing the first, and is refused. The caller has locked the case.
+ */
+export async function findRepeatedAction(
+  transaction: Transaction,
   reportId: string,
   decision: ReportDecision,
-): Promise<string | undefined> {
-  const [action] = await executor
-    .select({ id: moderationActions.id })
-    .from(reports)
-    .innerJoin(moderationActions, eq(moderationActions.id, reports.actionId))
-    .where(
-      and(eq(reports.id, reportId), eq(moderationActions.action, decision)),
-    );
-  return action?.id;
+): Promise<ActionRow | undefined> {
+  const [closingAction] = await transaction
+    .select()
+    .from(moderationActions)
+    .where(eq(moderationActions.id, sql`(select action_id from ${reports} where id = ${reportId})`));
+  if (!closingAction || closingAction.action === decision) {
+    return closingAction;
+  }
+  if (closingAction.action === 'hide' && decision === 'suspend') {
+    return findActiveAction(transaction, closingAction.caseId, 'suspend');
+  }
+  throw new ConflictError('already_decided', 'A moderator has already decided this. To change that, undo it in the action log');
 }

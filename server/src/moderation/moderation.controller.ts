@@ -14,15 +14,9 @@ import {
 import {
   moderationLogEntrySchema,
   reportGroupSchema,
-  reportSchema,
   type ModerationLogEntry,
-  type Report,
   type ReportGroup,
 } from '@woolgather/domain/moderation/records';
-import {
-  createReportSchema,
-  type CreateReportRequest,
-} from '@woolgather/domain/moderation/reports';
 import {
   definePage,
   pageQuerySchema,
@@ -40,7 +34,6 @@ import { IdParam, Returns } from '../core/http/decorators.ts';
 import { listLogEntries } from './moderation-log.queries.ts';
 import { ModeratorActionsService } from './moderator-actions.service.ts';
 import { ReportQueueService } from './report-queue.service.ts';
-import { ReportsService } from './reports.service.ts';
 
 @Controller()
 export class ModerationController {
@@ -48,19 +41,7 @@ export class ModerationController {
     private readonly database: Database,
     private readonly actions: ModeratorActionsService,
     private readonly queue: ReportQueueService,
-    private readonly reports: ReportsService,
   ) {}
-
-  @Post('reports')
-  @Access('member')
-  @RateLimited('frequent')
-  @Returns(reportSchema, 201)
-  createReport(
-    @CurrentViewer() viewer: Viewer,
-    @Body({ schema: createReportSchema }) body: CreateReportRequest,
-  ): Promise<Report> {
-    return this.reports.createReport(viewer, body);
-  }
 
   @Get('moderation/reports')
   @Access('moderator')
@@ -69,6 +50,13 @@ export class ModerationController {
     @Query({ schema: pageQuerySchema }) query: PageQuery,
   ): Promise<Page<ReportGroup>> {
     return this.queue.listReportGroups(query);
+  }
+
+  @Get('moderation/reports/:id')
+  @Access('moderator')
+  @Returns(reportGroupSchema)
+  getReportGroup(@IdParam() id: string): Promise<ReportGroup> {
+    return this.queue.getReportGroup(id);
   }
 
   @Post('moderation/reports/:id')

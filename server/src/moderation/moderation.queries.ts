@@ -1,8 +1,14 @@
 import type { ModerationAction } from '@woolgather/domain/moderation/actions';
+import type { ModerationState } from '@woolgather/domain/moderation/content-status';
 import type { Report } from '@woolgather/domain/moderation/records';
-import { sql, type SQL } from 'drizzle-orm';
+import type { TargetReference } from '@woolgather/domain/moderation/reports';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import type { Transaction } from '../core/database/database.ts';
+import { NotFoundError } from '../core/errors.ts';
 import {
   moderationActions,
+  moderationCases,
+  type ActionRow,
   type CaseRow,
   type ReportRow,
 } from './moderation.table.ts';
@@ -15,6 +21,30 @@ export function isActiveAction(action: ModerationAction): SQL {
 /** The `moderation_actions` row is a standing decision against its target. */
 export function isHidingAction(): SQL {
   return sql`(${isActiveAction('hide')} or ${isActiveAction('suspend')})`;
+}
+
+export function hasTarget({ targetType, targetId }: TargetReference): SQL {
+  return sql`${moderationCases.targetId} = ${targetId} and ${moderationCases.targetType} = ${targetType}`;
+}
+
+export async function lockCase(transaction: Transaction, caseId: string | SQL): Promise<CaseRow> {
+  const [row] = await transaction.select().from(moderationCases).where(eq(moderationCases.id, caseId)).for('no key update');
+  if (!row) {
+    throw new NotFoundError();
+  }
+  return row;
+}
+
+export async function findActiveAction(transaction: Transaction, caseId: string, action: ModerationAction): Promise<ActionRow | undefined> {
+  const [row] = await transaction.select().from(moderationActions).where(and(eq(moderationActions.caseId, caseId), isActiveAction(action)));
+  return row;
+}
+
+export function getCaseState({ hidden, removed }: CaseRow): ModerationState {
+  if (!hidden) {
+    return 'visible';
+  }
+  return removed ? 'removed' : 'under_review';
 }
 
 export function toReport(

@@ -4,7 +4,8 @@ import type {
   ReportDecision,
 } from '@woolgather/domain/moderation/actions';
 import type { ModerationLogEntry } from '@woolgather/domain/moderation/records';
-import { and, eq, isNull } from 'drizzle-orm';
+import type { TargetReference } from '@woolgather/domain/moderation/reports';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Viewer } from '../access/viewer.ts';
 import { Clock } from '../core/clock.ts';
 import { Database, type Transaction } from '../core/database/database.ts';
@@ -12,14 +13,16 @@ import { runTransaction } from '../core/database/transactions.ts';
 import { ConflictError, NotFoundError } from '../core/errors.ts';
 import { projects } from '../projects/projects.table.ts';
 import { CasesService } from './cases.service.ts';
-import { findClosingActionId, getLogEntry } from './moderation-log.queries.ts';
+import { findRepeatedAction, getLogEntry } from './moderation-log.queries.ts';
+import { ModerationNotices } from './moderation-notices.ts';
+import { findActiveAction, isActiveAction, lockCase } from './moderation.queries.ts';
 import {
   moderationActions,
   reports,
   type ActionRow,
   type CaseRow,
 } from './moderation.table.ts';
-import { findTargetContent, type TargetReference } from './report-targets.ts';
+import { findTargetContent } from './report-targets.ts';
 import { SuspensionsService } from './suspensions.service.ts';
 
 async function updateFeatured(
@@ -40,6 +43,7 @@ export class ModeratorActionsService {
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly cases: CasesService,
+    private readonly notices: ModerationNotices,
     private readonly suspensions: SuspensionsService,
   ) {}
 
@@ -50,21 +54,12 @@ export class ModeratorActionsService {
     decision: ReportDecision,
   ): Promise<ModerationLogEntry> {
     return runTransaction(this.database, async transaction => {
-      const [report] = await transaction
-        .select()
-        .from(reports)
-        .where(eq(reports.id, reportId));
-      const moderationCase = await this.cases.lockCase(
-        transaction,
-        report?.caseId,
-      );
-      const repeatedActionId =
-        moderationCase.openedAt === null &&
-        (await findClosingActionId(transaction, reportId, decision));
-      if (repeatedActionId) {
-        return getLogEntry(transaction, repeatedActionId);
+      const moderationCase = await lockCase(transaction, sql`(select case_id from ${reports} where id = ${reportId})`);
+      const repeatedAction = await findRepeatedAction(transaction, reportId, decision);
+      if (repeatedAction) {
+        return getLogEntry(transaction, repeatedAction.id);
       }
-      await this.applyDecision(transaction, viewer, moderationCase, decision);
+      await this.applyDecision(transaction, moderationCase, decision);
       const actionId = await this.logAction(
         transaction,
         viewer,
@@ -84,6 +79,7 @@ export class ModeratorActionsService {
           ),
         );
       await this.cases.refreshCase(transaction, moderationCase);
+      await this.notices.notifyReporters(transaction, actionId);
       return getLogEntry(transaction, actionId);
     });
   }
@@ -127,19 +123,21 @@ export class ModeratorActionsService {
         .select()
         .from(moderationActions)
         .where(eq(moderationActions.id, actionId));
-      const moderationCase = await this.cases.lockCase(
-        transaction,
-        action?.caseId,
-      );
-      await this.revertAction(transaction, viewer, moderationCase, action);
-      await this.cases.refreshCase(transaction, moderationCase);
+      if (!action) {
+        throw new NotFoundError();
+      }
+      const { ownerId } = action;
+      const isReverted = await this.revertAction(transaction, viewer, action);
+      if (isReverted && action.action === 'suspend' && ownerId) {
+        await this.liftOtherSuspensions(transaction, viewer, ownerId);
+        await this.suspensions.reinstateUser(transaction, ownerId);
+      }
       return getLogEntry(transaction, actionId);
     });
   }
 
   private async applyDecision(
     transaction: Transaction,
-    viewer: Viewer,
     moderationCase: CaseRow,
     decision: ReportDecision,
   ): Promise<void> {
@@ -153,41 +151,43 @@ export class ModeratorActionsService {
         'An account can be suspended, but not hidden',
       );
     }
-    // A later decision replaces an earlier hide. `refreshCase` then hides or restores the target.
-    const hideAction = await this.cases.findActiveAction(
-      transaction,
-      moderationCase.id,
-      'hide',
-    );
-    if (hideAction) {
-      await this.revertAction(transaction, viewer, moderationCase, hideAction);
+  }
+
+  /** A member is either suspended or not, so no other suspension may stand. The items that they removed stay removed. */
+  private async liftOtherSuspensions(transaction: Transaction, viewer: Viewer, ownerId: string): Promise<void> {
+    const suspensions = await transaction
+      .select()
+      .from(moderationActions)
+      .where(and(eq(moderationActions.ownerId, ownerId), isActiveAction('suspend')));
+    for (const suspension of suspensions) {
+      const moderationCase = await lockCase(transaction, suspension.caseId);
+      if (moderationCase.hidden && !(await findActiveAction(transaction, moderationCase.id, 'hide'))) {
+        const actionId = await this.logAction(transaction, viewer, moderationCase, 'hide');
+        await transaction.update(reports).set({ actionId }).where(eq(reports.actionId, suspension.id));
+      }
+      await this.revertAction(transaction, viewer, suspension);
     }
   }
 
-  private async revertAction(
-    transaction: Transaction,
-    viewer: Viewer,
-    { targetId }: CaseRow,
-    { id, action, ownerId }: ActionRow,
-  ): Promise<void> {
+  /** Returns false if the action was already undone. */
+  private async revertAction(transaction: Transaction, viewer: Viewer, { id, action, caseId }: ActionRow): Promise<boolean> {
+    const moderationCase = await lockCase(transaction, caseId);
+    if (action === 'hide' && moderationCase.erased) {
+      throw new ConflictError('undo_expired', 'Its photos or video have been erased, so it can’t be restored');
+    }
     const { rowCount } = await transaction
       .update(moderationActions)
       .set({ undoneAt: this.clock.now(), undoneById: viewer.id })
-      .where(
-        and(eq(moderationActions.id, id), isNull(moderationActions.undoneAt)),
-      );
+      .where(and(eq(moderationActions.id, id), isNull(moderationActions.undoneAt)));
     if (rowCount === 0) {
-      return;
+      return false;
     }
-    await transaction
-      .update(reports)
-      .set({ status: 'open', actionId: null })
-      .where(eq(reports.actionId, id));
-    if (action === 'suspend' && ownerId) {
-      await this.suspensions.reinstateUser(transaction, ownerId);
-    } else if (action === 'feature' || action === 'unfeature') {
-      await updateFeatured(transaction, targetId, action === 'unfeature');
+    await transaction.update(reports).set({ status: 'open', actionId: null }).where(eq(reports.actionId, id));
+    if (action === 'feature' || action === 'unfeature') {
+      await updateFeatured(transaction, moderationCase.targetId, action === 'unfeature');
     }
+    await this.cases.refreshCase(transaction, moderationCase);
+    return true;
   }
 
   private async logAction(

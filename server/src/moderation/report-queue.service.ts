@@ -1,30 +1,43 @@
 import { Injectable } from '@nestjs/common';
 import type {
-  ReportedContent,
   ReportGroup,
 } from '@woolgather/domain/moderation/records';
 import type { Page, PageQuery } from '@woolgather/domain/pagination';
-import { and, eq, getTableColumns, isNotNull, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, isNotNull, sql } from 'drizzle-orm';
 import { Database, type Transaction } from '../core/database/database.ts';
 import { createTimeKeyset } from '../core/database/pagination.ts';
 import { runTransaction } from '../core/database/transactions.ts';
+import { NotFoundError } from '../core/errors.ts';
 import { MediaUrls } from '../core/media-urls.ts';
-import {
-  toUserSummary,
-  userSummaryColumns,
-  type UserSummaryRow,
-} from '../users/user-mappers.ts';
+import { MediaAccess } from '../media/media-access.ts';
+import { retainedUploads } from '../media/retained-uploads.table.ts';
+import { toUserSummary, userSummaryColumns } from '../users/user-mappers.ts';
 import { users } from '../users/users.table.ts';
-import { toReport } from './moderation.queries.ts';
-import { moderationCases, reports, type CaseRow } from './moderation.table.ts';
+import { getCaseState, toReport } from './moderation.queries.ts';
+import { moderationCases, reports } from './moderation.table.ts';
 import { findTargetContent, type TargetContent } from './report-targets.ts';
 
-const MAX_LISTED_REPORTS = 10;
+const MAX_LISTED_REPORTS = 20;
+
+function selectCases(transaction: Transaction) {
+  return transaction
+    .select({
+      ...getTableColumns(moderationCases),
+      owner: userSummaryColumns,
+      ownerSuspended: users.suspended,
+      retainedKeys: sql<string[]>`array(select key from ${retainedUploads} where case_id = ${moderationCases.id} order by position)`,
+    })
+    .from(moderationCases)
+    .leftJoin(users, eq(users.id, moderationCases.ownerId));
+}
+
+type QueueRow = Awaited<ReturnType<typeof selectCases>>[number];
 
 @Injectable()
 export class ReportQueueService {
   constructor(
     private readonly database: Database,
+    private readonly mediaAccess: MediaAccess,
     private readonly mediaUrls: MediaUrls,
   ) {}
 
@@ -38,13 +51,7 @@ export class ReportQueueService {
     return runTransaction(
       this.database,
       async transaction => {
-        const rows = await transaction
-          .select({
-            ...getTableColumns(moderationCases),
-            owner: userSummaryColumns,
-          })
-          .from(moderationCases)
-          .leftJoin(users, eq(users.id, moderationCases.ownerId))
+        const rows = await selectCases(transaction)
           .where(and(isNotNull(moderationCases.openedAt), keyset.condition))
           .orderBy(...keyset.order)
           .limit(keyset.fetchCount);
@@ -61,45 +68,73 @@ export class ReportQueueService {
     );
   }
 
-  private async loadReportGroup(
-    transaction: Transaction,
-    row: CaseRow & { owner: UserSummaryRow | null },
-  ): Promise<ReportGroup> {
-    const openReports = await transaction
+  /** Also opens a case that has been decided, so that an appeal can be judged. */
+  getReportGroup(reportId: string): Promise<ReportGroup> {
+    return runTransaction(
+      this.database,
+      async transaction => {
+        const caseIds = transaction.select({ id: reports.caseId }).from(reports).where(eq(reports.id, reportId));
+        const [row] = await selectCases(transaction).where(inArray(moderationCases.id, caseIds));
+        if (!row) {
+          throw new NotFoundError();
+        }
+        return this.loadReportGroup(transaction, row);
+      },
+      { isolationLevel: 'repeatable read' },
+    );
+  }
+
+  private async loadReportGroup(transaction: Transaction, row: QueueRow): Promise<ReportGroup> {
+    const isListed = and(eq(reports.caseId, row.id), row.openedAt ? eq(reports.status, 'open') : undefined);
+    const listedReports = await transaction
       .select({
         report: reports,
         reporter: userSummaryColumns,
-        totalCount: sql`count(*) over ()`.mapWith(Number),
+        reporterCount: sql<number>`(select count(distinct coalesce(reporter_id, id))::int from ${reports} where ${isListed})`,
       })
       .from(reports)
       .leftJoin(users, eq(users.id, reports.reporterId))
-      .where(and(eq(reports.caseId, row.id), eq(reports.status, 'open')))
-      .orderBy(reports.createdAt, reports.id)
+      .where(isListed)
+      .orderBy(desc(reports.status), reports.createdAt, reports.id)
       .limit(MAX_LISTED_REPORTS);
-    const content = await findTargetContent(transaction, row);
     return {
-      ...toReport(openReports[0].report, row),
+      ...toReport(listedReports[0].report, row),
+      ...this.toContentFields(row, await findTargetContent(transaction, row)),
       owner: row.owner && toUserSummary(row.owner, this.mediaUrls),
+      ownerSuspended: row.ownerSuspended ?? false,
       hidden: row.hidden,
-      content: content ? this.toReportedContent(content) : null,
+      state: getCaseState(row),
       reportedText: row.reportedText,
-      reportCount: openReports[0].totalCount,
-      reports: openReports.map(({ report, reporter }) => ({
+      reportCount: listedReports[0].reporterCount,
+      reports: listedReports.map(({ report, reporter }) => ({
         ...toReport(report, row),
         reporter: reporter && toUserSummary(reporter, this.mediaUrls),
+        matchedTerm: report.matchedTerm,
+        messages: report.messages,
       })),
     };
   }
 
-  private toReportedContent({
-    text,
-    photoKeys,
-    videoKey,
-  }: TargetContent): ReportedContent {
+  /** A file that is removed, or that the target has dropped, is reached through a signed URL. */
+  private toContentFields(
+    { removed, retainedKeys, targetType }: QueueRow,
+    content: TargetContent | undefined,
+  ): Pick<ReportGroup, 'content' | 'reportedPhotoUrls' | 'reportedVideoUrl'> {
+    const servedKeys = content && !removed ? [...content.photoKeys, content.videoKey] : [];
+    const getUrl = (key: string): string =>
+      servedKeys.includes(key) ? this.mediaUrls.getUrl(key) : this.mediaAccess.getSignedUrl(key);
+    const retainedUrls = retainedKeys.map(getUrl);
+    const isVideo = targetType === 'video';
     return {
-      text,
-      photoUrls: photoKeys.map(key => this.mediaUrls.getUrl(key)),
-      videoUrl: this.mediaUrls.getOptionalUrl(videoKey),
+      content: content
+        ? {
+            text: content.text,
+            photoUrls: content.photoKeys.map(getUrl),
+            videoUrl: content.videoKey && getUrl(content.videoKey),
+          }
+        : null,
+      reportedPhotoUrls: isVideo ? [] : retainedUrls,
+      reportedVideoUrl: isVideo ? (retainedUrls[0] ?? null) : null,
     };
   }
 }

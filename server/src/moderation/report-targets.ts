@@ -1,4 +1,4 @@
-import type { ReportTargetType } from '@woolgather/domain/moderation/reports';
+import type { ReportTargetType, TargetReference } from '@woolgather/domain/moderation/reports';
 import {
   and,
   eq,
@@ -16,7 +16,7 @@ import type { Executor } from '../core/database/database.ts';
 import { comments } from '../engagement/engagement.table.ts';
 import { kals } from '../kals/kals.table.ts';
 import { milestones } from '../kals/milestones.table.ts';
-import { kalSteps } from '../kals/steps.table.ts';
+import { kalStepPhotos, kalSteps } from '../kals/steps.table.ts';
 import {
   projectPhotos,
   projects,
@@ -59,6 +59,8 @@ const TARGET_COLUMNS: Record<ReportTargetType, TargetColumns> = {
     ownerId: projects.ownerId,
     texts: [
       projects.title,
+      projects.size,
+      projects.gauge,
       projects.patternName,
       projects.patternDesigner,
       projects.patternUrl,
@@ -86,6 +88,7 @@ const TARGET_COLUMNS: Record<ReportTargetType, TargetColumns> = {
     id: messages.id,
     ownerId: messages.senderId,
     texts: [messages.body],
+    photoKeys: sql`array[${messages.photoKey}]`,
     threadId: messages.threadId,
     exists: not(messages.deleted),
   },
@@ -98,8 +101,13 @@ const TARGET_COLUMNS: Record<ReportTargetType, TargetColumns> = {
       kals.announcement,
       sql`(select string_agg(concat_ws(': ', title, nullif(notes, '')), chr(10) order by date, id)
         from ${kalSteps} where kal_id = ${kals.id})`,
+      sql`${kals.supplies} ->> 'needles'`,
+      sql`${kals.supplies} ->> 'notions'`,
+      sql`(select string_agg(nullif(yarn ->> 'note', ''), chr(10))
+        from jsonb_array_elements(${kals.supplies} -> 'yarns') as yarn)`,
     ],
-    photoKeys: sql`array[${kals.coverKey}]`,
+    photoKeys: sql`${kals.coverKey} || array(select key from ${kalStepPhotos} join ${kalSteps} on ${kalSteps.id} = step_id
+      where kal_id = ${kals.id} order by date, step_id, position)`,
   },
   milestone: {
     id: milestones.id,
@@ -114,11 +122,6 @@ const TARGET_COLUMNS: Record<ReportTargetType, TargetColumns> = {
     photoKeys: sql`array[${ads.imageKey}]`,
   },
 };
-
-export interface TargetReference {
-  targetType: ReportTargetType;
-  targetId: string;
-}
 
 export interface TargetContent {
   ownerId: string | null;

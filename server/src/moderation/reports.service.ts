@@ -3,33 +3,25 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { RATE_LIMITS } from '@woolgather/domain/limits';
 import type { Report } from '@woolgather/domain/moderation/records';
 import type { CreateReportRequest } from '@woolgather/domain/moderation/reports';
-import { and, eq, not } from 'drizzle-orm';
+import { and, eq, or, sql } from 'drizzle-orm';
 import type { Viewer } from '../access/viewer.ts';
-import { isUnblocked } from '../blocks/visibility.ts';
-import { isThreadMembership } from '../chat/threads.queries.ts';
-import { threadMembers } from '../chat/threads.table.ts';
 import { Clock } from '../core/clock.ts';
 import { Database, type Transaction } from '../core/database/database.ts';
 import { acquireLock, runTransaction } from '../core/database/transactions.ts';
 import {
-  ConflictError,
   IdConflictError,
-  NotFoundError,
 } from '../core/errors.ts';
 import { EventBus } from '../core/event-bus.ts';
 import { assertRowRateLimit } from '../core/rate-limits/row-rate-limit.ts';
-import { kals } from '../kals/kals.table.ts';
-import { isRemoval } from '../kals/members.queries.ts';
-import { kalRemovals } from '../kals/members.table.ts';
-import { UserPurgingEvent } from '../users/users.events.ts';
+import { UserDeletedEvent, UserPurgingEvent } from '../users/users.events.ts';
+import { getUser } from '../users/users.queries.ts';
+import { users } from '../users/users.table.ts';
 import { CasesService } from './cases.service.ts';
-import { toReport } from './moderation.queries.ts';
-import { reports } from './moderation.table.ts';
-import {
-  findTargetContent,
-  type TargetContent,
-  type TargetReference,
-} from './report-targets.ts';
+import { ModerationNotices } from './moderation-notices.ts';
+import { findActiveAction, toReport } from './moderation.queries.ts';
+import { reports, type ReportRow } from './moderation.table.ts';
+import { getReportableContent } from './reportable-content.ts';
+import { readRecentMessages } from './reported-conversations.queries.ts';
 
 const REPORT_RATE_LIMIT = {
   limit: RATE_LIMITS.reports,
@@ -37,44 +29,35 @@ const REPORT_RATE_LIMIT = {
   createdAtColumn: reports.createdAt,
 };
 
-/** Includes a user whom a KAL's host has removed or blocked, so that doing so prevents no report. */
-async function canReportInThread(
+type NewReport = Pick<ReportRow, 'id' | 'caseId' | 'reason' | 'note' | 'messages'> & { reporterId: string };
+
+async function findRepeatedReport(
   transaction: Transaction,
-  userId: string,
-  threadId: string,
-): Promise<boolean> {
-  const membershipCount = await transaction.$count(
-    threadMembers,
-    isThreadMembership(threadId, userId),
-  );
-  const removalCount = await transaction.$count(
-    kalRemovals,
-    isRemoval(threadId, userId),
-  );
-  const hostBlockCount = await transaction.$count(
-    kals,
-    and(eq(kals.id, threadId), not(isUnblocked(userId, kals.hostId))),
-  );
-  return membershipCount + removalCount + hostBlockCount > 0;
+  { id, caseId, reporterId, reason, note, messages }: NewReport,
+): Promise<ReportRow | undefined> {
+  const isIdentical = and(eq(reports.status, 'open'), eq(reports.reason, reason), eq(reports.note, note), eq(reports.messages, messages));
+  const [report] = await transaction
+    .select()
+    .from(reports)
+    .where(and(eq(reports.caseId, caseId), eq(reports.reporterId, reporterId), or(eq(reports.id, id), isIdentical)));
+  return report;
 }
 
-async function getReportableContent(
-  transaction: Transaction,
-  userId: string,
-  target: TargetReference,
-): Promise<TargetContent> {
-  const content = await findTargetContent(transaction, target);
-  if (
-    !content ||
-    (content.threadId &&
-      !(await canReportInThread(transaction, userId, content.threadId)))
-  ) {
-    throw new NotFoundError();
-  }
-  if (content.ownerId === userId) {
-    throw new ConflictError('own_content', 'You can’t report yourself');
-  }
-  return content;
+/** A verified person counts once for a target, however many accounts their mailbox or phone has verified. */
+async function isCountable(transaction: Transaction, { caseId, reporterId }: NewReport): Promise<boolean> {
+  const { verified, verifierHashes } = await getUser(transaction, reporterId);
+  const countedReports = await transaction
+    .select({ id: reports.id })
+    .from(reports)
+    .innerJoin(users, eq(users.id, reports.reporterId))
+    .where(
+      and(
+        eq(reports.caseId, caseId),
+        reports.counted,
+        or(eq(users.id, reporterId), sql`${users.verifierHashes} && ${sql.param(verifierHashes)}`),
+      ),
+    );
+  return verified && countedReports.length === 0;
 }
 
 @Injectable()
@@ -84,6 +67,7 @@ export class ReportsService implements OnModuleInit {
     private readonly clock: Clock,
     private readonly events: EventBus,
     private readonly cases: CasesService,
+    private readonly notices: ModerationNotices,
   ) {}
 
   onModuleInit(): void {
@@ -92,77 +76,61 @@ export class ReportsService implements OnModuleInit {
       // The user's own reports stay in the queue, without their words.
       await transaction
         .update(reports)
-        .set({ note: '' })
+        .set({ note: '', messages: sql`jsonb_path_query_array(${reports.messages}, '$[*] ? (@.fromReporter == false)')` })
         .where(eq(reports.reporterId, userId));
     });
+    // Otherwise one person could report, delete the account, and report again from a new one.
+    this.events.subscribe(UserDeletedEvent, ({ userId }, transaction) =>
+      transaction.update(reports).set({ counted: false }).where(eq(reports.reporterId, userId)),
+    );
   }
 
-  /** Reporting a target again while the viewer's report is open returns that report. */
+  /** A retry, or a report that adds nothing to the viewer's open one, returns the earlier report. */
   createReport(
     viewer: Viewer,
-    { id = randomUUID(), reason, note = '', ...target }: CreateReportRequest,
+    { id = randomUUID(), reason, note = '', includeMessages, ...target }: CreateReportRequest,
   ): Promise<Report> {
     return runTransaction(this.database, async transaction => {
       await acquireLock(transaction, `reports:${viewer.id}`);
-      const content = await getReportableContent(
-        transaction,
-        viewer.id,
-        target,
-      );
-      const moderationCase = await this.cases.upsertCase(
-        transaction,
-        target,
-        content,
-      );
-      const ownReports = await transaction
-        .select()
-        .from(reports)
-        .where(
-          and(
-            eq(reports.caseId, moderationCase.id),
-            eq(reports.reporterId, viewer.id),
-          ),
-        );
-      const repeatedReport = ownReports.find(
-        report => report.id === id || report.status === 'open',
-      );
-      if (repeatedReport) {
-        return toReport(repeatedReport, moderationCase);
-      }
-
-      const createdAt = this.clock.now();
-      await assertRowRateLimit(
-        transaction,
-        REPORT_RATE_LIMIT,
-        viewer.id,
-        createdAt,
-      );
-      const hideAction = await this.cases.findActiveAction(
-        transaction,
-        moderationCase.id,
-        'hide',
-      );
-      const [report] = await transaction
-        .insert(reports)
-        .values({
-          id,
-          caseId: moderationCase.id,
-          reporterId: viewer.id,
-          reason,
-          note,
-          status: hideAction ? 'actioned' : 'open',
-          actionId: hideAction?.id,
-          counted:
-            viewer.verified && !ownReports.some(ownReport => ownReport.counted),
-          createdAt,
-        })
-        .onConflictDoNothing()
-        .returning();
-      if (!report) {
-        throw new IdConflictError();
-      }
+      const content = await getReportableContent(transaction, viewer.id, target);
+      const { messages, photoKeys } =
+        includeMessages && content.ownerId
+          ? await readRecentMessages(transaction, viewer.id, content.ownerId)
+          : { messages: [], photoKeys: [] };
+      const moderationCase = await this.cases.openCase(transaction, target, {
+        ...content,
+        photoKeys: [...content.photoKeys, ...photoKeys],
+      });
+      const values = { id, caseId: moderationCase.id, reporterId: viewer.id, reason, note, messages };
+      const report =
+        (await findRepeatedReport(transaction, values)) ?? (await this.insertReport(transaction, values));
       await this.cases.refreshCase(transaction, moderationCase);
       return toReport(report, moderationCase);
     });
+  }
+
+  /** A report on an item that a moderator has already removed is closed by that decision. */
+  private async insertReport(transaction: Transaction, values: NewReport): Promise<ReportRow> {
+    const createdAt = this.clock.now();
+    await assertRowRateLimit(transaction, REPORT_RATE_LIMIT, values.reporterId, createdAt);
+    const hideAction = await findActiveAction(transaction, values.caseId, 'hide');
+    const [report] = await transaction
+      .insert(reports)
+      .values({
+        ...values,
+        status: hideAction ? 'actioned' : 'open',
+        actionId: hideAction?.id,
+        counted: await isCountable(transaction, values),
+        createdAt,
+      })
+      .onConflictDoNothing()
+      .returning();
+    if (!report) {
+      throw new IdConflictError();
+    }
+    if (hideAction) {
+      await this.notices.notifyReporters(transaction, hideAction.id);
+    }
+    return report;
   }
 }

@@ -7,13 +7,15 @@ import {
   usernameSchema,
   type UpdateProfileRequest,
 } from '@woolgather/domain/users/requests';
-import { and, count, desc, eq } from 'drizzle-orm';
+import { and, count, desc, eq, isNull } from 'drizzle-orm';
 import type { Viewer } from '../access/viewer.ts';
+import { screenContent } from '../blocks/content-screening.ts';
 import { isContentVisibleOrOwn } from '../blocks/content-visibility.ts';
 import { isUserVisible } from '../blocks/visibility.ts';
 import { Clock } from '../core/clock.ts';
 import { Database, type Transaction } from '../core/database/database.ts';
 import { runTransaction } from '../core/database/transactions.ts';
+import { EventBus } from '../core/event-bus.ts';
 import { MediaUrls } from '../core/media-urls.ts';
 import { isFollowedBy, selectFollowCount } from '../follows/follows.queries.ts';
 import { UploadsService } from '../media/uploads.service.ts';
@@ -32,6 +34,7 @@ export class ProfilesService {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
+    private readonly events: EventBus,
     private readonly mediaUrls: MediaUrls,
     private readonly uploads: UploadsService,
   ) {}
@@ -52,8 +55,11 @@ export class ProfilesService {
       if (avatarUrl !== undefined) {
         await this.replaceAvatar(transaction, viewer.id, avatarUrl);
       }
+      if (bio !== undefined) {
+ await this.replaceBio(transaction, viewer.id, bio);
+ }
       return toCurrentUser(
-        await updateUser(transaction, viewer.id, { bio }),
+        await getUser(transaction, viewer.id),
         this.mediaUrls,
         this.clock.now(),
       );
@@ -87,11 +93,12 @@ export class ProfilesService {
     };
   }
 
+  /** A moderator can open the profile of a member who is suspended or has blocked them. */
   private selectProfile(viewer: Viewer, username: string) {
     return this.database
       .select({ user: users, followed: isFollowedBy(viewer.id, users.id) })
       .from(users)
-      .where(and(hasUsername(username), isUserVisible(viewer.id)));
+      .where(and(hasUsername(username), viewer.moderator ? isNull(users.deletedAt) : isUserVisible(viewer.id)));
   }
 
   private async countPortfolio(
@@ -113,6 +120,14 @@ export class ProfilesService {
         category ? { category, projectCount } : [],
       ),
     };
+  }
+
+  /** Saving the same text again must not end its removal, so only a new text is screened. */
+  private async replaceBio(transaction: Transaction, userId: string, bio: string): Promise<void> {
+    if (bio !== (await getUser(transaction, userId)).bio) {
+      await updateUser(transaction, userId, { bio });
+      await screenContent(this.events, transaction, 'bio', userId);
+    }
   }
 
   private async replaceAvatar(

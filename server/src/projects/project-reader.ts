@@ -4,6 +4,7 @@ import {
   and,
   eq,
   getTableName,
+  or,
   sql,
   type SQL,
   type SQLWrapper,
@@ -13,6 +14,7 @@ import { Database } from '../core/database/database.ts';
 import { NotFoundError } from '../core/errors.ts';
 import { MediaUrls } from '../core/media-urls.ts';
 import { selectVisibleCommentCount } from '../engagement/engagement.queries.ts';
+import { MediaAccess } from '../media/media-access.ts';
 import { toPhoto, type StoredPhoto } from '../media/media-keys.ts';
 import { uploads } from '../media/uploads.table.ts';
 import { users } from '../users/users.table.ts';
@@ -79,7 +81,9 @@ function prepareProjectQuery(database: Database) {
     .where(
       and(
         eq(projects.id, sql.placeholder('projectId')),
-        isContentVisibleOrOwn(viewerId, projects),
+        or(
+ isContentVisibleOrOwn(viewerId, projects),
+ sql`${sql.placeholder('isModerating')} and ${users.deletedAt} is null`),
       ),
     )
     .prepare('project_detail');
@@ -91,14 +95,28 @@ export class ProjectReader {
 
   constructor(
     database: Database,
+    private readonly mediaAccess: MediaAccess,
     private readonly mediaUrls: MediaUrls,
   ) {
     this.projectQuery = prepareProjectQuery(database);
   }
 
+  /** Ignores blocks, suspensions and removals, so that a moderator can judge a report or an appeal. */
+  async getProjectAsModerator(viewerId: string, projectId: string): Promise<Project> {
+    const project = await this.getProject(viewerId, projectId, true);
+    if (project.status === 'published') {
+      return project;
+    }
+    return {
+      ...project,
+      cover: this.mediaAccess.signPhoto(project.cover),
+      photos: project.photos.map(photo => this.mediaAccess.signPhoto(photo)),
+    };
+  }
+
   /** Takes its own connection, so call it outside a transaction. */
-  async getProject(viewerId: string, projectId: string): Promise<Project> {
-    const [row] = await this.projectQuery.execute({ viewerId, projectId });
+  async getProject(viewerId: string, projectId: string, isModerating: boolean = false): Promise<Project> {
+    const [row] = await this.projectQuery.execute({ viewerId, projectId, isModerating });
     if (!row) {
       throw new ProjectNotFoundError();
     }

@@ -45,7 +45,7 @@ export class ProjectsController {
     @CurrentViewer() viewer: Viewer,
     @IdParam() id: string,
   ): Promise<Project> {
-    return this.reader.getProject(viewer.id, id);
+    return viewer.moderator ? this.reader.getProjectAsModerator(viewer.id, id) : this.reader.getProject(viewer.id, id);
   }
 
   @Patch(':id')

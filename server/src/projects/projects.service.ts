@@ -9,6 +9,7 @@ import type {
 } from '@woolgather/domain/projects/requests';
 import { and, eq } from 'drizzle-orm';
 import type { Viewer } from '../access/viewer.ts';
+import { screenContent } from '../blocks/content-screening.ts';
 import { isContentVisibleOrOwn } from '../blocks/content-visibility.ts';
 import { Clock } from '../core/clock.ts';
 import { Database, type Transaction } from '../core/database/database.ts';
@@ -121,6 +122,7 @@ export class ProjectsService {
         transaction,
         new ProjectSavedEvent(project, yarns),
       );
+      await screenContent(this.events, transaction, 'project', id);
     });
     return this.reader.getProject(viewer.id, id);
   }
@@ -172,6 +174,7 @@ export class ProjectsService {
         transaction,
         new ProjectSavedEvent(project, currentYarns),
       );
+      await screenContent(this.events, transaction, 'project', id);
     });
     return this.reader.getProject(viewer.id, id);
   }

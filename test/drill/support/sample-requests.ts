@@ -98,6 +98,7 @@ function getRecordId(path: string, records: Records) {
     '/threads': records.message.conversationId,
     '/moderation/reports': records.report.id,
     '/moderation/actions': records.action.id,
+    '/moderation/terms': records.action.id,
   };
   return path.includes('/{id}')
     ? idsByPrefix[path.split('/{id}')[0]]
