@@ -2,6 +2,7 @@ import { readdir } from 'node:fs/promises';
 import { parse } from 'node:path';
 import { getTableName } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
+import { strFromU8, unzipSync } from 'fflate';
 import { beforeAll, describe, expect, test, vi } from 'vitest';
 import { LIST_SECTIONS } from '../../server/src/account/export-sections.ts';
 import {
@@ -79,9 +80,37 @@ describe('the export', () => {
     expect(activity.mediaUrls.filter(url => !json.includes(url))).toEqual([]);
   });
 
-  test('holds nothing that another member wrote or did', () => {
-    expect(JSON.stringify(data)).not.toContain(activity.otherText);
-    expect(JSON.stringify(data)).not.toContain(activity.blocker.id);
+  test('holds nothing that another member wrote or did, but for titles', () => {
+    const json = JSON.stringify(data, (key, value) => (/(Title|Name|Caption)$/.test(key) ? undefined : value));
+    expect(json).not.toContain(activity.otherText);
+    expect(json).not.toContain(activity.blocker.id);
+  });
+
+  test('names what its ids refer to', () => {
+    const { other, otherText } = activity;
+    expect(data).toMatchObject({
+      likes: [{ targetTitle: otherText }],
+      comments: [{ targetTitle: otherText }],
+      sentGifts: [{ videoCaption: otherText, videoMakerUsername: other.username }],
+      cheers: [{ username: other.username, kalName: expect.any(String) }],
+      blocks: [{ blockedUsername: expect.any(String) }],
+    });
+    expect(data.sentMessages).toContainEqual(expect.objectContaining({ threadName: other.username }));
+  });
+
+  test('comes as an archive with the drafts and every file that it links to', async () => {
+    const drafts = [{ title: 'Half-written hat' }];
+    const response = await fetch(`${server.url}/me/archive`, {
+      method: 'POST',
+      headers: { authorization: `Bearer ${activity.member.accessToken}`, 'content-type': 'application/json' },
+      body: JSON.stringify({ drafts }),
+    });
+    const files = unzipSync(new Uint8Array(await response.arrayBuffer()));
+    const mediaPaths = activity.mediaUrls.map(url => `media/${parse(url).base}`).sort();
+    const linkedPaths = strFromU8(files['woolgather-export.json']).match(/(?<=")media\/[\w.]+/g);
+    expect(Object.keys(files).filter(path => path.startsWith('media/')).sort()).toEqual(mediaPaths);
+    expect([...new Set(linkedPaths)].sort()).toEqual(mediaPaths);
+    expect(JSON.parse(strFromU8(files['drafts.json']))).toEqual(drafts);
   });
 
   test('holds no credential', () => {

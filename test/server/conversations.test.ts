@@ -1,7 +1,7 @@
-import { secondsInDay } from 'date-fns/constants';
 import { eq } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
-import { messages } from '../../server/src/chat/messages.table.ts';
+import { threads } from '../../server/src/chat/threads.table.ts';
+import { getBody } from '../support/api-client.ts';
 import {
   createChat,
   sendDirectMessage,
@@ -106,20 +106,6 @@ describe('conversations', () => {
     expect((await recipient.get('/conversations')).body.items).toEqual([]);
   });
 
-  test('deleting an account removes its conversations with both sides’ messages', async () => {
-    const chat = await createChat(server);
-    await chat.sendMessage('Goodbye');
-    await chat.recipient.delete('/me', { password: chat.recipient.password });
-    await server.advanceClock(30 * secondsInDay);
-    await server.runSweeps();
-    expect(
-      await server.database.$count(
-        messages,
-        eq(messages.threadId, chat.conversationId),
-      ),
-    ).toBe(0);
-  });
-
   test('the list pages by the latest message', async () => {
     const [recipient, first, second] = await server.createUsers(3);
     await sendDirectMessage(first, recipient, 'Oldest');
@@ -159,4 +145,44 @@ describe('conversations', () => {
       ).toBe(0);
     },
   );
+});
+
+describe('after the other member deletes their account', () => {
+  async function purgeAccount(user) {
+    await getBody(user.delete('/me', { password: user.password }));
+    await server.runJobs();
+  }
+
+  async function createOrphanedChat() {
+    const chat = await createChat(server);
+    await chat.sendMessage('Mine');
+    await sendDirectMessage(chat.recipient, chat.sender, 'Theirs');
+    await purgeAccount(chat.recipient);
+    return chat;
+  }
+
+  test('the member’s own half stays under "Deleted member"', async () => {
+    const chat = await createOrphanedChat();
+    expect(await chat.listBodies(chat.sender)).toEqual(['Mine']);
+    expect(await chat.getConversation(chat.sender)).toMatchObject({ peer: { username: 'Deleted member' }, peerDeleted: true });
+  });
+
+  test('the conversation is read-only', async () => {
+    const chat = await createOrphanedChat();
+    expect((await chat.sendMessage('Hello?')).error.code).toBe('peer_deleted');
+  });
+
+  test('a second deleted member gets a conversation of their own', async () => {
+    const { sender } = await createOrphanedChat();
+    const secondPeer = await server.createUser();
+    await sendDirectMessage(sender, secondPeer, 'Also mine');
+    await purgeAccount(secondPeer);
+    expect((await sender.get('/conversations')).body.items).toHaveLength(2);
+  });
+
+  test('the conversation goes with the second account', async () => {
+    const { sender, conversationId } = await createOrphanedChat();
+    await purgeAccount(sender);
+    expect(await server.database.$count(threads, eq(threads.id, conversationId))).toBe(0);
+  });
 });

@@ -43,7 +43,10 @@ async function findReportGroup(targetId) {
   return items.find(group => group.targetId === targetId);
 }
 
-const getStatus = (user, project) => getBody(user.get(`/content-status?targetType=project&targetId=${project.id}`));
+const getStatus = (user, project) =>
+  getBody(
+    user.get(`/content-status?targetType=project&targetId=${project.id}`),
+  );
 
 const getHttpStatus = async url => (await server.guest.get(url)).status;
 
@@ -54,21 +57,29 @@ async function getLatestNotice(user) {
 
 async function createRemovedProject() {
   const reported = await createReportedProject(1);
-  const action = await getBody(postDecision(moderator, reported.report, 'hide'));
+  const action = await getBody(
+    postDecision(moderator, reported.report, 'hide'),
+  );
   return { ...reported, action };
 }
 
 async function createUserVerifiedBy(email) {
   const user = await server.createUser({ verified: false });
   await getBody(user.post('/auth/code', { email }));
-  await getBody(user.post('/auth/verify', { code: await readCode(server.url, email) }));
+  await getBody(
+    user.post('/auth/verify', { code: await readCode(server.url, email) }),
+  );
   return user;
 }
 
 describe('the report threshold', () => {
   test('accounts verified from one mailbox count once', async () => {
     const { project } = await createReportedProject(1);
-    const accounts = [await createUserVerifiedBy('jo@example.com'), await createUserVerifiedBy('JO@example.com'), await createUserVerifiedBy('jo+2@example.com')];
+    const accounts = [
+      await createUserVerifiedBy('jo@example.com'),
+      await createUserVerifiedBy('JO@example.com'),
+      await createUserVerifiedBy('jo+2@example.com'),
+    ];
     await reportTarget(accounts, 'project', project);
     expect(await isProjectVisible(project)).toBe(true);
     await postReport(reporters[1], 'project', project);
@@ -81,7 +92,11 @@ describe('the report threshold', () => {
     await postReport(first, 'project', project);
     await getBody(first.delete('/me', { password: first.password }));
     await server.runJobs();
-    await postReport(await createUserVerifiedBy('sam@example.com'), 'project', project);
+    await postReport(
+      await createUserVerifiedBy('sam@example.com'),
+      'project',
+      project,
+    );
     expect(await isProjectVisible(project)).toBe(true);
   });
 
@@ -149,8 +164,13 @@ describe('reporting', () => {
 
   test('a second report brings its note to the moderator', async () => {
     const { project } = await createReportedProject(1);
-    await postReport(reporters[0], 'project', project, { note: 'It got worse' });
-    expect(await findReportGroup(project.id)).toMatchObject({ reportCount: 1, reports: [{ note: '' }, { note: 'It got worse' }] });
+    await postReport(reporters[0], 'project', project, {
+      note: 'It got worse',
+    });
+    expect(await findReportGroup(project.id)).toMatchObject({
+      reportCount: 1,
+      reports: [{ note: '' }, { note: 'It got worse' }],
+    });
   });
 
   test('an unknown target answers 404', async () => {
@@ -173,23 +193,39 @@ describe('a member who sends abuse and then blocks', () => {
     const { sender, recipient } = await createAbuse();
     const expected = { items: [{ id: sender.id, username: sender.username }] };
     expect((await recipient.get('/reports/members')).body).toEqual(expected);
-    expect((await recipient.get(`/reports/members?username=${sender.username}`)).body).toEqual(expected);
+    expect(
+      (await recipient.get(`/reports/members?username=${sender.username}`))
+        .body,
+    ).toEqual(expected);
   });
 
   test.each([
-    [true, [{ fromReporter: true, body: 'Hello' }, { fromReporter: false, body: 'Go away' }]],
+    [
+      true,
+      [
+        { fromReporter: true, body: 'Hello' },
+        { fromReporter: false, body: 'Go away' },
+      ],
+    ],
     [undefined, []],
-  ])('is reported with the messages if includeMessages is true (%s)', async (includeMessages, messages) => {
-    const { sender, recipient } = await createAbuse();
-    await postReport(recipient, 'user', sender, { includeMessages });
-    expect((await findReportGroup(sender.id)).reports).toMatchObject([{ messages }]);
-  });
+  ])(
+    'is reported with the messages if includeMessages is true (%s)',
+    async (includeMessages, messages) => {
+      const { sender, recipient } = await createAbuse();
+      await postReport(recipient, 'user', sender, { includeMessages });
+      expect((await findReportGroup(sender.id)).reports).toMatchObject([
+        { messages },
+      ]);
+    },
+  );
 });
 
 describe('the queue', () => {
   test('answers with exactly the fields of its schema', async () => {
     const { project } = await createReportedProject(1);
-    expect(reportGroupSchema.validate(await findReportGroup(project.id)).error).toBeUndefined();
+    expect(
+      reportGroupSchema.validate(await findReportGroup(project.id)).error,
+    ).toBeUndefined();
   });
 
   test('shows a photo that was swapped after the report, to moderators only', async () => {
@@ -198,7 +234,9 @@ describe('the queue', () => {
     await getBody(owner.patch(`/projects/${project.id}`, { photoUrls }));
     const { reportedPhotoUrls, content } = await findReportGroup(project.id);
     expect(content.photoUrls).toEqual(photoUrls);
-    expect(reportedPhotoUrls).toEqual([expect.stringContaining(project.cover.url)]);
+    expect(reportedPhotoUrls).toEqual([
+      expect.stringContaining(project.cover.url),
+    ]);
     expect(await getHttpStatus(reportedPhotoUrls[0])).toBe(200);
     expect(await getHttpStatus(project.cover.url)).toBe(404);
   });
@@ -277,7 +315,9 @@ describe('decisions', () => {
 
   test('a stale dismissal does not reverse a removal', async () => {
     const { project, report } = await createRemovedProject();
-    expect((await postDecision(moderator, report, 'dismiss')).body.code).toBe('already_decided');
+    expect((await postDecision(moderator, report, 'dismiss')).body.code).toBe(
+      'already_decided',
+    );
     expect(await isProjectVisible(project)).toBe(false);
   });
 
@@ -292,7 +332,10 @@ describe('decisions', () => {
     const otherProject = await publishProject(owner);
     const otherReport = await reportTarget(reporters, 'project', otherProject);
     await postDecision(moderator, otherReport, 'suspend');
-    await postUndo(moderator, await getBody(postDecision(moderator, report, 'suspend')));
+    await postUndo(
+      moderator,
+      await getBody(postDecision(moderator, report, 'suspend')),
+    );
     await expect(owner.startSession()).resolves.toBeUndefined();
     expect(await isProjectVisible(project)).toBe(true);
     expect((await getStatus(owner, otherProject)).state).toBe('removed');
@@ -342,13 +385,23 @@ describe('the two states', () => {
 
   test('a removal tells the owner the guideline and how to appeal', async () => {
     const { owner, project } = await createRemovedProject();
-    expect(await getStatus(owner, project)).toEqual({ state: 'removed', reason: 'spam', excerpt: 'Reported hat' });
-    expect((await getLatestNotice(owner)).body).toMatch(/removed your project.*No spam or scams.*appeal/);
+    expect(await getStatus(owner, project)).toEqual({
+      state: 'removed',
+      reason: 'spam',
+      excerpt: 'Reported hat',
+    });
+    expect((await getLatestNotice(owner)).body).toMatch(
+      /removed your project.*No spam or scams.*appeal/,
+    );
   });
 
   test('others learn the state but not the reason', async () => {
     const { project } = await createRemovedProject();
-    expect(await getStatus(reporters[1], project)).toEqual({ state: 'removed', reason: null, excerpt: '' });
+    expect(await getStatus(reporters[1], project)).toEqual({
+      state: 'removed',
+      reason: null,
+      excerpt: '',
+    });
   });
 
   test('the owner hears of a restoration', async () => {
@@ -363,7 +416,11 @@ describe('the two states', () => {
   ])('the reporter hears of the decision to %s', async (decision, outcome) => {
     const { project } = await createReportedProject(0);
     const reporter = await server.createUser();
-    await postDecision(moderator, await reportTarget([reporter], 'project', project), decision);
+    await postDecision(
+      moderator,
+      await reportTarget([reporter], 'project', project),
+      decision,
+    );
     expect((await getLatestNotice(reporter)).body).toContain(outcome);
   });
 });
@@ -386,7 +443,9 @@ describe('a removed photo', () => {
   test('opens for a moderator who judges an appeal', async () => {
     const { project, action } = await createRemovedProject();
     const { photos } = await getBody(moderator.get(`/projects/${project.id}`));
-    const { content } = await getBody(moderator.get(`/moderation/reports/${action.reportId}`));
+    const { content } = await getBody(
+      moderator.get(`/moderation/reports/${action.reportId}`),
+    );
     expect(await getHttpStatus(photos[0].url)).toBe(200);
     expect(await getHttpStatus(content.photoUrls[0])).toBe(200);
   });
@@ -394,14 +453,17 @@ describe('a removed photo', () => {
   test('is not opened by the signature of another file, or an expired one', async () => {
     const { project } = await createRemovedProject();
     const { cover } = await getBody(moderator.get(`/projects/${project.id}`));
-    expect(await getHttpStatus(project.cover.thumbUrl + new URL(cover.url).search)).toBe(404);
+    expect(
+      await getHttpStatus(project.cover.thumbUrl + new URL(cover.url).search),
+    ).toBe(404);
     await advanceDays(1);
     expect(await getHttpStatus(cover.url)).toBe(404);
   });
 
   test('is erased after 90 days, which ends the undo', async () => {
     const { project, action } = await createRemovedProject();
-    const getFileSize = () => server.app.get(MediaStore).getFileSize(basename(project.cover.url));
+    const getFileSize = () =>
+      server.app.get(MediaStore).getFileSize(basename(project.cover.url));
     await advanceDays(89);
     expect(await getFileSize()).toBeGreaterThan(0);
     await advanceDays(2);

@@ -184,7 +184,11 @@ describe('the upgraded server', () => {
     ['hiddenByModerator', 'removed'],
   ])('opens every item that was %s as %s', async (fixtureName, state) => {
     for (const [type, id] of Object.entries(ids[fixtureName])) {
-      expect(await getBody(user.get(`/content-status?targetType=${type}&targetId=${id}`))).toMatchObject({ state });
+      expect(
+        await getBody(
+          user.get(`/content-status?targetType=${type}&targetId=${id}`),
+        ),
+      ).toMatchObject({ state });
     }
   });
 

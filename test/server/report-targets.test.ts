@@ -238,13 +238,20 @@ test.each(['kal', 'milestone'])(
 describe('the term filter', () => {
   beforeAll(async () => {
     const terms = await Promise.all(
-      ['buy followers', 'https://www.Spam.example/offer', '赌博'].map(text => getBody(moderator.post('/moderation/terms', { text }))),
+      ['buy followers', 'https://www.Spam.example/offer', '赌博'].map(text =>
+        getBody(moderator.post('/moderation/terms', { text })),
+      ),
     );
-    return () => Promise.all(terms.map(({ id }) => moderator.delete(`/moderation/terms/${id}`)));
+    return () =>
+      Promise.all(
+        terms.map(({ id }) => moderator.delete(`/moderation/terms/${id}`)),
+      );
   });
 
   async function findHeldGroup(targetId) {
-    const { items } = await getBody(moderator.get('/moderation/reports?limit=100'));
+    const { items } = await getBody(
+      moderator.get('/moderation/reports?limit=100'),
+    );
     return items.find(group => group.targetId === targetId);
   }
 
@@ -258,20 +265,28 @@ describe('the term filter', () => {
     expect(await findMatchingTerms(server.database, text)).toEqual(expected);
   });
 
-  test.each(['project', 'comment', 'message', 'kal', 'milestone'])('holds a %s until a moderator lets it through', async type => {
-    const target = await TARGET_FACTORIES[type]();
-    expect(await isListed(target)).toBe(false);
-    const group = await findHeldGroup(target.id);
-    expect(group.reports).toMatchObject([{ matchedTerm: 'buy followers' }]);
-    await getBody(postDecision(moderator, group, 'dismiss'));
-    expect(await isListed(target)).toBe(true);
-  });
+  test.each(['project', 'comment', 'message', 'kal', 'milestone'])(
+    'holds a %s until a moderator lets it through',
+    async type => {
+      const target = await TARGET_FACTORIES[type]();
+      expect(await isListed(target)).toBe(false);
+      const group = await findHeldGroup(target.id);
+      expect(group.reports).toMatchObject([{ matchedTerm: 'buy followers' }]);
+      await getBody(postDecision(moderator, group, 'dismiss'));
+      expect(await isListed(target)).toBe(true);
+    },
+  );
 
   test('holds an edit, and releases it when the term is edited out', async () => {
     const owner = await server.createUser();
     const path = `/projects/${(await publishProject(owner)).id}`;
-    expect((await owner.patch(path, { patternUrl: 'https://spam.example/hat' })).body.status).toBe('hidden');
-    expect((await owner.patch(path, { patternUrl: '' })).body.status).toBe('published');
+    expect(
+      (await owner.patch(path, { patternUrl: 'https://spam.example/hat' })).body
+        .status,
+    ).toBe('hidden');
+    expect((await owner.patch(path, { patternUrl: '' })).body.status).toBe(
+      'published',
+    );
   });
 
   test('withholds a removed bio until it is rewritten', async () => {
@@ -281,13 +296,18 @@ describe('the term filter', () => {
       return (await reporters[0].get(`/users/${user.username}`)).body.bio;
     }
     expect(await saveAndReadBio(TEXT)).toBe('');
-    await getBody(postDecision(moderator, await findHeldGroup(user.id), 'hide'));
+    await getBody(
+      postDecision(moderator, await findHeldGroup(user.id), 'hide'),
+    );
     expect(await saveAndReadBio(`${TEXT}!`)).toBe('');
     expect(await saveAndReadBio('Socks, mostly')).toBe('Socks, mostly');
   });
 
   test('refuses a username', async () => {
-    const { body } = await server.guest.post('/auth/register', { username: 'buy_followers9', password: TEST_PASSWORD });
+    const { body } = await server.guest.post('/auth/register', {
+      username: 'buy_followers9',
+      password: TEST_PASSWORD,
+    });
     expect(body.fields).toEqual({ username: 'Choose another username' });
   });
 

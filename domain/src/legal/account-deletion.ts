@@ -1,3 +1,4 @@
+import { USERNAME_RESERVATION_DAYS } from '../users/usernames.ts';
 import type { LegalDocument } from './document.ts';
 
 export const ACCOUNT_DELETION: LegalDocument = {
@@ -11,7 +12,7 @@ export const ACCOUNT_DELETION: LegalDocument = {
     },
     {
       heading: 'What stays',
-      body: 'KALs you host pass to another member, or close. Gifts you sent, reports you made and the store’s transaction numbers are kept, with no link to you.',
+      body: `KALs you host pass to another member, or close. Members who wrote to you keep their own messages, under “Deleted member”. Gifts you sent, reports you made and the store’s transaction numbers are kept, with no link to you. No one can take your username for ${USERNAME_RESERVATION_DAYS} days.`,
     },
     {
       heading: 'Cancel Premium in the store',

@@ -1,3 +1,4 @@
+import { APPEAL_DAYS } from '../moderation/content-status.ts';
 import type { LegalDocument } from './document.ts';
 
 export function createContactDocument(email: string): LegalDocument {
@@ -15,7 +16,7 @@ export function createContactDocument(email: string): LegalDocument {
       },
       {
         heading: 'A decision you disagree with',
-        body: 'If your content was hidden or your account suspended, tell us why you think it was a mistake. Every decision can be reversed.',
+        body: `If your content was removed or your account suspended, tell us why you think it was a mistake. Write within ${APPEAL_DAYS} days, as removed photos and videos are erased after that.`,
       },
       {
         heading: 'Payments',

@@ -1,3 +1,5 @@
+import { APPEAL_DAYS } from '../moderation/content-status.ts';
+import { USERNAME_RESERVATION_DAYS } from '../users/usernames.ts';
 import type { LegalDocument } from './document.ts';
 
 export const PRIVACY_POLICY: LegalDocument = {
@@ -7,11 +9,19 @@ export const PRIVACY_POLICY: LegalDocument = {
   sections: [
     {
       heading: 'Your account',
-      body: 'We keep your username and a hash of your password, never the password itself. If you sign in with Apple, we keep the identifier and token that Apple gives us. An email address is used to send your code and then forgotten, unless you keep it for resetting your password.',
+      body: 'We keep your username and a hash of your password, never the password itself. If you sign in with Apple, we keep the identifier and token that Apple gives us. We keep your email address for resetting your password, unless you decline or remove it.',
+    },
+    {
+      heading: 'One person, many accounts',
+      body: 'For as long as your account exists, we keep a keyed hash of each mailbox, push token or Apple identifier that you confirmed. It can’t be turned back into an address. We use it only to count one person’s reports once, and to keep a suspended member from verifying a new account.',
     },
     {
       heading: 'What you make and do',
-      body: 'We store what you post, like, send and report, your stash, your KALs and the members you block. Other members see your profile and what you publish. Your stash is private. Messages are seen by the people you send them to, and by a moderator if one is reported.',
+      body: 'We store what you post, like, send and report, your stash, your KALs and the members you block. Other members see your profile and what you publish. Your stash is private. Messages are seen by the people you send them to, and by a moderator if one is reported. A report about a member can include the latest messages between the two of you.',
+    },
+    {
+      heading: 'Moderation',
+      body: `Public text is checked automatically against a list of terms and link domains. Private messages are not. Moderators keep what was reported, even if you then change or delete it: photos and videos for ${APPEAL_DAYS} days after the decision, and text until you delete your account.`,
     },
     {
       heading: 'Photos and videos',
@@ -31,7 +41,7 @@ export const PRIVACY_POLICY: LegalDocument = {
     },
     {
       heading: 'Your choices',
-      body: 'In Settings you can export your data or delete your account. Deleting removes your records within 30 days. Gifts you sent and the store’s transaction numbers are kept, with no link to you.',
+      body: `In Settings you can export your data or delete your account. Deleting removes your records within 30 days. Gifts you sent, reports you made and the store’s transaction numbers are kept, with no link to you. We also keep a keyed hash of your username for ${USERNAME_RESERVATION_DAYS} days, so that no one poses as you, and of your random account and sign-in identifiers, so that your other phones erase their copies.`,
     },
   ],
 };

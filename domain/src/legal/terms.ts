@@ -16,7 +16,7 @@ export const TERMS: LegalDocument = {
     },
     {
       heading: 'Community guidelines',
-      body: 'Everything you post must follow the community guidelines. Moderators may hide content that breaks them and suspend the account behind it.',
+      body: 'Everything you post must follow the community guidelines. Moderators may remove content that breaks them and suspend the account behind it.',
     },
     {
       heading: 'Premium renews automatically',

@@ -1,9 +1,18 @@
 import { stringSchema } from '../validation/scalars.ts';
-import { defineEnum, defineObject, makeNullable, type Infer } from '../validation/schema.ts';
+import {
+  defineEnum,
+  defineObject,
+  makeNullable,
+  type Infer,
+} from '../validation/schema.ts';
 import { REPORT_REASONS } from './reports.ts';
 
 /** Reports or a filter term put an item under review. Only a moderator removes it. */
-export const MODERATION_STATES = ['visible', 'under_review', 'removed'] as const;
+export const MODERATION_STATES = [
+  'visible',
+  'under_review',
+  'removed',
+] as const;
 export type ModerationState = (typeof MODERATION_STATES)[number];
 
 /** How long a removed item's files are kept, and so how long its removal can be undone. */

@@ -15,11 +15,7 @@ import {
 } from '../validation/schema.ts';
 import { MODERATION_ACTIONS } from './actions.ts';
 import { MODERATION_STATES } from './content-status.ts';
-import {
-  REPORT_REASONS,
-  REPORT_STATUSES,
-  targetFields,
-} from './reports.ts';
+import { REPORT_REASONS, REPORT_STATUSES, targetFields } from './reports.ts';
 
 const reportFields = {
   id: uuidSchema,
@@ -35,10 +31,15 @@ export const reportSchema = defineObject({ ...reportFields, ...targetFields });
 export type Report = Infer<typeof reportSchema>;
 
 /** Has no avatar, since there may be a block. */
-const reportableMemberSchema = defineObject({ id: uuidSchema, username: stringSchema });
+const reportableMemberSchema = defineObject({
+  id: uuidSchema,
+  username: stringSchema,
+});
 export type ReportableMember = Infer<typeof reportableMemberSchema>;
 
-export const reportableMembersSchema = defineObject({ items: defineArray(reportableMemberSchema) });
+export const reportableMembersSchema = defineObject({
+  items: defineArray(reportableMemberSchema),
+});
 export type ReportableMembers = Infer<typeof reportableMembersSchema>;
 
 const reportedMessageSchema = defineObject({

@@ -57,5 +57,7 @@ export const createReportSchema = defineObject({
 });
 export type CreateReportRequest = Infer<typeof createReportSchema>;
 
-export const reportableMembersQuerySchema = defineObject({ username: makeOptional(usernameLookupSchema) });
+export const reportableMembersQuerySchema = defineObject({
+  username: makeOptional(usernameLookupSchema),
+});
 export type ReportableMembersQuery = Infer<typeof reportableMembersQuerySchema>;

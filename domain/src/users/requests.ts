@@ -5,8 +5,10 @@ import {
   uuidSchema,
 } from '../validation/scalars.ts';
 import {
+  defineArray,
   defineObject,
   definePartial,
+  limitEntries,
   makeNullable,
   makeOptional,
   type Infer,
@@ -145,6 +147,13 @@ export const pushTokenSchema = defineObject({
   token: opaqueStringSchema.max(1024),
 });
 export type PushTokenRequest = Infer<typeof pushTokenSchema>;
+
+const MAX_ARCHIVED_DRAFTS = 1000;
+
+export const createArchiveSchema = defineObject({
+  drafts: limitEntries(defineArray(Joi.object<object>()), MAX_ARCHIVED_DRAFTS, 'Delete some drafts first'),
+});
+export type CreateArchiveRequest = Infer<typeof createArchiveSchema>;
 
 /** `password` is required unless the account uses platform sign-in. */
 export const deleteAccountSchema = defineObject({

@@ -1,17 +1,16 @@
-import { randomUUID } from 'node:crypto';
-import { open, unlink, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { Injectable } from '@nestjs/common';
 import { RATE_LIMITS } from '@woolgather/domain/limits';
 import { sql } from 'drizzle-orm';
+import type { Caller } from '../access/viewer.ts';
 import { Clock } from '../core/clock.ts';
 import { Database, type Transaction } from '../core/database/database.ts';
 import { runTransaction } from '../core/database/transactions.ts';
 import { MediaUrls } from '../core/media-urls.ts';
 import { RateLimiter } from '../core/rate-limits/rate-limiter.ts';
-import { selectRecords, type ExportSection } from './export-query.ts';
+import { spoolContent } from '../core/temporary-files.ts';
+import { CostlyWork } from '../core/work/costly-work.ts';
+import { selectRecords, type ExportContext, type ExportSection } from './export-query.ts';
 import { ACCOUNT_SECTION, LIST_SECTIONS } from './export-sections.ts';
 
 const EXPORT_VERSION = 1;
@@ -21,42 +20,35 @@ export class AccountExportService {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
+    private readonly costlyWork: CostlyWork,
     private readonly mediaUrls: MediaUrls,
     private readonly rateLimiter: RateLimiter,
   ) {}
 
-  /** Spools the JSON to a temporary file, so that a slow download holds neither memory nor a database connection. */
-  async exportAccount(userId: string): Promise<Readable> {
-    await this.rateLimiter.consumeAttempt(
-      `export:${userId}`,
-      RATE_LIMITS.accountExports,
+  /** Returns the user's records as JSON, in which each media key follows `mediaUrlPrefix`. */
+  async exportAccount(caller: Caller, mediaUrlPrefix: string = this.mediaUrls.getUrl('')): Promise<Readable> {
+    await this.rateLimiter.consumeAttempt(`export:${caller.id}`, RATE_LIMITS.accountExports);
+    const context = { userId: caller.id, mediaUrlPrefix };
+    return spoolContent(write =>
+      this.costlyWork.runTask('exports', caller, signal =>
+        runTransaction(this.database, transaction => write(this.generateJson(transaction, context)), {
+          isolationLevel: 'repeatable read',
+          accessMode: 'read only',
+          signal,
+        }),
+      ),
     );
-    const path = join(tmpdir(), `woolgather-export-${randomUUID()}`);
-    const file = await open(path, 'wx+', 0o600);
-    try {
-      // The data then lasts only until the stream closes the handle, even after a crash.
-      await unlink(path);
-      await runTransaction(
-        this.database,
-        transaction => writeFile(file, this.generateJson(transaction, userId)),
-        { isolationLevel: 'repeatable read', accessMode: 'read only' },
-      );
-      return file.createReadStream({ start: 0 });
-    } catch (error) {
-      await file.close();
-      throw error;
-    }
   }
 
   private async *generateJson(
     transaction: Transaction,
-    userId: string,
+    context: ExportContext,
   ): AsyncGenerator<string> {
     yield `{"version":${EXPORT_VERSION},"exportedAt":${JSON.stringify(this.clock.now())},"account":`;
-    yield* this.generateRecords(transaction, ACCOUNT_SECTION, userId);
+    yield* this.generateRecords(transaction, ACCOUNT_SECTION, context);
     for (const [name, section] of Object.entries(LIST_SECTIONS)) {
       yield `,"${name}":[`;
-      yield* this.generateRecords(transaction, section, userId);
+      yield* this.generateRecords(transaction, section, context);
       yield ']';
     }
     yield '}';
@@ -66,9 +58,9 @@ export class AccountExportService {
   private async *generateRecords(
     transaction: Transaction,
     section: ExportSection,
-    userId: string,
+    context: ExportContext,
   ): AsyncGenerator<string> {
-    const query = selectRecords(section, userId, this.mediaUrls.getUrl(''));
+    const query = selectRecords(section, context);
     await transaction.execute(
       sql`declare records no scroll cursor for select record::text from (${query}) as section`,
     );

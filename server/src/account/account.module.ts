@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { AccessModule } from '../access/access.module.ts';
 import { AuthModule } from '../auth/auth.module.ts';
+import { AccountArchiveService } from './account-archive.service.ts';
 import { AccountDeletionService } from './account-deletion.service.ts';
 import { AccountExportService } from './account-export.service.ts';
 import { AccountController } from './account.controller.ts';
@@ -8,6 +9,6 @@ import { AccountController } from './account.controller.ts';
 @Module({
   imports: [AccessModule, AuthModule],
   controllers: [AccountController],
-  providers: [AccountDeletionService, AccountExportService],
+  providers: [AccountArchiveService, AccountDeletionService, AccountExportService],
 })
 export class AccountModule {}

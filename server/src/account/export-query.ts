@@ -1,5 +1,6 @@
 import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import { LABELS_BY_FIELD } from './export-labels.ts';
 
 interface SectionOptions<ColumnName extends string> {
   /** Rows are ordered by the first field. */
@@ -15,6 +16,11 @@ export interface ExportSection extends SectionOptions<string> {
   columns: Record<string, PgColumn>;
   /** Refers to the user, or to the parent row of a nested list. */
   parentColumn: PgColumn;
+}
+
+export interface ExportContext {
+  userId: string;
+  mediaUrlPrefix: string;
 }
 
 type ColumnNameOf<Table extends PgTable> = keyof Table['_']['columns'] & string;
@@ -39,17 +45,19 @@ export function selectRecords(
     condition,
   }: ExportSection,
   parentId: string | PgColumn,
-  mediaUrlPrefix: string,
+  context: ExportContext,
 ): SQL {
   const properties = [
     ...fields.map(name => sql`${name}::text, ${columns[name]}`),
+    ...fields.flatMap(field =>
+ Object.entries(LABELS_BY_FIELD[field] ?? {}).map(([name, selectLabel]) => sql`${name}::text, ${selectLabel(columns[field], context.userId)}`)),
     ...Object.entries(media).map(
       ([name, columnName]) =>
-        sql`${name}::text, ${mediaUrlPrefix} || ${columns[columnName]}`,
+        sql`${name}::text, ${context.mediaUrlPrefix} || ${columns[columnName]}`,
     ),
     ...Object.entries(children).map(
       ([name, child]) =>
-        sql`${name}::text, array(${selectRecords(child, columns.id, mediaUrlPrefix)})`,
+        sql`${name}::text, array(${selectRecords(child, columns.id, context)})`,
     ),
   ];
   return sql`

@@ -86,7 +86,14 @@ export function listConversationRows(
     .innerJoin(threadMembers, isThreadMembership(conversations.id, viewerId))
     .innerJoin(threads, eq(threads.id, conversations.id))
     .leftJoin(users, isPeer(viewerId))
-    .where(and(hasParticipant(viewerId), isConversationVisible(viewerId), condition, keyset?.condition))
+    .where(
+      and(
+        hasParticipant(viewerId),
+        isConversationVisible(viewerId),
+        condition,
+        keyset?.condition,
+      ),
+    )
     .orderBy(...(keyset?.order ?? []))
     .limit(keyset?.fetchCount ?? 1);
 }
@@ -101,7 +108,12 @@ export async function findPeerStatus(
     .select({ isDeleted: sql<boolean>`${users.id} is null` })
     .from(conversations)
     .leftJoin(users, isPeer(viewerId))
-    .where(and(eq(conversations.id, conversationId), isConversationVisible(viewerId)));
+    .where(
+      and(
+        eq(conversations.id, conversationId),
+        isConversationVisible(viewerId),
+      ),
+    );
   return row;
 }
 

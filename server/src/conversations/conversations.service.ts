@@ -34,7 +34,11 @@ import {
 } from './conversations.queries.ts';
 import { conversations } from './conversations.table.ts';
 
-const DELETED_MEMBER: UserSummary = { id: NIL_UUID, username: 'Deleted member', avatarUrl: null };
+const DELETED_MEMBER: UserSummary = {
+  id: NIL_UUID,
+  username: 'Deleted member',
+  avatarUrl: null,
+};
 
 @Injectable()
 export class ConversationsService implements OnModuleInit {
@@ -151,7 +155,10 @@ export class ConversationsService implements OnModuleInit {
   }
 
   /** The user's own messages go by cascade. A conversation stays for a peer who wrote in it. */
-  private async deleteUserThreads(transaction: Transaction, userId: string): Promise<void> {
+  private async deleteUserThreads(
+    transaction: Transaction,
+    userId: string,
+  ): Promise<void> {
     const rows = await transaction
       .select({ id: conversations.id })
       .from(conversations)
@@ -162,7 +169,9 @@ export class ConversationsService implements OnModuleInit {
   }
 
   private toConversation(viewer: Viewer, row: ConversationRow): Conversation {
-    const peer = row.peer ? toUserSummary(row.peer, this.mediaUrls) : DELETED_MEMBER;
+    const peer = row.peer
+      ? toUserSummary(row.peer, this.mediaUrls)
+      : DELETED_MEMBER;
     return {
       id: row.id,
       memberIds: [viewer.id, peer.id].sort(),

@@ -32,36 +32,64 @@ export class CaseMediaService implements OnModuleInit {
         .from(retainedUploads)
         .where(lte(retainedUploads.expiresAt, this.clock.now()));
       for (const { id } of dueCases) {
-        await runTransaction(this.database, transaction => this.expireMedia(transaction, id));
+        await runTransaction(this.database, transaction =>
+          this.expireMedia(transaction, id),
+        );
       }
     });
   }
 
   /** Adds the files that the target shows now, so that they outlive an edit or a deletion. */
-  async retainMedia(transaction: Transaction, caseId: string, { photoKeys, videoKey }: TargetContent): Promise<void> {
+  async retainMedia(
+    transaction: Transaction,
+    caseId: string,
+    { photoKeys, videoKey }: TargetContent,
+  ): Promise<void> {
     const keys = videoKey ? [videoKey] : photoKeys;
     if (keys.length === 0) {
       return;
     }
-    const offset = await transaction.$count(retainedUploads, eq(retainedUploads.caseId, caseId));
+    const offset = await transaction.$count(
+      retainedUploads,
+      eq(retainedUploads.caseId, caseId),
+    );
     await transaction
       .insert(retainedUploads)
-      .values(keys.map((key, index) => ({ caseId, key, position: offset + index })))
+      .values(
+        keys.map((key, index) => ({ caseId, key, position: offset + index })),
+      )
       .onConflictDoNothing();
   }
 
   /** The files of an open case do not expire. A decision starts their `APPEAL_DAYS`. */
-  async applyCaseState(transaction: Transaction, { id, removed, openedAt }: CaseRow): Promise<void> {
+  async applyCaseState(
+    transaction: Transaction,
+    { id, removed, openedAt }: CaseRow,
+  ): Promise<void> {
     const isUndecided = openedAt !== null && !removed;
-    const isOutdated = or(ne(retainedUploads.removed, removed), isNull(retainedUploads.expiresAt));
+    const isOutdated = or(
+      ne(retainedUploads.removed, removed),
+      isNull(retainedUploads.expiresAt),
+    );
     await transaction
       .update(retainedUploads)
-      .set({ removed, expiresAt: isUndecided ? null : addDays(this.clock.now(), APPEAL_DAYS) })
-      .where(and(eq(retainedUploads.caseId, id), isUndecided ? undefined : isOutdated));
+      .set({
+        removed,
+        expiresAt: isUndecided ? null : addDays(this.clock.now(), APPEAL_DAYS),
+      })
+      .where(
+        and(
+          eq(retainedUploads.caseId, id),
+          isUndecided ? undefined : isOutdated,
+        ),
+      );
   }
 
   /** Leaves the cases' files to the sweep. Returns their keys. */
-  async releaseMedia(transaction: Transaction, caseIds: string[]): Promise<string[]> {
+  async releaseMedia(
+    transaction: Transaction,
+    caseIds: string[],
+  ): Promise<string[]> {
     const rows = await transaction
       .delete(retainedUploads)
       .where(inArray(retainedUploads.caseId, caseIds))
@@ -71,11 +99,20 @@ export class CaseMediaService implements OnModuleInit {
     return keys;
   }
 
-  private async expireMedia(transaction: Transaction, caseId: string): Promise<void> {
-    const { removed, targetType, ownerId } = await lockCase(transaction, caseId);
+  private async expireMedia(
+    transaction: Transaction,
+    caseId: string,
+  ): Promise<void> {
+    const { removed, targetType, ownerId } = await lockCase(
+      transaction,
+      caseId,
+    );
     const dueCount = await transaction.$count(
       retainedUploads,
-      and(eq(retainedUploads.caseId, caseId), lte(retainedUploads.expiresAt, this.clock.now())),
+      and(
+        eq(retainedUploads.caseId, caseId),
+        lte(retainedUploads.expiresAt, this.clock.now()),
+      ),
     );
     // An undo may have committed since the sweep listed the case.
     if (dueCount === 0) {
@@ -87,9 +124,15 @@ export class CaseMediaService implements OnModuleInit {
     }
     await this.sweeper.deleteFiles(transaction, keys);
     if (targetType === 'user' && ownerId) {
-      await transaction.update(users).set({ avatarKey: null }).where(eq(users.id, ownerId));
+      await transaction
+        .update(users)
+        .set({ avatarKey: null })
+        .where(eq(users.id, ownerId));
     } else {
-      await transaction.update(moderationCases).set({ erased: true }).where(eq(moderationCases.id, caseId));
+      await transaction
+        .update(moderationCases)
+        .set({ erased: true })
+        .where(eq(moderationCases.id, caseId));
     }
   }
 }

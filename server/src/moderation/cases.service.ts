@@ -1,5 +1,8 @@
 import { Injectable } from '@nestjs/common';
-import { REPORT_THRESHOLD, type TargetReference } from '@woolgather/domain/moderation/reports';
+import {
+  REPORT_THRESHOLD,
+  type TargetReference,
+} from '@woolgather/domain/moderation/reports';
 import { and, eq, sql } from 'drizzle-orm';
 import { ContentVisibilityChangedEvent } from '../blocks/content.events.ts';
 import type { Transaction } from '../core/database/database.ts';
@@ -33,9 +36,15 @@ async function deriveCaseState(
     .from(reports)
     .where(and(eq(reports.caseId, id), eq(reports.status, 'open')));
   // Suspending its owner for something else does not hide a KAL from the members.
-  const decisionCount = await transaction.$count(moderationActions, and(eq(moderationActions.caseId, id), isHidingAction()));
+  const decisionCount = await transaction.$count(
+    moderationActions,
+    and(eq(moderationActions.caseId, id), isHidingAction()),
+  );
   const removed = erased || decisionCount > 0;
-  return { removed, hidden: targetType !== 'user' && (removed || isUnderReview) };
+  return {
+    removed,
+    hidden: targetType !== 'user' && (removed || isUnderReview),
+  };
 }
 
 @Injectable()
@@ -74,7 +83,11 @@ export class CasesService {
   }
 
   /** As `upsertCase`, for a target that is about to be reported: it also retains the target's files. */
-  async openCase(transaction: Transaction, target: TargetReference, content: TargetContent): Promise<CaseRow> {
+  async openCase(
+    transaction: Transaction,
+    target: TargetReference,
+    content: TargetContent,
+  ): Promise<CaseRow> {
     const row = await this.upsertCase(transaction, target, content);
     if (row.removed) {
       return row;
@@ -87,7 +100,10 @@ export class CasesService {
   }
 
   /** Derives the case's state and its position in the queue from its reports and actions, and applies any change. */
-  async refreshCase(transaction: Transaction, previous: CaseRow): Promise<CaseRow> {
+  async refreshCase(
+    transaction: Transaction,
+    previous: CaseRow,
+  ): Promise<CaseRow> {
     const { id, targetType, targetId } = previous;
     const [current] = await transaction
       .update(moderationCases)
@@ -105,7 +121,10 @@ export class CasesService {
     if (current.hidden !== previous.hidden) {
       await setTargetHidden(transaction, current, current.hidden);
       await this.broadcastVisibility(transaction, current, current.hidden);
-      await this.events.emit(transaction, new ContentVisibilityChangedEvent(targetType, targetId, current.hidden));
+      await this.events.emit(
+        transaction,
+        new ContentVisibilityChangedEvent(targetType, targetId, current.hidden),
+      );
     }
     if (content && getCaseState(current) !== getCaseState(previous)) {
       await this.notices.notifyOwner(transaction, current, content);
@@ -136,8 +155,14 @@ export class CasesService {
       }
     }
     // Not left to the cascade, which fails on an action that refers to the user twice.
-    const deletedCases = await transaction.delete(moderationCases).where(isOwnedByUser).returning({ id: moderationCases.id });
-    await this.media.releaseMedia(transaction, deletedCases.map(row => row.id));
+    const deletedCases = await transaction
+      .delete(moderationCases)
+      .where(isOwnedByUser)
+      .returning({ id: moderationCases.id });
+    await this.media.releaseMedia(
+      transaction,
+      deletedCases.map(row => row.id),
+    );
   }
 
   /** Updates the open screens of those who share a conversation or a KAL with the target. */

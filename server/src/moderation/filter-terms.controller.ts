@@ -1,6 +1,16 @@
 import { Body, Controller, Delete, Get, Post, Query } from '@nestjs/common';
-import { createFilterTermSchema, filterTermSchema, type CreateFilterTermRequest, type FilterTerm } from '@woolgather/domain/moderation/filter-terms';
-import { definePage, pageQuerySchema, type Page, type PageQuery } from '@woolgather/domain/pagination';
+import {
+  createFilterTermSchema,
+  filterTermSchema,
+  type CreateFilterTermRequest,
+  type FilterTerm,
+} from '@woolgather/domain/moderation/filter-terms';
+import {
+  definePage,
+  pageQuerySchema,
+  type Page,
+  type PageQuery,
+} from '@woolgather/domain/pagination';
 import { Access, RateLimited } from '../access/access.decorators.ts';
 import { IdParam, Returns, ReturnsNothing } from '../core/http/decorators.ts';
 import { FilterTermsService } from './filter-terms.service.ts';
@@ -12,7 +22,9 @@ export class FilterTermsController {
   @Get()
   @Access('moderator')
   @Returns(definePage(filterTermSchema))
-  listTerms(@Query({ schema: pageQuerySchema }) query: PageQuery): Promise<Page<FilterTerm>> {
+  listTerms(
+    @Query({ schema: pageQuerySchema }) query: PageQuery,
+  ): Promise<Page<FilterTerm>> {
     return this.terms.listTerms(query);
   }
 
@@ -20,7 +32,9 @@ export class FilterTermsController {
   @Access('moderator')
   @RateLimited('frequent')
   @Returns(filterTermSchema, 201)
-  addTerm(@Body({ schema: createFilterTermSchema }) { text }: CreateFilterTermRequest): Promise<FilterTerm> {
+  addTerm(
+    @Body({ schema: createFilterTermSchema }) { text }: CreateFilterTermRequest,
+  ): Promise<FilterTerm> {
     return this.terms.addTerm(text);
   }
 

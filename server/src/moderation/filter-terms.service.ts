@@ -1,5 +1,8 @@
 import { Injectable } from '@nestjs/common';
-import { MAX_FILTER_TERMS, type FilterTerm } from '@woolgather/domain/moderation/filter-terms';
+import {
+  MAX_FILTER_TERMS,
+  type FilterTerm,
+} from '@woolgather/domain/moderation/filter-terms';
 import type { Page, PageQuery } from '@woolgather/domain/pagination';
 import { eq, ne, sql } from 'drizzle-orm';
 import { Clock } from '../core/clock.ts';
@@ -9,11 +12,19 @@ import { InvalidInputError } from '../core/errors.ts';
 import { filterTerms } from './filter-terms.table.ts';
 import { joinHosts, joinWords, parseTerm } from './term-matching.ts';
 
-function toFilterTerm({ id, kind, text, createdAt }: typeof filterTerms.$inferSelect): FilterTerm {
+function toFilterTerm({
+  id,
+  kind,
+  text,
+  createdAt,
+}: typeof filterTerms.$inferSelect): FilterTerm {
   return { id, kind, text, createdAt: createdAt.toISOString() };
 }
 
-export async function findMatchingTerms(executor: Executor, text: string): Promise<string[]> {
+export async function findMatchingTerms(
+  executor: Executor,
+  text: string,
+): Promise<string[]> {
   const rows = await executor
     .select({ text: filterTerms.text })
     .from(filterTerms)
@@ -47,14 +58,22 @@ export class FilterTermsService {
     if (!term) {
       throw new InvalidInputError({ text: 'Enter a word, a phrase or a link' });
     }
-    const otherTermCount = await this.database.$count(filterTerms, ne(filterTerms.pattern, term.pattern));
+    const otherTermCount = await this.database.$count(
+      filterTerms,
+      ne(filterTerms.pattern, term.pattern),
+    );
     if (otherTermCount >= MAX_FILTER_TERMS) {
-      throw new InvalidInputError({ text: 'The list is full. Remove a term first' });
+      throw new InvalidInputError({
+        text: 'The list is full. Remove a term first',
+      });
     }
     const [row] = await this.database
       .insert(filterTerms)
       .values({ ...term, createdAt: this.clock.now() })
-      .onConflictDoUpdate({ target: filterTerms.pattern, set: { pattern: term.pattern } })
+      .onConflictDoUpdate({
+        target: filterTerms.pattern,
+        set: { pattern: term.pattern },
+      })
       .returning();
     return toFilterTerm(row);
   }

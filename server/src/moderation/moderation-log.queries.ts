@@ -26,7 +26,9 @@ function selectLogEntries(executor: Executor) {
       targetType: moderationCases.targetType,
       targetId: moderationCases.targetId,
       reportedText: moderationCases.reportedText,
-      reportId: sql<string | null>`(select id from ${reports} where case_id = ${moderationCases.id}
+      reportId: sql<
+        string | null
+      >`(select id from ${reports} where case_id = ${moderationCases.id}
         order by action_id = ${moderationActions.id} desc nulls last, created_at desc limit 1)`,
       undoable: sql<boolean>`${moderationActions.undoneAt} is null
         and not (${moderationActions.action} = 'hide' and ${moderationCases.erased})`,
@@ -89,12 +91,20 @@ export async function findRepeatedAction(
   const [closingAction] = await transaction
     .select()
     .from(moderationActions)
-    .where(eq(moderationActions.id, sql`(select action_id from ${reports} where id = ${reportId})`));
+    .where(
+      eq(
+        moderationActions.id,
+        sql`(select action_id from ${reports} where id = ${reportId})`,
+      ),
+    );
   if (!closingAction || closingAction.action === decision) {
     return closingAction;
   }
   if (closingAction.action === 'hide' && decision === 'suspend') {
     return findActiveAction(transaction, closingAction.caseId, 'suspend');
   }
-  throw new ConflictError('already_decided', 'A moderator has already decided this. To change that, undo it in the action log');
+  throw new ConflictError(
+    'already_decided',
+    'A moderator has already decided this. To change that, undo it in the action log',
+  );
 }

@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { GUIDELINES_BY_REASON } from '@woolgather/domain/legal/guidelines';
-import type { ContentStatus, ModerationState } from '@woolgather/domain/moderation/content-status';
+import type {
+  ContentStatus,
+  ModerationState,
+} from '@woolgather/domain/moderation/content-status';
 import type { ReportTargetType } from '@woolgather/domain/moderation/reports';
 import type { NotificationKind } from '@woolgather/domain/notifications/kinds';
 import { eq } from 'drizzle-orm';
@@ -14,7 +17,9 @@ import { getOwnerStatus } from './content-status.queries.ts';
 import { moderationCases, reports, type CaseRow } from './moderation.table.ts';
 import type { TargetContent } from './report-targets.ts';
 
-const NOTIFY_REPORTERS_JOB: JobType<{ actionId: string }> = { name: 'notify_reporters' };
+const NOTIFY_REPORTERS_JOB: JobType<{ actionId: string }> = {
+  name: 'notify_reporters',
+};
 
 const KINDS_BY_STATE: Record<ModerationState, NotificationKind> = {
   visible: 'content_restored',
@@ -22,15 +27,23 @@ const KINDS_BY_STATE: Record<ModerationState, NotificationKind> = {
   removed: 'content_removed',
 };
 
-const TARGET_NOUNS: Partial<Record<ReportTargetType, string>> = { user: 'member', kal: 'KAL' };
+const TARGET_NOUNS: Partial<Record<ReportTargetType, string>> = {
+  user: 'member',
+  kal: 'KAL',
+};
 
 function getTargetNoun(targetType: ReportTargetType): string {
   return TARGET_NOUNS[targetType] ?? targetType;
 }
 
-function describeStatus({ state, reason }: ContentStatus, noun: string): string {
+function describeStatus(
+  { state, reason }: ContentStatus,
+  noun: string,
+): string {
   const guideline = reason && GUIDELINES_BY_REASON[reason];
-  const rule = guideline ? `the guideline “${guideline.heading}”` : 'the community guidelines';
+  const rule = guideline
+    ? `the guideline “${guideline.heading}”`
+    : 'the community guidelines';
   switch (state) {
     case 'visible':
       return `Your ${noun} has been restored, and others can see it`;
@@ -51,11 +64,17 @@ export class ModerationNotices implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.jobs.registerHandler(NOTIFY_REPORTERS_JOB, ({ actionId }) => this.sendReporterNotices(actionId));
+    this.jobs.registerHandler(NOTIFY_REPORTERS_JOB, ({ actionId }) =>
+      this.sendReporterNotices(actionId),
+    );
   }
 
   /** Call this when the case's state has changed. */
-  async notifyOwner(transaction: Transaction, moderationCase: CaseRow, content: TargetContent): Promise<void> {
+  async notifyOwner(
+    transaction: Transaction,
+    moderationCase: CaseRow,
+    content: TargetContent,
+  ): Promise<void> {
     if (!content.ownerId) {
       return;
     }
@@ -80,13 +99,20 @@ export class ModerationNotices implements OnModuleInit {
 
   private async sendReporterNotices(actionId: string): Promise<void> {
     const rows = await this.database
-      .selectDistinct({ reporterId: users.id, status: reports.status, targetType: moderationCases.targetType })
+      .selectDistinct({
+        reporterId: users.id,
+        status: reports.status,
+        targetType: moderationCases.targetType,
+      })
       .from(reports)
       .innerJoin(users, eq(users.id, reports.reporterId))
       .innerJoin(moderationCases, eq(moderationCases.id, reports.caseId))
       .where(eq(reports.actionId, actionId));
     for (const { reporterId, status, targetType } of rows) {
-      const outcome = status === 'actioned' ? 'took action' : 'found no breach of the guidelines';
+      const outcome =
+        status === 'actioned'
+          ? 'took action'
+          : 'found no breach of the guidelines';
       const body = `A moderator looked at the ${getTargetNoun(targetType)} you reported and ${outcome}. Thank you`;
       await runTransaction(this.database, transaction =>
         this.notifier.notifyUser(transaction, reporterId, {

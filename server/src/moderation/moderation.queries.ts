@@ -27,16 +27,30 @@ export function hasTarget({ targetType, targetId }: TargetReference): SQL {
   return sql`${moderationCases.targetId} = ${targetId} and ${moderationCases.targetType} = ${targetType}`;
 }
 
-export async function lockCase(transaction: Transaction, caseId: string | SQL): Promise<CaseRow> {
-  const [row] = await transaction.select().from(moderationCases).where(eq(moderationCases.id, caseId)).for('no key update');
+export async function lockCase(
+  transaction: Transaction,
+  caseId: string | SQL,
+): Promise<CaseRow> {
+  const [row] = await transaction
+    .select()
+    .from(moderationCases)
+    .where(eq(moderationCases.id, caseId))
+    .for('no key update');
   if (!row) {
     throw new NotFoundError();
   }
   return row;
 }
 
-export async function findActiveAction(transaction: Transaction, caseId: string, action: ModerationAction): Promise<ActionRow | undefined> {
-  const [row] = await transaction.select().from(moderationActions).where(and(eq(moderationActions.caseId, caseId), isActiveAction(action)));
+export async function findActiveAction(
+  transaction: Transaction,
+  caseId: string,
+  action: ModerationAction,
+): Promise<ActionRow | undefined> {
+  const [row] = await transaction
+    .select()
+    .from(moderationActions)
+    .where(and(eq(moderationActions.caseId, caseId), isActiveAction(action)));
   return row;
 }
 

@@ -15,7 +15,11 @@ import { projects } from '../projects/projects.table.ts';
 import { CasesService } from './cases.service.ts';
 import { findRepeatedAction, getLogEntry } from './moderation-log.queries.ts';
 import { ModerationNotices } from './moderation-notices.ts';
-import { findActiveAction, isActiveAction, lockCase } from './moderation.queries.ts';
+import {
+  findActiveAction,
+  isActiveAction,
+  lockCase,
+} from './moderation.queries.ts';
 import {
   moderationActions,
   reports,
@@ -54,8 +58,15 @@ export class ModeratorActionsService {
     decision: ReportDecision,
   ): Promise<ModerationLogEntry> {
     return runTransaction(this.database, async transaction => {
-      const moderationCase = await lockCase(transaction, sql`(select case_id from ${reports} where id = ${reportId})`);
-      const repeatedAction = await findRepeatedAction(transaction, reportId, decision);
+      const moderationCase = await lockCase(
+        transaction,
+        sql`(select case_id from ${reports} where id = ${reportId})`,
+      );
+      const repeatedAction = await findRepeatedAction(
+        transaction,
+        reportId,
+        decision,
+      );
       if (repeatedAction) {
         return getLogEntry(transaction, repeatedAction.id);
       }
@@ -154,37 +165,70 @@ export class ModeratorActionsService {
   }
 
   /** A member is either suspended or not, so no other suspension may stand. The items that they removed stay removed. */
-  private async liftOtherSuspensions(transaction: Transaction, viewer: Viewer, ownerId: string): Promise<void> {
+  private async liftOtherSuspensions(
+    transaction: Transaction,
+    viewer: Viewer,
+    ownerId: string,
+  ): Promise<void> {
     const suspensions = await transaction
       .select()
       .from(moderationActions)
-      .where(and(eq(moderationActions.ownerId, ownerId), isActiveAction('suspend')));
+      .where(
+        and(eq(moderationActions.ownerId, ownerId), isActiveAction('suspend')),
+      );
     for (const suspension of suspensions) {
       const moderationCase = await lockCase(transaction, suspension.caseId);
-      if (moderationCase.hidden && !(await findActiveAction(transaction, moderationCase.id, 'hide'))) {
-        const actionId = await this.logAction(transaction, viewer, moderationCase, 'hide');
-        await transaction.update(reports).set({ actionId }).where(eq(reports.actionId, suspension.id));
+      if (
+        moderationCase.hidden &&
+        !(await findActiveAction(transaction, moderationCase.id, 'hide'))
+      ) {
+        const actionId = await this.logAction(
+          transaction,
+          viewer,
+          moderationCase,
+          'hide',
+        );
+        await transaction
+          .update(reports)
+          .set({ actionId })
+          .where(eq(reports.actionId, suspension.id));
       }
       await this.revertAction(transaction, viewer, suspension);
     }
   }
 
   /** Returns false if the action was already undone. */
-  private async revertAction(transaction: Transaction, viewer: Viewer, { id, action, caseId }: ActionRow): Promise<boolean> {
+  private async revertAction(
+    transaction: Transaction,
+    viewer: Viewer,
+    { id, action, caseId }: ActionRow,
+  ): Promise<boolean> {
     const moderationCase = await lockCase(transaction, caseId);
     if (action === 'hide' && moderationCase.erased) {
-      throw new ConflictError('undo_expired', 'Its photos or video have been erased, so it can’t be restored');
+      throw new ConflictError(
+        'undo_expired',
+        'Its photos or video have been erased, so it can’t be restored',
+      );
     }
     const { rowCount } = await transaction
       .update(moderationActions)
       .set({ undoneAt: this.clock.now(), undoneById: viewer.id })
-      .where(and(eq(moderationActions.id, id), isNull(moderationActions.undoneAt)));
+      .where(
+        and(eq(moderationActions.id, id), isNull(moderationActions.undoneAt)),
+      );
     if (rowCount === 0) {
       return false;
     }
-    await transaction.update(reports).set({ status: 'open', actionId: null }).where(eq(reports.actionId, id));
+    await transaction
+      .update(reports)
+      .set({ status: 'open', actionId: null })
+      .where(eq(reports.actionId, id));
     if (action === 'feature' || action === 'unfeature') {
-      await updateFeatured(transaction, moderationCase.targetId, action === 'unfeature');
+      await updateFeatured(
+        transaction,
+        moderationCase.targetId,
+        action === 'unfeature',
+      );
     }
     await this.cases.refreshCase(transaction, moderationCase);
     return true;

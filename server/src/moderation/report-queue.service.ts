@@ -1,9 +1,15 @@
 import { Injectable } from '@nestjs/common';
-import type {
-  ReportGroup,
-} from '@woolgather/domain/moderation/records';
+import type { ReportGroup } from '@woolgather/domain/moderation/records';
 import type { Page, PageQuery } from '@woolgather/domain/pagination';
-import { and, desc, eq, getTableColumns, inArray, isNotNull, sql } from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  getTableColumns,
+  inArray,
+  isNotNull,
+  sql,
+} from 'drizzle-orm';
 import { Database, type Transaction } from '../core/database/database.ts';
 import { createTimeKeyset } from '../core/database/pagination.ts';
 import { runTransaction } from '../core/database/transactions.ts';
@@ -25,7 +31,9 @@ function selectCases(transaction: Transaction) {
       ...getTableColumns(moderationCases),
       owner: userSummaryColumns,
       ownerSuspended: users.suspended,
-      retainedKeys: sql<string[]>`array(select key from ${retainedUploads} where case_id = ${moderationCases.id} order by position)`,
+      retainedKeys: sql<
+        string[]
+      >`array(select key from ${retainedUploads} where case_id = ${moderationCases.id} order by position)`,
     })
     .from(moderationCases)
     .leftJoin(users, eq(users.id, moderationCases.ownerId));
@@ -73,8 +81,13 @@ export class ReportQueueService {
     return runTransaction(
       this.database,
       async transaction => {
-        const caseIds = transaction.select({ id: reports.caseId }).from(reports).where(eq(reports.id, reportId));
-        const [row] = await selectCases(transaction).where(inArray(moderationCases.id, caseIds));
+        const caseIds = transaction
+          .select({ id: reports.caseId })
+          .from(reports)
+          .where(eq(reports.id, reportId));
+        const [row] = await selectCases(transaction).where(
+          inArray(moderationCases.id, caseIds),
+        );
         if (!row) {
           throw new NotFoundError();
         }
@@ -84,8 +97,14 @@ export class ReportQueueService {
     );
   }
 
-  private async loadReportGroup(transaction: Transaction, row: QueueRow): Promise<ReportGroup> {
-    const isListed = and(eq(reports.caseId, row.id), row.openedAt ? eq(reports.status, 'open') : undefined);
+  private async loadReportGroup(
+    transaction: Transaction,
+    row: QueueRow,
+  ): Promise<ReportGroup> {
+    const isListed = and(
+      eq(reports.caseId, row.id),
+      row.openedAt ? eq(reports.status, 'open') : undefined,
+    );
     const listedReports = await transaction
       .select({
         report: reports,
@@ -120,9 +139,12 @@ export class ReportQueueService {
     { removed, retainedKeys, targetType }: QueueRow,
     content: TargetContent | undefined,
   ): Pick<ReportGroup, 'content' | 'reportedPhotoUrls' | 'reportedVideoUrl'> {
-    const servedKeys = content && !removed ? [...content.photoKeys, content.videoKey] : [];
+    const servedKeys =
+      content && !removed ? [...content.photoKeys, content.videoKey] : [];
     const getUrl = (key: string): string =>
-      servedKeys.includes(key) ? this.mediaUrls.getUrl(key) : this.mediaAccess.getSignedUrl(key);
+      servedKeys.includes(key)
+        ? this.mediaUrls.getUrl(key)
+        : this.mediaAccess.getSignedUrl(key);
     const retainedUrls = retainedKeys.map(getUrl);
     const isVideo = targetType === 'video';
     return {

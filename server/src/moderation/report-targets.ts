@@ -1,4 +1,7 @@
-import type { ReportTargetType, TargetReference } from '@woolgather/domain/moderation/reports';
+import type {
+  ReportTargetType,
+  TargetReference,
+} from '@woolgather/domain/moderation/reports';
 import {
   and,
   eq,

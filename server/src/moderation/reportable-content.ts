@@ -8,10 +8,7 @@ import { ConflictError, NotFoundError } from '../core/errors.ts';
 import { kals } from '../kals/kals.table.ts';
 import { isRemoval } from '../kals/members.queries.ts';
 import { kalRemovals } from '../kals/members.table.ts';
-import {
-  findTargetContent,
-  type TargetContent,
-} from './report-targets.ts';
+import { findTargetContent, type TargetContent } from './report-targets.ts';
 
 /** Includes a user whom a KAL's host has removed or blocked, so that doing so prevents no report. */
 async function canReportInThread(
@@ -52,4 +49,3 @@ export async function getReportableContent(
   }
   return content;
 }
-

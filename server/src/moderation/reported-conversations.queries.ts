@@ -1,9 +1,16 @@
-import type { ReportableMember, ReportedMessage } from '@woolgather/domain/moderation/records';
+import type {
+  ReportableMember,
+  ReportedMessage,
+} from '@woolgather/domain/moderation/records';
 import { MAX_REPORTED_MESSAGES } from '@woolgather/domain/moderation/reports';
 import { and, desc, eq, gt, isNull, ne, not, sql } from 'drizzle-orm';
 import { messages } from '../chat/messages.table.ts';
 import { threads } from '../chat/threads.table.ts';
-import { hasParticipant, isBetween, isPeer } from '../conversations/conversations.queries.ts';
+import {
+  hasParticipant,
+  isBetween,
+  isPeer,
+} from '../conversations/conversations.queries.ts';
 import { conversations } from '../conversations/conversations.table.ts';
 import type { Executor } from '../core/database/database.ts';
 import { hasUsername } from '../users/users.queries.ts';
@@ -35,17 +42,29 @@ export async function readRecentMessages(
       body,
       createdAt: createdAt.toISOString(),
     })),
-    photoKeys: rows.flatMap(({ senderId, photoKey }) => (photoKey && senderId === reportedId ? photoKey : [])),
+    photoKeys: rows.flatMap(({ senderId, photoKey }) =>
+      photoKey && senderId === reportedId ? photoKey : [],
+    ),
   };
 }
 
 /** With `username`, that member. Without it, the peers of the viewer's latest conversations. */
-export function listReportableMembers(executor: Executor, viewerId: string, username?: string): Promise<ReportableMember[]> {
+export function listReportableMembers(
+  executor: Executor,
+  viewerId: string,
+  username?: string,
+): Promise<ReportableMember[]> {
   if (username) {
     return executor
       .select(memberColumns)
       .from(users)
-      .where(and(hasUsername(username), ne(users.id, viewerId), isNull(users.deletedAt)));
+      .where(
+        and(
+          hasUsername(username),
+          ne(users.id, viewerId),
+          isNull(users.deletedAt),
+        ),
+      );
   }
   return executor
     .select(memberColumns)

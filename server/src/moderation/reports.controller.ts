@@ -1,8 +1,27 @@
 import { Body, Controller, Get, Post, Query } from '@nestjs/common';
-import { contentStatusSchema, type ContentStatus } from '@woolgather/domain/moderation/content-status';
-import { reportableMembersSchema, reportSchema, type Report, type ReportableMembers } from '@woolgather/domain/moderation/records';
-import { createReportSchema, reportableMembersQuerySchema, targetReferenceSchema, type CreateReportRequest, type ReportableMembersQuery, type TargetReference } from '@woolgather/domain/moderation/reports';
-import { Access, CurrentViewer, RateLimited } from '../access/access.decorators.ts';
+import {
+  contentStatusSchema,
+  type ContentStatus,
+} from '@woolgather/domain/moderation/content-status';
+import {
+  reportableMembersSchema,
+  reportSchema,
+  type Report,
+  type ReportableMembers,
+} from '@woolgather/domain/moderation/records';
+import {
+  createReportSchema,
+  reportableMembersQuerySchema,
+  targetReferenceSchema,
+  type CreateReportRequest,
+  type ReportableMembersQuery,
+  type TargetReference,
+} from '@woolgather/domain/moderation/reports';
+import {
+  Access,
+  CurrentViewer,
+  RateLimited,
+} from '../access/access.decorators.ts';
 import type { Viewer } from '../access/viewer.ts';
 import { Database } from '../core/database/database.ts';
 import { Returns } from '../core/http/decorators.ts';
@@ -34,9 +53,12 @@ export class ReportsController {
   @Returns(reportableMembersSchema)
   async listReportableMembers(
     @CurrentViewer() viewer: Viewer,
-    @Query({ schema: reportableMembersQuerySchema }) { username }: ReportableMembersQuery,
+    @Query({ schema: reportableMembersQuerySchema })
+    { username }: ReportableMembersQuery,
   ): Promise<ReportableMembers> {
-    return { items: await listReportableMembers(this.database, viewer.id, username) };
+    return {
+      items: await listReportableMembers(this.database, viewer.id, username),
+    };
   }
 
   @Get('content-status')

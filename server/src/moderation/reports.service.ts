@@ -8,9 +8,7 @@ import type { Viewer } from '../access/viewer.ts';
 import { Clock } from '../core/clock.ts';
 import { Database, type Transaction } from '../core/database/database.ts';
 import { acquireLock, runTransaction } from '../core/database/transactions.ts';
-import {
-  IdConflictError,
-} from '../core/errors.ts';
+import { IdConflictError } from '../core/errors.ts';
 import { EventBus } from '../core/event-bus.ts';
 import { assertRowRateLimit } from '../core/rate-limits/row-rate-limit.ts';
 import { UserDeletedEvent, UserPurgingEvent } from '../users/users.events.ts';
@@ -29,22 +27,39 @@ const REPORT_RATE_LIMIT = {
   createdAtColumn: reports.createdAt,
 };
 
-type NewReport = Pick<ReportRow, 'id' | 'caseId' | 'reason' | 'note' | 'messages'> & { reporterId: string };
+type NewReport = Pick<
+  ReportRow,
+  'id' | 'caseId' | 'reason' | 'note' | 'messages'
+> & { reporterId: string };
 
 async function findRepeatedReport(
   transaction: Transaction,
   { id, caseId, reporterId, reason, note, messages }: NewReport,
 ): Promise<ReportRow | undefined> {
-  const isIdentical = and(eq(reports.status, 'open'), eq(reports.reason, reason), eq(reports.note, note), eq(reports.messages, messages));
+  const isIdentical = and(
+    eq(reports.status, 'open'),
+    eq(reports.reason, reason),
+    eq(reports.note, note),
+    eq(reports.messages, messages),
+  );
   const [report] = await transaction
     .select()
     .from(reports)
-    .where(and(eq(reports.caseId, caseId), eq(reports.reporterId, reporterId), or(eq(reports.id, id), isIdentical)));
+    .where(
+      and(
+        eq(reports.caseId, caseId),
+        eq(reports.reporterId, reporterId),
+        or(eq(reports.id, id), isIdentical),
+      ),
+    );
   return report;
 }
 
 /** A verified person counts once for a target, however many accounts their mailbox or phone has verified. */
-async function isCountable(transaction: Transaction, { caseId, reporterId }: NewReport): Promise<boolean> {
+async function isCountable(
+  transaction: Transaction,
+  { caseId, reporterId }: NewReport,
+): Promise<boolean> {
   const { verified, verifierHashes } = await getUser(transaction, reporterId);
   const countedReports = await transaction
     .select({ id: reports.id })
@@ -54,7 +69,10 @@ async function isCountable(transaction: Transaction, { caseId, reporterId }: New
       and(
         eq(reports.caseId, caseId),
         reports.counted,
-        or(eq(users.id, reporterId), sql`${users.verifierHashes} && ${sql.param(verifierHashes)}`),
+        or(
+          eq(users.id, reporterId),
+          sql`${users.verifierHashes} && ${sql.param(verifierHashes)}`,
+        ),
       ),
     );
   return verified && countedReports.length === 0;
@@ -76,23 +94,39 @@ export class ReportsService implements OnModuleInit {
       // The user's own reports stay in the queue, without their words.
       await transaction
         .update(reports)
-        .set({ note: '', messages: sql`jsonb_path_query_array(${reports.messages}, '$[*] ? (@.fromReporter == false)')` })
+        .set({
+          note: '',
+          messages: sql`jsonb_path_query_array(${reports.messages}, '$[*] ? (@.fromReporter == false)')`,
+        })
         .where(eq(reports.reporterId, userId));
     });
     // Otherwise one person could report, delete the account, and report again from a new one.
     this.events.subscribe(UserDeletedEvent, ({ userId }, transaction) =>
-      transaction.update(reports).set({ counted: false }).where(eq(reports.reporterId, userId)),
+      transaction
+        .update(reports)
+        .set({ counted: false })
+        .where(eq(reports.reporterId, userId)),
     );
   }
 
   /** A retry, or a report that adds nothing to the viewer's open one, returns the earlier report. */
   createReport(
     viewer: Viewer,
-    { id = randomUUID(), reason, note = '', includeMessages, ...target }: CreateReportRequest,
+    {
+      id = randomUUID(),
+      reason,
+      note = '',
+      includeMessages,
+      ...target
+    }: CreateReportRequest,
   ): Promise<Report> {
     return runTransaction(this.database, async transaction => {
       await acquireLock(transaction, `reports:${viewer.id}`);
-      const content = await getReportableContent(transaction, viewer.id, target);
+      const content = await getReportableContent(
+        transaction,
+        viewer.id,
+        target,
+      );
       const { messages, photoKeys } =
         includeMessages && content.ownerId
           ? await readRecentMessages(transaction, viewer.id, content.ownerId)
@@ -101,19 +135,39 @@ export class ReportsService implements OnModuleInit {
         ...content,
         photoKeys: [...content.photoKeys, ...photoKeys],
       });
-      const values = { id, caseId: moderationCase.id, reporterId: viewer.id, reason, note, messages };
+      const values = {
+        id,
+        caseId: moderationCase.id,
+        reporterId: viewer.id,
+        reason,
+        note,
+        messages,
+      };
       const report =
-        (await findRepeatedReport(transaction, values)) ?? (await this.insertReport(transaction, values));
+        (await findRepeatedReport(transaction, values)) ??
+        (await this.insertReport(transaction, values));
       await this.cases.refreshCase(transaction, moderationCase);
       return toReport(report, moderationCase);
     });
   }
 
   /** A report on an item that a moderator has already removed is closed by that decision. */
-  private async insertReport(transaction: Transaction, values: NewReport): Promise<ReportRow> {
+  private async insertReport(
+    transaction: Transaction,
+    values: NewReport,
+  ): Promise<ReportRow> {
     const createdAt = this.clock.now();
-    await assertRowRateLimit(transaction, REPORT_RATE_LIMIT, values.reporterId, createdAt);
-    const hideAction = await findActiveAction(transaction, values.caseId, 'hide');
+    await assertRowRateLimit(
+      transaction,
+      REPORT_RATE_LIMIT,
+      values.reporterId,
+      createdAt,
+    );
+    const hideAction = await findActiveAction(
+      transaction,
+      values.caseId,
+      'hide',
+    );
     const [report] = await transaction
       .insert(reports)
       .values({

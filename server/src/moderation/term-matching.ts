@@ -4,11 +4,13 @@ import { foldText } from '@woolgather/domain/validation/text';
 const INVISIBLE_PATTERN = /\p{Default_Ignorable_Code_Point}/gu;
 
 /** These scripts put no space between words, so each of their characters is matched as a word. */
-const UNSPACED_SCRIPT_PATTERN = /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Thai}]/gu;
+const UNSPACED_SCRIPT_PATTERN =
+  /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Thai}]/gu;
 
 const WORD_PATTERN = /[\p{L}\p{M}\p{N}]+|\p{Extended_Pictographic}/gu;
 const DOTTED_NAME_PATTERN = /[\p{L}\p{N}-]+(\.[\p{L}\p{N}-]+)*/gu;
-const LINK_PATTERN = /^(?:https?:\/\/)?(?:www\.)?(?<host>(?:[\p{L}\p{N}-]+\.)+\p{L}[\p{L}\p{N}-]+)(?:[/:?#]\S*)?$/u;
+const LINK_PATTERN =
+  /^(?:https?:\/\/)?(?:www\.)?(?<host>(?:[\p{L}\p{N}-]+\.)+\p{L}[\p{L}\p{N}-]+)(?:[/:?#]\S*)?$/u;
 
 export interface ParsedTerm {
   kind: FilterTermKind;
@@ -22,7 +24,10 @@ function normalizeText(text: string): string {
 
 /** Puts one space around every word, so that a substring match is a match of whole words. */
 export function joinWords(text: string): string {
-  const words = normalizeText(text).replace(UNSPACED_SCRIPT_PATTERN, ' $& ').match(WORD_PATTERN) ?? [];
+  const words =
+    normalizeText(text)
+      .replace(UNSPACED_SCRIPT_PATTERN, ' $& ')
+      .match(WORD_PATTERN) ?? [];
   return ` ${words.join(' ')} `;
 }
 

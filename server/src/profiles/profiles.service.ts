@@ -56,8 +56,8 @@ export class ProfilesService {
         await this.replaceAvatar(transaction, viewer.id, avatarUrl);
       }
       if (bio !== undefined) {
- await this.replaceBio(transaction, viewer.id, bio);
- }
+        await this.replaceBio(transaction, viewer.id, bio);
+      }
       return toCurrentUser(
         await getUser(transaction, viewer.id),
         this.mediaUrls,
@@ -98,7 +98,12 @@ export class ProfilesService {
     return this.database
       .select({ user: users, followed: isFollowedBy(viewer.id, users.id) })
       .from(users)
-      .where(and(hasUsername(username), viewer.moderator ? isNull(users.deletedAt) : isUserVisible(viewer.id)));
+      .where(
+        and(
+          hasUsername(username),
+          viewer.moderator ? isNull(users.deletedAt) : isUserVisible(viewer.id),
+        ),
+      );
   }
 
   private async countPortfolio(
@@ -123,7 +128,11 @@ export class ProfilesService {
   }
 
   /** Saving the same text again must not end its removal, so only a new text is screened. */
-  private async replaceBio(transaction: Transaction, userId: string, bio: string): Promise<void> {
+  private async replaceBio(
+    transaction: Transaction,
+    userId: string,
+    bio: string,
+  ): Promise<void> {
     if (bio !== (await getUser(transaction, userId)).bio) {
       await updateUser(transaction, userId, { bio });
       await screenContent(this.events, transaction, 'bio', userId);

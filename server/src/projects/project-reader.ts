@@ -82,8 +82,9 @@ function prepareProjectQuery(database: Database) {
       and(
         eq(projects.id, sql.placeholder('projectId')),
         or(
- isContentVisibleOrOwn(viewerId, projects),
- sql`${sql.placeholder('isModerating')} and ${users.deletedAt} is null`),
+          isContentVisibleOrOwn(viewerId, projects),
+          sql`${sql.placeholder('isModerating')} and ${users.deletedAt} is null`,
+        ),
       ),
     )
     .prepare('project_detail');
@@ -102,7 +103,10 @@ export class ProjectReader {
   }
 
   /** Ignores blocks, suspensions and removals, so that a moderator can judge a report or an appeal. */
-  async getProjectAsModerator(viewerId: string, projectId: string): Promise<Project> {
+  async getProjectAsModerator(
+    viewerId: string,
+    projectId: string,
+  ): Promise<Project> {
     const project = await this.getProject(viewerId, projectId, true);
     if (project.status === 'published') {
       return project;
@@ -115,8 +119,16 @@ export class ProjectReader {
   }
 
   /** Takes its own connection, so call it outside a transaction. */
-  async getProject(viewerId: string, projectId: string, isModerating: boolean = false): Promise<Project> {
-    const [row] = await this.projectQuery.execute({ viewerId, projectId, isModerating });
+  async getProject(
+    viewerId: string,
+    projectId: string,
+    isModerating: boolean = false,
+  ): Promise<Project> {
+    const [row] = await this.projectQuery.execute({
+      viewerId,
+      projectId,
+      isModerating,
+    });
     if (!row) {
       throw new ProjectNotFoundError();
     }

@@ -45,7 +45,9 @@ export class ProjectsController {
     @CurrentViewer() viewer: Viewer,
     @IdParam() id: string,
   ): Promise<Project> {
-    return viewer.moderator ? this.reader.getProjectAsModerator(viewer.id, id) : this.reader.getProject(viewer.id, id);
+    return viewer.moderator
+      ? this.reader.getProjectAsModerator(viewer.id, id)
+      : this.reader.getProject(viewer.id, id);
   }
 
   @Patch(':id')
