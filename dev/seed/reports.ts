@@ -3,13 +3,14 @@ import { MessageSender } from '../../server/src/chat/message-sender.ts';
 import { ConversationsService } from '../../server/src/conversations/conversations.service.ts';
 import { Database } from '../../server/src/core/database/database.ts';
 import { CommentsService } from '../../server/src/engagement/comments.service.ts';
+import { FilterTermsService } from '../../server/src/moderation/filter-terms.service.ts';
 import { ReportsService } from '../../server/src/moderation/reports.service.ts';
 import { insertUser } from '../../server/src/users/users.queries.ts';
 import type { SeedContext } from './seed-context.ts';
 
 const SPAMMER_USERNAME = 'yarn_deals_4u';
 
-/** Fills the moderators' queue: a disputed project, a comment hidden by three reports, and a message. */
+/** Fills the moderators' queue: a disputed project, a comment hidden by three reports, a message and a held comment. */
 export async function seedReports(context: SeedContext): Promise<void> {
   const { app } = context;
 
@@ -71,5 +72,15 @@ export async function seedReports(context: SeedContext): Promise<void> {
     targetId: message.id,
     reason: 'spam',
     note: 'I never entered a giveaway.',
+    includeMessages: true,
   });
+
+  for (const term of ['buy followers', 'free-cashmere.example']) {
+    await app.get(FilterTermsService).addTerm(term);
+  }
+  await app.get(CommentsService).createComment(
+    spammer,
+    { type: 'project', id: context.getProject('Ember beanie').id },
+    { body: 'Claim yours at shop.free-cashmere.example/win' },
+  );
 }

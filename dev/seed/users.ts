@@ -29,6 +29,7 @@ export async function seedUsers(context: SeedContext): Promise<void> {
       passwordHash,
       bio: MAKER_BIOS[username],
       verified: !isNewcomer,
+      email: isNewcomer ? null : `${username}@example.com`,
       role: username === TEST_USERNAMES.moderator ? 'moderator' : 'member',
       createdAt: subDays(
         context.server.clock.now(),
