@@ -78,9 +78,11 @@ export async function seedReports(context: SeedContext): Promise<void> {
   for (const term of ['buy followers', 'free-cashmere.example']) {
     await app.get(FilterTermsService).addTerm(term);
   }
-  await app.get(CommentsService).createComment(
-    spammer,
-    { type: 'project', id: context.getProject('Ember beanie').id },
-    { body: 'Claim yours at shop.free-cashmere.example/win' },
-  );
+  await app
+    .get(CommentsService)
+    .createComment(
+      spammer,
+      { type: 'project', id: context.getProject('Ember beanie').id },
+      { body: 'Claim yours at shop.free-cashmere.example/win' },
+    );
 }

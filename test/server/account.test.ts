@@ -81,7 +81,9 @@ describe('the export', () => {
   });
 
   test('holds nothing that another member wrote or did, but for titles', () => {
-    const json = JSON.stringify(data, (key, value) => (/(Title|Name|Caption)$/.test(key) ? undefined : value));
+    const json = JSON.stringify(data, (key, value) =>
+      /(Title|Name|Caption)$/.test(key) ? undefined : value,
+    );
     expect(json).not.toContain(activity.otherText);
     expect(json).not.toContain(activity.blocker.id);
   });
@@ -91,24 +93,39 @@ describe('the export', () => {
     expect(data).toMatchObject({
       likes: [{ targetTitle: otherText }],
       comments: [{ targetTitle: otherText }],
-      sentGifts: [{ videoCaption: otherText, videoMakerUsername: other.username }],
+      sentGifts: [
+        { videoCaption: otherText, videoMakerUsername: other.username },
+      ],
       cheers: [{ username: other.username, kalName: expect.any(String) }],
       blocks: [{ blockedUsername: expect.any(String) }],
     });
-    expect(data.sentMessages).toContainEqual(expect.objectContaining({ threadName: other.username }));
+    expect(data.sentMessages).toContainEqual(
+      expect.objectContaining({ threadName: other.username }),
+    );
   });
 
   test('comes as an archive with the drafts and every file that it links to', async () => {
     const drafts = [{ title: 'Half-written hat' }];
     const response = await fetch(`${server.url}/me/archive`, {
       method: 'POST',
-      headers: { authorization: `Bearer ${activity.member.accessToken}`, 'content-type': 'application/json' },
+      headers: {
+        authorization: `Bearer ${activity.member.accessToken}`,
+        'content-type': 'application/json',
+      },
       body: JSON.stringify({ drafts }),
     });
     const files = unzipSync(new Uint8Array(await response.arrayBuffer()));
-    const mediaPaths = activity.mediaUrls.map(url => `media/${parse(url).base}`).sort();
-    const linkedPaths = strFromU8(files['woolgather-export.json']).match(/(?<=")media\/[\w.]+/g);
-    expect(Object.keys(files).filter(path => path.startsWith('media/')).sort()).toEqual(mediaPaths);
+    const mediaPaths = activity.mediaUrls
+      .map(url => `media/${parse(url).base}`)
+      .sort();
+    const linkedPaths = strFromU8(files['woolgather-export.json']).match(
+      /(?<=")media\/[\w.]+/g,
+    );
+    expect(
+      Object.keys(files)
+        .filter(path => path.startsWith('media/'))
+        .sort(),
+    ).toEqual(mediaPaths);
     expect([...new Set(linkedPaths)].sort()).toEqual(mediaPaths);
     expect(JSON.parse(strFromU8(files['drafts.json']))).toEqual(drafts);
   });

@@ -164,7 +164,10 @@ describe('after the other member deletes their account', () => {
   test('the member’s own half stays under "Deleted member"', async () => {
     const chat = await createOrphanedChat();
     expect(await chat.listBodies(chat.sender)).toEqual(['Mine']);
-    expect(await chat.getConversation(chat.sender)).toMatchObject({ peer: { username: 'Deleted member' }, peerDeleted: true });
+    expect(await chat.getConversation(chat.sender)).toMatchObject({
+      peer: { username: 'Deleted member' },
+      peerDeleted: true,
+    });
   });
 
   test('the conversation is read-only', async () => {
@@ -183,6 +186,8 @@ describe('after the other member deletes their account', () => {
   test('the conversation goes with the second account', async () => {
     const { sender, conversationId } = await createOrphanedChat();
     await purgeAccount(sender);
-    expect(await server.database.$count(threads, eq(threads.id, conversationId))).toBe(0);
+    expect(
+      await server.database.$count(threads, eq(threads.id, conversationId)),
+    ).toBe(0);
   });
 });

@@ -77,6 +77,7 @@ export const reportGroupSchema = defineObject({
   reports: defineArray(
     defineObject({
       ...reportFields,
+      ...targetFields,
       reporter: makeNullable(userSummarySchema),
       /** Set on a report that the term filter made. */
       matchedTerm: makeNullable(stringSchema),

@@ -151,7 +151,11 @@ export type PushTokenRequest = Infer<typeof pushTokenSchema>;
 const MAX_ARCHIVED_DRAFTS = 1000;
 
 export const createArchiveSchema = defineObject({
-  drafts: limitEntries(defineArray(Joi.object<object>()), MAX_ARCHIVED_DRAFTS, 'Delete some drafts first'),
+  drafts: limitEntries(
+    defineArray(Joi.object<object>()),
+    MAX_ARCHIVED_DRAFTS,
+    'Delete some drafts first',
+  ),
 });
 export type CreateArchiveRequest = Infer<typeof createArchiveSchema>;
 

@@ -8,7 +8,10 @@ import { Database } from '../core/database/database.ts';
 import { MediaStore } from '../media/media-store.ts';
 import { buildUsedCondition, isUploadRemoved } from '../media/upload-usage.ts';
 import { uploads } from '../media/uploads.table.ts';
-import { patternFiles, patternOriginals } from '../pattern-files/pattern-files.table.ts';
+import {
+  patternFiles,
+  patternOriginals,
+} from '../pattern-files/pattern-files.table.ts';
 import { AccountExportService } from './account-export.service.ts';
 
 const MEDIA_DIRECTORY = 'media/';
@@ -30,16 +33,30 @@ export class AccountArchiveService {
   ) {}
 
   /** `drafts` exist only on the phone, which sends them to be included. They are not stored. */
-  async createArchive(caller: Caller, drafts: object[] = []): Promise<Readable> {
+  async createArchive(
+    caller: Caller,
+    drafts: object[] = [],
+  ): Promise<Readable> {
     const records = await this.exporter.exportAccount(caller, MEDIA_DIRECTORY);
-    const entries = this.generateEntries(caller, addAbortSignal(caller.signal, records), drafts);
+    const entries = this.generateEntries(
+      caller,
+      addAbortSignal(caller.signal, records),
+      drafts,
+    );
     return Readable.fromWeb(makeZip(entries));
   }
 
-  private async *generateEntries({ id: userId, signal }: Caller, records: Readable, drafts: object[]) {
+  private async *generateEntries(
+    { id: userId, signal }: Caller,
+    records: Readable,
+    drafts: object[],
+  ) {
     yield { name: 'woolgather-export.json', input: records };
     yield { name: 'drafts.json', input: JSON.stringify(drafts) };
-    const files = [...(await this.listMedia(userId)), ...(await this.listPatterns(userId))];
+    const files = [
+      ...(await this.listMedia(userId)),
+      ...(await this.listPatterns(userId)),
+    ];
     for (const { key, ...file } of files) {
       const content = await this.store.readFile(key);
       if (content) {
@@ -68,7 +85,9 @@ export class AccountArchiveService {
       .select({ file: patternFiles, original: patternOriginals })
       .from(patternFiles)
       .innerJoin(patternOriginals, eq(patternOriginals.fileId, patternFiles.id))
-      .where(and(eq(patternFiles.ownerId, userId), isNull(patternFiles.deletedAt)))
+      .where(
+        and(eq(patternFiles.ownerId, userId), isNull(patternFiles.deletedAt)),
+      )
       .orderBy(patternFiles.createdAt, patternOriginals.position);
     // Titles repeat, so each name starts with a number.
     return rows.map(({ file, original }, index) => ({

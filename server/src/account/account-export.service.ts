@@ -10,7 +10,11 @@ import { MediaUrls } from '../core/media-urls.ts';
 import { RateLimiter } from '../core/rate-limits/rate-limiter.ts';
 import { spoolContent } from '../core/temporary-files.ts';
 import { CostlyWork } from '../core/work/costly-work.ts';
-import { selectRecords, type ExportContext, type ExportSection } from './export-query.ts';
+import {
+  selectRecords,
+  type ExportContext,
+  type ExportSection,
+} from './export-query.ts';
 import { ACCOUNT_SECTION, LIST_SECTIONS } from './export-sections.ts';
 
 const EXPORT_VERSION = 1;
@@ -26,16 +30,26 @@ export class AccountExportService {
   ) {}
 
   /** Returns the user's records as JSON, in which each media key follows `mediaUrlPrefix`. */
-  async exportAccount(caller: Caller, mediaUrlPrefix: string = this.mediaUrls.getUrl('')): Promise<Readable> {
-    await this.rateLimiter.consumeAttempt(`export:${caller.id}`, RATE_LIMITS.accountExports);
+  async exportAccount(
+    caller: Caller,
+    mediaUrlPrefix: string = this.mediaUrls.getUrl(''),
+  ): Promise<Readable> {
+    await this.rateLimiter.consumeAttempt(
+      `export:${caller.id}`,
+      RATE_LIMITS.accountExports,
+    );
     const context = { userId: caller.id, mediaUrlPrefix };
     return spoolContent(write =>
       this.costlyWork.runTask('exports', caller, signal =>
-        runTransaction(this.database, transaction => write(this.generateJson(transaction, context)), {
-          isolationLevel: 'repeatable read',
-          accessMode: 'read only',
-          signal,
-        }),
+        runTransaction(
+          this.database,
+          transaction => write(this.generateJson(transaction, context)),
+          {
+            isolationLevel: 'repeatable read',
+            accessMode: 'read only',
+            signal,
+          },
+        ),
       ),
     );
   }
@@ -60,7 +74,7 @@ export class AccountExportService {
     section: ExportSection,
     context: ExportContext,
   ): AsyncGenerator<string> {
-    const query = selectRecords(section, context);
+    const query = selectRecords(section, context.userId, context);
     await transaction.execute(
       sql`declare records no scroll cursor for select record::text from (${query}) as section`,
     );

@@ -1,5 +1,13 @@
 import type { Readable } from 'node:stream';
-import { Body, Controller, Delete, Get, HttpCode, Post, StreamableFile } from '@nestjs/common';
+import {
+  Body,
+  Controller,
+  Delete,
+  Get,
+  HttpCode,
+  Post,
+  StreamableFile,
+} from '@nestjs/common';
 import { ApiOkResponse } from '@nestjs/swagger';
 import {
   createArchiveSchema,

@@ -9,6 +9,10 @@ import { AccountController } from './account.controller.ts';
 @Module({
   imports: [AccessModule, AuthModule],
   controllers: [AccountController],
-  providers: [AccountArchiveService, AccountDeletionService, AccountExportService],
+  providers: [
+    AccountArchiveService,
+    AccountDeletionService,
+    AccountExportService,
+  ],
 })
 export class AccountModule {}

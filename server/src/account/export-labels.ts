@@ -16,8 +16,14 @@ function selectColumn(column: PgColumn, condition: SQL): SQL {
   return sql`(select ${column} from ${column.table} where ${condition})`;
 }
 
-function selectContentTitle(table: typeof projects | typeof videos, title: PgColumn): LabelSelector {
-  return (id, userId) => sql`(select ${title} from ${table} join ${users} on ${users.id} = ${table.ownerId}
+function selectContentTitle(
+  table: typeof projects | typeof videos,
+  title: PgColumn,
+): LabelSelector {
+  return (
+    id,
+    userId,
+  ) => sql`(select ${title} from ${table} join ${users} on ${users.id} = ${table.ownerId}
     where ${table.id} = ${id} and ${isContentVisibleOrOwn(userId, table)})`;
 }
 
@@ -25,10 +31,16 @@ const selectProjectTitle = selectContentTitle(projects, projects.title);
 const selectVideoCaption = selectContentTitle(videos, videos.caption);
 
 const selectUsername = (id: SQLWrapper): SQL =>
-  selectColumn(users.username, sql`${users.id} = ${id} and ${users.deletedAt} is null`);
+  selectColumn(
+    users.username,
+    sql`${users.id} = ${id} and ${users.deletedAt} is null`,
+  );
 
 const selectKalName: LabelSelector = (id, userId) =>
-  selectColumn(kals.name, sql`${kals.id} = ${id} and (not ${kals.hidden} or ${kals.hostId} = ${userId})`);
+  selectColumn(
+    kals.name,
+    sql`${kals.id} = ${id} and (not ${kals.hidden} or ${kals.hostId} = ${userId})`,
+  );
 
 /** The names and titles that are exported beside an id, by the id's field. One that the user may not see is null. */
 export const LABELS_BY_FIELD: Record<string, Record<string, LabelSelector>> = {
@@ -37,15 +49,22 @@ export const LABELS_BY_FIELD: Record<string, Record<string, LabelSelector>> = {
   publishedProjectId: { publishedProjectTitle: selectProjectTitle },
   videoId: {
     videoCaption: selectVideoCaption,
-    videoMakerUsername: id => selectUsername(selectColumn(videos.ownerId, eq(videos.id, id))),
+    videoMakerUsername: id =>
+      selectUsername(selectColumn(videos.ownerId, eq(videos.id, id))),
   },
   targetId: {
-    targetTitle: (id, userId) => sql`coalesce(${selectProjectTitle(id, userId)}, ${selectVideoCaption(id, userId)})`,
+    targetTitle: (id, userId) =>
+      sql`coalesce(${selectProjectTitle(id, userId)}, ${selectVideoCaption(id, userId)})`,
   },
   kalId: { kalName: selectKalName },
   milestoneId: {
-    kalName: (id, userId) => selectKalName(selectColumn(milestones.kalId, eq(milestones.id, id)), userId),
-    username: id => selectUsername(selectColumn(milestones.userId, eq(milestones.id, id))),
+    kalName: (id, userId) =>
+      selectKalName(
+        selectColumn(milestones.kalId, eq(milestones.id, id)),
+        userId,
+      ),
+    username: id =>
+      selectUsername(selectColumn(milestones.userId, eq(milestones.id, id))),
   },
   threadId: {
     threadName: (id, userId) => sql`coalesce(${selectKalName(id, userId)},
@@ -54,7 +73,11 @@ export const LABELS_BY_FIELD: Record<string, Record<string, LabelSelector>> = {
   blockedId: { blockedUsername: selectUsername },
   followedId: { followedUsername: selectUsername },
   caseId: {
-    targetType: id => selectColumn(moderationCases.targetType, eq(moderationCases.id, id)),
-    reportedUsername: id => selectUsername(selectColumn(moderationCases.ownerId, eq(moderationCases.id, id))),
+    targetType: id =>
+      selectColumn(moderationCases.targetType, eq(moderationCases.id, id)),
+    reportedUsername: id =>
+      selectUsername(
+        selectColumn(moderationCases.ownerId, eq(moderationCases.id, id)),
+      ),
   },
 };

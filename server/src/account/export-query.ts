@@ -50,7 +50,11 @@ export function selectRecords(
   const properties = [
     ...fields.map(name => sql`${name}::text, ${columns[name]}`),
     ...fields.flatMap(field =>
- Object.entries(LABELS_BY_FIELD[field] ?? {}).map(([name, selectLabel]) => sql`${name}::text, ${selectLabel(columns[field], context.userId)}`)),
+      Object.entries(LABELS_BY_FIELD[field] ?? {}).map(
+        ([name, selectLabel]) =>
+          sql`${name}::text, ${selectLabel(columns[field], context.userId)}`,
+      ),
+    ),
     ...Object.entries(media).map(
       ([name, columnName]) =>
         sql`${name}::text, ${context.mediaUrlPrefix} || ${columns[columnName]}`,
