@@ -3,6 +3,6 @@ export interface ErrorBody {
   code: string;
   /** Fit to show to the member. */
   message: string;
-  /** Messages by dotted field path. Present when `code` is `invalid`. */
+  /** Messages by dotted field path. Present with status 400. */
   fields?: Record<string, string>;
 }

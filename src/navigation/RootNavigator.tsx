@@ -9,6 +9,7 @@ import { OverlayProvider, showToast } from '../components/ui';
 import { useDevice } from '../contexts/DeviceContext';
 import { usePreferences } from '../hooks/usePreferences';
 import { subscribeToNotices } from '../services/notices';
+import { UpdateRequiredScreen } from '../screens/Launch/UpdateRequiredScreen';
 import { useAppSelector } from '../store/hooks';
 import { ThemeProvider, useTheme } from '../theme/ThemeProvider';
 import { GuestEffects } from './GuestEffects';
@@ -77,9 +78,12 @@ function ThemedNavigator(): ReactElement {
 }
 
 export function RootNavigator(): ReactElement {
+  const isUpdateRequired = useAppSelector(
+    state => state.connection.isUpdateRequired,
+  );
   return (
     <ThemeProvider preference={usePreferences().theme}>
-      <ThemedNavigator />
+      {isUpdateRequired ? <UpdateRequiredScreen /> : <ThemedNavigator />}
     </ThemeProvider>
   );
 }

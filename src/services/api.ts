@@ -30,6 +30,8 @@ export interface Credentials {
 
 export type SessionEvent =
   | { type: 'refreshed'; session: Session }
+  /** The server refuses this version of the app. The session, if any, stays valid. */
+  | { type: 'outdated' }
   | { type: 'revoked'; failure: ApiFailure };
 
 export interface Api {

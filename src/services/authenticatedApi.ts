@@ -1,3 +1,4 @@
+import { UPDATE_REQUIRED_CODE } from '@woolgather/domain/app-version';
 import type { Session } from '@woolgather/domain/users/records';
 import type { Api, ApiRequest, Credentials, SessionEvent } from './api';
 import {
@@ -21,10 +22,21 @@ interface ActiveSession extends Credentials {
   pendingRefresh?: Promise<string>;
 }
 
-/** Adds the bearer token to `transport`, and refreshes it one request at a time because refresh tokens rotate. */
-export function createAuthenticatedApi(transport: Transport): Api {
+/** Adds the bearer token to `baseTransport`, and refreshes it one request at a time because refresh tokens rotate. */
+export function createAuthenticatedApi(baseTransport: Transport): Api {
   const listeners = new Set<(event: SessionEvent) => void>();
   let activeSession: ActiveSession | null = null;
+
+  const transport: Transport = async (...parameters) => {
+    try {
+      return await baseTransport(...parameters);
+    } catch (error) {
+      if (getErrorCode(error) === UPDATE_REQUIRED_CODE) {
+        listeners.forEach(listener => listener({ type: 'outdated' }));
+      }
+      throw error;
+    }
+  };
 
   function assertActive(session: ActiveSession | null): asserts session {
     if (!session || session !== activeSession) {

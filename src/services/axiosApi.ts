@@ -1,7 +1,9 @@
 import axios, { isAxiosError, isCancel } from 'axios';
+import { APP_VERSION_HEADER } from '@woolgather/domain/app-version';
 import type { ErrorBody } from '@woolgather/domain/errors';
 import type { LocalFile } from '../device/files';
 import type { Api } from './api';
+import { APP_VERSION } from './appVersion';
 import { createAuthenticatedApi } from './authenticatedApi';
 import {
   ApiError,
@@ -50,7 +52,11 @@ export function createAxiosApi({
   baseUrl,
   createFormData = createNativeFormData,
 }: AxiosApiOptions): Api {
-  const client = axios.create({ baseURL: baseUrl, allowAbsoluteUrls: false });
+  const client = axios.create({
+    baseURL: baseUrl,
+    allowAbsoluteUrls: false,
+    headers: { [APP_VERSION_HEADER]: APP_VERSION },
+  });
 
   return createAuthenticatedApi(async (request, accessToken) => {
     const { url, method, params, body, file, signal, onUploadProgress } =

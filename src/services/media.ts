@@ -1,28 +1,22 @@
 import type { Photo } from '@woolgather/domain/media/records';
 import type { LocalFile } from '../device/files';
-import type { Api } from './api';
+import type { Api, ApiRequest } from './api';
 
-export type UploadedPhoto = Photo;
-
-interface UploadOptions {
-  /** Receives the fraction sent, from 0 to 1. */
-  onProgress?: (fraction: number) => void;
-  signal?: AbortSignal;
-}
+export type UploadOptions = Partial<Omit<ApiRequest, 'file' | 'body'>>;
 
 const PHOTO_TIMEOUT_MS = 120_000;
 
-export function uploadPhoto(
+/** Sends `file` once, by default to `POST /media`. `uploadFile` adds progress, retries and cancelling. */
+export function sendFile<Result = Photo>(
   api: Api,
   file: LocalFile,
-  { onProgress, signal }: UploadOptions = {},
-): Promise<UploadedPhoto> {
+  options: UploadOptions = {},
+): Promise<Result> {
   return api.request({
     url: '/media',
     method: 'POST',
+    timeoutMs: file.type.startsWith('image/') ? PHOTO_TIMEOUT_MS : undefined,
+    ...options,
     file,
-    signal,
-    onUploadProgress: onProgress,
-    timeoutMs: PHOTO_TIMEOUT_MS,
   });
 }

@@ -8,6 +8,7 @@ import type {
   CreateProjectRequest,
   UpdateProjectRequest,
 } from '@woolgather/domain/projects/requests';
+import type { ApiRequest } from './api';
 import { baseApi } from './baseApi';
 import {
   addRecord,
@@ -16,9 +17,10 @@ import {
   mergeRecords,
   removeRecord,
 } from './cache/changes';
-import type { Query } from './cache/query';
+import type { CacheChange, Query } from './cache/query';
 import { serializeParams } from './queryParams';
 import { STASH_CHANGES } from './stashEndpoints';
+import type { WriteDefinition } from './writeDefinition';
 
 export type ProjectListQuery = Partial<Omit<FeedQuery, 'cursor'>>;
 
@@ -69,6 +71,22 @@ const PUBLISH_CHANGES = [
   ...STASH_CHANGES,
 ];
 
+function getWithdrawalRequest(projectId: string): ApiRequest {
+  return { url: `/projects/${projectId}/withdraw`, method: 'POST' };
+}
+
+function listWithdrawalChanges(projectId: string): CacheChange[] {
+  return [removeRecord(projectId), ...PUBLISH_CHANGES];
+}
+
+export const withdrawalWrite: WriteDefinition<{ projectId: string }> = {
+  getQueueId: ({ projectId }) => `withdrawal:${projectId}`,
+  send: ({ payload }, { api }) =>
+    api.request(getWithdrawalRequest(payload.projectId)),
+  listPendingChanges: ({ payload }) => [removeRecord(payload.projectId)],
+  listChanges: (_result, { projectId }) => listWithdrawalChanges(projectId),
+};
+
 export const projectEndpoints = baseApi.injectEndpoints({
   endpoints: build => ({
     createProject: build.mutation<Project, CreateProjectRequest>({
@@ -94,9 +112,18 @@ export const projectEndpoints = baseApi.injectEndpoints({
         listChanges: (project: Project) => [
           mergeRecords('project', project),
           expireQueries('patternStatus'),
-          ...(body.yarns ? STASH_CHANGES : []),
+          ...(body.yarns || body.stashDeducted !== undefined
+            ? STASH_CHANGES
+            : []),
         ],
         failureChanges: [expireQueries('project', id)],
+      }),
+    }),
+    withdrawPublish: build.mutation<null, string>({
+      query: id => ({
+        ...getWithdrawalRequest(id),
+        isIdempotent: true,
+        listChanges: () => listWithdrawalChanges(id),
       }),
     }),
     deleteProject: build.mutation<null, string>({

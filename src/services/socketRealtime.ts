@@ -1,7 +1,9 @@
+import { UPDATE_REQUIRED_CODE } from '@woolgather/domain/app-version';
 import type { ErrorBody } from '@woolgather/domain/errors';
 import type { SendMessageResult } from '@woolgather/domain/realtime/events';
 import { io, type Socket } from 'socket.io-client';
 import type { Api } from './api';
+import { APP_VERSION } from './appVersion';
 import { ApiError, NETWORK_ERROR_CODE } from './errors';
 import type { Realtime } from './realtime';
 
@@ -39,7 +41,7 @@ function openConnection(baseUrl: string, api: Api): Connection {
       api.getAccessToken(rejectedToken).then(
         token => {
           currentToken = token;
-          sendHandshake({ token });
+          sendHandshake({ token, appVersion: APP_VERSION });
         },
         // socket.io retries after a closed transport. If the session was revoked, `api` signs the user out.
         () => socket.io.engine.close(),
@@ -59,6 +61,7 @@ function openConnection(baseUrl: string, api: Api): Connection {
   });
   socket.on('connect_error', (error: Error & { data?: ErrorBody }) => {
     if (
+      error.data?.code === UPDATE_REQUIRED_CODE ||
       error.data?.code === 'unauthorized' ||
       error.data?.code === 'suspended'
     ) {

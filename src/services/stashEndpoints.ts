@@ -1,3 +1,4 @@
+import type { StashAddition } from '@woolgather/domain/stash/additions';
 import type {
   ImportPreview,
   ImportResult,
@@ -75,6 +76,17 @@ export const stashEndpoints = baseApi.injectEndpoints({
         ...SAVED_YARN_CHANGES,
       }),
     }),
+    addSkeins: build.mutation<
+      StashYarn,
+      StashAddition & { id: string; yarnId: string }
+    >({
+      query: ({ id, yarnId, ...body }) => ({
+        url: `/stash/${yarnId}/additions/${id}`,
+        method: 'PUT',
+        body,
+        ...SAVED_YARN_CHANGES,
+      }),
+    }),
     markStashYarnUsedUp: build.mutation<StashYarn, string>({
       query: id => ({
         url: `/stash/${id}/use-up`,
@@ -107,6 +119,7 @@ export const stashEndpoints = baseApi.injectEndpoints({
 export const {
   useCreateStashYarnMutation,
   useUpdateStashYarnMutation,
+  useAddSkeinsMutation,
   useMarkStashYarnUsedUpMutation,
   useDeleteStashYarnMutation,
   useImportStashYarnsMutation,

@@ -8,6 +8,7 @@ import {
   activityReadWrite,
   notificationSettingWrite,
 } from './notificationEndpoints';
+import { withdrawalWrite } from './projectEndpoints';
 import { giftWrite } from './videoEndpoints';
 import type { PendingWrite, WriteDefinition } from './writeDefinition';
 
@@ -25,6 +26,7 @@ const WRITE_DEFINITIONS = {
   purchase: purchaseWrite,
   signOut: signOutWrite,
   threadRead: threadReadWrite,
+  withdrawal: withdrawalWrite,
 };
 
 export type WriteKind = keyof typeof WRITE_DEFINITIONS;

@@ -6,8 +6,13 @@ export const connectionSlice = createSlice({
     isOnline: true,
     /** Rises at each sign that the server can be reached again, which ends every backoff. */
     connectionCount: 0,
+    isUpdateRequired: false,
   },
   reducers: {
+    updateRequirementChanged(state, { payload }: PayloadAction<boolean>) {
+      state.isUpdateRequired = payload;
+      state.connectionCount += Number(!payload);
+    },
     connectivityChanged(state, { payload: isOnline }: PayloadAction<boolean>) {
       state.isOnline = isOnline;
       state.connectionCount += Number(isOnline);
@@ -15,4 +20,5 @@ export const connectionSlice = createSlice({
   },
 });
 
-export const { connectivityChanged } = connectionSlice.actions;
+export const { connectivityChanged, updateRequirementChanged } =
+  connectionSlice.actions;

@@ -11,36 +11,21 @@ import {
   selectDraft,
   type Draft,
   type DraftChanges,
-  type DraftDetails,
 } from './draftsSlice';
+import { getDraftDetails, getDraftValues, getProjectId } from './draftValues';
+import { queueWrite } from './outbox/outboxThunks';
 import type { RootState } from './rootReducer';
+import { formDiscarded } from './savedFormsSlice';
 import { selectViewer } from './sessionSlice';
+import { selectIsTransferring } from './transfersSlice';
+import { cancelTransfer } from './transferThunks';
 
 function getDraftDirectory(state: RootState, draftId: string): string {
   return `${selectViewer(state).id}/drafts/${draftId}`;
 }
 
-export function getDraftDetails(source: DraftDetails): DraftDetails {
-  const {
-    title,
-    craft,
-    difficulty,
-    needleMm,
-    patternNotes,
-    patternName,
-    patternDesigner,
-    patternUrl,
-  } = source;
-  return {
-    title,
-    craft,
-    difficulty,
-    needleMm,
-    patternNotes,
-    patternName,
-    patternDesigner,
-    patternUrl,
-  };
+export function getYarnFormKey(draftId: string): string {
+  return `draft-yarn:${draftId}`;
 }
 
 export function createDraft(initialValues: DraftChanges = {}): Draft {
@@ -76,7 +61,9 @@ export function startProjectEdit(project: Project): AppThunk {
       photos: project.photos.map(({ url }) => ({ id: createUuid(), url })),
       yarns: project.yarns,
     });
-    dispatch(draftAdded({ ...draft, id: project.id }));
+    dispatch(
+      draftAdded({ ...draft, id: project.id, original: getDraftValues(draft) }),
+    );
   };
 }
 
@@ -102,9 +89,55 @@ export function addDraftPhotos(
   };
 }
 
+/** Makes `draft` publish as a new project. An earlier publish of it is withdrawn, which returns its yarn. */
+export function restartDraft(draft: Draft): AppThunk {
+  return dispatch => {
+    const withdrawnProjectId =
+      draft.stage === 'submitted' ? getProjectId(draft) : undefined;
+    if (withdrawnProjectId) {
+      dispatch(queueWrite('withdrawal', { projectId: withdrawnProjectId }));
+    }
+    dispatch(
+      draftChanged(draft.id, {
+        stage: 'new',
+        projectId: createUuid(),
+        withdrawnProjectId,
+        original: undefined,
+        sentFields: undefined,
+        skipsDeduction: draft.stage === 'published' || draft.skipsDeduction,
+      }),
+    );
+  };
+}
+
+/** Stops sending the draft, and takes back whatever has reached the server. The draft is kept. */
+export function cancelPublish(draftId: string): AppThunk {
+  return (dispatch, getState) => {
+    const draft = selectDraft(getState(), draftId);
+    if (
+      draft?.stage === 'submitted' &&
+      selectIsTransferring(getState(), draftId)
+    ) {
+      dispatch(restartDraft(draft));
+    }
+    dispatch(cancelTransfer(draftId));
+    draft?.photos.forEach(photo => dispatch(cancelTransfer(photo.id)));
+  };
+}
+
+/** For the member's own decision, which also cancels sending the draft. */
 export function deleteDraft(draftId: string): AppThunk {
+  return dispatch => {
+    dispatch(cancelPublish(draftId));
+    dispatch(removeDraft(draftId));
+  };
+}
+
+/** Removes the draft with all that the phone stores for it. */
+export function removeDraft(draftId: string): AppThunk {
   return (dispatch, getState, { device }) => {
     dispatch(draftRemoved(draftId));
+    dispatch(formDiscarded(getYarnFormKey(draftId)));
     const directory = getDraftDirectory(getState(), draftId);
     device.files
       .remove(directory)

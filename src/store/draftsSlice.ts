@@ -6,7 +6,7 @@ import {
 import type { Craft } from '@woolgather/domain/projects/crafts';
 import type { Difficulty } from '@woolgather/domain/projects/difficulties';
 import type { ProjectYarnInput } from '@woolgather/domain/projects/requests';
-import type { ApiFailure } from '../services/errors';
+import { listUnsavedFields } from './draftValues';
 
 export interface DraftPhoto {
   id: string;
@@ -28,7 +28,21 @@ export interface DraftDetails {
   patternUrl: string;
 }
 
-export interface Draft extends DraftDetails {
+/** All of a draft that is sent to the server. */
+export interface DraftValues extends DraftDetails {
+  photos: DraftPhoto[];
+  yarns: ProjectYarnInput[];
+  /** Publishing leaves the stash as it is, although `yarns` came from it. */
+  skipsDeduction?: boolean;
+}
+
+export interface EditedYarn {
+  /** Equal to the number of yarns for a new one. */
+  index: number;
+  yarn: Partial<ProjectYarnInput>;
+}
+
+export interface Draft extends DraftValues {
   /** Becomes the project's id, so a repeated publish creates one project. */
   id: string;
   /** `submitted` means that a publish was sent and may have been stored. `published` is an edit of an existing project. */
@@ -38,32 +52,34 @@ export interface Draft extends DraftDetails {
   createdAt: string;
   /** The KAL whose Finished gallery will show the project. */
   kal?: { id: string; name: string };
-  photos: DraftPhoto[];
-  yarns: ProjectYarnInput[];
-  /** Publishing leaves the stash as it is, although `yarns` came from it. */
-  skipsDeduction?: boolean;
+  /** Replaces `id` as the project's id after a publish was withdrawn or its project deleted. */
+  projectId?: string;
+  withdrawnProjectId?: string;
+  /** The values that an edit started from, or that a publish first sent. Drafts of release 1.0.0 lack it. */
+  original?: DraftValues;
+  /** The fields that a request may have changed from `original` on the server. */
+  sentFields?: string[];
+  /** The yarn whose sheet is open. */
+  editedYarn?: EditedYarn;
 }
 
 export type DraftChanges = Partial<
   Omit<Draft, 'id' | 'createdAt' | 'updatedAt'>
 >;
 
-export type UploadStatus =
-  | { percent: number; failure?: undefined }
-  | { percent?: undefined; failure: ApiFailure };
-
 interface DraftsState {
   byId: Record<string, Draft>;
-  /** Unfinished uploads by photo id. Not persisted. */
-  uploads: Record<string, UploadStatus | undefined>;
 }
 
-const initialState: DraftsState = { byId: {}, uploads: {} };
+const initialState: DraftsState = { byId: {} };
 
 /** False for a draft whose removal would lose nothing. */
 export function hasDraftContent(draft: Draft): boolean {
+  if (draft.editedYarn) {
+    return true;
+  }
   if (draft.stage === 'published') {
-    return draft.updatedAt !== null;
+    return draft.updatedAt !== null && listUnsavedFields(draft).length > 0;
   }
   const {
     title,
@@ -114,19 +130,12 @@ export const draftsSlice = createSlice({
     draftRemoved(state, { payload: id }: PayloadAction<string>) {
       delete state.byId[id];
     },
-    uploadStatusChanged(
-      state,
-      { payload }: PayloadAction<{ photoId: string; status: UploadStatus }>,
-    ) {
-      state.uploads[payload.photoId] = payload.status;
-    },
     photoUploaded(
       state,
       {
         payload,
       }: PayloadAction<{ draftId: string; photoId: string; url: string }>,
     ) {
-      delete state.uploads[payload.photoId];
       const photo = state.byId[payload.draftId]?.photos.find(
         ({ id }) => id === payload.photoId,
       );
@@ -147,16 +156,9 @@ export const draftsSlice = createSlice({
             Date.parse(getDraftTimestamp(first)),
         ),
     ),
-    selectUploadStatus: (state, photoId: string) => state.uploads[photoId],
   },
 });
 
-export const {
-  draftAdded,
-  draftChanged,
-  draftRemoved,
-  uploadStatusChanged,
-  photoUploaded,
-} = draftsSlice.actions;
-export const { selectDraft, selectDrafts, selectUploadStatus } =
-  draftsSlice.selectors;
+export const { draftAdded, draftChanged, draftRemoved, photoUploaded } =
+  draftsSlice.actions;
+export const { selectDraft, selectDrafts } = draftsSlice.selectors;

@@ -13,9 +13,11 @@ import { draftsSlice } from './draftsSlice';
 import { outboxSlice } from './outbox/outboxSlice';
 import { patternReaderSlice } from './patternReaderSlice';
 import { preferencesSlice } from './preferencesSlice';
+import { savedFormsSlice } from './savedFormsSlice';
 import { savedPatternsSlice } from './savedPatternsSlice';
 import { sessionSlice } from './sessionSlice';
 import { persistSlice, type AccountStorage } from './storage/persistSlice';
+import { transfersSlice } from './transfersSlice';
 
 function createReducers(account: AccountStorage) {
   return {
@@ -24,12 +26,14 @@ function createReducers(account: AccountStorage) {
     composers: persistSlice(account, composersSlice),
     connection: connectionSlice.reducer,
     copies: copiesSlice.reducer,
-    drafts: persistSlice(account, draftsSlice, ['uploads']),
+    drafts: persistSlice(account, draftsSlice),
     outbox: persistSlice(account, outboxSlice, ['unattemptedIds']),
     patternReader: persistSlice(account, patternReaderSlice),
     preferences: persistSlice(account, preferencesSlice),
+    savedForms: persistSlice(account, savedFormsSlice),
     savedPatterns: persistSlice(account, savedPatternsSlice, ['downloads']),
     session: sessionSlice.reducer,
+    transfers: transfersSlice.reducer,
   };
 }
 

@@ -5,6 +5,7 @@ import type { Credentials, SessionEvent } from '../services/api';
 import { isSignInAction } from '../services/authEndpoints';
 import type { AppDependencies } from '../services/dependencies';
 import type { ApiFailure } from '../services/errors';
+import { updateRequirementChanged } from './connectionSlice';
 import {
   createAppStore,
   type AppStore,
@@ -108,6 +109,8 @@ export async function startSessionManager(
   function handleSessionEvent(event: SessionEvent): void {
     if (event.type === 'revoked') {
       endSession(event.failure);
+    } else if (event.type === 'outdated') {
+      (member ?? guest)?.store.dispatch(updateRequirementChanged(true));
     } else {
       saveSession(event.session);
       member?.store.dispatch(viewerUpdated(event.session.user));

@@ -1,4 +1,6 @@
+import { Settings } from '../../server/src/core/settings.ts';
 import { getBody } from '../support/api-client.ts';
+import { createKal } from '../support/kal-fixtures.ts';
 import {
   buildStashYarn,
   createStashYarn,
@@ -63,4 +65,41 @@ test('two quick deletions are undone one after the other', async ({
   await phone.getButton('Undo').click();
 
   await expect.poll(() => listStashYarns(user)).toHaveLength(2);
+});
+
+test('a half-typed milestone survives a restart and the closing of its KAL', async ({
+  server,
+  phone,
+}) => {
+  const kal = await createKal(server);
+  await phone.launchApp(kal.member, `kals/${kal.id}`);
+  await phone.getButton('Post a milestone').click();
+  await phone.getField('Note').fill('Sleeve island');
+
+  await phone.restartApp();
+  await phone.openLink(`kals/${kal.id}`);
+  await phone.getButton('Continue your milestone').click();
+  await expect(phone.getField('Note')).toHaveValue('Sleeve island');
+
+  await getBody(kal.host.post(`${kal.path}/close`));
+  await phone.getButton('See your unposted milestone').click();
+  await expect(
+    phone.page.getByRole('dialog', { name: 'Your unposted milestone' }),
+  ).toContainText('Sleeve island');
+});
+
+test('an app that is too old asks for an update, and stays signed in', async ({
+  server,
+  phone,
+}) => {
+  const settings = server.app.get(Settings);
+  settings.minAppVersion = '99.0.0';
+
+  await phone.launchApp(await server.createUser());
+
+  await expect(phone.getButton('Update Woolgather')).toBeVisible();
+  await phone.expectAccessible();
+  settings.minAppVersion = undefined;
+  await phone.getButton('Try again').click();
+  await expect(phone.getButton('Publish a project').first()).toBeVisible();
 });

@@ -6,7 +6,7 @@ import {
 } from '../support/stash-fixtures.ts';
 import { expect, test } from './support/fixtures.ts';
 
-test('a member logs a leftover, another color of it, and more of the same lot', async ({
+test('a member logs a leftover, another color of it, and more of the same lot despite lost answers', async ({
   server,
   phone,
   page,
@@ -38,6 +38,14 @@ test('a member logs a leftover, another color of it, and more of the same lot', 
   await phone.getButton('Save + another color').click();
 
   await chooseColor('Navy');
+  await page.route(
+    '**/additions/*',
+    route => route.fetch().then(() => route.abort()),
+    { times: 3 },
+  );
+  await phone.getButton('Save yarn').click();
+  await phone.getButton('Add 1 skein to it').click();
+  await phone.getText('No connection').waitFor();
   await phone.getButton('Save yarn').click();
   await phone.getButton('Add 1 skein to it').click();
 

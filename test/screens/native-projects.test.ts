@@ -12,6 +12,7 @@ import { parseEnv } from 'node:util';
 import { expect, test } from '@jest/globals';
 import { PLATFORM_REDIRECT_URL } from '@woolgather/domain/users/platform-sign-in';
 import { version } from '../../package.json';
+import { APP_VERSION } from '../../src/services/appVersion';
 import { createLink } from '../../src/navigation/links';
 import { COLORS, FONT_FAMILIES } from '../../src/theme/tokens';
 
@@ -75,6 +76,10 @@ test.each([
 
   expect(resources).toContain(`"page">${COLORS[scheme].page}<`);
   expect(resources).toContain(`"accent">${COLORS[scheme].accent}<`);
+});
+
+test('the version that the app sends equals the package’s', () => {
+  expect(APP_VERSION).toBe(version);
 });
 
 test('the iOS version equals the package’s', () => {

@@ -187,6 +187,16 @@ describe('the yarn sheet', () => {
     ).toBeOnTheScreen();
   });
 
+  test('a half-typed yarn survives a restart', async () => {
+    await fillField('Yarn name', 'Quayside');
+
+    screen.unmount();
+    await launchApp(server, { path: 'profile' });
+    await pressControl(/^Untitled project/);
+
+    expect(await screen.findByDisplayValue('Quayside')).toBeOnTheScreen();
+  });
+
   test('a yarn typed into the sheet is kept when discarding is declined', async () => {
     await fillField('Yarn name', 'Quayside');
 

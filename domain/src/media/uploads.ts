@@ -1,2 +1,3 @@
-/** The field error for a URL that is not one of the caller's stored uploads. The app then uploads the file again. */
+/** The error's `fields` name the URLs that are not among the caller's stored uploads. The app uploads those files again. */
+export const UPLOAD_EXPIRED_CODE = 'upload_expired';
 export const MISSING_UPLOAD_MESSAGE = 'This upload has expired. Add it again';

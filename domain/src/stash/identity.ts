@@ -1,12 +1,8 @@
 import { getHexDeltaE, CLOSE_MATCH_DELTA_E } from '../color/distance.ts';
 import { foldText } from '../validation/text.ts';
-import { combineDetails, getAddedSkeins } from './additions.ts';
+import { getAddedSkeins } from './additions.ts';
 import type { PreviewYarn, StashYarn } from './records.ts';
-import {
-  MAX_SKEINS,
-  type CreateStashYarnRequest,
-  type UpdateStashYarnRequest,
-} from './requests.ts';
+import { MAX_SKEINS, type CreateStashYarnRequest } from './requests.ts';
 
 type YarnLabel = Partial<
   Pick<PreviewYarn, 'brand' | 'name' | 'colorName' | 'dyeLot' | 'weight'>
@@ -41,15 +37,4 @@ export function findSameLot(
       hasSameColor(yarn) &&
       yarn.skeins + getAddedSkeins(yarn, addition) <= MAX_SKEINS,
   );
-}
-
-/** The changes that add `addition` to `yarn`. */
-export function combineLots(
-  yarn: StashYarn,
-  addition: CreateStashYarnRequest,
-): UpdateStashYarnRequest {
-  return {
-    ...combineDetails(yarn, addition),
-    skeins: yarn.skeins + getAddedSkeins(yarn, addition),
-  };
 }

@@ -17,8 +17,11 @@ export class ApiError extends Error {
 }
 
 export class InvalidInputError extends ApiError {
-  constructor(readonly fields: Record<string, string>) {
-    super(400, 'invalid', Object.values(fields)[0]);
+  constructor(
+    readonly fields: Record<string, string>,
+    code: string = 'invalid',
+  ) {
+    super(400, code, Object.values(fields)[0]);
   }
 
   override toBody(): ErrorBody {

@@ -1,9 +1,9 @@
-import { useEffect, useRef, useState } from 'react';
-import { useApi } from '../../contexts/ApiContext';
+import type { Photo } from '@woolgather/domain/media/records';
+import { useState } from 'react';
 import type { LocalFile } from '../../device/files';
+import { useUpload } from '../../hooks/useUpload';
 import { t } from '../../i18n';
 import { getErrorMessage } from '../../services/errors';
-import { uploadPhoto, type UploadedPhoto } from '../../services/media';
 import { showToast } from '../ui';
 import { usePhotoPicker } from './usePhotoPicker';
 
@@ -16,45 +16,23 @@ export interface PhotoUpload {
 
 /** Picks one photo and uploads it. A failure shows a toast that offers to send the same photo again. */
 export function usePhotoUpload(
-  onUploaded: (photo: UploadedPhoto) => void,
+  onUploaded: (photo: Photo) => void,
 ): PhotoUpload {
-  const api = useApi();
   const pickPhotos = usePhotoPicker();
-  const [progress, setProgress] = useState<number | null>(null);
-  const controllerRef = useRef<AbortController>(undefined);
-
-  useEffect(() => () => controllerRef.current?.abort(), []);
-
-  async function sendPhoto(
-    file: LocalFile,
-    signal: AbortSignal,
-  ): Promise<void> {
-    setProgress(0);
-    try {
-      onUploaded(
-        await uploadPhoto(api, file, { signal, onProgress: setProgress }),
-      );
-      setProgress(null);
-    } catch (error) {
-      if (!signal.aborted) {
-        setProgress(null);
-        showToast(getErrorMessage(error), {
-          tone: 'error',
-          action: { label: t('Retry'), onPress: () => sendPhoto(file, signal) },
-        });
-      }
-    }
-  }
-
-  function handlePick([file]: LocalFile[]): Promise<void> {
-    controllerRef.current?.abort();
-    controllerRef.current = new AbortController();
-    return sendPhoto(file, controllerRef.current.signal);
-  }
+  const [file, setFile] = useState<LocalFile>();
+  const { upload, retryUpload } = useUpload<Photo>(file, {
+    onUploaded,
+    onFailed: (error): void =>
+      showToast(getErrorMessage(error), {
+        tone: 'error',
+        action: { label: t('Retry'), onPress: retryUpload },
+      }),
+  });
 
   return {
-    choosePhoto: () => pickPhotos({ onPick: handlePick }),
-    isUploading: progress !== null,
-    percent: (progress ?? 0) * 100,
+    choosePhoto: () =>
+      pickPhotos({ onPick: ([pickedFile]) => setFile(pickedFile) }),
+    isUploading: upload.status === 'uploading',
+    percent: upload.status === 'uploading' ? upload.percent : 0,
   };
 }

@@ -10,6 +10,7 @@ import {
   FormTextField,
   Sheet,
   showErrorToast,
+  useSavedForm,
   useSchemaForm,
 } from '../../components/ui';
 import { t } from '../../i18n';
@@ -30,15 +31,23 @@ export function AnnouncementSheet({
   const form = useSchemaForm(announcementSchema, {
     body: kal.announcement?.body ?? '',
   });
+  const discardSavedForm = useSavedForm(`announcement:${kal.id}`, form);
   const [pinAnnouncement] = usePinAnnouncementMutation();
   const [unpinAnnouncement, { isLoading: isUnpinning }] =
     useUnpinAnnouncementMutation();
   const { submitForm, isSubmitting } = useSubmit(form, ({ body }) =>
-    pinAnnouncement({ kalId: kal.id, body }).unwrap().then(onClose),
+    pinAnnouncement({ kalId: kal.id, body }).unwrap().then(closeSheet),
   );
 
+  function closeSheet(): void {
+    discardSavedForm();
+    onClose();
+  }
+
   function handleUnpin(): void {
-    unpinAnnouncement({ kalId: kal.id }).unwrap().then(onClose, showErrorToast);
+    unpinAnnouncement({ kalId: kal.id })
+      .unwrap()
+      .then(closeSheet, showErrorToast);
   }
 
   return (
@@ -46,7 +55,7 @@ export function AnnouncementSheet({
       visible
       title={t('Pinned announcement')}
       hasUnsavedChanges={form.formState.isDirty}
-      onClose={onClose}
+      onClose={closeSheet}
       footer={
         <>
           <Button

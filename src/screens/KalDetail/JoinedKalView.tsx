@@ -21,6 +21,7 @@ import { KalTopBar } from './KalTopBar';
 import { PostMilestoneButton } from './PostMilestoneButton';
 import { ProgressSection } from './ProgressSection';
 import { ReadOnlyNotice } from './ReadOnlyNotice';
+import { UnpostedMilestone } from './UnpostedMilestone';
 
 const MIN_HEIGHT_FOR_HEADING = 700;
 
@@ -80,7 +81,12 @@ export function JoinedKalView({
       header={<KalTopBar kal={kal} showsName={isCompact} />}
       footer={
         section === 'progress' &&
-        (readOnlyNotice ?? (
+        (readOnlyNotice ? (
+          <>
+            {readOnlyNotice}
+            <UnpostedMilestone kalId={kal.id} />
+          </>
+        ) : (
           <PostMilestoneButton
             kal={kal}
             onFinished={() => setIsCelebrating(true)}

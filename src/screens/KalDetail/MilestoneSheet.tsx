@@ -12,6 +12,7 @@ import {
   Button,
   FormTextField,
   Sheet,
+  useSavedForm,
   useSchemaForm,
 } from '../../components/ui';
 import { t } from '../../i18n';
@@ -19,6 +20,7 @@ import { useAppDispatch } from '../../store/hooks';
 import { queueWrite } from '../../store/outbox/outboxThunks';
 import type { JoinedKal } from './kalPermissions';
 import { PercentField } from './PercentField';
+import { getMilestoneFormKey } from './UnpostedMilestone';
 
 interface MilestoneSheetProps {
   kal: JoinedKal;
@@ -42,6 +44,7 @@ export function MilestoneSheet({
   const photo = useController({ control: form.control, name: 'photoUrl' });
   const upload = usePhotoUpload(({ url }) => photo.field.onChange(url));
   const { isDirty, dirtyFields } = form.formState;
+  const discardSavedForm = useSavedForm(getMilestoneFormKey(kal.id), form);
 
   const { submitForm, isSubmitting } = useSubmit(form, async values => {
     if (values.percent < progress) {
@@ -53,6 +56,7 @@ export function MilestoneSheet({
       return;
     }
     dispatch(queueWrite('milestone', { ...values, kalId: kal.id }));
+    discardSavedForm();
     onPosted(values.percent);
   });
 
@@ -61,7 +65,10 @@ export function MilestoneSheet({
       visible
       title={t('New milestone')}
       hasUnsavedChanges={dirtyFields.note || dirtyFields.photoUrl}
-      onClose={onClose}
+      onClose={() => {
+        discardSavedForm();
+        onClose();
+      }}
       footer={
         <Button
           label={t('Post milestone')}

@@ -6,8 +6,11 @@ import { useDevice } from '../../contexts/DeviceContext';
 import { useVerifiedAction } from '../../hooks/useVerifiedAction';
 import { t } from '../../i18n';
 import { formatDate } from '../../i18n/dates';
+import { useAppSelector } from '../../store/hooks';
+import { selectSavedForm } from '../../store/savedFormsSlice';
 import type { JoinedKal } from './kalPermissions';
 import { MilestoneSheet } from './MilestoneSheet';
+import { getMilestoneFormKey } from './UnpostedMilestone';
 
 interface PostMilestoneButtonProps {
   kal: JoinedKal;
@@ -22,6 +25,11 @@ export function PostMilestoneButton({
   const { haptics } = useDevice();
   const runVerified = useVerifiedAction();
   const [isOpen, setIsOpen] = useState(false);
+  const postLabel = useAppSelector(state =>
+    selectSavedForm(state, getMilestoneFormKey(kal.id))
+      ? t('Continue your milestone')
+      : t('Post a milestone'),
+  );
 
   function handlePosted(percent: number): void {
     setIsOpen(false);
@@ -40,7 +48,7 @@ export function PostMilestoneButton({
             ? t('Milestones open on {{date}}', {
                 date: formatDate(kal.startDate),
               })
-            : t('Post a milestone')
+            : postLabel
         }
         icon={isUpcoming ? undefined : PlusIcon}
         disabled={isUpcoming}

@@ -8,7 +8,7 @@ import {
   type CreateStepRequest,
 } from '@woolgather/domain/kals/requests';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { v4 as createUuid } from 'uuid';
 import { useConfirmedRequest } from '../../components/hooks/useConfirmedRequest';
 import { useSubmit } from '../../components/hooks/useSubmit';
@@ -23,7 +23,8 @@ import {
   IconButton,
   OfflineBanner,
   ScrollScreen,
-  useDiscardGuard,
+  useChangedValues,
+  useFormGuard,
   useSchemaForm,
 } from '../../components/ui';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
@@ -45,6 +46,7 @@ function proposeStep(kal: KalDetail): CreateStepRequest {
   const dayCount = kal.mystery && !lastStep ? 0 : DAYS_BETWEEN_STEPS;
   const date = addDaysToDay(lastStep?.date ?? kal.startDate, dayCount);
   return {
+    id: createUuid(),
     title: kal.mystery
       ? t('Clue {{number}}', { number: kal.steps.length + 1 })
       : '',
@@ -66,17 +68,15 @@ function StepForm({
 }): ReactElement {
   const { closeScreen } = useCloseScreen();
   const labels = getStepLabels(kal);
-  const [key] = useState(() => ({
-    kalId: kal.id,
-    id: step?.id ?? createUuid(),
-  }));
   const form = useSchemaForm(
     createStepSchema,
     step ? { ...step, notes: step.notes ?? '' } : proposeStep(kal),
   );
-  const allowLeaving = useDiscardGuard(form.formState.isDirty);
+  const allowLeaving = useFormGuard(`step:${step?.id ?? kal.id}`, form);
+  const pickChanges = useChangedValues(form);
+  const getKey = () => ({ kalId: kal.id, id: form.getValues('id')! });
   const sendConfirmed = useConfirmedRequest();
-  const [createStep, { isError: isRetry }] = useCreateKalStepMutation();
+  const [createStep] = useCreateKalStepMutation();
   const [updateStep] = useUpdateKalStepMutation();
   const [deleteStep] = useDeleteKalStepMutation();
 
@@ -86,12 +86,14 @@ function StepForm({
   }
 
   const { submitForm, isSubmitting } = useSubmit(form, async values => {
-    if (!step) {
-      await createStep({ ...values, ...key }).unwrap();
-    }
-    // A retried create returns the step as first stored, without the edits made since.
-    if (step || isRetry) {
-      await updateStep({ ...values, ...key }).unwrap();
+    if (step) {
+      await updateStep({ ...pickChanges(values), ...getKey() }).unwrap();
+    } else {
+      await createStep({ ...values, ...getKey() }).unwrap();
+      // A repeated create returns the step as first stored, without the edits made since.
+      if (form.formState.isSubmitted || form.getFieldState('id').isDirty) {
+        await updateStep({ ...values, ...getKey() }).unwrap();
+      }
     }
     closeForm();
   });
@@ -102,7 +104,7 @@ function StepForm({
       message: t('Its notes go with it. Everyone’s progress stays as it is.'),
       confirmLabel: t('Delete'),
     };
-    if (await sendConfirmed(question, () => deleteStep(key))) {
+    if (await sendConfirmed(question, () => deleteStep(getKey()))) {
       closeForm();
     }
   }

@@ -25,6 +25,7 @@ import {
   Header,
   OfflineBanner,
   ScrollScreen,
+  useChangedValues,
   useDiscardGuard,
   useSchemaForm,
 } from '../../components/ui';
@@ -45,7 +46,10 @@ interface KalFormProps {
   initialValues: CreateKalRequest;
   initialProject: ProjectSummary | null;
   canRequirePremium: boolean;
-  onSave: (values: CreateKalRequest) => Promise<unknown>;
+  onSave: (
+    values: CreateKalRequest,
+    changes: Partial<CreateKalRequest>,
+  ) => Promise<unknown>;
   onSaved: () => void;
 }
 
@@ -70,8 +74,9 @@ export function KalForm({
     setValue('coverUrl', photo.url, USER_CHANGE),
   );
   const allowLeaving = useDiscardGuard(isDirty);
+  const pickChanges = useChangedValues(form);
   const { submitForm, isSubmitting } = useSubmit(form, async values => {
-    await onSave(values);
+    await onSave(values, pickChanges(values));
     allowLeaving();
     onSaved();
   });

@@ -14,7 +14,8 @@ import {
   FormTextField,
   Header,
   ScrollScreen,
-  useDiscardGuard,
+  useChangedValues,
+  useFormGuard,
   useSchemaForm,
 } from '../../components/ui';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
@@ -31,9 +32,10 @@ export function EditProfileScreen(): ReactElement {
   const { choosePhoto, isUploading } = usePhotoUpload(photo =>
     avatar.field.onChange(photo.url),
   );
-  const allowLeaving = useDiscardGuard(form.formState.isDirty);
+  const allowLeaving = useFormGuard('profile', form);
+  const pickChanges = useChangedValues(form);
   const { submitForm, isSubmitting } = useSubmit(form, async values => {
-    await updateProfile(values).unwrap();
+    await updateProfile(pickChanges(values)).unwrap();
     allowLeaving();
     closeScreen();
   });

@@ -29,7 +29,15 @@ export function DeductionToggle({
 
   function describeRemainder(yarn: StashYarn): string {
     const title = getYarnTitle(yarn);
-    const skeins = getRemainingSkeins(yarn, sumUsedYards(draft.yarns, yarn.id));
+    const usedYards = sumUsedYards(draft.yarns, yarn.id);
+    // The stash may or may not show the deduction of an earlier attempt, which this one replaces.
+    if (draft.stage === 'submitted') {
+      return t('Takes {{length}} of {{title}} in all', {
+        title,
+        length: formatLength(usedYards),
+      });
+    }
+    const skeins = getRemainingSkeins(yarn, usedYards);
     return skeins > 0
       ? t('Leaves {{length}} of {{title}}', {
           title,

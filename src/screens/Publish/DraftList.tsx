@@ -1,9 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { getDraftTitle } from '../../components/projects/draftActions';
 import {
+  Button,
   IconButton,
   ListGroup,
   ListRow,
@@ -13,6 +14,7 @@ import {
 } from '../../components/ui';
 import { YarnSwatch } from '../../components/yarn/YarnSwatch';
 import { useDevice } from '../../contexts/DeviceContext';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { t } from '../../i18n';
 import { formatRelativeTime } from '../../i18n/dates';
 import {
@@ -20,9 +22,22 @@ import {
   selectDrafts,
   type Draft,
 } from '../../store/draftsSlice';
-import { deleteDraft } from '../../store/draftThunks';
+import { cancelPublish, deleteDraft } from '../../store/draftThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { finishPublishedDrafts } from '../../store/publishDraft';
+import { selectTransfer, type Transfer } from '../../store/transfersSlice';
 import { getDraftPhotoUri } from './DraftPhotoTile';
+import { getSendingLabel } from './PublishFooter';
+
+function describeDraft(draft: Draft, transfer?: Transfer): string {
+  if (transfer && !transfer.failure) {
+    return getSendingLabel(draft, transfer);
+  }
+  const time = formatRelativeTime(getDraftTimestamp(draft));
+  return draft.stage === 'published'
+    ? t('Unsaved changes · {{time}}', { time })
+    : t('Draft · {{time}}', { time });
+}
 
 function DraftRow({ draft }: { draft: Draft }): ReactElement {
   const navigation = useNavigation();
@@ -31,7 +46,7 @@ function DraftRow({ draft }: { draft: Draft }): ReactElement {
   const confirm = useConfirm();
   const [cover] = draft.photos;
   const title = getDraftTitle(draft);
-  const time = formatRelativeTime(getDraftTimestamp(draft));
+  const transfer = useAppSelector(state => selectTransfer(state, draft.id));
 
   async function handleDelete(): Promise<void> {
     const isConfirmed = await confirm({
@@ -60,22 +75,29 @@ function DraftRow({ draft }: { draft: Draft }): ReactElement {
             )
           }
           title={title}
-          subtitle={
-            draft.stage === 'published'
-              ? t('Unsaved changes · {{time}}', { time })
-              : t('Draft · {{time}}', { time })
-          }
+          subtitle={describeDraft(draft, transfer)}
           trailing={null}
           onPress={() => navigation.navigate('Publish', { draftId: draft.id })}
         />
       </View>
-      <IconButton
-        icon={TrashIcon}
-        label={t('Delete draft {{title}}', { title })}
-        size={20}
-        tone="soft"
-        onPress={handleDelete}
-      />
+      {transfer && !transfer.failure ? (
+        <Button
+          label={t('Cancel')}
+          aria-label={t('Cancel sending {{title}}', { title })}
+          variant="link"
+          size="small"
+          disabled={transfer.status === 'cancelling'}
+          onPress={() => dispatch(cancelPublish(draft.id))}
+        />
+      ) : (
+        <IconButton
+          icon={TrashIcon}
+          label={t('Delete draft {{title}}', { title })}
+          size={20}
+          tone="soft"
+          onPress={handleDelete}
+        />
+      )}
     </View>
   );
 }
@@ -83,6 +105,16 @@ function DraftRow({ draft }: { draft: Draft }): ReactElement {
 /** The viewer's drafts. Renders nothing when there are none. */
 export function DraftList(): ReactElement | null {
   const drafts = useAppSelector(selectDrafts);
+  const dispatch = useAppDispatch();
+  const isFocused = useIsFocused();
+  const isOnline = useIsOnline();
+
+  useEffect(() => {
+    if (isFocused && isOnline) {
+      dispatch(finishPublishedDrafts());
+    }
+  }, [dispatch, isFocused, isOnline]);
+
   if (drafts.length === 0) {
     return null;
   }

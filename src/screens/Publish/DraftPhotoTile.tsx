@@ -12,8 +12,9 @@ import {
 import { useDevice } from '../../contexts/DeviceContext';
 import type { FileStore } from '../../device/files';
 import { t } from '../../i18n';
-import { selectUploadStatus, type DraftPhoto } from '../../store/draftsSlice';
+import type { DraftPhoto } from '../../store/draftsSlice';
 import { useAppSelector } from '../../store/hooks';
+import { selectTransfer } from '../../store/transfersSlice';
 import { LONG_PRESS_DELAY_MS } from './DraggableTile';
 
 export function getDraftPhotoUri(
@@ -37,7 +38,7 @@ export function DraftPhotoTile({
   onPress,
 }: DraftPhotoTileProps): ReactElement {
   const { files, haptics } = useDevice();
-  const status = useAppSelector(state => selectUploadStatus(state, photo.id));
+  const status = useAppSelector(state => selectTransfer(state, photo.id));
 
   return (
     <Touchable

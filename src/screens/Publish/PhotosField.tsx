@@ -21,10 +21,11 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useResponsive } from '../../hooks/useResponsive';
 import { t } from '../../i18n';
 import { getErrorMessage } from '../../services/errors';
-import { selectUploadStatus, type Draft } from '../../store/draftsSlice';
+import type { Draft } from '../../store/draftsSlice';
 import { addDraftPhotos } from '../../store/draftThunks';
 import { startDraftUploads } from '../../store/draftUploads';
 import { useAppDispatch, useAppSelector, useAppStore } from '../../store/hooks';
+import { selectTransfer } from '../../store/transfersSlice';
 import { SCREEN_PADDING } from '../../theme/tokens';
 import { DraftPhotoTile } from './DraftPhotoTile';
 import { DraggableTile } from './DraggableTile';
@@ -56,9 +57,7 @@ export function PhotosField({
   const { moveItem, removeItem } = useDraftItems(draftId, 'photos');
   const { columnCount, tileSize } = useTileGrid();
   const failure = useAppSelector(state =>
-    photos
-      .map(({ id }) => selectUploadStatus(state, id)?.failure)
-      .find(Boolean),
+    photos.map(({ id }) => selectTransfer(state, id)?.failure).find(Boolean),
   );
   const isMissing = showsError && photos.length === 0;
 
@@ -99,7 +98,7 @@ export function PhotosField({
     showMenu({
       title: formatPhotoLabel(index, photos.length),
       actions: [
-        selectUploadStatus(store.getState(), photos[index].id)?.failure && {
+        selectTransfer(store.getState(), photos[index].id)?.failure && {
           label: t('Retry upload'),
           icon: ArrowClockwiseIcon,
           onPress: () => dispatch(startDraftUploads(draftId)),

@@ -10,6 +10,7 @@ import {
   FieldRow,
   FormTextField,
   Sheet,
+  useSavedForm,
   useSchemaForm,
 } from '../../components/ui';
 import { proposeColorName } from '../../components/yarn/ColorField';
@@ -23,6 +24,7 @@ import { LengthUnitControl } from '../../components/yarn/LengthUnitControl';
 import { t } from '../../i18n';
 
 interface YarnSheetProps {
+  formKey: string;
   initialYarn: Partial<ProjectYarnInput>;
   onSave: (yarn: ProjectYarnInput) => void;
   /** Absent for a yarn that is not in the draft yet. */
@@ -31,18 +33,20 @@ interface YarnSheetProps {
 }
 
 export function YarnSheet({
+  formKey,
   initialYarn,
   onSave,
   onRemove,
   onClose,
 }: YarnSheetProps): ReactElement {
-  const { control, formState, getValues, setValue, handleSubmit } =
-    useSchemaForm(projectYarnInputSchema, {
-      name: '',
-      colorName: '',
-      fiber: {},
-      ...initialYarn,
-    });
+  const form = useSchemaForm(projectYarnInputSchema, {
+    name: '',
+    colorName: '',
+    fiber: {},
+    ...initialYarn,
+  });
+  const { control, formState, getValues, setValue, handleSubmit } = form;
+  useSavedForm(formKey, form);
 
   return (
     <Sheet

@@ -4,22 +4,23 @@ import {
 } from '@woolgather/domain/projects/requests';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ProjectYarnRow } from '../../components/projects/ProjectYarnRow';
 import { Button, Field, Icon, ListGroup } from '../../components/ui';
 import { t } from '../../i18n';
-import type { Draft } from '../../store/draftsSlice';
+import {
+  draftChanged,
+  type Draft,
+  type EditedYarn,
+} from '../../store/draftsSlice';
+import { getYarnFormKey } from '../../store/draftThunks';
+import { useAppDispatch } from '../../store/hooks';
+import { formDiscarded } from '../../store/savedFormsSlice';
 import { DeductionToggle } from './DeductionToggle';
 import { StashYarnButton } from './StashYarnButton';
 import { useDraftItems } from './useDraftItems';
 import { YarnSheet } from './YarnSheet';
-
-interface EditedYarn {
-  /** Equal to the number of yarns for a new one. */
-  index: number;
-  yarn: Partial<ProjectYarnInput>;
-}
 
 export function YarnsField({
   draft,
@@ -28,9 +29,15 @@ export function YarnsField({
   draft: Draft;
   showsError: boolean;
 }): ReactElement {
-  const { yarns } = draft;
+  const { yarns, editedYarn: edited } = draft;
+  const formKey = getYarnFormKey(draft.id);
+  const dispatch = useAppDispatch();
   const { setItem, removeItem } = useDraftItems(draft.id, 'yarns');
-  const [edited, setEdited] = useState<EditedYarn | null>(null);
+
+  function setEdited(editedYarn: EditedYarn | undefined): void {
+    dispatch(formDiscarded(formKey));
+    dispatch(draftChanged(draft.id, { editedYarn }));
+  }
 
   // A further yarn is most often another color of the previous one.
   function handleAdd(): void {
@@ -40,12 +47,12 @@ export function YarnsField({
 
   function handleSave(index: number, yarn: ProjectYarnInput): void {
     setItem(index, yarn);
-    setEdited(null);
+    setEdited(undefined);
   }
 
   function handleRemove(index: number): void {
     removeItem(index, t('Yarn removed'));
-    setEdited(null);
+    setEdited(undefined);
   }
 
   return (
@@ -87,6 +94,7 @@ export function YarnsField({
       <DeductionToggle draft={draft} />
       {edited && (
         <YarnSheet
+          formKey={formKey}
           initialYarn={edited.yarn}
           onSave={yarn => handleSave(edited.index, yarn)}
           onRemove={
@@ -94,7 +102,7 @@ export function YarnsField({
               ? () => handleRemove(edited.index)
               : undefined
           }
-          onClose={() => setEdited(null)}
+          onClose={() => setEdited(undefined)}
         />
       )}
     </Field>

@@ -3,7 +3,7 @@ import {
   projectDetailsSchema,
   type ProjectDetails,
 } from '@woolgather/domain/projects/requests';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import {
   setFieldErrors,
@@ -15,6 +15,7 @@ import {
 import { useDevice } from '../../contexts/DeviceContext';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { t } from '../../i18n';
+import { CANCELLED_ERROR_CODE, getErrorCode } from '../../services/errors';
 import {
   draftChanged,
   hasDraftContent,
@@ -22,16 +23,18 @@ import {
   type Draft,
   type DraftDetails,
 } from '../../store/draftsSlice';
-import { deleteDraft, getDraftDetails } from '../../store/draftThunks';
-import { useAppDispatch, useAppStore } from '../../store/hooks';
+import { deleteDraft } from '../../store/draftThunks';
+import { getDraftDetails, getProjectId } from '../../store/draftValues';
+import { useAppDispatch, useAppSelector, useAppStore } from '../../store/hooks';
 import { publishDraft } from '../../store/publishDraft';
+import { selectIsTransferring } from '../../store/transfersSlice';
 
 export type DetailsForm = UseFormReturn<DraftDetails, unknown, ProjectDetails>;
 
 interface PublishForm {
   form: DetailsForm;
-  /** The last failure that no field shows. */
-  publishError: unknown;
+  /** Also true if the draft was sent before this screen opened. */
+  isSending: boolean;
   publishProject: (details: ProjectDetails) => Promise<void>;
 }
 
@@ -60,10 +63,14 @@ export function usePublishForm(draft: Draft): PublishForm {
     getDraftDetails(draft),
     'onChange',
   );
-  const [publishError, setPublishError] = useState<unknown>();
+  const isSending = useAppSelector(state =>
+    selectIsTransferring(state, draft.id),
+  );
+  const isRemoved = useAppSelector(state => !selectDraft(state, draft.id));
   const isEdit = draft.stage === 'published';
-  const allowLeaving = useDiscardGuard(isEdit && hasDraftContent(draft), () =>
-    dispatch(deleteDraft(draft.id)),
+  const allowLeaving = useDiscardGuard(
+    isEdit && !isSending && hasDraftContent(draft),
+    () => dispatch(deleteDraft(draft.id)),
   );
   useDraftCleanup(draft.id);
 
@@ -76,16 +83,28 @@ export function usePublishForm(draft: Draft): PublishForm {
     return () => subscription.unsubscribe();
   }, [form, dispatch, draft.id]);
 
+  const leaveScreen = useEffectEvent(() => {
+    allowLeaving();
+    if (isEdit) {
+      closeScreen();
+    } else {
+      replaceScreen('ProjectDetail', { projectId: getProjectId(draft) });
+    }
+  });
+  useEffect(() => {
+    if (isRemoved) {
+      leaveScreen();
+    }
+  }, [isRemoved]);
+
   async function publishProject(details: ProjectDetails): Promise<void> {
-    setPublishError(undefined);
     try {
       await dispatch(publishDraft(draft, details));
     } catch (error) {
-      // Publishing goes on after the member leaves the screen.
-      if (!navigation.isFocused()) {
+      if (navigation.isFocused()) {
+        setFieldErrors(form, error);
+      } else if (getErrorCode(error) !== CANCELLED_ERROR_CODE) {
         showErrorToast(error);
-      } else if (!setFieldErrors(form, error)) {
-        setPublishError(error);
       }
       return;
     }
@@ -94,13 +113,7 @@ export function usePublishForm(draft: Draft): PublishForm {
     showToast(isEdit ? t('Changes saved') : t('Your project is published'), {
       tone: 'success',
     });
-    allowLeaving();
-    if (isEdit) {
-      closeScreen();
-    } else {
-      replaceScreen('ProjectDetail', { projectId: draft.id });
-    }
   }
 
-  return { form, publishError, publishProject };
+  return { form, isSending, publishProject };
 }

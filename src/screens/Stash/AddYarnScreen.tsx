@@ -1,4 +1,4 @@
-import { combineLots, findSameLot } from '@woolgather/domain/stash/identity';
+import { findSameLot } from '@woolgather/domain/stash/identity';
 import {
   createStashYarnSchema,
   type CreateStashYarnRequest,
@@ -6,17 +6,14 @@ import {
 import { useEffect, useState, type ReactElement } from 'react';
 import { v4 as createUuid } from 'uuid';
 import type { YarnFormValues } from '../../components/stash/YarnFields';
-import { showToast, useDiscardGuard, useSchemaForm } from '../../components/ui';
+import { showToast, useFormGuard, useSchemaForm } from '../../components/ui';
 import { useDevice } from '../../contexts/DeviceContext';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useStash } from '../../hooks/useStash';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
-import {
-  useCreateStashYarnMutation,
-  useUpdateStashYarnMutation,
-} from '../../services/stashEndpoints';
 import { useSameLotPrompt } from './useSameLotPrompt';
+import { useSaveNewYarn } from './useSaveNewYarn';
 import { YarnForm } from './YarnForm';
 
 /** Takes from `template` what every color of a yarn has in common. */
@@ -48,8 +45,7 @@ export function AddYarnScreen({
   const { closeScreen } = useCloseScreen();
   const { haptics } = useDevice();
   const { yarns = [] } = useStash();
-  const [createYarn, { isError: isRetry }] = useCreateStashYarnMutation();
-  const [updateYarn] = useUpdateStashYarnMutation();
+  const saveNewYarn = useSaveNewYarn();
   const { askAboutSameLot, sameLotSheet } = useSameLotPrompt();
   const [initialValues, setInitialValues] = useState(() =>
     createFormValues(route.params?.template),
@@ -58,18 +54,13 @@ export function AddYarnScreen({
     createStashYarnSchema,
     initialValues,
   );
-  const allowLeaving = useDiscardGuard(form.formState.isDirty);
 
   // Resetting during a submission would leave the new form marked as submitted.
   useEffect(() => form.reset(initialValues), [form, initialValues]);
-
-  async function addYarn(yarn: CreateStashYarnRequest): Promise<void> {
-    const { id } = await createYarn(yarn).unwrap();
-    // If only the response was lost, the yarn exists as first sent, without the edits made since.
-    if (isRetry) {
-      await updateYarn({ id, changes: yarn }).unwrap();
-    }
-  }
+  const allowLeaving = useFormGuard(
+    `new-yarn:${route.params?.template?.id ?? ''}`,
+    form,
+  );
 
   /** Resolves to false if the member cancels. */
   async function saveYarn(yarn: CreateStashYarnRequest): Promise<boolean> {
@@ -78,14 +69,11 @@ export function AddYarnScreen({
     if (choice === 'cancel') {
       return false;
     }
-    if (sameLot && choice === 'combine') {
-      await updateYarn({
-        id: sameLot.id,
-        changes: combineLots(sameLot, yarn),
-      }).unwrap();
-    } else {
-      await addYarn(yarn);
-    }
+    const id = yarn.id!;
+    await saveNewYarn(
+      { ...yarn, id },
+      sameLot && choice === 'combine' ? sameLot.id : id,
+    );
     haptics.trigger('success');
     showToast(t('{{title}} is in your stash', { title: yarn.colorName }), {
       tone: 'success',

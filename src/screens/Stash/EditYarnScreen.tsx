@@ -5,7 +5,11 @@ import {
 } from '@woolgather/domain/stash/requests';
 import { useState, type ReactElement } from 'react';
 import type { YarnFormValues } from '../../components/stash/YarnFields';
-import { useDiscardGuard, useSchemaForm } from '../../components/ui';
+import {
+  useChangedValues,
+  useFormGuard,
+  useSchemaForm,
+} from '../../components/ui';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useStash } from '../../hooks/useStash';
 import { t } from '../../i18n';
@@ -22,18 +26,15 @@ function YarnEditor({ yarn }: { yarn: StashYarn }): ReactElement {
     schema,
     yarn,
   );
-  const { isDirty, dirtyFields } = form.formState;
-  const allowLeaving = useDiscardGuard(isDirty);
+  const allowLeaving = useFormGuard(`yarn:${yarn.id}`, form);
+  const pickChanges = useChangedValues(form);
 
   async function saveChanges(values: CreateStashYarnRequest): Promise<void> {
-    // Sending an untouched color would confirm a guess, and untouched skeins could undo a deduction.
-    const changedFields: Record<string, unknown> = {
-      ...dirtyFields,
-      colorHex: dirtyFields.colorHex || dirtyFields.colorGuessed,
-    };
-    const changes = Object.fromEntries(
-      Object.entries(values).filter(([field]) => changedFields[field]),
-    );
+    const changes = pickChanges(values);
+    // Sending the color, even unchanged, confirms a guess.
+    if (yarn.colorGuessed && !form.getValues('colorGuessed')) {
+      changes.colorHex = values.colorHex;
+    }
     await updateYarn({ id: yarn.id, changes }).unwrap();
     allowLeaving();
     closeScreen();

@@ -61,10 +61,6 @@ export function YarnForm({
       onSubmit(yarn).catch(error => showSubmitError(form, error)),
     )();
     setPendingLabel(undefined);
-    // The color and the weight take no focus, so nothing else would bring them into view.
-    if (!form.getValues('colorHex') || !form.getValues('weight')) {
-      scrollRef.current?.scrollTo({ y: 0 });
-    }
   }
 
   const footer = (

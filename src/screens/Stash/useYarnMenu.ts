@@ -3,6 +3,7 @@ import { isUsedUp } from '@woolgather/domain/stash/quantity';
 import type { StashYarn } from '@woolgather/domain/stash/records';
 import { ArchiveIcon } from 'phosphor-react-native/src/icons/Archive';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
+import { v4 as createUuid } from 'uuid';
 import { getYarnTitle } from '../../components/stash/stashText';
 import {
   showErrorToast,
@@ -12,10 +13,10 @@ import {
 import { t } from '../../i18n';
 import { getErrorMessage } from '../../services/errors';
 import {
+  useAddSkeinsMutation,
   useDeleteStashYarnMutation,
   useImportStashYarnsMutation,
   useMarkStashYarnUsedUpMutation,
-  useUpdateStashYarnMutation,
 } from '../../services/stashEndpoints';
 
 /** Returns a function that opens the menu of `yarn`. Each action can be undone from its toast. */
@@ -23,7 +24,7 @@ export function useYarnMenu(yarn: StashYarn): () => void {
   const navigation = useNavigation();
   const showMenu = useActionMenu();
   const [markUsedUp] = useMarkStashYarnUsedUpMutation();
-  const [updateYarn] = useUpdateStashYarnMutation();
+  const [addSkeins] = useAddSkeinsMutation();
   const [deleteYarn] = useDeleteStashYarnMutation();
   const [importYarns] = useImportStashYarnsMutation();
   const title = getYarnTitle(yarn);
@@ -31,7 +32,12 @@ export function useYarnMenu(yarn: StashYarn): () => void {
   async function handleUseUp(): Promise<void> {
     await markUsedUp(yarn.id).unwrap();
     showUndoToast(t('{{title}} moved to Used up', { title }), () =>
-      updateYarn({ id: yarn.id, changes: { skeins: yarn.skeins } })
+      addSkeins({
+        id: createUuid(),
+        yarnId: yarn.id,
+        skeins: yarn.skeins,
+        yardsPerSkein: yarn.yardsPerSkein,
+      })
         .unwrap()
         .catch(showErrorToast),
     );

@@ -1,17 +1,18 @@
+import type { Clip } from '@woolgather/domain/videos/records';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Banner, ProgressBar, Text } from '../../components/ui';
+import type { Upload } from '../../hooks/useUpload';
 import { t, tPlural } from '../../i18n';
 import { getErrorCode, getErrorMessage } from '../../services/errors';
-import type { ClipUpload } from './useClipUpload';
 
 /** Sending the same file again would get the same answer. */
 const FILE_ERROR_CODES = ['too_large', 'unsupported_file'];
 
 interface UploadStatusProps {
-  upload: ClipUpload;
+  upload: Upload<Clip>;
   onRetry: () => void;
   onReplace: () => void;
 }
@@ -20,9 +21,11 @@ export function UploadStatus({
   upload,
   onRetry,
   onReplace,
-}: UploadStatusProps): ReactElement {
+}: UploadStatusProps): ReactElement | null {
   const replaceAction = { label: t('Replace'), onPress: onReplace };
   switch (upload.status) {
+    case 'idle':
+      return null;
     case 'uploading':
       return (
         <View className="min-h-touch justify-center gap-2">
@@ -51,7 +54,7 @@ export function UploadStatus({
           tone="good"
           icon={CheckCircleIcon}
           title={tPlural(
-            upload.clip.durationSec,
+            upload.result.durationSec,
             'Uploaded · {{count}} second',
             'Uploaded · {{count}} seconds',
           )}

@@ -1,3 +1,4 @@
+import type { Clip } from '@woolgather/domain/videos/records';
 import {
   MAX_CAPTION_LENGTH,
   videoDetailsSchema,
@@ -16,6 +17,7 @@ import {
   useSchemaForm,
 } from '../../components/ui';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
+import { useUpload } from '../../hooks/useUpload';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { useCreateVideoMutation } from '../../services/videoEndpoints';
@@ -23,7 +25,6 @@ import { ThemeProvider } from '../../theme/ThemeProvider';
 import { ClipPlayer } from './ClipPlayer';
 import { UploadStatus } from './UploadStatus';
 import { useClipPicker } from './useClipPicker';
-import { useClipUpload } from './useClipUpload';
 
 export function UploadVideoScreen({
   route,
@@ -32,7 +33,7 @@ export function UploadVideoScreen({
   const { clip } = route.params;
   const { replaceScreen } = useCloseScreen();
   const [videoId] = useState(() => createUuid());
-  const { upload, retryUpload } = useClipUpload(clip);
+  const { upload, retryUpload } = useUpload<Clip>(clip);
   const replaceClip = useClipPicker(newClip =>
     navigation.setParams({ clip: newClip }),
   );
@@ -43,7 +44,7 @@ export function UploadVideoScreen({
     if (upload.status === 'uploaded') {
       await createVideo({
         id: videoId,
-        url: upload.clip.url,
+        url: upload.result.url,
         caption,
       }).unwrap();
       allowLeaving();

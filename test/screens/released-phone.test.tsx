@@ -1,0 +1,76 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { extname, join } from 'node:path';
+import { expect, jest, test } from '@jest/globals';
+import { screen } from '@testing-library/react-native';
+import { MemoryServer } from '../memory-api/memory-server';
+import { createMemoryFiles } from '../support/memory-device';
+import {
+  getFixturePath,
+  readFixture,
+  RELEASE,
+} from '../support/release-fixtures';
+import { launchApp, pressControl } from './support/launch-app';
+import { createTestDevice } from './support/test-device';
+
+const { ids } = RELEASE;
+
+/** Launches the app offline, so that all it shows comes from what release 1.0.0 stored. */
+async function launchReleasedPhone(path) {
+  jest.setSystemTime(Date.parse(RELEASE.capturedAt) + 3_600_000);
+  const device = { ...createTestDevice(), files: createMemoryFiles() };
+  const directory = getFixturePath('phone-files');
+  for (const file of readdirSync(directory, { recursive: true }).filter(
+    extname,
+  )) {
+    device.files.contents.set(file, readFileSync(join(directory, file)));
+  }
+  await device.storage.setMany(readFixture('phone-storage.json'));
+  device.connectivity.setOnline(false);
+  return launchApp(new MemoryServer(), { device, path });
+}
+
+test('the preferences are kept', async () => {
+  await launchReleasedPhone('settings');
+
+  expect(await screen.findByRole('radio', { name: 'Meters' })).toBeChecked();
+  expect(screen.getByRole('radio', { name: 'Dark' })).toBeChecked();
+});
+
+test('every draft is listed, and one opens with its notes and photos', async () => {
+  const { device } = await launchReleasedPhone('profile');
+  await screen.findByText('Rust mitts');
+  await screen.findByText('Harbor watch cap');
+
+  await pressControl(/^Bracken shawl/);
+
+  expect(await screen.findByDisplayValue(/One extra repeat/)).toBeOnTheScreen();
+  for (const label of ['Photo 1 of 2', 'Photo 2 of 2']) {
+    const [photo] = screen
+      .getByLabelText(label)
+      .findAll(node => node.props.uri);
+    expect(device.files.contents.has(photo.props.uri)).toBe(true);
+  }
+});
+
+test('unsent messages keep their order, and the composer its text', async () => {
+  await launchReleasedPhone(`messages/${ids.conversation}`);
+
+  expect(await screen.findByDisplayValue('One more thing')).toBeOnTheScreen();
+  const [first, second] = await screen.findAllByText(
+    /ordering a pair|cable needle/,
+  );
+  expect(first).toHaveTextContent('Thanks, ordering a pair');
+  expect(second).toHaveTextContent('And a cable needle');
+});
+
+test('a saved pattern opens with its mark and counters', async () => {
+  await launchReleasedPhone('saved');
+
+  await pressControl(/^Ember beanie/);
+
+  expect(
+    await screen.findByRole('checkbox', { name: /Knit until 18 cm/ }),
+  ).toBeChecked();
+  expect(await screen.findAllByLabelText(/Rows\D+12/)).not.toHaveLength(0);
+  expect(screen.getByText(/Decreases\D+3/)).toBeOnTheScreen();
+});
