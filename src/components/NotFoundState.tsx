@@ -5,7 +5,10 @@ import { EmptyState } from './ui';
 
 /** The state of a screen whose record is gone or hidden from the viewer. */
 export function NotFoundState(
-  props: Pick<ComponentProps<typeof EmptyState>, 'icon' | 'title' | 'message'>,
+  props: Pick<
+    ComponentProps<typeof EmptyState>,
+    'icon' | 'title' | 'message' | 'action'
+  >,
 ): ReactElement {
   const navigation = useNavigation();
   return (

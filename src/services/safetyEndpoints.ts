@@ -1,4 +1,9 @@
-import type { CreateReportRequest } from '@woolgather/domain/moderation/reports';
+import type { ContentStatus } from '@woolgather/domain/moderation/content-status';
+import type { ReportableMembers } from '@woolgather/domain/moderation/records';
+import type {
+  CreateReportRequest,
+  TargetReference,
+} from '@woolgather/domain/moderation/reports';
 import type { Page } from '@woolgather/domain/pagination';
 import type { Block } from '@woolgather/domain/users/records';
 import { baseApi } from './baseApi';
@@ -7,6 +12,24 @@ import type { Query } from './cache/query';
 
 export function queryBlockedUsers(): Query<Page<Block>> {
   return { url: '/blocks', kind: 'block' };
+}
+
+/** With an empty `username`, the peers of the viewer's latest conversations. */
+export function queryReportableMembers(
+  username: string,
+): Query<ReportableMembers> {
+  return { url: '/reports/members', params: { username } };
+}
+
+export function queryContentStatus({
+  targetType,
+  targetId,
+}: TargetReference): Query<ContentStatus> {
+  return {
+    url: '/content-status',
+    params: { targetType, targetId },
+    maxAgeMs: 0,
+  };
 }
 
 export const safetyEndpoints = baseApi.injectEndpoints({

@@ -10,8 +10,9 @@ import { formatRelativeTime } from '../../i18n/dates';
 import { useDeleteCommentMutation } from '../../services/engagementEndpoints';
 import { useConfirmedRequest } from '../hooks/useConfirmedRequest';
 import { LinkedText } from '../LinkedText';
+import { HiddenTag } from '../safety/HiddenTag';
 import { useSafetyActions } from '../safety/useSafetyActions';
-import { Avatar, IconButton, Tag, Text, Touchable, useActionMenu } from '../ui';
+import { Avatar, IconButton, Text, Touchable, useActionMenu } from '../ui';
 
 interface CommentRowProps {
   comment: Comment;
@@ -87,7 +88,9 @@ export function CommentRow({
           <Text variant="micro" tone="soft">
             {formatRelativeTime(comment.createdAt)}
           </Text>
-          {comment.hidden && <Tag label={t('Under review')} />}
+          {comment.hidden && (
+            <HiddenTag targetType="comment" targetId={comment.id} />
+          )}
         </View>
         <LinkedText>{comment.body}</LinkedText>
       </View>

@@ -6,6 +6,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useOpenProject } from '../../hooks/useOpenProject';
 import { t } from '../../i18n';
+import { HiddenTag } from '../safety/HiddenTag';
 import { Card, Photo, Skeleton, Tag, Text, Touchable } from '../ui';
 import { ProjectLikeButton } from './ProjectLikeButton';
 
@@ -36,10 +37,11 @@ function StatusTag({
   const className = 'absolute left-2 top-2';
   if (project.status === 'hidden') {
     return (
-      <Tag
+      <HiddenTag
+        targetType="project"
+        targetId={project.id}
         variant="overlay"
         icon={EyeSlashIcon}
-        label={t('Under review')}
         className={className}
       />
     );

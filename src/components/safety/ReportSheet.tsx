@@ -1,6 +1,7 @@
 import {
   createReportSchema,
   MAX_REPORT_NOTE_LENGTH,
+  MAX_REPORTED_MESSAGES,
   type ReportTargetType,
 } from '@woolgather/domain/moderation/reports';
 import { useState, type ReactElement } from 'react';
@@ -11,6 +12,7 @@ import { useCreateReportMutation } from '../../services/safetyEndpoints';
 import { useSubmit } from '../hooks/useSubmit';
 import {
   Button,
+  CheckboxRow,
   createOptions,
   FormTextField,
   ListGroup,
@@ -25,6 +27,8 @@ import { REPORT_REASON_LABELS, REPORT_TITLES } from './reportLabels';
 export interface ReportTarget {
   type: ReportTargetType;
   id: string;
+  /** Attaches the viewer's latest direct messages with the target's owner. */
+  includesMessages?: boolean;
 }
 
 interface ReportSheetProps {
@@ -43,6 +47,7 @@ export function ReportSheet({
     targetType: target.type,
     targetId: target.id,
     note: '',
+    includeMessages: target.includesMessages,
   });
   const { field: reason } = useController({
     control: form.control,
@@ -85,6 +90,18 @@ export function ReportSheet({
           />
         ))}
       </ListGroup>
+      {target.includesMessages && (
+        <CheckboxRow
+          flush
+          title={t('Include our recent messages')}
+          subtitle={t(
+            'Moderators will see up to {{total}} of the latest, yours too.',
+            { total: MAX_REPORTED_MESSAGES },
+          )}
+          checked={Boolean(form.watch('includeMessages'))}
+          onChange={isChecked => form.setValue('includeMessages', isChecked)}
+        />
+      )}
       <FormTextField
         control={form.control}
         name="note"

@@ -32,7 +32,7 @@ export function ConversationMenuButton({
               .catch(showErrorToast),
         },
         ...createSafetyActions({
-          target: { type: 'user', id: peer.id },
+          target: { type: 'user', id: peer.id, includesMessages: true },
           author: peer,
           onBlocked: closeScreen,
         }),

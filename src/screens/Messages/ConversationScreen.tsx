@@ -6,6 +6,8 @@ import type { ReactElement } from 'react';
 import { ChatView } from '../../components/chat/ChatView';
 import {
   Avatar,
+  Banner,
+  Button,
   Divider,
   EmptyState,
   Header,
@@ -31,6 +33,9 @@ function ConversationHeader({
 }): ReactElement {
   const navigation = useNavigation();
   const { username } = conversation.peer;
+  if (conversation.peerDeleted) {
+    return <Header title={username} />;
+  }
   return (
     <Header actions={<ConversationMenuButton conversation={conversation} />}>
       <Touchable
@@ -77,6 +82,12 @@ export function ConversationScreen({
             onPress: () => navigation.popTo('Messages'),
           }}
         />
+        <Button
+          label={t('Report a member')}
+          variant="ghost"
+          size="small"
+          onPress={() => navigation.navigate('ReportMember')}
+        />
       </ScrollScreen>
     );
   }
@@ -91,7 +102,18 @@ export function ConversationScreen({
       }
     >
       <Divider />
-      <ChatView thread={{ kind: 'conversation', id: conversationId }} />
+      <ChatView
+        thread={{ kind: 'conversation', id: conversationId }}
+        readOnlyNotice={
+          conversation?.peerDeleted ? (
+            <Banner
+              icon={ChatCircleSlashIcon}
+              title={t('This member deleted their account')}
+              message={t('Their messages went with it. Yours stay here.')}
+            />
+          ) : undefined
+        }
+      />
     </Screen>
   );
 }

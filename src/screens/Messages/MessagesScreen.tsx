@@ -1,4 +1,5 @@
 import { ChatsCircleIcon } from 'phosphor-react-native/src/icons/ChatsCircle';
+import { FlagIcon } from 'phosphor-react-native/src/icons/Flag';
 import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
 import { NotePencilIcon } from 'phosphor-react-native/src/icons/NotePencil';
 import type { ReactElement } from 'react';
@@ -82,11 +83,18 @@ export function MessagesScreen({
         <Header
           title={t('Messages')}
           actions={
-            <IconButton
-              icon={NotePencilIcon}
-              label={t('New message')}
-              onPress={handleCompose}
-            />
+            <>
+              <IconButton
+                icon={FlagIcon}
+                label={t('Report a member')}
+                onPress={() => navigation.navigate('ReportMember')}
+              />
+              <IconButton
+                icon={NotePencilIcon}
+                label={t('New message')}
+                onPress={handleCompose}
+              />
+            </>
           }
         />
       }

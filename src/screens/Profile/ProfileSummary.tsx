@@ -2,7 +2,7 @@ import type { PublicUser } from '@woolgather/domain/users/records';
 import { format } from 'date-fns/format';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { LinkedText } from '../../components/LinkedText';
+import { ExpandableText } from '../../components/ExpandableText';
 import { Avatar, Text } from '../../components/ui';
 import { useResponsive } from '../../hooks/useResponsive';
 import { joinFacts, t, tPlural } from '../../i18n';
@@ -45,7 +45,7 @@ export function ProfileSummary({
           </Text>
         </View>
       </View>
-      {user.bio ? <LinkedText>{user.bio}</LinkedText> : null}
+      <ExpandableText text={user.bio} />
       {children}
     </View>
   );

@@ -1,12 +1,15 @@
 import type { UserSummary } from '@woolgather/domain/users/records';
+import { FlagIcon } from 'phosphor-react-native/src/icons/Flag';
 import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
 import type { ReactElement } from 'react';
 import { useConfirmedRequest } from '../../components/hooks/useConfirmedRequest';
+import { useSafetyActions } from '../../components/safety/useSafetyActions';
 import {
   Avatar,
   Button,
   EmptyState,
   Header,
+  IconButton,
   ListGroupItem,
   ListRow,
   PagedList,
@@ -22,6 +25,7 @@ import {
 
 function BlockedMemberRow({ user }: { user: UserSummary }): ReactElement {
   const sendConfirmed = useConfirmedRequest();
+  const { openReport } = useSafetyActions();
   const [unblockUser, { isLoading }] = useUnblockUserMutation();
   const { username } = user;
 
@@ -41,6 +45,15 @@ function BlockedMemberRow({ user }: { user: UserSummary }): ReactElement {
     <ListRow
       leading={<Avatar user={user} size={40} />}
       title={username}
+      trailing={
+        <IconButton
+          icon={FlagIcon}
+          label={t('Report {{username}}', { username })}
+          onPress={() =>
+            openReport({ type: 'user', id: user.id, includesMessages: true })
+          }
+        />
+      }
       accessory={
         <Button
           label={t('Unblock')}

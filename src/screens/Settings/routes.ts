@@ -1,8 +1,11 @@
+import type { TargetReference } from '@woolgather/domain/moderation/reports';
 import type { StackRoute } from '../../navigation/types';
+import { ContentStatusScreen } from '../Moderation/ContentStatusScreen';
 import { BlockedMembersScreen } from './BlockedMembersScreen';
 import { ContactScreen } from './ContactScreen';
 import { DeleteAccountScreen } from './DeleteAccountScreen';
 import { LegalScreen } from './LegalScreen';
+import { ReportMemberScreen } from './ReportMemberScreen';
 import { SettingsScreen } from './SettingsScreen';
 import { UnsentScreen } from './UnsentScreen';
 
@@ -10,6 +13,8 @@ declare module '../../navigation/types' {
   interface RouteParams {
     Settings: undefined;
     BlockedMembers: undefined;
+    ReportMember: undefined;
+    ContentStatus: TargetReference;
     Guidelines: undefined;
     Terms: undefined;
     Privacy: undefined;
@@ -33,6 +38,16 @@ export const settingsRoutes: StackRoute[] = [
     name: 'BlockedMembers',
     component: BlockedMembersScreen,
     path: 'settings/blocked',
+  },
+  {
+    name: 'ReportMember',
+    component: ReportMemberScreen,
+    path: 'settings/report',
+  },
+  {
+    name: 'ContentStatus',
+    component: ContentStatusScreen,
+    path: 'content-status/:targetType/:targetId',
   },
   { name: 'DeleteAccount', component: DeleteAccountScreen },
   { name: 'Unsent', component: UnsentScreen },

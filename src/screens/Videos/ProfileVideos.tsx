@@ -6,6 +6,10 @@ import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
+  getHiddenLabel,
+  useContentStatus,
+} from '../../components/safety/useContentStatus';
+import {
   Icon,
   Photo,
   SectionLabel,
@@ -18,14 +22,17 @@ import { t } from '../../i18n';
 import { formatDate } from '../../i18n/dates';
 import { queryVideos } from '../../services/videoEndpoints';
 
-function getTileLabel({ status, durationSec }: Video): string {
+function useTileLabel({ id, status, durationSec }: Video): string {
+  const contentStatus = useContentStatus(
+    status === 'hidden' ? { targetType: 'video', targetId: id } : undefined,
+  );
   switch (status) {
     case 'processing':
       return t('Processing');
     case 'failed':
       return t('Failed');
     case 'hidden':
-      return t('Under review');
+      return getHiddenLabel(contentStatus);
     case 'published':
       return t('{{durationSec}} s', { durationSec });
   }
@@ -33,7 +40,7 @@ function getTileLabel({ status, durationSec }: Video): string {
 
 function VideoTile({ video }: { video: Video }): ReactElement {
   const navigation = useNavigation();
-  const label = getTileLabel(video);
+  const label = useTileLabel(video);
 
   return (
     <Touchable

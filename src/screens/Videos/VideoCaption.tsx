@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Video } from '@woolgather/domain/videos/records';
-import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Avatar, Banner, Text, Touchable } from '../../components/ui';
-import { t } from '../../i18n';
+import { HiddenNotice } from '../../components/safety/HiddenNotice';
+import { Avatar, Text, Touchable } from '../../components/ui';
 import { formatRelativeTime } from '../../i18n/dates';
 
 const COLLAPSED_LINE_COUNT = 2;
@@ -17,12 +16,7 @@ export function VideoCaption({ video }: { video: Video }): ReactElement {
   return (
     <View pointerEvents="box-none" className="flex-1">
       {video.status === 'hidden' && (
-        <Banner
-          icon={EyeSlashIcon}
-          title={t('Under review')}
-          message={t('Only you can see this video for now.')}
-          className="mb-2"
-        />
+        <HiddenNotice targetType="video" targetId={video.id} className="mb-2" />
       )}
       <Touchable
         role="link"

@@ -2,6 +2,7 @@ import type { Video } from '@woolgather/domain/videos/records';
 import { FilmStripIcon } from 'phosphor-react-native/src/icons/FilmStrip';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import type { ReactElement } from 'react';
+import { UnavailableContent } from '../../components/safety/UnavailableContent';
 import {
   Button,
   EmptyState,
@@ -106,10 +107,11 @@ export function VideoDetailScreen({
   if (error && getErrorStatus(error) === 404) {
     return (
       <Screen header={header}>
-        <EmptyState
+        <UnavailableContent
+          targetType="video"
+          targetId={videoId}
           icon={FilmStripIcon}
           title={t('This video isn’t available')}
-          message={t('Its maker may have deleted it.')}
           action={{
             label: t('Browse videos'),
             onPress: () => navigation.popTo('Tabs', { screen: 'Videos' }),
