@@ -6,7 +6,7 @@ export type UploadOptions = Partial<Omit<ApiRequest, 'file' | 'body'>>;
 
 const PHOTO_TIMEOUT_MS = 120_000;
 
-/** Sends `file` once, by default to `POST /media`. `uploadFile` adds progress, retries and cancelling. */
+/** Sends `file` once, by default as a photo to `POST /media`. `uploadFile` adds progress, retries and cancelling. */
 export function sendFile<Result = Photo>(
   api: Api,
   file: LocalFile,
@@ -15,6 +15,7 @@ export function sendFile<Result = Photo>(
   return api.request({
     url: '/media',
     method: 'POST',
+    params: options.url ? undefined : { kind: 'photo' },
     timeoutMs: file.type.startsWith('image/') ? PHOTO_TIMEOUT_MS : undefined,
     ...options,
     file,

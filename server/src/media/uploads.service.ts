@@ -1,7 +1,7 @@
 import type { Readable } from 'node:stream';
 import { Injectable } from '@nestjs/common';
 import type { Photo } from '@woolgather/domain/media/records';
-import { MISSING_UPLOAD_MESSAGE } from '@woolgather/domain/media/uploads';
+import { UPLOAD_EXPIRED_CODE } from '@woolgather/domain/media/uploads';
 import { addHours } from 'date-fns/addHours';
 import { and, eq, inArray, lte, type SQL } from 'drizzle-orm';
 import { Clock } from '../core/clock.ts';
@@ -27,6 +27,9 @@ function hasKeyIn(keys: (string | null)[]): SQL {
     keys.filter(key => key !== null),
   );
 }
+
+// App 1.0.0 recognizes an expired upload by this sentence.
+const MISSING_UPLOAD_MESSAGE = 'This upload has expired. Add it again';
 
 @Injectable()
 export class UploadsService {
@@ -144,6 +147,7 @@ export class UploadsService {
       Object.fromEntries(
         missingFields.map(field => [field, MISSING_UPLOAD_MESSAGE]),
       ),
+      UPLOAD_EXPIRED_CODE,
     );
   }
 

@@ -17,7 +17,7 @@ interface Scrollable {
   scrollTo(options: { y: number }): void;
 }
 
-/** The errors that show in the enclosing scroll view. */
+/** The error views of the enclosing scroll view. A ref is null while its field has no error. */
 export const ErrorRefsContext = createContext<Set<ViewRef> | null>(null);
 
 const listeners = new Set<() => void>();

@@ -1,4 +1,5 @@
 import type { CreateStashYarnRequest } from '@woolgather/domain/stash/requests';
+import { getErrorStatus } from '../../services/errors';
 import {
   useAddSkeinsMutation,
   useCreateStashYarnMutation,
@@ -35,16 +36,17 @@ export function useSaveNewYarn(): (
       ?.targetId as string | undefined;
 
     if (previousTargetId && previousTargetId !== targetId) {
-      await (
-        previousTargetId === id
-          ? deleteYarn(id)
-          : addSkeins({
-              id,
-              yarnId: previousTargetId,
-              yardsPerSkein,
-              skeins: 0,
-            })
-      ).unwrap();
+      const { error } = await (previousTargetId === id
+        ? deleteYarn(id)
+        : addSkeins({
+            id,
+            yarnId: previousTargetId,
+            yardsPerSkein,
+            skeins: 0,
+          }));
+      if (error && getErrorStatus(error) !== 404) {
+        throw error;
+      }
     }
     store.dispatch(formSaved({ key, values: { targetId } }));
     if (targetId !== id) {

@@ -33,7 +33,9 @@ export function UploadVideoScreen({
   const { clip } = route.params;
   const { replaceScreen } = useCloseScreen();
   const [videoId] = useState(() => createUuid());
-  const { upload, retryUpload } = useUpload<Clip>(clip);
+  const { upload, retryUpload } = useUpload<Clip>(clip, {
+    params: { kind: 'clip' },
+  });
   const replaceClip = useClipPicker(newClip =>
     navigation.setParams({ clip: newClip }),
   );
