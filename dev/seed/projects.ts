@@ -1,12 +1,8 @@
-import {
-  createProjectSchema,
-  type CreateProjectRequest,
-} from '@woolgather/domain/projects/requests';
-import Joi from 'joi';
 import pLimit from 'p-limit';
 import { CommentsService } from '../../server/src/engagement/comments.service.ts';
 import { LikesService } from '../../server/src/engagement/likes.service.ts';
 import { ProjectsService } from '../../server/src/projects/projects.service.ts';
+import { BABIES_AND_TOYS } from './content/babies-and-toys.ts';
 import { BLANKETS } from './content/blankets.ts';
 import { CUSHIONS_AND_BAGS } from './content/cushions-and-bags.ts';
 import { HATS } from './content/hats.ts';
@@ -14,11 +10,12 @@ import { USERNAMES } from './content/makers.ts';
 import { MITTENS_AND_SOCKS } from './content/mittens-and-socks.ts';
 import type { SampleProject } from './content/sample-project.ts';
 import { SCARVES_AND_COWLS } from './content/scarves-and-cowls.ts';
+import { SHARED_PATTERNS } from './content/shared-patterns.ts';
 import { SHAWLS } from './content/shawls.ts';
 import { SWEATERS } from './content/sweaters.ts';
-import { COLORWAYS, YARN_LINES, type Colorway } from './content/yarns.ts';
+import { COLORWAYS } from './content/yarns.ts';
 import { getNoise } from './pictures/noise.ts';
-import { CROCHET_TEXTURES } from './pictures/crochet-textures.ts';
+import { buildRequest, listColorways } from './project-requests.ts';
 import type { SeedContext } from './seed-context.ts';
 import { TEST_USERNAMES } from './test-logins.ts';
 
@@ -30,13 +27,11 @@ const SAMPLE_PROJECTS = [
   SCARVES_AND_COWLS,
   BLANKETS,
   CUSHIONS_AND_BAGS,
+  BABIES_AND_TOYS,
+  SHARED_PATTERNS,
 ]
   .flat()
   .sort((first, second) => second.daysAgo - first.daysAgo);
-
-function listColorways(sample: SampleProject): Colorway[] {
-  return Object.keys(sample.yards) as Colorway[];
-}
 
 function uploadPhotos(
   context: SeedContext,
@@ -54,36 +49,6 @@ function uploadPhotos(
         colors,
       }),
     ),
-  );
-}
-
-function buildRequest(
-  sample: SampleProject,
-  photoUrls: string[],
-): CreateProjectRequest {
-  const { brand, name, weight, fiber } = YARN_LINES[sample.yarnLine];
-  const [, texture] = sample.picture;
-  const [patternName, patternDesigner] = sample.pattern ?? [];
-  return Joi.attempt(
-    {
-      title: sample.title,
-      craft: texture in CROCHET_TEXTURES ? 'crochet' : 'knit',
-      difficulty: sample.difficulty,
-      needleMm: sample.needleMm,
-      patternNotes: sample.notes.join('\n\n'),
-      patternName,
-      patternDesigner,
-      photoUrls,
-      yarns: listColorways(sample).map(colorName => ({
-        name: `${brand} ${name}`,
-        weight,
-        fiber,
-        colorName,
-        colorHex: COLORWAYS[colorName],
-        yardsNeeded: sample.yards[colorName],
-      })),
-    },
-    createProjectSchema,
   );
 }
 

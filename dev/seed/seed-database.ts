@@ -9,6 +9,7 @@ import type { DevServer } from '../server/create-dev-server.ts';
 import type { DevEnvironment } from '../server/dev-environment.ts';
 import { seedPremium } from './premium.ts';
 import { seedConversations } from './conversations.ts';
+import { seedFollows } from './follows.ts';
 import { seedKals } from './kals.ts';
 import { seedNotebook } from './notebook.ts';
 import { seedNotifications } from './notifications.ts';
@@ -24,6 +25,7 @@ const SEED_STEPS: ((context: SeedContext) => Promise<void>)[] = [
   seedUsers,
   seedPremium,
   seedProjects,
+  seedFollows,
   seedStashes,
   seedConversations,
   seedKals,

@@ -8,6 +8,7 @@ import {
 import { projects } from '../../server/src/projects/projects.table.ts';
 import { findUserByUsername } from '../../server/src/users/users.queries.ts';
 import { ApiClient, getBody } from '../support/api-client.ts';
+import { EVERYDAY_QUERIES } from '../support/everyday-queries.ts';
 import { listAllSuggestions } from '../support/suggestion-fixtures.ts';
 import { startTestServer } from '../support/test-server.ts';
 
@@ -71,6 +72,26 @@ describe('a seed that follows an interrupted one', () => {
       ).toBeGreaterThanOrEqual(5);
     },
   );
+
+  describe('search', () => {
+    let member;
+    beforeAll(async () => {
+      member = await server.createUser();
+    });
+
+    test.each(EVERYDAY_QUERIES)(
+      '"%s" finds %j and not %j',
+      async (q, expected, unexpected) => {
+        const { items } = await getBody(
+          member.get(`/projects?${new URLSearchParams({ q, limit: '100' })}`),
+        );
+        const titles = items.map(item => item.title);
+        expect(
+          [...expected, ...unexpected].filter(title => titles.includes(title)),
+        ).toEqual(expected);
+      },
+    );
+  });
 
   test('does not run again', async () => {
     const runStep = vi.fn();

@@ -10,6 +10,9 @@ export const HATS: SampleProject[] = [
     yarnLine: 'aran',
     yards: { Ember: 120, Natural: 45 },
     picture: ['hat', 'stockinette', 'lattice', 'mist'],
+    fit: ['adult', '22 in'],
+    gauge: '18 sts to 4 in',
+    otherNeedlesMm: [4.5],
     pattern: ['Kindling', 'Rafe Ellery'],
     notes: [
       'Fits a 22 in head. 18 sts to 4 in.',
@@ -31,6 +34,7 @@ export const HATS: SampleProject[] = [
     yarnLine: 'superBulky',
     yards: { Lagoon: 62 },
     picture: ['hat', 'garter', 'solid', 'butter'],
+    fit: ['adult', '21 in'],
     notes: [
       'Knit flat, so no circular needles.',
       'Cast on 44 and rib 8 rows. Knit every row until it measures 8 in.',
@@ -47,6 +51,8 @@ export const HATS: SampleProject[] = [
     yarnLine: 'worsted',
     yards: { 'Deep harbor': 185 },
     picture: ['hat', 'cables', 'solid', 'linen'],
+    fit: ['adult', '23 in'],
+    otherNeedlesMm: [4],
     pattern: ['Slipway Hat', 'Cormac Devaney'],
     notes: [
       'Cast on 96 on 4 mm and rib 4 in. Increase to 110 on 4.5 mm.',
@@ -65,6 +71,9 @@ export const HATS: SampleProject[] = [
     yarnLine: 'sport',
     yards: { Spruce: 130, Natural: 50, Gorse: 22, Rowanberry: 20 },
     picture: ['hat', 'stockinette', 'fairIsle', 'blush'],
+    fit: ['adult', '22 in'],
+    gauge: '26 sts to 4 in',
+    otherNeedlesMm: [2.75],
     pattern: ['Peerie Nights', 'Morag Isbister'],
     notes: [
       '26 sts to 4 in. Never more than two colors in a round.',
@@ -82,6 +91,7 @@ export const HATS: SampleProject[] = [
     yarnLine: 'blend',
     yards: { Petal: 90, Coral: 45, Natural: 50 },
     picture: ['hat', 'doubleCrochet', 'rowStripes', 'sage'],
+    fit: ['adult', '21 in'],
     notes: [
       'Start with 12 dc in a magic ring. Add 12 dc each round until there are 60, then 6 more in round 6.',
       'Work even for 8 rounds, changing color every round.',
@@ -102,6 +112,8 @@ export const HATS: SampleProject[] = [
     yarnLine: 'dk',
     yards: { Mist: 135, Rowanberry: 60 },
     picture: ['hat', 'stockinette', 'hearts', 'slate'],
+    fit: ['adult', '23 in'],
+    otherNeedlesMm: [3.5],
     notes: [
       'Cast on 108 on 3.5 mm and rib 3.5 in. Increase to 112 on 4 mm.',
       'Work two bands of hearts, 14 to a round. Twist the yarns behind the widest row of each heart.',
@@ -118,6 +130,8 @@ export const HATS: SampleProject[] = [
     yarnLine: 'bulky',
     yards: { Sage: 105 },
     picture: ['hat', 'basketweave', 'solid', 'clay'],
+    fit: ['adult', '22 in'],
+    otherNeedlesMm: [5],
     notes: [
       'Cast on 66 on 5 mm and rib 3.5 in. Increase to 72 on 6 mm.',
       'Work five rounds of (k4, p4) and five of (p4, k4) until the hat measures 10 in.',

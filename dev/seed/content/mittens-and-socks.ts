@@ -10,6 +10,8 @@ export const MITTENS_AND_SOCKS: SampleProject[] = [
     yarnLine: 'sport',
     yards: { Rowanberry: 140, Natural: 90 },
     picture: ['mittens', 'stockinette', 'stars', 'sage'],
+    fit: ['adult', 'M'],
+    gauge: '28 sts to 4 in',
     pattern: ['First Snow', 'Ingrid Solvang'],
     notes: [
       '28 sts to 4 in. Dense on purpose, to keep the wind out.',
@@ -31,6 +33,7 @@ export const MITTENS_AND_SOCKS: SampleProject[] = [
     yarnLine: 'worsted',
     yards: { Moss: 150 },
     picture: ['mittens', 'moss', 'solid', 'linen'],
+    fit: ['adult', 'L'],
     notes: [
       'Cast on 36 and rib 3 in. Increase to 40 and change to double moss stitch.',
       'Grow a 13-stitch gusset, put it on hold, and work 4 in more. Decrease 4 sts every other round to 12, then graft.',
@@ -47,6 +50,7 @@ export const MITTENS_AND_SOCKS: SampleProject[] = [
     yarnLine: 'alpaca',
     yards: { Slate: 95, Natural: 55, Ink: 55 },
     picture: ['mittens', 'stockinette', 'gingham', 'butter'],
+    fit: ['adult', 'M'],
     pattern: ['Checkmate', 'Noor Halabi'],
     notes: [
       'Cast on 42, rib 2.5 in and increase to 48.',
@@ -64,6 +68,8 @@ export const MITTENS_AND_SOCKS: SampleProject[] = [
     yarnLine: 'sock',
     yards: { Lichen: 220, Natural: 90, Rosehip: 90 },
     picture: ['socks', 'stockinette', 'stripes', 'blush'],
+    fit: ['adult', 'EU 39'],
+    gauge: '32 sts to 4 in',
     pattern: ['Rhubarb Rows', 'Bea Thistlewood'],
     notes: [
       'Cuff down, 64 sts, 32 sts to 4 in.',
@@ -85,6 +91,7 @@ export const MITTENS_AND_SOCKS: SampleProject[] = [
     yarnLine: 'dk',
     yards: { Pebble: 230, Rowanberry: 40 },
     picture: ['socks', 'stockinette', 'breton', 'mist'],
+    fit: ['adult', 'EU 43'],
     notes: [
       'Thick socks for thin sleeping bags. 48 sts, cuff down.',
       'Rib 2 in, then 5 rounds gray and 2 rounds red to the heel.',
@@ -101,6 +108,8 @@ export const MITTENS_AND_SOCKS: SampleProject[] = [
     yarnLine: 'sock',
     yards: { Ink: 260, Natural: 130, Gorse: 35 },
     picture: ['socks', 'stockinette', 'lattice', 'linen'],
+    fit: ['adult', 'EU 38'],
+    otherNeedlesMm: [2.25],
     pattern: ['Long Night', 'Aino Kettula'],
     notes: [
       'Stranded socks do not stretch much, so try them on before the heel.',
@@ -119,6 +128,7 @@ export const MITTENS_AND_SOCKS: SampleProject[] = [
     yarnLine: 'sock',
     yards: { Coral: 170, Primrose: 100, 'Sea glass': 110 },
     picture: ['socks', 'stockinette', 'fade', 'slate'],
+    fit: ['adult', 'EU 40'],
     notes: [
       'Three leftovers, each weighed and split in half first.',
       '64 sts, cuff down, with a short-row heel.',
@@ -135,6 +145,8 @@ export const MITTENS_AND_SOCKS: SampleProject[] = [
     yarnLine: 'sock',
     yards: { Lagoon: 170, Petal: 110, Gorse: 25 },
     picture: ['mittens', 'stockinette', 'hearts', 'linen'],
+    fit: ['adult', 'S'],
+    gauge: '36 sts to 4 in',
     pattern: ['Keepsake', 'Liesl Aumont'],
     notes: [
       '36 sts to 4 in. Cast on 63, work a Latvian braid, and rib 2 in.',

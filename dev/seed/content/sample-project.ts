@@ -1,3 +1,4 @@
+import type { Audience } from '@woolgather/domain/projects/audiences';
 import type { Difficulty } from '@woolgather/domain/projects/difficulties';
 import type { BackdropName } from '../pictures/draw-picture.ts';
 import type { GarmentName } from '../pictures/garments.ts';
@@ -15,8 +16,11 @@ export interface SampleProject {
   yarnLine: YarnLineName;
   /** Main color first. */
   yards: Partial<Record<Colorway, number>>;
-  /** The texture also decides the craft. */
+  /** Also decides the craft, category and techniques. */
   picture: [GarmentName, TextureName, MotifName, BackdropName];
+  fit?: [Audience, size: string];
+  gauge?: string;
+  otherNeedlesMm?: number[];
   /** Both are invented. */
   pattern?: [name: string, designer: string];
   notes: string[];

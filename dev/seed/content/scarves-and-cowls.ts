@@ -10,6 +10,7 @@ export const SCARVES_AND_COWLS: SampleProject[] = [
     yarnLine: 'worsted',
     yards: { Lagoon: 390 },
     picture: ['scarf', 'basketweave', 'solid', 'linen'],
+    fit: ['adult', '70 in long'],
     notes: [
       'Reversible, and it does not curl.',
       'Cast on 40. Rows 1 to 5: (k4, p4) across. Rows 6 to 10: (p4, k4) across.',
@@ -30,6 +31,7 @@ export const SCARVES_AND_COWLS: SampleProject[] = [
     yarnLine: 'blend',
     yards: { Mulled: 230, Gorse: 210 },
     picture: ['scarf', 'ribbing', 'stripes', 'mist'],
+    fit: ['adult', '64 in long'],
     notes: [
       'Cast on 45. Right side: (k2, p1) across. Wrong side: (k1, p2) across.',
       'Change color every 10 rows, always on the right side.',
@@ -46,6 +48,7 @@ export const SCARVES_AND_COWLS: SampleProject[] = [
     yarnLine: 'sock',
     yards: { Ink: 150, 'Sea glass': 140, Natural: 140, Coral: 150 },
     picture: ['scarf', 'stockinette', 'chevron', 'butter'],
+    fit: ['adult', '70 in long'],
     pattern: ['Switchback', 'Noor Halabi'],
     notes: [
       'Cast on 66. Right side: k1, (kfb, k5, ssk, k2tog, k5, kfb) four times, k1. Wrong side: purl.',
@@ -63,6 +66,7 @@ export const SCARVES_AND_COWLS: SampleProject[] = [
     yarnLine: 'bulky',
     yards: { Wisteria: 235 },
     picture: ['scarf', 'doubleCrochet', 'solid', 'sage'],
+    fit: ['adult', '64 in long'],
     notes: [
       'Ch 22. Dc in the fourth chain from the hook and in each chain across: 20 sts.',
       'Ch 3, turn, and dc across. Repeat to 60 in.',
@@ -79,6 +83,7 @@ export const SCARVES_AND_COWLS: SampleProject[] = [
     yarnLine: 'dk',
     yards: { Charcoal: 130, Natural: 70, Gorse: 35, Ember: 40 },
     picture: ['cowl', 'stockinette', 'fairIsle', 'linen'],
+    fit: ['adult', '24 in around'],
     pattern: ['Peerie Nights Cowl', 'Morag Isbister'],
     notes: [
       'A tube with no shaping, so it is ideal colorwork practice.',
@@ -97,6 +102,7 @@ export const SCARVES_AND_COWLS: SampleProject[] = [
     yarnLine: 'bulky',
     yards: { Sage: 115 },
     picture: ['cowl', 'moss', 'solid', 'blush'],
+    fit: ['adult', '26 in around'],
     notes: [
       'Cast on 72 and join, being careful not to twist.',
       'Rib 3 rounds. Work two rounds of (k1, p1) and two of (p1, k1) until 8 in, then rib 3 rounds.',
@@ -113,6 +119,7 @@ export const SCARVES_AND_COWLS: SampleProject[] = [
     yarnLine: 'sport',
     yards: { Natural: 150, Spruce: 95, Rowanberry: 30 },
     picture: ['cowl', 'stockinette', 'trees', 'clay'],
+    fit: ['adult', '24 in around'],
     pattern: ['Timberline Cowl', 'Aino Kettula'],
     notes: [
       'Cast on 150 and rib 1 in.',
@@ -130,6 +137,7 @@ export const SCARVES_AND_COWLS: SampleProject[] = [
     yarnLine: 'alpaca',
     yards: { Damson: 120, Rosehip: 95 },
     picture: ['cowl', 'shells', 'narrowStripes', 'mist'],
+    fit: ['adult', '26 in around'],
     notes: [
       'Ch 108 and join. Round 1: (sc, skip 2, 5 dc in the next, skip 2) 18 times.',
       'After that, put a fan in each sc and an sc in the top of each fan.',

@@ -10,6 +10,7 @@ export const SHAWLS: SampleProject[] = [
     yarnLine: 'singles',
     yards: { Mist: 180, Wisteria: 220, Damson: 310 },
     picture: ['shawl', 'lace', 'fade', 'linen'],
+    fit: ['adult', '64 in wide'],
     pattern: ['Vespers', 'Liesl Aumont'],
     notes: [
       'A top-down triangle, 64 in wide after blocking.',
@@ -33,6 +34,7 @@ export const SHAWLS: SampleProject[] = [
     yarnLine: 'lace',
     yards: { Natural: 840 },
     picture: ['shawl', 'lace', 'solid', 'slate'],
+    fit: ['adult', '70 in wide'],
     pattern: ['Hoarfrost', 'Morag Isbister'],
     notes: [
       'For my sister. Lace on both sides, with no rest rows.',
@@ -51,6 +53,7 @@ export const SHAWLS: SampleProject[] = [
     yarnLine: 'singles',
     yards: { 'Sea glass': 340, Natural: 200, Lagoon: 210 },
     picture: ['shawl', 'shells', 'narrowStripes', 'blush'],
+    fit: ['adult', '60 in wide'],
     pattern: ['Low Tide', 'Hazel Okonedo'],
     notes: [
       'One row to learn: (5 dc in the next sc, sc in the middle of the next shell) across.',
@@ -68,6 +71,7 @@ export const SHAWLS: SampleProject[] = [
     yarnLine: 'alpaca',
     yards: { Ember: 330, Oatmeal: 240 },
     picture: ['shawl', 'garter', 'stripes', 'sage'],
+    fit: ['adult', '64 in wide'],
     notes: [
       'Only knit stitches and yarn overs.',
       'Cast on 7. Right side: k3, yo, knit to the center stitch, yo, k1, yo, knit to the last 3, yo, k3. Wrong side: knit.',
@@ -84,6 +88,7 @@ export const SHAWLS: SampleProject[] = [
     yarnLine: 'sport',
     yards: { Mulled: 280, Ember: 220, Gorse: 220, Oatmeal: 200 },
     picture: ['shawl', 'ripple', 'narrowStripes', 'mist'],
+    fit: ['adult', '70 in wide'],
     pattern: ['Gleaning', 'Marguerite Voss'],
     notes: [
       'Start at the neck with 8 dc in a ring, and increase at both edges and the spine on every row.',

@@ -10,6 +10,9 @@ export const SWEATERS: SampleProject[] = [
     yarnLine: 'worsted',
     yards: { 'Deep harbor': 950, Natural: 180, Gorse: 110 },
     picture: ['yokeSweater', 'stockinette', 'stars', 'linen'],
+    fit: ['adult', '40 in'],
+    gauge: '18 sts and 24 rounds to 4 in',
+    otherNeedlesMm: [4],
     pattern: ['Harbor Lights', 'Ingrid Solvang'],
     notes: [
       'Top down, in the round. 18 sts and 24 rounds to 4 in, for a 40 in chest.',
@@ -39,6 +42,8 @@ export const SWEATERS: SampleProject[] = [
     yarnLine: 'aran',
     yards: { Oatmeal: 1420 },
     picture: ['sweater', 'cables', 'solid', 'slate'],
+    fit: ['adult', '44 in'],
+    gauge: '22 sts to 4 in',
     pattern: ['Slipway', 'Cormac Devaney'],
     notes: [
       'Knit flat and seamed, because the seams carry the weight. 22 sts to 4 in over the cables.',
@@ -63,6 +68,8 @@ export const SWEATERS: SampleProject[] = [
     yarnLine: 'dk',
     yards: { Spruce: 1080, Natural: 170, Ember: 60 },
     picture: ['yokeSweater', 'stockinette', 'trees', 'blush'],
+    fit: ['adult', '38 in'],
+    gauge: '22 sts to 4 in',
     pattern: ['Timberline', 'Aino Kettula'],
     notes: [
       'Top down at 22 sts to 4 in, for a 38 in chest.',
@@ -83,6 +90,8 @@ export const SWEATERS: SampleProject[] = [
     yarnLine: 'cotton',
     yards: { Natural: 820, Ink: 310 },
     picture: ['sweater', 'stockinette', 'breton', 'clay'],
+    fit: ['adult', '41 in'],
+    gauge: '22 sts to 4 in',
     notes: [
       'Two rectangles and two sleeves. 22 sts to 4 in.',
       'Cast on 228 in the round, rib 2 in, then repeat 5 rounds cream and 2 rounds navy. Split at 13 in and work front and back flat for 8 in.',
@@ -99,6 +108,8 @@ export const SWEATERS: SampleProject[] = [
     yarnLine: 'aran',
     yards: { Charcoal: 820, Natural: 160, Gorse: 70, Pebble: 90 },
     picture: ['yokeSweater', 'stockinette', 'peaks', 'mist'],
+    fit: ['adult', '39 in'],
+    gauge: '17 sts to 4 in',
     pattern: ['Basalt', 'Sunna Hallvard'],
     notes: [
       'Bottom up at 17 sts to 4 in.',
@@ -117,6 +128,8 @@ export const SWEATERS: SampleProject[] = [
     yarnLine: 'bulky',
     yards: { Rosehip: 690, Natural: 95 },
     picture: ['sweater', 'stockinette', 'flecks', 'sage'],
+    fit: ['adult', '41 in'],
+    gauge: '14 sts to 4 in',
     pattern: ['Snow Day', 'Petra Lindqvist'],
     notes: [
       '14 sts to 4 in, so it goes quickly.',
@@ -138,6 +151,8 @@ export const SWEATERS: SampleProject[] = [
     yarnLine: 'worsted',
     yards: { Gorse: 1180 },
     picture: ['cardigan', 'moss', 'solid', 'mist'],
+    fit: ['adult', 'M'],
+    gauge: '19 sts to 4 in',
     pattern: ['Beekeeper’s Lunch', 'Odile Marchetti'],
     notes: [
       'Double moss stitch all over: two rows of k1, p1, then two rows of p1, k1. 19 sts to 4 in.',
@@ -159,6 +174,7 @@ export const SWEATERS: SampleProject[] = [
     yarnLine: 'dk',
     yards: { Peat: 720, Gorse: 240, Coral: 230, Natural: 220 },
     picture: ['cardigan', 'granny', 'grannyRounds', 'butter'],
+    fit: ['adult', 'L'],
     pattern: ['Jumble Sale', 'Hazel Okonedo'],
     notes: [
       'Make 56 four-round granny squares, each 5 in after blocking, always with brown as the last round.',

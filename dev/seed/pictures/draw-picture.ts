@@ -138,7 +138,8 @@ function drawButton([x, y]: [number, number]): string {
 /** Draws a garment, stitch by stitch, as a square JPEG. */
 export async function drawPicture(picture: Picture): Promise<Buffer> {
   const layout = await getLayout(picture.garment);
-  const { pieces, buttonPositions } = layout.garment;
+  const { pieces, buttonPositions, embroidery } = layout.garment;
+  const overlay = embroidery ?? buttonPositions?.map(drawButton).join('');
   const colors = picture.colors.map(parseChannels);
   const pixels = paintBackdrop(picture, layout);
   for (const [pieceIndex, { fabric }] of pieces.entries()) {
@@ -153,11 +154,7 @@ export async function drawPicture(picture: Picture): Promise<Buffer> {
   return sharp(pixels, {
     raw: { width: PICTURE_SIZE, height: PICTURE_SIZE, channels: 3 },
   })
-    .composite(
-      buttonPositions
-        ? [{ input: createSvg(buttonPositions.map(drawButton).join('')) }]
-        : [],
-    )
+    .composite(overlay ? [{ input: createSvg(overlay) }] : [])
     .jpeg({ quality: 92, optimizeCoding: false })
     .toBuffer();
 }

@@ -8,11 +8,13 @@ import {
   type Garment,
 } from './pieces.ts';
 import { SWEATER_GARMENTS } from './sweater-garments.ts';
+import { TOY_GARMENTS } from './toy-garments.ts';
 import { GRANNY_SQUARE_SIZE } from './crochet-textures.ts';
 
 export const GARMENTS = {
   ...SWEATER_GARMENTS,
   ...ACCESSORY_GARMENTS,
+  ...TOY_GARMENTS,
   blanket: {
     stitchWidth: 150 / GRANNY_SQUARE_SIZE,
     placements: placeOnce(-5),

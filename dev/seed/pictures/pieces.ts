@@ -30,6 +30,8 @@ export interface Garment {
   /** One for each copy, so two for a pair. */
   placements: Placement[];
   buttonPositions?: [number, number][];
+  /** SVG that is drawn over the fabric. */
+  embroidery?: string;
 }
 
 export function createFlatProjection(

@@ -46,8 +46,20 @@ function truncateWord(word: string): string {
     : word;
 }
 
-function getStemKey(word: string): string {
-  return `~${getStem(truncateWord(word))}`;
+/** The word, and its stem where that differs. */
+function listFormKeys(word: string): string[] {
+  const key = truncateWord(word);
+  return getStem(key) === key ? [key] : [key, `~${getStem(key)}`];
+}
+
+/** Matches a record that has some form of each of `words`. */
+function getFormsCondition([word, ...otherWords]: string[]): KeyCondition {
+  if (word === undefined) {
+    return [[]];
+  }
+  return [getStem(word), `~${getStem(word)}`].flatMap(key =>
+    getFormsCondition(otherWords).map(patterns => [{ key }, ...patterns]),
+  );
 }
 
 function getPairKey([first, second]: [string, string]): string {
@@ -60,23 +72,22 @@ function getPartKey(part: string): string {
 
 function listPartKeys(word: string): string[] {
   const letters = [...word];
-  const isUnspaced = isUnspacedScript(word);
-  return letters.flatMap((_letter, start) => {
-    const length = letters.length - start;
-    const isPart = isUnspaced
-      ? start > 0
-      : (start >= MIN_HEAD_LENGTH && length >= MIN_PART_LENGTH) ||
-        (length === SHORT_PART_LENGTH &&
-          start >= length &&
-          getStem(word) === word);
-    return isPart
-      ? getPartKey(letters.slice(start, start + MAX_WORD_LENGTH).join(''))
-      : [];
-  });
+  const [headLength, partLength] = isUnspacedScript(word)
+    ? [1, 1]
+    : [MIN_HEAD_LENGTH, MIN_PART_LENGTH];
+  const parts: string[][] = [];
+  for (let start = headLength; start + partLength <= letters.length; start++) {
+    parts.push(letters.slice(start, start + MAX_WORD_LENGTH));
+  }
+  // An English ending is no part: "wandering" has no ring.
+  if (letters.length >= 2 * SHORT_PART_LENGTH && getStem(word) === word) {
+    parts.push(letters.slice(-SHORT_PART_LENGTH));
+  }
+  return parts.map(part => getPartKey(part.join('')));
 }
 
 function listWordKeys(word: string): string[] {
-  return [truncateWord(word), getStemKey(word), ...listPartKeys(word)];
+  return [...listFormKeys(word), ...listPartKeys(word)];
 }
 
 /** "Forget-me-not" is also one word, and "O’Brien" also two. */
@@ -88,7 +99,7 @@ function listVariantKeys(text: string): string[] {
   const words = new Set(splitWords(text));
   return splitWords(variant)
     .filter(word => word.length > 1 && !words.has(word))
-    .flatMap(word => [truncateWord(word), getStemKey(word)]);
+    .flatMap(listFormKeys);
 }
 
 /** The keys of text that describes the record itself, such as its title: "Cabled jumper" is a sweater with cables. */
@@ -148,5 +159,5 @@ export function getTermCondition(term: QueryTerm): KeyCondition {
   const alternatives: KeyCondition = patterns.map(pattern => [pattern]);
   return isSubjectTerm(term)
     ? alternatives
-    : [...alternatives, words.map(word => ({ key: getStemKey(word) }))];
+    : [...alternatives, ...getFormsCondition(words)];
 }

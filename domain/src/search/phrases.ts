@@ -1,9 +1,10 @@
 import { getStem, splitWords } from './words.ts';
 
-const MAX_PHRASE_WORDS = 3;
-
-/** The meanings of each phrase, by its stems. */
-export type Dictionary<Meaning> = Map<string, Meaning[]>;
+/** A tree of phrases, with one level for the stem of each word. */
+export interface Dictionary<Meaning> {
+  meanings: Meaning[];
+  children: Map<string, Dictionary<Meaning>>;
+}
 
 export interface Phrase<Meaning> {
   words: string[];
@@ -11,22 +12,39 @@ export interface Phrase<Meaning> {
   meanings: Meaning[];
 }
 
-function getPhraseKey(words: string[]): string {
-  return words.map(getStem).join(' ');
-}
-
 /** Each entry pairs a meaning with its phrases, joined by commas. */
 export function createDictionary<Meaning>(
-  entries: [Meaning, string][],
+  entries: [Meaning, string][] = [],
 ): Dictionary<Meaning> {
-  const dictionary: Dictionary<Meaning> = new Map();
+  const root: Dictionary<Meaning> = { meanings: [], children: new Map() };
   for (const [meaning, phrases] of entries) {
     for (const phrase of phrases.split(',')) {
-      const key = getPhraseKey(splitWords(phrase));
-      dictionary.set(key, [...(dictionary.get(key) ?? []), meaning]);
+      let node = root;
+      for (const stem of splitWords(phrase).map(getStem)) {
+        const child = node.children.get(stem) ?? createDictionary();
+        node.children.set(stem, child);
+        node = child;
+      }
+      node.meanings.push(meaning);
     }
   }
-  return dictionary;
+  return root;
+}
+
+function findLongestPhrase<Meaning>(
+  words: string[],
+  start: number,
+  dictionary: Dictionary<Meaning>,
+): Phrase<Meaning> {
+  let phrase: Phrase<Meaning> = { words: [words[start]], meanings: [] };
+  let node: Dictionary<Meaning> | undefined = dictionary;
+  for (let index = start; node && index < words.length; index++) {
+    node = node.children.get(getStem(words[index]));
+    if (node && node.meanings.length > 0) {
+      phrase = { words: words.slice(start, index + 1), meanings: node.meanings };
+    }
+  }
+  return phrase;
 }
 
 /** Groups `words` into the longest known phrases, from the left. Any other word stands alone. */
@@ -36,18 +54,9 @@ export function splitPhrases<Meaning>(
 ): Phrase<Meaning>[] {
   const phrases: Phrase<Meaning>[] = [];
   for (let start = 0; start < words.length;) {
-    const phraseWords = words.slice(start, start + MAX_PHRASE_WORDS);
-    while (
-      phraseWords.length > 1 &&
-      !dictionary.has(getPhraseKey(phraseWords))
-    ) {
-      phraseWords.pop();
-    }
-    phrases.push({
-      words: phraseWords,
-      meanings: dictionary.get(getPhraseKey(phraseWords)) ?? [],
-    });
-    start += phraseWords.length;
+    const phrase = findLongestPhrase(words, start, dictionary);
+    phrases.push(phrase);
+    start += phrase.words.length;
   }
   return phrases;
 }

@@ -22,10 +22,7 @@ export const projectSearch = pgTable(
     keys: defineSearchKeys().notNull(),
   },
   table => [
-    // With fastupdate, every search would also scan the list of entries that are not yet merged.
-    index('project_search_keys_index')
-      .using('gin', table.keys)
-      .with({ fastupdate: false }),
+    index('project_search_keys_index').using('gin', table.keys),
   ],
 );
 
