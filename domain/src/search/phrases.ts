@@ -41,7 +41,10 @@ function findLongestPhrase<Meaning>(
   for (let index = start; node && index < words.length; index++) {
     node = node.children.get(getStem(words[index]));
     if (node && node.meanings.length > 0) {
-      phrase = { words: words.slice(start, index + 1), meanings: node.meanings };
+      phrase = {
+        words: words.slice(start, index + 1),
+        meanings: node.meanings,
+      };
     }
   }
   return phrase;

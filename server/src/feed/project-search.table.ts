@@ -21,9 +21,7 @@ export const projectSearch = pgTable(
     /** See filter-definitions.ts. */
     keys: defineSearchKeys().notNull(),
   },
-  table => [
-    index('project_search_keys_index').using('gin', table.keys),
-  ],
+  table => [index('project_search_keys_index').using('gin', table.keys)],
 );
 
 export type ProjectSearchRow = typeof projectSearch.$inferSelect;

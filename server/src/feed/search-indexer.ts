@@ -9,7 +9,11 @@ import { ProjectSavedEvent } from '../projects/projects.events.ts';
 import { projects, projectYarns } from '../projects/projects.table.ts';
 import { users } from '../users/users.table.ts';
 import type { IndexedProject } from './filter-definitions.ts';
-import { PROJECT_INDEX, projectSearch, type ProjectSearchRow } from './project-search.table.ts';
+import {
+  PROJECT_INDEX,
+  projectSearch,
+  type ProjectSearchRow,
+} from './project-search.table.ts';
 import { buildSearchRow } from './search-rows.ts';
 
 /** A like or an edit of a project waits for the batch that holds it. */
@@ -44,7 +48,9 @@ async function indexProjects(
     select * from json_to_recordset(${JSON.stringify(searchRows)}) as rows("projectId" uuid, keys tsvector)
     on conflict (project_id) do update set keys = excluded.keys where ${projectSearch.keys} <> excluded.keys`);
   // Every search scans the entries that are not yet merged. Merging a batch at once is four times as fast as by row.
-  await transaction.execute(sql`select gin_clean_pending_list('project_search_keys_index')`);
+  await transaction.execute(
+    sql`select gin_clean_pending_list('project_search_keys_index')`,
+  );
 }
 
 async function rebuildBatch(

@@ -4,7 +4,6 @@ import {
   getDayStart,
 } from '@woolgather/domain/kals/calendar';
 import { END_BEFORE_START_MESSAGE } from '@woolgather/domain/kals/requests';
-import { foldText } from '@woolgather/domain/validation/text';
 import { eq } from 'drizzle-orm';
 import type { Viewer } from '../access/viewer.ts';
 import type { Transaction } from '../core/database/database.ts';
@@ -15,6 +14,7 @@ import {
 } from '../core/errors.ts';
 import { kalDraws } from './draws.table.ts';
 import type { VisibleKal } from './kal-access.ts';
+import { buildKalSearchText } from './kal-search.ts';
 import type { KalRow } from './kals.table.ts';
 import { hasSeveralMembers } from './members.queries.ts';
 import { milestones } from './milestones.table.ts';
@@ -44,7 +44,7 @@ export function deriveKalColumns(
     });
   }
   return {
-    searchText: foldText(`${name}\n${description}`),
+    searchText: buildKalSearchText(name, description),
     startsAt: getDayStart(startDate, timeZone),
     endsAt,
   };

@@ -14,6 +14,7 @@ import { KalChatPolicy } from './kal-chat-policy.ts';
 import { KalLifecycle } from './kal-lifecycle.ts';
 import { KalReader } from './kal-reader.ts';
 import { KalRoster } from './kal-roster.ts';
+import { KalSearchIndexer } from './kal-search.ts';
 import { KalTransactions } from './kal-transactions.ts';
 import { KalUserListeners } from './kal-user-listeners.ts';
 import { KalsController } from './kals.controller.ts';
@@ -56,6 +57,7 @@ import { TimeZonesController } from './time-zones.controller.ts';
     KalLifecycle,
     KalReader,
     KalRoster,
+    KalSearchIndexer,
     KalsService,
     KalTransactions,
     KalUserListeners,

@@ -1,12 +1,10 @@
 import type { ListKalsQuery } from '@woolgather/domain/kals/requests';
 import type { KalStatus } from '@woolgather/domain/kals/status';
-import { foldText } from '@woolgather/domain/validation/text';
 import {
   and,
   eq,
   gt,
   isNotNull,
-  like,
   lte,
   ne,
   not,
@@ -15,6 +13,7 @@ import {
 } from 'drizzle-orm';
 import { isUserVisible } from '../blocks/visibility.ts';
 import type { Transaction } from '../core/database/database.ts';
+import { matchesQuery } from '../core/database/text-search.ts';
 import { kals, type KalRow } from './kals.table.ts';
 import { kalMembers } from './members.table.ts';
 
@@ -46,18 +45,12 @@ function hasStatus(status: KalStatus, now: Date): SQL | undefined {
   return and(gt(kals.endsAt, now), compareStart(kals.startsAt, now));
 }
 
-/** Unlike `strpos`, LIKE can use the trigram index. Its wildcards in `word` are escaped. */
-function containsWord(word: string): SQL {
-  return like(kals.searchText, `%${word.replaceAll(/[\\%_]/g, '\\$&')}%`);
-}
-
 export function matchesKalQuery(
   query: ListKalsQuery,
   now: Date,
 ): SQL | undefined {
   const isMine = query.scope !== 'discover';
   const statuses = query.status ?? (isMine ? [] : ['upcoming', 'active']);
-  const words = query.q ? foldText(query.q).split(/\s+/) : [];
   return and(
     isMine
       ? eq(kalMembers.archived, query.scope === 'archived')
@@ -68,7 +61,7 @@ export function matchesKalQuery(
     query.projectId
       ? and(eq(kals.projectId, query.projectId), not(kals.mystery))
       : undefined,
-    ...words.map(containsWord),
+    query.q ? matchesQuery(kals.searchText, query.q) : undefined,
   );
 }
 

@@ -15,6 +15,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { defineTimestamp } from '../core/database/columns.ts';
+import { defineSearchKeys } from '../core/database/text-search.ts';
 import { defineUploadKey } from '../media/uploads.table.ts';
 import { projectCraft, projects } from '../projects/projects.table.ts';
 import { users } from '../users/users.table.ts';
@@ -28,8 +29,8 @@ export const kals = pgTable(
     hostId: uuid().references(() => users.id, { onDelete: 'set null' }),
     name: text().notNull(),
     description: text().notNull(),
-    /** `foldText` of the name and description. */
-    searchText: text().notNull(),
+    /** The search keys of the name and description. */
+    searchText: defineSearchKeys().notNull(),
     craft: projectCraft().notNull(),
     projectId: uuid().references(() => projects.id, { onDelete: 'set null' }),
     coverKey: defineUploadKey(),
@@ -61,7 +62,7 @@ export const kals = pgTable(
     index('kals_ends_index').on(table.endsAt),
     // With fastupdate, every search would also scan the list of entries that are not yet merged.
     index('kals_search_index')
-      .using('gin', table.searchText.op('gin_trgm_ops'))
+      .using('gin', table.searchText)
       .with({ fastupdate: false }),
     index('kals_host_index').on(table.hostId),
     index('kals_cover_index').on(table.coverKey),

@@ -1,5 +1,9 @@
-import type { KeyCondition } from '@woolgather/domain/search/keys';
-import { sql, type Column, type SQL } from 'drizzle-orm';
+import {
+  getTermCondition,
+  type KeyCondition,
+} from '@woolgather/domain/search/keys';
+import { parseQuery } from '@woolgather/domain/search/terms';
+import { and, sql, type Column, type SQL } from 'drizzle-orm';
 import { customType } from 'drizzle-orm/pg-core';
 
 // Search keys are stored as the lexemes of a tsvector. PostgreSQL's parser and dictionaries are not used.
@@ -34,4 +38,15 @@ export function matchesKeys(column: Column, condition: KeyCondition): SQL {
   return condition.length === 0
     ? sql`false`
     : sql`${column} @@ (select ${formatTsquery(condition)}::tsquery)`;
+}
+
+/** Every term of `query` matches the keys in `column`. The last may be half typed. */
+export function matchesQuery(column: Column, query: string): SQL {
+  const conditions = parseQuery(query).map((term, index, terms) =>
+    matchesKeys(
+      column,
+      getTermCondition({ ...term, isIncomplete: index === terms.length - 1 }),
+    ),
+  );
+  return and(...conditions) ?? sql`false`;
 }
