@@ -1,5 +1,6 @@
 import type { Page } from '@woolgather/domain/pagination';
 import type { Query } from '../services/cache/query';
+import { getCursorField } from '../services/cache/responses';
 import { useQuery } from './useQuery';
 
 export interface PagedList<Item, Result = Page<Item>> {
@@ -16,6 +17,8 @@ export interface PagedList<Item, Result = Page<Item>> {
   isRefreshing: boolean;
   hasMore: boolean;
   loadMore: () => void;
+  /** For a list that starts in the middle. */
+  loadPrevious: () => void;
   /** Reloads the first page and drops the others. */
   refresh: () => Promise<void>;
 }
@@ -24,9 +27,17 @@ export interface PagedList<Item, Result = Page<Item>> {
 export function usePagedList<Result extends Page<unknown>>(
   query: Query<Result> | undefined,
 ): PagedList<Result['items'][number], Result> {
-  const { data, error, isFetching, isSavedCopy, mode, refetch, fetchNextPage } =
-    useQuery(query);
-  const isNextPage = mode === 'nextPage' && data !== undefined;
+  const {
+    data,
+    error,
+    isFetching,
+    isSavedCopy,
+    mode,
+    refetch,
+    fetchNextPage,
+    fetchPreviousPage,
+  } = useQuery(query);
+  const isNextPage = getCursorField(mode) !== undefined && data !== undefined;
   return {
     data,
     items: data?.items,
@@ -38,6 +49,7 @@ export function usePagedList<Result extends Page<unknown>>(
     isRefreshing: isFetching && mode === 'refresh',
     hasMore: Boolean(data?.nextCursor),
     loadMore: fetchNextPage,
+    loadPrevious: fetchPreviousPage,
     refresh: refetch,
   };
 }

@@ -16,6 +16,7 @@ export interface QueryResult<Result> extends QueryState<Result> {
   /** For the user's retry or pull to refresh. A list drops its later pages. */
   refetch: () => Promise<void>;
   fetchNextPage: () => Promise<void>;
+  fetchPreviousPage: () => Promise<void>;
 }
 
 /** Returns the same object for as long as the query's key is the same. */
@@ -89,5 +90,9 @@ export function useQuery<Result>(
     ...state,
     refetch: useCallback(() => fetchInMode('refresh'), [fetchInMode]),
     fetchNextPage: useCallback(() => fetchInMode('nextPage'), [fetchInMode]),
+    fetchPreviousPage: useCallback(
+      () => fetchInMode('previousPage'),
+      [fetchInMode],
+    ),
   };
 }

@@ -1,6 +1,9 @@
 import type { Message, MessagePage } from '@woolgather/domain/chat/records';
+import { MAX_UNREAD_COUNT } from '@woolgather/domain/chat/threads';
+import type { ServerEvents } from '@woolgather/domain/realtime/events';
 import {
   addRecord,
+  adjustRecord,
   expireQueries,
   removeRecord,
   updateRecord,
@@ -62,46 +65,138 @@ function listConversationChanges(
   ];
 }
 
+function countKalMessage(
+  { threadId, sequence, senderId }: Message,
+  viewerId: string,
+): CacheChange {
+  return updateMembership(threadId, ({ lastSequence, unreadCount }) =>
+    sequence > lastSequence
+      ? {
+          lastSequence: sequence,
+          unreadCount: Math.min(
+            unreadCount + Number(senderId !== viewerId),
+            MAX_UNREAD_COUNT,
+          ),
+        }
+      : {},
+  );
+}
+
 export function listMessageChanges(
   message: Message,
   viewerId: string,
 ): CacheChange[] {
-  if (!message.body) {
+  // The answer to a retried send, whose message has since been deleted.
+  if (!message.body && !message.photoUrl && !message.spoiler) {
     return [];
   }
   return [
     addRecord('message', message),
     advanceSequence(message),
     ...(message.kalId
-      ? [expireQueries('kal')]
+      ? [countKalMessage(message, viewerId)]
       : listConversationChanges(message, viewerId)),
   ];
 }
 
-export function listDeletedMessageChanges({
-  id,
-  threadId,
-}: Pick<Message, 'id' | 'threadId'>): CacheChange[] {
+export function listDeletedMessageChanges(
+  {
+    id,
+    threadId,
+    kalId,
+    senderId,
+    sequence = 0,
+  }: ServerEvents['message:deleted'],
+  viewerId: string,
+): CacheChange[] {
   return [
-    removeRecord(id),
-    expireQueries('conversation'),
-    expireQueries('unreadConversations'),
-    expireQueries('kal', threadId),
+    ...listMessageRemovalChanges({ id, kalId }),
+    adjustRecord('kal', threadId, ({ membership }) =>
+      membership &&
+      senderId !== viewerId &&
+      sequence > membership.lastReadSequence &&
+      membership.unreadCount < MAX_UNREAD_COUNT
+        ? {
+            membership: {
+              ...membership,
+              unreadCount: Math.max(membership.unreadCount - 1, 0),
+            },
+          }
+        : {},
+    ),
   ];
 }
 
-/** For a mark at the thread's last message. */
-export function listReadMarkChanges(
-  threadId: string,
-  sequence: number,
-): CacheChange[] {
+/** Only the server knows a conversation's new last message. */
+export function listMessageRemovalChanges({
+  id,
+  kalId,
+}: {
+  id: string;
+  kalId?: string | null;
+}): CacheChange[] {
   return [
-    editHistory(threadId, page =>
-      sequence > page.lastReadSequence
-        ? { result: { ...page, lastReadSequence: sequence } }
-        : undefined,
+    removeRecord(id),
+    ...(kalId
+      ? []
+      : [expireQueries('conversation'), expireQueries('unreadConversations')]),
+  ];
+}
+
+function advanceReadMark(threadId: string, sequence: number): CacheChange {
+  return editHistory(threadId, page =>
+    sequence > page.lastReadSequence
+      ? { result: { ...page, lastReadSequence: sequence } }
+      : undefined,
+  );
+}
+
+/** Lowers the counts to the messages that follow the mark. The server's event then gives them exactly. */
+export function listReadMarkChanges({
+  threadId,
+  sequence,
+  remainingCount = 0,
+}: {
+  threadId: string;
+  sequence: number;
+  remainingCount?: number;
+}): CacheChange[] {
+  return [
+    advanceReadMark(threadId, sequence),
+    updateRecord('conversation', threadId, ({ unreadCount }) => ({
+      unreadCount: Math.min(unreadCount, remainingCount),
+    })),
+    updateMembership(
+      threadId,
+      ({ unreadCount, lastSequence, lastReadSequence }) => ({
+        lastReadSequence: Math.max(lastReadSequence, sequence),
+        unreadCount: Math.min(
+          unreadCount,
+          Math.max(lastSequence - sequence, 0),
+        ),
+      }),
     ),
-    updateRecord('conversation', threadId, () => ({ unreadCount: 0 })),
-    updateMembership(threadId, () => ({ unreadCount: 0 })),
+  ];
+}
+
+export function listThreadReadChanges({
+  kind,
+  id,
+  sequence,
+  unreadCount,
+}: ServerEvents['thread:read']): CacheChange[] {
+  return [
+    advanceReadMark(id, sequence),
+    ...(kind === 'kal'
+      ? [
+          updateMembership(id, () => ({
+            lastReadSequence: sequence,
+            unreadCount,
+          })),
+        ]
+      : [
+          updateRecord('conversation', id, () => ({ unreadCount })),
+          expireQueries('unreadConversations'),
+        ]),
   ];
 }

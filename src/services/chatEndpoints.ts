@@ -1,33 +1,53 @@
+import { toMessageQuote } from '@woolgather/domain/chat/quotes';
 import type {
   Conversation,
   Message,
   MessagePage,
   UnreadCount,
 } from '@woolgather/domain/chat/records';
-import type { StartConversationRequest } from '@woolgather/domain/chat/requests';
+import {
+  GENERAL_TOPIC,
+  type StartConversationRequest,
+} from '@woolgather/domain/chat/requests';
 import type { ThreadReference } from '@woolgather/domain/chat/threads';
 import type { Page } from '@woolgather/domain/pagination';
 import { baseApi } from './baseApi';
-import { expireLists, expireQueries, updateRecord } from './cache/changes';
+import {
+  expireLists,
+  expireQueries,
+  mergeRecords,
+  updateRecord,
+} from './cache/changes';
 import type { Query } from './cache/query';
-import { listDeletedMessageChanges } from './chatChanges';
+import { listMessageRemovalChanges } from './chatChanges';
 import { updateMembership } from './kalChanges';
 
 const MESSAGE_PAGE_SIZE = 50;
 
 const THREAD_PATHS = { conversation: 'conversations', kal: 'kals' };
 
-export function queryMessages({
-  kind,
-  id,
-}: ThreadReference): Query<MessagePage> {
+interface MessageFilter {
+  /** A clue's id, or null for the general messages. */
+  stepId?: string | null;
+  /** The sequence at which the list starts, if not at the newest message. */
+  around?: number;
+}
+
+export function queryMessages(
+  { kind, id }: ThreadReference,
+  { stepId, around }: MessageFilter = {},
+): Query<MessagePage> {
   return {
     url: `/${THREAD_PATHS[kind]}/${encodeURIComponent(id)}/messages`,
-    params: { limit: MESSAGE_PAGE_SIZE },
+    params: {
+      limit: MESSAGE_PAGE_SIZE,
+      around,
+      stepId: stepId === null ? GENERAL_TOPIC : stepId,
+    },
     kind: 'message',
     subjectId: id,
-    match: { threadId: id },
-    isSaved: true,
+    match: { threadId: id, ...(stepId !== undefined && { stepId }) },
+    isSaved: around === undefined,
   };
 }
 
@@ -54,11 +74,22 @@ export function queryUnreadConversations(): Query<UnreadCount> {
 
 export const chatEndpoints = baseApi.injectEndpoints({
   endpoints: build => ({
-    deleteMessage: build.mutation<null, Pick<Message, 'id' | 'threadId'>>({
+    deleteMessage: build.mutation<null, Pick<Message, 'id' | 'kalId'>>({
       query: message => ({
         url: `/messages/${message.id}`,
         method: 'DELETE',
-        listChanges: () => listDeletedMessageChanges(message),
+        listChanges: () => listMessageRemovalChanges(message),
+      }),
+    }),
+    revealMessage: build.mutation<Message, string>({
+      query: id => ({
+        url: `/messages/${id}/reveal`,
+        method: 'POST',
+        isIdempotent: true,
+        listChanges: (message: Message) => [
+          mergeRecords('message', message),
+          mergeRecords('messageQuote', toMessageQuote(message)),
+        ],
       }),
     }),
     muteThread: build.mutation<null, { threadId: string; muted: boolean }>({
@@ -88,5 +119,6 @@ export const chatEndpoints = baseApi.injectEndpoints({
 export const {
   useDeleteMessageMutation,
   useMuteThreadMutation,
+  useRevealMessageMutation,
   useStartConversationMutation,
 } = chatEndpoints;

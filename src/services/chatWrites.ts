@@ -1,4 +1,5 @@
-import type { Message } from '@woolgather/domain/chat/records';
+import type { Message, MessageQuote } from '@woolgather/domain/chat/records';
+import type { SendMessageRequest } from '@woolgather/domain/chat/requests';
 import type { ThreadReference } from '@woolgather/domain/chat/threads';
 import { t } from '../i18n';
 import { adjustRecord, expireQueries } from './cache/changes';
@@ -6,9 +7,13 @@ import { SINGLETON_ID } from './cache/recordKinds';
 import { listMessageChanges, listReadMarkChanges } from './chatChanges';
 import type { WriteDefinition } from './writeDefinition';
 
-export interface OutgoingMessage {
+export interface OutgoingMessage extends Pick<
+  SendMessageRequest,
+  'body' | 'photoUrl' | 'replyToId' | 'stepId'
+> {
   thread: ThreadReference;
-  body: string;
+  /** Shown until the message is sent. */
+  replyTo?: MessageQuote;
 }
 
 export function getMessageQueueId(threadId: string): string {
@@ -17,7 +22,10 @@ export function getMessageQueueId(threadId: string): string {
 
 export const messageWrite: WriteDefinition<OutgoingMessage, Message> = {
   getQueueId: ({ thread }) => getMessageQueueId(thread.id),
-  send: ({ id, payload: { thread, ...fields } }, { realtime }) =>
+  send: (
+    { id, payload: { thread, replyTo: _replyTo, ...fields } },
+    { realtime },
+  ) =>
     realtime.sendMessage(
       thread.kind === 'kal'
         ? { ...fields, id, kalId: thread.id }
@@ -36,6 +44,8 @@ export const messageWrite: WriteDefinition<OutgoingMessage, Message> = {
 export interface ReadMark {
   threadId: string;
   sequence: number;
+  /** The number of messages after `sequence`. */
+  remainingCount?: number;
   /** The thread counted toward the unread conversations until this mark. */
   wasCounted: boolean;
 }
@@ -48,21 +58,20 @@ export const threadReadWrite: WriteDefinition<ReadMark> = {
       method: 'PUT',
       body: { sequence },
     }),
-  listPendingChanges: ({ payload: { threadId, sequence, wasCounted } }) => [
-    ...listReadMarkChanges(threadId, sequence),
+  listPendingChanges: ({ payload }) => [
+    ...listReadMarkChanges(payload),
     adjustRecord('unreadConversations', SINGLETON_ID, ({ unreadCount }) => ({
-      unreadCount: Math.max(unreadCount - Number(wasCounted), 0),
+      unreadCount: Math.max(unreadCount - Number(payload.wasCounted), 0),
     })),
   ],
-  listChanges: (_result, { threadId, sequence, wasCounted }) => [
-    ...listReadMarkChanges(threadId, sequence),
-    ...(wasCounted ? [expireQueries('unreadConversations')] : []),
+  listChanges: (_result, mark) => [
+    ...listReadMarkChanges(mark),
+    ...(mark.wasCounted ? [expireQueries('unreadConversations')] : []),
   ],
   mergePayloads: (earlier, later) => ({
     ...later,
     wasCounted: earlier.wasCounted || later.wasCounted,
   }),
-  listRefusalChanges: (_failure, { threadId, sequence }) =>
-    listReadMarkChanges(threadId, sequence),
+  listRefusalChanges: (_failure, mark) => listReadMarkChanges(mark),
   isSilent: true,
 };

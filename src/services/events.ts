@@ -1,20 +1,19 @@
 import { BILLING_CHANGES } from './billingEndpoints';
-import {
-  addRecord,
-  expireAllQueries,
-  expireQueries,
-  removeRecord,
-  removeUser,
-} from './cache/changes';
+import { expireAllQueries, expireQueries, removeUser } from './cache/changes';
 import type { CacheChange } from './cache/query';
 import type { RecordKind } from './cache/recordKinds';
-import { listDeletedMessageChanges, listMessageChanges } from './chatChanges';
+import {
+  listDeletedMessageChanges,
+  listMessageChanges,
+  listThreadReadChanges,
+} from './chatChanges';
+import { listKalUpdateChanges, listPresenceChanges } from './kalChanges';
 import {
   applyCheer,
-  listKalExpirations,
-  listProgressExpirations,
-  raiseProgress,
-} from './kalChanges';
+  listDeletedMilestoneChanges,
+  listMilestoneChanges,
+} from './milestoneChanges';
+import { listActivityChanges } from './notificationEndpoints';
 import type { RealtimeEventName, RealtimeEvents } from './realtime';
 
 /** Events keep these current, so they are outdated after any time without a connection. */
@@ -44,31 +43,16 @@ export const EVENT_HANDLERS: EventHandlers = {
     ...BILLING_CHANGES,
   ],
   'billing:changed': () => BILLING_CHANGES,
-  'kal:closed': ({ kalId }) => listKalExpirations(kalId),
-  'kal:left': ({ kalId }) => listKalExpirations(kalId),
-  'kal:updated': ({ kalId }) => listKalExpirations(kalId),
+  'kal:joined': listPresenceChanges,
+  'kal:left': listPresenceChanges,
+  'kal:updated': listKalUpdateChanges,
   'message:deleted': listDeletedMessageChanges,
   'message:new': listMessageChanges,
   'milestone:cheer': (cheer, viewerId) => [applyCheer(cheer, viewerId)],
-  'milestone:deleted': ({ kalId, milestoneId }) => [
-    removeRecord(milestoneId),
-    ...listKalExpirations(kalId),
-  ],
-  'milestone:new': (milestone, viewerId) => [
-    addRecord('milestone', milestone),
-    ...(milestone.userId === viewerId
-      ? [raiseProgress(milestone), ...listKalExpirations(milestone.kalId)]
-      : listProgressExpirations(milestone.kalId)),
-  ],
-  'notifications:changed': () => [
-    expireQueries('notification'),
-    expireQueries('unreadNotifications'),
-    expireQueries('comment'),
-  ],
-  'thread:read': ({ kind }) => [
-    expireQueries(kind),
-    expireQueries('unreadConversations'),
-  ],
+  'milestone:deleted': listDeletedMilestoneChanges,
+  'milestone:new': listMilestoneChanges,
+  'notifications:changed': listActivityChanges,
+  'thread:read': listThreadReadChanges,
   'user:hidden': ({ userId }) => [
     removeUser(userId),
     expireQueries('unreadConversations'),

@@ -1,13 +1,23 @@
-import type { KalServerEvents } from '@woolgather/domain/kals/events';
-import { COMPLETE_PERCENT } from '@woolgather/domain/kals/progress';
-import type { KalMembership, Milestone } from '@woolgather/domain/kals/records';
+import { applyKalUpdate, type KalUpdate } from '@woolgather/domain/kals/events';
+import type { KalMembership } from '@woolgather/domain/kals/records';
+import type { Page } from '@woolgather/domain/pagination';
 import {
-  adjustRecord,
+  expireAllQueries,
   expireLists,
   expireQueries,
+  removeRecord,
   updateRecord,
 } from './cache/changes';
 import type { CacheChange } from './cache/query';
+import type { RecordKind, Records } from './cache/recordKinds';
+import { isList } from './cache/records';
+
+const LIST_KINDS = [
+  'kalMember',
+  'kalFinisher',
+  'milestone',
+  'message',
+] as const;
 
 /** `updateRecord` for the viewer's membership of a KAL. */
 export function updateMembership(
@@ -19,51 +29,83 @@ export function updateMembership(
   }));
 }
 
-/** The effect of the viewer's own milestone on their progress. */
-export function raiseProgress({
-  kalId,
-  percent,
-  createdAt,
-}: Pick<Milestone, 'kalId' | 'percent' | 'createdAt'>): CacheChange {
-  return updateMembership(kalId, ({ progress, completedAt }) => ({
-    progress: Math.max(progress, percent),
-    completedAt:
-      completedAt ?? (percent === COMPLETE_PERCENT ? createdAt : null),
-  }));
-}
-
-export function listProgressExpirations(kalId: string): CacheChange[] {
+/** Includes the KAL's lists, because membership, progress and settings decide what they show. */
+export function listKalExpirations(kalId: string): CacheChange[] {
   return [
     expireQueries('kal', kalId),
     expireLists('kal'),
-    expireQueries('kalMember', kalId),
-    expireQueries('kalFinisher', kalId),
+    ...LIST_KINDS.map(kind => expireQueries(kind, kalId)),
   ];
 }
 
-/** Includes the timeline, because membership, progress and settings decide which milestones show, and as what. */
-export function listKalExpirations(kalId: string): CacheChange[] {
-  return [...listProgressExpirations(kalId), expireQueries('milestone', kalId)];
+/** Applies `change` to those of a KAL's lists of `kind` that meet `isAffected`. */
+export function changeKalLists<Kind extends RecordKind>(
+  kalId: string,
+  kind: Kind,
+  change: CacheChange,
+  isAffected: (list: Page<Records[Kind]>) => boolean = () => true,
+): CacheChange {
+  return (entry, isReplay) =>
+    entry.kind === kind &&
+    entry.subjectId === kalId &&
+    isList(entry.result) &&
+    isAffected(entry.result as Page<Records[Kind]>)
+      ? change(entry, isReplay)
+      : entry;
 }
 
-export function setOwnCheer(
-  milestoneId: string,
-  cheered: boolean,
+/** Only a list that is loaded whole can be compared with its count, so this never concerns a crowd. */
+function expireMiscountedLists(
+  kalId: string,
+  kind: RecordKind,
+  count: number | undefined,
 ): CacheChange {
-  return updateRecord('milestone', milestoneId, milestone => ({
-    cheered,
-    cheerCount:
-      milestone.cheerCount + Number(cheered) - Number(milestone.cheered),
-  }));
+  return changeKalLists(
+    kalId,
+    kind,
+    expireAllQueries,
+    ({ items, nextCursor }) =>
+      count !== undefined && !nextCursor && items.length !== count,
+  );
 }
 
-export function applyCheer(
-  { milestoneId, userId, cheered }: KalServerEvents['milestone:cheer'],
-  viewerId: string,
-): CacheChange {
-  return userId === viewerId
-    ? setOwnCheer(milestoneId, cheered)
-    : adjustRecord('milestone', milestoneId, ({ cheerCount }) => ({
-        cheerCount: cheerCount + (cheered ? 1 : -1),
-      }));
+/** The timeline then offers to load them. */
+const markUnsentMilestones: CacheChange = entry => ({
+  ...entry,
+  result: { ...(entry.result as object), hasUnsentMilestones: true },
+});
+
+export function listKalUpdateChanges(update: KalUpdate): CacheChange[] {
+  const { kalId, changes, membership, removedUserId } = update;
+  const isStale =
+    update.isStale ||
+    membership?.showsSpoilers !== undefined ||
+    membership?.archived !== undefined;
+  return [
+    updateRecord('kal', kalId, kal => applyKalUpdate(kal, update)),
+    expireMiscountedLists(kalId, 'kalMember', changes?.memberCount),
+    expireMiscountedLists(kalId, 'kalFinisher', changes?.finisherCount),
+    ...(update.hasUnsentMilestones
+      ? [changeKalLists(kalId, 'milestone', markUnsentMilestones)]
+      : []),
+    ...(removedUserId
+      ? LIST_KINDS.filter(kind => kind !== 'message').map(kind =>
+          changeKalLists(kalId, kind, removeRecord(removedUserId)),
+        )
+      : []),
+    ...(isStale ? listKalExpirations(kalId) : []),
+  ];
+}
+
+/** The viewer joined or left, so the KAL's entries in Activity came or went too. */
+export function listPresenceChanges({
+  kalId,
+}: {
+  kalId: string;
+}): CacheChange[] {
+  return [
+    ...listKalExpirations(kalId),
+    expireQueries('notification'),
+    expireQueries('unreadNotifications'),
+  ];
 }

@@ -1,5 +1,7 @@
+import { applyKalUpdate } from '@woolgather/domain/kals/events';
 import type {
   KalDetail,
+  KalDraw,
   KalFinisher,
   KalMember,
   KalStep,
@@ -8,8 +10,10 @@ import type {
 } from '@woolgather/domain/kals/records';
 import type {
   AnnouncementRequest,
+  CreateDrawRequest,
   CreateKalRequest,
   CreateStepRequest,
+  CreateStepRunRequest,
   FinishedProjectRequest,
   ListKalsQuery,
   ListMembersQuery,
@@ -21,7 +25,12 @@ import type {
 import type { Page } from '@woolgather/domain/pagination';
 import type { ApiRequest } from './api';
 import { baseApi, type MutationRequest } from './baseApi';
-import { expireLists, mergeRecords, removeRecord } from './cache/changes';
+import {
+  expireLists,
+  mergeRecords,
+  removeRecord,
+  updateRecord,
+} from './cache/changes';
 import type { CacheChange, Query } from './cache/query';
 import { listKalExpirations, updateMembership } from './kalChanges';
 import type { WriteDefinition } from './writeDefinition';
@@ -34,7 +43,7 @@ export function getKalUrl(kalId: string, path: string = ''): string {
 }
 
 export function queryKals(params: KalListQuery): Query<Page<KalSummary>> {
-  const isOwn = params.scope === 'mine';
+  const isOwn = params.scope === 'mine' || params.scope === 'archived';
   return {
     url: '/kals',
     params,
@@ -71,6 +80,8 @@ export function queryKalFinishers(kalId: string): Query<Page<KalFinisher>> {
     url: getKalUrl(kalId, '/finishers'),
     kind: 'kalFinisher',
     subjectId: kalId,
+    match: {},
+    isSaved: true,
   };
 }
 
@@ -105,6 +116,18 @@ export const finishedProjectWrite: WriteDefinition<FinishedProjectChange> = {
     setFinishedProject(payload),
     ...listKalExpirations(payload.kalId),
   ],
+};
+
+/** Tells the server that the member has read a step, so that they hear of a correction. */
+export const stepOpenedWrite: WriteDefinition<WithKalId<{ stepId: string }>> = {
+  getQueueId: ({ stepId }) => `stepOpened:${stepId}`,
+  send: ({ payload: { kalId, stepId } }, { api }) =>
+    api.request({
+      url: getKalUrl(kalId, `/steps/${stepId}/opened`),
+      method: 'PUT',
+    }),
+  mergePayloads: earlier => earlier,
+  isSilent: true,
 };
 
 /** A refusal expires the KAL too, since it often means that the KAL has changed. */
@@ -185,6 +208,20 @@ export const kalEndpoints = baseApi.injectEndpoints({
     createKalStep: build.mutation<KalStep, WithKalId<CreateStepRequest>>(
       defineKalMutation('POST', () => '/steps'),
     ),
+    createKalStepRun: build.mutation<
+      KalDetail,
+      WithKalId<CreateStepRunRequest>
+    >(defineKalMutation('POST', () => '/steps/batch', mergeKal)),
+    drawPrize: build.mutation<KalDraw, WithKalId<CreateDrawRequest>>(
+      defineKalMutation(
+        'POST',
+        () => '/draws',
+        (draw: KalDraw, { kalId }) =>
+          updateRecord('kal', kalId, kal =>
+            applyKalUpdate(kal, { kalId, draw }),
+          ),
+      ),
+    ),
     updateKalStep: build.mutation<
       KalStep,
       WithKalId<UpdateStepRequest & { id: string }>
@@ -199,8 +236,10 @@ export const {
   useCloseKalMutation,
   useCreateKalMutation,
   useCreateKalStepMutation,
+  useCreateKalStepRunMutation,
   useDeleteKalMutation,
   useDeleteKalStepMutation,
+  useDrawPrizeMutation,
   useJoinKalMutation,
   useLeaveKalMutation,
   usePinAnnouncementMutation,

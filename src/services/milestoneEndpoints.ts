@@ -4,21 +4,29 @@ import type { CreateMilestoneRequest } from '@woolgather/domain/kals/requests';
 import type { Page } from '@woolgather/domain/pagination';
 import { t } from '../i18n';
 import { baseApi } from './baseApi';
-import { addRecord, mergeRecords, removeRecord } from './cache/changes';
+import { mergeRecords, removeRecord } from './cache/changes';
 import type { Query } from './cache/query';
-import { listKalExpirations, raiseProgress, setOwnCheer } from './kalChanges';
+import { listKalExpirations } from './kalChanges';
 import { getKalUrl, getProgressQueueId, type WithKalId } from './kalEndpoints';
+import {
+  listMilestoneChanges,
+  raiseProgress,
+  setOwnCheer,
+} from './milestoneChanges';
 import type { WriteDefinition } from './writeDefinition';
 
 function getMilestoneUrl({ kalId, milestoneId }: MilestoneKey): string {
   return getKalUrl(kalId, `/milestones/${milestoneId}`);
 }
 
+/** `hasUnsentMilestones` is set by an event, when a crowd posts more than the server sends. */
+export type Timeline = Page<Milestone> & { hasUnsentMilestones?: boolean };
+
 /** A KAL's timeline, or with `userId` that member's part of it. */
 export function queryMilestones(
   kalId: string,
   userId?: string,
-): Query<Page<Milestone>> {
+): Query<Timeline> {
   return {
     url: getKalUrl(kalId, '/milestones'),
     params: { userId },
@@ -26,6 +34,18 @@ export function queryMilestones(
     subjectId: kalId,
     match: userId ? { kalId, userId } : { kalId },
     isSaved: true,
+  };
+}
+
+/** The group's photos, up to `maxPercent` of the design. */
+export function queryMilestonePhotos(
+  kalId: string,
+  maxPercent: number,
+): Query<Page<Milestone>> {
+  return {
+    ...queryMilestones(kalId),
+    params: { hasPhoto: true, maxPercent },
+    match: { kalId, hasPhoto: true },
   };
 }
 
@@ -42,11 +62,7 @@ export const milestoneWrite: WriteDefinition<OutgoingMilestone, Milestone> = {
   listPendingChanges: ({ payload, createdAt }) => [
     raiseProgress({ ...payload, createdAt }),
   ],
-  listChanges: milestone => [
-    addRecord('milestone', milestone),
-    raiseProgress(milestone),
-    ...listKalExpirations(milestone.kalId),
-  ],
+  listChanges: milestone => listMilestoneChanges(milestone, milestone.userId),
   listRefusalChanges: (_failure, { kalId }) => listKalExpirations(kalId),
   createdKind: 'milestone',
   describe: ({ percent, note }) => ({

@@ -1,7 +1,11 @@
-import type { UnreadCount } from '@woolgather/domain/chat/records';
+import {
+  applyActivityChange,
+  type ActivityChange,
+} from '@woolgather/domain/notifications/events';
 import type {
   NotificationRecord,
   NotificationSettings,
+  UnreadActivity,
 } from '@woolgather/domain/notifications/records';
 import type {
   ChangeNotificationSettingRequest,
@@ -12,6 +16,7 @@ import type { PushTokenRequest } from '@woolgather/domain/users/requests';
 import { baseApi } from './baseApi';
 import { expireQueries, updateRecords } from './cache/changes';
 import type { CacheChange, Query } from './cache/query';
+import { editRecords } from './cache/records';
 import type { WriteDefinition } from './writeDefinition';
 
 export function queryNotifications(): Query<Page<NotificationRecord>> {
@@ -23,9 +28,9 @@ export function queryNotifications(): Query<Page<NotificationRecord>> {
   };
 }
 
-export function queryUnreadNotifications(): Query<UnreadCount> {
+export function queryUnreadNotifications(): Query<UnreadActivity> {
   return {
-    url: '/notifications/unread-count',
+    url: '/notifications/unread',
     kind: 'unreadNotifications',
     isSaved: true,
   };
@@ -39,12 +44,33 @@ export function queryNotificationSettings(): Query<NotificationSettings> {
   };
 }
 
+export function listActivityChanges(change: ActivityChange): CacheChange[] {
+  const key = change.type === 'read' ? undefined : change.key;
+  const removeEntry: CacheChange = entry =>
+    editRecords(entry, (record, kind) =>
+      kind === 'notification' && record.key === key ? null : record,
+    );
+  return [
+    updateRecords('unreadNotifications', ({ unreadKeys }) => ({
+      unreadKeys: applyActivityChange(unreadKeys, change),
+    })),
+    change.type === 'read'
+      ? updateRecords('notification', entry => ({
+          read: !change.unreadKeys.includes(entry.key),
+        }))
+      : expireQueries('notification'),
+    ...(change.type === 'retracted' ? [removeEntry] : []),
+    // The entry opens the comments, which must then include the new one.
+    ...(key?.startsWith('comment') ? [expireQueries('comment')] : []),
+  ];
+}
+
 function listReadChanges({ through }: ReadNotificationsRequest): CacheChange[] {
   return [
     updateRecords('notification', ({ read, createdAt }) => ({
       read: read || !through || createdAt <= through,
     })),
-    updateRecords('unreadNotifications', () => ({ unreadCount: 0 })),
+    updateRecords('unreadNotifications', () => ({ unreadKeys: [] })),
   ];
 }
 

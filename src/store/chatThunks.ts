@@ -21,7 +21,7 @@ export function seedConversation(message: Message): AppThunk {
       seedQuery(queryMessages({ kind: 'conversation', id }), {
         items: [],
         nextCursor: null,
-        hasNewer: false,
+        previousCursor: null,
         lastSequence: knownSequence,
         lastReadSequence: knownSequence,
       }),
@@ -29,12 +29,23 @@ export function seedConversation(message: Message): AppThunk {
   };
 }
 
-export function markThreadRead(threadId: string, sequence: number): AppThunk {
+export function markThreadRead(
+  threadId: string,
+  sequence: number,
+  remainingCount: number = 0,
+): AppThunk {
   return (dispatch, getState) => {
     const conversation = findRecord(getState(), 'conversation', threadId);
     const wasCounted = Boolean(
-      conversation?.unreadCount && !conversation.muted,
+      conversation?.unreadCount && !conversation.muted && remainingCount === 0,
     );
-    dispatch(queueWrite('threadRead', { threadId, sequence, wasCounted }));
+    dispatch(
+      queueWrite('threadRead', {
+        threadId,
+        sequence,
+        remainingCount,
+        wasCounted,
+      }),
+    );
   };
 }

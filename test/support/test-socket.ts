@@ -30,6 +30,7 @@ export async function connectSocket(user: ApiClient, baseUrl = user.baseUrl) {
 
   return {
     socket,
+    events,
     close: () => socket.close(),
     waitForDisconnect: () => disconnection,
 

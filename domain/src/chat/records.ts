@@ -57,8 +57,8 @@ export type Message = Infer<typeof messageSchema>;
 export const messagePageSchema = defineObject({
   items: defineArray(messageSchema),
   nextCursor: makeNullable(opaqueStringSchema),
-  /** Newer messages exist. Pass the first item's `sequence` as `after` to get them. */
-  hasNewer: booleanSchema,
+  /** The cursor of the newer messages, if the page does not reach the thread's end. */
+  previousCursor: makeNullable(opaqueStringSchema),
   /** The thread's highest sequence, counting messages that the viewer cannot see. */
   lastSequence: countSchema,
   lastReadSequence: countSchema,

@@ -51,10 +51,8 @@ export const GENERAL_TOPIC = 'general';
 
 export const listMessagesQuerySchema = defineObject({
   ...pageQueryFields,
-  /** Lists the messages that follow this sequence. With `unread`, the page holds the first unread message. */
-  after: makeOptional(
-    Joi.alternatives<number | 'unread'>(countSchema, Joi.valid('unread')),
-  ),
+  /** The first page holds up to `limit` messages on each side of this sequence, and not the newest ones. */
+  around: makeOptional(countSchema),
   /** A step's id, or `GENERAL_TOPIC`. */
   stepId: makeOptional(uuidSchema.allow(GENERAL_TOPIC)),
 });

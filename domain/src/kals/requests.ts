@@ -145,8 +145,8 @@ export type ListMembersQuery = Infer<typeof listMembersQuerySchema>;
 export const listMilestonesQuerySchema = defineObject({
   ...pageQueryFields,
   userId: makeOptional(uuidSchema),
-  /** Only those with a photo that is no spoiler for the viewer. */
   hasPhoto: makeOptional(booleanSchema),
+  maxPercent: makeOptional(definePercent(0)),
 });
 export type ListMilestonesQuery = Infer<typeof listMilestonesQuerySchema>;
 

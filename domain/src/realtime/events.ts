@@ -12,7 +12,7 @@ export interface ServerEvents extends NotebookServerEvents, KalServerEvents {
   'message:new': Message;
   /** A moderator's removal has only the ids. */
   'message:deleted': Pick<Message, 'id' | 'threadId'> &
-    Partial<Pick<Message, 'sequence' | 'senderId'>>;
+    Partial<Pick<Message, 'kalId' | 'sequence' | 'senderId'>>;
   'notifications:changed': ActivityChange;
   /** The member's own read mark moved, perhaps on another device. */
   'thread:read': ThreadReference & { sequence: number; unreadCount: number };

@@ -11,6 +11,7 @@ import type {
   ThreadReference,
 } from '@woolgather/domain/chat/threads';
 import { countSchema } from '@woolgather/domain/validation/scalars';
+import { defineObject } from '@woolgather/domain/validation/schema';
 import {
   and,
   asc,
@@ -23,13 +24,10 @@ import {
   sql,
   type SQL,
 } from 'drizzle-orm';
+import Joi from 'joi';
 import type { Viewer } from '../access/viewer.ts';
 import { Database, type Executor } from '../core/database/database.ts';
-import {
-  buildPage,
-  decodeCursor,
-  encodeCursor,
-} from '../core/database/pagination.ts';
+import { buildPage, decodeCursor } from '../core/database/pagination.ts';
 import { MediaUrls } from '../core/media-urls.ts';
 import {
   toUserSummary,
@@ -41,6 +39,12 @@ import { messageReveals, messages, type MessageRow } from './messages.table.ts';
 import { NO_SPOILERS } from './thread-policy.ts';
 import { getThreadMembership, isMessageVisible } from './threads.queries.ts';
 import { ThreadsService } from './threads.service.ts';
+
+/** A number pages toward older messages, and `after` toward newer ones. */
+const positionSchema = Joi.alternatives<number | { after: number }>(
+  countSchema,
+  defineObject({ after: countSchema }),
+);
 
 function selectMessages(
   executor: Executor,
@@ -84,11 +88,10 @@ export class MessageReader {
     private readonly threads: ThreadsService,
   ) {}
 
-  /** `after=unread` gives up to `limit` messages on each side of the read mark. */
   async listMessages(
     viewer: Viewer,
     threadId: string,
-    { cursor, after, stepId, limit }: ListMessagesQuery,
+    { cursor, around, stepId, limit }: ListMessagesQuery,
   ): Promise<MessagePage> {
     const { database } = this;
     const { kind, lastSequence, lastReadSequence } = await getThreadMembership(
@@ -99,11 +102,11 @@ export class MessageReader {
     await this.threads
       .getPolicy(kind)
       .assertCanRead(database, viewer, threadId);
-    const afterSequence = after === 'unread' ? lastReadSequence : after;
+    const position = cursor ? decodeCursor(cursor, positionSchema) : undefined;
     const splitSequence = Math.min(
-      cursor
-        ? decodeCursor(cursor, countSchema) - 1
-        : (afterSequence ?? Infinity),
+      typeof position === 'number'
+        ? position - 1
+        : (position?.after ?? around ?? Infinity),
       lastSequence,
     );
     const listSide = (condition: SQL | undefined, order: SQL) =>
@@ -116,22 +119,24 @@ export class MessageReader {
         .orderBy(order)
         .limit(limit + 1);
     const { sequence } = messages;
-    const newerViews =
-      cursor || splitSequence === lastSequence
+    const newerPage = buildPage(
+      typeof position === 'number' || splitSequence === lastSequence
         ? []
         : await listSide(
             and(gt(sequence, splitSequence), lte(sequence, lastSequence)),
             asc(sequence),
-          );
-    const olderPage =
-      typeof after === 'number' && !cursor
-        ? { items: [], nextCursor: encodeCursor(splitSequence + 1) }
-        : buildPage(
-            await listSide(lte(sequence, splitSequence), desc(sequence)),
-            limit,
-            view => view.message.sequence,
-          );
-    const views = [...newerViews.slice(0, limit).reverse(), ...olderPage.items];
+          ),
+      limit,
+      view => ({ after: view.message.sequence }),
+    );
+    const olderPage = buildPage(
+      typeof position === 'object'
+        ? []
+        : await listSide(lte(sequence, splitSequence), desc(sequence)),
+      limit,
+      view => view.message.sequence,
+    );
+    const views = [...newerPage.items.reverse(), ...olderPage.items];
     return {
       items: await this.toViewerMessages(
         database,
@@ -140,7 +145,7 @@ export class MessageReader {
         views,
       ),
       nextCursor: olderPage.nextCursor,
-      hasNewer: newerViews.length > limit,
+      previousCursor: newerPage.nextCursor,
       lastSequence,
       lastReadSequence,
     };

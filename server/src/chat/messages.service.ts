@@ -66,7 +66,13 @@ export class MessagesService {
         transaction,
         threadId,
         'message:deleted',
-        { id, threadId, sequence, senderId },
+        {
+          id,
+          threadId,
+          kalId: thread.kind === 'kal' ? threadId : null,
+          sequence,
+          senderId,
+        },
         { authorId: senderId },
       );
       await this.events.emit(transaction, new MessageDeletedEvent(id));

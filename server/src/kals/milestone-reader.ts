@@ -1,10 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { Milestone } from '@woolgather/domain/kals/records';
-import {
-  isDesignWithheld,
-  isSpoiler,
-  withholdMilestone,
-} from '@woolgather/domain/kals/spoilers';
+import { isSpoiler, withholdMilestone } from '@woolgather/domain/kals/spoilers';
 import type { ListMilestonesQuery } from '@woolgather/domain/kals/requests';
 import type { Page } from '@woolgather/domain/pagination';
 import { and, eq, isNotNull, lte, not, or, sql, type SQL } from 'drizzle-orm';
@@ -68,12 +64,15 @@ function selectMilestones(
     );
 }
 
-function hasVisiblePhoto(kal: JoinedKal): SQL | undefined {
+function matchesQuery({
+  userId,
+  hasPhoto,
+  maxPercent,
+}: ListMilestonesQuery): SQL | undefined {
   return and(
-    isNotNull(milestones.photoKey),
-    isDesignWithheld(kal, kal.member)
-      ? lte(milestones.percent, kal.member.progress)
-      : undefined,
+    userId ? eq(milestones.userId, userId) : undefined,
+    hasPhoto ? isNotNull(milestones.photoKey) : undefined,
+    maxPercent === undefined ? undefined : lte(milestones.percent, maxPercent),
   );
 }
 
@@ -95,17 +94,10 @@ export class MilestoneReader {
   ): Promise<Page<Milestone>> {
     const kal = await this.access.getJoinedKal(this.database, viewer, kalId);
     const keyset = createTimeKeyset(milestones, query);
-    const byAuthor = query.userId
-      ? eq(milestones.userId, query.userId)
-      : undefined;
     const rows = await selectMilestones(
       this.database,
       kal,
-      and(
-        byAuthor,
-        query.hasPhoto ? hasVisiblePhoto(kal) : undefined,
-        keyset.condition,
-      ),
+      and(matchesQuery(query), keyset.condition),
     )
       .orderBy(...keyset.order)
       .limit(keyset.fetchCount);

@@ -1,8 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
+import { toMessageQuote } from '@woolgather/domain/chat/quotes';
+import type { Message, MessageQuote } from '@woolgather/domain/chat/records';
 import type { ThreadReference } from '@woolgather/domain/chat/threads';
 import { ChatsCircleIcon } from 'phosphor-react-native/src/icons/ChatsCircle';
 import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
-import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  useCallback,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { ScrollView, View } from 'react-native';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useViewer } from '../../hooks/useViewer';
@@ -19,12 +28,17 @@ import {
   SkeletonGroup,
 } from '../ui';
 import { buildChatRows } from './chatRows';
+import type { GroupChat } from './chatTopics';
 import { MessageComposer } from './MessageComposer';
 import { MessageList, type MessageListHandle } from './MessageList';
+import { TopicFilter } from './TopicFilter';
 import { useChatHistory, type ChatHistory } from './useChatHistory';
 
 interface ChatViewProps {
   thread: ThreadReference;
+  group?: GroupChat;
+  /** Shows the messages as another member would get them. */
+  previewMessage?: (message: Message) => Message;
   /** Offers Delete on other members' messages too. */
   canDeleteAny?: boolean;
   /** Replaces the composer. */
@@ -71,24 +85,57 @@ function VerifyNotice(): ReactElement {
 
 function ThreadChat({
   thread,
+  group = thread.kind === 'kal' ? { hostId: null } : undefined,
+  previewMessage,
   canDeleteAny = false,
   readOnlyNotice,
 }: ChatViewProps): ReactElement {
   const { id: viewerId, verified } = useViewer();
   const bottomInset = useBottomInset();
   const listRef = useRef<MessageListHandle>(null);
-  const history = useChatHistory(thread);
+  const [filterStepId, setFilterStepId] = useState<string | null>();
+  const [replyTo, setReplyTo] = useState<MessageQuote>();
+  const startReply = useCallback(
+    (message: Message) => setReplyTo(toMessageQuote(message)),
+    [],
+  );
+  const stepId = group?.clues && filterStepId;
+  const history = useChatHistory(thread, stepId);
   const { items, firstUnreadId } = history;
   const outbox = useWrites('message', getMessageQueueId(thread.id));
   const rows = useMemo(
     () =>
-      buildChatRows({ history: items ?? [], outbox, viewerId, firstUnreadId }),
-    [items, outbox, viewerId, firstUnreadId],
+      previewMessage
+        ? buildChatRows({
+            history: items?.map(previewMessage) ?? [],
+            outbox: [],
+            viewerId: '',
+          })
+        : buildChatRows({
+            history: items ?? [],
+            outbox,
+            viewerId,
+            firstUnreadId,
+          }),
+    [items, outbox, viewerId, firstUnreadId, previewMessage],
   );
+
+  function handleSend(sentStepId: string | null | undefined): void {
+    setReplyTo(undefined);
+    if (sentStepId !== stepId) {
+      setFilterStepId(undefined);
+    }
+    listRef.current?.scrollToLatest();
+  }
+
   const composer = verified ? (
     <MessageComposer
       thread={thread}
-      onSend={() => listRef.current?.scrollToLatest()}
+      clues={group?.clues}
+      filterStepId={stepId}
+      replyTo={replyTo}
+      onCancelReply={() => setReplyTo(undefined)}
+      onSend={handleSend}
     />
   ) : (
     <VerifyNotice />
@@ -96,6 +143,13 @@ function ThreadChat({
 
   return (
     <View className="flex-1">
+      {group?.clues && (
+        <TopicFilter
+          clues={group.clues}
+          value={stepId}
+          onChange={setFilterStepId}
+        />
+      )}
       {rows.length > 0 ? (
         <MessageList
           // The position is chosen on mount.
@@ -103,7 +157,8 @@ function ThreadChat({
           ref={listRef}
           rows={rows}
           history={history}
-          isGroupChat={thread.kind === 'kal'}
+          group={group}
+          onReply={verified && !readOnlyNotice ? startReply : undefined}
           canDeleteAny={canDeleteAny}
         />
       ) : (

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { ArrowDownIcon } from 'phosphor-react-native/src/icons/ArrowDown';
 import {
+  useEffect,
   useImperativeHandle,
   useState,
   type ReactElement,
@@ -12,51 +13,76 @@ import { t } from '../../i18n';
 import { SCREEN_PADDING } from '../../theme/tokens';
 import { Button, IconButton } from '../ui';
 import type { ChatRow } from './chatRows';
+import type { GroupChat } from './chatTopics';
 import { MessageRow } from './MessageRow';
 import type { ChatHistory } from './useChatHistory';
 import { useFollowEnd } from './useFollowEnd';
-import { useMessageMenu } from './useMessageMenu';
+import { useMessageMenu, type MessageMenuOptions } from './useMessageMenu';
+import { useMessagePress } from './useMessagePress';
 
-/** With more unread messages than this, the list opens at the first of them. */
-const MAX_UNREAD_ROWS_AT_END = 6;
+/** The next page of newer messages loads this many messages ahead. */
+const PREFETCH_MESSAGE_COUNT = 15;
+
+/** A row that only flashes by while the list finds its position has not been seen. */
+const VIEWABILITY = { minimumViewTime: 250 };
 
 const BOTTOM_ANCHOR = { startRenderingFromBottom: true };
 
 function getInitialIndex(rows: ChatRow[]): number | undefined {
   const index = rows.findIndex(row => row.startsUnread);
-  return index >= 0 && rows.length - index > MAX_UNREAD_ROWS_AT_END
-    ? index
-    : undefined;
+  return index === -1 ? undefined : index;
 }
 
 export interface MessageListHandle {
   scrollToLatest(): void;
 }
 
-interface MessageListProps {
+interface MessageListProps extends MessageMenuOptions {
   ref: Ref<MessageListHandle>;
   rows: ChatRow[];
   history: ChatHistory;
-  isGroupChat: boolean;
-  canDeleteAny: boolean;
+  group: GroupChat | undefined;
 }
 
 export function MessageList({
   ref,
   rows,
   history,
-  isGroupChat,
-  canDeleteAny,
+  group,
+  ...menuOptions
 }: MessageListProps): ReactElement {
   const { columnPadding } = useResponsive();
-  const openMenu = useMessageMenu(canDeleteAny);
+  const openMenu = useMessageMenu(menuOptions);
+  const handlePress = useMessagePress(openMenu);
+  const hasNewer = Boolean(history.data?.previousCursor);
   const [initialIndex] = useState(() => getInitialIndex(rows));
   const { listRef, isFollowing, startFollowing, handleScroll, handleResize } =
-    useFollowEnd<ChatRow>(initialIndex === undefined);
+    useFollowEnd<ChatRow>(initialIndex === undefined, hasNewer);
   useImperativeHandle(ref, () => ({ scrollToLatest }));
 
+  const [shownSequence, setShownSequence] = useState(0);
+  const { items, loadPrevious } = history;
+  const isNearEnd =
+    shownSequence >= (items?.[PREFETCH_MESSAGE_COUNT]?.sequence ?? 0);
+  useEffect(() => {
+    if (hasNewer && isNearEnd) {
+      loadPrevious();
+    }
+  }, [hasNewer, isNearEnd, items, loadPrevious]);
+
+  function handleRowsShown(shownRows: ChatRow[]): void {
+    const sequence = Math.max(
+      0,
+      ...shownRows.map(({ message }) =>
+        message.status === 'sent' ? message.sequence : 0,
+      ),
+    );
+    setShownSequence(sequence);
+    history.reportShown(sequence);
+  }
+
   function scrollToLatest(): void {
-    history.dropOlderPages();
+    history.showLatestPage();
     startFollowing();
   }
 
@@ -73,11 +99,12 @@ export function MessageList({
         ref={listRef}
         data={rows}
         keyExtractor={row => row.message.id}
-        getItemType={row => (row.isOwn ? 'own' : 'other')}
+        getItemType={row => `${row.isOwn}:${Boolean(row.message.photoUrl)}`}
         renderItem={({ item }) => (
           <MessageRow
             {...item}
-            isGroupChat={isGroupChat}
+            group={group}
+            onPress={handlePress}
             onOpenMenu={openMenu}
           />
         )}
@@ -98,6 +125,11 @@ export function MessageList({
         maintainVisibleContentPosition={BOTTOM_ANCHOR}
         onStartReached={history.loadMore}
         onStartReachedThreshold={1}
+        onViewableItemsChanged={({ viewableItems }) =>
+          handleRowsShown(viewableItems.map(({ item }) => item))
+        }
+        viewabilityConfig={VIEWABILITY}
+        keyboardShouldPersistTaps="handled"
         onLoad={handleLoad}
         onScroll={handleScroll}
         onContentSizeChange={handleResize}

@@ -6,10 +6,10 @@ import { View } from 'react-native';
 import { joinFacts, t } from '../../i18n';
 import { formatRelativeDay, formatTime } from '../../i18n/dates';
 import { getErrorMessage } from '../../services/errors';
-import { useAppDispatch } from '../../store/hooks';
-import { writeRetried } from '../../store/outbox/outboxSlice';
 import { Avatar, Icon, Text, Touchable } from '../ui';
 import type { ChatMessage, ChatRow } from './chatRows';
+import type { GroupChat } from './chatTopics';
+import { MessageBubble } from './MessageBubble';
 
 function Separator({
   row: { message, startsDay, startsUnread },
@@ -69,30 +69,22 @@ function getCaption({ message, endsGroup }: ChatRow): string | undefined {
   }
 }
 
-function getBubbleClass({ message, isOwn }: ChatRow): string {
-  if (message.status !== 'sent') {
-    return `bg-well ${message.status === 'failed' ? 'border-danger' : 'border-line'}`;
-  }
-  return isOwn ? 'border-ink bg-ink' : 'border-line bg-card';
-}
-
 interface MessageRowProps extends ChatRow {
-  /** Whether others' messages carry a name and an avatar. */
-  isGroupChat: boolean;
+  /** In a group, others' messages carry a name and an avatar. */
+  group: GroupChat | undefined;
+  onPress: (message: ChatMessage) => void;
   onOpenMenu: (message: ChatMessage) => void;
 }
 
 export const MessageRow = memo(function MessageRowContent({
-  isGroupChat,
+  group,
+  onPress,
   onOpenMenu,
   ...row
 }: MessageRowProps): ReactElement {
-  const dispatch = useAppDispatch();
   const { message, isOwn, startsGroup } = row;
   const sender =
-    isGroupChat && !isOwn && message.status === 'sent'
-      ? message.sender
-      : undefined;
+    group && !isOwn && message.status === 'sent' ? message.sender : undefined;
   const caption = getCaption(row);
   const isFailed = message.status === 'failed';
 
@@ -112,23 +104,10 @@ export const MessageRow = memo(function MessageRowContent({
           disabled={message.status === 'sending'}
           accessibilityHint={isOwn ? t('Sent by you') : undefined}
           className={`shrink gap-1 ${isOwn ? 'items-end' : 'items-start'}`}
-          onPress={() =>
-            isFailed ? dispatch(writeRetried(message)) : onOpenMenu(message)
-          }
+          onPress={() => onPress(message)}
           onLongPress={() => onOpenMenu(message)}
         >
-          <View
-            className={`min-h-touch min-w-touch max-w-full justify-center rounded-lg border px-3 py-2 ${getBubbleClass(row)}`}
-          >
-            {sender && startsGroup && (
-              <Text variant="caption" weight="semibold" tone="soft">
-                {sender.username}
-              </Text>
-            )}
-            <Text tone={isOwn && message.status === 'sent' ? 'page' : 'ink'}>
-              {message.body}
-            </Text>
-          </View>
+          <MessageBubble {...row} group={group} />
           {caption ? (
             <View className="max-w-full flex-row items-center gap-1 px-1">
               {isFailed && (

@@ -6,14 +6,15 @@ import type { Write } from '../../services/writes';
 
 const MAX_GROUP_GAP_MINUTES = 5;
 
-export type ChatMessage = Message | (Write<'message'> & OutgoingMessage);
+export type ChatMessage =
+  Message | (Write<'message'> & OutgoingMessage & { thumbUrl?: undefined });
 
 export interface ChatRow {
   message: ChatMessage;
   isOwn: boolean;
   startsDay: boolean;
   startsUnread: boolean;
-  /** A group is a run of messages by one sender, close in time. It shows the sender and the time once. */
+  /** A group is a run of messages by one sender on one topic, close in time. It shows the sender and the time once. */
   startsGroup: boolean;
   endsGroup: boolean;
 }
@@ -50,6 +51,7 @@ export function buildChatRows({
       startsDay ||
       startsUnread ||
       getSenderId(messages[index - 1]) !== getSenderId(message) ||
+      (messages[index - 1].stepId ?? null) !== (message.stepId ?? null) ||
       differenceInMinutes(times[index], times[index - 1]) >=
         MAX_GROUP_GAP_MINUTES;
     return {

@@ -15,10 +15,12 @@ interface FollowEnd<Item> {
 
 /**
  * Keeps a list at its end until the user scrolls back. FlashList's own autoscroll judges by distance alone, so it
- * stops following when a tall row arrives or the list shrinks.
+ * stops following when a tall row arrives or the list shrinks. With `hasUnloadedEnd`, reaching the last row does not
+ * start following, which would skip each page as it loads.
  */
 export function useFollowEnd<Item>(
   isInitiallyFollowing: boolean,
+  hasUnloadedEnd: boolean,
 ): FollowEnd<Item> {
   const listRef = useRef<FlashListRef<Item>>(null);
   const previousOffset = useRef(0);
@@ -42,7 +44,7 @@ export function useFollowEnd<Item>(
         contentSize.height - layoutMeasurement.height - contentOffset.y <=
         END_THRESHOLD
       ) {
-        setIsFollowing(true);
+        setIsFollowing(!hasUnloadedEnd);
       } else if (contentOffset.y < previousOffset.current) {
         setIsFollowing(false);
       }

@@ -1,4 +1,5 @@
 import type { Message } from '@woolgather/domain/chat/records';
+import { ArrowBendUpLeftIcon } from 'phosphor-react-native/src/icons/ArrowBendUpLeft';
 import { ArrowClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowClockwise';
 import { ArrowSquareOutIcon } from 'phosphor-react-native/src/icons/ArrowSquareOut';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
@@ -34,10 +35,18 @@ function createLinkActions(
     }));
 }
 
+export interface MessageMenuOptions {
+  /** Absent in a read-only chat, where a message can be neither replied to nor deleted. */
+  onReply?: (message: Message) => void;
+  /** Offers Delete on other members' messages too. */
+  canDeleteAny: boolean;
+}
+
 /** Returns the function that opens a message's actions. */
-export function useMessageMenu(
-  canDeleteAny: boolean,
-): (message: ChatMessage) => void {
+export function useMessageMenu({
+  onReply,
+  canDeleteAny,
+}: MessageMenuOptions): (message: ChatMessage) => void {
   const viewerId = useViewer().id;
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
@@ -89,24 +98,31 @@ export function useMessageMenu(
             deleteAction,
           ],
         });
-      } else if (message.senderId === viewerId) {
+        return;
+      }
+      const { id, sender } = message;
+      const isOwn = sender.id === viewerId;
+      const actions = [
+        onReply && {
+          label: t('Reply'),
+          icon: ArrowBendUpLeftIcon,
+          onPress: () => onReply(message),
+        },
+        ...createLinkActions(message, openUrl),
+        ...(isOwn
+          ? []
+          : createSafetyActions({
+              target: { type: 'message', id },
+              author: sender,
+            })),
+        onReply && (isOwn || canDeleteAny) && deleteAction,
+      ];
+      if (actions.some(Boolean)) {
         openMenu({
-          title: t('Your message'),
-          actions: [...createLinkActions(message, openUrl), deleteAction],
-        });
-      } else {
-        openMenu({
-          title: t('Message from {{username}}', {
-            username: message.sender.username,
-          }),
-          actions: [
-            ...createLinkActions(message, openUrl),
-            ...createSafetyActions({
-              target: { type: 'message', id: message.id },
-              author: message.sender,
-            }),
-            canDeleteAny && deleteAction,
-          ],
+          title: isOwn
+            ? t('Your message')
+            : t('Message from {{username}}', { username: sender.username }),
+          actions,
         });
       }
     },
@@ -115,6 +131,7 @@ export function useMessageMenu(
       confirmDelete,
       createSafetyActions,
       dispatch,
+      onReply,
       openMenu,
       openUrl,
       viewerId,

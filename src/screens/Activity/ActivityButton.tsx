@@ -13,7 +13,7 @@ export function ActivityButton(): ReactElement {
     <IconButton
       icon={BellIcon}
       label={t('Activity')}
-      badgeCount={data?.unreadCount}
+      badgeCount={data?.unreadKeys.length}
       onPress={() => navigation.navigate('Activity')}
     />
   );

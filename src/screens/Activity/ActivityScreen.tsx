@@ -36,8 +36,9 @@ function useMarkAsRead(
       setMarkedIds(
         ids => new Set([...ids, ...unreadItems.map(item => item.id)]),
       );
+      const times = unreadItems.map(item => item.createdAt);
       dispatch(
-        queueWrite('activityRead', { through: unreadItems[0].createdAt }),
+        queueWrite('activityRead', { through: times.sort()[times.length - 1] }),
       );
     }
   }, [items, isFocused, isAppActive, dispatch]);

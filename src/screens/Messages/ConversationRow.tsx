@@ -12,7 +12,7 @@ function formatPreview({ lastMessage, peer }: Conversation): string {
   if (!lastMessage) {
     return t('No messages yet');
   }
-  const body = lastMessage.body.replace(/\s+/g, ' ');
+  const body = lastMessage.body.replace(/\s+/g, ' ') || t('Photo');
   return lastMessage.senderId === peer.id ? body : t('You: {{body}}', { body });
 }
 

@@ -66,6 +66,7 @@ export function addRecord<Kind extends RecordKind>(
     const isMissing =
       entry.kind === kind &&
       isList(result) &&
+      !result.previousCursor &&
       match &&
       Object.keys(match).every(name => added[name] === match[name]) &&
       !result.items.some(item => getRecordId(kind, item) === id);

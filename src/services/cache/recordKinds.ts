@@ -7,11 +7,13 @@ import type {
 import type {
   Conversation,
   Message,
+  MessageQuote,
   UnreadCount,
 } from '@woolgather/domain/chat/records';
 import type { Comment } from '@woolgather/domain/engagement/records';
 import type {
   KalDetail,
+  KalDraw,
   KalFinisher,
   KalMember,
   KalSummary,
@@ -24,6 +26,7 @@ import type {
 import type {
   NotificationRecord,
   NotificationSettings,
+  UnreadActivity,
 } from '@woolgather/domain/notifications/records';
 import type {
   LibraryUsage,
@@ -51,13 +54,16 @@ export interface Records {
   comment: Comment;
   conversation: Conversation;
   kal: KalSummary & Partial<KalDetail>;
+  kalDraw: KalDraw;
   kalFinisher: KalFinisher;
   kalMember: KalMember;
   ledgerEntry: LedgerEntry;
   libraryUsage: LibraryUsage;
   membership: Membership;
   message: Message;
-  milestone: Milestone;
+  messageQuote: MessageQuote;
+  /** A new one has `hasPhoto`, by which it joins the lists of photos. */
+  milestone: Milestone & { hasPhoto?: boolean };
   moderationAction: ModerationLogEntry;
   notification: NotificationRecord;
   notificationSettings: NotificationSettings;
@@ -70,7 +76,7 @@ export interface Records {
   stashYarn: StashYarn;
   suggestion: Suggestion;
   unreadConversations: UnreadCount;
-  unreadNotifications: UnreadCount;
+  unreadNotifications: UnreadActivity;
   user: UserSummary & Partial<UserProfile & CurrentUser>;
   video: Video;
   wallet: Wallet;
@@ -114,26 +120,34 @@ const RECORD_KINDS: { [Kind in RecordKind]: KindDefinition<Records[Kind]> } = {
   },
   kal: {
     listOwnerIds: kal => [kal.hostId],
-    nestedKinds: { host: 'user', project: 'project' },
+    nestedKinds: { host: 'user', project: 'project', draws: 'kalDraw' },
   },
+  kalDraw: { nestedKinds: { winner: 'user' } },
   kalFinisher: {
     // `id` is the user's, and so the same in every KAL.
     getId: finisher => `${finisher.id}:${finisher.completedAt}`,
     listOwnerIds: finisher => [finisher.id],
     nestedKinds: { user: 'user', project: 'project' },
+    compare: (first, second) =>
+      Date.parse(first.completedAt) - Date.parse(second.completedAt),
   },
   kalMember: {
     getId: member => `${member.kalId}:${member.userId}`,
     listOwnerIds: member => [member.userId],
     nestedKinds: { user: 'user' },
+    compare: (first, second) => second.progress - first.progress,
   },
   ledgerEntry: {},
   libraryUsage: SINGLETON,
   membership: SINGLETON,
   message: {
     listOwnerIds: message => [message.senderId],
-    nestedKinds: { sender: 'user' },
+    nestedKinds: { sender: 'user', replyTo: 'messageQuote' },
     compare: (first, second) => second.sequence - first.sequence,
+  },
+  messageQuote: {
+    listOwnerIds: quote => [quote.sender.id],
+    nestedKinds: { sender: 'user' },
   },
   milestone: {
     listOwnerIds: milestone => [milestone.userId],

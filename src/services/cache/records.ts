@@ -12,9 +12,9 @@ export type RecordEdit = (
   kind: RecordKind,
 ) => AnyRecord | null;
 
-/** `nextCursor` is absent from a list that is not paged. */
+/** `nextCursor` is absent from a list that is not paged. `previousCursor` is set if the list lacks its start. */
 export type CachedList = Pick<Page<AnyRecord>, 'items'> &
-  Partial<Page<AnyRecord>>;
+  Partial<Page<AnyRecord>> & { previousCursor?: string | null };
 
 export function isList(result: unknown): result is CachedList {
   return Array.isArray((result as CachedList | undefined)?.items);

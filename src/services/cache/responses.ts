@@ -1,10 +1,24 @@
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import type { CacheEntry, Query } from './query';
 import { getRecordId, type AnyRecord } from './recordKinds';
-import { isList, type CachedList } from './records';
+import { isList, replaceItems, type CachedList } from './records';
 
 /** `refresh` is the user's request for the first page alone. `background` keeps the later pages. */
-export type FetchMode = 'background' | 'refresh' | 'nextPage';
+export type FetchMode = 'background' | 'refresh' | 'nextPage' | 'previousPage';
+
+const CURSOR_FIELDS: Partial<
+  Record<FetchMode, 'nextCursor' | 'previousCursor'>
+> = {
+  nextPage: 'nextCursor',
+  previousPage: 'previousCursor',
+};
+
+/** Undefined for a mode that fetches the first page. */
+export function getCursorField(
+  mode: FetchMode | undefined,
+): 'nextCursor' | 'previousCursor' | undefined {
+  return mode && CURSOR_FIELDS[mode];
+}
 
 export interface QueryFetch {
   query: Query;
@@ -73,6 +87,17 @@ export function combineResponse(
     const items = [...list.items, ...newItems];
     const result = { ...list, items, nextCursor: page.nextCursor };
     return { ...cached, result, isPaged: true };
+  }
+  // Refreshing a list that starts in the middle resets its cursor, so what was missed is paged in again.
+  if (
+    mode === 'previousPage' ||
+    (mode === 'background' && page.previousCursor)
+  ) {
+    const result = { ...page, nextCursor: list.nextCursor };
+    return replaceItems({ ...response, result, isPaged: true }, [
+      ...page.items,
+      ...excludeItems(list.items, page.items, getId),
+    ]);
   }
   if (mode === 'background' && isRanked && cached.isPaged) {
     return { ...response, result: list, isPaged: true };

@@ -5,7 +5,7 @@ import {
   type Query,
 } from '../../services/cache/query';
 import { isList } from '../../services/cache/records';
-import type { FetchMode } from '../../services/cache/responses';
+import { getCursorField, type FetchMode } from '../../services/cache/responses';
 import { NOT_FOUND_FAILURE } from '../../services/errors';
 import type { AppThunk } from '../createAppStore';
 import { selectEntry, selectRequestState } from './cacheSelectors';
@@ -30,8 +30,9 @@ export function fetchQuery(
     }
     const list = selectRequestState(getState(), getQueryKey(query))?.data
       ?.result;
-    const cursor = mode === 'nextPage' && isList(list) ? list.nextCursor : null;
-    if (mode !== 'nextPage' || cursor) {
+    const cursorField = getCursorField(mode);
+    const cursor = cursorField && isList(list) ? list[cursorField] : null;
+    if (!cursorField || cursor) {
       await dispatch(
         fetchEntry.initiate(
           { query, mode, cursor },

@@ -1,4 +1,5 @@
 import { getQueryKey, type Query } from '../../services/cache/query';
+import { getCursorField } from '../../services/cache/responses';
 import { getRetryDelayMs, isRetryable } from '../../services/errors';
 import type { AppStore } from '../createAppStore';
 import { selectRequestState, type RequestState } from './cacheSelectors';
@@ -45,9 +46,9 @@ export function watchQuery(store: AppStore, query: Query): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function fetchAgain({ error, originalArgs }: RequestState): void {
-    const hasPageFailed = error && originalArgs.mode === 'nextPage';
+    const hasPageFailed = error && getCursorField(originalArgs.mode);
     store.dispatch(
-      fetchQuery(query, hasPageFailed ? 'nextPage' : 'background'),
+      fetchQuery(query, hasPageFailed ? originalArgs.mode : 'background'),
     );
   }
 

@@ -151,7 +151,6 @@ function getFieldValues({
     date: getDay({ clock: systemClock }, 2),
     finishByDate: getDay({ clock: systemClock }, 2),
     contrasts: [],
-    after: 0,
     through: new Date().toISOString(),
     limit: 1,
     cursor: undefined,
