@@ -16,6 +16,7 @@ const SWC_PACKAGES = [
   '@gorhom',
   '@notifee',
   '@reduxjs',
+  '@sayem314',
   '@shopify',
   'culori',
   'immer',

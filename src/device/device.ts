@@ -17,6 +17,7 @@ import type { KeyValueStorage } from './storage';
 import type { SystemNotifications } from './systemNotifications';
 import type { VideoPlayerProps } from './videoPlayer';
 import type { ViewCapture } from './viewCapture';
+import type { WakeLock } from './wakeLock';
 
 /** The platform capabilities that an entry point passes to `App`. */
 export interface Device {
@@ -36,6 +37,7 @@ export interface Device {
   splash: Splash;
   storage: KeyValueStorage;
   viewCapture: ViewCapture;
+  wakeLock: WakeLock;
   Gradient: ComponentType<GradientProps>;
   Pager: ComponentType<PagerProps>;
   RemoteImage: ComponentType<RemoteImageProps>;

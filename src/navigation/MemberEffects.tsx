@@ -3,6 +3,7 @@ import { useIsAppActive } from '../hooks/useIsAppActive';
 import { useLibrarySync } from '../hooks/useLibrarySync';
 import { usePushNotifications } from '../hooks/usePushNotifications';
 import { useAppDispatch } from '../store/hooks';
+import { removeSentJournalPhotos } from '../store/notebook/journalThunks';
 import { refreshPremium } from '../store/premiumThunks';
 import { queueUnfinishedPurchases } from '../store/purchaseThunks';
 
@@ -12,6 +13,8 @@ export function MemberEffects(): null {
   const isAppActive = useIsAppActive();
   usePushNotifications();
   useLibrarySync();
+
+  useEffect(() => dispatch(removeSentJournalPhotos()), [dispatch]);
 
   useEffect(() => {
     if (isAppActive) {

@@ -2,9 +2,10 @@ import { activityRoutes } from '../screens/Activity/routes';
 import { authRoutes } from '../screens/Auth/routes';
 import { colorSwapperRoutes } from '../screens/ColorSwapper/routes';
 import { kalRoutes } from '../screens/Kals/routes';
+import { messageRoutes } from '../screens/Messages/routes';
+import { notebookRoutes } from '../screens/Notebook/routes';
 import { photoViewerRoutes } from '../screens/PhotoViewer/routes';
 import { premiumRoutes } from '../screens/Premium/routes';
-import { messageRoutes } from '../screens/Messages/routes';
 import { profileRoutes } from '../screens/Profile/routes';
 import { projectRoutes } from '../screens/Project/routes';
 import { publishRoutes } from '../screens/Publish/routes';
@@ -25,6 +26,7 @@ export const memberRoutes: StackRoute[] = [
   ...photoViewerRoutes,
   ...premiumRoutes,
   ...messageRoutes,
+  ...notebookRoutes,
   ...profileRoutes,
   ...projectRoutes,
   ...suggestionRoutes,

@@ -14,6 +14,7 @@ import {
   listMilestoneChanges,
 } from './milestoneChanges';
 import { listActivityChanges } from './notificationEndpoints';
+import { NOTEBOOK_EVENT_HANDLERS } from './notebookChanges';
 import type { RealtimeEventName, RealtimeEvents } from './realtime';
 
 /** Events keep these current, so they are outdated after any time without a connection. */
@@ -24,6 +25,8 @@ const LIVE_KINDS: RecordKind[] = [
   'kalMember',
   'message',
   'milestone',
+  'notebookEntry',
+  'journalNote',
   'notification',
   'unreadConversations',
   'unreadNotifications',
@@ -38,6 +41,7 @@ type EventHandlers = {
 
 /** What each socket event says about cached records. */
 export const EVENT_HANDLERS: EventHandlers = {
+  ...NOTEBOOK_EVENT_HANDLERS,
   connect: () => [
     ...LIVE_KINDS.map(kind => expireQueries(kind)),
     ...BILLING_CHANGES,

@@ -44,7 +44,10 @@ export function queryStash(): Query<Stash> {
 }
 
 /** Expires what the server computes from the stash. */
-const MATCHING_CHANGES = [expireQueries('suggestion'), expireQueries('kal')];
+export const MATCHING_CHANGES = [
+  expireQueries('suggestion'),
+  expireQueries('kal'),
+];
 
 /** For a change to the stash whose reply does not hold the yarns. */
 export const STASH_CHANGES = [expireQueries('stashYarn'), ...MATCHING_CHANGES];

@@ -2,13 +2,25 @@ import { signOutWrite } from './authEndpoints';
 import { purchaseWrite } from './billingEndpoints';
 import { messageWrite, threadReadWrite } from './chatWrites';
 import { commentWrite, likeWrite } from './engagementEndpoints';
+import {
+  noteCreationWrite,
+  noteDeletionWrite,
+  noteUpdateWrite,
+} from './journalWrites';
 import { finishedProjectWrite } from './kalEndpoints';
 import { cheerWrite, milestoneWrite } from './milestoneEndpoints';
+import {
+  countWrite,
+  entryCreationWrite,
+  entryDeletionWrite,
+  entryUpdateWrite,
+} from './notebookWrites';
 import {
   activityReadWrite,
   notificationSettingWrite,
 } from './notificationEndpoints';
 import { withdrawalWrite } from './projectEndpoints';
+import { purchasedYarnWrite } from './shoppingWrites';
 import { giftWrite } from './videoEndpoints';
 import type { PendingWrite, WriteDefinition } from './writeDefinition';
 
@@ -17,13 +29,21 @@ const WRITE_DEFINITIONS = {
   activityRead: activityReadWrite,
   cheer: cheerWrite,
   comment: commentWrite,
+  count: countWrite,
+  entryCreation: entryCreationWrite,
+  entryDeletion: entryDeletionWrite,
+  entryUpdate: entryUpdateWrite,
   finishedProject: finishedProjectWrite,
   gift: giftWrite,
   like: likeWrite,
   message: messageWrite,
   milestone: milestoneWrite,
+  noteCreation: noteCreationWrite,
+  noteDeletion: noteDeletionWrite,
+  noteUpdate: noteUpdateWrite,
   notificationSetting: notificationSettingWrite,
   purchase: purchaseWrite,
+  purchasedYarn: purchasedYarnWrite,
   signOut: signOutWrite,
   threadRead: threadReadWrite,
   withdrawal: withdrawalWrite,

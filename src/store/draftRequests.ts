@@ -97,6 +97,7 @@ function sendPublish(
           id,
           photoUrls: listPhotoUrls(values.photos),
           yarns: values.yarns,
+          notebookEntryId: draft.notebookEntryId,
           deductFromStash: !values.skipsDeduction,
         },
         UNTRACKED,

@@ -47,6 +47,8 @@ export interface Draft extends DraftValues {
   id: string;
   /** `submitted` means that a publish was sent and may have been stored. `published` is an edit of an existing project. */
   stage: 'new' | 'submitted' | 'published';
+  /** The notebook entry that it comes from, which has already deducted its yarn. */
+  notebookEntryId?: string;
   /** Null until the member changes something. */
   updatedAt: string | null;
   createdAt: string;

@@ -10,6 +10,7 @@ import { copiesSlice } from './cache/copiesSlice';
 import { composersSlice } from './composersSlice';
 import { connectionSlice } from './connectionSlice';
 import { draftsSlice } from './draftsSlice';
+import { countersSlice } from './notebook/countersSlice';
 import { outboxSlice } from './outbox/outboxSlice';
 import { patternReaderSlice } from './patternReaderSlice';
 import { preferencesSlice } from './preferencesSlice';
@@ -25,6 +26,7 @@ function createReducers(account: AccountStorage) {
     billing: persistSlice(account, billingSlice),
     composers: persistSlice(account, composersSlice),
     connection: connectionSlice.reducer,
+    counters: persistSlice(account, countersSlice, ['undoSteps']),
     copies: copiesSlice.reducer,
     drafts: persistSlice(account, draftsSlice),
     outbox: persistSlice(account, outboxSlice, ['unattemptedIds']),

@@ -1,7 +1,9 @@
+import { OPEN_STATUSES } from '@woolgather/domain/notebook/statuses';
 import { queryMembership } from '../services/billingEndpoints';
 import { cacheChanged, expireAllQueries } from '../services/cache/changes';
 import type { AppDependencies } from '../services/dependencies';
 import { EVENT_HANDLERS } from '../services/events';
+import { queryOpenEntries } from '../services/notebookEndpoints';
 import type { RealtimeEventName } from '../services/realtime';
 import { queryViewer } from '../services/userEndpoints';
 import { watchQuery } from './cache/watchQuery';
@@ -79,6 +81,9 @@ export function startSync(
         watchPremium(store),
         watchQuery(store, queryViewer()),
         watchQuery(store, queryMembership()),
+        ...OPEN_STATUSES.map(status =>
+          watchQuery(store, queryOpenEntries(status)),
+        ),
       ]
     : [];
   applyConnectivity();

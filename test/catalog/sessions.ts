@@ -11,6 +11,7 @@ import {
 import { listHostScreens, listKalScreens } from './screens/kals.ts';
 import { createLongNamesSession } from './screens/long-names.ts';
 import { listMessageScreens } from './screens/messages.ts';
+import { listNotebookScreens } from './screens/notebook.ts';
 import { listSubscriberScreens, STORE_SCREENS } from './screens/premium.ts';
 import { listProjectScreens } from './screens/projects.ts';
 import { listStashScreens } from './screens/stash.ts';
@@ -44,6 +45,7 @@ export const SESSION_FACTORIES: Record<string, SessionFactory> = {
       ...listVideoScreens(community),
       ...listKalScreens(community),
       ...listStashScreens(community),
+      ...(await listNotebookScreens(community)),
       ...listMessageScreens(community),
       ...STORE_SCREENS,
       ...ACCOUNT_SCREENS,

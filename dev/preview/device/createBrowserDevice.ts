@@ -16,6 +16,7 @@ import { BrowserRemoteImage } from './BrowserRemoteImage';
 import { browserSharing } from './browserSharing';
 import { BrowserVideoPlayer } from './BrowserVideoPlayer';
 import { browserViewCapture } from './browserViewCapture';
+import { browserWakeLock } from './browserWakeLock';
 import { showSystemDialog } from './systemDialog';
 
 export async function createBrowserDevice(
@@ -37,6 +38,7 @@ export async function createBrowserDevice(
     splash: { hide: async () => document.body.setAttribute('data-ready', '') },
     storage: createAsyncStorage('woolgather'),
     viewCapture: browserViewCapture,
+    wakeLock: browserWakeLock,
     Gradient: BrowserGradient,
     Pager: BrowserPager,
     RemoteImage: BrowserRemoteImage,

@@ -5,13 +5,8 @@ import { compareQueueItems } from './queue.ts';
 import type { EntryYarn, NotebookEntry } from './records.ts';
 import { ENTRY_STATUSES, isOpen } from './statuses.ts';
 
-type Entry = Pick<
-  NotebookEntry,
-  'id' | 'title' | 'status' | 'queuePosition' | 'yarns'
->;
-
 export interface Allocation {
-  entry: Entry;
+  entry: NotebookEntry;
   yarn: EntryYarn;
   /** Null for a yarn that is not from the stash, or was deleted from it. */
   stashYarnId: string | null;
@@ -28,14 +23,14 @@ export interface ShoppingLine {
 
 /** Shares the stash among the open entries: those on the needles first, then the paused, then the queue in its order. */
 export function allocateStash(
-  entries: readonly Entry[],
+  entries: readonly NotebookEntry[],
   stash: readonly (YarnQuantity & { id: string })[],
 ): Allocation[] {
   const remainingYards = new Map<string | null, number>(
     stash.map(yarn => [yarn.id, getTotalYards(yarn)]),
   );
 
-  function allocateYarn(entry: Entry, yarn: EntryYarn): Allocation {
+  function allocateYarn(entry: NotebookEntry, yarn: EntryYarn): Allocation {
     const { stashYarnId, yardsNeeded } = yarn;
     const availableYards = remainingYards.get(stashYarnId);
     if (availableYards === undefined) {

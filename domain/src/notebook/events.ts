@@ -1,6 +1,8 @@
 import type { StashYarn } from '../stash/records.ts';
 import type { JournalNote, NotebookEntry } from './records.ts';
 
+export type StashAmount = Pick<StashYarn, 'id' | 'skeins' | 'reservedYards'>;
+
 /** Sent to the owner's own phones. */
 export interface NotebookServerEvents {
   'notebook:entry': NotebookEntry;
@@ -8,8 +10,5 @@ export interface NotebookServerEvents {
   'notebook:note': JournalNote;
   'notebook:note-deleted': { id: string; entryId: string };
   /** An entry set these yarns aside, used them or freed them. */
-  'notebook:stash-amounts': Pick<
-    StashYarn,
-    'id' | 'skeins' | 'reservedYards'
-  >[];
+  'notebook:stash-amounts': StashAmount[];
 }

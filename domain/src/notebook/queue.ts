@@ -16,6 +16,9 @@ export function getQueueMoves(
   fromIndex: number,
   toIndex: number,
 ): QueueItem[] {
+  if (fromIndex === toIndex) {
+    return [];
+  }
   const moved = queue[fromIndex];
   const others = queue.filter(item => item !== moved);
   const lower =

@@ -165,8 +165,10 @@ export const wholeListQuerySchema = defineObject({
 });
 export type WholeListQuery = Infer<typeof wholeListQuerySchema>;
 
+export const noteBodySchema = defineText(MAX_NOTE_LENGTH).allow('');
+
 const noteFields = {
-  body: defineText(MAX_NOTE_LENGTH).allow(''),
+  body: noteBodySchema,
   photoUrl: makeOptional(makeNullable(opaqueStringSchema)),
   /** A note written offline keeps its time. */
   createdAt: makeOptional(timestampSchema.pattern(/^(19[7-9]|2\d\d)\d-/)),
@@ -176,7 +178,7 @@ const noteFields = {
 export const createNoteSchema = defineObject({
   id: makeOptional(uuidSchema),
   ...noteFields,
-  body: setDefault(noteFields.body, ''),
+  body: setDefault(noteBodySchema, ''),
 });
 export type CreateNoteRequest = Infer<typeof createNoteSchema>;
 

@@ -1,7 +1,4 @@
-import type { Project } from './records.ts';
-
-type PatternDetails = Pick<
-  Project,
+type PatternField =
   | 'craft'
   | 'category'
   | 'audience'
@@ -11,21 +8,22 @@ type PatternDetails = Pick<
   | 'otherNeedlesMm'
   | 'patternName'
   | 'patternDesigner'
-  | 'patternUrl'
->;
+  | 'patternUrl';
 
-/** What a draft or a notebook entry takes from the project that inspired it: the pattern's facts and credit, but not its maker's notes. */
-export function getPatternDetails(project: Project): PatternDetails {
+/** What passes between a project, a notebook entry and a draft: the pattern's facts and credit, but no maker's notes. */
+export function getPatternDetails<Source extends Record<PatternField, unknown>>(
+  source: Source,
+): Pick<Source, PatternField> {
   return {
-    craft: project.craft,
-    category: project.category,
-    audience: project.audience,
-    techniques: project.techniques,
-    difficulty: project.difficulty,
-    needleMm: project.needleMm,
-    otherNeedlesMm: project.otherNeedlesMm,
-    patternName: project.patternName,
-    patternDesigner: project.patternDesigner,
-    patternUrl: project.patternUrl,
+    craft: source.craft,
+    category: source.category,
+    audience: source.audience,
+    techniques: source.techniques,
+    difficulty: source.difficulty,
+    needleMm: source.needleMm,
+    otherNeedlesMm: source.otherNeedlesMm,
+    patternName: source.patternName,
+    patternDesigner: source.patternDesigner,
+    patternUrl: source.patternUrl,
   };
 }

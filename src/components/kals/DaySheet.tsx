@@ -4,6 +4,7 @@ import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import type { ComponentProps, ReactElement } from 'react';
 import DateTimePicker from 'react-native-ui-datepicker';
+import { t } from '../../i18n';
 import { useTheme } from '../../theme/ThemeProvider';
 import {
   FONT_FAMILIES,
@@ -11,7 +12,7 @@ import {
   RADII,
   TYPE_SCALE,
 } from '../../theme/tokens';
-import { Icon, Sheet } from '../ui';
+import { Button, Icon, Sheet } from '../ui';
 
 /** Six weeks and the row of weekday names. */
 const CALENDAR_HEIGHT = 7 * MIN_TOUCH_SIZE + 12;
@@ -76,6 +77,7 @@ interface DaySheetProps extends DayRange {
   day: string;
   /** The caller closes the sheet. */
   onSelect: (day: string) => void;
+  onClear?: () => void;
   onClose: () => void;
 }
 
@@ -85,10 +87,24 @@ export function DaySheet({
   minDay,
   maxDay,
   onSelect,
+  onClear,
   onClose,
 }: DaySheetProps): ReactElement {
   return (
-    <Sheet visible title={title} onClose={onClose}>
+    <Sheet
+      visible
+      title={title}
+      onClose={onClose}
+      footer={
+        onClear && (
+          <Button
+            label={t('Clear the date')}
+            variant="secondary"
+            onPress={onClear}
+          />
+        )
+      }
+    >
       <DateTimePicker
         mode="single"
         date={parseISO(day)}

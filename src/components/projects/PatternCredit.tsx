@@ -10,7 +10,7 @@ import { getHostname } from './getHostname';
 export function PatternCredit({
   project: { patternName, patternDesigner, patternUrl },
 }: {
-  project: Project;
+  project: Pick<Project, 'patternName' | 'patternDesigner' | 'patternUrl'>;
 }): ReactElement | null {
   // The host is shown so that a member knows where the link leads before opening it.
   const [title, ...details] = [

@@ -22,7 +22,7 @@ const VARIANTS = {
     text: { variant: 'caption', tone: 'soft' },
   },
   footer: {
-    className: 'min-h-12 grow gap-2 rounded-md border border-edge px-2.5',
+    className: 'min-h-12 gap-1.5 px-2.5',
     iconSize: 20,
     text: { weight: 'semibold', tone: 'ink' },
   },

@@ -15,6 +15,7 @@ import { NativeRemoteImage } from './NativeRemoteImage';
 import { nativeSharing } from './nativeSharing';
 import { NativeVideoPlayer } from './NativeVideoPlayer';
 import { nativeViewCapture } from './nativeViewCapture';
+import { nativeWakeLock } from './nativeWakeLock';
 
 export function createNativeDevice(apiUrl: string): Device {
   return {
@@ -32,6 +33,7 @@ export function createNativeDevice(apiUrl: string): Device {
     splash: { hide: () => BootSplash.hide({ fade: true }) },
     storage: createAsyncStorage('woolgather'),
     viewCapture: nativeViewCapture,
+    wakeLock: nativeWakeLock,
     Gradient: NativeGradient,
     Pager: NativePager,
     RemoteImage: NativeRemoteImage,

@@ -11,6 +11,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { hasFilters } from '../../components/filters/filterValues';
 import { useAdvancedFilterLapse } from '../../components/filters/useAdvancedFilterLapse';
+import { OnTheNeedles } from '../../components/notebook/OnTheNeedles';
 import {
   EmptyState,
   Header,
@@ -114,6 +115,7 @@ export function HomeScreen(): ReactElement {
               value={searchText}
               onChangeText={setSearchText}
             />
+            {searchText === '' && <OnTheNeedles />}
             <FeedToolbar
               sort={sort}
               filters={filters}

@@ -1,11 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
+import { NotebookIcon } from 'phosphor-react-native/src/icons/Notebook';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { SealCheckIcon } from 'phosphor-react-native/src/icons/SealCheck';
 import { ShareNetworkIcon } from 'phosphor-react-native/src/icons/ShareNetwork';
 import { YarnIcon } from 'phosphor-react-native/src/icons/Yarn';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Banner, Button, EmptyState } from '../../components/ui';
+import {
+  Banner,
+  Button,
+  Card,
+  EmptyState,
+  IconTile,
+  ListRow,
+} from '../../components/ui';
 import { useQuery } from '../../hooks/useQuery';
 import { useStartDraft } from '../../hooks/useStartDraft';
 import { useVerifiedAction } from '../../hooks/useVerifiedAction';
@@ -65,6 +73,14 @@ export function OwnProfile(): ReactElement {
               }}
             />
           )}
+          <Card>
+            <ListRow
+              leading={<IconTile icon={NotebookIcon} />}
+              title={t('Notebook')}
+              subtitle={t('Your queue, row counters and journal')}
+              onPress={() => navigation.navigate('Notebook')}
+            />
+          </Card>
           <DraftList />
         </ProfileSummary>
       }

@@ -102,7 +102,11 @@ export function ProjectDetailScreen({
       }
       footer={
         isBodyReady ? (
-          <ProjectFooter summary={summary} onOpenComments={openComments} />
+          <ProjectFooter
+            summary={summary}
+            project={project}
+            onOpenComments={openComments}
+          />
         ) : undefined
       }
       onScroll={event =>

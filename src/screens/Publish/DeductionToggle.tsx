@@ -6,7 +6,7 @@ import {
 import type { StashYarn } from '@woolgather/domain/stash/records';
 import type { ReactElement } from 'react';
 import { getYarnTitle } from '../../components/stash/stashText';
-import { Card, ToggleRow } from '../../components/ui';
+import { Card, Text, ToggleRow } from '../../components/ui';
 import { useFormatLength } from '../../hooks/useFormatLength';
 import { useStash } from '../../hooks/useStash';
 import { t } from '../../i18n';
@@ -25,6 +25,15 @@ export function DeductionToggle({
   const usedIds = new Set(draft.yarns.flatMap(yarn => yarn.stashYarnId ?? []));
   if (draft.stage === 'published' || usedIds.size === 0) {
     return null;
+  }
+  if (draft.notebookEntryId) {
+    return (
+      <Text variant="caption" tone="soft">
+        {t(
+          'Your notebook has already taken this yarn from your stash. Publishing takes only a stash yarn that you add here.',
+        )}
+      </Text>
+    );
   }
 
   function describeRemainder(yarn: StashYarn): string {

@@ -30,11 +30,13 @@ interface YarnSheetProps {
   /** Absent for a yarn that is not in the draft yet. */
   onRemove?: () => void;
   onClose: () => void;
+  lengthLabel?: string;
 }
 
 export function YarnSheet({
   formKey,
   initialYarn,
+  lengthLabel = t('Length used'),
   onSave,
   onRemove,
   onClose,
@@ -110,7 +112,7 @@ export function YarnSheet({
         <FormLengthField
           control={control}
           name="yardsNeeded"
-          label={t('Length used')}
+          label={lengthLabel}
         />
       </FieldRow>
       <FormFiberField control={control} name="fiber" />

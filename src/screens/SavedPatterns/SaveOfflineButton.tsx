@@ -1,6 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { BookOpenTextIcon } from 'phosphor-react-native/src/icons/BookOpenText';
-import { DownloadSimpleIcon } from 'phosphor-react-native/src/icons/DownloadSimple';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/ui';
 import { t } from '../../i18n';
@@ -26,13 +24,15 @@ export function SaveOfflineButton({
   return copy ? (
     <Button
       label={t('Open saved')}
-      icon={BookOpenTextIcon}
+      variant="secondary"
+      size="small"
       className={className}
       onPress={() => navigation.navigate('PatternReader', { projectId })}
     />
   ) : (
     <Button
-      icon={DownloadSimpleIcon}
+      variant="secondary"
+      size="small"
       className={className}
       {...getButtonProps(t('Save offline'))}
     />

@@ -12,6 +12,7 @@ import { SparkleIcon } from 'phosphor-react-native/src/icons/Sparkle';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { LinkedText } from '../../components/LinkedText';
+import { YarnReservations } from '../../components/notebook/YarnReservations';
 import {
   formatSkeins,
   getColorCaveat,
@@ -158,8 +159,9 @@ function YarnDetails({ yarn }: { yarn: StashYarn }): ReactElement {
           />
         ) : null}
         <QuantityCard yarn={yarn} />
-        <FactList yarn={yarn} />
       </View>
+      <YarnReservations yarn={yarn} />
+      <FactList yarn={yarn} />
       {yarn.notes ? (
         <Section title={t('Notes')}>
           <LinkedText>{yarn.notes}</LinkedText>

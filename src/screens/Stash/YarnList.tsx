@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { StashYarn } from '@woolgather/domain/stash/records';
 import { memo, useState, type ReactElement } from 'react';
+import { FreeLengthLabel } from '../../components/notebook/YarnReservations';
 import { YarnRow } from '../../components/stash/YarnRow';
 import {
   ListGroupItem,
@@ -21,6 +22,7 @@ const YarnListItem = memo(({ yarn, ...position }: YarnListItemProps) => {
     <ListGroupItem {...position}>
       <YarnRow
         yarn={yarn}
+        status={yarn.reservedYards > 0 && <FreeLengthLabel yarn={yarn} />}
         onPress={() => navigation.navigate('StashYarn', { yarnId: yarn.id })}
       />
     </ListGroupItem>

@@ -23,6 +23,12 @@ import type {
   ModerationLogEntry,
   ReportGroup,
 } from '@woolgather/domain/moderation/records';
+import { compareEntries } from '@woolgather/domain/notebook/order';
+import type {
+  EntryCounts,
+  JournalNote,
+  NotebookEntry,
+} from '@woolgather/domain/notebook/records';
 import type {
   NotificationRecord,
   NotificationSettings,
@@ -53,6 +59,8 @@ export interface Records {
   block: Block;
   comment: Comment;
   conversation: Conversation;
+  entryCounts: EntryCounts;
+  journalNote: JournalNote;
   kal: KalSummary & Partial<KalDetail>;
   kalDraw: KalDraw;
   kalFinisher: KalFinisher;
@@ -65,6 +73,7 @@ export interface Records {
   /** A new one has `hasPhoto`, by which it joins the lists of photos. */
   milestone: Milestone & { hasPhoto?: boolean };
   moderationAction: ModerationLogEntry;
+  notebookEntry: NotebookEntry;
   notification: NotificationRecord;
   notificationSettings: NotificationSettings;
   patternFile: PatternFile;
@@ -118,6 +127,11 @@ const RECORD_KINDS: { [Kind in RecordKind]: KindDefinition<Records[Kind]> } = {
     compare: (first, second) =>
       Date.parse(second.lastMessageAt) - Date.parse(first.lastMessageAt),
   },
+  entryCounts: SINGLETON,
+  journalNote: {
+    compare: (first, second) =>
+      Date.parse(second.createdAt) - Date.parse(first.createdAt),
+  },
   kal: {
     listOwnerIds: kal => [kal.hostId],
     nestedKinds: { host: 'user', project: 'project', draws: 'kalDraw' },
@@ -154,6 +168,12 @@ const RECORD_KINDS: { [Kind in RecordKind]: KindDefinition<Records[Kind]> } = {
     nestedKinds: { user: 'user' },
   },
   moderationAction: {},
+  notebookEntry: {
+    nestedKinds: { sourceProject: 'project' },
+    compare: compareEntries,
+    listUnsharedFields: (copy, source) =>
+      source.revision < copy.revision ? Object.keys(copy) : [],
+  },
   notification: {
     listOwnerIds: notification => [notification.actor?.id],
     nestedKinds: { actor: 'user' },

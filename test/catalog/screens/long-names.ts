@@ -9,6 +9,7 @@ import {
   buildProjectYarn,
   publishProject,
 } from '../../support/project-fixtures.ts';
+import { createEntry } from '../../support/notebook-fixtures.ts';
 import { createStashYarn } from '../../support/stash-fixtures.ts';
 import { pressButton, type CatalogScreen } from '../catalog-screen.ts';
 import type { Community } from '../community.ts';
@@ -75,6 +76,17 @@ export async function createLongNamesSession(community: Community) {
     skeins: 128.5,
     location: TITLE,
   });
+  const { id: entryId } = await createEntry(user, {
+    title: TITLE,
+    sourceProjectId: projectId,
+    counters: [
+      {
+        name: TITLE.slice(0, 40),
+        count: 99_999,
+        reminders: [{ text: TITLE, firstCount: 99_999 }],
+      },
+    ],
+  });
   const kalId = await createKal(community, maker, projectId);
   await getBody(user.post(`/kals/${kalId}/join`));
   await getBody(
@@ -96,6 +108,7 @@ export async function createLongNamesSession(community: Community) {
     { name: 'kals', route: 'Kals' },
     { name: 'kal', route: 'KalDetail', params: { kalId } },
     { name: 'kal-schedule', route: 'KalSchedule', params: { kalId } },
+    { name: 'entry', route: 'NotebookEntry', params: { entryId } },
     { name: 'stash', route: 'Stash' },
     { name: 'yarn', route: 'StashYarn', params: { yarnId } },
     { name: 'suggestions', route: 'Suggestions', params: { yarnId } },

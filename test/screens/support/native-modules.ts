@@ -22,6 +22,7 @@ export const nativeModules = {
     fetchBlobForm() {},
     mkdir: async () => {},
   },
+  ReactNativeKCKeepAwake: { activate: jest.fn(), deactivate: jest.fn() },
   RNAppAuth: { authorize: jest.fn() },
   RNBootSplash: { hide: jest.fn(async () => {}) },
   RNCConfigModule: {

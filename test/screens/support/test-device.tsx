@@ -48,6 +48,7 @@ export function createTestDevice() {
     sharing: { shareLink: jest.fn(async () => {}) },
     splash: { hide: jest.fn(async () => {}) },
     storage: createAsyncStorage('woolgather'),
+    wakeLock: { acquire: () => () => {} },
     Gradient: View,
     Pager: View,
     RemoteImage,

@@ -1,0 +1,142 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NotebookEntry } from '@woolgather/domain/notebook/records';
+import { NotebookIcon } from 'phosphor-react-native/src/icons/Notebook';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import { EntryRow } from '../../components/notebook/EntryRow';
+import { getActiveTitle } from '../../components/notebook/entryText';
+import {
+  Button,
+  Column,
+  EmptyState,
+  ErrorState,
+  ListGroup,
+  OfflineBanner,
+  PullToRefresh,
+  Section,
+  SkeletonRows,
+} from '../../components/ui';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { useOpenEntries } from '../../hooks/useNotebook';
+import { useQuery } from '../../hooks/useQuery';
+import { t } from '../../i18n';
+import { queryOpenEntries } from '../../services/notebookEndpoints';
+import { SCREEN_PADDING } from '../../theme/tokens';
+import { CARD_GAP, EntryCard } from './EntryCard';
+import { QueueSection } from './QueueSection';
+import { useShownItems } from './useShownItems';
+
+function ActiveSection({
+  entries,
+}: {
+  entries: NotebookEntry[];
+}): ReactElement | null {
+  const { shownItems, moreButton } = useShownItems(entries);
+  return entries.length === 0 ? null : (
+    <Section title={getActiveTitle(entries)}>
+      <View className="flex-row flex-wrap" style={{ gap: CARD_GAP }}>
+        {shownItems.map(entry => (
+          <EntryCard key={entry.id} entry={entry} />
+        ))}
+      </View>
+      {moreButton}
+    </Section>
+  );
+}
+
+function PausedSection({
+  entries,
+}: {
+  entries: NotebookEntry[];
+}): ReactElement | null {
+  const { shownItems, moreButton } = useShownItems(entries);
+  return entries.length === 0 ? null : (
+    <Section title={t('Paused')}>
+      <ListGroup>
+        {shownItems.map(entry => (
+          <EntryRow key={entry.id} entry={entry} />
+        ))}
+      </ListGroup>
+      {moreButton}
+    </Section>
+  );
+}
+
+export function MakingTab({ onAdd }: { onAdd: () => void }): ReactElement {
+  const navigation = useNavigation();
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const paddingBottom = useBottomInset() + SCREEN_PADDING;
+  const entries = useOpenEntries();
+  const lists = [
+    useQuery(queryOpenEntries('active')),
+    useQuery(queryOpenEntries('paused')),
+    useQuery(queryOpenEntries('queued')),
+  ];
+  const missingList = lists.find(list => !list.data);
+  const listByStatus = (status: NotebookEntry['status']): NotebookEntry[] =>
+    entries.filter(entry => entry.status === status);
+  const refreshLists = (): void => lists.forEach(list => list.refetch());
+
+  function renderPlaceholder(): ReactElement {
+    if (missingList) {
+      return missingList.error ? (
+        <ErrorState error={missingList.error} onRetry={refreshLists} />
+      ) : (
+        <SkeletonRows />
+      );
+    }
+    return (
+      <EmptyState
+        icon={NotebookIcon}
+        title={t('Nothing on the needles')}
+        message={t(
+          'Queue what you’d like to make, set yarn aside and count your rows. Only you see it.',
+        )}
+        action={{ label: t('Start an entry'), onPress: onAdd }}
+      >
+        <Button
+          label={t('Find a project for my stash')}
+          variant="link"
+          size="small"
+          onPress={() => navigation.navigate('Suggestions')}
+        />
+      </EmptyState>
+    );
+  }
+
+  return (
+    <Animated.ScrollView
+      ref={scrollRef}
+      contentContainerStyle={styles.content}
+      refreshControl={
+        <PullToRefresh
+          refreshing={lists.some(
+            list => list.isFetching && list.mode === 'refresh',
+          )}
+          onRefresh={refreshLists}
+        />
+      }
+    >
+      <Column className="grow gap-5 px-4 pt-2" style={{ paddingBottom }}>
+        {entries.length === 0 ? (
+          renderPlaceholder()
+        ) : (
+          <>
+            <OfflineBanner
+              message={t('Changes are kept on this phone until you’re back.')}
+            />
+            <ActiveSection entries={listByStatus('active')} />
+            <QueueSection
+              entries={listByStatus('queued')}
+              scrollRef={scrollRef}
+            />
+            <PausedSection entries={listByStatus('paused')} />
+          </>
+        )}
+      </Column>
+    </Animated.ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });

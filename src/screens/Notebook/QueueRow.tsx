@@ -1,0 +1,129 @@
+import { useNavigation } from '@react-navigation/native';
+import {
+  needsPurchase,
+  type Allocation,
+} from '@woolgather/domain/notebook/allocation';
+import type { NotebookEntry } from '@woolgather/domain/notebook/records';
+import { ArrowDownIcon } from 'phosphor-react-native/src/icons/ArrowDown';
+import { ArrowLineDownIcon } from 'phosphor-react-native/src/icons/ArrowLineDown';
+import { ArrowLineUpIcon } from 'phosphor-react-native/src/icons/ArrowLineUp';
+import { ArrowUpIcon } from 'phosphor-react-native/src/icons/ArrowUp';
+import { DotsSixVerticalIcon } from 'phosphor-react-native/src/icons/DotsSixVertical';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Sortable from 'react-native-sortables';
+import { EntryPicture } from '../../components/notebook/EntryPicture';
+import {
+  describeNeededYarn,
+  describePlan,
+} from '../../components/notebook/entryText';
+import {
+  IconButton,
+  Text,
+  Touchable,
+  useActionMenu,
+} from '../../components/ui';
+import { useFormatLength } from '../../hooks/useFormatLength';
+import { useResponsive } from '../../hooks/useResponsive';
+import { t } from '../../i18n';
+
+interface QueueRowProps {
+  entry: NotebookEntry;
+  allocations: Allocation[];
+  index: number;
+  lastIndex: number;
+  onMove: (toIndex: number) => void;
+}
+
+export function QueueRow({
+  entry,
+  allocations,
+  index,
+  lastIndex,
+  onMove,
+}: QueueRowProps): ReactElement {
+  const navigation = useNavigation();
+  const formatLength = useFormatLength();
+  const showMenu = useActionMenu();
+  const { hasLargeText } = useResponsive();
+  const needs = allocations.filter(needsPurchase);
+  const isCovered = allocations.length > 0 && needs.length === 0;
+  const plan = describePlan(entry);
+
+  function describeYarn(): string {
+    if (needs.length === 0) {
+      return isCovered ? t('Yarn set aside') : t('No yarn chosen');
+    }
+    return needs.length === 1
+      ? t('Needs {{length}} of {{yarn}}', {
+          length: formatLength(needs[0].missingYards),
+          yarn: describeNeededYarn(needs[0]),
+        })
+      : t('Needs {{count}} yarns', { count: needs.length });
+  }
+
+  function showMoveMenu(): void {
+    showMenu({
+      title: entry.title,
+      actions: [
+        index > 1 && {
+          label: t('Move to the top'),
+          icon: ArrowLineUpIcon,
+          onPress: () => onMove(0),
+        },
+        index > 0 && {
+          label: t('Move up'),
+          icon: ArrowUpIcon,
+          onPress: () => onMove(index - 1),
+        },
+        index < lastIndex && {
+          label: t('Move down'),
+          icon: ArrowDownIcon,
+          onPress: () => onMove(index + 1),
+        },
+        index < lastIndex - 1 && {
+          label: t('Move to the end'),
+          icon: ArrowLineDownIcon,
+          onPress: () => onMove(lastIndex),
+        },
+      ],
+    });
+  }
+
+  return (
+    <View className="flex-row items-center">
+      <Touchable
+        pressedScale={0.99}
+        className="flex-1 flex-row items-center gap-3 py-2.5 pl-3 pr-1"
+        onPress={() =>
+          navigation.navigate('NotebookEntry', { entryId: entry.id })
+        }
+      >
+        {!hasLargeText && <EntryPicture entry={entry} width={52} />}
+        <View className="flex-1">
+          <Text weight="semibold" numberOfLines={2}>
+            {entry.title}
+          </Text>
+          <Text variant="caption" tone="soft">
+            <Text variant="caption" tone={isCovered ? 'good' : 'soft'}>
+              {describeYarn()}
+            </Text>
+            {plan && ` · ${plan}`}
+          </Text>
+        </View>
+      </Touchable>
+      {lastIndex > 0 && (
+        <Sortable.Handle>
+          <IconButton
+            icon={DotsSixVerticalIcon}
+            label={t('Reorder {{title}}', { title: entry.title })}
+            size={20}
+            tone="soft"
+            weight="bold"
+            onPress={showMoveMenu}
+          />
+        </Sortable.Handle>
+      )}
+    </View>
+  );
+}

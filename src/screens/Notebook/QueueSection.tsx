@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import { buildShoppingList } from '@woolgather/domain/notebook/allocation';
+import { getQueueMoves } from '@woolgather/domain/notebook/queue';
+import type { NotebookEntry } from '@woolgather/domain/notebook/records';
+import type { ReactElement } from 'react';
+import Sortable, { type SortableGridProps } from 'react-native-sortables';
+import { SectionLink } from '../../components/notebook/SectionLink';
+import { Card, ListGroupItem, Section, Text } from '../../components/ui';
+import { useDevice } from '../../contexts/DeviceContext';
+import { useAllocations } from '../../hooks/useAllocations';
+import { formatNumber, joinFacts, t } from '../../i18n';
+import { useAppDispatch } from '../../store/hooks';
+import { changeNotebookEntry } from '../../store/notebook/entryThunks';
+import { QueueRow } from './QueueRow';
+import { useShownItems } from './useShownItems';
+
+interface QueueSectionProps {
+  entries: NotebookEntry[];
+  scrollRef: SortableGridProps<NotebookEntry>['scrollableRef'];
+}
+
+export function QueueSection({
+  entries,
+  scrollRef,
+}: QueueSectionProps): ReactElement {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const { haptics } = useDevice();
+  const allocations = useAllocations();
+  const { shownItems, moreButton } = useShownItems(entries);
+  const lineCount = buildShoppingList(allocations).length;
+
+  function moveEntry(fromIndex: number, toIndex: number): void {
+    for (const { id, queuePosition } of getQueueMoves(
+      entries,
+      fromIndex,
+      toIndex,
+    )) {
+      dispatch(changeNotebookEntry(id, { queuePosition }));
+    }
+  }
+
+  return (
+    <Section
+      title={t('Queue')}
+      trailing={
+        <SectionLink
+          label={joinFacts([
+            t('Shopping list'),
+            lineCount > 0 && formatNumber(lineCount),
+          ])}
+          onPress={() => navigation.navigate('ShoppingList')}
+        />
+      }
+    >
+      {entries.length === 0 ? (
+        <Card className="p-3">
+          <Text variant="label" tone="soft">
+            {t(
+              'Nothing is waiting. Tap “Make this” on any project to queue it.',
+            )}
+          </Text>
+        </Card>
+      ) : (
+        <Sortable.Grid
+          data={shownItems}
+          customHandle
+          overDrag="vertical"
+          activeItemScale={1.02}
+          inactiveItemOpacity={1}
+          enableActiveItemSnap={false}
+          scrollableRef={scrollRef}
+          onDragStart={() => haptics.trigger('selection')}
+          onDragEnd={({ fromIndex, toIndex }) => moveEntry(fromIndex, toIndex)}
+          renderItem={({ item: entry, index }) => (
+            <ListGroupItem
+              isFirst={index === 0}
+              isLast={index === shownItems.length - 1}
+            >
+              <QueueRow
+                entry={entry}
+                allocations={allocations.filter(
+                  allocation => allocation.entry.id === entry.id,
+                )}
+                index={index}
+                lastIndex={entries.length - 1}
+                onMove={toIndex => moveEntry(index, toIndex)}
+              />
+            </ListGroupItem>
+          )}
+        />
+      )}
+      {moreButton}
+    </Section>
+  );
+}

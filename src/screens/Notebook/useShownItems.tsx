@@ -1,0 +1,26 @@
+import { useState, type ReactNode } from 'react';
+import { Button } from '../../components/ui';
+import { formatNumber, t } from '../../i18n';
+
+const INITIAL_COUNT = 8;
+const STEP_COUNT = 30;
+
+/** The start of a section's list, and the button that shows more of it. */
+export function useShownItems<Item>(items: Item[]): {
+  shownItems: Item[];
+  moreButton: ReactNode;
+} {
+  const [shownCount, setShownCount] = useState(INITIAL_COUNT);
+  const hiddenCount = items.length - shownCount;
+  return {
+    shownItems: items.slice(0, shownCount),
+    moreButton: hiddenCount > 0 && (
+      <Button
+        label={t('Show more ({{count}})', { count: formatNumber(hiddenCount) })}
+        variant="secondary"
+        size="small"
+        onPress={() => setShownCount(shownCount + STEP_COUNT)}
+      />
+    ),
+  };
+}

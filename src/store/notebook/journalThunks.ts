@@ -1,0 +1,54 @@
+import { v4 as createUuid } from 'uuid';
+import type { LocalFile } from '../../device/files';
+import type { JournalFile, NoteFields } from '../../services/journalWrites';
+import { queryJournal } from '../../services/notebookEndpoints';
+import { seedQuery } from '../cache/queryThunks';
+import type { AppThunk } from '../createAppStore';
+import { selectDrafts } from '../draftsSlice';
+import { queueWrite } from '../outbox/outboxThunks';
+import type { RootState } from '../rootReducer';
+import { selectViewer } from '../sessionSlice';
+
+function getJournalDirectory(state: RootState): string {
+  return `${selectViewer(state).id}/journal`;
+}
+
+/** Copies the picker's temporary file, so that a note can wait in the outbox across a restart. */
+export function keepJournalPhoto({
+  uri,
+  name,
+  type,
+}: LocalFile): AppThunk<Promise<JournalFile>> {
+  return async (_dispatch, getState, { device }) => {
+    const path = `${getJournalDirectory(getState())}/${createUuid()}.${type.split('/')[1] ?? 'jpg'}`;
+    await device.files.copy(uri, path);
+    return { path, name, type };
+  };
+}
+
+export function addJournalNote(entryId: string, fields: NoteFields): AppThunk {
+  return dispatch => {
+    dispatch(seedQuery(queryJournal(entryId), { items: [], nextCursor: null }));
+    dispatch(
+      queueWrite('noteCreation', { entryId, noteId: createUuid(), fields }),
+    );
+  };
+}
+
+/** Runs at launch, when no screen still shows a copy. */
+export function removeSentJournalPhotos(): AppThunk {
+  return (_dispatch, getState, { device }) => {
+    const hasUnsentNote = getState().outbox.writes.some(
+      ({ kind }) => kind === 'noteCreation' || kind === 'noteUpdate',
+    );
+    const hasEntryDraft = selectDrafts(getState()).some(
+      draft => draft.notebookEntryId,
+    );
+    if (!hasUnsentNote && !hasEntryDraft) {
+      const directory = getJournalDirectory(getState());
+      device.files
+        .remove(directory)
+        .catch(error => console.warn(`Failed to remove ${directory}`, error));
+    }
+  };
+}
