@@ -64,6 +64,9 @@ export async function seedDatabase(
   const database = server.app.get(Database);
   // The services commit as they go. This transaction only holds the lock that keeps a second process waiting.
   await runTransaction(database, async transaction => {
+    await transaction.execute(
+      sql`set local idle_in_transaction_session_timeout = 0; set local lock_timeout = 0; set local statement_timeout = 0`,
+    );
     await acquireLock(transaction, 'seed');
     await discardUnfinishedSeed(database);
     if (mode === 'none' || (await database.$count(users)) > 0) {
