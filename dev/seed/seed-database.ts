@@ -13,6 +13,7 @@ import { seedFollows } from './follows.ts';
 import { seedKals } from './kals.ts';
 import { seedNotebook } from './notebook.ts';
 import { seedNotifications } from './notifications.ts';
+import { seedPatterns } from './patterns/seed-patterns.ts';
 import { seedProjects } from './projects.ts';
 import { seedReports } from './reports.ts';
 import { SeedContext } from './seed-context.ts';
@@ -30,6 +31,7 @@ const SEED_STEPS: ((context: SeedContext) => Promise<void>)[] = [
   seedConversations,
   seedKals,
   seedNotebook,
+  seedPatterns,
   seedVideos,
   seedReports,
   seedNotifications,

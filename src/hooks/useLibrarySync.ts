@@ -1,49 +1,54 @@
 import { useEffect } from 'react';
-import { t } from '../i18n';
-import { postNotice } from '../services/notices';
-import { useAppStore } from '../store/hooks';
-import { selectSavedPattern } from '../store/savedPatternsSlice';
+import { queryPatternStatuses } from '../services/savedPatternEndpoints';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { logSyncFailure, pruneLibrary } from '../store/patterns/copyThunks';
 import {
-  pruneLibrary,
-  removePattern,
+  selectActiveFileIds,
+  syncOfflineFiles,
+} from '../store/patterns/offlineFileThunks';
+import { selectPatternReferences } from '../store/savedPatternsSlice';
+import {
+  anchorLocalBookmarks,
+  applyStatuses,
   restoreCopies,
 } from '../store/savedPatternThunks';
-import { usePatternStatuses } from './usePatternStatuses';
+import { useQuery } from './useQuery';
 import { useViewer } from './useViewer';
 
-// The next launch or check tries again, and the library shows what is not on the phone.
-function logFailure(error: unknown): void {
-  console.warn('Saved pattern sync failed', error);
-}
-
-/** Removes lapsed and revoked copies, and restores copies after a renewal. */
+/** Keeps the phone's copies in line with Premium, the notebook and moderation. */
 export function useLibrarySync(): void {
-  const store = useAppStore();
+  const dispatch = useAppDispatch();
   const { premium } = useViewer();
-  const { statuses, isChecking } = usePatternStatuses();
+  const { isOnline, connectionCount } = useAppSelector(
+    state => state.connection,
+  );
+  const activeFileIds = useAppSelector(selectActiveFileIds);
+  const references = useAppSelector(selectPatternReferences);
+  const { data: statuses, isFetching } = useQuery(
+    references.length > 0 ? queryPatternStatuses(references) : undefined,
+  );
+  const canDownload = premium && isOnline;
 
   useEffect(() => {
-    store.dispatch(pruneLibrary()).catch(logFailure);
-  }, [store]);
+    dispatch(anchorLocalBookmarks()).catch(logSyncFailure);
+    dispatch(pruneLibrary()).catch(logSyncFailure);
+  }, [dispatch]);
 
   useEffect(() => {
-    for (const { projectId, revoked } of statuses ?? []) {
-      const pattern =
-        revoked && selectSavedPattern(store.getState(), projectId);
-      if (pattern) {
-        store.dispatch(removePattern(projectId)).catch(logFailure);
-        postNotice({
-          message: t('“{{title}}” is no longer available offline.', {
-            title: pattern.title,
-          }),
-        });
-      }
+    if (statuses) {
+      dispatch(applyStatuses(statuses.items)).catch(logSyncFailure);
     }
-  }, [statuses, store]);
+  }, [dispatch, statuses]);
 
   useEffect(() => {
-    if (premium && statuses && !isChecking) {
-      store.dispatch(restoreCopies(statuses)).catch(logFailure);
+    if (canDownload && statuses && !isFetching) {
+      dispatch(restoreCopies(statuses.items)).catch(logSyncFailure);
     }
-  }, [premium, statuses, isChecking, store]);
+  }, [dispatch, canDownload, statuses, isFetching]);
+
+  useEffect(() => {
+    if (canDownload) {
+      dispatch(syncOfflineFiles()).catch(logSyncFailure);
+    }
+  }, [dispatch, canDownload, activeFileIds, connectionCount]);
 }

@@ -9,6 +9,7 @@ import { premiumRoutes } from '../screens/Premium/routes';
 import { profileRoutes } from '../screens/Profile/routes';
 import { projectRoutes } from '../screens/Project/routes';
 import { publishRoutes } from '../screens/Publish/routes';
+import { readerRoutes } from '../screens/Reader/routes';
 import { savedPatternRoutes } from '../screens/SavedPatterns/routes';
 import { settingsRoutes } from '../screens/Settings/routes';
 import { stashRoutes } from '../screens/Stash/routes';
@@ -31,6 +32,7 @@ export const memberRoutes: StackRoute[] = [
   ...projectRoutes,
   ...suggestionRoutes,
   ...publishRoutes,
+  ...readerRoutes,
   ...savedPatternRoutes,
   ...settingsRoutes,
   ...stashRoutes,

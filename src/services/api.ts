@@ -18,6 +18,8 @@ export interface ApiRequest {
   file?: LocalFile;
   /** Receives the fraction sent, from 0 to 1. */
   onUploadProgress?: (fraction: number) => void;
+  /** Makes the request in the client's place, so that the response goes to a file. Its result is the request's. */
+  download?: (url: string, headers: Record<string, string>) => Promise<unknown>;
   timeoutMs?: number;
   signal?: AbortSignal;
 }

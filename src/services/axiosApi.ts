@@ -1,7 +1,7 @@
 import axios, { isAxiosError, isCancel } from 'axios';
 import { APP_VERSION_HEADER } from '@woolgather/domain/app-version';
 import type { ErrorBody } from '@woolgather/domain/errors';
-import type { LocalFile } from '../device/files';
+import { DownloadStatusError, type LocalFile } from '../device/files';
 import type { Api } from './api';
 import { APP_VERSION } from './appVersion';
 import { createAuthenticatedApi } from './authenticatedApi';
@@ -48,6 +48,15 @@ function describeFailure(error: unknown): ApiFailure {
     : { code: UNKNOWN_ERROR_CODE, message };
 }
 
+function throwDownloadFailure(error: unknown): never {
+  const message = String(error);
+  throw new ApiError(
+    error instanceof DownloadStatusError
+      ? { code: UNKNOWN_ERROR_CODE, message, status: error.status }
+      : { code: NETWORK_ERROR_CODE, message },
+  );
+}
+
 export function createAxiosApi({
   baseUrl,
   createFormData = createNativeFormData,
@@ -61,6 +70,11 @@ export function createAxiosApi({
   return createAuthenticatedApi(async (request, accessToken) => {
     const { url, method, params, body, file, signal, onUploadProgress } =
       request;
+    if (request.download) {
+      return request
+        .download(baseUrl + url, { Authorization: `Bearer ${accessToken}` })
+        .catch(throwDownloadFailure);
+    }
     const jsonContentType = body === undefined ? false : 'application/json';
     try {
       const response = await client.request({

@@ -15,6 +15,11 @@ import {
 } from './milestoneChanges';
 import { listActivityChanges } from './notificationEndpoints';
 import { NOTEBOOK_EVENT_HANDLERS } from './notebookChanges';
+import {
+  listDeletedFileChanges,
+  listFileChanges,
+} from './patternFileEndpoints';
+import { listReadingChanges } from './readingEndpoints';
 import type { RealtimeEventName, RealtimeEvents } from './realtime';
 
 /** Events keep these current, so they are outdated after any time without a connection. */
@@ -28,6 +33,8 @@ const LIVE_KINDS: RecordKind[] = [
   'notebookEntry',
   'journalNote',
   'notification',
+  'patternFile',
+  'reading',
   'unreadConversations',
   'unreadNotifications',
 ];
@@ -56,9 +63,13 @@ export const EVENT_HANDLERS: EventHandlers = {
   'milestone:deleted': listDeletedMilestoneChanges,
   'milestone:new': listMilestoneChanges,
   'notifications:changed': listActivityChanges,
+  'patternFile:changed': listFileChanges,
+  'patternFile:deleted': listDeletedFileChanges,
+  'reading:changed': listReadingChanges,
   'thread:read': listThreadReadChanges,
   'user:hidden': ({ userId }) => [
     removeUser(userId),
+    expireQueries('patternStatus'),
     expireQueries('unreadConversations'),
     expireQueries('unreadNotifications'),
   ],

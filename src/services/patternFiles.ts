@@ -53,8 +53,22 @@ async function awaitWrite(
   return byteCount;
 }
 
+/** Runs `writes` in order, and stops at the first failure. Resolves to the sum of their sizes in bytes. */
+export async function runFileWrites(
+  files: FileStore,
+  writes: (() => Promise<number>)[],
+  onProgress: (percent: number) => void,
+): Promise<number> {
+  let byteCount = 0;
+  for (const [index, write] of writes.entries()) {
+    byteCount += await awaitWrite(files, write());
+    onProgress(Math.floor(((index + 1) / writes.length) * 100));
+  }
+  return byteCount;
+}
+
 /** Writes `project` and its photos to `directory`. Resolves to their size in bytes. */
-export async function writePatternFiles(
+export function writePatternFiles(
   files: FileStore,
   directory: string,
   project: Project,
@@ -65,16 +79,18 @@ export async function writePatternFiles(
     { url: thumbUrl, path: getThumbnailPath(directory, index) },
     { url, path: getPhotoPath(directory, index) },
   ]);
-
-  let byteCount = await awaitWrite(
+  return runFileWrites(
     files,
-    files.writeText(getRecordPath(directory), record),
+    [
+      () => files.writeText(getRecordPath(directory), record),
+      ...downloads.map(
+        ({ url, path }) =>
+          () =>
+            files.download(url, path),
+      ),
+    ],
+    onProgress,
   );
-  for (const [index, { url, path }] of downloads.entries()) {
-    byteCount += await awaitWrite(files, files.download(url, path));
-    onProgress(Math.floor(((index + 1) / downloads.length) * 100));
-  }
-  return byteCount;
 }
 
 /** Resolves to the project in `directory`, with local URIs for its photos. */

@@ -21,6 +21,7 @@ import {
 } from './notificationEndpoints';
 import { withdrawalWrite } from './projectEndpoints';
 import { purchasedYarnWrite } from './shoppingWrites';
+import { readingWrite } from './readingEndpoints';
 import { giftWrite } from './videoEndpoints';
 import type { PendingWrite, WriteDefinition } from './writeDefinition';
 
@@ -44,6 +45,7 @@ const WRITE_DEFINITIONS = {
   notificationSetting: notificationSettingWrite,
   purchase: purchaseWrite,
   purchasedYarn: purchasedYarnWrite,
+  reading: readingWrite,
   signOut: signOutWrite,
   threadRead: threadReadWrite,
   withdrawal: withdrawalWrite,

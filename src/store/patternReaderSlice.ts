@@ -1,42 +1,17 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Bookmark } from '@woolgather/domain/saved-patterns/bookmark';
-import {
-  MAX_ROW_COUNT,
-  type RowCounter,
-} from '@woolgather/domain/saved-patterns/requests';
-import { t } from '../i18n';
 import { patternRemoved } from './savedPatternsSlice';
-
-interface PatternProgress {
-  bookmark?: Bookmark;
-  /** Never empty. */
-  counters: RowCounter[];
-  selectedIndex: number;
-}
 
 interface PatternReaderState {
   fontSize: number;
-  progressByProjectId: Record<string, PatternProgress | undefined>;
+  /** The bookmarks that version 1 kept on the phone. Each stands until the member marks a line of that pattern. */
+  progressByProjectId: Record<string, { bookmark?: Bookmark } | undefined>;
 }
 
-type ProgressAction<Fields> = PayloadAction<{ projectId: string } & Fields>;
-
-function createProgress(): PatternProgress {
-  return { counters: [{ name: t('Rows'), count: 0 }], selectedIndex: 0 };
-}
-
-const INITIAL_PROGRESS = createProgress();
 const initialState: PatternReaderState = {
   fontSize: 20,
   progressByProjectId: {},
 };
-
-function ensureProgress(
-  state: PatternReaderState,
-  projectId: string,
-): PatternProgress {
-  return (state.progressByProjectId[projectId] ??= createProgress());
-}
 
 export const patternReaderSlice = createSlice({
   name: 'patternReader',
@@ -45,41 +20,13 @@ export const patternReaderSlice = createSlice({
     fontSizeChanged(state, { payload }: PayloadAction<number>) {
       state.fontSize = payload;
     },
-    bookmarkChanged(
+    localBookmarkChanged(
       state,
-      { payload }: ProgressAction<{ bookmark?: Bookmark }>,
+      {
+        payload: { projectId, bookmark },
+      }: PayloadAction<{ projectId: string; bookmark?: Bookmark }>,
     ) {
-      ensureProgress(state, payload.projectId).bookmark = payload.bookmark;
-    },
-    counterSelected(state, { payload }: ProgressAction<{ index: number }>) {
-      ensureProgress(state, payload.projectId).selectedIndex = payload.index;
-    },
-    counterStepped(state, { payload }: ProgressAction<{ step: 1 | -1 }>) {
-      const { counters, selectedIndex } = ensureProgress(
-        state,
-        payload.projectId,
-      );
-      const counter = counters[selectedIndex];
-      counter.count = Math.min(
-        Math.max(counter.count + payload.step, 0),
-        MAX_ROW_COUNT,
-      );
-    },
-    /** An `index` past the last counter adds one. */
-    counterSaved(
-      state,
-      { payload }: ProgressAction<{ index: number; counter: RowCounter }>,
-    ) {
-      const progress = ensureProgress(state, payload.projectId);
-      progress.counters[payload.index] = payload.counter;
-      progress.selectedIndex = payload.index;
-    },
-    counterDeleted(state, { payload }: ProgressAction<{ index: number }>) {
-      const progress = ensureProgress(state, payload.projectId);
-      if (progress.counters.length > 1) {
-        progress.counters.splice(payload.index, 1);
-        progress.selectedIndex = 0;
-      }
+      state.progressByProjectId[projectId] = bookmark && { bookmark };
     },
   },
   extraReducers: builder =>
@@ -88,18 +35,13 @@ export const patternReaderSlice = createSlice({
     }),
   selectors: {
     selectFontSize: state => state.fontSize,
-    selectProgress: (state, projectId: string) =>
-      state.progressByProjectId[projectId] ?? INITIAL_PROGRESS,
+    selectLocalBookmark: (state, projectId: string) =>
+      state.progressByProjectId[projectId]?.bookmark,
   },
 });
 
-export const {
-  fontSizeChanged,
-  bookmarkChanged,
-  counterSelected,
-  counterStepped,
-  counterSaved,
-  counterDeleted,
-} = patternReaderSlice.actions;
+export const { fontSizeChanged, localBookmarkChanged } =
+  patternReaderSlice.actions;
 
-export const { selectFontSize, selectProgress } = patternReaderSlice.selectors;
+export const { selectFontSize, selectLocalBookmark } =
+  patternReaderSlice.selectors;

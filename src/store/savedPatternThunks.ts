@@ -1,42 +1,34 @@
-import { isAwaitingRenewal } from '@woolgather/domain/billing/premium';
 import type { Project } from '@woolgather/domain/projects/records';
+import {
+  createBookmark,
+  findBookmarkedLine,
+  splitLines,
+} from '@woolgather/domain/saved-patterns/bookmark';
 import type {
   PatternDownload,
   PatternStatus,
 } from '@woolgather/domain/saved-patterns/records';
 import { MAX_SAVED_PATTERNS } from '@woolgather/domain/saved-patterns/requests';
-import { foldText } from '@woolgather/domain/validation/text';
-import { v4 as createUuid } from 'uuid';
 import { t } from '../i18n';
-import { queryMembership } from '../services/billingEndpoints';
 import { ApiError } from '../services/errors';
 import { postNotice } from '../services/notices';
-import { writePatternFiles } from '../services/patternFiles';
-import { loadQuery } from './cache/queryThunks';
+import { readPatternFiles, writePatternFiles } from '../services/patternFiles';
 import type { AppThunk } from './createAppStore';
-import { refreshPremium } from './premiumThunks';
+import {
+  localBookmarkChanged,
+  selectLocalBookmark,
+} from './patternReaderSlice';
+import { downloadCopy, removeSavedPattern } from './patterns/copyThunks';
 import type { RootState } from './rootReducer';
 import {
-  copiesExpired,
-  directoriesRemoved,
-  downloadFailed,
-  downloadFinished,
-  downloadProgressed,
-  downloadStarted,
-  patternRemoved,
-  selectDownloadPercent,
   selectSavedPattern,
   selectSavedPatterns,
+  statusesReceived,
   type SavedPattern,
 } from './savedPatternsSlice';
-import { selectViewer } from './sessionSlice';
 
 /** Keeps the whole library within one storage row. */
 const MAX_SEARCH_TEXT_LENGTH = 600;
-
-function getPatternDirectory(state: RootState, projectId: string): string {
-  return `${selectViewer(state).id}/patterns/${projectId}`;
-}
 
 function summarizeProject(project: Project): Omit<SavedPattern, 'copy'> {
   const searchTerms = [
@@ -52,10 +44,7 @@ function summarizeProject(project: Project): Omit<SavedPattern, 'copy'> {
     ownerUsername: project.owner.username,
     title: project.title,
     palette: project.palette,
-    searchText: foldText(searchTerms.join(' ')).slice(
-      0,
-      MAX_SEARCH_TEXT_LENGTH,
-    ),
+    searchText: searchTerms.join(' ').slice(0, MAX_SEARCH_TEXT_LENGTH),
     savedAt: new Date().toISOString(),
   };
 }
@@ -79,80 +68,49 @@ function assertLibraryHasRoom(
   }
 }
 
-/** Saves or updates a pattern. Each download has its own directory, so a failed one leaves the previous copy intact. */
+/** Saves or updates the offline copy of a project. */
 export function savePattern(projectId: string): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { api, device: { files } }) => {
-    if (selectDownloadPercent(getState(), projectId) !== undefined) {
-      return;
-    }
+  return async (dispatch, getState, { api, device }) => {
     assertLibraryHasRoom(getState(), projectId);
-    const directory = `${getPatternDirectory(getState(), projectId)}/${createUuid()}`;
-    dispatch(downloadStarted({ projectId, directory }));
-    try {
-      const [{ project, revision }] = await Promise.all([
-        api.request<PatternDownload>({ url: `/saved-patterns/${projectId}` }),
-        // An offline launch decides by the stored membership whether this copy stays.
-        dispatch(loadQuery(queryMembership())),
-      ]);
-      const byteCount = await writePatternFiles(
-        files,
-        directory,
-        project,
-        percent => dispatch(downloadProgressed({ projectId, percent })),
-      );
-      dispatch(
-        downloadFinished({
+    await dispatch(
+      downloadCopy(projectId, async (directory, onProgress) => {
+        const { project, revision } = await api.request<PatternDownload>({
+          url: `/saved-patterns/${projectId}`,
+        });
+        const byteCount = await writePatternFiles(
+          device.files,
+          directory,
+          project,
+          onProgress,
+        );
+        return {
           ...summarizeProject(project),
           copy: { directory, revision, byteCount },
-        }),
-      );
-    } catch (error) {
-      dispatch(downloadFailed(projectId));
-      await files.remove(directory);
-      throw error;
-    }
+          status: { revision, hidden: false },
+        };
+      }),
+    );
   };
 }
 
-export function removePattern(projectId: string): AppThunk<Promise<void>> {
-  return (dispatch, getState, { device }) => {
-    dispatch(patternRemoved(projectId));
-    return device.files.remove(getPatternDirectory(getState(), projectId));
-  };
-}
-
-function removeDirectories(directories: string[]): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { device }) => {
-    for (const directory of directories) {
-      await device.files.remove(directory);
-    }
-    dispatch(directoriesRemoved(directories));
-  };
-}
-
-/** Runs at launch, before any download: removes unused files, and every copy if Premium has lapsed. */
-export function pruneLibrary(): AppThunk<Promise<void>> {
+/** A block hides a copy without a word. Only a moderator's removal deletes it. */
+export function applyStatuses(
+  statuses: PatternStatus[],
+): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    await dispatch(
-      removeDirectories(getState().savedPatterns.unusedDirectories),
-    );
-    await dispatch(refreshPremium());
-    const directories = selectSavedPatterns(getState()).flatMap(
-      ({ copy }) => copy?.directory ?? [],
-    );
-    const viewer = selectViewer(getState());
-    const subscription = getState().billing.membership?.subscription ?? null;
-    const hasLapsed =
-      !viewer.premium &&
-      !isAwaitingRenewal({ ...viewer, subscription }, new Date());
-    if (hasLapsed && directories.length > 0) {
-      postNotice({
-        message: t(
-          'Your Premium has ended, so saved patterns were removed from this phone. Your row counts are kept.',
-        ),
-      });
-      dispatch(copiesExpired());
-      await dispatch(removeDirectories(directories));
+    dispatch(statusesReceived(statuses));
+    for (const { projectId, revoked, hidden } of statuses) {
+      const pattern = revoked && selectSavedPattern(getState(), projectId);
+      if (pattern && !hidden) {
+        postNotice({
+          message: t('“{{title}}” is no longer available offline.', {
+            title: pattern.title,
+          }),
+        });
+      }
+      if (pattern) {
+        await dispatch(removeSavedPattern(projectId));
+      }
     }
   };
 }
@@ -168,6 +126,28 @@ export function restoreCopies(
         selectSavedPattern(getState(), projectId)?.copy === null
       ) {
         await dispatch(savePattern(projectId));
+      }
+    }
+  };
+}
+
+/** Gives each bookmark of version 1 its surroundings, while the notes that it was made in are still on the phone. */
+export function anchorLocalBookmarks(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { device }) => {
+    for (const { projectId, copy } of selectSavedPatterns(getState())) {
+      const stored = selectLocalBookmark(getState(), projectId);
+      if (copy && stored && !stored.before) {
+        const project = await readPatternFiles(device.files, copy.directory);
+        const lines = splitLines(project.patternNotes);
+        const match = findBookmarkedLine(lines, stored);
+        if (match?.isCertain) {
+          dispatch(
+            localBookmarkChanged({
+              projectId,
+              bookmark: createBookmark(lines, match.lineIndex),
+            }),
+          );
+        }
       }
     }
   };

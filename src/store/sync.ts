@@ -11,6 +11,8 @@ import { seedConversation } from './chatThunks';
 import { connectivityChanged } from './connectionSlice';
 import type { AppStore } from './createAppStore';
 import { startOutboxSender } from './outbox/outboxSender';
+import { logSyncFailure, removeSavedPattern } from './patterns/copyThunks';
+import { followFileChange } from './patterns/offlineFileThunks';
 import { queueUnfinishedPurchases } from './purchaseThunks';
 import { selectViewer } from './sessionSlice';
 
@@ -34,6 +36,12 @@ function subscribeToEvents(
     ),
     realtime.subscribe('message:new', message =>
       store.dispatch(seedConversation(message)),
+    ),
+    realtime.subscribe('patternFile:changed', file =>
+      store.dispatch(followFileChange(file)),
+    ),
+    realtime.subscribe('patternFile:deleted', ({ id }) =>
+      store.dispatch(removeSavedPattern(id)).catch(logSyncFailure),
     ),
     ...(Object.keys(EVENT_HANDLERS) as RealtimeEventName[]).map(
       subscribeToEvent,

@@ -12,6 +12,7 @@ import { listHostScreens, listKalScreens } from './screens/kals.ts';
 import { createLongNamesSession } from './screens/long-names.ts';
 import { listMessageScreens } from './screens/messages.ts';
 import { listNotebookScreens } from './screens/notebook.ts';
+import { listPatternScreens } from './screens/patterns.ts';
 import { listSubscriberScreens, STORE_SCREENS } from './screens/premium.ts';
 import { listProjectScreens } from './screens/projects.ts';
 import { listStashScreens } from './screens/stash.ts';
@@ -47,6 +48,7 @@ export const SESSION_FACTORIES: Record<string, SessionFactory> = {
       ...listStashScreens(community),
       ...(await listNotebookScreens(community)),
       ...listMessageScreens(community),
+      ...(await listPatternScreens(community)),
       ...STORE_SCREENS,
       ...ACCOUNT_SCREENS,
     ],

@@ -29,6 +29,8 @@ const ROUTES_WITHOUT_SUCCESS = [
   'GET /auth/platform/callback',
   'POST /purchases/notifications',
   'POST /media',
+  'POST /pattern-files',
+  'POST /pattern-files/{id}/photos',
   'POST /stash/import/preview',
 ];
 

@@ -31,7 +31,7 @@ export async function uploadPattern(
 
 /** Uploads a file, runs the worker, and returns the outcome. */
 export async function addPattern(
-  server,
+  server: { runJobs(): Promise<void> },
   user: ApiClient,
   bytes?: Uint8Array,
   fileName?: string,

@@ -20,6 +20,10 @@ export const PRIVACY_POLICY: LegalDocument = {
       body: 'We store what you post, like, send and report, your stash, your KALs and the members you block. Other members see your profile and what you publish. Your stash is private. Messages are seen by the people you send them to, and by a moderator if one is reported. A report about a member can include the latest messages between the two of you.',
     },
     {
+      heading: 'Your notebook and patterns',
+      body: 'We store your notebook, row counts, pattern files and marks so that they reach all your phones. No other member or moderator can see them, except a file that you attach to a KAL’s clue. A PDF’s password is used to prepare its pages, and then erased.',
+    },
+    {
       heading: 'Moderation',
       body: `Public text is checked automatically against a list of terms and link domains. Private messages are not. Moderators keep what was reported, even if you then change or delete it: photos and videos for ${APPEAL_DAYS} days after the decision, and text until you delete your account.`,
     },
@@ -37,7 +41,7 @@ export const PRIVACY_POLICY: LegalDocument = {
     },
     {
       heading: 'Your phone',
-      body: 'Drafts, saved patterns and row counts stay on your phone. To notify you, we keep a push token for each signed-in device. We use your network address briefly to limit repeated sign-in attempts.',
+      body: 'Drafts and offline copies of patterns stay on your phone. To notify you, we keep a push token for each signed-in device. We use your network address briefly to limit repeated sign-in attempts.',
     },
     {
       heading: 'Your choices',

@@ -24,7 +24,7 @@ export const TERMS: LegalDocument = {
     },
     {
       heading: 'When Premium ends',
-      body: `Ads return, advanced filters lock, and Premium KALs become read-only. Saved patterns are removed the next time you open the app, but their list and your row counts stay, so renewing brings back each one whose project is still published. A phone with no connection keeps the patterns of a renewing plan for ${RENEWAL_TRUST_DAYS} days past its date.`,
+      body: `Ads return, advanced filters lock, and Premium KALs become read-only. Offline copies are removed the next time you open the app. Your pattern files, marks and row counts stay, and renewing brings back each saved project that is still published. A phone with no connection keeps the patterns of a renewing plan for ${RENEWAL_TRUST_DAYS} days past its date.`,
     },
     {
       heading: 'Tokens and gifts',

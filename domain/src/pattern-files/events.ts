@@ -7,7 +7,3 @@ export interface PatternServerEvents {
   'patternFile:deleted': { id: string };
   'reading:changed': Reading;
 }
-
-declare module '../realtime/events.ts' {
-  interface ServerEvents extends PatternServerEvents {}
-}

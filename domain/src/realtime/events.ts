@@ -4,9 +4,11 @@ import type { ErrorBody } from '../errors.ts';
 import type { KalServerEvents } from '../kals/events.ts';
 import type { NotebookServerEvents } from '../notebook/events.ts';
 import type { ActivityChange } from '../notifications/events.ts';
+import type { PatternServerEvents } from '../pattern-files/events.ts';
 
 /** The payload of each event that the server emits. */
-export interface ServerEvents extends NotebookServerEvents, KalServerEvents {
+export interface ServerEvents
+  extends PatternServerEvents, NotebookServerEvents, KalServerEvents {
   /** A purchase, renewal, lapse or refund was applied to the member's account. */
   'billing:changed': { purchaseId: string };
   'message:new': Message;

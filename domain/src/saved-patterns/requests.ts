@@ -1,15 +1,12 @@
-import { countSchema, uuidSchema } from '../validation/scalars.ts';
+import { uuidSchema } from '../validation/scalars.ts';
 import {
   defineArray,
   defineObject,
   limitEntries,
   type Infer,
 } from '../validation/schema.ts';
-import { defineText } from '../validation/text.ts';
 
 export const MAX_SAVED_PATTERNS = 500;
-export const MAX_ROW_COUNTERS = 12;
-export const MAX_ROW_COUNT = 9999;
 
 /** `ownerId` lets a block apply to the copy of a project that has been deleted. */
 const patternReferenceSchema = defineObject({
@@ -26,10 +23,3 @@ export const checkPatternsSchema = defineObject({
   ),
 });
 export type CheckPatternsRequest = Infer<typeof checkPatternsSchema>;
-
-/** Counters never leave the phone. */
-export const rowCounterSchema = defineObject({
-  name: defineText(24),
-  count: countSchema.max(MAX_ROW_COUNT),
-});
-export type RowCounter = Infer<typeof rowCounterSchema>;

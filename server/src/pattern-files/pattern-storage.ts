@@ -1,6 +1,5 @@
 import type { Readable } from 'node:stream';
 import { Injectable } from '@nestjs/common';
-import type {} from '@woolgather/domain/pattern-files/events';
 import type { PatternFile } from '@woolgather/domain/pattern-files/records';
 import { eq } from 'drizzle-orm';
 import type { Transaction } from '../core/database/database.ts';

@@ -4,6 +4,8 @@ import { NotePencilIcon } from 'phosphor-react-native/src/icons/NotePencil';
 import { PlusSquareIcon } from 'phosphor-react-native/src/icons/PlusSquare';
 import { useState, type ReactElement } from 'react';
 import { NewEntrySheet } from '../../components/notebook/NewEntrySheet';
+import { PatternLibrary } from '../../components/patterns/PatternLibrary';
+import { useLibraryCount } from '../../components/patterns/useLibrary';
 import {
   Column,
   Header,
@@ -21,7 +23,7 @@ import { EntrySearch } from './EntrySearch';
 import { FinishedTab } from './FinishedTab';
 import { MakingTab } from './MakingTab';
 
-export type NotebookTab = 'making' | 'finished';
+export type NotebookTab = 'making' | 'finished' | 'patterns';
 
 function formatTabLabel(name: string, count: number = 0): string {
   return joinFacts([name, count > 0 && formatNumber(count)]);
@@ -33,6 +35,7 @@ export function NotebookScreen({
 }: ScreenProps<'Notebook'>): ReactElement {
   const showMenu = useActionMenu();
   const { data: counts } = useQuery(queryEntryCounts());
+  const patternCount = useLibraryCount();
   const [isSearching, setIsSearching] = useState(false);
   const [isAdding, setIsAdding] = useState(false);
   const tab = route.params?.tab ?? 'making';
@@ -42,6 +45,7 @@ export function NotebookScreen({
       value: 'finished',
       label: formatTabLabel(t('Finished'), counts?.finished),
     },
+    { value: 'patterns', label: formatTabLabel(t('Patterns'), patternCount) },
   ];
 
   function showAddMenu(): void {
@@ -73,18 +77,20 @@ export function NotebookScreen({
       <Header
         title={t('Notebook')}
         actions={
-          <>
-            <IconButton
-              icon={MagnifyingGlassIcon}
-              label={t('Search your notebook')}
-              onPress={() => setIsSearching(true)}
-            />
-            <IconButton
-              icon={PlusSquareIcon}
-              label={t('Add to your notebook')}
-              onPress={showAddMenu}
-            />
-          </>
+          tab !== 'patterns' && (
+            <>
+              <IconButton
+                icon={MagnifyingGlassIcon}
+                label={t('Search your notebook')}
+                onPress={() => setIsSearching(true)}
+              />
+              <IconButton
+                icon={PlusSquareIcon}
+                label={t('Add to your notebook')}
+                onPress={showAddMenu}
+              />
+            </>
+          )
         }
       />
       <Column className="px-4 pb-2">
@@ -104,6 +110,7 @@ export function NotebookScreen({
       {tab === 'finished' && (
         <FinishedTab froggedCount={counts?.frogged ?? 0} />
       )}
+      {tab === 'patterns' && <PatternLibrary />}
       {isAdding && <NewEntrySheet onClose={() => setIsAdding(false)} />}
     </Screen>
   );

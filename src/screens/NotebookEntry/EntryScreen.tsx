@@ -5,6 +5,7 @@ import { NotePencilIcon } from 'phosphor-react-native/src/icons/NotePencil';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { CounterPanel } from '../../components/counters/CounterPanel';
+import { EntryPattern } from '../../components/patterns/EntryPattern';
 import { PatternCredit } from '../../components/projects/PatternCredit';
 import {
   Button,
@@ -91,6 +92,7 @@ function EntryView({ entry }: { entry: NotebookEntry }): ReactElement {
             <CounterPanel entryId={entry.id} />
           </Card>
         )}
+        <EntryPattern entry={entry} />
       </View>
       <YarnSection entry={entry} />
       <JournalSection entryId={entry.id} />

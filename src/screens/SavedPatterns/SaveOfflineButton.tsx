@@ -4,7 +4,7 @@ import { Button } from '../../components/ui';
 import { t } from '../../i18n';
 import { useAppSelector } from '../../store/hooks';
 import { selectSavedPattern } from '../../store/savedPatternsSlice';
-import { useSavePattern } from './useSavePattern';
+import { useSavePattern } from '../../components/patterns/useSavePattern';
 
 interface SaveOfflineButtonProps {
   projectId: string;

@@ -4,6 +4,7 @@ import type { Community } from '../community.ts';
 
 export const STORE_SCREENS: CatalogScreen[] = [
   { name: 'paywall', route: 'Premium' },
+  { name: 'token-ledger', route: 'Purchases' },
   {
     name: 'token-packs',
     route: 'Purchases',
@@ -34,7 +35,7 @@ export function listSubscriberScreens({
       route: 'Premium',
       steps: [pressButton('Change plan')],
     },
-    { name: 'purchases', route: 'Purchases' },
+    { name: 'purchases', route: 'Purchases', params: { tab: 'purchases' } },
     {
       name: 'advanced-filters',
       route: 'Home',
@@ -42,12 +43,6 @@ export function listSubscriberScreens({
         pressButton('Filters'),
         phone => phone.getField('Length from').scrollIntoViewIfNeeded(),
       ],
-    },
-    {
-      name: 'reader-counter',
-      route: 'PatternReader',
-      ...fromProject,
-      steps: [...openReader, pressButton('Add counter')],
     },
     {
       name: 'reader',

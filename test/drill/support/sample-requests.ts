@@ -1,8 +1,10 @@
 import { randomInt } from 'node:crypto';
+import { createBar } from '@woolgather/domain/readings/row-bar';
 import { PLATFORM_REDIRECT_URL } from '@woolgather/domain/users/platform-sign-in';
 import { systemClock } from '../../../server/src/core/clock.ts';
 import { getBody } from '../../support/api-client.ts';
 import { buildKalRequest, getDay } from '../../support/kal-fixtures.ts';
+import { buildMark, uploadPattern } from '../../support/pattern-fixtures.ts';
 import {
   authorizeApp,
   CODE_VERIFIER,
@@ -15,6 +17,7 @@ import {
   createStoreTransaction,
 } from '../../support/purchase-fixtures.ts';
 import { publishClip, uploadClip } from '../../support/video-fixtures.ts';
+import { waitUntil } from '../../support/wait-until.ts';
 import { createClip } from './clips.ts';
 import type { SampleRecords } from './sample-records.ts';
 
@@ -175,6 +178,36 @@ function getNotebookValues({ project, kal, entry, note }: Records) {
   };
 }
 
+/** Only the routes of a pattern file wait for one to be rendered. */
+async function getPatternValues(path: string, { user, entry }: Records) {
+  if (path.startsWith('/readings')) {
+    const position = {
+      page: 1,
+      zoom: 2,
+      x: 0.5,
+      y: 0.5,
+      savedAt: entry.createdAt,
+    };
+    const bar = createBar({ id: entry.id, page: 1 }, 0.5, []);
+    return {
+      documentId: entry.id,
+      entryId: entry.id,
+      position,
+      savedMarks: [buildMark()],
+      savedBars: [bar],
+      removedIds: [user.id],
+    };
+  }
+  if (!path.startsWith('/pattern-files/{id}')) {
+    return { patternFileId: null };
+  }
+  const { id } = await getBody(uploadPattern(user));
+  await waitUntil(
+    async () => (await user.get(`/pattern-files/${id}/pages/1`)).status === 200,
+  );
+  return { id, number: '1' };
+}
+
 /** Fills every field of a JSON schema, from `values` where that has the field's name. */
 function buildValue(name: string, schema, values: object) {
   if (name in values) {
@@ -212,6 +245,7 @@ export async function buildSampleRequest(
     ...getNotebookValues(records),
     ...getFieldValues(records),
     id: getRecordId(path, records),
+    ...(await getPatternValues(path, records)),
     ...(await ROUTE_SETUPS[`${method} ${path}`]?.(records)),
   };
   const bodySchema = operation.requestBody?.content['application/json']?.schema;

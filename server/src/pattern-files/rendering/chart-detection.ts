@@ -1,7 +1,6 @@
 import type { Chart } from '@woolgather/domain/pattern-files/records';
 
-/** One byte of brightness for each pixel. */
-export interface GrayImage {
+interface RgbaImage {
   data: Uint8Array;
   width: number;
   height: number;
@@ -27,20 +26,26 @@ const SPACING_TOLERANCE = 0.15;
 const MIN_ROW_COUNT = 4;
 
 /** Finds the long runs of pixels in row `y` that differ from those two rows above. */
-function findEdges({ data, width }: GrayImage, y: number): Rule[] {
+function findEdges({ data, width }: RgbaImage, y: number): Rule[] {
+  const getRow = (index: number) =>
+    data.subarray(index * width * 4, (index + 1) * width * 4);
+  const [row, rowAbove] = [getRow(y), getRow(y - 2)];
+  if (Buffer.compare(row, rowAbove) === 0) {
+    return [];
+  }
   const edges: Rule[] = [];
   let left = -1;
   let right = 0;
   let uniformCount = 0;
-  for (let x = 0; x <= width + MAX_GAP_PIXELS; x++) {
-    const offset = y * width + x;
-    const above = offset - 2 * width;
-    if (x < width && Math.abs(data[offset] - data[above]) >= MIN_CONTRAST) {
+  for (let x = 1; x <= width + MAX_GAP_PIXELS; x++) {
+    // The green channel carries most of the brightness.
+    const offset = x * 4 + 1;
+    if (x < width && Math.abs(row[offset] - rowAbove[offset]) >= MIN_CONTRAST) {
       left = left < 0 ? x : left;
       right = x;
       const change =
-        Math.abs(data[offset] - data[offset - 1]) +
-        Math.abs(data[above] - data[above - 1]);
+        Math.abs(row[offset] - row[offset - 4]) +
+        Math.abs(rowAbove[offset] - rowAbove[offset - 4]);
       uniformCount += change < MIN_CONTRAST ? 1 : 0;
     } else if (left >= 0 && x - right > MAX_GAP_PIXELS) {
       const length = right - left;
@@ -66,7 +71,7 @@ function getCenter(rule: Rule): number {
 }
 
 /** Merges the edges of neighbouring pixel rows. The result is ordered from top to bottom. */
-function findRules(image: GrayImage): Rule[] {
+function findRules(image: RgbaImage): Rule[] {
   const rules: Rule[] = [];
   let openRules: Rule[] = [];
   for (let y = 2; y < image.height; y++) {
@@ -112,7 +117,7 @@ function collectGrid(first: Rule, candidates: Iterable<Rule>): Rule[] {
   return grid;
 }
 
-function toChart(grid: Rule[], { width, height }: GrayImage): Chart {
+function toChart(grid: Rule[], { width, height }: RgbaImage): Chart {
   const left = Math.min(...grid.map(rule => rule.left));
   const right = Math.max(...grid.map(rule => rule.right));
   const top = getCenter(grid[0]);
@@ -129,7 +134,7 @@ function toChart(grid: Rule[], { width, height }: GrayImage): Chart {
 }
 
 /** Finds the stacks of evenly spaced horizontal rules, so that a row bar can take their row height. */
-export function detectCharts(image: GrayImage): Chart[] {
+export function detectCharts(image: RgbaImage): Chart[] {
   const charts: Chart[] = [];
   const unusedRules = new Set(findRules(image));
   for (const first of unusedRules) {

@@ -18,21 +18,15 @@ async function encodeImages(
   const [image, thumbnail] = await Promise.all([
     sharp(pixels, { raw }).removeAlpha().webp(PAGE_ENCODING).toBuffer(),
     sharp(pixels, { raw })
-      .resize(THUMBNAIL_EDGE_PIXELS, THUMBNAIL_EDGE_PIXELS, { fit: 'inside' })
-      .removeAlpha()
+      .flatten()
+      .resize(THUMBNAIL_EDGE_PIXELS, THUMBNAIL_EDGE_PIXELS, {
+        fit: 'inside',
+        kernel: 'linear',
+      })
       .webp({ quality: 60, effort: 2 })
       .toBuffer(),
   ]);
   return { image, thumbnail };
-}
-
-/** Uses the green channel, which carries most of the brightness. */
-function convertToGray(pixels: Uint8Array): Uint8Array {
-  const gray = new Uint8Array(pixels.length / 4);
-  for (let index = 0; index < gray.length; index++) {
-    gray[index] = pixels[index * 4 + 1];
-  }
-  return gray;
 }
 
 export async function renderPdfPage(
@@ -43,7 +37,7 @@ export async function renderPdfPage(
   const { width, height } = content;
   // sharp encodes on its own threads while this one looks for charts.
   const images = encodeImages(pixels, { width, height, channels: 4 });
-  const charts = detectCharts({ data: convertToGray(pixels), width, height });
+  const charts = detectCharts({ data: pixels, width, height });
   return {
     ...(await images),
     content: { ...content, charts },

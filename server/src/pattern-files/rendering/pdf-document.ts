@@ -26,6 +26,12 @@ const wasmBinary = new Uint8Array(
   ),
 ).buffer;
 
+export async function createPdfium(): Promise<WrappedPdfiumModule> {
+  const library = await init({ wasmBinary });
+  library.PDFiumExt_Init();
+  return library;
+}
+
 export interface PdfPage extends Omit<PageContent, 'charts'> {
   /** RGBA. */
   pixels: Uint8Array;
@@ -38,20 +44,17 @@ function getFailure(errorCode: number, password: string): PatternFailure {
   return errorCode === FPDF_ERR_SECURITY ? 'unsupported_protection' : 'damaged';
 }
 
-/** Each document has its own instance of PDFium, so no file shares memory with another member's, and none needs closing. */
+/** Each document needs its own instance of PDFium, so that no file shares memory with another member's, and none needs closing. */
 export class PdfDocument {
   readonly pageCount: number;
 
-  private constructor(
-    private readonly library: WrappedPdfiumModule,
-    private readonly handle: number,
-  ) {
-    this.pageCount = library.FPDF_GetPageCount(handle);
-  }
+  private readonly handle: number;
 
-  static async open(bytes: Uint8Array, password: string): Promise<PdfDocument> {
-    const library = await init({ wasmBinary });
-    library.PDFiumExt_Init();
+  constructor(
+    private readonly library: WrappedPdfiumModule,
+    bytes: Uint8Array,
+    password: string,
+  ) {
     const pointer = library.pdfium.wasmExports.malloc(bytes.length);
     library.pdfium.HEAPU8.set(bytes, pointer);
     const handle = library.FPDF_LoadMemDocument(
@@ -64,7 +67,8 @@ export class PdfDocument {
         getFailure(library.FPDF_GetLastError(), password),
       );
     }
-    return new PdfDocument(library, handle);
+    this.handle = handle;
+    this.pageCount = library.FPDF_GetPageCount(handle);
   }
 
   renderPage(pageNumber: number): PdfPage {

@@ -1,10 +1,11 @@
 // A child process that answers each `RenderRequest` with a `RenderReply`, and exits when its parent does.
 import { readFile } from 'node:fs/promises';
+import type { WrappedPdfiumModule } from '@embedpdf/pdfium';
 import { MAX_PATTERN_PAGES } from '@woolgather/domain/pattern-files/limits';
 import { getEachMessage, sendMessage } from 'execa';
 import sharp from 'sharp';
 import { renderPdfPage, renderPhotoPage } from './page-rendering.ts';
-import { PdfDocument } from './pdf-document.ts';
+import { createPdfium, PdfDocument } from './pdf-document.ts';
 import {
   UnreadableFileError,
   type RenderReply,
@@ -14,6 +15,8 @@ import {
 sharp.cache(false);
 sharp.concurrency(1);
 
+/** Created between requests, so that a first page does not wait for it. */
+let unusedLibrary: Promise<WrappedPdfiumModule> | undefined;
 let openPdf: { path: string; document: PdfDocument } | undefined;
 
 async function renderPdf({
@@ -23,7 +26,9 @@ async function renderPdf({
 }: RenderRequest): Promise<RenderReply> {
   try {
     if (openPdf?.path !== path) {
-      const document = await PdfDocument.open(await readFile(path), password);
+      const library = await (unusedLibrary ?? createPdfium());
+      unusedLibrary = undefined;
+      const document = new PdfDocument(library, await readFile(path), password);
       openPdf = { path, document };
     }
     return openPdf.document.pageCount > MAX_PATTERN_PAGES
@@ -49,4 +54,5 @@ for await (const message of getEachMessage()) {
   const request = message as RenderRequest;
   const render = request.kind === 'pdf' ? renderPdf : renderPhoto;
   await sendMessage(await render(request));
+  unusedLibrary ??= createPdfium();
 }

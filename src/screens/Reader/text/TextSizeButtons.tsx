@@ -1,13 +1,13 @@
 import { MagnifyingGlassMinusIcon } from 'phosphor-react-native/src/icons/MagnifyingGlassMinus';
 import { MagnifyingGlassPlusIcon } from 'phosphor-react-native/src/icons/MagnifyingGlassPlus';
 import type { ReactElement } from 'react';
-import { IconButton } from '../../components/ui';
-import { t } from '../../i18n';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { IconButton } from '../../../components/ui';
+import { t } from '../../../i18n';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import {
   fontSizeChanged,
   selectFontSize,
-} from '../../store/patternReaderSlice';
+} from '../../../store/patternReaderSlice';
 
 const MIN_FONT_SIZE = 16;
 const MAX_FONT_SIZE = 40;
