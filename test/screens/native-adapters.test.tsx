@@ -46,6 +46,17 @@ test.each([
   );
 });
 
+test('a stalled download is cancelled and fails', async () => {
+  const outcome = nativeFiles
+    .download('https://example.com/page.webp', 'page.webp')
+    .catch(() => 'failed');
+
+  await jest.advanceTimersByTimeAsync(30_000);
+
+  expect(await outcome).toBe('failed');
+  expect(ReactNativeBlobUtil.cancelRequest).toHaveBeenCalled();
+});
+
 test.each([
   'User cancelled flow',
   'The operation couldn’t be completed. (org.openid.appauth.general error -3.)',

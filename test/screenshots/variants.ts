@@ -23,5 +23,13 @@ export const VARIANTS: Record<string, Variant> = {
     viewport: { width: 820, height: 1180 },
     insets: { top: 24, bottom: 20 },
   },
+  landscape: {
+    viewport: { width: 844, height: 390 },
+    insets: { top: 0, bottom: 20 },
+  },
+  'tablet-landscape': {
+    viewport: { width: 1180, height: 820 },
+    insets: { top: 24, bottom: 20 },
+  },
   'large-text': { ...PHONE, hasLargeText: true },
 };

@@ -3,6 +3,7 @@ import type { CurrentUser } from '@woolgather/domain/users/records';
 import type { FileStore } from '../../device/files';
 import { getMessageQueueId } from '../../services/chatWrites';
 import type { Write } from '../../services/writes';
+import { migrateCounters } from './migrateCounters';
 import { migratePatternCopies } from './migratePatternCopies';
 
 /** One account's slices by name, as an earlier version stored them. */
@@ -83,6 +84,11 @@ const VERSION_2_USER_DEFAULTS: Omit<CurrentUser, Version1UserField> = {
 export const MIGRATIONS: Migration[] = [
   {
     userDefaults: VERSION_2_USER_DEFAULTS,
-    accountSteps: [migrateOutbox, moveMembership, migratePatternCopies],
+    accountSteps: [
+      migrateOutbox,
+      migrateCounters,
+      moveMembership,
+      migratePatternCopies,
+    ],
   },
 ];

@@ -17,6 +17,8 @@ export const nativeModules = {
     ...eventEmitter,
     getConstants: () => ({ DocumentDir: '/documents', CacheDir: '/cache' }),
     cp: jest.fn((_source, _destination, callback) => callback(null)),
+    cancelRequest: jest.fn(),
+    enableProgressReport() {},
     exists: (_path, callback) => callback(false),
     fetchBlob() {},
     fetchBlobForm() {},
