@@ -5,6 +5,22 @@ const DECODER_CONFIGURATION = Buffer.from(
 );
 const FRAME = Buffer.from('AAAAGSgBrwZ4YWbVfzs////iKH6H9cr2A73NPb8=', 'base64');
 
+interface HevcPicture {
+  decoderConfiguration: Buffer;
+  frame: Buffer;
+  width: number;
+  height: number;
+  croppedHeight: number;
+}
+
+const SMALL_PICTURE: HevcPicture = {
+  decoderConfiguration: DECODER_CONFIGURATION,
+  frame: FRAME,
+  width: 64,
+  height: 64,
+  croppedHeight: 32,
+};
+
 export const HEIC_PIXEL_COLOR = '#B04030';
 
 /** A number is written as 32 bits, and a string as ASCII. */
@@ -23,11 +39,12 @@ function buildBox(
   return box;
 }
 
-/** Wraps the frame in a HEIF container as item 1, cropped to 64 × 32 and tagged with the ICC `colorProfile`. */
+/** Wraps `picture` in a HEIF container as item 1, tagged with the ICC `colorProfile`. */
 export function createHeic(
   colorProfile: Buffer,
-  { quarterTurnCount = 0 } = {},
+  { quarterTurnCount = 0, picture = SMALL_PICTURE } = {},
 ) {
+  const { decoderConfiguration, frame, width, height, croppedHeight } = picture;
   const itemId = Buffer.of(0, 1);
   const fileType = buildBox('ftyp', 'heic', 0, 'mif1heic');
   const buildMetadata = (frameOffset: number) =>
@@ -36,7 +53,7 @@ export function createHeic(
       0,
       buildBox('hdlr', 0, 0, 'pict', 0, 0, 0, '\0'),
       buildBox('pitm', 0, itemId),
-      buildBox('iloc', 0, 0x44000001, itemId, 1, frameOffset, FRAME.length),
+      buildBox('iloc', 0, 0x44000001, itemId, 1, frameOffset, frame.length),
       buildBox(
         'iinf',
         0,
@@ -47,10 +64,10 @@ export function createHeic(
         'iprp',
         buildBox(
           'ipco',
-          buildBox('hvcC', DECODER_CONFIGURATION),
-          buildBox('ispe', 0, 64, 64),
+          buildBox('hvcC', decoderConfiguration),
+          buildBox('ispe', 0, width, height),
           buildBox('colr', 'prof', colorProfile),
-          buildBox('clap', 64, 1, 32, 1, 0, 1, 0, 1),
+          buildBox('clap', width, 1, croppedHeight, 1, 0, 1, 0, 1),
           buildBox('irot', Buffer.of(quarterTurnCount)),
         ),
         buildBox('ipma', 0, 1, itemId, Buffer.of(5, 0x81, 2, 3, 0x84, 0x85)),
@@ -60,6 +77,6 @@ export function createHeic(
   return Buffer.concat([
     fileType,
     buildMetadata(frameOffset),
-    buildBox('mdat', FRAME),
+    buildBox('mdat', frame),
   ]);
 }

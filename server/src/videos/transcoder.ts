@@ -11,13 +11,16 @@ import {
 import { roundDuration } from '@woolgather/domain/videos/clip-limits';
 import { addSeconds } from 'date-fns/addSeconds';
 import { and, eq, lte, type SQL } from 'drizzle-orm';
+import { screenContent } from '../blocks/content-screening.ts';
 import { Clock } from '../core/clock.ts';
 import { Database, type Executor } from '../core/database/database.ts';
 import { runTransaction } from '../core/database/transactions.ts';
+import { EventBus } from '../core/event-bus.ts';
 import { JobQueue, type JobType } from '../core/jobs/job-queue.ts';
 import { createMediaKey } from '../media/media-keys.ts';
 import { MediaStore } from '../media/media-store.ts';
 import { UploadsService } from '../media/uploads.service.ts';
+import { Broadcaster } from '../realtime/broadcaster.ts';
 import { createThumbnail, transcodeClip } from './clip-encoding.ts';
 import { probeClip } from './clip-probe.ts';
 import { UnreadableClipError } from './ffmpeg-program.ts';
@@ -52,7 +55,9 @@ export class Transcoder implements OnModuleInit, OnModuleDestroy {
 
   constructor(
     private readonly database: Database,
+    private readonly broadcaster: Broadcaster,
     private readonly clock: Clock,
+    private readonly events: EventBus,
     private readonly jobs: JobQueue,
     private readonly store: MediaStore,
     private readonly uploads: UploadsService,
@@ -187,6 +192,7 @@ export class Transcoder implements OnModuleInit, OnModuleDestroy {
         .update(videos)
         .set({ ...result, clipKey: null, transcodeAt: null })
         .where(isProcessing(video.id));
+      await screenContent(this.events, transaction, 'video', video.id);
       // The maker's other clips go to the back of the queue, so that members take turns.
       const now = this.clock.now();
       await transaction
@@ -196,6 +202,12 @@ export class Transcoder implements OnModuleInit, OnModuleDestroy {
           and(eq(videos.ownerId, video.ownerId), lte(videos.transcodeAt, now)),
         );
       await this.uploads.expireUploads(transaction, [video.clipKey]);
+      this.broadcaster.emitToUsers(
+        transaction,
+        [video.ownerId],
+        'video:processed',
+        { videoId: video.id },
+      );
     });
   }
 }
