@@ -8,6 +8,7 @@ import type {
   CreateProjectRequest,
   UpdateProjectRequest,
 } from '@woolgather/domain/projects/requests';
+import type { FeedPage } from '@woolgather/domain/search/records';
 import type { ApiRequest } from './api';
 import { baseApi } from './baseApi';
 import {
@@ -28,10 +29,8 @@ export type ProjectListQuery = Partial<Omit<FeedQuery, 'cursor'>>;
 export const FEED_MAX_AGE_MS = 5 * 60_000;
 
 /** The feed and portfolios are saved on the phone, unless they are filtered. */
-export function queryProjects(
-  params: ProjectListQuery,
-): Query<Page<ProjectSummary>> {
-  const { sort, ownerId, ...filters } = params;
+export function queryProjects(params: ProjectListQuery): Query<FeedPage> {
+  const { sort, ownerId, following, ...filters } = params;
   const isFiltered = Object.keys(serializeParams(filters)).length > 0;
   return {
     url: '/projects',
@@ -41,7 +40,7 @@ export function queryProjects(
     match: ownerId && !isFiltered ? { ownerId } : undefined,
     isSaved: !isFiltered,
     isRanked: sort !== 'newest',
-    maxAgeMs: ownerId ? undefined : FEED_MAX_AGE_MS,
+    maxAgeMs: ownerId || following ? undefined : FEED_MAX_AGE_MS,
   };
 }
 
@@ -112,6 +111,10 @@ export const projectEndpoints = baseApi.injectEndpoints({
         listChanges: (project: Project) => [
           mergeRecords('project', project),
           expireQueries('patternStatus'),
+          // These move a project in lists, and change the profile's categories.
+          ...(body.category !== undefined || body.finishedOn !== undefined
+            ? [expireLists('project'), expireQueries('user')]
+            : []),
           ...(body.yarns || body.stashDeducted !== undefined
             ? STASH_CHANGES
             : []),

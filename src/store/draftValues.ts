@@ -1,27 +1,36 @@
-import { listChangedFields } from '../services/changedFields';
+import { listChangedFields, pickFields } from '../services/changedFields';
 import type { Draft, DraftDetails, DraftValues } from './draftsSlice';
 
+/** The form shows these under "More details". */
+const MORE_DETAIL_NAMES = [
+  'audience',
+  'size',
+  'gauge',
+  'techniques',
+  'otherNeedlesMm',
+  'finishedOn',
+] as const;
+
+const DETAIL_NAMES: (keyof DraftDetails)[] = [
+  'title',
+  'category',
+  'craft',
+  'difficulty',
+  'needleMm',
+  'heldWeight',
+  'patternNotes',
+  'patternName',
+  'patternDesigner',
+  'patternUrl',
+  ...MORE_DETAIL_NAMES,
+];
+
 export function getDraftDetails(source: DraftDetails): DraftDetails {
-  const {
-    title,
-    craft,
-    difficulty,
-    needleMm,
-    patternNotes,
-    patternName,
-    patternDesigner,
-    patternUrl,
-  } = source;
-  return {
-    title,
-    craft,
-    difficulty,
-    needleMm,
-    patternNotes,
-    patternName,
-    patternDesigner,
-    patternUrl,
-  };
+  return pickFields(source, DETAIL_NAMES) as DraftDetails;
+}
+
+export function hasMoreDetails(details: DraftDetails): boolean {
+  return MORE_DETAIL_NAMES.some(name => details[name]?.length);
 }
 
 export function getDraftValues(draft: Draft): DraftValues {

@@ -3,10 +3,12 @@ import {
   createSlice,
   type PayloadAction,
 } from '@reduxjs/toolkit';
-import type { Craft } from '@woolgather/domain/projects/crafts';
 import type { Difficulty } from '@woolgather/domain/projects/difficulties';
-import type { ProjectYarnInput } from '@woolgather/domain/projects/requests';
-import { listUnsavedFields } from './draftValues';
+import type {
+  ProjectDetails,
+  ProjectYarnInput,
+} from '@woolgather/domain/projects/requests';
+import { hasMoreDetails, listUnsavedFields } from './draftValues';
 
 export interface DraftPhoto {
   id: string;
@@ -16,10 +18,11 @@ export interface DraftPhoto {
   url?: string;
 }
 
-/** The values of the Publish form's fields. */
-export interface DraftDetails {
-  title: string;
-  craft: Craft;
+/** The values of the Publish form's fields. An optional one is absent until it is set, so an edit leaves it alone. */
+export interface DraftDetails extends Omit<
+  ProjectDetails,
+  'difficulty' | 'needleMm'
+> {
   difficulty: Difficulty | null;
   needleMm: number | null;
   patternNotes: string;
@@ -92,15 +95,17 @@ export function hasDraftContent(draft: Draft): boolean {
     photos,
     yarns,
   } = draft;
-  return [
-    title,
-    patternNotes,
-    patternName,
-    patternDesigner,
-    patternUrl,
-    photos,
-    yarns,
-  ].some(field => field.length > 0);
+  return (
+    [
+      title,
+      patternNotes,
+      patternName,
+      patternDesigner,
+      patternUrl,
+      photos,
+      yarns,
+    ].some(field => field.length > 0) || hasMoreDetails(draft)
+  );
 }
 
 export function getDraftTimestamp(draft: Draft): string {

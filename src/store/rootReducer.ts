@@ -14,6 +14,7 @@ import { countersSlice } from './notebook/countersSlice';
 import { outboxSlice } from './outbox/outboxSlice';
 import { patternReaderSlice } from './patternReaderSlice';
 import { preferencesSlice } from './preferencesSlice';
+import { recentSearchesSlice } from './recentSearchesSlice';
 import { savedFormsSlice } from './savedFormsSlice';
 import { savedPatternsSlice } from './savedPatternsSlice';
 import { sessionSlice } from './sessionSlice';
@@ -32,6 +33,7 @@ function createReducers(account: AccountStorage) {
     outbox: persistSlice(account, outboxSlice, ['unattemptedIds']),
     patternReader: persistSlice(account, patternReaderSlice),
     preferences: persistSlice(account, preferencesSlice),
+    recentSearches: persistSlice(account, recentSearchesSlice),
     savedForms: persistSlice(account, savedFormsSlice),
     savedPatterns: persistSlice(account, savedPatternsSlice, ['downloads']),
     session: sessionSlice.reducer,

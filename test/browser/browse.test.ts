@@ -74,9 +74,10 @@ test('craft, weight and swatch filters combine', async ({ phone, page }) => {
   await phone.launchApp(viewer);
 
   await phone.getButton('Filters').click();
-  for (const name of ['Crochet', 'Lace', 'Rust']) {
+  for (const name of ['Crochet', /^Lace.*ply/, 'Rust']) {
     await page.getByRole('dialog').getByRole('checkbox', { name }).click();
   }
+  await expect(phone.getText('1 project matches')).toBeVisible();
   await phone.getButton('Show projects').click();
 
   await expect(getCards(phone)).toHaveText([/Rust doily/]);
@@ -96,20 +97,45 @@ test('Newest puts a new project before a better liked one', async ({
   await expect.poll(() => getFirstCardName(phone)).toMatch(/^Latest socks/);
 });
 
-test('search narrows the feed and explains an empty result', async ({
+test('search corrects a typo, says what to drop, offers a maker and is remembered', async ({
   phone,
   page,
 }) => {
+  const searchField = page.getByRole('searchbox');
   await phone.launchApp(viewer);
 
-  await page.getByRole('searchbox').fill('SOLJE');
+  await searchField.fill('SOJLE');
+  await expect(phone.getText('Showing results for “solje”')).toBeVisible();
   await expect(getCards(phone)).toHaveText([/Sølje yoke/]);
 
-  await page.getByRole('searchbox').fill('teapot');
+  await searchField.fill('teapot scarves');
+  await phone.getButton('Search without “teapot”').click();
+  await expect(getCards(phone)).toHaveText([/Garter scarf/]);
+
+  await searchField.fill('fern');
+  await phone.getButton(/^fernloop Maker/).click();
+  await phone.getButton('Back').click();
+  await searchField.fill('');
+  await phone.getButton('fern').click();
+  await expect(searchField).toHaveValue('fern');
+});
+
+test('Following and a kind chip narrow the feed, and an empty result says which filter to drop', async ({
+  phone,
+  page,
+}) => {
+  await publishProject(viewer, { title: 'Own hat', category: 'hat' });
+  await viewer.put(`/follows/${maker.id}`);
+  await phone.launchApp(viewer);
+
+  await page.getByRole('checkbox', { name: 'Hats' }).click();
+  await expect(phone.getButton(/^Own hat by /)).toBeVisible();
+  await page.getByRole('radio', { name: 'Following' }).click();
   await expect(
     phone.getText('No projects match — loosen filters.'),
   ).toBeVisible();
-  await phone.getButton('Clear filters').click();
+  await phone.getButton('Show any kind').click();
+
   await expect(getCards(phone)).toHaveCount(2);
 });
 

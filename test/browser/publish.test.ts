@@ -1,5 +1,6 @@
 import { secondsInDay } from 'date-fns/constants';
 import { publishProject, uploadPhoto } from '../support/project-fixtures.ts';
+import { buildStashYarn } from '../support/stash-fixtures.ts';
 import { expect, test } from './support/fixtures.ts';
 import {
   addPhotos,
@@ -61,6 +62,58 @@ test('acceptance check 3: a project with 2 photos and needle size 4.5 appears in
   await expect(phone.getButton('Settings')).toBeVisible();
   await expect(phone.getButton(CARD_NAME)).toBeVisible();
   await expect(phone.getButton(DRAFT_ROW_NAME)).toBeHidden();
+});
+
+test('a project is published with its proposed kind, details, grams and held yarns', async ({
+  server,
+  phone,
+  page,
+}) => {
+  const user = await server.createUser();
+  await user.post(
+    '/stash',
+    buildStashYarn({
+      brand: 'Skerry Mill',
+      name: 'Croft',
+      colorName: 'Gorse',
+      yardsPerSkein: 200,
+      gramsPerSkein: 50,
+      skeins: 3,
+    }),
+  );
+  await phone.launchApp(user);
+  await fillNewDraft(phone);
+
+  await phone.getButton('From my stash').click();
+  await page.getByRole('dialog').getByText('Gorse').click();
+  await page.getByRole('radio', { name: 'Grams' }).click();
+  await phone.getField('Weight in grams').fill('75');
+  await phone.getField('Yarn name').fill('sker');
+  await phone.getButton('Skerry Mill Croft').click();
+  await phone.getField('Color name').fill('Peat');
+  await phone.getButton('Add yarn').click();
+  await page.getByRole('switch', { name: /^Yarns held together/ }).click();
+  await page.getByRole('radio', { name: /^Bulky/ }).click();
+  await phone.getButton(/^More details/).click();
+  await page.getByRole('checkbox', { name: 'Child' }).click();
+  await page.getByRole('checkbox', { name: 'Cables' }).click();
+  await phone.getField('Size made').fill('6 years');
+  await phone.getButton('Add a size').click();
+  await phone.getText('4.0 mm · US 6').click();
+  await publishDraft(phone);
+
+  await expect(phone.getText('Child · 6 years')).toBeVisible();
+  expect(await getOnlyProject(user)).toMatchObject({
+    category: 'mittens',
+    techniques: ['cables'],
+    otherNeedlesMm: [4],
+    yarnWeight: 'bulky',
+    // The second yarn was retyped as another color, so it is not the stash's.
+    yarns: [
+      {},
+      { name: 'Skerry Mill Croft', yardsNeeded: 300, stashYarnId: null },
+    ],
+  });
 });
 
 test('acceptance check 4: needle size 30 disables Publish and shows the range', async ({

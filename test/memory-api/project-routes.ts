@@ -147,6 +147,12 @@ export const projectRoutes = {
     );
   },
 
+  'GET /me/used-yarns': () => ({ items: [] }),
+
+  'GET /search/count': () => ({ count: null, isExact: false }),
+
+  'GET /search/relaxations': () => ({ items: [] }),
+
   'GET /projects/:id': context =>
     serializeProject(projectSchema, getVisibleProject(context), context.viewer),
 

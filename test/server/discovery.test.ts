@@ -45,6 +45,16 @@ describe('what a project is', () => {
     expect(await listTitles({ weight: 'dk' })).toEqual(['Held']);
   });
 
+  test('a maker’s yarn names are listed once each, for them alone', async () => {
+    await publishProject(maker, {
+      yarns: ['Croft', 'Croft', ''].map(name => buildProjectYarn({ name })),
+    });
+    expect((await getBody(maker.get('/me/used-yarns'))).items).toMatchObject([
+      { name: 'Croft' },
+    ]);
+    expect((await getJson('/me/used-yarns')).items).toEqual([]);
+  });
+
   test.each([
     ['finishedOn', { finishedOn: '2999-01-01' }],
     ['finishedOn', { finishedOn: '2023-02-30' }],

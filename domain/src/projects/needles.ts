@@ -39,6 +39,11 @@ export const NEEDLE_SIZES: Record<Craft, readonly NeedleSize[]> = {
     { mm: 25, us: '50' },
   ],
   crochet: [
+    { mm: 0.75 },
+    { mm: 1 },
+    { mm: 1.25 },
+    { mm: 1.5 },
+    { mm: 1.75 },
     { mm: 2 },
     { mm: 2.25, us: 'B-1' },
     { mm: 2.5 },

@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { validateInput } from '../validation/validate.ts';
 import { formatMillimeters, getUsSize } from './needles.ts';
 import { projectDetailsSchema, updateProjectSchema } from './requests.ts';
+import { convertAmountToYards, isSameYarn } from './yarn-products.ts';
 import { getMainWeight, getPalette } from './yarn-summary.ts';
 
 function validateDetails(fields) {
@@ -114,4 +115,29 @@ describe('yarn summary', () => {
 
 test('an edit gains no default values', () => {
   expect(validateInput(updateProjectSchema, {}).value).toEqual({});
+});
+
+test.each([
+  [1.5, 'skeins', { yardsPerSkein: 200 }, 300],
+  [75, 'grams', { yardsPerSkein: 200, gramsPerSkein: 50 }, 300],
+  [75, 'grams', { yardsPerSkein: 200, gramsPerSkein: null }, null],
+])('%d %s of %j is %s yd', (amount, unit, size, expected) => {
+  expect(convertAmountToYards(amount, unit, size)).toBe(expected);
+});
+
+test.each([
+  [{ name: 'lamb’s pride' }, true],
+  [{ colorHex: '#25527D' }, true],
+  [{ name: 'Croft' }, false],
+  [{ weight: 'lace' }, false],
+  [{ colorName: 'Peat' }, false],
+  [{ colorHex: '#C0222F' }, false],
+])('after the edit %j a yarn is the same one: %s', (changes, expected) => {
+  const yarn = {
+    name: "Lamb's Pride",
+    weight: 'dk',
+    colorName: 'Harbor',
+    colorHex: '#224F7A',
+  };
+  expect(isSameYarn(yarn, { ...yarn, ...changes })).toBe(expected);
 });

@@ -9,10 +9,15 @@ import {
 } from './projects.controller.ts';
 import { ProjectsService } from './projects.service.ts';
 import { projects } from './projects.table.ts';
+import { UsedYarnsController } from './used-yarns.controller.ts';
 
 @Module({
   imports: [EngagementModule, MediaModule],
-  controllers: [ProjectsController, ProjectEngagementController],
+  controllers: [
+    ProjectsController,
+    ProjectEngagementController,
+    UsedYarnsController,
+  ],
   providers: [ProjectsService, ProjectReader],
   exports: [ProjectReader],
 })

@@ -1,20 +1,34 @@
 import { getColorName } from '@woolgather/domain/color/names';
-import { CRAFT_LABELS } from '@woolgather/domain/projects/crafts';
-import { DIFFICULTY_LABELS } from '@woolgather/domain/projects/difficulties';
-import type { ProjectFilters } from '@woolgather/domain/projects/filters';
-import { YARN_WEIGHT_LABELS } from '@woolgather/domain/yarn/weights';
+import { COMMON_CATEGORIES } from '@woolgather/domain/projects/categories';
+import {
+  hasAdvancedFilters,
+  type ProjectFilters,
+} from '@woolgather/domain/projects/filters';
 import type { ReactElement } from 'react';
 import { t } from '../../i18n';
 import { ChipRow, RemovableChip } from '../ui';
 import { YarnSwatch } from '../yarn/YarnSwatch';
 import { AdvancedFilterChips } from './AdvancedFilterChips';
-import { hasFilters, toggleFilter } from './filterValues';
+import {
+  isOptionSelected,
+  LABELED_FILTER_NAMES,
+  listFilterOptions,
+  toggleFilter,
+  type FilterOption,
+} from './filterValues';
 
 interface ActiveFilterChipsProps {
   filters: ProjectFilters;
-  /** Home leaves the craft out, because its chips are always in the toolbar. */
+  /** Home leaves out the options whose chips are always in its toolbar. */
   includesCraft?: boolean;
   onChange: (filters: ProjectFilters) => void;
+}
+
+export function isToolbarOption({ name, value }: FilterOption): boolean {
+  return (
+    name === 'craft' ||
+    (name === 'category' && COMMON_CATEGORIES.some(common => common === value))
+  );
 }
 
 export function ActiveFilterChips({
@@ -22,31 +36,27 @@ export function ActiveFilterChips({
   includesCraft = false,
   onChange,
 }: ActiveFilterChipsProps): ReactElement | null {
-  const craft = includesCraft ? filters.craft : undefined;
-  if (!hasFilters({ ...filters, craft })) {
+  const options = LABELED_FILTER_NAMES.filter(name => filters[name])
+    .flatMap(listFilterOptions)
+    .filter(
+      option =>
+        isOptionSelected(filters, option) &&
+        (includesCraft || !isToolbarOption(option)),
+    );
+  if (
+    options.length === 0 &&
+    !filters.palette &&
+    !hasAdvancedFilters(filters)
+  ) {
     return null;
   }
   return (
     <ChipRow>
-      {craft?.map(value => (
+      {options.map(({ name, value, label }) => (
         <RemovableChip
-          key={value}
-          label={t(CRAFT_LABELS[value])}
-          onRemove={() => onChange(toggleFilter(filters, 'craft', value))}
-        />
-      ))}
-      {filters.difficulty?.map(value => (
-        <RemovableChip
-          key={value}
-          label={t(DIFFICULTY_LABELS[value])}
-          onRemove={() => onChange(toggleFilter(filters, 'difficulty', value))}
-        />
-      ))}
-      {filters.weight?.map(value => (
-        <RemovableChip
-          key={value}
-          label={t(YARN_WEIGHT_LABELS[value].name)}
-          onRemove={() => onChange(toggleFilter(filters, 'weight', value))}
+          key={`${name} ${value}`}
+          label={label}
+          onRemove={() => onChange(toggleFilter(filters, name, value))}
         />
       ))}
       {filters.palette?.map(hex => (

@@ -1,6 +1,4 @@
 import { getColorName } from '@woolgather/domain/color/names';
-import { CRAFT_LABELS } from '@woolgather/domain/projects/crafts';
-import { DIFFICULTY_LABELS } from '@woolgather/domain/projects/difficulties';
 import {
   MAX_FILTER_SWATCHES,
   type ProjectFilters,
@@ -9,25 +7,20 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useViewer } from '../../hooks/useViewer';
 import { t } from '../../i18n';
-import {
-  Button,
-  Chip,
-  ChipGroup,
-  createOptions,
-  Section,
-  Sheet,
-  Text,
-  toggleValue,
-} from '../ui';
+import { Button, Section, Sheet, Text, toggleValue } from '../ui';
 import { SwatchPicker } from '../yarn/SwatchPicker';
 import { WeightPicker } from '../yarn/WeightField';
 import { AdvancedFilterFields } from './AdvancedFilterFields';
 import { getRangeErrors } from './advancedFilters';
 import { hasFilters, toggleFilter } from './filterValues';
+import { ListFilterSection } from './ListFilterSection';
+import { MatchCountText } from './MatchCountText';
 
 interface FilterSheetProps {
   initialFilters: ProjectFilters;
-  /** Leaves out weight and palette, for a list where the stash decides them. */
+  /** When given, the sheet counts the projects that match this text and the filters. */
+  searchText?: string;
+  /** Leaves out weight, palette and technique, for a list where the stash decides. */
   omitsYarnFilters?: boolean;
   onApply: (filters: ProjectFilters) => void;
   onClose: () => void;
@@ -35,19 +28,19 @@ interface FilterSheetProps {
 
 export function FilterSheet({
   initialFilters,
+  searchText,
   omitsYarnFilters = false,
   onApply,
   onClose,
 }: FilterSheetProps): ReactElement {
   const [filters, setFilters] = useState(initialFilters);
-  const { craft = [], difficulty = [], weight = [], palette = [] } = filters;
+  const { weight = [], palette = [] } = filters;
+  const binding = { filters, onChange: setFilters };
   const { premium } = useViewer();
   const [wasPremium] = useState(premium);
   // Someone who has just bought the advanced filters returns to find them at the top.
   const isJustUnlocked = premium && !wasPremium;
-  const advancedFields = (
-    <AdvancedFilterFields filters={filters} onChange={setFilters} />
-  );
+  const advancedFields = <AdvancedFilterFields {...binding} />;
 
   // A swatch past the limit replaces the oldest one.
   function toggleSwatch(hex: string): void {
@@ -70,6 +63,9 @@ export function FilterSheet({
       onClose={onClose}
       footer={
         <View className="flex-row flex-wrap gap-2">
+          {searchText !== undefined && (
+            <MatchCountText filters={filters} searchText={searchText} />
+          )}
           <Button
             label={t('Clear all')}
             variant="secondary"
@@ -87,32 +83,18 @@ export function FilterSheet({
       }
     >
       {isJustUnlocked && advancedFields}
-      <Section title={t('Difficulty')}>
-        <ChipGroup>
-          {createOptions(DIFFICULTY_LABELS).map(({ value, label }) => (
-            <Chip
-              key={value}
-              label={label}
-              selected={difficulty.includes(value)}
-              onPress={() =>
-                setFilters(toggleFilter(filters, 'difficulty', value))
-              }
-            />
-          ))}
-        </ChipGroup>
-      </Section>
-      <Section title={t('Craft')}>
-        <ChipGroup>
-          {createOptions(CRAFT_LABELS).map(({ value, label }) => (
-            <Chip
-              key={value}
-              label={label}
-              selected={craft.includes(value)}
-              onPress={() => setFilters(toggleFilter(filters, 'craft', value))}
-            />
-          ))}
-        </ChipGroup>
-      </Section>
+      <ListFilterSection title={t('Kind')} name="category" {...binding} />
+      <ListFilterSection
+        title={t('Who it fits')}
+        name="audience"
+        {...binding}
+      />
+      <ListFilterSection
+        title={t('Difficulty')}
+        name="difficulty"
+        {...binding}
+      />
+      <ListFilterSection title={t('Craft')} name="craft" {...binding} />
       {!omitsYarnFilters && (
         <>
           <Section title={t('Yarn weight')}>
@@ -144,6 +126,11 @@ export function FilterSheet({
               onPress={toggleSwatch}
             />
           </Section>
+          <ListFilterSection
+            title={t('Technique')}
+            name="technique"
+            {...binding}
+          />
         </>
       )}
       {!isJustUnlocked && advancedFields}

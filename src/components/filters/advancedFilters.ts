@@ -1,7 +1,6 @@
 import {
   ADVANCED_FILTER_NAMES,
   projectFiltersSchema,
-  type AdvancedFilterName,
   type ProjectFilters,
 } from '@woolgather/domain/projects/filters';
 import { validateInput } from '@woolgather/domain/validation/validate';
@@ -13,7 +12,7 @@ export interface AdvancedFilterProps {
 
 export function removeFilters(
   filters: ProjectFilters,
-  names: AdvancedFilterName[] = ADVANCED_FILTER_NAMES,
+  names: (keyof ProjectFilters)[] = ADVANCED_FILTER_NAMES,
 ): ProjectFilters {
   return {
     ...filters,

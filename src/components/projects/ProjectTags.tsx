@@ -1,3 +1,4 @@
+import { CATEGORY_LABELS } from '@woolgather/domain/projects/categories';
 import { CRAFT_LABELS } from '@woolgather/domain/projects/crafts';
 import { DIFFICULTY_LABELS } from '@woolgather/domain/projects/difficulties';
 import type { ProjectSummary } from '@woolgather/domain/projects/records';
@@ -11,18 +12,19 @@ import { formatNeedleSize } from './projectText';
 interface ProjectTagsProps {
   project: Pick<
     ProjectSummary,
-    'craft' | 'difficulty' | 'needleMm' | 'totalYards'
+    'category' | 'craft' | 'difficulty' | 'needleMm' | 'totalYards'
   >;
 }
 
 export function ProjectTags({
-  project: { craft, difficulty, needleMm, totalYards },
+  project: { category, craft, difficulty, needleMm, totalYards },
 }: ProjectTagsProps): ReactElement {
   const formatLength = useFormatLength();
   const size = formatNeedleSize(craft, needleMm);
 
   return (
     <View className="flex-row flex-wrap gap-1.5">
+      {category && <Tag label={t(CATEGORY_LABELS[category].name)} />}
       <Tag label={t(CRAFT_LABELS[craft])} />
       <Tag label={t(DIFFICULTY_LABELS[difficulty])} />
       <Tag label={craft === 'crochet' ? t('Hook {{size}}', { size }) : size} />

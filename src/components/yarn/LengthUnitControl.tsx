@@ -6,7 +6,10 @@ import { useAppDispatch } from '../../store/hooks';
 import { preferencesChanged } from '../../store/preferencesSlice';
 import { createOptions, SegmentedControl } from '../ui';
 
-const UNIT_LABELS: Record<LengthUnit, string> = { yd: 'Yards', m: 'Meters' };
+export const UNIT_LABELS: Record<LengthUnit, string> = {
+  yd: 'Yards',
+  m: 'Meters',
+};
 
 /** Sets the unit in which the whole app shows and takes lengths. */
 export function LengthUnitControl({

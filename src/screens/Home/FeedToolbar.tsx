@@ -1,33 +1,41 @@
-import { CRAFT_LABELS } from '@woolgather/domain/projects/crafts';
 import type {
   FeedSort,
   ProjectFilters,
 } from '@woolgather/domain/projects/filters';
 import { SlidersHorizontalIcon } from 'phosphor-react-native/src/icons/SlidersHorizontal';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { ActiveFilterChips } from '../../components/filters/ActiveFilterChips';
+import {
+  ActiveFilterChips,
+  isToolbarOption,
+} from '../../components/filters/ActiveFilterChips';
+import { FilterChip } from '../../components/filters/FilterChip';
 import { FilterSheet } from '../../components/filters/FilterSheet';
-import { toggleFilter } from '../../components/filters/filterValues';
+import { listFilterOptions } from '../../components/filters/filterValues';
 import { Chip, ChipRow, createOptions } from '../../components/ui';
 import { t } from '../../i18n';
 
-const SORT_LABELS: Record<FeedSort, string> = {
+export type FeedName = FeedSort | 'following';
+
+const FEED_LABELS: Record<FeedName, string> = {
   curated: 'Curated',
+  following: 'Following',
   newest: 'Newest',
 };
 
 interface FeedToolbarProps {
-  sort: FeedSort;
+  feedName: FeedName;
+  searchText: string;
   filters: ProjectFilters;
-  onSortChange: (sort: FeedSort) => void;
+  onFeedChange: (feedName: FeedName) => void;
   onFiltersChange: (filters: ProjectFilters) => void;
 }
 
-export function FeedToolbar({
-  sort,
+export const FeedToolbar = memo(function FeedToolbarContent({
+  feedName,
+  searchText,
   filters,
-  onSortChange,
+  onFeedChange,
   onFiltersChange,
 }: FeedToolbarProps): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -40,34 +48,35 @@ export function FeedToolbar({
           icon={SlidersHorizontalIcon}
           onPress={() => setIsSheetOpen(true)}
         />
-        {createOptions(SORT_LABELS).map(({ value, label }) => (
+        {createOptions(FEED_LABELS).map(({ value, label }) => (
           <Chip
             key={value}
             role="radio"
             label={label}
-            selected={value === sort}
-            onPress={() => onSortChange(value)}
+            selected={value === feedName}
+            onPress={() => onFeedChange(value)}
           />
         ))}
-        {createOptions(CRAFT_LABELS).map(({ value, label }) => (
-          <Chip
-            key={value}
-            label={label}
-            selected={filters.craft?.includes(value) ?? false}
-            onPress={() =>
-              onFiltersChange(toggleFilter(filters, 'craft', value))
-            }
-          />
-        ))}
+        {[...listFilterOptions('category'), ...listFilterOptions('craft')]
+          .filter(isToolbarOption)
+          .map(option => (
+            <FilterChip
+              key={option.value}
+              option={option}
+              filters={filters}
+              onChange={onFiltersChange}
+            />
+          ))}
       </ChipRow>
       <ActiveFilterChips filters={filters} onChange={onFiltersChange} />
       {isSheetOpen && (
         <FilterSheet
           initialFilters={filters}
+          searchText={feedName === 'following' ? undefined : searchText}
           onApply={onFiltersChange}
           onClose={() => setIsSheetOpen(false)}
         />
       )}
     </View>
   );
-}
+});

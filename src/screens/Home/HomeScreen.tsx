@@ -1,24 +1,16 @@
 import { useScrollToTop } from '@react-navigation/native';
-import {
-  MAX_SEARCH_LENGTH,
-  type FeedSort,
-  type ProjectFilters,
-} from '@woolgather/domain/projects/filters';
-import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
+import type { ProjectFilters } from '@woolgather/domain/projects/filters';
 import { PlusSquareIcon } from 'phosphor-react-native/src/icons/PlusSquare';
-import { YarnIcon } from 'phosphor-react-native/src/icons/Yarn';
 import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { hasFilters } from '../../components/filters/filterValues';
 import { useAdvancedFilterLapse } from '../../components/filters/useAdvancedFilterLapse';
 import { OnTheNeedles } from '../../components/notebook/OnTheNeedles';
 import {
-  EmptyState,
   Header,
   IconButton,
   OfflineBanner,
   Screen,
-  SearchField,
+  Text,
 } from '../../components/ui';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { usePagedList } from '../../hooks/usePagedList';
@@ -30,21 +22,27 @@ import { queryProjects } from '../../services/projectEndpoints';
 import { ActivityButton } from '../Activity/ActivityButton';
 import { MessagesButton } from '../Messages/MessagesButton';
 import { useSavedPatternsAction } from '../SavedPatterns/useSavedPatternsAction';
+import { FeedEmptyState } from './FeedEmptyState';
 import { FeedGrid } from './FeedGrid';
-import { FeedToolbar } from './FeedToolbar';
+import { FeedSearchField } from './FeedSearchField';
+import { FeedToolbar, type FeedName } from './FeedToolbar';
+import { SearchOffers } from './SearchOffers';
 
 export function HomeScreen(): ReactElement {
   const savedPatternsAction = useSavedPatternsAction();
   const startDraft = useStartDraft();
   const runVerified = useVerifiedAction();
-  const [sort, setSort] = useState<FeedSort>('curated');
+  const [feedName, setFeedName] = useState<FeedName>('curated');
   const [filters, setFilters] = useState<ProjectFilters>({});
   const [searchText, setSearchText] = useState('');
-  const appliedFilters = {
-    ...filters,
-    q: useDebouncedValue(searchText.trim()) || undefined,
-  };
-  const feed = usePagedList(queryProjects({ sort, ...appliedFilters }));
+  const query = useDebouncedValue(searchText.trim());
+  const appliedFilters = { ...filters, q: query || undefined };
+  const scope =
+    feedName === 'following'
+      ? { sort: 'newest' as const, following: true }
+      : { sort: feedName };
+  const feed = usePagedList(queryProjects({ ...scope, ...appliedFilters }));
+  const correctedQuery = feed.data?.correctedQuery;
   const listRef = useRef(null);
   useScrollToTop(listRef);
   useAdvancedFilterLapse(filters, setFilters);
@@ -53,27 +51,18 @@ export function HomeScreen(): ReactElement {
     runVerified(startDraft);
   }
 
-  function clearFilters(): void {
-    setFilters({});
-    setSearchText('');
+  function replaceFilters({ q = '', ...otherFilters }: ProjectFilters): void {
+    setFilters(otherFilters);
+    setSearchText(q);
   }
 
-  const emptyState = hasFilters(appliedFilters) ? (
-    <EmptyState
-      icon={MagnifyingGlassIcon}
-      title={t('No projects match — loosen filters.')}
-      action={{
-        label: t('Clear filters'),
-        variant: 'secondary',
-        onPress: clearFilters,
-      }}
-    />
-  ) : (
-    <EmptyState
-      icon={YarnIcon}
-      title={t('No projects yet')}
-      message={t('Be the first to show what came off your needles or hook.')}
-      action={{ label: t('Publish yours'), onPress: handlePublish }}
+  const emptyState = (
+    <FeedEmptyState
+      filters={appliedFilters}
+      following={scope.following}
+      onFiltersChange={replaceFilters}
+      onShowEveryone={() => setFeedName('curated')}
+      onPublish={handlePublish}
     />
   );
 
@@ -109,19 +98,29 @@ export function HomeScreen(): ReactElement {
         empty={emptyState}
         header={
           <View className="gap-2 pb-0.5">
-            <SearchField
-              placeholder={t('Search projects and yarns')}
-              maxLength={MAX_SEARCH_LENGTH}
-              value={searchText}
-              onChangeText={setSearchText}
-            />
+            <FeedSearchField text={searchText} onChange={setSearchText} />
             {searchText === '' && <OnTheNeedles />}
             <FeedToolbar
-              sort={sort}
+              feedName={feedName}
+              searchText={query}
               filters={filters}
-              onSortChange={setSort}
+              onFeedChange={setFeedName}
               onFiltersChange={setFilters}
             />
+            {correctedQuery ? (
+              <Text variant="label" tone="soft" aria-live="polite">
+                {t('Showing results for “{{correctedQuery}}”', {
+                  correctedQuery,
+                })}
+              </Text>
+            ) : null}
+            {query !== '' && (
+              <SearchOffers
+                query={query}
+                correctedQuery={correctedQuery}
+                onSearch={setSearchText}
+              />
+            )}
           </View>
         }
       />

@@ -26,6 +26,7 @@ import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { getErrorStatus } from '../../services/errors';
 import { queryProject } from '../../services/projectEndpoints';
+import { DetailsSection } from './DetailsSection';
 import { PatternSections } from './PatternSections';
 import { ProjectFooter } from './ProjectFooter';
 import { ProjectHeading } from './ProjectHeading';
@@ -129,6 +130,7 @@ export function ProjectDetailScreen({
       {isBodyReady && project && (
         <>
           <YarnSection project={project} />
+          <DetailsSection project={project} />
           <PatternSections project={project} />
           {project.status === 'published' && (
             <ProjectKalsSection project={project} />

@@ -1,68 +1,39 @@
 import { CRAFT_LABELS, type Craft } from '@woolgather/domain/projects/crafts';
 import { DIFFICULTY_LABELS } from '@woolgather/domain/projects/difficulties';
-import { getUsSize, NEEDLE_SIZES } from '@woolgather/domain/projects/needles';
 import { MAX_TITLE_LENGTH } from '@woolgather/domain/projects/requests';
-import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { formatNeedleSize } from '../../components/projects/projectText';
+import { CategoryField } from '../../components/projects/CategoryField';
+import { NeedleField } from '../../components/projects/NeedleFields';
 import {
   createOptions,
   Field,
   FieldRow,
   FormSegmentedField,
   FormTextField,
-  IconButton,
-  NumberField,
   SegmentedControl,
-  useActionMenu,
+  useNumberBinding,
 } from '../../components/ui';
 import { t } from '../../i18n';
 import type { DetailsForm } from './usePublishForm';
 
-interface NeedleFieldProps {
-  control: DetailsForm['control'];
-  craft: Craft;
-}
+type ControlProps = Pick<DetailsForm, 'control'>;
 
-function NeedleField({ control, craft }: NeedleFieldProps): ReactElement {
-  const { field, fieldState } = useController({ control, name: 'needleMm' });
-  const showMenu = useActionMenu();
-  const label = craft === 'crochet' ? t('Hook size') : t('Needle size');
-  const usSize =
-    field.value === null ? undefined : getUsSize(craft, field.value);
-
-  function showSizes(): void {
-    showMenu({
-      title: label,
-      actions: NEEDLE_SIZES[craft].map(({ mm }) => ({
-        label: formatNeedleSize(craft, mm),
-        selected: mm === field.value,
-        onPress: () => field.onChange(mm),
-      })),
-    });
-  }
-
+function FormNeedleField({
+  control,
+  craft,
+}: ControlProps & { craft: Craft }): ReactElement {
   return (
-    <NumberField
-      label={label}
-      suffix={t('mm')}
-      value={field.value}
-      onChange={field.onChange}
-      hint={usSize && t('US {{usSize}}', { usSize })}
-      error={fieldState.error?.message}
-      trailing={
-        <IconButton
-          icon={CaretDownIcon}
-          label={t('Choose a US or metric size')}
-          size={16}
-          tone="soft"
-          onPress={showSizes}
-          className="-ml-4"
-        />
-      }
+    <NeedleField
+      craft={craft}
+      {...useNumberBinding({ control, name: 'needleMm' })}
     />
   );
+}
+
+function FormCategoryField({ control }: ControlProps): ReactElement {
+  const { field } = useController({ control, name: 'category' });
+  return <CategoryField value={field.value} onChange={field.onChange} />;
 }
 
 export function DetailFields({ form }: { form: DetailsForm }): ReactElement {
@@ -72,6 +43,7 @@ export function DetailFields({ form }: { form: DetailsForm }): ReactElement {
   // The allowed sizes depend on the craft.
   function handleCraftChange(craft: Craft): void {
     craftField.onChange(craft);
+    form.trigger('otherNeedlesMm');
     if (form.getValues('needleMm') !== null) {
       form.trigger('needleMm');
     }
@@ -86,6 +58,7 @@ export function DetailFields({ form }: { form: DetailsForm }): ReactElement {
         placeholder={t('What did you make?')}
         maxCharacters={MAX_TITLE_LENGTH}
       />
+      <FormCategoryField control={control} />
       <FormSegmentedField
         control={control}
         name="difficulty"
@@ -102,7 +75,7 @@ export function DetailFields({ form }: { form: DetailsForm }): ReactElement {
             onChange={handleCraftChange}
           />
         </Field>
-        <NeedleField control={control} craft={craftField.value} />
+        <FormNeedleField control={control} craft={craftField.value} />
       </FieldRow>
     </>
   );

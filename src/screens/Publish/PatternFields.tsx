@@ -16,7 +16,7 @@ export function PatternFields({
         control={control}
         name="patternNotes"
         label={t('Pattern notes')}
-        placeholder={t('Gauge, changes you made, what you’d do differently…')}
+        placeholder={t('Changes you made, what you’d do differently…')}
         optional
         multiline
         maxCharacters={MAX_PATTERN_NOTES_LENGTH}

@@ -18,7 +18,9 @@ import {
 import { getDraftDetails } from '../../store/draftValues';
 import { useAppSelector } from '../../store/hooks';
 import { DetailFields } from './DetailFields';
+import { HeldYarnsField } from './HeldYarnsField';
 import { KalDraftBanner } from './KalDraftBanner';
+import { MoreDetailFields } from './MoreDetailFields';
 import { PatternFields } from './PatternFields';
 import { PhotosField } from './PhotosField';
 import { PublishFooter } from './PublishFooter';
@@ -63,6 +65,8 @@ function DraftEditor({ draft }: { draft: Draft }): ReactElement {
         <PhotosField draft={draft} showsError={isSubmitted} />
         <DetailFields form={form} />
         <YarnsField draft={draft} showsError={isSubmitted} />
+        <HeldYarnsField draft={draft} control={form.control} />
+        <MoreDetailFields form={form} />
         <PatternFields control={form.control} />
       </View>
     </ScrollScreen>

@@ -2,26 +2,35 @@ import {
   projectYarnInputSchema,
   type ProjectYarnInput,
 } from '@woolgather/domain/projects/requests';
-import type { ReactElement } from 'react';
+import {
+  isSameYarn,
+  listYarnProducts,
+  type YarnProduct,
+} from '@woolgather/domain/projects/yarn-products';
+import { useMemo, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import {
   Button,
-  Field,
   FieldRow,
   FormTextField,
   Sheet,
+  useNumberBinding,
   useSavedForm,
   useSchemaForm,
 } from '../../components/ui';
+import { AmountFields } from '../../components/yarn/AmountFields';
 import { proposeColorName } from '../../components/yarn/ColorField';
 import {
   FormColorField,
   FormFiberField,
-  FormLengthField,
   FormWeightField,
 } from '../../components/yarn/FormYarnFields';
-import { LengthUnitControl } from '../../components/yarn/LengthUnitControl';
+import { YarnNameChips } from '../../components/yarn/YarnNameChips';
+import { useQuery } from '../../hooks/useQuery';
+import { useStash } from '../../hooks/useStash';
 import { t } from '../../i18n';
+import { queryUsedYarns } from '../../services/searchEndpoints';
 
 interface YarnSheetProps {
   formKey: string;
@@ -48,7 +57,38 @@ export function YarnSheet({
     ...initialYarn,
   });
   const { control, formState, getValues, setValue, handleSubmit } = form;
+  const lengthBinding = useNumberBinding({ control, name: 'yardsNeeded' });
+  const [name = '', weight, colorName, colorHex] = useWatch({
+    control,
+    name: ['name', 'weight', 'colorName', 'colorHex'],
+  });
   useSavedForm(formKey, form);
+
+  const stashYarns = useStash().yarns;
+  const usedYarns = useQuery(queryUsedYarns()).data?.items;
+  const products = useMemo(
+    () => listYarnProducts(stashYarns ?? [], usedYarns ?? []),
+    [stashYarns, usedYarns],
+  );
+  const dropsStashLink =
+    Boolean(initialYarn.stashYarnId) &&
+    !isSameYarn(initialYarn, { name, weight, colorName, colorHex });
+  const linkedYarn = dropsStashLink
+    ? undefined
+    : stashYarns?.find(yarn => yarn.id === initialYarn.stashYarnId);
+  const skeinSize =
+    linkedYarn ?? products.find(product => product.name === name);
+
+  function selectProduct(product: YarnProduct): void {
+    const options = { shouldDirty: true, shouldValidate: true };
+    setValue('name', product.name, options);
+    setValue('weight', product.weight, options);
+    setValue('fiber', product.fiber, options);
+  }
+
+  function saveYarn(yarn: ProjectYarnInput): void {
+    onSave(dropsStashLink ? { ...yarn, stashYarnId: null } : yarn);
+  }
 
   return (
     <Sheet
@@ -68,7 +108,7 @@ export function YarnSheet({
           )}
           <Button
             label={onRemove ? t('Save yarn') : t('Add yarn')}
-            onPress={handleSubmit(yarn => onSave(yarn))}
+            onPress={handleSubmit(saveYarn)}
             className="grow-[3]"
           />
         </View>
@@ -81,7 +121,21 @@ export function YarnSheet({
         placeholder={t('Brand and yarn')}
         optional
         autoCapitalize="words"
+        hint={
+          dropsStashLink
+            ? t(
+                'This is no longer the yarn from your stash, so that one is left as it is.',
+              )
+            : undefined
+        }
       />
+      {formState.dirtyFields.name && (
+        <YarnNameChips
+          products={products}
+          typedName={name}
+          onSelect={selectProduct}
+        />
+      )}
       <FieldRow>
         <FormColorField
           control={control}
@@ -105,16 +159,11 @@ export function YarnSheet({
         />
       </FieldRow>
       <FormWeightField control={control} name="weight" />
-      <FieldRow>
-        <Field label={t('Unit')}>
-          <LengthUnitControl />
-        </Field>
-        <FormLengthField
-          control={control}
-          name="yardsNeeded"
-          label={lengthLabel}
-        />
-      </FieldRow>
+      <AmountFields
+        label={lengthLabel}
+        skeinSize={skeinSize}
+        {...lengthBinding}
+      />
       <FormFiberField control={control} name="fiber" />
     </Sheet>
   );

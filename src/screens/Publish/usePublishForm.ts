@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { proposeCategory } from '@woolgather/domain/projects/category-proposal';
 import {
   projectDetailsSchema,
   type ProjectDetails,
@@ -52,6 +53,18 @@ function useDraftCleanup(draftId: string): void {
   );
 }
 
+/** The category follows the title until the member chooses another. */
+function watchTitle(form: DetailsForm): () => void {
+  let proposal = proposeCategory(form.getValues('title'));
+  return form.watch(({ title = '', category = null }, { name }) => {
+    const previousProposal = proposal;
+    proposal = name === 'title' ? proposeCategory(title) : proposal;
+    if (proposal !== previousProposal && category === previousProposal) {
+      form.setValue('category', proposal);
+    }
+  }).unsubscribe;
+}
+
 /** Binds the form to `draft`, which stores each change as it is typed. */
 export function usePublishForm(draft: Draft): PublishForm {
   const navigation = useNavigation();
@@ -75,13 +88,15 @@ export function usePublishForm(draft: Draft): PublishForm {
   useDraftCleanup(draft.id);
 
   useEffect(() => {
-    const subscription = form.watch((values, { name }) => {
+    const subscription = form.watch((_values, { name }) => {
       if (name) {
-        dispatch(draftChanged(draft.id, { [name]: values[name] }));
+        dispatch(draftChanged(draft.id, { [name]: form.getValues(name) }));
       }
     });
     return () => subscription.unsubscribe();
   }, [form, dispatch, draft.id]);
+
+  useEffect(() => (isEdit ? undefined : watchTitle(form)), [form, isEdit]);
 
   const leaveScreen = useEffectEvent(() => {
     allowLeaving();

@@ -1,11 +1,13 @@
 import { expect } from '@playwright/test';
 import type { Phone } from '../../browser/support/phone.ts';
+import { addTypedYarn } from '../../browser/support/publish-form.ts';
 import {
   fillField,
   pickFile,
   pressButton,
   selectRadio,
   type CatalogScreen,
+  type Step,
 } from '../catalog-screen.ts';
 import type { Community } from '../community.ts';
 
@@ -23,6 +25,20 @@ async function scrollToAd({ page }: Phone) {
   await ad.evaluate(element => element.scrollIntoView({ block: 'center' }));
 }
 
+function searchFor(text: string, expectedButtonName: RegExp): Step {
+  return async phone => {
+    await phone.page.getByRole('searchbox').fill(text);
+    await phone.getButton(expectedButtonName).first().waitFor();
+  };
+}
+
+function scrollToText(text: string): Step {
+  return phone =>
+    phone
+      .getText(text)
+      .evaluate(element => element.scrollIntoView({ block: 'center' }));
+}
+
 export function listProjectScreens({
   getProjectId,
   photoFile,
@@ -34,7 +50,23 @@ export function listProjectScreens({
     { name: 'home', route: 'Home' },
     { name: 'home-ad', route: 'Home', steps: [scrollToAd] },
     { name: 'home-filters', route: 'Home', steps: [pressButton('Filters')] },
+    {
+      name: 'home-following',
+      route: 'Home',
+      steps: [selectRadio('Following')],
+    },
+    {
+      name: 'home-search',
+      route: 'Home',
+      steps: [searchFor('hazle', /^hook_and_hazel Maker/)],
+    },
+    {
+      name: 'home-search-empty',
+      route: 'Home',
+      steps: [searchFor('baby socks in DK', /^Search without/)],
+    },
     { name: 'project', ...project },
+    { name: 'project-details', ...project, steps: [scrollToText('Gauge')] },
     { name: 'project-menu', ...project, steps: [pressButton('More options')] },
     {
       name: 'project-comments',
@@ -48,6 +80,41 @@ export function listProjectScreens({
       name: 'publish-yarn',
       ...PUBLISH,
       steps: [startDraft, pressButton('Type a yarn')],
+    },
+    {
+      name: 'publish-grams',
+      ...PUBLISH,
+      steps: [
+        startDraft,
+        pressButton('Type a yarn'),
+        selectRadio('Grams'),
+        fillField('Yarn name', 'lark'),
+      ],
+    },
+    {
+      name: 'publish-held',
+      ...PUBLISH,
+      steps: [
+        startDraft,
+        addTypedYarn,
+        addTypedYarn,
+        ({ page }) => page.getByRole('switch', { name: /^Yarns held/ }).click(),
+        scrollToText('Together they make'),
+      ],
+    },
+    {
+      name: 'publish-kind',
+      ...PUBLISH,
+      steps: [startDraft, pressButton(/^Kind/)],
+    },
+    {
+      name: 'publish-details',
+      ...PUBLISH,
+      steps: [
+        startDraft,
+        pressButton(/^More details/),
+        scrollToText('Techniques'),
+      ],
     },
     {
       name: 'publish-stash',
