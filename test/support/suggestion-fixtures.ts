@@ -5,20 +5,20 @@ export const BLUE = '#1F4E79';
 export const JUST_INSIDE_BLUE = '#4D606F';
 export const JUST_OUTSIDE_BLUE = '#0D5AA5';
 
-/** Follows the cursor to the end. `pageSizes` are those of the first pages. */
+/** Follows the cursor to the end, or for one page of each of `pageSizes`. */
 export async function listAllSuggestions(
   user: ApiClient,
   query: Record<string, unknown> = {},
-  pageSizes: number[] = [],
+  pageSizes?: number[],
 ) {
   const parameters = Object.entries(query)
     .filter(([, value]) => value !== undefined)
     .map(([name, value]) => `${name}=${value}`);
   const suggestions = [];
-  const remainingSizes = [...pageSizes];
+  const remainingSizes = pageSizes?.slice();
   let cursor = '';
   do {
-    const limit = remainingSizes.shift() ?? 60;
+    const limit = remainingSizes?.shift() ?? 60;
     const page = await getBody(
       user.get(
         `/stash/suggestions?cursor=${cursor}&limit=${limit}&${parameters.join('&')}`,
@@ -26,6 +26,6 @@ export async function listAllSuggestions(
     );
     suggestions.push(...page.items);
     cursor = page.nextCursor;
-  } while (cursor !== null);
+  } while (cursor !== null && remainingSizes?.length !== 0);
   return suggestions;
 }

@@ -6,89 +6,104 @@ export interface ColoredLength {
   centiyards: number;
 }
 
-/**
- * A k-d tree over Lab space. Each node halves its box along one axis, so no order of insertion can unbalance it, and
- * holds the longest yarn in that box, so a search skips a box whose yarns are all too short.
- */
-export interface ColorTree extends ColoredLength {
-  depth: number;
-  midpoint: number;
-  low: ColorTree | undefined;
-  high: ColorTree | undefined;
-}
-
 /** The root's box reaches this far from 0 on each axis, which holds every sRGB color. */
 const ROOT_EXTENT = 128;
 const AXIS_COUNT = 3;
+const NO_NODE = -1;
 
-function getCoordinate(lab: Lab, depth: number): number {
-  const axis = depth % AXIS_COUNT;
+function getCoordinate(lab: Lab, axis: number): number {
   if (axis === 0) {
     return lab.a;
   }
   return axis === 1 ? lab.b : lab.l;
 }
 
-function createLeaf(
-  { lab, centiyards }: ColoredLength,
-  depth: number,
-): ColorTree {
+/** The middle of the box that holds `lab` at `depth`, on that depth's axis. */
+function getMidpoint(lab: Lab, depth: number): number {
   const width = (2 * ROOT_EXTENT) / 2 ** Math.floor(depth / AXIS_COUNT);
-  const boxIndex = Math.floor(
-    (getCoordinate(lab, depth) + ROOT_EXTENT) / width,
-  );
-  const midpoint = (boxIndex + 0.5) * width - ROOT_EXTENT;
-  return { lab, centiyards, depth, midpoint, low: undefined, high: undefined };
-}
-
-/** Yarns must be inserted longest first. One that repeats a color is dropped, as the longer one does all that it could. */
-export function insertColor(
-  tree: ColorTree | undefined,
-  yarn: ColoredLength,
-  depth: number = 0,
-): ColorTree {
-  if (!tree) {
-    return createLeaf(yarn, depth);
-  }
-  if (getDeltaE(tree.lab, yarn.lab) === 0) {
-    return tree;
-  }
-  if (getCoordinate(yarn.lab, depth) < tree.midpoint) {
-    tree.low = insertColor(tree.low, yarn, depth + 1);
-  } else {
-    tree.high = insertColor(tree.high, yarn, depth + 1);
-  }
-  return tree;
+  const coordinate = getCoordinate(lab, depth % AXIS_COUNT);
+  const boxIndex = Math.floor((coordinate + ROOT_EXTENT) / width);
+  return (boxIndex + 0.5) * width - ROOT_EXTENT;
 }
 
 /**
- * The ΔE to the nearest yarn that is as long as `need`, or Infinity if none is within `maxDeltaE`. The search settles
- * for the first yarn within `sufficientDeltaE`.
+ * A k-d tree over Lab space. Each node halves its box along one axis, so no order of insertion can unbalance it, and
+ * holds the longest yarn in that box, so a search skips a box whose yarns are all too short. A node is an index into
+ * arrays of numbers, which are several times faster to search than linked objects.
  */
-export function findNearestDeltaE(
-  tree: ColorTree | undefined,
-  need: ColoredLength,
-  maxDeltaE: number,
-  sufficientDeltaE: number = 0,
-): number {
-  let nearest = Infinity;
+export class ColorTree {
+  /** Three values for each node. */
+  private readonly labs: number[] = [];
+  private readonly lengths: number[] = [];
+  private readonly axes: number[] = [];
+  private readonly midpoints: number[] = [];
+  /** Two for each node: the lower half, then the upper. */
+  private readonly children: number[] = [];
 
-  function searchBox(node: ColorTree | undefined): void {
-    if (
-      !node ||
-      node.centiyards < need.centiyards ||
-      nearest <= sufficientDeltaE
-    ) {
-      return;
+  /** Yarns must be inserted longest first. One that repeats a color is dropped, as the longer one does all that it could. */
+  insertYarn({ lab, centiyards }: ColoredLength): void {
+    const newNode = this.lengths.length;
+    let depth = 0;
+    for (let node = 0; node !== newNode; depth++) {
+      if (getDeltaE(this.getLab(node), lab) === 0) {
+        return;
+      }
+      const childIndex = 2 * node + Number(this.getOffset(node, lab) >= 0);
+      if (this.children[childIndex] === NO_NODE) {
+        this.children[childIndex] = newNode;
+      }
+      node = this.children[childIndex];
     }
-    nearest = Math.min(nearest, getDeltaE(node.lab, need.lab));
-    const offset = getCoordinate(need.lab, node.depth) - node.midpoint;
-    searchBox(offset < 0 ? node.low : node.high);
-    if (Math.abs(offset) <= Math.min(nearest, maxDeltaE)) {
-      searchBox(offset < 0 ? node.high : node.low);
-    }
+    this.labs.push(lab.l, lab.a, lab.b);
+    this.lengths.push(centiyards);
+    this.axes.push(depth % AXIS_COUNT);
+    this.midpoints.push(getMidpoint(lab, depth));
+    this.children.push(NO_NODE, NO_NODE);
   }
 
-  searchBox(tree);
-  return nearest <= maxDeltaE ? nearest : Infinity;
+  /**
+   * The ΔE to the nearest yarn that is as long as `need`, or Infinity if none is within `maxDeltaE`. The search
+   * settles for the first yarn within `sufficientDeltaE`.
+   */
+  findNearestDeltaE(
+    { lab, centiyards }: ColoredLength,
+    maxDeltaE: number,
+    sufficientDeltaE: number = 0,
+  ): number {
+    let nearest = Infinity;
+    // The nodes whose half on the far side of `lab` may still hold a nearer yarn.
+    const parents: number[] = [];
+    let node = this.lengths.length > 0 ? 0 : NO_NODE;
+    while (nearest > sufficientDeltaE) {
+      if (node !== NO_NODE && this.lengths[node] >= centiyards) {
+        nearest = Math.min(nearest, getDeltaE(this.getLab(node), lab));
+        const offset = this.getOffset(node, lab);
+        if (Math.abs(offset) <= maxDeltaE) {
+          parents.push(node);
+        }
+        node = this.children[2 * node + Number(offset >= 0)];
+        continue;
+      }
+      const parent = parents.pop();
+      if (parent === undefined) {
+        break;
+      }
+      const offset = this.getOffset(parent, lab);
+      node =
+        Math.abs(offset) <= nearest
+          ? this.children[2 * parent + Number(offset < 0)]
+          : NO_NODE;
+    }
+    return nearest <= maxDeltaE ? nearest : Infinity;
+  }
+
+  private getLab(node: number): Lab {
+    const { labs } = this;
+    return { l: labs[3 * node], a: labs[3 * node + 1], b: labs[3 * node + 2] };
+  }
+
+  /** How far `lab` lies above the plane that halves the box of `node`. */
+  private getOffset(node: number, lab: Lab): number {
+    return getCoordinate(lab, this.axes[node]) - this.midpoints[node];
+  }
 }

@@ -23,6 +23,8 @@ const searchFields = {
   /** Also counts the lengths that notebook entries have set aside. */
   includeReserved: makeOptional(booleanSchema.empty('')),
   craft: projectFilterFields.craft,
+  category: projectFilterFields.category,
+  audience: projectFilterFields.audience,
   difficulty: projectFilterFields.difficulty,
   ...advancedFilterFields,
 };

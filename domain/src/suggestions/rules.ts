@@ -1,5 +1,4 @@
 import { SIMILAR_DELTA_E } from '../color/distance.ts';
-import { findNearestDeltaE } from './color-tree.ts';
 import type { SuggestionMode } from './requests.ts';
 import {
   fitsNeed,
@@ -20,11 +19,8 @@ function discardFloatError(average: number): number {
 
 /** The ΔE of the nearest supply that covers `need`, or Infinity. */
 function getNearestDeltaE(inventory: Inventory, need: Need): number {
-  return findNearestDeltaE(
-    inventory.colorTreesByWeight.get(need.weight),
-    need,
-    SIMILAR_DELTA_E,
-  );
+  const tree = inventory.colorTreesByWeight.get(need.weight);
+  return tree?.findNearestDeltaE(need, SIMILAR_DELTA_E) ?? Infinity;
 }
 
 /**

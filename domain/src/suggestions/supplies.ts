@@ -10,7 +10,7 @@ import type { StashYarn } from '../stash/records.ts';
 import { getFiberKind, type FiberKind } from '../yarn/fiber-kinds.ts';
 import { convertToCentiyards } from '../yarn/length.ts';
 import type { YarnWeight } from '../yarn/weights.ts';
-import { insertColor, type ColorTree } from './color-tree.ts';
+import { ColorTree } from './color-tree.ts';
 
 export type NeededYarn = Pick<
   ProjectYarn,
@@ -92,42 +92,39 @@ export function createSupply<Yarn extends OwnedYarn>(
   };
 }
 
-export function indexSupplies<Yarn extends OwnedYarn>(
-  supplies: readonly Supply<Yarn>[],
-  { yarnId }: InventoryOptions,
-): Inventory<Yarn> {
-  const suppliesByWeight = new Map<YarnWeight, Supply<Yarn>[]>();
-  const colorTreesByWeight = new Map<YarnWeight, ColorTree>();
-  const longestFirst = supplies
-    .filter(supply => supply.centiyards > 0)
-    .sort((first, second) => second.centiyards - first.centiyards);
-  for (const supply of longestFirst) {
-    const { yarn, lab, centiyards } = supply;
-    const group = suppliesByWeight.get(yarn.weight) ?? [];
-    group.push(supply);
-    suppliesByWeight.set(yarn.weight, group);
-    if (lab) {
-      colorTreesByWeight.set(
-        yarn.weight,
-        insertColor(colorTreesByWeight.get(yarn.weight), { lab, centiyards }),
-      );
-    }
+/** Supplies must be added longest first. */
+export function addSupply<Yarn extends OwnedYarn>(
+  { suppliesByWeight, colorTreesByWeight }: Inventory<Yarn>,
+  supply: Supply<Yarn>,
+): void {
+  const { yarn, lab, centiyards } = supply;
+  if (centiyards === 0) {
+    return;
   }
-  return {
-    suppliesByWeight,
-    colorTreesByWeight,
-    requiredSupply: supplies.find(({ yarn }) => yarn.id === yarnId),
-  };
+  const group = suppliesByWeight.get(yarn.weight) ?? [];
+  group.push(supply);
+  suppliesByWeight.set(yarn.weight, group);
+  if (lab) {
+    const tree = colorTreesByWeight.get(yarn.weight) ?? new ColorTree();
+    tree.insertYarn({ lab, centiyards });
+    colorTreesByWeight.set(yarn.weight, tree);
+  }
 }
 
 export function createInventory<Yarn extends OwnedYarn>(
   stash: readonly Yarn[],
   options: InventoryOptions = {},
 ): Inventory<Yarn> {
-  return indexSupplies(
-    stash.map(yarn => createSupply(yarn, options)),
-    options,
-  );
+  const supplies = stash
+    .map(yarn => createSupply(yarn, options))
+    .sort((first, second) => second.centiyards - first.centiyards);
+  const inventory: Inventory<Yarn> = {
+    suppliesByWeight: new Map(),
+    colorTreesByWeight: new Map(),
+    requiredSupply: supplies.find(({ yarn }) => yarn.id === options.yarnId),
+  };
+  supplies.forEach(supply => addSupply(inventory, supply));
+  return inventory;
 }
 
 /** A supply fits a need when it has the same weight and enough length. */

@@ -11,10 +11,11 @@ import {
 import { projects } from '../projects/projects.table.ts';
 import { PUBLISHED_MS } from './index/block-loader.ts';
 import { findBlock, findProjectIndex } from './index/block.ts';
+import { listPassingProjects, passesFilters } from './index/filter-columns.ts';
 import {
   compareIds,
   getEntryKey,
-  scanBlock,
+  matchProjects,
   type MatchFinder,
   type Prefilter,
   type ProjectMatch,
@@ -47,7 +48,7 @@ export class FeedOrderFinder implements MatchFinder<FeedPosition> {
   ) {}
 
   async findMatches(after: FeedPosition, count: number): Promise<FeedMatch[]> {
-    const { database, blocks, slicer } = this.search;
+    const { database, blocks, filterTests, slicer } = this.search;
     const rowCount = count * FEED_ROWS_PER_MATCH;
     const rows = await database
       .select(POSITION_COLUMNS)
@@ -62,9 +63,10 @@ export class FeedOrderFinder implements MatchFinder<FeedPosition> {
       const block = findBlock(blocks, publishedMs);
       const index = findProjectIndex(block, id);
       const [match] =
-        index === undefined
-          ? []
-          : scanBlock(this.search, block, this.prefilter, index, index + 1);
+        index !== undefined &&
+        passesFilters(filterTests, block.filterColumns, index)
+          ? matchProjects(this.search, this.prefilter, block, [index])
+          : [];
       if (match && matches.push({ ...match, score }) === count) {
         return matches;
       }
@@ -118,7 +120,7 @@ export class FeedOrderFinder implements MatchFinder<FeedPosition> {
     maxScore: number,
     count: number,
   ): Promise<ProjectMatch[]> {
-    const { blocks, slicer } = this.search;
+    const { blocks, filterTests, slicer } = this.search;
     const matches: ProjectMatch[] = [];
     let surelyBelowCount = 0;
     let earliestMs = -Infinity;
@@ -126,7 +128,17 @@ export class FeedOrderFinder implements MatchFinder<FeedPosition> {
       if (block.endMs <= earliestMs) {
         break;
       }
-      for (const match of scanBlock(this.search, block, this.prefilter)) {
+      const indexes = listPassingProjects(
+        filterTests,
+        block.filterColumns,
+        block.projectCount,
+      );
+      for (const match of matchProjects(
+        this.search,
+        this.prefilter,
+        block,
+        indexes,
+      )) {
         matches.push(match);
         if (match.publishedMs + MAX_CURATED_BONUS_MS < maxScore) {
           surelyBelowCount += 1;

@@ -1,16 +1,11 @@
 import { getDeltaE, SIMILAR_DELTA_E } from '@woolgather/domain/color/distance';
-import { findNearestDeltaE } from '@woolgather/domain/suggestions/color-tree';
+import { ColorTree } from '@woolgather/domain/suggestions/color-tree';
 import { listSupplies } from '@woolgather/domain/suggestions/supplies';
 import { YARN_WEIGHTS } from '@woolgather/domain/yarn/weights';
 import { readRoundedNeed, ROUNDING_MARGIN, type Block } from './index/block.ts';
-import {
-  buildDistanceGrid,
-  GRID_STEP,
-  UNCOVERED,
-} from './index/distance-grid.ts';
 import type { Prefilter, Search } from './search.ts';
 
-// Each test runs for every project, on the needs from `start` up to `end`. It rules out nearly all that the rules in
+// Each test may run for every project, on the needs from `start` up to `end`. It rules out nearly all that the rules in
 // `domain` would, and none that they accept.
 
 const MAX_COVERING_DELTA_E = SIMILAR_DELTA_E + ROUNDING_MARGIN;
@@ -46,14 +41,33 @@ function createRequiredSupplyTest({
 }
 
 /** Both lists are in the order of `YARN_WEIGHTS`, which a block's `weights` index. */
-function listByWeight({ inventory }: Search) {
+function listByWeight({ inventory }: Search): {
+  trees: ColorTree[];
+  maxLengths: Float64Array;
+} {
   return {
-    trees: YARN_WEIGHTS.map(weight => inventory.colorTreesByWeight.get(weight)),
+    trees: YARN_WEIGHTS.map(
+      weight => inventory.colorTreesByWeight.get(weight) ?? new ColorTree(),
+    ),
     maxLengths: Float64Array.from(
       YARN_WEIGHTS,
       weight => listSupplies(inventory, weight)[0]?.centiyards ?? 0,
     ),
   };
+}
+
+function isWithinLengths(
+  maxLengths: Float64Array,
+  { centiyards, weights }: Block,
+  start: number,
+  end: number,
+): boolean {
+  for (let index = start; index < end; index++) {
+    if (centiyards[index] > maxLengths[weights[index]]) {
+      return false;
+    }
+  }
+  return true;
 }
 
 /** The averages that can still reach the page. The search lowers `maximum` as it goes. */
@@ -62,35 +76,24 @@ export interface AverageRange {
   maximum: number;
 }
 
-export async function createReadyPrefilter(
+export function createReadyPrefilter(
   search: Search,
   range: AverageRange,
-): Promise<Prefilter> {
-  const grid = await buildDistanceGrid(search.inventory, search.slicer);
+): Prefilter {
   const { trees, maxLengths } = listByWeight(search);
   const usesRequiredSupply = createRequiredSupplyTest(search);
   return (block, start, end) => {
     const maxTotal = (range.maximum + ROUNDING_MARGIN) * (end - start);
-    let lowerBound = 0;
-    for (let index = start; index < end; index++) {
-      const cell = grid[block.cellIndexes[index]];
-      lowerBound += cell * GRID_STEP;
-      if (
-        lowerBound > maxTotal ||
-        cell === UNCOVERED ||
-        block.centiyards[index] > maxLengths[block.weights[index]]
-      ) {
-        return false;
-      }
-    }
     const maxDeltaE = Math.min(maxTotal, MAX_COVERING_DELTA_E);
-    if (!usesRequiredSupply(block, start, end, maxDeltaE)) {
+    if (
+      !isWithinLengths(maxLengths, block, start, end) ||
+      !usesRequiredSupply(block, start, end, maxDeltaE)
+    ) {
       return false;
     }
     let total = 0;
     for (let index = start; index < end && total <= maxTotal; index++) {
-      total += findNearestDeltaE(
-        trees[block.weights[index]],
+      total += trees[block.weights[index]].findNearestDeltaE(
         readRoundedNeed(block, index),
         Math.min(maxTotal - total, maxDeltaE),
       );
@@ -100,18 +103,13 @@ export async function createReadyPrefilter(
   };
 }
 
-export async function createOneShortPrefilter(
-  search: Search,
-): Promise<Prefilter> {
-  const grid = await buildDistanceGrid(search.inventory, search.slicer);
+export function createOneShortPrefilter(search: Search): Prefilter {
   const { trees, maxLengths } = listByWeight(search);
   const usesRequiredSupply = createRequiredSupplyTest(search);
   const findCoveringDeltaE = (block: Block, index: number) =>
-    grid[block.cellIndexes[index]] === UNCOVERED ||
     block.centiyards[index] > maxLengths[block.weights[index]]
       ? Infinity
-      : findNearestDeltaE(
-          trees[block.weights[index]],
+      : trees[block.weights[index]].findNearestDeltaE(
           readRoundedNeed(block, index),
           MAX_COVERING_DELTA_E,
           SURELY_COVERING_DELTA_E,
@@ -137,12 +135,7 @@ export async function createOneShortPrefilter(
 export function createAnyColorPrefilter(search: Search): Prefilter {
   const { maxLengths } = listByWeight(search);
   const usesRequiredSupply = createRequiredSupplyTest(search);
-  return (block, start, end) => {
-    for (let index = start; index < end; index++) {
-      if (block.centiyards[index] > maxLengths[block.weights[index]]) {
-        return false;
-      }
-    }
-    return usesRequiredSupply(block, start, end, Infinity);
-  };
+  return (block, start, end) =>
+    isWithinLengths(maxLengths, block, start, end) &&
+    usesRequiredSupply(block, start, end, Infinity);
 }

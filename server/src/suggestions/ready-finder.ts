@@ -5,13 +5,27 @@ import {
 } from '@woolgather/domain/validation/scalars';
 import { defineObject, type Infer } from '@woolgather/domain/validation/schema';
 import { decodeCursor } from '../core/database/pagination.ts';
+import type { Block } from './index/block.ts';
+import { estimateCellCount, type Candidates } from './index/color-index.ts';
+import { listPassingProjects, passesFilters } from './index/filter-columns.ts';
 import { createReadyPrefilter } from './prefilters.ts';
 import {
   compareIds,
-  scanBlock,
+  matchProjects,
   type MatchFinder,
   type Search,
 } from './search.ts';
+
+/** The first radius for a stash of one yarn. More yarns share the same volume of color space. */
+const SINGLE_SUPPLY_RADIUS = 3;
+
+// Past either limit, scanning all projects costs less than the color index.
+const MAX_CANDIDATE_COUNT = 40_000;
+const MAX_CELL_COUNT = 400_000;
+
+/** How many of the newest blocks show how narrow the filters are. */
+const SAMPLE_BLOCK_COUNT = 2;
+const NARROW_FILTER_SHARE = 0.01;
 
 const readyPositionSchema = defineObject({
   averageDeltaE: numberSchema.min(0),
@@ -35,7 +49,12 @@ function comparePositions(first: ReadyPosition, second: ReadyPosition): number {
   );
 }
 
-/** Scans every project and keeps the best so far. The worst of those soon rules out nearly all others at a glance. */
+/**
+ * Lists Ready matches without scoring every project.
+ *
+ * An average is never below its smallest term, so a project whose average ΔE is at most r has a yarn within r of a
+ * stash yarn. If enough of those projects average at most r, no other can come before them. Otherwise r grows.
+ */
 export class ReadyFinder implements MatchFinder<ReadyPosition> {
   constructor(private readonly search: Search) {}
 
@@ -43,32 +62,41 @@ export class ReadyFinder implements MatchFinder<ReadyPosition> {
     after: ReadyPosition,
     count: number,
   ): Promise<ReadyPosition[]> {
-    const { blocks, inventory, slicer } = this.search;
-    const range = {
-      // The prefilter averages the nearest supplies, and a required supply can only raise that.
-      minimum: inventory.requiredSupply ? 0 : after.averageDeltaE,
-      maximum: SIMILAR_DELTA_E,
-    };
-    const prefilter = await createReadyPrefilter(this.search, range);
-    let best: ReadyPosition[] = [];
-    for (const block of blocks) {
-      const matches = scanBlock(this.search, block, prefilter);
-      if (matches.length > 0) {
-        best = [...best, ...(matches as ReadyPosition[])]
-          .filter(match => comparePositions(after, match) < 0)
-          .sort(comparePositions)
-          .slice(0, count);
-        range.maximum = best[count - 1]?.averageDeltaE ?? SIMILAR_DELTA_E;
-      }
-      // Thousands of projects use the same preset swatches, and an older one loses the tie.
-      if (range.maximum === 0) {
+    const { colorIndex, stash, inventory, slicer } = this.search;
+    const { supplies } = stash;
+    if (inventory.requiredSupply) {
+      const candidates = await colorIndex.findCandidates(
+        [inventory.requiredSupply],
+        SIMILAR_DELTA_E,
+        Infinity,
+        slicer,
+      );
+      return this.rankProjects(candidates, after, count, SIMILAR_DELTA_E);
+    }
+    let radius =
+      after.averageDeltaE + SINGLE_SUPPLY_RADIUS / Math.cbrt(supplies.length);
+    const hasNarrowFilters = this.hasNarrowFilters();
+    while (
+      !hasNarrowFilters &&
+      radius < SIMILAR_DELTA_E &&
+      supplies.length * estimateCellCount(radius) <= MAX_CELL_COUNT
+    ) {
+      const candidates = await colorIndex.findCandidates(
+        supplies,
+        radius,
+        MAX_CANDIDATE_COUNT,
+        slicer,
+      );
+      if (!candidates) {
         break;
       }
-      if (slicer.isSliceOver()) {
-        await slicer.waitForNextSlice();
+      const matches = await this.rankProjects(candidates, after, count, radius);
+      if (matches[count - 1]?.averageDeltaE <= radius) {
+        return matches;
       }
+      radius += radius - after.averageDeltaE;
     }
-    return best;
+    return this.rankProjects(null, after, count, SIMILAR_DELTA_E);
   }
 
   decodePosition(cursor: string | undefined): ReadyPosition {
@@ -81,5 +109,63 @@ export class ReadyFinder implements MatchFinder<ReadyPosition> {
     id,
   }: ReadyPosition): ReadyPosition {
     return { averageDeltaE, publishedMs, id };
+  }
+
+  private hasNarrowFilters(): boolean {
+    return this.search.blocks
+      .slice(0, SAMPLE_BLOCK_COUNT)
+      .every(
+        block =>
+          this.listProjects(null, block).length <=
+          block.projectCount * NARROW_FILTER_SHARE,
+      );
+  }
+
+  /** The projects of `block` that pass the filters: its `candidates`, or all if those leave the block out. */
+  private listProjects(candidates: Candidates | null, block: Block): number[] {
+    const { filterTests } = this.search;
+    const { filterColumns, projectCount } = block;
+    return (
+      candidates
+        ?.get(block)
+        ?.filter(index => passesFilters(filterTests, filterColumns, index)) ??
+      listPassingProjects(filterTests, filterColumns, projectCount)
+    );
+  }
+
+  /** The `count` best matches, of which those that average at most `maxAverage` are complete. */
+  private async rankProjects(
+    candidates: Candidates | null,
+    after: ReadyPosition,
+    count: number,
+    maxAverage: number,
+  ): Promise<ReadyPosition[]> {
+    const { search } = this;
+    const range = {
+      // The prefilter averages the nearest supplies, and a required supply can only raise that.
+      minimum: search.inventory.requiredSupply ? 0 : after.averageDeltaE,
+      maximum: maxAverage,
+    };
+    const prefilter = createReadyPrefilter(search, range);
+    let best: ReadyPosition[] = [];
+    for (const block of search.blocks) {
+      const indexes = this.listProjects(candidates, block);
+      const matches = matchProjects(search, prefilter, block, indexes);
+      if (matches.length > 0) {
+        best = [...best, ...(matches as ReadyPosition[])]
+          .filter(match => comparePositions(after, match) < 0)
+          .sort(comparePositions)
+          .slice(0, count);
+        range.maximum = best[count - 1]?.averageDeltaE ?? maxAverage;
+      }
+      // Thousands of projects use the same preset swatches, and an older one loses the tie.
+      if (range.maximum === 0) {
+        break;
+      }
+      if (search.slicer.isSliceOver()) {
+        await search.slicer.waitForNextSlice();
+      }
+    }
+    return best;
   }
 }

@@ -2,15 +2,16 @@ import type { Match } from '@woolgather/domain/suggestions/rules';
 import type { Inventory, Need } from '@woolgather/domain/suggestions/supplies';
 import type { Database } from '../core/database/database.ts';
 import { readNeeds, readProjectId, type Block } from './index/block.ts';
-import { passesFilters, type FilterTest } from './index/filter-columns.ts';
+import type { FilterTest } from './index/filter-columns.ts';
+import type { IndexContents } from './index/suggestion-index.ts';
+import type { PreparedStash } from './prepared-stash.ts';
 import type { TimeSlicer } from './time-slicer.ts';
 
-export interface Search {
+export interface Search extends IndexContents {
   database: Database;
-  /** Newest first. */
-  blocks: Block[];
   filterTests: FilterTest[];
-  /** A search rules out the projects that its mode would not match with this inventory. */
+  stash: PreparedStash;
+  /** Of `stash`. A search rules out the projects that its mode would not match with it. */
   inventory: Inventory;
   /** Decides on each project that was not ruled out. */
   matchNeeds(needs: Need[]): Match | null;
@@ -53,20 +54,17 @@ export function compareIds(
   return Number(first.id < second.id) - Number(first.id > second.id);
 }
 
-/** The matches among the projects of `block`, from index `start` up to `end`. */
-export function scanBlock(
+/** The matches among the projects at `indexes` in `block`. */
+export function matchProjects(
   search: Search,
-  block: Block,
   prefilter: Prefilter,
-  start: number = 0,
-  end: number = block.projectCount,
+  block: Block,
+  indexes: number[],
 ): ProjectMatch[] {
-  const { needOffsets, filterColumns } = block;
-  const { filterTests } = search;
+  const { needOffsets } = block;
   const matches: ProjectMatch[] = [];
-  for (let index = start; index < end; index++) {
+  for (const index of indexes) {
     const match =
-      passesFilters(filterTests, filterColumns, index) &&
       prefilter(block, needOffsets[index], needOffsets[index + 1]) &&
       search.matchNeeds(readNeeds(block, index));
     if (match) {

@@ -66,7 +66,7 @@ export class SuggestionPages {
     this.projectsQuery = prepareProjectsQuery(database);
   }
 
-  async findPage(
+  findPage(
     viewerId: string,
     search: Search,
     query: Pick<SuggestionQuery, 'mode' | 'cursor' | 'limit'>,
@@ -76,7 +76,7 @@ export class SuggestionPages {
     }
     const prefilter =
       query.mode === 'one_short'
-        ? await createOneShortPrefilter(search)
+        ? createOneShortPrefilter(search)
         : createAnyColorPrefilter(search);
     return this.fillPage(
       viewerId,

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { Page } from '@woolgather/domain/pagination';
-import { canBeBest, needsNoWarning } from '@woolgather/domain/suggestions/best';
+import { needsNoWarning } from '@woolgather/domain/suggestions/best';
 import type {
   BestSuggestion,
   Suggestion,
@@ -11,17 +11,13 @@ import type {
   SuggestionQuery,
 } from '@woolgather/domain/suggestions/requests';
 import { matchProject } from '@woolgather/domain/suggestions/rules';
-import {
-  indexSupplies,
-  listAllSupplies,
-} from '@woolgather/domain/suggestions/supplies';
 import type { Caller } from '../access/viewer.ts';
 import { Database } from '../core/database/database.ts';
 import { NotFoundError } from '../core/errors.ts';
 import { CostlyWork } from '../core/work/costly-work.ts';
 import { assertFiltersAllowed } from '../feed/filter-conditions.ts';
 import { SuggestionIndex } from './index/suggestion-index.ts';
-import { loadInventory } from './inventory.queries.ts';
+import { loadStash } from './inventory.queries.ts';
 import type { Search } from './search.ts';
 import { SuggestionPages } from './suggestion-pages.ts';
 import { TimeSlicer } from './time-slicer.ts';
@@ -64,10 +60,8 @@ export class SuggestionsService {
     query: BestSuggestionsQuery,
   ): Promise<BestSuggestion[]> {
     return this.runSearch(caller, query, async search => {
-      const inventory = indexSupplies(
-        listAllSupplies(search.inventory).filter(canBeBest),
-        query,
-      );
+      const stash = await search.stash.getBestStash(search.slicer);
+      const inventory = stash.getInventory(query.yarnId);
       if (query.yarnId && !inventory.requiredSupply) {
         return [];
       }
@@ -79,7 +73,7 @@ export class SuggestionsService {
             : null;
         const { items } = await this.pages.findPage(
           caller.id,
-          { ...search, inventory, matchNeeds },
+          { ...search, stash, inventory, matchNeeds },
           { mode, limit },
         );
         for (const { project } of items) {
@@ -97,16 +91,24 @@ export class SuggestionsService {
   ): Promise<Result> {
     assertFiltersAllowed(caller, query);
     // Outside the queue, so that callers who wait for the first build hold none of its slots.
-    const blocks = await this.index.getCurrentBlocks();
+    const contents = await this.index.getContents();
     return this.costlyWork.runTask('queries', caller, async signal => {
       const { database } = this;
       const slicer = new TimeSlicer(signal);
-      const inventory = await loadInventory(database, caller.id, query, slicer);
+      const stash = await loadStash(database, caller.id, query, slicer);
+      const inventory = stash.getInventory(query.yarnId);
       if (query.yarnId && !inventory.requiredSupply) {
         throw new NotFoundError('This yarn is no longer in your stash');
       }
       const filterTests = this.index.filterEncoder.encodeFilters(query);
-      return findResult({ database, blocks, filterTests, inventory, slicer });
+      return findResult({
+        ...contents,
+        database,
+        filterTests,
+        stash,
+        inventory,
+        slicer,
+      });
     });
   }
 }

@@ -2,9 +2,6 @@ import { setImmediate } from 'node:timers/promises';
 
 const SLICE_MS = 0.5;
 
-/** Reading the clock costs as much as a small item, so `mapItems` reads it once for this many. */
-const ITEMS_PER_CHECK = 50;
-
 /** Shares the event loop between one long computation and other requests, and ends it once `signal` aborts. */
 export class TimeSlicer {
   private sliceEndTime = performance.now() + SLICE_MS;
@@ -21,17 +18,15 @@ export class TimeSlicer {
     this.sliceEndTime = performance.now() + SLICE_MS;
   }
 
-  async mapItems<Item, Result>(
+  async visitItems<Item>(
     items: readonly Item[],
-    convertItem: (item: Item) => Result,
-  ): Promise<Result[]> {
-    const results: Result[] = [];
-    for (const item of items) {
-      results.push(convertItem(item));
-      if (results.length % ITEMS_PER_CHECK === 0 && this.isSliceOver()) {
+    visitItem: (item: Item, index: number) => void,
+  ): Promise<void> {
+    for (let index = 0; index < items.length; index++) {
+      visitItem(items[index], index);
+      if (this.isSliceOver()) {
         await this.waitForNextSlice();
       }
     }
-    return results;
   }
 }

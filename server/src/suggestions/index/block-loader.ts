@@ -6,7 +6,12 @@ import { isPublished } from '../../blocks/content-visibility.ts';
 import type { Executor } from '../../core/database/database.ts';
 import { projects, projectYarns } from '../../projects/projects.table.ts';
 import type { TimeSlicer } from '../time-slicer.ts';
-import { createBlock, type Block, type TimeRange } from './block.ts';
+import {
+  createBlock,
+  type Block,
+  type IndexedProject,
+  type TimeRange,
+} from './block.ts';
 import {
   COLUMN_FILTERS,
   type FilterEncoder,
@@ -14,16 +19,35 @@ import {
 } from './filter-columns.ts';
 
 /** Small enough that reading a block again, after one of its projects changed, takes a few milliseconds. */
-const BLOCK_SIZE = 250;
+const BLOCK_SIZE = 500;
 
 export const PUBLISHED_MS = sql<number>`round(date_part('epoch', ${projects.createdAt}) * 1000)`;
 
-type ProjectRow = {
-  id: string;
-  publishedMs: number;
-  columnValues: FilterValues['columnValues'];
-  yarns: [YarnWeight, colorHex: string, FiberContent, yardsNeeded: number][];
-};
+type ProjectTuple = [
+  id: string,
+  publishedMs: number,
+  yarns: [YarnWeight, colorHex: string, FiberContent, yardsNeeded: number][],
+  ...columnValues: FilterValues['columnValues'],
+];
+
+function toIndexedProject([
+  id,
+  publishedMs,
+  yarns,
+  ...columnValues
+]: ProjectTuple): IndexedProject & FilterValues {
+  return {
+    id,
+    publishedMs,
+    columnValues,
+    fiberNames: yarns.flatMap(([, , fiber]) => Object.keys(fiber)),
+    needs: yarns.map(([weight, colorHex, fiber, yardsNeeded]) =>
+      Object.assign(createNeed({ weight, colorHex, fiber, yardsNeeded }), {
+        colorHex,
+      }),
+    ),
+  };
+}
 
 function isInRange({ startMs, endMs }: TimeRange): SQL {
   const [start, end] = [startMs, endMs].map(time =>
@@ -61,25 +85,19 @@ export async function loadBlock(
   slicer: TimeSlicer,
 ): Promise<Block> {
   const columns = COLUMN_FILTERS.map(filter => filter.column);
-  const { rows } = await executor.execute<ProjectRow>(sql`
-    select id, ${PUBLISHED_MS} as "publishedMs", json_build_array(${sql.join(columns, sql`, `)}) as "columnValues",
-      to_json(array(
-        select json_build_array(weight, color_hex, fiber, yards_needed)
-        from ${projectYarns} where project_id = ${projects.id} order by position
-      )) as yarns
+  const { rows } = await executor.execute<{
+    tuples: ProjectTuple[] | null;
+  }>(sql`
+    select json_agg(json_build_array(id, ${PUBLISHED_MS}, array(
+      select json_build_array(weight, color_hex, fiber, yards_needed)
+      from ${projectYarns} where project_id = ${projects.id} order by position
+    ), ${sql.join(columns, sql`, `)})) as tuples
     from ${projects}
     where (${isPublished(projects)} and ${isInRange(range)}) or (not ${isPublished(projects)} and ${isInRange(range)})`);
-  const indexedProjects = await slicer.mapItems(rows, row => ({
-    id: row.id,
-    publishedMs: row.publishedMs,
-    columnValues: row.columnValues,
-    fiberNames: row.yarns.flatMap(([, , fiber]) => Object.keys(fiber)),
-    needs: row.yarns.map(([weight, colorHex, fiber, yardsNeeded]) =>
-      Object.assign(createNeed({ weight, colorHex, fiber, yardsNeeded }), {
-        colorHex,
-      }),
-    ),
-  }));
+  const indexedProjects: (IndexedProject & FilterValues)[] = [];
+  await slicer.visitItems(rows[0].tuples ?? [], tuple =>
+    indexedProjects.push(toIndexedProject(tuple)),
+  );
   return createBlock(
     range,
     indexedProjects,

@@ -2,11 +2,10 @@ import { convertHexToLab } from '@woolgather/domain/color/distance';
 import type { Need } from '@woolgather/domain/suggestions/supplies';
 import { FIBER_KINDS } from '@woolgather/domain/yarn/fiber-kinds';
 import { YARN_WEIGHTS } from '@woolgather/domain/yarn/weights';
-import { getCellIndex } from './distance-grid.ts';
 import type { FilterColumn } from './filter-columns.ts';
 
 /** Lab coordinates are stored as whole multiples of this. */
-const LAB_STEP = 0.01;
+export const LAB_STEP = 0.01;
 
 /** A ΔE from `readRoundedNeed` is within this of the exact one. */
 export const ROUNDING_MARGIN = LAB_STEP;
@@ -35,12 +34,11 @@ export interface Block extends TimeRange {
   /** The needs of project `index` run from `needOffsets[index]` up to the next offset in the columns below. */
   needOffsets: Uint32Array;
   weights: Uint8Array;
-  centiyards: Uint32Array;
+  centiyards: Int32Array;
   fiberKinds: Uint8Array;
   rgbColors: Uint32Array;
   /** Three values for each need. */
   labs: Int16Array;
-  cellIndexes: Uint32Array;
 }
 
 export function createBlock(
@@ -58,11 +56,10 @@ export function createBlock(
     filterColumns,
     needOffsets: new Uint32Array(projects.length + 1),
     weights: new Uint8Array(needs.length),
-    centiyards: new Uint32Array(needs.length),
+    centiyards: new Int32Array(needs.length),
     fiberKinds: new Uint8Array(needs.length),
     rgbColors: new Uint32Array(needs.length),
     labs: new Int16Array(needs.length * 3),
-    cellIndexes: new Uint32Array(needs.length),
   };
   projects.forEach((project, index) => {
     block.ids.write(project.id.replaceAll('-', ''), index * ID_BYTES, 'hex');
@@ -78,7 +75,6 @@ export function createBlock(
     block.labs[index * 3] = Math.round(lab.l / LAB_STEP);
     block.labs[index * 3 + 1] = Math.round(lab.a / LAB_STEP);
     block.labs[index * 3 + 2] = Math.round(lab.b / LAB_STEP);
-    block.cellIndexes[index] = getCellIndex(weight, lab);
   });
   return block;
 }

@@ -1,9 +1,9 @@
-import type { SuggestionFilters } from '@woolgather/domain/suggestions/requests';
+import type { ProjectFilters } from '@woolgather/domain/projects/filters';
 import { foldText } from '@woolgather/domain/validation/text';
-import { convertToCentiyards } from '@woolgather/domain/yarn/length';
-import type { Column } from 'drizzle-orm';
+import { LIST_FILTERS, RANGE_FILTERS } from '../../feed/column-filters.ts';
 import { getFiberTerms } from '../../feed/search-terms.ts';
 import { projects } from '../../projects/projects.table.ts';
+import { createIndexArray, type IndexArray } from './index-array.ts';
 
 type Scalar = string | number | null;
 
@@ -11,7 +11,7 @@ type Scalar = string | number | null;
 type ValueTest<Value> = ((value: Value) => boolean) | undefined;
 
 /** For each project of a block, the code of its value for one filter. */
-export type FilterColumn = Uint16Array | Uint32Array;
+export type FilterColumn = IndexArray;
 
 export interface FilterTest {
   columnIndex: number;
@@ -34,32 +34,16 @@ function createRangeTest(
         Number(value) <= (maximum ?? Infinity);
 }
 
-export const COLUMN_FILTERS: {
-  column: Column;
-  createTest(filters: SuggestionFilters): ValueTest<Scalar>;
-}[] = [
-  {
-    column: projects.craft,
-    createTest: filters => createListTest(filters.craft),
-  },
-  {
-    column: projects.difficulty,
-    createTest: filters => createListTest(filters.difficulty),
-  },
-  {
-    column: projects.needleMm,
-    createTest: filters =>
-      createRangeTest(filters.needleMin, filters.needleMax),
-  },
-  {
-    column: projects.totalYards,
-    createTest: filters =>
-      createRangeTest(
-        ...[filters.yardsMin, filters.yardsMax].map(
-          yards => yards && convertToCentiyards(yards) / 100,
-        ),
-      ),
-  },
+export const COLUMN_FILTERS = [
+  ...LIST_FILTERS.map(({ name, field }) => ({
+    column: projects[field],
+    createTest: (filters: ProjectFilters) => createListTest(filters[name]),
+  })),
+  ...RANGE_FILTERS.map(({ field, getBounds }) => ({
+    column: projects[field],
+    createTest: (filters: ProjectFilters) =>
+      createRangeTest(...getBounds(filters)),
+  })),
 ];
 
 export interface FilterValues {
@@ -87,9 +71,12 @@ class Dictionary<Value> {
 }
 
 function packCodes(codes: number[]): FilterColumn {
-  return codes.every(code => code < 2 ** 16)
-    ? new Uint16Array(codes)
-    : new Uint32Array(codes);
+  const column = createIndexArray(
+    codes.length,
+    codes.reduce((maximum, code) => Math.max(maximum, code), 0),
+  );
+  column.set(codes);
+  return column;
 }
 
 /** Encodes projects and filters alike: a column for each of `COLUMN_FILTERS`, then one for fiber. */
@@ -115,7 +102,7 @@ export class FilterEncoder {
   }
 
   /** The tests hold only for the projects encoded so far. */
-  encodeFilters(filters: SuggestionFilters): FilterTest[] {
+  encodeFilters(filters: ProjectFilters): FilterTest[] {
     const fibers = filters.fiber?.map(foldText);
     return [
       ...this.dictionaries.map((dictionary, index) =>
@@ -135,11 +122,31 @@ export function passesFilters(
   columns: FilterColumn[],
   projectIndex: number,
 ): boolean {
-  for (let index = 0; index < tests.length; index++) {
-    const { columnIndex, isAllowed } = tests[index];
-    if (isAllowed[columns[columnIndex][projectIndex]] === 0) {
-      return false;
-    }
+  return tests.every(
+    ({ columnIndex, isAllowed }) =>
+      isAllowed[columns[columnIndex][projectIndex]],
+  );
+}
+
+/** The indexes for which `passesFilters` holds. Narrowing a column at a time, with no branch, is many times faster. */
+export function listPassingProjects(
+  tests: FilterTest[],
+  columns: FilterColumn[],
+  projectCount: number,
+): number[] {
+  const indexes = new Array<number>(projectCount);
+  for (let index = 0; index < projectCount; index++) {
+    indexes[index] = index;
   }
-  return true;
+  for (const { columnIndex, isAllowed } of tests) {
+    const codes = columns[columnIndex];
+    let keptCount = 0;
+    for (let position = 0; position < indexes.length; position++) {
+      const index = indexes[position];
+      indexes[keptCount] = index;
+      keptCount += isAllowed[codes[index]];
+    }
+    indexes.length = keptCount;
+  }
+  return indexes;
 }

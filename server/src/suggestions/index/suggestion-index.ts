@@ -14,10 +14,20 @@ import { TimeSlicer } from '../time-slicer.ts';
 import { loadBlock, splitRange } from './block-loader.ts';
 import { createBlock, findBlock, type Block } from './block.ts';
 import { listChanges, recordChange } from './change-log.ts';
+import { ColorIndex } from './color-index.ts';
 import { FilterEncoder } from './filter-columns.ts';
 
-/** PostgreSQL reads one block while this process packs another. */
-const LOAD_CONCURRENCY = 2;
+/** PostgreSQL takes about twice as long to read a block as this process takes to pack it. */
+const LOAD_CONCURRENCY = 3;
+
+/** Ready scans the blocks that changed after the color index was built. Past this share, it is built again. */
+const MAX_UNINDEXED_SHARE = 0.01;
+
+export interface IndexContents {
+  /** Newest first. */
+  blocks: Block[];
+  colorIndex: ColorIndex;
+}
 
 const logger = new Logger('SuggestionIndex');
 
@@ -34,7 +44,9 @@ export class SuggestionIndex
   ];
   private snapshot: string | null = null;
   private lastRefresh: Promise<unknown> = Promise.resolve();
-  private waitingRefresh: Promise<Block[]> | undefined;
+  private waitingRefresh: Promise<IndexContents> | undefined;
+  private colorIndex: ColorIndex | undefined;
+  private colorIndexBuild: Promise<ColorIndex> | undefined;
   private readonly shutdown = new AbortController();
 
   constructor(
@@ -49,7 +61,7 @@ export class SuggestionIndex
     );
     // A process that only runs jobs or a command never builds the index.
     this.adapterHost.listen$.subscribe(() => {
-      this.getCurrentBlocks().catch(error =>
+      this.getContents().catch(error =>
         logger.warn('The index will be built on first use', error),
       );
     });
@@ -64,12 +76,12 @@ export class SuggestionIndex
     }
   }
 
-  /** Newest first, with every save that was committed before the call. Callers share a refresh that has not started. */
-  getCurrentBlocks(): Promise<Block[]> {
+  /** Includes every save that was committed before the call. Callers share a refresh that has not started. */
+  getContents(): Promise<IndexContents> {
     if (!this.waitingRefresh) {
       this.waitingRefresh = this.lastRefresh.then(() => {
         this.waitingRefresh = undefined;
-        return this.refreshBlocks();
+        return this.refreshContents();
       });
       // The callers receive the error, and the next refresh starts from the same snapshot.
       this.lastRefresh = this.waitingRefresh.catch(() => {});
@@ -77,7 +89,7 @@ export class SuggestionIndex
     return this.waitingRefresh;
   }
 
-  private async refreshBlocks(): Promise<Block[]> {
+  private async refreshContents(): Promise<IndexContents> {
     const { snapshot, times } = await listChanges(this.database, this.snapshot);
     const outdatedBlocks = new Set(
       this.snapshot === null
@@ -91,7 +103,29 @@ export class SuggestionIndex
       );
     }
     this.snapshot = snapshot;
-    return this.blocks;
+    return { blocks: this.blocks, colorIndex: await this.getColorIndex() };
+  }
+
+  /** Waits only for the first build. An outdated color index serves until its replacement is ready. */
+  private async getColorIndex(): Promise<ColorIndex> {
+    const { blocks, colorIndex } = this;
+    const unindexedBlocks = blocks.filter(
+      block => !colorIndex?.hasBlock(block),
+    );
+    if (
+      colorIndex &&
+      unindexedBlocks.length <= blocks.length * MAX_UNINDEXED_SHARE
+    ) {
+      return colorIndex;
+    }
+    this.colorIndexBuild ??= ColorIndex.build(blocks, new TimeSlicer()).then(
+      newIndex => {
+        this.colorIndex = newIndex;
+        this.colorIndexBuild = undefined;
+        return newIndex;
+      },
+    );
+    return colorIndex ?? this.colorIndexBuild;
   }
 
   private async reloadBlock(block: Block): Promise<Block[]> {
