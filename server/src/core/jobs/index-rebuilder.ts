@@ -28,16 +28,25 @@ type BatchRebuilder = (
   cursor: string | undefined,
 ) => Promise<string | null>;
 
-export async function isIndexCurrent(
+/** Undefined until a rebuild to this version, or a later one, has begun. */
+async function findProgress(
   executor: Executor,
   { name, version }: DerivedIndex,
+): Promise<typeof indexVersions.$inferSelect | undefined> {
+  const [progress] = await executor
+    .select()
+    .from(indexVersions)
+    .where(
+      and(eq(indexVersions.name, name), gte(indexVersions.version, version)),
+    );
+  return progress;
+}
+
+export async function isIndexCurrent(
+  executor: Executor,
+  index: DerivedIndex,
 ): Promise<boolean> {
-  const isCurrent = and(
-    eq(indexVersions.name, name),
-    gte(indexVersions.version, version),
-    indexVersions.isComplete,
-  );
-  return (await executor.$count(indexVersions, isCurrent)) > 0;
+  return (await findProgress(executor, index))?.isComplete ?? false;
 }
 
 /** Rebuilds each outdated index in place, one job for each batch, so a rebuild survives restarts and yields to other jobs. */
@@ -78,23 +87,21 @@ export class IndexRebuilder implements OnModuleInit, OnApplicationBootstrap {
     }
     const { version, rebuildBatch } = index;
     await runTransaction(this.database, async transaction => {
+      const earlier = await findProgress(transaction, index);
       await acquireLock(transaction, `index ${name}`);
-      const [stored] = await transaction
-        .select()
-        .from(indexVersions)
-        .where(
-          and(
-            eq(indexVersions.name, name),
-            gte(indexVersions.version, version),
-          ),
-        );
-      // A later version belongs to a newer process, as during a deployment.
-      if (stored && (stored.isComplete || stored.version > version)) {
+      const progress = await findProgress(transaction, index);
+      // The job that held the lock has queued the next one. A later version belongs to a newer process.
+      const isRedundant =
+        progress &&
+        (progress.isComplete ||
+          progress.cursor !== earlier?.cursor ||
+          progress.version > version);
+      if (isRedundant) {
         return;
       }
       const cursor = await rebuildBatch(
         transaction,
-        stored?.cursor ?? undefined,
+        progress?.cursor ?? undefined,
       );
       const state = { name, version, cursor, isComplete: cursor === null };
       await transaction
