@@ -157,7 +157,7 @@ test('a draft keeps its photos across a restart and publishes after its uploads 
   await phone.launchApp(user);
   const firstUpload = page.waitForResponse(
     response =>
-      response.url().endsWith('/media') &&
+      response.url().includes('/media?') &&
       response.request().method() === 'POST',
   );
   await fillNewDraft(phone);

@@ -312,3 +312,10 @@ test('an app that is too old keeps its session and its unsent writes', async () 
 
   expect((await getBody(maker.get(`/projects/${id}`))).commentCount).toBe(1);
 });
+
+test('a photo whose upload has expired is sent again', async () => {
+  const { getDraft, changeDraft, sendDraft } = await startDraft();
+  const url = `${server.url}/media/expired.jpg`;
+  changeDraft({ photos: [{ ...getDraft().photos[0], url }] });
+  expect((await sendDraft()).photos).toHaveLength(1);
+});
