@@ -23,6 +23,7 @@ const DERIVED_TABLES = [
   'project_search',
   'rate_limits',
 ];
+const DERIVED_COLUMNS = ['kals.search_text'];
 
 const server = await createUpgradedServer();
 afterAll(server.close);
@@ -51,7 +52,9 @@ describe('migrating the database of release 1.0.0', () => {
   test.each(
     Object.keys(rowsByTable).filter(table => !DERIVED_TABLES.includes(table)),
   )('keeps every row and value of %s', async table => {
-    const columns = Object.keys(rowsByTable[table][0]).map(name => `"${name}"`);
+    const columns = Object.keys(rowsByTable[table][0])
+      .filter(name => !DERIVED_COLUMNS.includes(`${table}.${name}`))
+      .map(name => `"${name}"`);
     const { rows: lostRows } = await server.database.$client.query(
       `select ${columns} from json_populate_recordset(null::${table}, $1)
        except select ${columns} from ${table}`,
@@ -153,6 +156,11 @@ describe('the upgraded server', () => {
     expect(await listFiles(server.mediaDirectory)).toEqual(
       expect.arrayContaining(await listFiles(getFixturePath('media'))),
     );
+  });
+
+  test('finds a KAL by a word of its name', async () => {
+    const { items } = await getBody(user.get('/kals?scope=mine&q=midwinter'));
+    expect(items).toMatchObject([{ id: ids.kals.mystery }]);
   });
 
   test('serves a project’s photos', async () => {
