@@ -1,16 +1,19 @@
+import { randomUUID } from 'node:crypto';
 import type { CreateReportRequest } from '@woolgather/domain/moderation/reports';
 import { MessageSender } from '../../server/src/chat/message-sender.ts';
 import { ConversationsService } from '../../server/src/conversations/conversations.service.ts';
 import { Database } from '../../server/src/core/database/database.ts';
 import { CommentsService } from '../../server/src/engagement/comments.service.ts';
 import { FilterTermsService } from '../../server/src/moderation/filter-terms.service.ts';
+import { ModeratorActionsService } from '../../server/src/moderation/moderator-actions.service.ts';
 import { ReportsService } from '../../server/src/moderation/reports.service.ts';
 import { insertUser } from '../../server/src/users/users.queries.ts';
 import type { SeedContext } from './seed-context.ts';
+import { TEST_USERNAMES } from './test-logins.ts';
 
 const SPAMMER_USERNAME = 'yarn_deals_4u';
 
-/** Fills the moderators' queue: a disputed project, a comment hidden by three reports, a message and a held comment. */
+/** Gives the moderators a disputed project, a reported message, and comments that are under review, removed and held. */
 export async function seedReports(context: SeedContext): Promise<void> {
   const { app } = context;
 
@@ -74,6 +77,28 @@ export async function seedReports(context: SeedContext): Promise<void> {
     note: 'I never entered a giveaway.',
     includeMessages: true,
   });
+
+  const removedComment = await app
+    .get(CommentsService)
+    .createComment(
+      spammer,
+      { type: 'project', id: context.getProject('Ember beanie').id },
+      { body: 'I sell this pattern for half the price' },
+    );
+  const reportId = randomUUID();
+  await addReport('fernloop', 0, {
+    id: reportId,
+    targetType: 'comment',
+    targetId: removedComment.id,
+    reason: 'copyright',
+  });
+  await app
+    .get(ModeratorActionsService)
+    .resolveReport(
+      await context.getViewer(TEST_USERNAMES.moderator),
+      reportId,
+      'hide',
+    );
 
   for (const term of ['buy followers', 'free-cashmere.example']) {
     await app.get(FilterTermsService).addTerm(term);

@@ -5,6 +5,7 @@ import { kalRoutes } from '../screens/Kals/routes';
 import { messageRoutes } from '../screens/Messages/routes';
 import { notebookRoutes } from '../screens/Notebook/routes';
 import { photoViewerRoutes } from '../screens/PhotoViewer/routes';
+import { moderationRoutes } from '../screens/Moderation/routes';
 import { premiumRoutes } from '../screens/Premium/routes';
 import { profileRoutes } from '../screens/Profile/routes';
 import { projectRoutes } from '../screens/Project/routes';
@@ -34,6 +35,7 @@ export const memberRoutes: StackRoute[] = [
   ...publishRoutes,
   ...readerRoutes,
   ...savedPatternRoutes,
+  ...moderationRoutes,
   ...settingsRoutes,
   ...stashRoutes,
   ...stashImportRoutes,

@@ -8,11 +8,13 @@ import type {
 import type {
   CodeDelivery,
   CurrentUser,
+  PendingCode,
   Session,
 } from '@woolgather/domain/users/records';
 import type {
   ChangeEmailRequest,
   ChangePasswordRequest,
+  FirstEmailRequest,
   LoginRequest,
   RefreshTokenRequest,
   RegisterRequest,
@@ -39,14 +41,24 @@ const authEndpoints = baseApi.injectEndpoints({
       query: body => ({ url: '/auth/login', method: 'POST', body }),
     }),
     registerUser: build.mutation<Session, RegisterRequest>({
-      query: body => ({ url: '/auth/register', method: 'POST', body }),
+      query: body => ({
+        url: '/auth/register',
+        method: 'POST',
+        body,
+        isIdempotent: true,
+      }),
       transformErrorResponse: addUsernameFieldError,
     }),
     exchangeCode: build.mutation<IdentityTokenResponse, ExchangeCodeRequest>({
       query: body => ({ url: '/auth/platform/token', method: 'POST', body }),
     }),
     signInWithPlatform: build.mutation<Session, PlatformSignInRequest>({
-      query: body => ({ url: '/auth/platform', method: 'POST', body }),
+      query: body => ({
+        url: '/auth/platform',
+        method: 'POST',
+        body,
+        isIdempotent: true,
+      }),
       transformErrorResponse: addUsernameFieldError,
     }),
     sendCode: build.mutation<CodeDelivery, SendCodeRequest>({
@@ -57,8 +69,12 @@ const authEndpoints = baseApi.injectEndpoints({
         url: '/auth/verify',
         method: 'POST',
         body,
+        isIdempotent: true,
         listChanges: listViewerChanges,
       }),
+    }),
+    addFirstEmail: build.mutation<null, FirstEmailRequest>({
+      query: body => ({ url: '/auth/first-email', method: 'POST', body }),
     }),
     changeEmail: build.mutation<null, ChangeEmailRequest>({
       query: body => ({ url: '/auth/email', method: 'POST', body }),
@@ -71,13 +87,23 @@ const authEndpoints = baseApi.injectEndpoints({
       }),
     }),
     changePassword: build.mutation<null, ChangePasswordRequest>({
-      query: body => ({ url: '/auth/password', method: 'POST', body }),
+      query: body => ({
+        url: '/auth/password',
+        method: 'POST',
+        body,
+        isIdempotent: true,
+      }),
     }),
     sendResetCode: build.mutation<null, SendResetCodeRequest>({
       query: body => ({ url: '/auth/reset-code', method: 'POST', body }),
     }),
     resetPassword: build.mutation<Session, ResetPasswordRequest>({
-      query: body => ({ url: '/auth/reset', method: 'POST', body }),
+      query: body => ({
+        url: '/auth/reset',
+        method: 'POST',
+        body,
+        isIdempotent: true,
+      }),
     }),
   }),
 });
@@ -89,6 +115,7 @@ export const {
   useSignInWithPlatformMutation,
   useSendCodeMutation,
   useConfirmCodeMutation,
+  useAddFirstEmailMutation,
   useChangeEmailMutation,
   useRemoveEmailMutation,
   useChangePasswordMutation,
@@ -103,6 +130,10 @@ export const isSignInAction = isAnyOf(
   authEndpoints.endpoints.signInWithPlatform.matchFulfilled,
   authEndpoints.endpoints.resetPassword.matchFulfilled,
 );
+
+export function queryPendingCode(): Query<PendingCode> {
+  return { url: '/auth/code', maxAgeMs: 0 };
+}
 
 export function queryPlatformAvailability(): Query<PlatformAvailability> {
   return { url: '/auth/platform' };

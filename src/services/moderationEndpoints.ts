@@ -1,11 +1,15 @@
 import type { ReportDecision } from '@woolgather/domain/moderation/actions';
 import type {
+  CreateFilterTermRequest,
+  FilterTerm,
+} from '@woolgather/domain/moderation/filter-terms';
+import type {
   ModerationLogEntry,
   ReportGroup,
 } from '@woolgather/domain/moderation/records';
 import type { Page } from '@woolgather/domain/pagination';
 import { baseApi } from './baseApi';
-import { expireAllQueries } from './cache/changes';
+import { addRecord, expireAllQueries, removeRecord } from './cache/changes';
 import type { Query } from './cache/query';
 
 export function queryReportGroups(): Query<Page<ReportGroup>> {
@@ -14,6 +18,14 @@ export function queryReportGroups(): Query<Page<ReportGroup>> {
     kind: 'reportGroup',
     pollIntervalMs: 30_000,
   };
+}
+
+export function queryReportGroup(reportId: string): Query<ReportGroup> {
+  return { url: `/moderation/reports/${reportId}`, kind: 'reportGroup' };
+}
+
+export function queryFilterTerms(): Query<Page<FilterTerm>> {
+  return { url: '/moderation/terms', kind: 'filterTerm', match: {} };
 }
 
 export function queryModerationLog(): Query<Page<ModerationLogEntry>> {
@@ -46,6 +58,22 @@ const moderationEndpoints = baseApi.injectEndpoints({
         ...ACTION_CHANGES,
       }),
     }),
+    addFilterTerm: build.mutation<FilterTerm, CreateFilterTermRequest>({
+      query: body => ({
+        url: '/moderation/terms',
+        method: 'POST',
+        body,
+        isIdempotent: true,
+        listChanges: (term: FilterTerm) => [addRecord('filterTerm', term)],
+      }),
+    }),
+    deleteFilterTerm: build.mutation<null, string>({
+      query: id => ({
+        url: `/moderation/terms/${id}`,
+        method: 'DELETE',
+        listChanges: () => [removeRecord(id)],
+      }),
+    }),
     setProjectFeatured: build.mutation<
       ModerationLogEntry,
       { projectId: string; featured: boolean }
@@ -62,5 +90,7 @@ const moderationEndpoints = baseApi.injectEndpoints({
 export const {
   useResolveReportMutation,
   useUndoModerationActionMutation,
+  useAddFilterTermMutation,
+  useDeleteFilterTermMutation,
   useSetProjectFeaturedMutation,
 } = moderationEndpoints;

@@ -8,6 +8,8 @@ export interface Preferences {
   theme: 'system' | 'light' | 'dark';
   /** The craft of the last project published from this device. A new draft starts with it. */
   craft: Craft;
+  /** Stops the reminder to add a recovery address. */
+  hasDeclinedRecovery?: boolean;
 }
 
 /** Yarn is sold by the meter everywhere but in the United States. */

@@ -18,6 +18,7 @@ import { recentSearchesSlice } from './recentSearchesSlice';
 import { savedFormsSlice } from './savedFormsSlice';
 import { savedPatternsSlice } from './savedPatternsSlice';
 import { sessionSlice } from './sessionSlice';
+import { signInsSlice } from './signInsSlice';
 import { persistSlice, type AccountStorage } from './storage/persistSlice';
 import { transfersSlice } from './transfersSlice';
 
@@ -38,6 +39,7 @@ function createReducers(account: AccountStorage) {
     savedPatterns: persistSlice(account, savedPatternsSlice, ['downloads']),
     session: sessionSlice.reducer,
     transfers: transfersSlice.reducer,
+    signIns: persistSlice(account, signInsSlice),
   };
 }
 

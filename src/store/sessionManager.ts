@@ -14,6 +14,7 @@ import {
 import { queueWrite } from './outbox/outboxThunks';
 import type { RootState } from './rootReducer';
 import { signedOut, viewerUpdated } from './sessionSlice';
+import { accountDeleted, sessionRefreshed } from './signInsSlice';
 import { migrateStorage } from './storage/migrateStorage';
 import { reportStorageFailure } from './storage/storageFailure';
 import {
@@ -100,6 +101,7 @@ export async function startSessionManager(
       store.dispatch(queueWrite('signOut', { refreshToken }));
       await flush();
     } else if (revocation.code === ACCOUNT_DELETED.code) {
+      store.dispatch(accountDeleted(user.username));
       await eraseAccount(user.id).catch(reportStorageFailure);
     }
     await removeStoredSession(storage).catch(reportStorageFailure);
@@ -113,6 +115,7 @@ export async function startSessionManager(
       (member ?? guest)?.store.dispatch(updateRequirementChanged(true));
     } else {
       saveSession(event.session);
+      guest?.store.dispatch(sessionRefreshed(event.session));
       member?.store.dispatch(viewerUpdated(event.session.user));
     }
   }

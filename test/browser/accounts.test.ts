@@ -11,6 +11,37 @@ async function registerAccount(phone, username, password) {
   await phone.getButton('Create account').click();
 }
 
+async function readPushedCode(phone) {
+  const codePush = phone.getButton(/^Notification: .*\d{6}/);
+  const [code] = (await codePush.getAttribute('aria-label')).match(/\d{6}/);
+  await codePush.click();
+  return code;
+}
+
+async function confirmCode(phone, code) {
+  await phone.getField('6-digit code').fill(code);
+  await phone.getButton('Confirm code').click();
+}
+
+async function confirmSignOut({ page }) {
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Sign out' })
+    .click();
+}
+
+async function openForgotPassword(phone, username) {
+  await phone.getField('Username').fill(username);
+  await phone.getButton('Forgot password?').click();
+}
+
+/** The server receives the next request to `url`, and the app never gets the response. */
+function dropNextAnswer(page, url) {
+  return page.route(url, route => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+}
+
 test('acceptance check 2: registering an existing username shows "Username taken"', async ({
   server,
   phone,
@@ -23,34 +54,81 @@ test('acceptance check 2: registering an existing username shows "Username taken
   await expect(phone.getText('Username taken')).toBeVisible();
 });
 
-test('a member adds a recovery address and resets a forgotten password with it', async ({
+test('a member who takes every default can reset a forgotten password, despite lost answers and restarts', async ({
+  server,
+  phone,
+  page,
+}) => {
+  const email = 'recovery@example.com';
+  await phone.launchApp();
+  for (const path of ['register', 'verify', 'reset']) {
+    await dropNextAnswer(page, `${server.url}/auth/${path}`);
+  }
+
+  await registerAccount(phone, 'yarnfox1', 'k2togssk');
+  await confirmCode(phone, await readPushedCode(phone));
+  await phone.getField('Email address').fill(email);
+  await phone.getButton('Send code').click();
+  await expect(phone.getText('Check your email')).toBeVisible();
+  await confirmCode(phone, await readCode(server.url, email));
+  await expect(phone.getText('Recovery address saved')).toBeVisible();
+  await phone.openLink('settings');
+  await phone.getButton('Sign out').click();
+  await confirmSignOut(phone);
+
+  await openForgotPassword(phone, 'yarnfox1');
+  await phone.getButton('Send code').click();
+  await expect(phone.getText('No code?')).toBeVisible();
+  await phone.restartApp();
+  await openForgotPassword(phone, 'yarnfox1');
+  await phone.getButton('I already have a code').click();
+  await phone.getField('New password').fill('a brand new skein');
+  await phone.getField('6-digit code').fill(await readCode(server.url, email));
+  await phone.getButton('Save and sign in').click();
+
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+});
+
+test('a mailed code outlives a restart, and its address is kept', async ({
+  server,
+  phone,
+}) => {
+  const user = await server.createUser({ verified: false });
+  const email = 'newcomer@example.com';
+  await phone.launchApp(user, 'profile');
+  await phone.getButton('Verify').click();
+  await phone.getButton('Use email instead').click();
+  await phone.getField('Email address').fill(email);
+  await phone.getButton('Send code').click();
+  await expect(phone.getText('Check your email')).toBeVisible();
+
+  await phone.restartApp();
+  await phone.openTab('Profile');
+  await phone.getButton('Verify').click();
+  await expect(phone.getText(`We sent a code to ${email}.`)).toBeVisible();
+  await confirmCode(phone, await readCode(server.url, email));
+  await phone.getButton('Keep this address').click();
+
+  expect((await user.get('/me')).body).toMatchObject({ verified: true, email });
+});
+
+test('a member with no recovery address is warned, and signs in again despite a stranger’s guesses', async ({
   server,
   phone,
   page,
 }) => {
   const user = await server.createUser();
-  const email = 'recovery@example.com';
   await phone.launchApp(user, 'settings');
-
-  await phone.getButton(/^Recovery address/).click();
-  await phone.getField('Email address').fill(email);
-  await phone.getField('Password').fill(user.password);
-  await phone.getButton('Send code').click();
-  await expect(phone.getText('Check your email')).toBeVisible();
-  await phone.getField('6-digit code').fill(await readCode(server.url, email));
-  await phone.getButton('Confirm code').click();
+  await expect(phone.getText('You have no recovery address')).toBeVisible();
   await phone.getButton('Sign out').click();
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: 'Sign out' })
-    .click();
+  await expect(phone.getText('Are you sure of your password?')).toBeVisible();
+  await confirmSignOut(phone);
 
-  await phone.getField('Username').fill(user.username);
-  await phone.getButton('Forgot password?').click();
-  await phone.getButton('Send code').click();
-  await phone.getField('New password').fill('a brand new skein');
-  await phone.getField('6-digit code').fill(await readCode(server.url, email));
-  await phone.getButton('Save and sign in').click();
+  const guess = { username: user.username, password: 'wrong' };
+  await Promise.all(
+    Array.from({ length: 10 }, () => server.guest.post('/auth/login', guess)),
+  );
+  await signIn(phone, user);
 
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
 });
@@ -117,16 +195,15 @@ test('acceptance check 1: messaging is locked until a new account confirms its c
   await expect(
     phone.page.getByRole('heading', { name: 'Verify' }),
   ).toBeVisible();
-  const codePush = phone.getButton(/^Notification: .*\d{6}/);
-  const [code] = (await codePush.getAttribute('aria-label')).match(/\d{6}/);
-  await codePush.click();
+  const code = await readPushedCode(phone);
 
   await phone.getButton('Browse for now').click();
   await phone.getButton('Messages').click();
   await expect(phone.getText('Messaging is locked')).toBeVisible();
 
   await phone.getButton('Verify my account').click();
-  await phone.getField('6-digit code').fill(code);
-  await phone.getButton('Confirm code').click();
+  await confirmCode(phone, code);
+  await phone.getButton('Go without one').click();
+  await phone.getButton('I understand the risk').click();
   await expect(phone.getButton('Write a message')).toBeVisible();
 });

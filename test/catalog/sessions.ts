@@ -4,6 +4,7 @@ import type { CatalogScreen } from './catalog-screen.ts';
 import type { Community } from './community.ts';
 import {
   ACCOUNT_SCREENS,
+  createRecoveryScreen,
   GUEST_SCREENS,
   MODERATOR_SCREENS,
   UNVERIFIED_SCREENS,
@@ -13,6 +14,7 @@ import { createLongNamesSession } from './screens/long-names.ts';
 import { listMessageScreens } from './screens/messages.ts';
 import { listNotebookScreens } from './screens/notebook.ts';
 import { listPatternScreens } from './screens/patterns.ts';
+import { createModeratedSession } from './screens/moderated.ts';
 import { listSubscriberScreens, STORE_SCREENS } from './screens/premium.ts';
 import { listProjectScreens } from './screens/projects.ts';
 import { listStashScreens } from './screens/stash.ts';
@@ -60,13 +62,14 @@ export const SESSION_FACTORIES: Record<string, SessionFactory> = {
       ...listSubscriberScreens(community),
     ],
   }),
+  moderated: createModeratedSession,
   moderator: async ({ signIn }) => ({
     user: await signIn('moderator'),
     screens: MODERATOR_SCREENS,
   }),
   unverified: async ({ server }) => ({
     user: await server.createUser({ verified: false }),
-    screens: UNVERIFIED_SCREENS,
+    screens: [...UNVERIFIED_SCREENS, createRecoveryScreen(server.url)],
   }),
   empty: async ({ server }) => ({
     user: await server.createUser(),

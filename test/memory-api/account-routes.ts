@@ -24,6 +24,7 @@ function startSession(state, account) {
   const session = {
     accessToken: randomUUID(),
     refreshToken: randomUUID(),
+    deviceToken: randomUUID(),
     user: account.user,
   };
   state.accountsByToken
@@ -45,6 +46,7 @@ function createAccount(state, { username, password, identityToken }) {
       username,
       avatarUrl: null,
       bio: '',
+      bioHidden: false,
       verified: false,
       createdAt: new Date().toISOString(),
       role: 'member',
@@ -102,6 +104,8 @@ export const guestRoutes = {
 };
 
 export const accountRoutes = {
+  'GET /auth/code': () => ({ channel: null, email: null }),
+
   'POST /auth/code': ({ viewer, body }) => {
     const { email, keepEmail } = parseInput(sendCodeSchema, body);
     if (!email) {

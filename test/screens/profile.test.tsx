@@ -24,6 +24,7 @@ test('an action that needs verification continues after the code is confirmed', 
   await pressControl('Send code');
   await fillField('6-digit code', server.readCode('new@example.com'));
   await pressControl('Confirm code');
+  await pressControl('Keep this address');
 
   expect(await screen.findByLabelText('Bio')).toBeOnTheScreen();
 });

@@ -13,18 +13,21 @@ import {
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { t } from '../../i18n';
 import { useChangePasswordMutation } from '../../services/authEndpoints';
+import { useAppSelector } from '../../store/hooks';
+import { selectRequestId } from '../../store/signInsSlice';
 import { CURRENT_PASSWORD_INPUT, NEXT_FIELD_INPUT } from './inputProps';
 import { NewPasswordField } from './NewPasswordField';
 
 export function ChangePasswordScreen(): ReactElement {
   const { closeScreen } = useCloseScreen();
   const [changePassword] = useChangePasswordMutation();
+  const requestId = useAppSelector(selectRequestId);
   const form = useSchemaForm(changePasswordSchema, {
     currentPassword: '',
     newPassword: '',
   });
   const { submitForm, isSubmitting } = useSubmit(form, async request => {
-    await changePassword(request).unwrap();
+    await changePassword({ ...request, requestId }).unwrap();
     showToast(t('Password changed'), { tone: 'success' });
     closeScreen();
   });

@@ -7,6 +7,8 @@ import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { useSignInWithPlatformMutation } from '../../services/authEndpoints';
 import { getErrorStatus } from '../../services/errors';
+import { useAppSelector } from '../../store/hooks';
+import { selectRequestId } from '../../store/signInsSlice';
 import { NewUsernameField } from './NewUsernameField';
 import { RegistrationLayout } from './RegistrationLayout';
 
@@ -15,13 +17,14 @@ export function ChooseUsernameScreen({
 }: ScreenProps<'ChooseUsername'>): ReactElement {
   const { closeScreen } = useCloseScreen();
   const [signInWithPlatform] = useSignInWithPlatformMutation();
+  const requestId = useAppSelector(selectRequestId);
   const form = useSchemaForm(platformSignInSchema, {
     ...route.params,
     username: '',
   });
   const { submitForm, isSubmitting } = useSubmit(form, async request => {
     try {
-      await signInWithPlatform(request).unwrap();
+      await signInWithPlatform({ ...request, requestId }).unwrap();
     } catch (error) {
       // The identity token has expired, and only the previous screen can get another.
       if (getErrorStatus(error) === 401) {

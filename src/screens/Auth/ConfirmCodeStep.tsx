@@ -8,6 +8,8 @@ import { Button, ScrollScreen, useSchemaForm } from '../../components/ui';
 import { useDevice } from '../../contexts/DeviceContext';
 import { t } from '../../i18n';
 import { useConfirmCodeMutation } from '../../services/authEndpoints';
+import { useAppSelector } from '../../store/hooks';
+import { selectRequestId } from '../../store/signInsSlice';
 import { CodeField } from './CodeField';
 import { ResendCodeButton } from './ResendCodeButton';
 import { StepIntroduction } from './StepIntroduction';
@@ -17,7 +19,8 @@ interface ConfirmCodeStepProps {
   /** Absent when the code was sent by push. */
   email?: string;
   secondaryAction?: ReactNode;
-  onResend: () => Promise<unknown>;
+  /** Absent when sending again needs the password. */
+  onResend?: () => Promise<unknown>;
   onChangeAddress: () => void;
   onConfirmed: () => void;
 }
@@ -32,9 +35,10 @@ export function ConfirmCodeStep({
 }: ConfirmCodeStepProps): ReactElement {
   const { haptics } = useDevice();
   const [confirmCode] = useConfirmCodeMutation();
+  const requestId = useAppSelector(selectRequestId);
   const form = useSchemaForm(verifyCodeSchema, { code: '' }, 'onSubmit');
   const { submitForm, isSubmitting } = useSubmit(form, async request => {
-    await confirmCode(request).unwrap();
+    await confirmCode({ ...request, requestId }).unwrap();
     haptics.trigger('success');
     onConfirmed();
   });
@@ -74,9 +78,11 @@ export function ConfirmCodeStep({
         onSubmitEditing={submitForm}
       />
       <View className="-mt-2 flex-row flex-wrap justify-center">
-        <ResendCodeButton
-          onResend={() => onResend().then(() => form.reset())}
-        />
+        {onResend && (
+          <ResendCodeButton
+            onResend={() => onResend().then(() => form.reset())}
+          />
+        )}
         <Button
           label={email ? t('Change address') : t('Use email instead')}
           variant="link"

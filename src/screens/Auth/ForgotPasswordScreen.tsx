@@ -34,18 +34,28 @@ export function ForgotPasswordScreen({
     <ScrollScreen
       header={<Header title={t('Forgot password')} />}
       footer={
-        <Button
-          label={t('Send code')}
-          loading={isSubmitting}
-          onPress={submitForm}
-        />
+        <>
+          <Button
+            label={t('Send code')}
+            loading={isSubmitting}
+            onPress={submitForm}
+          />
+          <Button
+            label={t('I already have a code')}
+            variant="ghost"
+            size="small"
+            onPress={form.handleSubmit(request =>
+              navigation.navigate('ResetPassword', request),
+            )}
+          />
+        </>
       }
     >
       <StepIntroduction
         icon={KeyIcon}
         title={t('Let’s pick up that stitch')}
         message={t(
-          'We’ll email a code to the recovery address that you kept with your account.',
+          'If your account has a recovery address, we’ll email a code to it. Without one, a password can’t be reset.',
         )}
       />
       <FormTextField

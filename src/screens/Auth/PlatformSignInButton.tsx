@@ -34,7 +34,11 @@ export function PlatformSignInButton(): ReactElement | null {
       return;
     }
     const { identityToken } = await exchangeCode(authorization).unwrap();
-    const { error } = await signInWithPlatform({ identityToken, nonce });
+    const { error } = await signInWithPlatform({
+      identityToken,
+      nonce,
+      requestId: createUuid(),
+    });
     if (getErrorCode(error) === 'username_required') {
       navigation.navigate('ChooseUsername', { identityToken, nonce });
     } else if (error) {

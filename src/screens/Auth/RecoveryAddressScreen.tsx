@@ -18,13 +18,16 @@ import {
   useSchemaForm,
 } from '../../components/ui';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
+import { useQuery } from '../../hooks/useQuery';
 import { useViewer } from '../../hooks/useViewer';
 import { t } from '../../i18n';
 import {
+  queryPendingCode,
   useChangeEmailMutation,
   useRemoveEmailMutation,
 } from '../../services/authEndpoints';
 import { ConfirmCodeStep } from './ConfirmCodeStep';
+import { DeclineRecoveryButton } from './DeclineRecoveryButton';
 import {
   CURRENT_PASSWORD_INPUT,
   EMAIL_INPUT,
@@ -70,6 +73,12 @@ export function RecoveryAddressScreen(): ReactElement {
   const { email } = useViewer();
   const [changeEmail] = useChangeEmailMutation();
   const [sentRequest, setSentRequest] = useState<ChangeEmailRequest>();
+  const [isDiscarded, setIsDiscarded] = useState(false);
+  // After a restart, only the server knows that a code was mailed.
+  const mailedAddress = useQuery(isDiscarded ? undefined : queryPendingCode())
+    .data?.email;
+  const pendingAddress =
+    sentRequest?.email ?? (mailedAddress === email ? null : mailedAddress);
   const form = useSchemaForm(changeEmailSchema, { email: '', password: '' });
   const { submitForm, isSubmitting } = useSubmit(form, async request => {
     await changeEmail(request).unwrap();
@@ -81,15 +90,20 @@ export function RecoveryAddressScreen(): ReactElement {
     closeScreen();
   }
 
+  function handleChangeAddress(): void {
+    setIsDiscarded(true);
+    setSentRequest(undefined);
+  }
+
   const header = <Header title={t('Recovery address')} />;
 
-  if (sentRequest) {
+  if (pendingAddress) {
     return (
       <ConfirmCodeStep
         header={header}
-        email={sentRequest.email}
-        onResend={() => changeEmail(sentRequest).unwrap()}
-        onChangeAddress={() => setSentRequest(undefined)}
+        email={pendingAddress}
+        onResend={sentRequest && (() => changeEmail(sentRequest).unwrap())}
+        onChangeAddress={handleChangeAddress}
         onConfirmed={handleConfirmed}
       />
     );
@@ -98,11 +112,14 @@ export function RecoveryAddressScreen(): ReactElement {
     <ScrollScreen
       header={header}
       footer={
-        <Button
-          label={t('Send code')}
-          loading={isSubmitting}
-          onPress={submitForm}
-        />
+        <>
+          <Button
+            label={t('Send code')}
+            loading={isSubmitting}
+            onPress={submitForm}
+          />
+          {!email && <DeclineRecoveryButton onDeclined={closeScreen} />}
+        </>
       }
     >
       <Text tone="soft">

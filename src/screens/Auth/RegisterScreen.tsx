@@ -4,6 +4,8 @@ import { useSubmit } from '../../components/hooks/useSubmit';
 import { useSchemaForm } from '../../components/ui';
 import { t } from '../../i18n';
 import { useRegisterUserMutation } from '../../services/authEndpoints';
+import { useAppSelector } from '../../store/hooks';
+import { selectRequestId } from '../../store/signInsSlice';
 import { NEXT_FIELD_INPUT } from './inputProps';
 import { NewPasswordField } from './NewPasswordField';
 import { NewUsernameField } from './NewUsernameField';
@@ -11,9 +13,10 @@ import { RegistrationLayout } from './RegistrationLayout';
 
 export function RegisterScreen(): ReactElement {
   const [registerUser] = useRegisterUserMutation();
+  const requestId = useAppSelector(selectRequestId);
   const form = useSchemaForm(registerSchema, { username: '', password: '' });
   const { submitForm, isSubmitting } = useSubmit(form, request =>
-    registerUser(request).unwrap(),
+    registerUser({ ...request, requestId }).unwrap(),
   );
 
   return (

@@ -3,8 +3,10 @@ import { Button, showErrorToast, showToast } from '../../components/ui';
 import { t } from '../../i18n';
 
 export function ResendCodeButton({
+  successMessage = t('New code sent'),
   onResend,
 }: {
+  successMessage?: string;
   onResend: () => Promise<unknown>;
 }): ReactElement {
   const [isSending, setIsSending] = useState(false);
@@ -12,7 +14,7 @@ export function ResendCodeButton({
   async function handlePress(): Promise<void> {
     setIsSending(true);
     await onResend().then(
-      () => showToast(t('New code sent'), { tone: 'success' }),
+      () => showToast(successMessage, { tone: 'success' }),
       showErrorToast,
     );
     setIsSending(false);

@@ -3,6 +3,7 @@ import { EnvelopeSimpleOpenIcon } from 'phosphor-react-native/src/icons/Envelope
 import type { ReactElement } from 'react';
 import { useSubmit } from '../../components/hooks/useSubmit';
 import {
+  Banner,
   Button,
   Header,
   ScrollScreen,
@@ -14,24 +15,28 @@ import {
   useResetPasswordMutation,
   useSendResetCodeMutation,
 } from '../../services/authEndpoints';
+import { useAppSelector } from '../../store/hooks';
+import { selectRequestId } from '../../store/signInsSlice';
 import { CodeField } from './CodeField';
 import { NewPasswordField } from './NewPasswordField';
 import { ResendCodeButton } from './ResendCodeButton';
 import { StepIntroduction } from './StepIntroduction';
 
 export function ResetPasswordScreen({
+  navigation,
   route,
 }: ScreenProps<'ResetPassword'>): ReactElement {
   const { username } = route.params;
   const [sendResetCode] = useSendResetCodeMutation();
   const [resetPassword] = useResetPasswordMutation();
+  const requestId = useAppSelector(selectRequestId);
   const form = useSchemaForm(
     resetPasswordSchema,
     { username, code: '', newPassword: '' },
     'onSubmit',
   );
   const { submitForm, isSubmitting } = useSubmit(form, request =>
-    resetPassword(request).unwrap(),
+    resetPassword({ ...request, requestId }).unwrap(),
   );
 
   return (
@@ -47,7 +52,7 @@ export function ResetPasswordScreen({
     >
       <StepIntroduction
         icon={EnvelopeSimpleOpenIcon}
-        title={t('Check your email')}
+        title={t('Enter your code')}
         message={t(
           'If {{username}} has a recovery address, a code is on its way.',
           { username },
@@ -64,7 +69,22 @@ export function ResetPasswordScreen({
         label={t('New password')}
         onSubmitEditing={submitForm}
       />
-      <ResendCodeButton onResend={() => sendResetCode({ username }).unwrap()} />
+      <Banner
+        title={t('No code?')}
+        message={t(
+          'Wait a minute and look in your spam folder. If the account has no recovery address, no code is sent, and only its password opens it.',
+        )}
+        action={{
+          label: t('Contact us'),
+          onPress: () => navigation.navigate('Contact'),
+        }}
+      />
+      <ResendCodeButton
+        successMessage={t(
+          'If there’s a recovery address, a new code is on its way',
+        )}
+        onResend={() => sendResetCode({ username }).unwrap()}
+      />
     </ScrollScreen>
   );
 }

@@ -19,7 +19,8 @@ import {
   getErrorMessage,
   type ApiFailure,
 } from '../../services/errors';
-import { useAppSelector } from '../../store/hooks';
+import { useAppSelector, useAppStore } from '../../store/hooks';
+import { selectDeviceToken } from '../../store/signInsSlice';
 import {
   CURRENT_PASSWORD_INPUT,
   NEXT_FIELD_INPUT,
@@ -37,6 +38,7 @@ function describeRevocation(revocation: ApiFailure): string {
 export function SignInScreen({
   navigation,
 }: ScreenProps<'SignIn'>): ReactElement {
+  const store = useAppStore();
   const revocation = useAppSelector(state => state.session.revocation);
   const [signIn, { error, isUninitialized }] = useSignInMutation();
   const form = useSchemaForm(
@@ -44,7 +46,12 @@ export function SignInScreen({
     { username: '', password: '' },
     'onSubmit',
   );
-  const { submitForm, isSubmitting } = useSubmit(form, signIn);
+  const { submitForm, isSubmitting } = useSubmit(form, request =>
+    signIn({
+      ...request,
+      deviceToken: selectDeviceToken(store.getState(), request.username),
+    }),
+  );
   const appealAction =
     getErrorCode(error ?? revocation) === 'suspended'
       ? {

@@ -1,12 +1,9 @@
-import { emailSchema } from '@woolgather/domain/users/requests';
-import { booleanSchema } from '@woolgather/domain/validation/scalars';
-import { defineObject } from '@woolgather/domain/validation/schema';
+import { firstEmailSchema } from '@woolgather/domain/users/requests';
 import { SealCheckIcon } from 'phosphor-react-native/src/icons/SealCheck';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useSubmit } from '../../components/hooks/useSubmit';
 import {
   Button,
-  CheckboxRow,
   FormTextField,
   Header,
   ScrollScreen,
@@ -18,28 +15,27 @@ import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { t } from '../../i18n';
 import { ConfirmCodeStep } from './ConfirmCodeStep';
 import { EMAIL_INPUT } from './inputProps';
+import { RecoveryStep } from './RecoveryStep';
 import { StepIntroduction } from './StepIntroduction';
 import { useVerificationCode } from './useVerificationCode';
-
-const addressFormSchema = defineObject({
-  email: emailSchema,
-  keepEmail: booleanSchema,
-});
 
 export function VerifyScreen(): ReactElement {
   const { closeScreen } = useCloseScreen();
   const { sentRequest, isPushPending, sendCode, discardCode } =
     useVerificationCode();
+  const [isConfirmed, setIsConfirmed] = useState(false);
   const form = useSchemaForm(
-    addressFormSchema,
-    { email: '', keepEmail: false, ...sentRequest },
+    firstEmailSchema,
+    { email: sentRequest?.email ?? '' },
     'onSubmit',
   );
-  const { submitForm, isSubmitting } = useSubmit(form, sendCode);
+  const { submitForm, isSubmitting } = useSubmit(form, ({ email }) =>
+    sendCode({ email, keepEmail: true }),
+  );
 
   function handleConfirmed(): void {
     showToast(t('You’re verified'), { tone: 'success' });
-    closeScreen();
+    setIsConfirmed(true);
   }
 
   const header = <Header title={t('Verify')} variant="close" />;
@@ -52,6 +48,9 @@ export function VerifyScreen(): ReactElement {
     />
   );
 
+  if (isConfirmed) {
+    return <RecoveryStep />;
+  }
   if (isPushPending) {
     return (
       <ScrollScreen header={header} footer={skipButton}>
@@ -96,18 +95,10 @@ export function VerifyScreen(): ReactElement {
         control={form.control}
         name="email"
         label={t('Email address')}
+        hint={t('We’ll also keep it for password resets, unless you say no.')}
         enterKeyHint="send"
         onSubmitEditing={submitForm}
         {...EMAIL_INPUT}
-      />
-      <CheckboxRow
-        flush
-        title={t('Keep it for password reset')}
-        subtitle={t(
-          'Otherwise we forget the address once the code is sent, and a lost password can’t be reset.',
-        )}
-        checked={form.watch('keepEmail')}
-        onChange={isChecked => form.setValue('keepEmail', isChecked)}
       />
     </ScrollScreen>
   );

@@ -3,7 +3,11 @@ import {
   type SendCodeRequest,
 } from '@woolgather/domain/users/requests';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useSendCodeMutation } from '../../services/authEndpoints';
+import { useQuery } from '../../hooks/useQuery';
+import {
+  queryPendingCode,
+  useSendCodeMutation,
+} from '../../services/authEndpoints';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { sentCodeChanged } from '../../store/sessionSlice';
 
@@ -22,10 +26,18 @@ export function useVerificationCode(): VerificationCode {
   const [requestCode, { isUninitialized }] = useSendCodeMutation();
   const [openedAtMs] = useState(Date.now);
   const [isPushPending, setIsPushPending] = useState(false);
+  const [isDiscarded, setIsDiscarded] = useState(false);
+  const { data: pendingCode, error } = useQuery(queryPendingCode());
+  const canSendPush = isPushRegistered && Boolean(pendingCode ?? error);
+  // After a restart, only the server knows that a code was mailed.
+  const mailedRequest =
+    pendingCode?.email && !isDiscarded
+      ? { email: pendingCode.email, keepEmail: true }
+      : undefined;
   const sentRequest =
     sentCode && sentCode.expiresAtMs > openedAtMs
       ? sentCode.request
-      : undefined;
+      : mailedRequest;
 
   async function sendCode(request: SendCodeRequest): Promise<void> {
     await requestCode(request).unwrap();
@@ -47,15 +59,18 @@ export function useVerificationCode(): VerificationCode {
   });
 
   useEffect(() => {
-    if (isPushRegistered) {
+    if (canSendPush) {
       handlePushRegistered();
     }
-  }, [isPushRegistered]);
+  }, [canSendPush]);
 
   return {
     sentRequest,
     isPushPending,
     sendCode,
-    discardCode: () => dispatch(sentCodeChanged(undefined)),
+    discardCode() {
+      setIsDiscarded(true);
+      dispatch(sentCodeChanged(undefined));
+    },
   };
 }

@@ -1,69 +1,64 @@
-import type { ReportDecision } from '@woolgather/domain/moderation/actions';
 import type { ReportGroup } from '@woolgather/domain/moderation/records';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button, useConfirm } from '../../components/ui';
+import { Button } from '../../components/ui';
 import { t } from '../../i18n';
-import { useResolveReportMutation } from '../../services/moderationEndpoints';
-import { useActionFeedback } from './useActionFeedback';
+import { useDecisions } from './useDecisions';
 
+export interface DecisionProps {
+  group: ReportGroup;
+  onHidden?: (group: ReportGroup) => void;
+}
+
+/** A decided report offers only Suspend, and only after a removal. */
 export function DecisionButtons({
   group,
-}: {
-  group: ReportGroup;
-}): ReactElement {
-  const confirm = useConfirm();
-  const showFeedback = useActionFeedback();
-  const [resolveReport, { isLoading }] = useResolveReportMutation();
-  const { owner } = group;
-  const canHide = group.targetType !== 'user' && group.content !== null;
+  onHidden,
+}: DecisionProps): ReactElement | null {
+  const { sendDecision, isSending } = useDecisions(group);
+  const isOpen = group.status === 'open';
+  const canHide =
+    isOpen && group.targetType !== 'user' && group.content !== null;
+  const canSuspend =
+    group.owner !== null &&
+    (isOpen || (group.status === 'actioned' && !group.ownerSuspended));
   const buttonProps = {
     size: 'small',
     className: 'grow',
-    disabled: isLoading,
+    disabled: isSending,
   } as const;
 
-  function sendDecision(action: ReportDecision): void {
-    showFeedback(resolveReport({ reportId: group.id, action }));
-  }
-
-  async function confirmSuspension(username: string): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('Suspend {{username}}?', { username }),
-      message: t(
-        'They’ll be signed out, and everything they posted will be hidden. You can undo this in the action log.',
-      ),
-      confirmLabel: t('Suspend member'),
-      destructive: true,
-    });
-    if (isConfirmed) {
-      sendDecision('suspend');
+  async function handleHide(): Promise<void> {
+    if (await sendDecision('hide')) {
+      onHidden?.(group);
     }
   }
 
-  return (
+  return isOpen || canSuspend ? (
     <View className="flex-row flex-wrap gap-2">
-      <Button
-        label={t('Dismiss')}
-        variant="secondary"
-        onPress={() => sendDecision('dismiss')}
-        {...buttonProps}
-      />
-      {canHide && (
+      {isOpen && (
         <Button
-          label={group.hidden ? t('Keep hidden') : t('Hide')}
-          onPress={() => sendDecision('hide')}
+          label={t('Dismiss')}
+          variant="secondary"
+          onPress={() => sendDecision('dismiss')}
           {...buttonProps}
         />
       )}
-      {owner && (
+      {canHide && (
+        <Button
+          label={group.hidden ? t('Keep hidden') : t('Hide')}
+          onPress={handleHide}
+          {...buttonProps}
+        />
+      )}
+      {canSuspend && (
         <Button
           label={t('Suspend')}
           variant="danger"
-          onPress={() => confirmSuspension(owner.username)}
+          onPress={() => sendDecision('suspend')}
           {...buttonProps}
         />
       )}
     </View>
-  );
+  ) : null;
 }

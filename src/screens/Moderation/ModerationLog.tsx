@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ModerationLogEntry } from '@woolgather/domain/moderation/records';
 import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
 import type { ReactElement } from 'react';
@@ -7,18 +8,16 @@ import {
   EmptyState,
   ListGroupItem,
   PagedList,
-  showErrorToast,
   Tag,
   Text,
+  Touchable,
 } from '../../components/ui';
 import { usePagedList } from '../../hooks/usePagedList';
 import { joinFacts, t } from '../../i18n';
 import { formatRelativeTime } from '../../i18n/dates';
-import {
-  queryModerationLog,
-  useUndoModerationActionMutation,
-} from '../../services/moderationEndpoints';
+import { queryModerationLog } from '../../services/moderationEndpoints';
 import { ACTION_LABELS, TARGET_LABELS } from './moderationLabels';
+import { useUndoAction } from './useActionFeedback';
 
 function describeActor(
   username: string | null,
@@ -31,7 +30,9 @@ function describeActor(
 }
 
 function LogRow({ entry }: { entry: ModerationLogEntry }): ReactElement {
-  const [undoAction, { isLoading }] = useUndoModerationActionMutation();
+  const navigation = useNavigation();
+  const { undoAction, isLoading } = useUndoAction();
+  const { reportId } = entry;
   const action = t(ACTION_LABELS[entry.action]);
   const subject = [
     t(TARGET_LABELS[entry.targetType]),
@@ -41,7 +42,14 @@ function LogRow({ entry }: { entry: ModerationLogEntry }): ReactElement {
 
   return (
     <View className="flex-row items-center gap-3 p-3">
-      <View accessible className="flex-1 gap-0.5">
+      <Touchable
+        disabled={!reportId}
+        pressedScale={0.99}
+        className="flex-1 gap-0.5"
+        onPress={() =>
+          reportId && navigation.navigate('ModerationCase', { reportId })
+        }
+      >
         <Text weight="semibold">{action}</Text>
         <Text variant="label" numberOfLines={2}>
           {joinFacts(subject)}
@@ -60,17 +68,21 @@ function LogRow({ entry }: { entry: ModerationLogEntry }): ReactElement {
             )}
           </Text>
         )}
-      </View>
-      {entry.undoneAt ? (
-        <Tag label={t('Undone')} />
-      ) : (
+        {reportId && (
+          <Text variant="caption" weight="medium" tone="accent">
+            {t('See the item and its reports')}
+          </Text>
+        )}
+      </Touchable>
+      {entry.undoneAt && <Tag label={t('Undone')} />}
+      {entry.undoable && (
         <Button
           label={t('Undo')}
           aria-label={t('Undo: {{action}}', { action })}
           variant="secondary"
           size="small"
           disabled={isLoading}
-          onPress={() => undoAction(entry.id).unwrap().catch(showErrorToast)}
+          onPress={() => undoAction(entry)}
         />
       )}
     </View>

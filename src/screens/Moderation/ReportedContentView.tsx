@@ -10,7 +10,10 @@ import { ExpandableText } from '../../components/ExpandableText';
 import { Button, Photo, SectionLabel, Touchable } from '../../components/ui';
 import { t } from '../../i18n';
 
-function ContentMedia({ photoUrls, videoUrl }: ReportedContent): ReactElement {
+function ContentMedia({
+  photoUrls,
+  videoUrl,
+}: Omit<ReportedContent, 'text'>): ReactElement {
   const navigation = useNavigation();
   return (
     <>
@@ -45,22 +48,29 @@ function ContentMedia({ photoUrls, videoUrl }: ReportedContent): ReactElement {
   );
 }
 
-/** Shows the text as it was reported, and also as it is now if its owner has since changed it. */
+/** Shows the item as it was reported, then whatever its owner has changed since. */
 export function ReportedContentView({
-  content,
-  reportedText,
-}: Pick<ReportGroup, 'content' | 'reportedText'>): ReactElement {
-  const isChanged = content?.text !== reportedText;
+  group,
+}: {
+  group: ReportGroup;
+}): ReactElement {
+  const { content, reportedText, reportedPhotoUrls, reportedVideoUrl } = group;
+  const editedText = content?.text === reportedText ? undefined : content?.text;
+  const addedPhotoUrls =
+    content?.photoUrls.filter(url => !reportedPhotoUrls.includes(url)) ?? [];
+  const isChanged =
+    !content || editedText !== undefined || addedPhotoUrls.length > 0;
   return (
     <View className="gap-2 rounded-md bg-well p-3">
-      <ExpandableText text={reportedText} />
+      {reportedText ? <ExpandableText text={reportedText} /> : null}
+      <ContentMedia photoUrls={reportedPhotoUrls} videoUrl={reportedVideoUrl} />
       {isChanged && (
         <SectionLabel role="none">
           {content ? t('Since edited to') : t('Since deleted')}
         </SectionLabel>
       )}
-      {isChanged && content && <ExpandableText text={content.text} />}
-      {content && <ContentMedia {...content} />}
+      {editedText ? <ExpandableText text={editedText} /> : null}
+      <ContentMedia photoUrls={addedPhotoUrls} videoUrl={null} />
     </View>
   );
 }

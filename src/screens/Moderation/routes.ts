@@ -1,7 +1,21 @@
 import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
 import { t } from '../../i18n';
-import type { TabRoute } from '../../navigation/types';
+import type { StackRoute, TabRoute } from '../../navigation/types';
+import { CaseScreen } from './CaseScreen';
+import { FilterTermsScreen } from './FilterTermsScreen';
 import { ModerationScreen } from './ModerationScreen';
+
+declare module '../../navigation/types' {
+  interface RouteParams {
+    FilterTerms: undefined;
+    ModerationCase: { reportId: string };
+  }
+}
+
+export const moderationRoutes: StackRoute[] = [
+  { name: 'FilterTerms', component: FilterTermsScreen },
+  { name: 'ModerationCase', component: CaseScreen },
+];
 
 export const moderationTab: TabRoute = {
   name: 'Moderation',

@@ -6,6 +6,7 @@ import { ShareNetworkIcon } from 'phosphor-react-native/src/icons/ShareNetwork';
 import { YarnIcon } from 'phosphor-react-native/src/icons/Yarn';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { HiddenNotice } from '../../components/safety/HiddenNotice';
 import {
   Banner,
   Button,
@@ -20,6 +21,7 @@ import { useVerifiedAction } from '../../hooks/useVerifiedAction';
 import { useViewer } from '../../hooks/useViewer';
 import { t } from '../../i18n';
 import { queryProfile } from '../../services/userEndpoints';
+import { RecoveryReminder } from '../Auth/RecoveryReminder';
 import { DraftList } from '../Publish/DraftList';
 import { Portfolio } from './Portfolio';
 import { ProfileSummary } from './ProfileSummary';
@@ -59,6 +61,10 @@ export function OwnProfile(): ReactElement {
               onPress={() => shareProfile(viewer.username)}
             />
           </View>
+          {viewer.bioHidden && (
+            <HiddenNotice targetType="bio" targetId={viewer.id} />
+          )}
+          <RecoveryReminder />
           {!viewer.verified && (
             <Banner
               tone="accent"

@@ -3,13 +3,13 @@ import { useDeferredValue, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { CommentsSheet } from '../../components/comments/CommentsSheet';
 import { ProjectKalsSection } from '../../components/kals/ProjectKalsSection';
-import { NotFoundState } from '../../components/NotFoundState';
 import {
   PhotoCarousel,
   useCarouselHeight,
 } from '../../components/projects/PhotoCarousel';
+import { HiddenNotice } from '../../components/safety/HiddenNotice';
+import { UnavailableContent } from '../../components/safety/UnavailableContent';
 import {
-  Banner,
   Column,
   ErrorState,
   Header,
@@ -22,6 +22,7 @@ import {
 } from '../../components/ui';
 import { useQuery } from '../../hooks/useQuery';
 import { useRecord } from '../../hooks/useRecord';
+import { useViewer } from '../../hooks/useViewer';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { getErrorStatus } from '../../services/errors';
@@ -52,6 +53,7 @@ export function ProjectDetailScreen({
   navigation,
 }: ScreenProps<'ProjectDetail'>): ReactElement {
   const { projectId } = route.params;
+  const viewer = useViewer();
   const { data: project, error, refetch } = useQuery(queryProject(projectId));
   const listed = useRecord('project', project ? undefined : projectId);
   const summary = project ?? listed;
@@ -71,10 +73,11 @@ export function ProjectDetailScreen({
   if (getErrorStatus(error) === 404) {
     return (
       <Screen header={<Header />}>
-        <NotFoundState
+        <UnavailableContent
+          targetType="project"
+          targetId={projectId}
           icon={EyeSlashIcon}
           title={t('This project isn’t available')}
-          message={t('Its maker may have removed it.')}
         />
       </Screen>
     );
@@ -119,12 +122,10 @@ export function ProjectDetailScreen({
       <ProjectHeading summary={summary} />
       {project && <RefreshFailureBanner error={error} onRetry={refetch} />}
       {summary.status === 'hidden' && (
-        <Banner
-          icon={EyeSlashIcon}
-          title={t('Under review')}
-          message={t(
-            'Only you can see this project until a moderator has looked at it.',
-          )}
+        <HiddenNotice
+          targetType="project"
+          targetId={projectId}
+          isOwn={summary.ownerId === viewer.id}
         />
       )}
       {isBodyReady && project && (

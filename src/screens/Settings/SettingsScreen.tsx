@@ -1,6 +1,7 @@
 import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
 import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
 import { FileTextIcon } from 'phosphor-react-native/src/icons/FileText';
+import { FlagIcon } from 'phosphor-react-native/src/icons/Flag';
 import { HandHeartIcon } from 'phosphor-react-native/src/icons/HandHeart';
 import { KeyIcon } from 'phosphor-react-native/src/icons/Key';
 import { LifebuoyIcon } from 'phosphor-react-native/src/icons/Lifebuoy';
@@ -19,6 +20,7 @@ import {
 import { useViewer } from '../../hooks/useViewer';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
+import { RecoveryReminder } from '../Auth/RecoveryReminder';
 import { PremiumSettings } from '../Premium/PremiumSettings';
 import { ExportDataRow } from './ExportDataRow';
 import { PreferenceFields } from './PreferenceFields';
@@ -33,6 +35,7 @@ export function SettingsScreen({
   return (
     <ScrollScreen header={<Header title={t('Settings')} />}>
       <UnsentSettings />
+      <RecoveryReminder />
       <PremiumSettings />
       <Section title={t('Account')}>
         <ListGroup>
@@ -73,6 +76,11 @@ export function SettingsScreen({
             icon={ProhibitIcon}
             title={t('Blocked members')}
             onPress={() => navigation.navigate('BlockedMembers')}
+          />
+          <ListRow
+            icon={FlagIcon}
+            title={t('Report a member')}
+            onPress={() => navigation.navigate('ReportMember')}
           />
           <ListRow
             icon={HandHeartIcon}

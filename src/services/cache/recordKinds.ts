@@ -19,6 +19,7 @@ import type {
   KalSummary,
   Milestone,
 } from '@woolgather/domain/kals/records';
+import type { FilterTerm } from '@woolgather/domain/moderation/filter-terms';
 import type {
   ModerationLogEntry,
   ReportGroup,
@@ -61,6 +62,7 @@ export interface Records {
   conversation: Conversation;
   entryCounts: EntryCounts;
   journalNote: JournalNote;
+  filterTerm: FilterTerm;
   kal: KalSummary & Partial<KalDetail>;
   kalDraw: KalDraw;
   kalFinisher: KalFinisher;
@@ -132,6 +134,7 @@ const RECORD_KINDS: { [Kind in RecordKind]: KindDefinition<Records[Kind]> } = {
     compare: (first, second) =>
       Date.parse(second.createdAt) - Date.parse(first.createdAt),
   },
+  filterTerm: {},
   kal: {
     listOwnerIds: kal => [kal.hostId],
     nestedKinds: { host: 'user', project: 'project', draws: 'kalDraw' },

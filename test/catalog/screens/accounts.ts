@@ -1,4 +1,7 @@
+import { randomUUID } from 'node:crypto';
+import { readCode } from '../../support/api-client.ts';
 import {
+  fillField,
   pressButton,
   selectRadio,
   type CatalogScreen,
@@ -35,6 +38,23 @@ export const UNVERIFIED_SCREENS: CatalogScreen[] = [
   { name: 'verify', route: 'Verify' },
 ];
 
+/** Verifies the account, so it must be the last screen of its session. */
+export function createRecoveryScreen(serverUrl: string): CatalogScreen {
+  const email = `maker-${randomUUID().slice(0, 4)}@example.com`;
+  return {
+    name: 'keep-recovery-address',
+    route: 'Verify',
+    steps: [
+      pressButton('Use email instead'),
+      fillField('Email address', email),
+      pressButton('Send code'),
+      async phone =>
+        phone.getField('6-digit code').fill(await readCode(serverUrl, email)),
+      pressButton('Confirm code'),
+    ],
+  };
+}
+
 const MAKER_PROFILE = { route: 'Profile', params: { username: 'fernloop' } };
 const openProfileMenu = pressButton('Share, report or block');
 
@@ -67,4 +87,11 @@ export const MODERATOR_SCREENS: CatalogScreen[] = [
     route: 'Moderation',
     steps: [selectRadio('Action log')],
   },
+  {
+    name: 'decided-report',
+    route: 'ModerationCase',
+    startRoute: 'Moderation',
+    steps: [selectRadio('Action log'), pressButton(/^Content hidden/)],
+  },
+  { name: 'word-filter', route: 'FilterTerms' },
 ];
