@@ -68,7 +68,6 @@ export function queryUnreadConversations(): Query<UnreadCount> {
   return {
     url: '/conversations/unread-count',
     kind: 'unreadConversations',
-    isSaved: true,
   };
 }
 

@@ -2,8 +2,7 @@ import type { Message, MessageQuote } from '@woolgather/domain/chat/records';
 import type { SendMessageRequest } from '@woolgather/domain/chat/requests';
 import type { ThreadReference } from '@woolgather/domain/chat/threads';
 import { t } from '../i18n';
-import { adjustRecord, expireQueries } from './cache/changes';
-import { SINGLETON_ID } from './cache/recordKinds';
+import { expireQueries } from './cache/changes';
 import { listMessageChanges, listReadMarkChanges } from './chatChanges';
 import type { WriteDefinition } from './writeDefinition';
 
@@ -46,8 +45,6 @@ export interface ReadMark {
   sequence: number;
   /** The number of messages after `sequence`. */
   remainingCount?: number;
-  /** The thread counted toward the unread conversations until this mark. */
-  wasCounted: boolean;
 }
 
 export const threadReadWrite: WriteDefinition<ReadMark> = {
@@ -58,20 +55,9 @@ export const threadReadWrite: WriteDefinition<ReadMark> = {
       method: 'PUT',
       body: { sequence },
     }),
-  listPendingChanges: ({ payload }) => [
-    ...listReadMarkChanges(payload),
-    adjustRecord('unreadConversations', SINGLETON_ID, ({ unreadCount }) => ({
-      unreadCount: Math.max(unreadCount - Number(payload.wasCounted), 0),
-    })),
-  ],
-  listChanges: (_result, mark) => [
-    ...listReadMarkChanges(mark),
-    ...(mark.wasCounted ? [expireQueries('unreadConversations')] : []),
-  ],
-  mergePayloads: (earlier, later) => ({
-    ...later,
-    wasCounted: earlier.wasCounted || later.wasCounted,
-  }),
+  listPendingChanges: ({ payload }) => listReadMarkChanges(payload),
+  listChanges: (_result, mark) => listReadMarkChanges(mark),
+  mergePayloads: (_earlier, later) => later,
   listRefusalChanges: (_failure, mark) => listReadMarkChanges(mark),
   isSilent: true,
 };

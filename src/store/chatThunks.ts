@@ -1,3 +1,4 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
 import type { Message } from '@woolgather/domain/chat/records';
 import { queryMessages } from '../services/chatEndpoints';
 import { findRecord } from './cache/cacheSelectors';
@@ -33,19 +34,6 @@ export function markThreadRead(
   threadId: string,
   sequence: number,
   remainingCount: number = 0,
-): AppThunk {
-  return (dispatch, getState) => {
-    const conversation = findRecord(getState(), 'conversation', threadId);
-    const wasCounted = Boolean(
-      conversation?.unreadCount && !conversation.muted && remainingCount === 0,
-    );
-    dispatch(
-      queueWrite('threadRead', {
-        threadId,
-        sequence,
-        remainingCount,
-        wasCounted,
-      }),
-    );
-  };
+): UnknownAction {
+  return queueWrite('threadRead', { threadId, sequence, remainingCount });
 }

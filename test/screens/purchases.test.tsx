@@ -137,3 +137,15 @@ test('restoring another account’s subscription says why not, and leaves it unf
   ).toBeOnTheScreen();
   expect(billing.finish).not.toHaveBeenCalled();
 });
+
+test('a pending purchase is remembered at the next launch, and not offered again', async () => {
+  billing.purchase.mockResolvedValue({ status: 'pending' });
+  await openPremium();
+  await pressControl(/^Subscribe/);
+  await screen.findByText('Waiting for approval');
+
+  screen.unmount();
+  await openPremium();
+  expect(await screen.findByText('Waiting for approval')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Subscribe/ })).toBeDisabled();
+});

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { ChatCircleIcon } from 'phosphor-react-native/src/icons/ChatCircle';
 import type { ReactElement } from 'react';
 import { IconButton } from '../../components/ui';
+import { usePagedList } from '../../hooks/usePagedList';
 import { useQuery } from '../../hooks/useQuery';
 import { useViewer } from '../../hooks/useViewer';
 import { t } from '../../i18n';
@@ -10,17 +11,27 @@ import {
   queryUnreadConversations,
 } from '../../services/chatEndpoints';
 
+/** Counts the list itself, so that the two agree. Only the server can count conversations beyond the loaded pages. */
+function useUnreadConversationCount(): number | undefined {
+  const { verified } = useViewer();
+  const { items, hasMore } = usePagedList(
+    verified ? queryConversations() : undefined,
+  );
+  const { data } = useQuery(hasMore ? queryUnreadConversations() : undefined);
+  return (
+    data?.unreadCount ??
+    items?.filter(({ unreadCount, muted }) => unreadCount > 0 && !muted).length
+  );
+}
+
 export function MessagesButton(): ReactElement {
   const navigation = useNavigation();
-  const { verified } = useViewer();
-  const { data } = useQuery(queryUnreadConversations());
-  // Loaded along with its count, so that a message that arrives here can be opened offline.
-  useQuery(verified && data?.unreadCount ? queryConversations() : undefined);
+  const unreadCount = useUnreadConversationCount();
   return (
     <IconButton
       icon={ChatCircleIcon}
       label={t('Messages')}
-      badgeCount={data?.unreadCount}
+      badgeCount={unreadCount}
       onPress={() => navigation.navigate('Messages')}
     />
   );

@@ -14,6 +14,7 @@ export const OWN_LIST_SCREENS: CatalogScreen[] = [
   { name: 'saved-patterns', route: 'SavedPatterns' },
   { name: 'purchases', route: 'Purchases' },
   { name: 'blocked-members', route: 'BlockedMembers' },
+  { name: 'unsent', route: 'Unsent' },
 ];
 
 /** The screens with a loading state of their own. Plain lists share that of the stash. */
