@@ -1,6 +1,12 @@
 import type { Page } from '@woolgather/domain/pagination';
-import type { Suggestion } from '@woolgather/domain/suggestions/records';
-import type { SuggestionQuery } from '@woolgather/domain/suggestions/requests';
+import type {
+  BestSuggestions,
+  Suggestion,
+} from '@woolgather/domain/suggestions/records';
+import type {
+  BestSuggestionsQuery,
+  SuggestionQuery,
+} from '@woolgather/domain/suggestions/requests';
 import type { Query } from './cache/query';
 import { FEED_MAX_AGE_MS } from './projectEndpoints';
 
@@ -9,6 +15,17 @@ export function querySuggestions(
 ): Query<Page<Suggestion>> {
   return {
     url: '/stash/suggestions',
+    params,
+    kind: 'suggestion',
+    maxAgeMs: FEED_MAX_AGE_MS,
+  };
+}
+
+export function queryBestSuggestions(
+  params: BestSuggestionsQuery,
+): Query<BestSuggestions> {
+  return {
+    url: '/stash/suggestions/best',
     params,
     kind: 'suggestion',
     maxAgeMs: FEED_MAX_AGE_MS,

@@ -10,6 +10,8 @@ export interface Preferences {
   craft: Craft;
   /** Stops the reminder to add a recovery address. */
   hasDeclinedRecovery?: boolean;
+  /** Matching the stash also counts the lengths that the notebook has set aside. */
+  includesReservedYarn?: boolean;
 }
 
 /** Yarn is sold by the meter everywhere but in the United States. */

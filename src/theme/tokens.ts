@@ -12,6 +12,7 @@ const lightColors = {
   /** The background of highlighted rows and icon tiles. */
   tint: '#FAECF0',
   good: '#0B7552',
+  caution: '#8F5600',
   danger: '#C42B2B',
   /** Highlights and notes on a pattern's page, which is white in both schemes. */
   marker: '#FFE14D',
@@ -38,6 +39,7 @@ export const COLORS: Record<ColorScheme, Colors> = {
     accent: '#FF8FAB',
     tint: '#2A1D25',
     good: '#4FD1A1',
+    caution: '#F0B65A',
     danger: '#FF8A80',
   },
 };

@@ -1,5 +1,11 @@
 import { munkres } from 'munkres';
-import type { Inventory, Need, OwnedYarn, Supply } from './supplies.ts';
+import {
+  listSupplies,
+  type Inventory,
+  type Need,
+  type OwnedYarn,
+  type Supply,
+} from './supplies.ts';
 
 /** Infinity rules the pair out. */
 export type CostFunction<Yarn extends OwnedYarn = OwnedYarn> = (
@@ -34,6 +40,30 @@ export function rankSupplies<Yarn extends OwnedYarn>(
     .filter(({ cost }) => cost < Infinity)
     .sort((first, second) => first.cost - second.cost)
     .map(({ supply }) => supply);
+}
+
+/** As many suitable supplies for each need as there are needs, which is enough to tell whether each can have its own. */
+export function shortlistSupplies(
+  inventory: Inventory,
+  needs: Need[],
+  isSuitable: (supply: Supply, need: Need) => boolean,
+): Supply[] {
+  const lists = needs.map(need => {
+    const suitableSupplies: Supply[] = [];
+    for (const supply of listSupplies(inventory, need.weight)) {
+      if (
+        suitableSupplies.length === needs.length ||
+        supply.centiyards < need.centiyards
+      ) {
+        break;
+      }
+      if (isSuitable(supply, need)) {
+        suitableSupplies.push(supply);
+      }
+    }
+    return suitableSupplies;
+  });
+  return [...new Set(lists.flat())];
 }
 
 /** Gives as many needs as possible a supply of their own, at the least total cost. */

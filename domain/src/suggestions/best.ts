@@ -1,11 +1,14 @@
-import { assignDistinctSupplies, preferRequiredSupply } from './assignment.ts';
+import {
+  assignDistinctSupplies,
+  preferRequiredSupply,
+  shortlistSupplies,
+} from './assignment.ts';
 import type { SuggestionMode } from './requests.ts';
 import { matchProject } from './rules.ts';
 import {
+  coversNeed,
   fitsNeed,
-  getCoveringDeltaE,
   inheritFiberKinds,
-  listSupplies,
   type Inventory,
   type Need,
   type Supply,
@@ -14,20 +17,6 @@ import {
 /** Only a solid yarn of a known fiber is sure to stand in for another without a warning. */
 export function canBeBest({ yarn, fiberKind }: Supply): boolean {
   return yarn.colorPattern === 'solid' && fiberKind !== null;
-}
-
-function takeMatching<Item>(
-  items: Item[],
-  count: number,
-  isMatch: (item: Item) => boolean,
-): Item[] {
-  const matches: Item[] = [];
-  for (const item of items) {
-    if (isMatch(item) && matches.push(item) === count) {
-      break;
-    }
-  }
-  return matches;
 }
 
 /** The project belongs in `mode`, and each yarn that need not be bought has a solid stash yarn of like fiber to itself. */
@@ -43,16 +32,23 @@ export function needsNoWarning(
   const isSuitable = (supply: Supply, need: Need) =>
     supply.fiberKind === need.fiberKind &&
     canBeBest(supply) &&
-    (mode === 'any_color'
-      ? fitsNeed(supply, need)
-      : getCoveringDeltaE(supply, need) < Infinity);
+    (mode === 'any_color' ? fitsNeed(supply, need) : coversNeed(supply, need));
   const { requiredSupply } = inventory;
+  // Two entries of one color can't stand in for two colors, so only the first counts.
+  const suppliesByColor = new Map([
+    [requiredSupply?.yarn.colorHex, requiredSupply],
+  ]);
+  const isFirstOfColor = (supply: Supply) => {
+    const first = suppliesByColor.get(supply.yarn.colorHex) ?? supply;
+    suppliesByColor.set(supply.yarn.colorHex, first);
+    return first === supply;
+  };
   const shortlist = new Set([
     ...(requiredSupply ? [requiredSupply] : []),
-    ...needs.flatMap(need =>
-      takeMatching(listSupplies(inventory, need.weight), needs.length, supply =>
-        isSuitable(supply, need),
-      ),
+    ...shortlistSupplies(
+      inventory,
+      needs,
+      (supply, need) => isSuitable(supply, need) && isFirstOfColor(supply),
     ),
   ]);
   const picks = assignDistinctSupplies(

@@ -11,7 +11,7 @@ import {
 } from './supplies.ts';
 
 /** Best first. */
-export const OPTION_FITS = [
+const OPTION_FITS = [
   'enough',
   'mixed_lots',
   'held_double',
@@ -29,6 +29,10 @@ export interface YarnOption<Yarn extends LabeledYarn> {
   strandCount: 1 | 2 | null;
   neededYards: number;
   fit: OptionFit;
+}
+
+export function isUsable({ fit }: YarnOption<LabeledYarn>): boolean {
+  return fit !== 'short' && fit !== 'other_weight';
 }
 
 function getFit(

@@ -106,3 +106,13 @@ export function planYarns<Yarn extends LabeledYarn>(
       },
   );
 }
+
+/** The color of each pick, or the design's own where the yarn has to be bought. */
+export function listPlannedColors(
+  projectYarns: readonly NeededYarn[],
+  plan: YarnPlan<LabeledYarn>,
+): (string | null)[] {
+  return projectYarns.map(
+    (yarn, index) => (plan[index]?.yarn ?? yarn).colorHex,
+  );
+}

@@ -6,12 +6,20 @@ import {
   type CostFunction,
 } from './assignment.ts';
 import { getLabelKeys, groupByLabel, type LabeledYarn } from './labels.ts';
-import type { Inventory, Need, Supply } from './supplies.ts';
+import {
+  listAllSupplies,
+  type Inventory,
+  type Need,
+  type Supply,
+} from './supplies.ts';
 
 // Costs are in units of ΔE.
 
 /** Outweighs all the colors and lines of a project. */
 const WARNING_COST = 10_000;
+
+/** Outweighs them too, but is not worth a warning. */
+const REPEATED_COLORWAY_COST = 0.8 * WARNING_COST;
 
 /** Exceeds the ΔE of any two colors. */
 const UNKNOWN_COLOR_COST = 300;
@@ -68,7 +76,7 @@ export type Solver = <Yarn extends LabeledYarn>(
 ) => Assignment<Yarn>;
 
 /** Solves once freely and once in favor of each yarn line, and keeps the result that costs least with its lines. */
-export function solvePreferringOneLine<Yarn extends LabeledYarn>(
+function solvePreferringOneLine<Yarn extends LabeledYarn>(
   solve: Solver,
   supplies: Supply<Yarn>[],
   needs: Need[],
@@ -101,4 +109,34 @@ export function solvePreferringOneLine<Yarn extends LabeledYarn>(
         getTotalCost(result) < getTotalCost(best) ? result : best,
       freeResult,
     );
+}
+
+/** Prefers one yarn line, and avoids two entries of one colorway, which would hide a color pattern. */
+export function solveWithPreferences<Yarn extends LabeledYarn>(
+  solve: Solver,
+  inventory: Inventory<Yarn>,
+  needs: Need[],
+  getBaseCost: CostFunction,
+): Assignment<Yarn> {
+  const supplies = listAllSupplies(inventory);
+  const getCost = addPreferences(inventory, getBaseCost);
+  const result = solvePreferringOneLine(solve, supplies, needs, getCost);
+  const picks = result.filter(supply => supply !== null);
+  if (groupByLabel(picks, 'colorway').size === picks.length) {
+    return result;
+  }
+  const onePerColorway = [...groupByLabel(supplies, 'colorway').values()].map(
+    entries =>
+      entries.find(supply => supply === inventory.requiredSupply) ?? entries[0],
+  );
+  const distinctResult = solvePreferringOneLine(
+    solve,
+    onePerColorway,
+    needs,
+    getCost,
+  );
+  return sumCosts(distinctResult, needs, getCost) <
+    sumCosts(result, needs, getCost) + REPEATED_COLORWAY_COST
+    ? distinctResult
+    : result;
 }

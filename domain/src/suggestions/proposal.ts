@@ -9,7 +9,7 @@ import type { LabeledYarn } from './labels.ts';
 import {
   addPreferences,
   getColorCost,
-  solvePreferringOneLine,
+  solveWithPreferences,
   sumCosts,
   type Solver,
 } from './preferences.ts';
@@ -17,7 +17,6 @@ import {
   createNeed,
   fitsNeed,
   inheritFiberKinds,
-  listAllSupplies,
   type Inventory,
   type Need,
   type NeededYarn,
@@ -119,11 +118,11 @@ export function proposeYarns<Yarn extends LabeledYarn>(
 ): (Yarn | null)[] {
   const needs = inheritFiberKinds(projectYarns.map(createNeed));
   const propose = (solve: Solver) => {
-    const supplies = solvePreferringOneLine(
+    const supplies = solveWithPreferences(
       solve,
-      listAllSupplies(inventory),
+      inventory,
       needs,
-      addPreferences(inventory, getFittingCost),
+      getFittingCost,
     );
     return {
       yarns: supplies.map(supply => supply?.yarn ?? null),

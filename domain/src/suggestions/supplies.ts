@@ -143,6 +143,10 @@ export function getCoveringDeltaE(supply: Supply, need: Need): number {
   return deltaE <= SIMILAR_DELTA_E ? deltaE : Infinity;
 }
 
+export function coversNeed(supply: Supply, need: Need): boolean {
+  return getCoveringDeltaE(supply, need) < Infinity;
+}
+
 /** Longest first. */
 export function listSupplies<Yarn extends OwnedYarn>(
   inventory: Inventory<Yarn>,

@@ -1,43 +1,37 @@
 import { getHexDeltaE } from '@woolgather/domain/color/distance';
 import { rankByColor } from '@woolgather/domain/color/nearest';
-import { filterYarns, sortYarns } from '@woolgather/domain/stash/listing';
-import { getTotalYards, isUsedUp } from '@woolgather/domain/stash/quantity';
+import { sortYarns } from '@woolgather/domain/stash/listing';
+import {
+  getFreeYards,
+  getTotalYards,
+  isUsedUp,
+} from '@woolgather/domain/stash/quantity';
 import type { StashYarn } from '@woolgather/domain/stash/records';
 import { coversLength } from '@woolgather/domain/yarn/length';
 import {
   YARN_WEIGHT_LABELS,
   type YarnWeight,
 } from '@woolgather/domain/yarn/weights';
-import { YarnIcon } from 'phosphor-react-native/src/icons/Yarn';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useMemo, type ReactElement } from 'react';
 import { useFormatLength } from '../../hooks/useFormatLength';
 import { useStash } from '../../hooks/useStash';
 import { t } from '../../i18n';
-import {
-  Chip,
-  EmptyState,
-  ListGroupItem,
-  PagedList,
-  SearchField,
-  Sheet,
-  Text,
-} from '../ui';
+import { Sheet, Text } from '../ui';
 import { ColorMatchLabel } from './ColorMatchLabel';
 import { YarnRow } from './YarnRow';
+import { YarnSearchList } from './YarnSearchList';
 
+/** The list is ordered by `weight`, then by `neededYards`, then by nearness to `targetHex`. */
 interface PickerListProps {
-  /** Shows only this weight at first. */
   weight?: YarnWeight;
-  /** Puts the nearest colors first. */
-  targetHex?: string;
-  /** Marks the yarns that are too short. */
   neededYards?: number;
+  targetHex?: string;
+  /** These count whole, since the caller may be what has set them aside. */
   selectedIds?: readonly string[];
   onSelect: (yarn: StashYarn) => void;
 }
 
-function orderYarns(yarns: StashYarn[], targetHex?: string): StashYarn[] {
+function orderByColor(yarns: StashYarn[], targetHex?: string): StashYarn[] {
   if (!targetHex) {
     return sortYarns(yarns, 'color');
   }
@@ -49,101 +43,73 @@ function orderYarns(yarns: StashYarn[], targetHex?: string): StashYarn[] {
   ];
 }
 
-function YarnSuitability({
-  yarn,
-  targetHex,
-  neededYards = 0,
-}: Pick<PickerListProps, 'targetHex' | 'neededYards'> & {
-  yarn: StashYarn;
-}): ReactElement | null {
-  const formatLength = useFormatLength();
-  const totalYards = getTotalYards(yarn);
-  if (!coversLength(totalYards, neededYards)) {
-    return (
-      <Text variant="caption" tone="danger">
-        {t('{{length}} short', {
-          length: formatLength(neededYards - totalYards),
-        })}
-      </Text>
-    );
-  }
-  return targetHex && yarn.colorHex ? (
-    <ColorMatchLabel deltaE={getHexDeltaE(targetHex, yarn.colorHex)} />
-  ) : null;
+function getShortfallYards(
+  yarn: StashYarn,
+  neededYards: number,
+  selectedIds?: readonly string[],
+): number {
+  const yards = selectedIds?.includes(yarn.id)
+    ? getTotalYards(yarn)
+    : getFreeYards(yarn);
+  return coversLength(yards, neededYards) ? 0 : neededYards - yards;
 }
 
 function PickerList({
   weight,
+  neededYards = 0,
   targetHex,
-  neededYards,
   selectedIds,
   onSelect,
 }: PickerListProps): ReactElement {
-  const { yarns, error, refetch } = useStash();
-  const [typedQuery, setTypedQuery] = useState('');
-  const [isAnyWeight, setIsAnyWeight] = useState(false);
-  const query = useDeferredValue(typedQuery);
-
+  const formatLength = useFormatLength();
+  const { yarns } = useStash();
   const orderedYarns = useMemo(() => {
+    const getRank = (yarn: StashYarn): number =>
+      weight && yarn.weight !== weight
+        ? 2
+        : Number(getShortfallYards(yarn, neededYards, selectedIds) > 0);
     const availableYarns = yarns?.filter(yarn => !isUsedUp(yarn));
-    return availableYarns && orderYarns(availableYarns, targetHex);
-  }, [yarns, targetHex]);
-  const items = useMemo(() => {
-    const weights = weight && !isAnyWeight ? [weight] : [];
-    return orderedYarns && filterYarns(orderedYarns, { query, weights });
-  }, [orderedYarns, query, weight, isAnyWeight]);
+    return (
+      availableYarns &&
+      orderByColor(availableYarns, targetHex).sort(
+        (first, second) => getRank(first) - getRank(second),
+      )
+    );
+  }, [yarns, weight, neededYards, targetHex, selectedIds]);
+
+  function renderStatus(yarn: StashYarn): ReactElement | null {
+    const shortfallYards = getShortfallYards(yarn, neededYards, selectedIds);
+    if (shortfallYards > 0) {
+      return (
+        <Text variant="caption" tone="danger">
+          {t('{{length}} short', { length: formatLength(shortfallYards) })}
+        </Text>
+      );
+    }
+    return targetHex && yarn.colorHex ? (
+      <ColorMatchLabel deltaE={getHexDeltaE(targetHex, yarn.colorHex)} />
+    ) : null;
+  }
 
   return (
-    <>
-      <View className="flex-row flex-wrap items-center gap-2 px-4 pb-3 pt-1">
-        <SearchField
-          placeholder={t('Search your stash')}
-          value={typedQuery}
-          onChangeText={setTypedQuery}
-          className="min-w-40 flex-1"
+    <YarnSearchList
+      yarns={orderedYarns}
+      getSectionTitle={
+        weight &&
+        (yarn =>
+          yarn.weight === weight
+            ? t(YARN_WEIGHT_LABELS[weight].name)
+            : t('Other weights'))
+      }
+      renderYarn={yarn => (
+        <YarnRow
+          yarn={yarn}
+          selected={selectedIds?.includes(yarn.id)}
+          status={renderStatus(yarn)}
+          onPress={() => onSelect(yarn)}
         />
-        {weight && (
-          <Chip
-            label={t('{{weight}} only', {
-              weight: t(YARN_WEIGHT_LABELS[weight].name),
-            })}
-            selected={!isAnyWeight}
-            onPress={() => setIsAnyWeight(!isAnyWeight)}
-          />
-        )}
-      </View>
-      <PagedList
-        list={{ items, error: items ? undefined : error, refresh: refetch }}
-        keyExtractor={yarn => yarn.id}
-        empty={
-          <EmptyState
-            icon={YarnIcon}
-            title={
-              orderedYarns?.length
-                ? t('No yarns match')
-                : t('Your stash is empty')
-            }
-            message={t('Yarns that you log in the Stash tab show here.')}
-          />
-        }
-        renderItem={({ item: yarn, index }) => (
-          <ListGroupItem isFirst={index === 0} isLast={yarn === items?.at(-1)}>
-            <YarnRow
-              yarn={yarn}
-              selected={selectedIds?.includes(yarn.id)}
-              status={
-                <YarnSuitability
-                  yarn={yarn}
-                  targetHex={targetHex}
-                  neededYards={neededYards}
-                />
-              }
-              onPress={() => onSelect(yarn)}
-            />
-          </ListGroupItem>
-        )}
-      />
-    </>
+      )}
+    />
   );
 }
 

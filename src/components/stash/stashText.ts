@@ -1,5 +1,6 @@
 import { getColorName } from '@woolgather/domain/color/names';
 import type { PreviewYarn } from '@woolgather/domain/stash/records';
+import type { FiberContent } from '@woolgather/domain/yarn/fiber';
 import { YARN_WEIGHT_LABELS } from '@woolgather/domain/yarn/weights';
 import { joinFacts, t, tPlural } from '../../i18n';
 
@@ -31,6 +32,14 @@ export function getProductName({
   name,
 }: Pick<YarnDescription, 'brand' | 'name'>): string {
   return `${brand} ${name}`.trim();
+}
+
+/** Formats as "Merino, nylon", largest part first. Empty when unknown. */
+export function formatFiberNames(fiber: FiberContent): string {
+  return Object.keys(fiber)
+    .sort((first, second) => fiber[second] - fiber[first])
+    .join(', ')
+    .replace(/^./u, letter => letter.toUpperCase());
 }
 
 export function formatSkeins(skeins: number): string {

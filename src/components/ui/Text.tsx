@@ -29,6 +29,7 @@ const TONE_CLASSES = {
   soft: 'text-soft',
   accent: 'text-accent',
   good: 'text-good',
+  caution: 'text-caution',
   danger: 'text-danger',
   page: 'text-page',
   white: 'text-white',

@@ -1,51 +1,84 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Project } from '@woolgather/domain/projects/records';
 import type { StashYarn } from '@woolgather/domain/stash/records';
-import { pairYarns } from '@woolgather/domain/suggestions/pairing';
-import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
+import type { Substitute } from '@woolgather/domain/suggestions/plan';
+import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { YarnIcon } from 'phosphor-react-native/src/icons/Yarn';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ProjectYarnRow } from '../../components/projects/ProjectYarnRow';
-import { SharedYarnNote } from '../../components/stash/SharedYarnNote';
-import { getColorCaveat, getYarnTitle } from '../../components/stash/stashText';
-import { Button, Icon, ListGroup, Section, Text } from '../../components/ui';
+import { PairingWarnings } from '../../components/stash/PairingWarnings';
+import { ReservedYarnToggle } from '../../components/stash/ReservedYarnToggle';
+import { StashSwatch } from '../../components/stash/StashSwatch';
+import {
+  formatFiberNames,
+  getColorCaveat,
+  getProductName,
+  getYarnTitle,
+} from '../../components/stash/stashText';
+import {
+  Button,
+  Icon,
+  ListGroup,
+  Section,
+  Text,
+  Touchable,
+} from '../../components/ui';
 import { useInventory } from '../../hooks/useInventory';
-import { t } from '../../i18n';
+import { useYarnPlan } from '../../hooks/useYarnPlan';
+import { joinFacts, t } from '../../i18n';
 
-function InStashMark({ stashYarn }: { stashYarn: StashYarn }): ReactElement {
-  const caveat = getColorCaveat(stashYarn);
+function InStashRow({
+  substitute,
+}: {
+  substitute: Substitute<StashYarn>;
+}): ReactElement {
+  const navigation = useNavigation();
+  const { yarn, warnings } = substitute;
+  const facts = joinFacts([
+    getProductName(yarn),
+    formatFiberNames(yarn.fiber),
+    getColorCaveat(yarn),
+  ]);
   return (
-    <View className="items-end">
-      <View className="flex-row items-center gap-1">
-        <Icon icon={CheckCircleIcon} size={14} tone="good" weight="fill" />
-        <Text variant="caption" tone="good" className="shrink">
-          {t('In stash')}
+    <Touchable
+      accessibilityHint={t('Opens this yarn')}
+      pressedScale={0.99}
+      className="mx-3 mb-2.5 min-h-touch flex-row items-center gap-2.5 rounded-md bg-page px-2 py-1.5"
+      onPress={() => navigation.navigate('StashYarn', { yarnId: yarn.id })}
+    >
+      <StashSwatch yarn={yarn} size={28} />
+      <View className="flex-1">
+        <Text
+          variant="caption"
+          weight="semibold"
+          tone={warnings.length > 0 ? 'ink' : 'good'}
+        >
+          {t('In stash: {{color}}', { color: getYarnTitle(yarn) })}
         </Text>
+        {facts ? (
+          <Text variant="caption" tone="soft">
+            {facts}
+          </Text>
+        ) : null}
+        <PairingWarnings substitute={substitute} />
       </View>
-      {caveat ? (
-        <Text variant="micro" tone="soft">
-          {caveat}
-        </Text>
-      ) : null}
-    </View>
+      <Icon icon={CaretRightIcon} size={16} tone="soft" />
+    </Touchable>
   );
 }
 
-/** A project's yarns, each marked if the viewer's stash covers it. */
+/** A project's yarns, each with the yarn in the viewer's stash that covers it. */
 export function YarnSection({ project }: { project: Project }): ReactElement {
   const navigation = useNavigation();
   const { inventory } = useInventory();
-  const pairing = useMemo(
-    () => inventory && pairYarns(inventory, project.yarns),
-    [inventory, project.yarns],
-  );
+  const plan = useYarnPlan(inventory, project.yarns, 'ready');
 
   return (
     <Section title={t('Yarn')}>
       <ListGroup>
         {project.yarns.map((yarn, index) => {
-          const stashYarn = pairing?.stashYarns[index];
+          const substitute = plan[index];
           const swapButton = (
             <Button
               label={t('Swap')}
@@ -56,31 +89,26 @@ export function YarnSection({ project }: { project: Project }): ReactElement {
               size="small"
               className="-mx-3"
               onPress={() =>
-                navigation.navigate('ColorSwapper', {
+                navigation.navigate('MakeFromStash', {
                   projectId: project.id,
-                  colorHex: yarn.colorHex,
+                  mode: 'ready',
+                  swapIndex: index,
                 })
               }
             />
           );
           return (
-            <ProjectYarnRow
-              key={index}
-              yarn={yarn}
-              accessory={
-                stashYarn ? (
-                  <InStashMark stashYarn={stashYarn} />
-                ) : (
-                  pairing && swapButton
-                )
-              }
-            />
+            <View key={index}>
+              <ProjectYarnRow
+                yarn={yarn}
+                accessory={substitute === null && swapButton}
+              />
+              {substitute && <InStashRow substitute={substitute} />}
+            </View>
           );
         })}
-        {pairing?.sharedYarns.map(shared => (
-          <SharedYarnNote key={shared.yarn.id} shared={shared} />
-        ))}
       </ListGroup>
+      <ReservedYarnToggle />
       <Button
         label={t('Make it from my stash')}
         icon={YarnIcon}

@@ -29,7 +29,7 @@ export function MakeFromStashScreen({
     stash.refetch();
   }
 
-  if (stash.inventory?.suppliesByWeight.size === 0) {
+  if (stash.isEmpty) {
     return (
       <ScrollScreen header={header}>
         <EmptyStash />
@@ -53,6 +53,8 @@ export function MakeFromStashScreen({
       header={header}
       project={project}
       inventory={stash.inventory}
+      mode={route.params.mode}
+      swapIndex={route.params.swapIndex}
     />
   );
 }

@@ -26,13 +26,15 @@ function getReason({
   isFiltered,
 }: NoSuggestionsProps): string {
   const { requiredSupply } = inventory;
-  if (
-    mode !== 'any_color' &&
-    (inventory.requiredSupply
-      ? [inventory.requiredSupply]
-      : listAllSupplies(inventory)
-    ).every(({ lab }) => lab === null)
-  ) {
+  const supplies = requiredSupply
+    ? [requiredSupply]
+    : listAllSupplies(inventory);
+  if (supplies.every(({ centiyards }) => centiyards === 0)) {
+    return requiredSupply
+      ? t('All of this yarn is set aside in your notebook.')
+      : t('All of your yarn is set aside in your notebook.');
+  }
+  if (mode !== 'any_color' && supplies.every(({ lab }) => lab === null)) {
     return t('Yarn with no color can’t be matched. Give it one in your stash.');
   }
   if (isFiltered) {

@@ -6,10 +6,12 @@ import type {
 } from '@woolgather/domain/suggestions/requests';
 import { SlidersHorizontalIcon } from 'phosphor-react-native/src/icons/SlidersHorizontal';
 import { useEffect, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { ActiveFilterChips } from '../../components/filters/ActiveFilterChips';
 import { FilterSheet } from '../../components/filters/FilterSheet';
 import { hasFilters } from '../../components/filters/filterValues';
 import { useAdvancedFilterLapse } from '../../components/filters/useAdvancedFilterLapse';
+import { ReservedYarnToggle } from '../../components/stash/ReservedYarnToggle';
 import { StashSwatch } from '../../components/stash/StashSwatch';
 import { getYarnTitle } from '../../components/stash/stashText';
 import {
@@ -28,13 +30,23 @@ import {
 } from '../../components/ui';
 import { useInventory } from '../../hooks/useInventory';
 import { usePagedList } from '../../hooks/usePagedList';
+import { usePreferences } from '../../hooks/usePreferences';
+import { useQuery } from '../../hooks/useQuery';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
-import { querySuggestions } from '../../services/suggestionEndpoints';
+import {
+  queryBestSuggestions,
+  querySuggestions,
+} from '../../services/suggestionEndpoints';
+import { BestRow } from './BestRow';
 import { EmptyStash } from './EmptyStash';
+import { KindChips } from './KindChips';
 import { MODE_LABELS, MODE_TEXTS } from './modes';
 import { NoSuggestions } from './NoSuggestions';
 import { SuggestionCard, SuggestionSkeleton } from './SuggestionCard';
+
+/** "Best for my stash" draws on every mode, and leads only the one that the screen opens in. */
+const FIRST_MODE: SuggestionMode = 'ready';
 
 function getProjectId(suggestion: Suggestion): string {
   return suggestion.project.id;
@@ -45,13 +57,15 @@ export function SuggestionsScreen({
   navigation,
 }: ScreenProps<'Suggestions'>): ReactElement {
   const yarnId = route.params?.yarnId;
-  const [mode, setMode] = useState<SuggestionMode>('ready');
+  const [mode, setMode] = useState(FIRST_MODE);
   const [filters, setFilters] = useState<SuggestionFilters>({});
+  const { category, ...otherFilters } = filters;
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
   useAdvancedFilterLapse(filters, setFilters);
-  const { inventory, error, refetch } = useInventory(yarnId);
+  const { inventory, isEmpty, error, refetch } = useInventory(yarnId);
+  const { includesReservedYarn } = usePreferences();
   const requiredYarn = inventory?.requiredSupply?.yarn;
-  // Publishing a draft started from here can use the yarn up.
+  // Finishing an entry started from here can use the yarn up.
   const isYarnUsedUp = requiredYarn !== undefined && isUsedUp(requiredYarn);
   useEffect(() => {
     if (isYarnUsedUp) {
@@ -59,14 +73,16 @@ export function SuggestionsScreen({
     }
   }, [isYarnUsedUp, navigation]);
 
-  const suggestions = usePagedList(
-    querySuggestions({ mode, yarnId, ...filters }),
-  );
+  const params = { ...filters, yarnId, includeReserved: includesReservedYarn };
+  const suggestions = usePagedList(querySuggestions({ ...params, mode }));
+  const bestQuery = useQuery(queryBestSuggestions(params));
+  const bestSuggestions = bestQuery.data?.items ?? [];
 
   // The cards pair yarns from this device's copy of the stash, so both reload together.
   function refreshAll(): void {
     refetch();
     suggestions.refresh();
+    bestQuery.refetch();
   }
 
   function renderResults(): ReactElement {
@@ -79,7 +95,7 @@ export function SuggestionsScreen({
         </Column>
       );
     }
-    if (inventory.suppliesByWeight.size === 0) {
+    if (isEmpty) {
       return <EmptyStash />;
     }
     return (
@@ -88,14 +104,18 @@ export function SuggestionsScreen({
         list={{ ...suggestions, refresh: refreshAll }}
         keyExtractor={getProjectId}
         header={
-          suggestions.items?.length ? (
-            <>
-              <OfflineBanner className="mb-2" />
-              <Text variant="caption" tone="soft" className="pb-2.5 pt-0.5">
+          <View className="gap-3 pb-2.5 pt-1">
+            {suggestions.items?.length ? <OfflineBanner /> : null}
+            {mode === FIRST_MODE && bestSuggestions.length > 0 && (
+              <BestRow suggestions={bestSuggestions} inventory={inventory} />
+            )}
+            <ReservedYarnToggle />
+            {suggestions.items?.length ? (
+              <Text variant="caption" tone="soft">
                 {t(MODE_TEXTS[mode].description)}
               </Text>
-            </>
-          ) : null
+            ) : null}
+          </View>
         }
         skeleton={<SuggestionSkeleton />}
         empty={
@@ -140,6 +160,12 @@ export function SuggestionsScreen({
           value={mode}
           onChange={setMode}
         />
+        <KindChips
+          categories={category}
+          onChange={categories =>
+            setFilters({ ...filters, category: categories })
+          }
+        />
         {requiredYarn && (
           <ChipGroup>
             <RemovableChip
@@ -151,8 +177,8 @@ export function SuggestionsScreen({
         )}
         <ActiveFilterChips
           includesCraft
-          filters={filters}
-          onChange={setFilters}
+          filters={otherFilters}
+          onChange={nextFilters => setFilters({ ...nextFilters, category })}
         />
       </Column>
       {renderResults()}

@@ -1,151 +1,177 @@
 import type { Project } from '@woolgather/domain/projects/records';
 import type { StashYarn } from '@woolgather/domain/stash/records';
-import { listSharedYarns } from '@woolgather/domain/suggestions/pairing';
+import { getPlannedEntry } from '@woolgather/domain/suggestions/entry-yarns';
+import { pickYarns } from '@woolgather/domain/suggestions/picks';
 import {
-  keepsLightnessOrder,
-  proposeYarns,
-} from '@woolgather/domain/suggestions/proposal';
-import type { Inventory } from '@woolgather/domain/suggestions/supplies';
+  listPlannedColors,
+  planYarns,
+} from '@woolgather/domain/suggestions/plan';
+import { keepsLightnessOrder } from '@woolgather/domain/suggestions/proposal';
+import type { SuggestionMode } from '@woolgather/domain/suggestions/requests';
+import { scaleYarns } from '@woolgather/domain/suggestions/sizing';
+import {
+  listAllSupplies,
+  type Inventory,
+} from '@woolgather/domain/suggestions/supplies';
 import { CircleHalfIcon } from 'phosphor-react-native/src/icons/CircleHalf';
-import { ShoppingBagIcon } from 'phosphor-react-native/src/icons/ShoppingBag';
 import { useMemo, useState, type ReactElement } from 'react';
-import { SharedYarnNote } from '../../components/stash/SharedYarnNote';
-import { getYarnTitle } from '../../components/stash/stashText';
-import { StashYarnPicker } from '../../components/stash/StashYarnPicker';
+import { View } from 'react-native';
+import { getStartLabel } from '../../components/notebook/entryText';
+import { useStartEntry } from '../../components/notebook/useStartEntry';
+import { ReservedYarnToggle } from '../../components/stash/ReservedYarnToggle';
 import {
   Banner,
   Button,
+  Column,
   ListGroup,
   ScrollScreen,
   Section,
   Text,
 } from '../../components/ui';
-import { useCloseScreen } from '../../hooks/useCloseScreen';
-import { useStartDraft } from '../../hooks/useStartDraft';
 import { t } from '../../i18n';
-import { createDraftFromProject } from '../../store/draftFromProject';
-import { PairingRow } from './PairingRow';
-import { PaletteComparison } from './PaletteComparison';
+import { AmountSection, AS_MADE } from './AmountSection';
+import { SwapRow } from './PairingRow';
+import { ProjectPreview } from './ProjectPreview';
+import { SubstitutePicker } from './SubstitutePicker';
 
 interface YarnProposalProps {
   header: ReactElement;
   project: Project;
   inventory: Inventory<StashYarn>;
+  mode?: SuggestionMode;
+  swapIndex?: number;
 }
 
 export function YarnProposal({
   header,
   project,
   inventory,
+  mode,
+  swapIndex,
 }: YarnProposalProps): ReactElement {
-  const startDraft = useStartDraft();
-  const { closeScreen } = useCloseScreen();
-  const proposal = useMemo(
-    () => proposeYarns(inventory, project.yarns),
-    [inventory, project.yarns],
-  );
-  const [ownPicks, setOwnPicks] = useState<Record<number, StashYarn | null>>(
+  const startEntry = useStartEntry();
+  const [amount, setAmount] = useState(AS_MADE);
+  // Null for a yarn that the member will buy.
+  const [ownPickIds, setOwnPickIds] = useState<Record<number, string | null>>(
     {},
   );
-  const [editedIndex, setEditedIndex] = useState<number>();
-  const picks = proposal.map((yarn, index) =>
-    index in ownPicks ? ownPicks[index] : yarn,
+  const [editedIndex, setEditedIndex] = useState(swapIndex);
+
+  const yarns = useMemo(
+    () => scaleYarns(project.yarns, amount.factor),
+    [project.yarns, amount.factor],
   );
+  // From the maker's lengths, so that another size shows a shortfall instead of changing the colors.
+  const proposal = useMemo(
+    () => pickYarns(inventory, project.yarns, mode),
+    [inventory, project.yarns, mode],
+  );
+  const picks = proposal.map((proposedYarn, index) =>
+    index in ownPickIds
+      ? (listAllSupplies(inventory).find(
+          ({ yarn }) => yarn.id === ownPickIds[index],
+        )?.yarn ?? null)
+      : proposedYarn,
+  );
+  const plan = planYarns(inventory, yarns, picks);
 
   function pickYarn(index: number, yarn: StashYarn | null): void {
-    setOwnPicks({ ...ownPicks, [index]: yarn });
+    setOwnPickIds({ ...ownPickIds, [index]: yarn?.id ?? null });
     setEditedIndex(undefined);
   }
 
-  function handleStartDraft(): void {
-    startDraft(createDraftFromProject(project, picks));
-    // Otherwise Back, after publishing, would propose the same project in other yarns.
-    closeScreen();
-  }
-
-  function renderPicker(index: number): ReactElement {
-    const projectYarn = project.yarns[index];
-    const pick = picks[index];
-    return (
-      <StashYarnPicker
-        visible
-        title={t('Yarn for {{color}}', {
-          color: getYarnTitle(projectYarn),
-        })}
-        weight={projectYarn.weight}
-        targetHex={projectYarn.colorHex}
-        neededYards={projectYarn.yardsNeeded}
-        selectedIds={pick ? [pick.id] : []}
-        footer={
-          <Button
-            label={t('I’ll buy this one')}
-            icon={ShoppingBagIcon}
-            variant="secondary"
-            onPress={() => pickYarn(index, null)}
-          />
-        }
-        onSelect={yarn => pickYarn(index, yarn)}
-        onClose={() => setEditedIndex(undefined)}
-      />
+  function addToNotebook(status: 'queued' | 'active'): void {
+    startEntry(
+      {
+        ...getPlannedEntry({ ...project, yarns }, plan),
+        size: amount.size ?? project.size,
+        status,
+      },
+      // Otherwise Back would propose the same project in other yarns.
+      { replacesScreen: true },
     );
   }
 
   return (
     <ScrollScreen
       header={header}
-      footer={<Button label={t('Start a draft')} onPress={handleStartDraft} />}
+      hero={
+        <Column className="pb-2">
+          <ProjectPreview
+            variant="hero"
+            project={project}
+            colors={listPlannedColors(yarns, plan)}
+          />
+        </Column>
+      }
+      footer={
+        <View className="flex-row flex-wrap gap-2">
+          <Button
+            label={t('Add to queue')}
+            variant="secondary"
+            className="min-w-[45%] grow"
+            onPress={() => addToNotebook('queued')}
+          />
+          <Button
+            label={getStartLabel(project.craft)}
+            className="min-w-[45%] grow"
+            onPress={() => addToNotebook('active')}
+          />
+        </View>
+      }
     >
-      <PaletteComparison
-        designColors={project.yarns.map(yarn => yarn.colorHex)}
-        ownColors={project.yarns.map(
-          (yarn, index) => (picks[index] ?? yarn).colorHex,
-        )}
-      />
-      {!keepsLightnessOrder(project.yarns, picks) && (
-        <Banner
-          icon={CircleHalfIcon}
-          title={t('Light and dark trade places')}
-          message={t(
-            'With these yarns, the pattern will read differently from the design.',
-          )}
-        />
-      )}
+      <AmountSection project={project} amount={amount} onChange={setAmount} />
       <Section
         title={t('Your yarns')}
         trailing={
           <Text variant="micro" tone="soft">
-            {t('Tap one to change it')}
+            {t('Tap one to swap it')}
           </Text>
         }
       >
         <ListGroup>
-          {project.yarns.map((projectYarn, index) => (
-            <PairingRow
+          {yarns.map((projectYarn, index) => (
+            <SwapRow
               key={index}
               projectYarn={projectYarn}
-              stashYarn={picks[index]}
+              substitute={plan[index]}
               onPress={() => setEditedIndex(index)}
             />
           ))}
-          {listSharedYarns(project.yarns, picks).map(shared => (
-            <SharedYarnNote key={shared.yarn.id} shared={shared} />
-          ))}
         </ListGroup>
+        {!keepsLightnessOrder(yarns, picks) && (
+          <Banner
+            icon={CircleHalfIcon}
+            title={t('Light and dark trade places')}
+            message={t(
+              'With these yarns, the pattern will read differently from the design.',
+            )}
+          />
+        )}
         {picks.some((pick, index) => pick?.id !== proposal[index]?.id) && (
           <Button
             label={t('Undo my changes')}
             variant="link"
             size="small"
-            onPress={() => setOwnPicks({})}
+            onPress={() => setOwnPickIds({})}
           />
         )}
+        <ReservedYarnToggle />
+        <Text variant="caption" tone="soft">
+          {t(
+            'Your notebook sets these lengths aside. They leave your stash only when you finish.',
+          )}
+        </Text>
       </Section>
-      <Text variant="caption" tone="soft">
-        {t(
-          'This starts a new draft with these yarns and credits the pattern. Nothing leaves your stash until you publish.',
-        )}
-      </Text>
-      {editedIndex !== undefined && renderPicker(editedIndex)}
+      {editedIndex !== undefined && editedIndex < yarns.length && (
+        <SubstitutePicker
+          inventory={inventory}
+          projectYarn={yarns[editedIndex]}
+          pick={picks[editedIndex]}
+          onSelect={yarn => pickYarn(editedIndex, yarn)}
+          onClose={() => setEditedIndex(undefined)}
+        />
+      )}
     </ScrollScreen>
   );
 }

@@ -17,7 +17,8 @@ interface ModeText {
 
 export const MODE_TEXTS: Record<SuggestionMode, ModeText> = {
   ready: {
-    description: 'You have every yarn. The closest colors come first.',
+    description:
+      'Each yarn has a match in your stash, closest colors first. A card says if one runs short or differs.',
     emptyTitle: 'Nothing is ready to start',
     emptyReason:
       'No project has all its yarns in your stash, in the same weight, a similar color and enough length.',
@@ -26,7 +27,8 @@ export const MODE_TEXTS: Record<SuggestionMode, ModeText> = {
     nextMode: 'one_short',
   },
   one_short: {
-    description: 'Buy one yarn, and your stash covers the rest.',
+    description:
+      'All yarns but one have a match in your stash. A card says what to buy, and if another runs short.',
     emptyTitle: 'Nothing is one yarn short',
     emptyReason: 'No project has all but one of its yarns in your stash.',
     emptyReasonForYarn:

@@ -1,3 +1,4 @@
+import type { SuggestionMode } from '@woolgather/domain/suggestions/requests';
 import type { StackRoute } from '../../navigation/types';
 import { MakeFromStashScreen } from './MakeFromStashScreen';
 import { SuggestionsScreen } from './SuggestionsScreen';
@@ -6,8 +7,15 @@ declare module '../../navigation/types' {
   interface RouteParams {
     /** `yarnId` keeps only the projects that can use that stash yarn. */
     Suggestions: { yarnId?: string } | undefined;
-    /** The proposal includes the stash yarn `yarnId`, if it fits. */
-    MakeFromStash: { projectId: string; yarnId?: string };
+    MakeFromStash: {
+      projectId: string;
+      /** A stash yarn that the proposal includes, if it fits. */
+      yarnId?: string;
+      /** Starts with the yarns that a card of this mode shows. */
+      mode?: SuggestionMode;
+      /** The index of a project yarn whose picker opens at once. */
+      swapIndex?: number;
+    };
   }
 }
 

@@ -79,6 +79,11 @@ export function listStashScreens({
     },
     { name: 'suggestions', route: 'Suggestions' },
     {
+      name: 'suggestions-one-short',
+      route: 'Suggestions',
+      steps: [selectRadio('One yarn short')],
+    },
+    {
       name: 'suggestions-any-color',
       route: 'Suggestions',
       steps: [selectRadio('Any color')],
@@ -87,6 +92,18 @@ export function listStashScreens({
       name: 'make-from-stash',
       route: 'MakeFromStash',
       params: { projectId: getProjectId('Harbor yoke') },
+    },
+    {
+      name: 'make-from-stash-swap',
+      route: 'MakeFromStash',
+      params: { projectId: getProjectId('Harbor yoke') },
+      steps: [pressButton(/^Fleece/)],
+    },
+    {
+      name: 'make-from-stash-size',
+      route: 'MakeFromStash',
+      params: { projectId: getProjectId('Harbor yoke') },
+      steps: [selectRadio('My own')],
     },
   ];
 }
