@@ -2,7 +2,7 @@ import { createListSearch } from '@woolgather/domain/search/list-search';
 import type { PatternOffer } from '@woolgather/domain/search/records';
 import { formatTerms } from '@woolgather/domain/search/terms';
 import { splitWords } from '@woolgather/domain/search/words';
-import { and, eq, like, ne, sql } from 'drizzle-orm';
+import { and, eq, like, ne, or, sql, type SQL } from 'drizzle-orm';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import { isUserVisible } from '../blocks/visibility.ts';
 import type { Executor } from '../core/database/database.ts';
@@ -27,23 +27,27 @@ const searchPatterns = createListSearch<PatternOffer>(offer => [
   offer.patternDesigner,
 ]);
 
-/** The closest usernames first. "Hook & Hazel" finds hook_and_hazel. */
+/** "Hook & Hazel" finds hook_and_hazel. */
+function matchesUsername(query: string): SQL {
+  const text = splitWords(query).join('');
+  const pattern = text.length < MIN_INFIX_LENGTH ? `${text}%` : `%${text}%`;
+  return text.length < 2
+    ? sql`false`
+    : like(getSearchName(users.username), pattern);
+}
+
+/** The users that match any of `queries`, shortest username first. */
 export async function findMakers(
   executor: Executor,
   viewerId: string,
-  query: string,
+  queries: string[],
 ): Promise<SelectResultFields<typeof userSummaryColumns>[]> {
-  const text = splitWords(query).join('');
-  if (text.length < 2) {
-    return [];
-  }
-  const name = getSearchName(users.username);
   return executor
     .select(userSummaryColumns)
     .from(users)
     .where(
       and(
-        like(name, text.length < MIN_INFIX_LENGTH ? `${text}%` : `%${text}%`),
+        or(...[...new Set(queries)].map(matchesUsername)),
         users.verified,
         isUserVisible(viewerId),
       ),

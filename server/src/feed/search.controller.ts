@@ -70,8 +70,11 @@ export class SearchController {
     return this.runner.runSearch(
       caller,
       { q },
-      async (executor, { filters }) => {
-        const makers = await findMakers(executor, caller.id, q);
+      async (executor, { filters, correctedQuery = q }) => {
+        const makers = await findMakers(executor, caller.id, [
+          q,
+          correctedQuery,
+        ]);
         return {
           makers: makers.map(maker => toUserSummary(maker, this.mediaUrls)),
           patterns: await findPatterns(executor, caller.id, filters),

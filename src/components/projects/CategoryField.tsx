@@ -33,7 +33,7 @@ export function CategoryField({
           onClose={() => setIsOpen(false)}
         >
           <ChipGroup>
-            {[...CATEGORIES, null].map(category => (
+            {(value ? [...CATEGORIES, null] : CATEGORIES).map(category => (
               <Chip
                 key={category}
                 role="radio"
