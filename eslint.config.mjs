@@ -37,6 +37,7 @@ const SERVER_FEATURES = [
   'profiles',
   'account',
   'legal',
+  'links',
 ];
 
 // A layer of the app may import only the layers listed before it.

@@ -15,4 +15,7 @@ if [ "$CONFIGURATION" = Debug ]; then
 elif ! grep -q '^API_URL=https://' "../$settings_file"; then
   echo "error: API_URL in $settings_file must start with https://" >&2
   exit 1
+elif ! grep -Eq "^API_URL=https://$SHARED_LINK_HOST([:/]|\$)" "../$settings_file"; then
+  echo "error: SHARED_LINK_HOST in ios/Woolgather.xcconfig must be the host of API_URL" >&2
+  exit 1
 fi

@@ -1,3 +1,4 @@
+import type { Comment } from '@woolgather/domain/engagement/records';
 import pLimit from 'p-limit';
 import { CommentsService } from '../../server/src/engagement/comments.service.ts';
 import { LikesService } from '../../server/src/engagement/likes.service.ts';
@@ -74,10 +75,17 @@ async function addEngagement(
       context.app.get(LikesService).addLike(viewer, target),
     );
   }
+  let previousComment: Comment | undefined;
   for (const [index, [username, body]] of comments.entries()) {
     const viewer = await context.getViewer(username);
-    await context.runDaysAgo(daysAgo * 0.9 ** (index + 1), () =>
-      context.app.get(CommentsService).createComment(viewer, target, { body }),
+    const replyToId =
+      username === sample.maker ? previousComment?.id : undefined;
+    previousComment = await context.runDaysAgo(
+      daysAgo * 0.9 ** (index + 1),
+      () =>
+        context.app
+          .get(CommentsService)
+          .createComment(viewer, target, { body, replyToId }),
     );
   }
 }

@@ -45,6 +45,11 @@ function createDevSettings(environment: DevEnvironment): Settings {
     publicUrl:
       environment.PUBLIC_URL ?? `http://${publicHost}:${environment.PORT}`,
     contactEmail: 'hello@woolgather.example',
+    iosTeamId: 'LOCALTEAM1',
+    // Of android/app/debug.keystore.
+    androidCertificateFingerprints: [
+      'FA:C6:17:45:DC:09:03:78:6F:B9:ED:E6:2A:96:2B:39:9F:73:48:F0:BB:6F:89:9B:83:32:66:75:91:03:3B:9C',
+    ],
     trustedProxies: [],
     allowedOrigins: [PREVIEW_ORIGIN_PATTERN],
     guestRequestsPerMinute: null,

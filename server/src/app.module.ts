@@ -18,6 +18,7 @@ import { NotificationsModule } from './notifications/notifications.module.ts';
 import { PlatformAuthModule } from './platform-auth/platform-auth.module.ts';
 import { KalsModule } from './kals/kals.module.ts';
 import { LegalModule } from './legal/legal.module.ts';
+import { LinksModule } from './links/links.module.ts';
 import { MediaModule } from './media/media.module.ts';
 import { PatternFilesModule } from './pattern-files/pattern-files.module.ts';
 import { ProfilesModule } from './profiles/profiles.module.ts';
@@ -61,6 +62,7 @@ import { VideosModule } from './videos/videos.module.ts';
     ProfilesModule,
     AccountModule,
     LegalModule,
+    LinksModule,
   ],
   controllers: [HealthController],
 })

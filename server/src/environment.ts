@@ -58,6 +58,19 @@ export const environmentSchema = defineObject({
       .pattern(APP_VERSION_PATTERN)
       .message('{#label} must be a version such as 1.1.0'),
   ),
+  IOS_TEAM_ID: makeOptional(Joi.string().alphanum().length(10)),
+  ANDROID_CERTIFICATE_FINGERPRINTS: makeOptional(
+    defineCommaList(
+      Joi.string()
+        .uppercase()
+        .pattern(/^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/)
+        .message(
+          '{#label} must be SHA-256 fingerprints, as keytool prints them',
+        ),
+      10,
+    ),
+  ),
+  APP_STORE_URL: makeOptional(Joi.string().uri({ scheme: 'https' })),
   LOG_LEVEL: setDefault(
     defineEnum(['debug', 'info', 'warn', 'error', 'silent']),
     'info',
@@ -116,6 +129,10 @@ export function toSettings(environment: Environment): Settings {
     allowedOrigins: [],
     guestRequestsPerMinute: environment.GUEST_REQUESTS_PER_MINUTE,
     minAppVersion: environment.MIN_APP_VERSION,
+    iosTeamId: environment.IOS_TEAM_ID ?? environment.APPLE_TEAM_ID,
+    androidCertificateFingerprints:
+      environment.ANDROID_CERTIFICATE_FINGERPRINTS,
+    appStoreUrl: environment.APP_STORE_URL,
     logLevel: environment.LOG_LEVEL,
   };
 }

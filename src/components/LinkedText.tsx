@@ -1,5 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { splitAtUrls } from '../navigation/links';
+import { createLink } from '../navigation/links';
+import { splitLinks } from '../services/textLinks';
 import { useOpenUrl } from './hooks/useOpenUrl';
 import { Text } from './ui';
 
@@ -10,7 +11,7 @@ interface LinkedTextProps extends Pick<
   children: string;
 }
 
-/** Selectable text by a member, whose links open when pressed. */
+/** Selectable text by a member, whose links and mentions open when pressed. */
 export function LinkedText({
   children,
   ...props
@@ -19,20 +20,20 @@ export function LinkedText({
   return (
     // Android does not truncate selectable text.
     <Text selectable={props.numberOfLines === undefined} {...props}>
-      {splitAtUrls(children).map((part, index) =>
-        index % 2 === 0 ? (
-          part
-        ) : (
+      {splitLinks(children).map(({ text, url, username }, index) =>
+        url || username ? (
           <Text
             key={index}
             role="link"
             variant={props.variant}
             tone="accent"
             className="underline"
-            onPress={() => openUrl(part)}
+            onPress={() => openUrl(url ?? createLink(`users/${username}`))}
           >
-            {part}
+            {text}
           </Text>
+        ) : (
+          text
         ),
       )}
     </Text>

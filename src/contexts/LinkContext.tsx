@@ -44,7 +44,7 @@ export function LinkProvider({
   );
 }
 
-/** Returns a function that opens a `woolgather://` URL once a user is signed in. `null` clears the pending one. */
+/** Returns a function that opens an app link or a shared link once a user is signed in. `null` clears the pending one. */
 export function useOpenLink(): (url: string | null) => void {
   return use(SetPendingLinkContext);
 }

@@ -33,6 +33,8 @@ export interface Device {
   platformAuth: PlatformAuth;
   /** Null in a build that has no push service. */
   push: Push | null;
+  /** The address of the server that this build talks to, without a trailing slash. */
+  serverUrl: string;
   sharing: Sharing;
   splash: Splash;
   storage: KeyValueStorage;

@@ -1,3 +1,12 @@
+export interface SharedLink {
+  title: string;
+  url: string;
+  /** A JPEG as a data URI. */
+  imageUri?: string;
+}
+
 export interface Sharing {
-  shareLink(link: { title: string; url: string }): Promise<void>;
+  /** Opens the system's share sheet. Resolves also when the user dismisses it. */
+  shareLink(link: SharedLink): Promise<void>;
+  copyText(text: string): void;
 }

@@ -7,4 +7,6 @@ export interface ViewCapture {
     view: View,
     size: Pick<Pixels, 'width' | 'height'>,
   ): Promise<Pixels>;
+  /** Resolves to what `view` shows, as a data URI of a JPEG. */
+  captureImage(view: View): Promise<string>;
 }

@@ -1,24 +1,22 @@
-const LINK_PREFIX = 'woolgather://';
-// Leaves out the punctuation that ends the surrounding sentence.
-const URL_PATTERN = /((?:https?|woolgather):\/\/\S*[^\s.,;:!?)'"’”])/g;
+import { APP_LINK_PREFIX, SHARED_LINK_PREFIX } from '@woolgather/domain/links';
 
 /** `createLink('projects/1')` returns `woolgather://projects/1`. */
 export function createLink(path: string): string {
-  return LINK_PREFIX + path;
+  return APP_LINK_PREFIX + path;
 }
 
-/** Drops the query and fragment, so that a link sets only the parameters in its route's `path`. */
-export function parseLinkPath(url: string): string | undefined {
-  return url.startsWith(LINK_PREFIX)
-    ? url.slice(LINK_PREFIX.length).split(/[?#]/)[0]
-    : undefined;
+/** The web link that opens `path` in the app, or else a page that offers the app. */
+export function createSharedLink(serverUrl: string, path: string): string {
+  return serverUrl + SHARED_LINK_PREFIX + path;
 }
 
-/** Splits `text` around its web and app links, which get the odd indexes. */
-export function splitAtUrls(text: string): string[] {
-  return text.split(URL_PATTERN);
-}
-
-export function listUrls(text: string): string[] {
-  return [...new Set(text.match(URL_PATTERN))];
+/** The path of an app link or a shared link. Drops the query and fragment, so that a link sets only the parameters in its route's `path`. */
+export function parseLinkPath(
+  url: string,
+  serverUrl: string,
+): string | undefined {
+  const prefix = [createLink(''), createSharedLink(serverUrl, '')].find(
+    candidate => url.toLowerCase().startsWith(candidate.toLowerCase()),
+  );
+  return prefix && url.slice(prefix.length).split(/[?#]/)[0];
 }

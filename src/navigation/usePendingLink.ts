@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/native';
 import { use, useEffect } from 'react';
 import { shallowEqual } from 'react-redux';
+import { useDevice } from '../contexts/DeviceContext';
 import { PendingLinkContext, useOpenLink } from '../contexts/LinkContext';
 import { parseLinkPath } from './links';
 import { navigationRef } from './navigationRef';
@@ -28,8 +29,7 @@ const linkingConfig = {
   },
 };
 
-function getLinkAction(url: string): NavigationAction | undefined {
-  const path = parseLinkPath(url);
+function getLinkAction(path: string | undefined): NavigationAction | undefined {
   const state = path
     ? getStateFromPath<StackParamList>(path, linkingConfig)
     : undefined;
@@ -47,6 +47,7 @@ function getLinkAction(url: string): NavigationAction | undefined {
 
 /** Opens the pending link as soon as `canNavigate`. A link that matches no route is dropped. */
 export function usePendingLink(canNavigate: boolean): void {
+  const { serverUrl } = useDevice();
   const pendingUrl = use(PendingLinkContext);
   const setPendingUrl = useOpenLink();
 
@@ -55,9 +56,9 @@ export function usePendingLink(canNavigate: boolean): void {
       return;
     }
     setPendingUrl(null);
-    const action = getLinkAction(pendingUrl);
+    const action = getLinkAction(parseLinkPath(pendingUrl, serverUrl));
     if (action) {
       navigationRef.dispatch(action);
     }
-  }, [canNavigate, pendingUrl, setPendingUrl]);
+  }, [canNavigate, pendingUrl, serverUrl, setPendingUrl]);
 }

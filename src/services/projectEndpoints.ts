@@ -8,7 +8,10 @@ import type {
   CreateProjectRequest,
   UpdateProjectRequest,
 } from '@woolgather/domain/projects/requests';
-import type { FeedPage } from '@woolgather/domain/search/records';
+import type {
+  FeedPage,
+  RelatedProjects,
+} from '@woolgather/domain/search/records';
 import type { ApiRequest } from './api';
 import { baseApi } from './baseApi';
 import {
@@ -50,6 +53,15 @@ export function queryLikedProjects(): Query<Page<ProjectSummary>> {
     kind: 'project',
     isSaved: true,
     maxAgeMs: 0,
+  };
+}
+
+export function queryRelatedProjects(id: string): Query<RelatedProjects> {
+  return {
+    url: `/projects/${id}/related`,
+    kind: 'relatedProjects',
+    subjectId: id,
+    maxAgeMs: FEED_MAX_AGE_MS,
   };
 }
 

@@ -2,6 +2,7 @@ import { signOutWrite } from './authEndpoints';
 import { purchaseWrite } from './billingEndpoints';
 import { messageWrite, threadReadWrite } from './chatWrites';
 import { commentWrite, likeWrite } from './engagementEndpoints';
+import { followWrite } from './followEndpoints';
 import {
   noteCreationWrite,
   noteDeletionWrite,
@@ -20,8 +21,8 @@ import {
   notificationSettingWrite,
 } from './notificationEndpoints';
 import { withdrawalWrite } from './projectEndpoints';
-import { purchasedYarnWrite } from './shoppingWrites';
 import { readingWrite } from './readingEndpoints';
+import { purchasedYarnWrite } from './shoppingWrites';
 import { giftWrite } from './videoEndpoints';
 import type { PendingWrite, WriteDefinition } from './writeDefinition';
 
@@ -35,6 +36,7 @@ const WRITE_DEFINITIONS = {
   entryDeletion: entryDeletionWrite,
   entryUpdate: entryUpdateWrite,
   finishedProject: finishedProjectWrite,
+  follow: followWrite,
   gift: giftWrite,
   like: likeWrite,
   message: messageWrite,

@@ -10,6 +10,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { parseEnv } from 'node:util';
 import { expect, test } from '@jest/globals';
+import { APP_ID, SHARED_LINK_PREFIX } from '@woolgather/domain/links';
 import { PLATFORM_REDIRECT_URL } from '@woolgather/domain/users/platform-sign-in';
 import { version } from '../../package.json';
 import { APP_VERSION } from '../../src/services/appVersion';
@@ -40,6 +41,7 @@ function configureIosRelease(settings) {
       ...process.env,
       SRCROOT: join(root, 'ios'),
       CONFIGURATION: 'Release',
+      SHARED_LINK_HOST: 'example.com',
     },
     encoding: 'utf8',
   });
@@ -52,6 +54,23 @@ test('both projects register the link scheme', () => {
 
   expect(androidManifest).toContain(`android:scheme="${scheme}"`);
   expect(infoPlist).toContain(`<string>${scheme}</string>`);
+});
+
+test('both projects claim shared links, under the id that the server names', () => {
+  expect(androidManifest).toContain(
+    `android:pathPrefix="${SHARED_LINK_PREFIX}"`,
+  );
+  expect(readText('ios/Woolgather/Woolgather.entitlements')).toContain(
+    'applinks:$(SHARED_LINK_HOST)',
+  );
+  expect(androidBuild).toContain(`applicationId "${APP_ID}"`);
+  expect(xcodeProject).toContain(APP_ID);
+});
+
+test('an iOS release fails unless it claims the links of its server', () => {
+  expect(
+    configureIosRelease('API_URL=https://example.community\n').stderr,
+  ).toContain('SHARED_LINK_HOST');
 });
 
 test('both projects register the sign-in redirect scheme', () => {

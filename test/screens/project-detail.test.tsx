@@ -39,7 +39,7 @@ test('a card opens its project before the server answers', async () => {
   ).toBeOnTheScreen();
 });
 
-test('Share offers the project’s link', async () => {
+test('Share offers the project’s web link with its picture', async () => {
   const { id } = await server.publishProject(session);
   const { device } = await launchApp(server, {
     session,
@@ -47,11 +47,29 @@ test('Share offers the project’s link', async () => {
   });
 
   await pressControl('Share');
+  fireEvent(screen.UNSAFE_getAllByType(Image).at(-1), 'load');
+  await pressControl('Share');
 
   expect(device.sharing.shareLink).toHaveBeenCalledWith({
-    title: 'Ember beanie',
-    url: `woolgather://projects/${id}`,
+    title: `Ember beanie by ${session.user.username}`,
+    url: `https://wool.example/open/projects/${id}`,
+    imageUri: 'data:image/jpeg',
   });
+});
+
+test('a comment can be copied', async () => {
+  const { id, createdAt } = await server.publishProject(session);
+  const author = server.createSession('fernloop').user;
+  comments.push({ id: 'comment', author, createdAt, body: 'Lovely cables' });
+  const { device } = await launchApp(server, {
+    session,
+    path: `projects/${id}`,
+  });
+
+  await pressControl('Options for fernloop’s comment');
+  await pressControl('Copy text');
+
+  expect(device.sharing.copyText).toHaveBeenCalledWith('Lovely cables');
 });
 
 test('a tap on a photo opens it full screen', async () => {

@@ -19,4 +19,10 @@ export const browserViewCapture: ViewCapture = {
     context.drawImage(image, -image.width / 2, -image.height / 2);
     return context.getImageData(0, 0, width, height);
   },
+  async captureImage(view) {
+    const canvas = document.createElement('canvas');
+    const pixels = await browserViewCapture.capturePixels(view, canvas);
+    canvas.getContext('2d')!.putImageData(pixels as ImageData, 0, 0);
+    return canvas.toDataURL('image/jpeg');
+  },
 };

@@ -33,6 +33,7 @@ export async function createBrowserDevice(
     notifications: browserNotifications,
     platformAuth: browserPlatformAuth,
     push: createLocalPush(apiUrl),
+    serverUrl: apiUrl,
     sharing: browserSharing,
     // Browser tests wait for this attribute.
     splash: { hide: async () => document.body.setAttribute('data-ready', '') },

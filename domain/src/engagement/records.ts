@@ -6,7 +6,12 @@ import {
   timestampSchema,
   uuidSchema,
 } from '../validation/scalars.ts';
-import { defineEnum, defineObject, type Infer } from '../validation/schema.ts';
+import {
+  defineEnum,
+  defineObject,
+  makeNullable,
+  type Infer,
+} from '../validation/schema.ts';
 import { ENGAGEMENT_TARGET_TYPES } from './targets.ts';
 
 export const likeStateSchema = defineObject({
@@ -15,13 +20,19 @@ export const likeStateSchema = defineObject({
 });
 export type LikeState = Infer<typeof likeStateSchema>;
 
-export const commentSchema = defineObject({
+const quotedFields = {
   id: uuidSchema,
-  targetType: defineEnum(ENGAGEMENT_TARGET_TYPES),
-  targetId: uuidSchema,
   authorId: uuidSchema,
   author: userSummarySchema,
   body: stringSchema,
+};
+
+export const commentSchema = defineObject({
+  ...quotedFields,
+  targetType: defineEnum(ENGAGEMENT_TARGET_TYPES),
+  targetId: uuidSchema,
+  /** The comment that this one answers. Null also when the viewer may not see it. */
+  replyTo: makeNullable(defineObject(quotedFields)),
   /** Under review. Only its author receives a hidden comment. */
   hidden: booleanSchema,
   createdAt: timestampSchema,

@@ -13,5 +13,6 @@ export const createCommentSchema = defineObject({
   body: defineText(MAX_COMMENT_LENGTH).messages({
     'string.empty': 'Write a comment',
   }),
+  replyToId: makeOptional(uuidSchema),
 });
 export type CreateCommentRequest = Infer<typeof createCommentSchema>;

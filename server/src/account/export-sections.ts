@@ -181,7 +181,7 @@ export const LIST_SECTIONS: Record<string, ExportSection> = {
     fields: ['createdAt', 'videoId', 'giftItemId', 'tokens'],
   }),
   comments: defineSection(comments, 'authorId', {
-    fields: ['createdAt', 'targetType', 'targetId', 'body'],
+    fields: ['createdAt', 'targetType', 'targetId', 'body', 'id', 'replyToId'],
   }),
   likes: defineSection(likes, 'userId', {
     fields: ['targetType', 'targetId', 'createdAt'],

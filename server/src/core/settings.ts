@@ -17,5 +17,9 @@ export abstract class Settings {
   abstract readonly guestRequestsPerMinute: number | null;
   /** Apps that send a lower version are told to update. */
   abstract readonly minAppVersion?: string;
+  /** With these, each system opens shared links in the app instead of the browser. */
+  abstract readonly iosTeamId?: string;
+  abstract readonly androidCertificateFingerprints?: string[];
+  abstract readonly appStoreUrl?: string;
   abstract readonly logLevel: LevelWithSilent;
 }

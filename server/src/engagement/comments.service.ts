@@ -5,46 +5,23 @@ import type { CreateCommentRequest } from '@woolgather/domain/engagement/request
 import type { EngagementTarget } from '@woolgather/domain/engagement/targets';
 import { RATE_LIMITS } from '@woolgather/domain/limits';
 import type { Page, PageQuery } from '@woolgather/domain/pagination';
-import { and, eq, getTableColumns } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Viewer } from '../access/viewer.ts';
 import { screenContent } from '../blocks/content-screening.ts';
 import { Clock } from '../core/clock.ts';
-import { Database, type Executor } from '../core/database/database.ts';
-import { createTimeKeyset, mapPage } from '../core/database/pagination.ts';
+import { Database } from '../core/database/database.ts';
 import { runTransaction } from '../core/database/transactions.ts';
 import { ForbiddenError, NotFoundError } from '../core/errors.ts';
 import { EventBus } from '../core/event-bus.ts';
-import { MediaUrls } from '../core/media-urls.ts';
 import { recordCreate } from '../core/rate-limits/create-receipts.ts';
-import { toUserSummary, userSummaryColumns } from '../users/user-mappers.ts';
-import { users } from '../users/users.table.ts';
+import { CommentReader } from './comment-reader.ts';
 import { EngagementTargets } from './engagement-targets.ts';
-import { CommentAddedEvent, CommentDeletedEvent } from './engagement.events.ts';
-import { hasTarget, isCommentVisible } from './engagement.queries.ts';
+import {
+  CommentAddedEvent,
+  CommentDeletingEvent,
+} from './engagement.events.ts';
+import { hasTarget } from './engagement.queries.ts';
 import { commentReceipts, comments } from './engagement.table.ts';
-
-function selectComments(executor: Executor) {
-  return executor
-    .select({ ...getTableColumns(comments), author: userSummaryColumns })
-    .from(comments)
-    .innerJoin(users, eq(users.id, comments.authorId));
-}
-
-type CommentRow = Awaited<ReturnType<typeof selectComments>>[number];
-
-async function getVisibleComment(
-  executor: Executor,
-  viewerId: string,
-  commentId: string,
-): Promise<CommentRow> {
-  const [row] = await selectComments(executor).where(
-    and(eq(comments.id, commentId), isCommentVisible(viewerId)),
-  );
-  if (!row) {
-    throw new NotFoundError();
-  }
-  return row;
-}
 
 @Injectable()
 export class CommentsService {
@@ -52,7 +29,7 @@ export class CommentsService {
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly events: EventBus,
-    private readonly mediaUrls: MediaUrls,
+    private readonly reader: CommentReader,
     private readonly targets: EngagementTargets,
   ) {}
 
@@ -63,24 +40,19 @@ export class CommentsService {
     query: PageQuery,
   ): Promise<Page<Comment>> {
     await this.targets.assertVisible(this.database, viewer.id, target);
-    const keyset = createTimeKeyset(comments, query);
-    const rows = await selectComments(this.database)
-      .where(
-        and(
-          hasTarget(comments, target),
-          isCommentVisible(viewer.id),
-          keyset.condition,
-        ),
-      )
-      .orderBy(...keyset.order)
-      .limit(keyset.fetchCount);
-    return mapPage(keyset.toPage(rows), row => this.toComment(row));
+    return this.reader.readPage(
+      this.database,
+      viewer.id,
+      hasTarget(comments, target),
+      query,
+    );
   }
 
+  /** A reply whose parent is gone, hidden or on another target is stored as a plain comment. */
   createComment(
     viewer: Viewer,
     target: EngagementTarget,
-    { id = randomUUID(), body }: CreateCommentRequest,
+    { id = randomUUID(), body, replyToId }: CreateCommentRequest,
   ): Promise<Comment> {
     return runTransaction(this.database, async transaction => {
       await this.targets.assertVisible(transaction, viewer.id, target);
@@ -91,30 +63,34 @@ export class CommentsService {
         RATE_LIMITS.comments,
         { id, userId: viewer.id, createdAt },
       );
-      if (!isRetry) {
-        const ownedTarget = await this.targets.lockTarget(transaction, target);
-        await transaction.insert(comments).values({
-          id,
-          authorId: viewer.id,
-          targetType: target.type,
-          targetId: target.id,
-          body,
-          createdAt,
-        });
-        await this.targets.changeCounter(transaction, ownedTarget, {
-          counterName: 'commentCount',
-          userId: viewer.id,
-          change: 1,
-        });
-        await screenContent(this.events, transaction, 'comment', id);
-        await this.events.emit(
-          transaction,
-          new CommentAddedEvent(ownedTarget, id, viewer.id),
-        );
+      if (isRetry) {
+        return this.reader.getComment(transaction, viewer.id, id);
       }
-      return this.toComment(
-        await getVisibleComment(transaction, viewer.id, id),
+      const ownedTarget = await this.targets.lockTarget(transaction, target);
+      const parent = replyToId
+        ? await this.reader.findComment(transaction, viewer.id, replyToId)
+        : undefined;
+      await transaction.insert(comments).values({
+        id,
+        authorId: viewer.id,
+        targetType: target.type,
+        targetId: target.id,
+        body,
+        replyToId: parent?.targetId === target.id ? parent.id : null,
+        createdAt,
+      });
+      await this.targets.changeCounter(transaction, ownedTarget, {
+        counterName: 'commentCount',
+        userId: viewer.id,
+        change: 1,
+      });
+      await screenContent(this.events, transaction, 'comment', id);
+      const comment = await this.reader.getComment(transaction, viewer.id, id);
+      await this.events.emit(
+        transaction,
+        new CommentAddedEvent(ownedTarget, comment),
       );
+      return comment;
     });
   }
 
@@ -133,12 +109,13 @@ export class CommentsService {
         id: comment.targetId,
       });
       if (viewer.id !== comment.authorId && viewer.id !== target.ownerId) {
-        await getVisibleComment(transaction, viewer.id, commentId);
+        await this.reader.getComment(transaction, viewer.id, commentId);
         await this.targets.assertVisible(transaction, viewer.id, target);
         throw new ForbiddenError(
           'Only its author or the maker can delete a comment',
         );
       }
+      await this.events.emit(transaction, new CommentDeletingEvent(commentId));
       const { rowCount } = await transaction
         .delete(comments)
         .where(eq(comments.id, commentId));
@@ -148,19 +125,7 @@ export class CommentsService {
           userId: comment.authorId,
           change: -1,
         });
-        await this.events.emit(
-          transaction,
-          new CommentDeletedEvent(target, commentId),
-        );
       }
     });
-  }
-
-  private toComment(row: CommentRow): Comment {
-    return {
-      ...row,
-      author: toUserSummary(row.author, this.mediaUrls),
-      createdAt: row.createdAt.toISOString(),
-    };
   }
 }

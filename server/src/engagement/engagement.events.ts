@@ -1,3 +1,4 @@
+import type { Comment } from '@woolgather/domain/engagement/records';
 import type { EngagementTarget } from '@woolgather/domain/engagement/targets';
 
 export interface OwnedTarget extends EngagementTarget {
@@ -16,18 +17,15 @@ export class LikeRemovedEvent {
   constructor(readonly target: OwnedTarget) {}
 }
 
-/** Not emitted for a retry. `authorId` may be the target's owner. */
+/** Not emitted for a retry. The author may be the target's owner. */
 export class CommentAddedEvent {
   constructor(
     readonly target: OwnedTarget,
-    readonly commentId: string,
-    readonly authorId: string,
+    readonly comment: Comment,
   ) {}
 }
 
-export class CommentDeletedEvent {
-  constructor(
-    readonly target: OwnedTarget,
-    readonly commentId: string,
-  ) {}
+/** The comment's row is about to be removed. */
+export class CommentDeletingEvent {
+  constructor(readonly commentId: string) {}
 }

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { CommentReader } from './comment-reader.ts';
 import { CommentsController } from './comments.controller.ts';
 import { CommentsService } from './comments.service.ts';
 import { EngagementTargets } from './engagement-targets.ts';
@@ -8,7 +9,7 @@ const services = [EngagementTargets, LikesService, CommentsService];
 
 @Module({
   controllers: [CommentsController],
-  providers: services,
+  providers: [...services, CommentReader],
   exports: services,
 })
 export class EngagementModule {}

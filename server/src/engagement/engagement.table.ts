@@ -1,5 +1,5 @@
 import { ENGAGEMENT_TARGET_TYPES } from '@woolgather/domain/engagement/targets';
-import type { HasDefault, NotNull } from 'drizzle-orm';
+import { isNotNull, type HasDefault, type NotNull } from 'drizzle-orm';
 import {
   boolean,
   index,
@@ -9,6 +9,7 @@ import {
   primaryKey,
   text,
   uuid,
+  type AnyPgColumn,
   type PgIntegerBuilderInitial,
 } from 'drizzle-orm/pg-core';
 import { defineTimestamp } from '../core/database/columns.ts';
@@ -64,6 +65,9 @@ export const comments = pgTable(
     hidden: boolean().notNull().default(false),
     createdAt: defineTimestamp().notNull(),
     body: text().notNull(),
+    replyToId: uuid().references((): AnyPgColumn => comments.id, {
+      onDelete: 'set null',
+    }),
   },
   table => [
     index('comments_target_index').on(
@@ -73,6 +77,9 @@ export const comments = pgTable(
       table.id,
     ),
     index('comments_author_index').on(table.authorId),
+    index('comments_reply_index')
+      .on(table.replyToId)
+      .where(isNotNull(table.replyToId)),
   ],
 );
 

@@ -1,3 +1,4 @@
+import type { EngagementTarget } from '@woolgather/domain/engagement/targets';
 import type { NotificationKind } from '@woolgather/domain/notifications/kinds';
 import type { NotificationText } from './notifications.table.ts';
 
@@ -39,4 +40,11 @@ export interface NotificationEvent {
 /** The events of one kind and subject share a key, and so one entry in a member's Activity. */
 export function getEventKey(event: NotificationEvent): string {
   return `${event.kind}:${SUBJECT_FIELDS.map(field => event[field]).find(Boolean)}`;
+}
+
+export function getTargetReference({
+  type,
+  id,
+}: EngagementTarget): Pick<NotificationEvent, 'projectId' | 'videoId'> {
+  return type === 'project' ? { projectId: id } : { videoId: id };
 }

@@ -1,24 +1,14 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import type { EngagementTarget } from '@woolgather/domain/engagement/targets';
 import { EventBus } from '../core/event-bus.ts';
 import {
-  CommentAddedEvent,
-  CommentDeletedEvent,
   LikeAddedEvent,
   LikeRemovedEvent,
 } from '../engagement/engagement.events.ts';
 import { GiftSentEvent } from '../gifts/gifts.events.ts';
-import type { NotificationEvent } from './notification-event.ts';
+import { getTargetReference } from './notification-event.ts';
 import { Notifier } from './notifier.ts';
 
-function getTargetReference({
-  type,
-  id,
-}: EngagementTarget): Pick<NotificationEvent, 'projectId' | 'videoId'> {
-  return type === 'project' ? { projectId: id } : { videoId: id };
-}
-
-/** Decides who is notified of each like, comment and gift. */
+/** Decides who is notified of each like and gift. */
 @Injectable()
 export class NotificationListeners implements OnModuleInit {
   constructor(
@@ -37,16 +27,6 @@ export class NotificationListeners implements OnModuleInit {
       }),
     );
     events.subscribe(
-      CommentAddedEvent,
-      ({ target, commentId, authorId }, transaction) =>
-        notifier.notifyUser(transaction, target.ownerId, {
-          kind: 'comment',
-          actorId: authorId,
-          commentId,
-          ...getTargetReference(target),
-        }),
-    );
-    events.subscribe(
       GiftSentEvent,
       ({ giftSendId, fromId, toId, videoId }, transaction) =>
         notifier.notifyUser(transaction, toId, {
@@ -61,13 +41,6 @@ export class NotificationListeners implements OnModuleInit {
         kind: 'like',
         ...getTargetReference(target),
       }),
-    );
-    events.subscribe(
-      CommentDeletedEvent,
-      ({ target, commentId }, transaction) =>
-        notifier.retractEvent(transaction, { kind: 'comment', commentId }, [
-          target.ownerId,
-        ]),
     );
   }
 }

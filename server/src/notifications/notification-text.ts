@@ -12,7 +12,6 @@ const MAX_EXCERPT_CODE_POINTS = 160;
 const MAX_DIGEST_LINES = 3;
 
 const SUBPATHS: Partial<Record<NotificationKind, string>> = {
-  comment: '/comments',
   clue: '/schedule',
   clue_corrected: '/schedule',
   mention: '/chat',
@@ -68,9 +67,9 @@ function describeEvent(row: NotificationRow): string {
     case 'clue_corrected':
       return `The host corrected “${row.stepTitle}”. Your place in it is kept.`;
     case 'mention':
-      return `${actorName} mentioned you${describeMessage(row.messageBody)}`;
+      return `${actorName} mentioned you${describeMessage(row.commentBody ?? row.messageBody)}`;
     case 'reply':
-      return `${actorName} replied to you${describeMessage(row.messageBody)}`;
+      return `${actorName} replied to you${describeMessage(row.commentBody ?? row.messageBody)}`;
     case 'prize':
       return row.draw?.winnerId === row.recipientId
         ? `You won the prize draw: ${row.draw.prize}`
@@ -97,7 +96,7 @@ export function describeNotification(row: NotificationRow): NotificationText {
     return row.text;
   }
   const body = createExcerpt(describeEvent(row));
-  const subpath = SUBPATHS[row.kind] ?? '';
+  const subpath = row.commentBody ? '/comments' : (SUBPATHS[row.kind] ?? '');
   if (row.kal) {
     return {
       title: row.kal.name,
@@ -117,7 +116,9 @@ export function describeNotification(row: NotificationRow): NotificationText {
   }
   if (row.video) {
     return {
-      title: createExcerpt(row.video.caption) || 'Your video',
+      title:
+        createExcerpt(row.video.caption) ||
+        (['mention', 'reply'].includes(row.kind) ? 'A video' : 'Your video'),
       body,
       path: `videos/${row.video.id}${subpath}`,
     };

@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { PushModule } from '../push/push.module.ts';
 import { RealtimeModule } from '../realtime/realtime.module.ts';
+import { CommentNotificationListeners } from './comment-notification-listeners.ts';
 import { KalNotificationListeners } from './kal-notification-listeners.ts';
 import { MessagePusher } from './message-pusher.ts';
 import { NotificationListeners } from './notification-listeners.ts';
@@ -13,6 +14,7 @@ import { PushDispatcher } from './push-dispatcher.ts';
   imports: [PushModule, RealtimeModule],
   controllers: [NotificationsController],
   providers: [
+    CommentNotificationListeners,
     KalNotificationListeners,
     MessagePusher,
     NotificationListeners,

@@ -124,7 +124,15 @@ function isNotificationVisible(recipientId: RecipientId): SQL | undefined {
     or(isNull(notifications.actorId), isUserVisible(recipientId)),
     or(isNull(notifications.projectId), eq(projects.status, 'published')),
     or(isNull(notifications.videoId), eq(videos.status, 'published')),
-    or(isNull(notifications.commentId), not(comments.hidden)),
+    or(
+      isNull(notifications.commentId),
+      and(
+        not(comments.hidden),
+        // A reply or a mention can be under the work of a member who is hidden from the recipient.
+        sql`exists (select from ${users}
+          where ${users.id} = coalesce(${projects.ownerId}, ${videos.ownerId}) and ${isUserVisible(recipientId)})`,
+      ),
+    ),
     or(isNull(notifications.stepId), not(kalSteps.hidden)),
     or(
       isNull(notifications.messageId),

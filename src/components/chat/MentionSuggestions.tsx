@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useQuery } from '../../hooks/useQuery';
-import { useViewer } from '../../hooks/useViewer';
 import { t } from '../../i18n';
 import { queryKalMembers } from '../../services/kalEndpoints';
-import { Avatar, Chip, ChipRow, Text } from '../ui';
+import { MentionChips } from '../MentionChips';
 
 const MAX_SUGGESTIONS = 8;
 
@@ -21,36 +19,15 @@ export function MentionSuggestions({
   prefix,
   onSelect,
 }: MentionSuggestionsProps): ReactElement {
-  const viewerId = useViewer().id;
   const q = useDebouncedValue(prefix) || undefined;
-  const { data, error } = useQuery(
+  const { data } = useQuery(
     queryKalMembers(kalId, { q, limit: MAX_SUGGESTIONS }),
   );
-  const members = data?.items.filter(member => member.userId !== viewerId);
-
   return (
-    <View className="min-h-touch justify-center">
-      {members?.length ? (
-        <ChipRow>
-          {members.map(({ user }) => (
-            <Chip
-              key={user.id}
-              label={user.username}
-              aria-label={t('Mention {{username}}', {
-                username: user.username,
-              })}
-              leading={<Avatar user={user} size={22} />}
-              onPress={() => onSelect(user.username)}
-            />
-          ))}
-        </ChipRow>
-      ) : (
-        <Text variant="caption" tone="soft">
-          {members && !error
-            ? t('No maker in this KAL matches')
-            : t('Type a username to notify that maker')}
-        </Text>
-      )}
-    </View>
+    <MentionChips
+      users={data?.items.map(member => member.user)}
+      emptyText={data && t('No maker in this KAL matches')}
+      onSelect={onSelect}
+    />
   );
 }

@@ -6,10 +6,11 @@ import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { useCallback } from 'react';
 import { useViewer } from '../../hooks/useViewer';
 import { t } from '../../i18n';
-import { listUrls } from '../../navigation/links';
 import { useDeleteMessageMutation } from '../../services/chatEndpoints';
+import { listUrls } from '../../services/textLinks';
 import { useAppDispatch } from '../../store/hooks';
 import { writeRemoved, writeRetried } from '../../store/outbox/outboxSlice';
+import { useCopyAction } from '../hooks/useCopyAction';
 import { useOpenUrl } from '../hooks/useOpenUrl';
 import { useSafetyActions } from '../safety/useSafetyActions';
 import {
@@ -51,6 +52,7 @@ export function useMessageMenu({
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const openUrl = useOpenUrl();
+  const createCopyAction = useCopyAction();
   const openMenu = useActionMenu();
   const { createSafetyActions } = useSafetyActions();
   const [deleteMessage] = useDeleteMessageMutation();
@@ -95,6 +97,7 @@ export function useMessageMenu({
               icon: ArrowClockwiseIcon,
               onPress: () => dispatch(writeRetried(message)),
             },
+            createCopyAction(message.body),
             deleteAction,
           ],
         });
@@ -108,6 +111,7 @@ export function useMessageMenu({
           icon: ArrowBendUpLeftIcon,
           onPress: () => onReply(message),
         },
+        createCopyAction(message.body),
         ...createLinkActions(message, openUrl),
         ...(isOwn
           ? []
@@ -129,6 +133,7 @@ export function useMessageMenu({
     [
       canDeleteAny,
       confirmDelete,
+      createCopyAction,
       createSafetyActions,
       dispatch,
       onReply,

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Comment } from '@woolgather/domain/engagement/records';
+import { ArrowBendUpLeftIcon } from 'phosphor-react-native/src/icons/ArrowBendUpLeft';
 import { DotsThreeIcon } from 'phosphor-react-native/src/icons/DotsThree';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import type { ReactElement } from 'react';
@@ -9,6 +10,7 @@ import { t } from '../../i18n';
 import { formatRelativeTime } from '../../i18n/dates';
 import { useDeleteCommentMutation } from '../../services/engagementEndpoints';
 import { useConfirmedRequest } from '../hooks/useConfirmedRequest';
+import { useCopyAction } from '../hooks/useCopyAction';
 import { LinkedText } from '../LinkedText';
 import { HiddenTag } from '../safety/HiddenTag';
 import { useSafetyActions } from '../safety/useSafetyActions';
@@ -18,17 +20,20 @@ interface CommentRowProps {
   comment: Comment;
   /** The owner of the project or video, who may delete any comment on it. */
   ownerId: string;
+  onReply: (commentId: string) => void;
 }
 
 export function CommentRow({
   comment,
   ownerId,
+  onReply,
 }: CommentRowProps): ReactElement {
-  const { author } = comment;
+  const { author, replyTo } = comment;
   const { username } = author;
   const navigation = useNavigation();
   const viewer = useViewer();
   const showMenu = useActionMenu();
+  const createCopyAction = useCopyAction();
   const sendConfirmed = useConfirmedRequest();
   const { createSafetyActions } = useSafetyActions();
   const [deleteComment] = useDeleteCommentMutation();
@@ -45,6 +50,7 @@ export function CommentRow({
     showMenu({
       title: t('Comment by {{username}}', { username }),
       actions: [
+        createCopyAction(comment.body),
         (isAuthor || ownerId === viewer.id) && {
           label: t('Delete comment'),
           icon: TrashIcon,
@@ -92,8 +98,26 @@ export function CommentRow({
             <HiddenTag targetType="comment" targetId={comment.id} />
           )}
         </View>
+        {replyTo && (
+          <View className="my-0.5 border-l-2 border-edge pl-2">
+            <Text variant="caption" tone="soft" numberOfLines={2}>
+              {t('{{username}}: {{body}}', {
+                username: replyTo.author.username,
+                body: replyTo.body,
+              })}
+            </Text>
+          </View>
+        )}
         <LinkedText>{comment.body}</LinkedText>
       </View>
+      <IconButton
+        icon={ArrowBendUpLeftIcon}
+        size={20}
+        label={t('Reply to {{username}}', { username })}
+        tone="soft"
+        onPress={() => onReply(comment.id)}
+        className="-mr-1"
+      />
       <IconButton
         icon={DotsThreeIcon}
         weight="bold"

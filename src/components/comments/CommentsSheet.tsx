@@ -3,9 +3,11 @@ import type { FlashListRef } from '@shopify/flash-list';
 import type { Comment } from '@woolgather/domain/engagement/records';
 import type { EngagementTarget } from '@woolgather/domain/engagement/targets';
 import { ChatCircleIcon } from 'phosphor-react-native/src/icons/ChatCircle';
-import { useRef, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { usePagedList } from '../../hooks/usePagedList';
 import { useViewer } from '../../hooks/useViewer';
+import { useWrites } from '../../hooks/useWrites';
 import { t } from '../../i18n';
 import {
   getCommentQueueId,
@@ -19,6 +21,7 @@ import { CommentRow } from './CommentRow';
 interface CommentsSheetProps {
   target: EngagementTarget;
   ownerId: string;
+  initialReplyToId?: string;
   onClose: () => void;
 }
 
@@ -26,12 +29,21 @@ interface CommentsSheetProps {
 export function CommentsSheet({
   target,
   ownerId,
+  initialReplyToId,
   onClose,
 }: CommentsSheetProps): ReactElement {
   const navigation = useNavigation();
   const { verified } = useViewer();
   const comments = usePagedList(queryComments(target));
+  const hasUnsentComment =
+    useWrites('comment', getCommentQueueId(target.id)).length > 0;
   const listRef = useRef<FlashListRef<Comment>>(null);
+  const [replyToId, setReplyToId] = useState(initialReplyToId);
+
+  function handlePosted(): void {
+    setReplyToId(undefined);
+    listRef.current?.scrollToTop();
+  }
 
   return (
     <Sheet
@@ -43,7 +55,9 @@ export function CommentsSheet({
         verified ? (
           <CommentComposer
             target={target}
-            onPosted={() => listRef.current?.scrollToTop()}
+            replyTo={comments.items?.find(({ id }) => id === replyToId)}
+            onCancelReply={() => setReplyToId(undefined)}
+            onPosted={handlePosted}
           />
         ) : (
           <Button
@@ -61,14 +75,18 @@ export function CommentsSheet({
         }
         keyExtractor={comment => comment.id}
         renderItem={({ item }) => (
-          <CommentRow comment={item} ownerId={ownerId} />
+          <CommentRow comment={item} ownerId={ownerId} onReply={setReplyToId} />
         )}
         empty={
-          <EmptyState
-            icon={ChatCircleIcon}
-            title={t('No comments yet')}
-            message={t('Ask about the yarn, or say what you love.')}
-          />
+          hasUnsentComment ? (
+            <View />
+          ) : (
+            <EmptyState
+              icon={ChatCircleIcon}
+              title={t('No comments yet')}
+              message={t('Ask about the yarn, or say what you love.')}
+            />
+          )
         }
       />
     </Sheet>

@@ -12,7 +12,7 @@ const SKELETON_ROW_COUNT = 3;
 
 type GridProps<Item> = Pick<
   PagedListProps<Item>,
-  'ref' | 'list' | 'header' | 'empty' | 'getItemType'
+  'ref' | 'list' | 'header' | 'empty' | 'footer' | 'getItemType'
 >;
 
 interface CardGridProps<Item> extends GridProps<Item> {

@@ -43,6 +43,8 @@ export interface PagedListProps<Item> extends Omit<
   /** Scrolls with the items and shows in every state. */
   header?: ReactElement | null;
   empty: ReactElement;
+  /** Follows the last page. */
+  footer?: ReactElement;
   skeleton?: ReactElement;
   /** Defaults to the padding that centers the items in the 600 dp column. */
   horizontalPadding?: number;
@@ -101,6 +103,7 @@ export function PagedList<Item>({
   list,
   header,
   empty,
+  footer,
   skeleton = <SkeletonRows />,
   horizontalPadding,
   onScroll,
@@ -137,7 +140,13 @@ export function PagedList<Item>({
         data={list.items}
         ListHeaderComponent={header}
         ListEmptyComponent={list.items ? empty : pendingState}
-        ListFooterComponent={<NextPageStatus list={list} />}
+        ListFooterComponent={
+          footer && list.items && !list.hasMore ? (
+            footer
+          ) : (
+            <NextPageStatus list={list} />
+          )
+        }
         refreshControl={
           <PullToRefresh
             refreshing={list.isRefreshing ?? false}

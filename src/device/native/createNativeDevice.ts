@@ -29,6 +29,7 @@ export function createNativeDevice(apiUrl: string): Device {
     notifications: createNativeNotifications(),
     platformAuth: createNativePlatformAuth(apiUrl),
     push: null,
+    serverUrl: apiUrl,
     sharing: nativeSharing,
     splash: { hide: () => BootSplash.hide({ fade: true }) },
     storage: createAsyncStorage('woolgather'),

@@ -21,4 +21,6 @@ export const nativeViewCapture: ViewCapture = {
     const bytes = Uint8Array.from(atob(base64), byte => byte.charCodeAt(0));
     return decodeJpeg(bytes, { useTArray: true });
   },
+  captureImage: view =>
+    captureRef(view, { format: 'jpg', quality: 0.9, result: 'data-uri' }),
 };

@@ -41,6 +41,7 @@ export function MessageMemberButton({
     <Button
       label={t('Message')}
       icon={viewer.verified ? ChatCircleIcon : LockSimpleIcon}
+      variant="secondary"
       size="small"
       loading={isLoading}
       onPress={() => runVerified(openConversation)}

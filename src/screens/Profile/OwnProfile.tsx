@@ -39,8 +39,9 @@ export function OwnProfile(): ReactElement {
   return (
     <Portfolio
       ownerId={viewer.id}
+      categories={profile?.categories}
       header={
-        <ProfileSummary user={viewer} projectCount={profile?.projectCount}>
+        <ProfileSummary user={viewer} profile={profile}>
           <View className="flex-row flex-wrap gap-2">
             <Button
               label={t('Edit profile')}

@@ -1,4 +1,4 @@
-import type { PublicUser } from '@woolgather/domain/users/records';
+import type { PublicUser, UserProfile } from '@woolgather/domain/users/records';
 import { format } from 'date-fns/format';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
@@ -6,24 +6,26 @@ import { ExpandableText } from '../../components/ExpandableText';
 import { Avatar, Text } from '../../components/ui';
 import { useResponsive } from '../../hooks/useResponsive';
 import { joinFacts, t, tPlural } from '../../i18n';
+import { FollowCounts } from './FollowCounts';
 
 const MAX_LARGE_NAME_LENGTH = 16;
 
 interface ProfileSummaryProps {
   user: PublicUser;
-  projectCount?: number;
+  /** Undefined while the viewer's own is loading. */
+  profile: UserProfile | undefined;
   children?: ReactNode;
 }
 
 export function ProfileSummary({
   user,
-  projectCount,
+  profile,
   children,
 }: ProfileSummaryProps): ReactElement {
   const { hasLargeText } = useResponsive();
   const facts = [
-    projectCount !== undefined &&
-      tPlural(projectCount, '{{count}} project', '{{count}} projects'),
+    profile &&
+      tPlural(profile.projectCount, '{{count}} project', '{{count}} projects'),
     t('Joined {{month}}', { month: format(user.createdAt, 'MMM yyyy') }),
   ];
 
@@ -43,6 +45,7 @@ export function ProfileSummary({
           <Text variant="label" tone="soft">
             {joinFacts(facts)}
           </Text>
+          {profile && <FollowCounts profile={profile} />}
         </View>
       </View>
       <ExpandableText text={user.bio} />

@@ -1,11 +1,14 @@
 import type { StackRoute } from '../../navigation/types';
+import type { FollowDirection } from '../../services/followEndpoints';
 import { EditProfileScreen } from './EditProfileScreen';
+import { FollowsScreen } from './FollowsScreen';
 import { LikedProjectsScreen } from './LikedProjectsScreen';
 import { ProfileScreen } from './ProfileScreen';
 
 declare module '../../navigation/types' {
   interface RouteParams {
     Profile: { username: string };
+    Follows: { userId: string; username: string; direction: FollowDirection };
     EditProfile: undefined;
     LikedProjects: undefined;
   }
@@ -13,6 +16,7 @@ declare module '../../navigation/types' {
 
 export const profileRoutes: StackRoute[] = [
   { name: 'Profile', component: ProfileScreen, path: 'users/:username' },
+  { name: 'Follows', component: FollowsScreen },
   { name: 'EditProfile', component: EditProfileScreen },
   { name: 'LikedProjects', component: LikedProjectsScreen },
 ];

@@ -33,6 +33,7 @@ import { ProjectFooter } from './ProjectFooter';
 import { ProjectHeading } from './ProjectHeading';
 import { ProjectTopBar, TOP_BAR_HEIGHT } from './ProjectTopBar';
 import { RecentComments } from './RecentComments';
+import { RelatedSections } from './RelatedSections';
 import { YarnSection } from './YarnSection';
 
 function ProjectSkeleton(): ReactElement {
@@ -66,8 +67,8 @@ export function ProjectDetailScreen({
     <ErrorState error={error} onRetry={refetch} />
   ) : null;
 
-  function openComments(): void {
-    navigation.setParams({ section: 'comments' });
+  function openComments(replyToId?: string): void {
+    navigation.setParams({ section: 'comments', replyToId });
   }
 
   if (getErrorStatus(error) === 404) {
@@ -109,7 +110,7 @@ export function ProjectDetailScreen({
           <ProjectFooter
             summary={summary}
             project={project}
-            onOpenComments={openComments}
+            onOpenComments={() => openComments()}
           />
         ) : undefined
       }
@@ -137,6 +138,7 @@ export function ProjectDetailScreen({
             <ProjectKalsSection project={project} />
           )}
           <RecentComments project={project} onOpenComments={openComments} />
+          <RelatedSections project={project} />
         </>
       )}
       {isBodyReady &&
@@ -146,6 +148,7 @@ export function ProjectDetailScreen({
         <CommentsSheet
           target={{ type: 'project', id: summary.id }}
           ownerId={summary.ownerId}
+          initialReplyToId={route.params.replyToId}
           onClose={() => navigation.setParams({ section: undefined })}
         />
       )}

@@ -6,12 +6,12 @@ import type {
 import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
 import { DotsThreeIcon } from 'phosphor-react-native/src/icons/DotsThree';
 import { ShareNetworkIcon } from 'phosphor-react-native/src/icons/ShareNetwork';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useShareLink } from '../../components/hooks/useShareLink';
 import { Column, IconButton, Text } from '../../components/ui';
 import { t } from '../../i18n';
 import { MAX_BAR_FONT_SCALE } from '../../theme/tokens';
+import { ShareProjectSheet } from './ShareProjectSheet';
 import { useProjectMenu } from './useProjectMenu';
 
 export const TOP_BAR_HEIGHT = 60;
@@ -29,7 +29,7 @@ export function ProjectTopBar({
   isSolid,
 }: ProjectTopBarProps): ReactElement {
   const navigation = useNavigation();
-  const shareLink = useShareLink();
+  const [isSharing, setIsSharing] = useState(false);
   const openMenu = useProjectMenu(summary, project);
   const buttonProps = {
     variant: isSolid ? 'plain' : 'floating',
@@ -61,7 +61,7 @@ export function ProjectTopBar({
       <IconButton
         icon={ShareNetworkIcon}
         label={t('Share')}
-        onPress={() => shareLink(summary.title, `projects/${summary.id}`)}
+        onPress={() => setIsSharing(true)}
         {...buttonProps}
       />
       <IconButton
@@ -71,6 +71,12 @@ export function ProjectTopBar({
         onPress={openMenu}
         {...buttonProps}
       />
+      {isSharing && (
+        <ShareProjectSheet
+          project={summary}
+          onClose={() => setIsSharing(false)}
+        />
+      )}
     </Column>
   );
 }

@@ -14,7 +14,7 @@ const SHOWN_COMMENT_COUNT = 3;
 
 interface RecentCommentsProps {
   project: Project;
-  onOpenComments: () => void;
+  onOpenComments: (replyToId?: string) => void;
 }
 
 function getButtonLabel(commentCount: number): string {
@@ -41,13 +41,18 @@ export function RecentComments({
         <SkeletonRows count={Math.min(commentCount, SHOWN_COMMENT_COUNT)} />
       )}
       {items?.slice(0, SHOWN_COMMENT_COUNT).map(comment => (
-        <CommentRow key={comment.id} comment={comment} ownerId={ownerId} />
+        <CommentRow
+          key={comment.id}
+          comment={comment}
+          ownerId={ownerId}
+          onReply={onOpenComments}
+        />
       ))}
       <Button
         label={getButtonLabel(commentCount)}
         variant="secondary"
         size="small"
-        onPress={onOpenComments}
+        onPress={() => onOpenComments()}
       />
     </Section>
   );

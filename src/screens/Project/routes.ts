@@ -1,12 +1,15 @@
 import type { StackRoute } from '../../navigation/types';
 import { ProjectDetailScreen } from './ProjectDetailScreen';
+import { SamePatternScreen } from './SamePatternScreen';
 
 declare module '../../navigation/types' {
   interface RouteParams {
     ProjectDetail: {
       projectId: string;
       section?: 'comments';
+      replyToId?: string;
     };
+    SamePattern: { projectId: string };
   }
 }
 
@@ -16,4 +19,5 @@ export const projectRoutes: StackRoute[] = [
     component: ProjectDetailScreen,
     path: 'projects/:projectId/:section(comments)?',
   },
+  { name: 'SamePattern', component: SamePatternScreen },
 ];

@@ -45,6 +45,7 @@ import type {
 } from '@woolgather/domain/projects/records';
 import type { Reading } from '@woolgather/domain/readings/records';
 import type { PatternStatus } from '@woolgather/domain/saved-patterns/records';
+import type { RelatedProjects } from '@woolgather/domain/search/records';
 import type { StashYarn } from '@woolgather/domain/stash/records';
 import type { Suggestion } from '@woolgather/domain/suggestions/records';
 import type {
@@ -83,6 +84,7 @@ export interface Records {
   project: ProjectSummary & Partial<Project>;
   purchase: Purchase;
   reading: Reading;
+  relatedProjects: RelatedProjects;
   reportGroup: ReportGroup;
   stashYarn: StashYarn;
   suggestion: Suggestion;
@@ -121,7 +123,7 @@ const RECORD_KINDS: { [Kind in RecordKind]: KindDefinition<Records[Kind]> } = {
   block: {},
   comment: {
     listOwnerIds: comment => [comment.authorId],
-    nestedKinds: { author: 'user' },
+    nestedKinds: { author: 'user', replyTo: 'comment' },
   },
   conversation: {
     listOwnerIds: conversation => [conversation.peer.id],
@@ -193,6 +195,11 @@ const RECORD_KINDS: { [Kind in RecordKind]: KindDefinition<Records[Kind]> } = {
   },
   purchase: {},
   reading: { getId: reading => `${reading.documentId}:${reading.entryId}` },
+  relatedProjects: {
+    nestedKinds: { byMaker: 'project', similar: 'project' },
+    // It has no id, so no two are copies of each other.
+    listUnsharedFields: copy => Object.keys(copy),
+  },
   reportGroup: {},
   stashYarn: {},
   suggestion: {

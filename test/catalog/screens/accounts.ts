@@ -64,6 +64,13 @@ export const ACCOUNT_SCREENS: CatalogScreen[] = [
   { name: 'liked-projects', route: 'LikedProjects' },
   { name: 'profile', ...MAKER_PROFILE },
   {
+    name: 'followers',
+    ...MAKER_PROFILE,
+    route: 'Follows',
+    startRoute: 'Profile',
+    steps: [pressButton(/^\d+ followers?$/)],
+  },
+  {
     name: 'profile-report',
     ...MAKER_PROFILE,
     steps: [openProfileMenu, pressButton('Report member')],

@@ -73,6 +73,21 @@ export function listProjectScreens({
       ...project,
       steps: [pressButton(/^\d+ comments$/)],
     },
+    {
+      name: 'project-reply',
+      ...project,
+      steps: [
+        pressButton(/^Reply to/),
+        fillField('Add a comment', 'Thank you, @'),
+      ],
+    },
+    {
+      name: 'project-related',
+      ...project,
+      steps: [scrollToText('More by fernloop')],
+    },
+    { name: 'project-share', ...project, steps: [pressButton('Share')] },
+    { name: 'same-pattern', route: 'SamePattern', params },
     { name: 'photo-viewer', route: 'PhotoViewer', params: { uris: photoUrls } },
     { name: 'swapper', route: 'ColorSwapper', params },
     { name: 'swapper-start', route: 'ColorSwapper', params: {} },

@@ -83,6 +83,7 @@ const ROUTE_SETUPS: Record<
   'GET /projects': async () => ({ fiber: 'wool' }),
   'GET /stash/suggestions/best': async () => ({ fiber: 'wool' }),
   'GET /stash/suggestions': async () => ({ fiber: 'wool' }),
+  'GET /open/{path}': async () => ({ path: 'home' }),
   'GET /legal/{name}': async () => ({ name: 'terms' }),
 };
 

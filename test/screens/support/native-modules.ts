@@ -27,6 +27,7 @@ export const nativeModules = {
   ReactNativeKCKeepAwake: { activate: jest.fn(), deactivate: jest.fn() },
   RNAppAuth: { authorize: jest.fn() },
   RNBootSplash: { hide: jest.fn(async () => {}) },
+  RNCClipboard: { ...eventEmitter, setString: jest.fn() },
   RNCConfigModule: {
     getConfig: () => ({ config: { API_URL: `${API_URL}/` } }),
   },
@@ -38,6 +39,7 @@ export const nativeModules = {
   RNDocumentPicker: {},
   RNHapticFeedback: { trigger() {} },
   RNPermissions: { request: jest.fn() },
+  RNShare: { getConstants: () => ({}), open: jest.fn() },
   RNViewShot: {},
 };
 

@@ -39,6 +39,14 @@
                 <category android:name="android.intent.category.BROWSABLE" />
                 <data android:scheme="woolgather" />
             </intent-filter>
+            <intent-filter android:autoVerify="true">
+                <action android:name="android.intent.action.VIEW" />
+                <category android:name="android.intent.category.DEFAULT" />
+                <category android:name="android.intent.category.BROWSABLE" />
+                <data android:scheme="https" />
+                <data android:host="${sharedLinkHost}" />
+                <data android:pathPrefix="/open/" />
+            </intent-filter>
         </activity>
 
         <!-- Has Google Play install the system photo picker below API 30. -->

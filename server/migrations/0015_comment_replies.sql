@@ -1,0 +1,3 @@
+ALTER TABLE "comments" ADD COLUMN "reply_to_id" uuid;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_reply_to_id_comments_id_fk" FOREIGN KEY ("reply_to_id") REFERENCES "public"."comments"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "comments_reply_index" ON "comments" USING btree ("reply_to_id") WHERE "comments"."reply_to_id" is not null;
