@@ -50,23 +50,28 @@ export function addPreferences(
   );
 }
 
-export function sumCosts<Yarn extends LabeledYarn>(
-  assignment: Assignment<Yarn>,
+function getRepeatCost(assignment: Assignment<LabeledYarn>): number {
+  const picks = assignment.filter(supply => supply !== null);
+  return groupByLabel(picks, 'colorway').size < picks.length
+    ? REPEATED_COLORWAY_COST
+    : 0;
+}
+
+export function sumCosts(
+  assignment: Assignment<LabeledYarn>,
   needs: Need[],
   getCost: CostFunction,
 ): number {
   return assignment.reduce(
     (sum, supply, index) =>
       sum + (supply ? getCost(supply, needs[index]) : UNASSIGNED_COST),
-    0,
+    getRepeatCost(assignment),
   );
 }
 
 function countLines(assignment: Assignment<LabeledYarn>): number {
-  return groupByLabel(
-    assignment.filter(supply => supply !== null),
-    'line',
-  ).size;
+  const picks = assignment.filter(supply => supply !== null);
+  return groupByLabel(picks, 'line').size;
 }
 
 export type Solver = <Yarn extends LabeledYarn>(
@@ -121,8 +126,7 @@ export function solveWithPreferences<Yarn extends LabeledYarn>(
   const supplies = listAllSupplies(inventory);
   const getCost = addPreferences(inventory, getBaseCost);
   const result = solvePreferringOneLine(solve, supplies, needs, getCost);
-  const picks = result.filter(supply => supply !== null);
-  if (groupByLabel(picks, 'colorway').size === picks.length) {
+  if (getRepeatCost(result) === 0) {
     return result;
   }
   const onePerColorway = [...groupByLabel(supplies, 'colorway').values()].map(
@@ -136,7 +140,7 @@ export function solveWithPreferences<Yarn extends LabeledYarn>(
     getCost,
   );
   return sumCosts(distinctResult, needs, getCost) <
-    sumCosts(result, needs, getCost) + REPEATED_COLORWAY_COST
+    sumCosts(result, needs, getCost)
     ? distinctResult
     : result;
 }

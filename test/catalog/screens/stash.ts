@@ -77,6 +77,18 @@ export function listStashScreens({
       route: 'StashImport',
       steps: [pickStashFile, pressButton(/^Navy/)],
     },
+    {
+      name: 'in-stash',
+      route: 'ProjectDetail',
+      params: { projectId: getProjectId('Harbor yoke') },
+      steps: [
+        phone =>
+          phone
+            .getButton(/^In stash/)
+            .last()
+            .scrollIntoViewIfNeeded(),
+      ],
+    },
     { name: 'suggestions', route: 'Suggestions' },
     {
       name: 'suggestions-one-short',
