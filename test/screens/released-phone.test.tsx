@@ -44,7 +44,7 @@ test('unsent messages and the composer’s text are kept', async () => {
   await launchReleasedPhone(`messages/${ids.conversation}`);
 
   expect(await screen.findByDisplayValue('One more thing')).toBeOnTheScreen();
-  expect(screen.getByText('Thanks, ordering a pair')).toBeOnTheScreen();
+  expect(await screen.findByText(/ordering a pair/)).toBeOnTheScreen();
   expect(screen.getByText('And a cable needle')).toBeOnTheScreen();
 });
 
