@@ -81,6 +81,14 @@ describe('the upgraded server', () => {
     expect(rows).toEqual([]);
   });
 
+  test.each(['category=hat', 'q=toques', 'q=fernloop', 'palette=B0502B'])(
+    'finds a released project by %s',
+    async query => {
+      const { items } = await getBody(user.get(`/projects?${query}`));
+      expect(items.map(item => item.title)).toContain('Ember beanie');
+    },
+  );
+
   test('keeps the phone signed in', async () => {
     const { refreshToken } = JSON.parse(
       readFixture('phone-storage.json')['session#0'],

@@ -14,6 +14,16 @@ import {
 } from '../projects/projects.table.ts';
 import { users } from '../users/users.table.ts';
 
+/** Empty for a project last saved by release 1.0.0, so that its saved copies stay current. */
+const OPTIONAL_DETAILS = sql`case when ${projects.publishedAt} is null then '' else row(
+  ${projects.category}, ${projects.audience}, ${projects.techniques}, ${projects.size}, ${projects.gauge},
+  ${projects.otherNeedlesMm}, ${projects.heldWeight}, ${projects.finishedOn},
+  array(
+    select ${projectYarns.heldTogether} from ${projectYarns}
+    where ${projectYarns.projectId} = ${projects.id}
+    order by ${projectYarns.position})
+)::text end`;
+
 /** A digest of everything that the maker can edit. */
 const REVISION = sql<string>`md5(row(
   ${projects.title}, ${projects.craft}, ${projects.difficulty}, ${projects.needleMm},
@@ -29,7 +39,7 @@ const REVISION = sql<string>`md5(row(
     from ${projectYarns}
     where ${projectYarns.projectId} = ${projects.id}
     order by ${projectYarns.position})
-)::text)`;
+)::text || ${OPTIONAL_DETAILS})`;
 
 /** Returns the revision of each project among `projectIds` that the viewer may see. */
 export async function getRevisions(
