@@ -1,4 +1,5 @@
 import type { NotebookEntry } from '@woolgather/domain/notebook/records';
+import { useState } from 'react';
 import { queryEntry } from '../services/notebookEndpoints';
 import { useAppSelector } from '../store/hooks';
 import {
@@ -46,4 +47,23 @@ export function useNotebookEntry(entryId: string | undefined): EntryState {
     entryId ? selectNotebookEntry(state, entryId) : undefined,
   );
   return { entry, error, refetch };
+}
+
+/** The active entries, by when each had last been worked on as it first showed. A tap never moves the card under the thumb. */
+export function useActiveEntries(): NotebookEntry[] {
+  const entries = useOpenEntries().filter(({ status }) => status === 'active');
+  const [timesById, setTimesById] = useState<Record<string, number>>({});
+  if (entries.some(({ id }) => !(id in timesById))) {
+    const times = entries.map(({ id, workedAt, statusChangedAt }) => [
+      id,
+      Math.max(
+        Date.parse(workedAt ?? statusChangedAt),
+        Date.parse(statusChangedAt),
+      ),
+    ]);
+    setTimesById({ ...Object.fromEntries(times), ...timesById });
+  }
+  return entries.sort(
+    (first, second) => timesById[second.id] - timesById[first.id],
+  );
 }

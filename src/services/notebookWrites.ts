@@ -103,7 +103,6 @@ function applyUnsentChange(
 function listConfirmedEffects({ amounts }: StashEffect): CacheChange[] {
   return [
     expireQueries('entryCounts'),
-    ...listAmountChanges(amounts),
     ...(amounts.length > 0 ? STASH_CHANGES : []),
   ];
 }

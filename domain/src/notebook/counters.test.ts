@@ -5,6 +5,7 @@ import {
   applyCountDeltas,
   getRepeatPosition,
   getTapDeltas,
+  listLinkEdits,
   sumCountDeltas,
   type CountDelta,
 } from './counters.ts';
@@ -153,6 +154,19 @@ test('the next reminder agrees with a written-out list of its rows', () => {
     }),
     { numRuns: 500 },
   );
+});
+
+test('a link can be replaced from either of its ends', () => {
+  const entry = createEntry([
+    { id: 'body', name: 'Body' },
+    { id: 'chart', name: 'Chart', linkedCounterId: 'body' },
+    { id: 'cable', name: 'Cable' },
+  ]);
+  const editedCounters = listLinkEdits(entry.counters, 'body', ['cable']);
+  const { counters } = applyEntryChange(entry, { editedCounters }, context);
+  expect(listCounts(applyTaps(counters, [['body', 1]]).counters)).toEqual([
+    1, 0, 1,
+  ]);
 });
 
 test('the goals that drive progress count together', () => {

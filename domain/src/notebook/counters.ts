@@ -36,6 +36,23 @@ export function listLinkedCounters(
   return group;
 }
 
+/** The edits after which `counterId` moves with `linkedIds`, and with no other counter that it moves with now. */
+export function listLinkEdits(
+  counters: readonly Counter[],
+  counterId: string,
+  linkedIds: readonly string[],
+): Pick<Counter, 'id' | 'linkedCounterId'>[] {
+  const group = listLinkedCounters(counters, counterId);
+  return counters
+    .filter(
+      counter => group.includes(counter) || linkedIds.includes(counter.id),
+    )
+    .map(({ id }) => ({
+      id,
+      linkedCounterId: linkedIds.includes(id) ? counterId : null,
+    }));
+}
+
 /** What a tap really moves. Linked counters move no further than the tapped one, and negating the result undoes it. */
 export function getTapDeltas(
   counters: readonly Counter[],

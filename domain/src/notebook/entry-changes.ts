@@ -72,10 +72,9 @@ function changeList<Item extends { id: string }>(
         items.findIndex(item => item.id === id) === index &&
         !removedIds.includes(id),
     )
-    .map(item => {
-      const edit = edits.find(({ id }) => id === item.id);
-      return edit ? mergeFields(item, edit) : item;
-    });
+    .map(item =>
+      edits.filter(({ id }) => id === item.id).reduce<Item>(mergeFields, item),
+    );
 }
 
 function createYarn(input: EntryYarnInput, createId: () => string): EntryYarn {

@@ -51,6 +51,9 @@ export const MAX_RECIPIENT_LENGTH = 60;
 export const MAX_NOTE_LENGTH = 5000;
 export const MAX_WEIGHINGS = 20;
 
+/** A change may name a counter twice, or one that was deleted. */
+const MAX_ITEM_CHANGES = 100;
+
 const { title, difficulty, finishedOn: daySchema } = projectDetailFields;
 
 export const progressSchema = countSchema.max(100);
@@ -145,9 +148,9 @@ export const entryChangeSchema = definePartial({
   editedYarns: defineList(yarnEditSchema, MAX_PROJECT_YARNS),
   removedYarnIds: defineList(uuidSchema, MAX_PROJECT_YARNS),
   addedCounters: defineList(createCounterSchema, MAX_COUNTERS),
-  editedCounters: defineList(counterEditSchema, MAX_COUNTERS),
+  editedCounters: defineList(counterEditSchema, MAX_ITEM_CHANGES),
   removedCounterIds: defineList(uuidSchema, MAX_COUNTERS),
-  countDeltas: defineList(countDeltaSchema, MAX_COUNTERS),
+  countDeltas: defineList(countDeltaSchema, MAX_ITEM_CHANGES),
 });
 export type EntryChange = Infer<typeof entryChangeSchema>;
 

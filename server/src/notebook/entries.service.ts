@@ -1,34 +1,24 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { RATE_LIMITS } from '@woolgather/domain/limits';
-import { MAX_COUNTERS } from '@woolgather/domain/notebook/counter-requests';
 import {
   applyEntryChange,
   createEntryContent,
   type ChangeContext,
 } from '@woolgather/domain/notebook/entry-changes';
+import type { NotebookEntry } from '@woolgather/domain/notebook/records';
 import type {
-  EntryContent,
-  NotebookEntry,
-} from '@woolgather/domain/notebook/records';
-import {
-  MAX_NOTEBOOK_ENTRIES,
-  type CreateEntryRequest,
-  type EntryChange,
+  CreateEntryRequest,
+  EntryChange,
 } from '@woolgather/domain/notebook/requests';
 import { getSourceFields } from '@woolgather/domain/notebook/source';
 import { OPEN_STATUSES } from '@woolgather/domain/notebook/statuses';
-import { MAX_PROJECT_YARNS } from '@woolgather/domain/projects/requests';
-import { and, count, eq, inArray, max, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import { Clock } from '../core/clock.ts';
 import { Database, type Transaction } from '../core/database/database.ts';
 import { runTransaction } from '../core/database/transactions.ts';
-import {
-  ConflictError,
-  InvalidInputError,
-  NotFoundError,
-} from '../core/errors.ts';
+import { NotFoundError } from '../core/errors.ts';
 import { recordCreate } from '../core/rate-limits/create-receipts.ts';
 import { UploadsService } from '../media/uploads.service.ts';
 import { resolveOwnFileId } from '../pattern-files/pattern-files.queries.ts';
@@ -38,6 +28,7 @@ import {
 } from '../projects/project-reader.ts';
 import { Broadcaster } from '../realtime/broadcaster.ts';
 import { lockStash } from '../stash/stash.queries.ts';
+import { assertListLimits, getNextQueuePosition } from './entry-limits.ts';
 import { EntryReader } from './entry-reader.ts';
 import {
   lockEntryContent,
@@ -53,40 +44,6 @@ import {
 } from './notebook.table.ts';
 
 const RECENT_CHANGE_COUNT = 8;
-
-function assertListLimits({ yarns, counters }: EntryContent): void {
-  if (yarns.length > MAX_PROJECT_YARNS) {
-    throw new InvalidInputError({
-      yarns: `Add at most ${MAX_PROJECT_YARNS} yarns`,
-    });
-  }
-  if (counters.length > MAX_COUNTERS) {
-    throw new InvalidInputError({
-      counters: `Add at most ${MAX_COUNTERS} counters`,
-    });
-  }
-}
-
-/** Throws `ConflictError` if the notebook has no room. */
-async function getNextQueuePosition(
-  transaction: Transaction,
-  ownerId: string,
-): Promise<number> {
-  const [{ entryCount, lastPosition }] = await transaction
-    .select({
-      entryCount: count(),
-      lastPosition: max(notebookEntries.queuePosition),
-    })
-    .from(notebookEntries)
-    .where(eq(notebookEntries.ownerId, ownerId));
-  if (entryCount >= MAX_NOTEBOOK_ENTRIES) {
-    throw new ConflictError(
-      'notebook_full',
-      `A notebook can hold ${MAX_NOTEBOOK_ENTRIES.toLocaleString('en-US')} entries. Delete some to make room`,
-    );
-  }
-  return (lastPosition ?? 0) + 1;
-}
 
 @Injectable()
 export class EntriesService {

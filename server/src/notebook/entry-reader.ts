@@ -12,11 +12,11 @@ import {
   uuidSchema,
 } from '@woolgather/domain/validation/scalars';
 import { defineObject } from '@woolgather/domain/validation/schema';
-import { foldText } from '@woolgather/domain/validation/text';
 import { and, count, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import { Database, type Executor } from '../core/database/database.ts';
 import { buildPage, decodeCursor } from '../core/database/pagination.ts';
+import { matchesQuery } from '../core/database/text-search.ts';
 import { MediaUrls } from '../core/media-urls.ts';
 import { toPhoto, type StoredPhoto } from '../media/media-keys.ts';
 import { uploads } from '../media/uploads.table.ts';
@@ -71,15 +71,6 @@ function followsCursor(cursor: string): SQL {
   return sql`(${sql.join(LIST_ORDER, sql`, `)}) > (${status}, ${sortKey}, ${id})`;
 }
 
-function containsWords(text: string): SQL | undefined {
-  const words = foldText(text).split(/\s+/);
-  return and(
-    ...words.map(
-      word => sql`strpos(${notebookEntries.searchText}, ${word}) > 0`,
-    ),
-  );
-}
-
 @Injectable()
 export class EntryReader {
   constructor(
@@ -98,7 +89,7 @@ export class EntryReader {
         and(
           eq(notebookEntries.ownerId, ownerId),
           status && inArray(notebookEntries.status, status),
-          q ? containsWords(q) : undefined,
+          q ? matchesQuery(notebookEntries.searchText, q) : undefined,
           cursor ? followsCursor(cursor) : undefined,
         ),
       )

@@ -2,12 +2,12 @@ import type {
   Counter,
   EntryContent,
 } from '@woolgather/domain/notebook/records';
-import { foldText } from '@woolgather/domain/validation/text';
 import { and, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import type { Executor, Transaction } from '../core/database/database.ts';
 import { NotFoundError } from '../core/errors.ts';
 import { lockStash } from '../stash/stash.queries.ts';
+import { buildSearchKeys } from './entry-search.ts';
 import { notebookCounters, notebookEntries } from './notebook.table.ts';
 
 export class EntryNotFoundError extends NotFoundError {
@@ -83,16 +83,9 @@ export function toEntryColumns({
   counters: _counters,
   ...content
 }: EntryContent): Omit<ContentRow, 'counters'> & { searchText: string } {
-  const searchedTexts = [
-    content.title,
-    content.patternName,
-    content.patternDesigner,
-    content.recipient,
-    ...content.yarns.flatMap(yarn => [yarn.name, yarn.colorName]),
-  ];
   return {
     ...content,
-    searchText: foldText(searchedTexts.join(' ')),
+    searchText: buildSearchKeys(content),
     statusChangedAt: new Date(content.statusChangedAt),
     workedAt: content.workedAt === null ? null : new Date(content.workedAt),
   };

@@ -6,27 +6,30 @@ import {
   Patch,
   Post,
   Query,
+  type StreamableFile,
 } from '@nestjs/common';
 import {
   entryCountsSchema,
   entryListSchema,
   notebookEntrySchema,
   type EntryCounts,
-  type EntryList,
   type NotebookEntry,
 } from '@woolgather/domain/notebook/records';
 import {
   createEntrySchema,
   entryChangeSchema,
   entryQuerySchema,
-  MAX_NOTEBOOK_ENTRIES,
   wholeListQuerySchema,
   type CreateEntryRequest,
   type EntryChange,
   type EntryQuery,
   type WholeListQuery,
 } from '@woolgather/domain/notebook/requests';
-import { definePage, type Page } from '@woolgather/domain/pagination';
+import {
+  definePage,
+  MAX_PAGE_SIZE,
+  type Page,
+} from '@woolgather/domain/pagination';
 import {
   Access,
   CurrentViewer,
@@ -34,6 +37,12 @@ import {
 } from '../access/access.decorators.ts';
 import type { Viewer } from '../access/viewer.ts';
 import { IdParam, Returns, ReturnsNothing } from '../core/http/decorators.ts';
+import {
+  createStreamedReply,
+  generateItemsJson,
+  iteratePages,
+  JSON_TYPE,
+} from '../core/http/large-replies.ts';
 import { EntriesService } from './entries.service.ts';
 import { EntryReader } from './entry-reader.ts';
 
@@ -61,12 +70,15 @@ export class NotebookController {
   async listAllEntries(
     @CurrentViewer() viewer: Viewer,
     @Query({ schema: wholeListQuerySchema }) { status }: WholeListQuery,
-  ): Promise<EntryList> {
-    const { items } = await this.reader.listEntries(viewer.id, {
-      status: [status],
-      limit: MAX_NOTEBOOK_ENTRIES,
-    });
-    return { items };
+  ): Promise<StreamableFile> {
+    const pages = await iteratePages(cursor =>
+      this.reader.listEntries(viewer.id, {
+        status: [status],
+        cursor,
+        limit: MAX_PAGE_SIZE,
+      }),
+    );
+    return createStreamedReply(generateItemsJson(pages), { type: JSON_TYPE });
   }
 
   @Get('counts')

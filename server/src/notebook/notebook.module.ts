@@ -6,6 +6,7 @@ import { CountersController } from './counters.controller.ts';
 import { CountersService } from './counters.service.ts';
 import { EntriesService } from './entries.service.ts';
 import { EntryReader } from './entry-reader.ts';
+import { EntrySearchIndexer } from './entry-search.ts';
 import { EntryStash } from './entry-stash.ts';
 import { NotebookController } from './notebook.controller.ts';
 import { NotesController } from './notes.controller.ts';
@@ -19,6 +20,7 @@ import { PublishListener } from './publish-listener.ts';
   providers: [
     EntriesService,
     EntryReader,
+    EntrySearchIndexer,
     EntryStash,
     NotesService,
     CountersService,

@@ -22,6 +22,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { defineTimestamp } from '../core/database/columns.ts';
+import { defineSearchKeys } from '../core/database/text-search.ts';
 import { defineUploadKey } from '../media/uploads.table.ts';
 import { definePatternFileId } from '../pattern-files/pattern-files.table.ts';
 import {
@@ -81,7 +82,7 @@ export const notebookEntries = pgTable(
     publishedProjectId: uuid().references(() => projects.id, {
       onDelete: 'set null',
     }),
-    searchText: text().notNull(),
+    searchText: defineSearchKeys().notNull(),
     revision: integer().notNull().default(1),
     recentChangeIds: uuid().array().notNull().default([]),
     statusChangedAt: defineTimestamp().notNull(),

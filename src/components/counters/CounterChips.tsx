@@ -1,10 +1,8 @@
+import { listLinkedCounters } from '@woolgather/domain/notebook/counters';
 import type { Counter } from '@woolgather/domain/notebook/records';
 import { LinkSimpleIcon } from 'phosphor-react-native/src/icons/LinkSimple';
-import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { listLinkedCounters } from '@woolgather/domain/notebook/counters';
-import { t } from '../../i18n';
 import { Chip } from '../ui';
 import { formatCounter } from './counterText';
 
@@ -13,17 +11,15 @@ const SCROLL_MARGIN = 32;
 
 interface CounterChipsProps {
   counters: Counter[];
-  selectedId?: string;
+  selectedId: string;
   onSelect: (counterId: string) => void;
-  onAdd?: () => void;
 }
 
 /** Keeps the selected chip in view. */
 export function CounterChips({
   counters,
-  selectedId = '',
+  selectedId,
   onSelect,
-  onAdd,
 }: CounterChipsProps): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
   const [offsetsById, setOffsetsById] = useState<Record<string, number>>({});
@@ -65,14 +61,6 @@ export function CounterChips({
               />
             </View>
           ))}
-          {onAdd && (
-            <Chip
-              label={t('Counter')}
-              aria-label={t('Add a counter')}
-              icon={PlusIcon}
-              onPress={onAdd}
-            />
-          )}
         </View>
       </ScrollView>
     </View>

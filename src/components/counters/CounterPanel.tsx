@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { MAX_COUNTERS } from '@woolgather/domain/notebook/counter-requests';
 import { ArrowUUpLeftIcon } from 'phosphor-react-native/src/icons/ArrowUUpLeft';
+import { StackPlusIcon } from 'phosphor-react-native/src/icons/StackPlus';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useCounters } from '../../hooks/useCounters';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { t } from '../../i18n';
-import { IconButton } from '../ui';
+import { Button, IconButton } from '../ui';
 import { CounterChips } from './CounterChips';
 import { CounterStepper } from './CounterStepper';
 import { describeCount } from './counterText';
@@ -43,16 +44,30 @@ export function CounterPanel({ entryId }: { entryId: string }): ReactElement {
     undoChange();
   }
 
+  if (!selected) {
+    return (
+      <Button
+        label={t('Add a counter')}
+        icon={StackPlusIcon}
+        variant="ghost"
+        onPress={openEditor}
+      />
+    );
+  }
   return (
     <View className="gap-1.5">
       <View className="-mr-1.5 flex-row items-center">
         <CounterChips
           counters={counters}
-          selectedId={selected?.id}
+          selectedId={selected.id}
           onSelect={selectCounter}
-          onAdd={
-            counters.length < MAX_COUNTERS ? () => openEditor() : undefined
-          }
+        />
+        <IconButton
+          icon={StackPlusIcon}
+          size={20}
+          label={t('Add a counter')}
+          disabled={counters.length >= MAX_COUNTERS}
+          onPress={openEditor}
         />
         <IconButton
           icon={ArrowUUpLeftIcon}
@@ -65,14 +80,12 @@ export function CounterPanel({ entryId }: { entryId: string }): ReactElement {
       {counters.some(counter => counter.reminders.length > 0) && (
         <ReminderLine reminders={reminders} />
       )}
-      {selected && (
-        <CounterStepper
-          counter={selected}
-          description={description}
-          onStep={handleStep}
-          onEdit={() => openEditor(selected.id)}
-        />
-      )}
+      <CounterStepper
+        counter={selected}
+        description={description}
+        onStep={handleStep}
+        onEdit={() => openEditor(selected.id)}
+      />
     </View>
   );
 }

@@ -63,7 +63,10 @@ export function formatGoal({ count, goal }: Counter): string | undefined {
     return undefined;
   }
   return count < goal
-    ? t('{{remaining}} to go', { remaining: formatNumber(goal - count) })
+    ? t('of {{goal}} · {{remaining}} to go', {
+        goal: formatNumber(goal),
+        remaining: formatNumber(goal - count),
+      })
     : t('Goal of {{goal}} reached', { goal: formatNumber(goal) });
 }
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useOpenEntries } from '../../hooks/useNotebook';
+import { useActiveEntries } from '../../hooks/useNotebook';
 import { useQuery } from '../../hooks/useQuery';
 import { useResponsive } from '../../hooks/useResponsive';
 import { t } from '../../i18n';
@@ -21,9 +21,7 @@ export const OnTheNeedles = memo(
   function OnTheNeedlesContent(): ReactElement | null {
     const navigation = useNavigation();
     const { windowWidth } = useResponsive();
-    const entries = useOpenEntries()
-      .filter(({ status }) => status === 'active')
-      .slice(0, MAX_ENTRY_COUNT);
+    const entries = useActiveEntries().slice(0, MAX_ENTRY_COUNT);
     const ownKals = useQuery(queryKals({ scope: 'mine' })).data?.items ?? [];
     const kals = ownKals.filter(
       ({ id, status, membership }) =>

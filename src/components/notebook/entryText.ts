@@ -78,8 +78,9 @@ export function getEntryYarnTitle(yarn: EntryYarn): string {
 
 /** "Coral DK". */
 export function describeNeededYarn({ yarn }: Allocation): string {
+  const weightName = t(YARN_WEIGHT_LABELS[yarn.weight].name);
   return t('{{color}} {{weight}}', {
     color: getYarnTitle(yarn),
-    weight: t(YARN_WEIGHT_LABELS[yarn.weight].name),
+    weight: yarn.weight === 'dk' ? weightName : weightName.toLowerCase(),
   });
 }

@@ -18,7 +18,7 @@ import {
   SkeletonRows,
 } from '../../components/ui';
 import { useBottomInset } from '../../hooks/useBottomInset';
-import { useOpenEntries } from '../../hooks/useNotebook';
+import { useActiveEntries, useOpenEntries } from '../../hooks/useNotebook';
 import { useQuery } from '../../hooks/useQuery';
 import { t } from '../../i18n';
 import { queryOpenEntries } from '../../services/notebookEndpoints';
@@ -27,11 +27,8 @@ import { CARD_GAP, EntryCard } from './EntryCard';
 import { QueueSection } from './QueueSection';
 import { useShownItems } from './useShownItems';
 
-function ActiveSection({
-  entries,
-}: {
-  entries: NotebookEntry[];
-}): ReactElement | null {
+function ActiveSection(): ReactElement | null {
+  const entries = useActiveEntries();
   const { shownItems, moreButton } = useShownItems(entries);
   return entries.length === 0 ? null : (
     <Section title={getActiveTitle(entries)}>
@@ -126,7 +123,7 @@ export function MakingTab({ onAdd }: { onAdd: () => void }): ReactElement {
             <OfflineBanner
               message={t('Changes are kept on this phone until you’re back.')}
             />
-            <ActiveSection entries={listByStatus('active')} />
+            <ActiveSection />
             <QueueSection
               entries={listByStatus('queued')}
               scrollRef={scrollRef}

@@ -4,6 +4,10 @@ import {
   MAX_COUNTER_NAME_LENGTH,
 } from '@woolgather/domain/notebook/counter-requests';
 import {
+  listLinkedCounters,
+  listLinkEdits,
+} from '@woolgather/domain/notebook/counters';
+import {
   COUNTER_UNITS,
   type NotebookEntry,
 } from '@woolgather/domain/notebook/records';
@@ -58,7 +62,6 @@ function CounterForm({
       goal: null,
       drivesProgress: false,
       repeatLength: null,
-      linkedCounterId: null,
       reminders: [],
     },
   );
@@ -67,15 +70,18 @@ function CounterForm({
     control,
     name: 'drivesProgress',
   });
-  const { field: linkField } = useController({
-    control,
-    name: 'linkedCounterId',
-  });
+  const [initialLinkedIds] = useState(() =>
+    listLinkedCounters(counters, counterId ?? '')
+      .slice(1)
+      .map(({ id }) => id),
+  );
+  const [linkedIds, setLinkedIds] = useState(initialLinkedIds);
+  const hasNewLinks = linkedIds !== initialLinkedIds;
   const { field: remindersField } = useController({
     control,
     name: 'reminders',
   });
-  const allowLeaving = useDiscardGuard(formState.isDirty);
+  const allowLeaving = useDiscardGuard(formState.isDirty || hasNewLinks);
   const countProps = {
     control,
     inputMode: 'numeric',
@@ -90,8 +96,12 @@ function CounterForm({
 
   const handleSave = handleSubmit(
     ({ id = createUuid(), count = 0, ...settings }) => {
+      const linkEdits = hasNewLinks
+        ? listLinkEdits(counters, id, linkedIds)
+        : [];
       if (counter) {
         const editedCounters = [
+          ...linkEdits,
           { ...pickFields(settings, listChangedFields(counter, settings)), id },
         ];
         dispatch(changeNotebookEntry(entryId, { editedCounters }));
@@ -104,6 +114,7 @@ function CounterForm({
         dispatch(
           changeNotebookEntry(entryId, {
             addedCounters: [{ ...settings, id, count }],
+            editedCounters: linkEdits,
           }),
         );
         dispatch(counterSelected({ entryId, counterId: id }));
@@ -191,17 +202,16 @@ function CounterForm({
         <Card>
           <ToggleRow
             title={t('Drive the progress bar')}
-            subtitle={t('With several such goals, their rows count together')}
+            subtitle={t('Several such goals count together')}
             checked={Boolean(progressField.value)}
             onChange={progressField.onChange}
           />
         </Card>
       )}
       <CounterLinkField
-        counters={counters}
-        counterId={counterId}
-        value={linkField.value ?? null}
-        onChange={linkField.onChange}
+        otherCounters={counters.filter(({ id }) => id !== counterId)}
+        value={linkedIds}
+        onChange={setLinkedIds}
       />
       <RemindersField
         unit={unit}

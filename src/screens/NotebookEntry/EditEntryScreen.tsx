@@ -12,7 +12,14 @@ import {
   MAX_TITLE_LENGTH,
 } from '@woolgather/domain/projects/requests';
 import type { ReactElement } from 'react';
+import { useController, useWatch } from 'react-hook-form';
 import { FormDayField } from '../../components/FormDayField';
+import { CategoryField } from '../../components/projects/CategoryField';
+import {
+  NeedleField,
+  OtherNeedlesField,
+} from '../../components/projects/NeedleFields';
+import { PatternCreditFields } from '../../components/projects/PatternCreditFields';
 import {
   Button,
   createOptions,
@@ -23,6 +30,7 @@ import {
   ScrollScreen,
   useChangedValues,
   useFormGuard,
+  useNumberBinding,
   useSchemaForm,
 } from '../../components/ui';
 import { t } from '../../i18n';
@@ -38,6 +46,13 @@ function EntryForm({ entry }: { entry: NotebookEntry }): ReactElement {
   const { control } = form;
   const allowLeaving = useFormGuard(`entry:${entry.id}`, form);
   const getChangedValues = useChangedValues(form);
+  const craft = useWatch({ control, name: 'craft' }) ?? entry.craft;
+  const needleField = useNumberBinding({ control, name: 'needleMm' });
+  const { field: categoryField } = useController({ control, name: 'category' });
+  const { field: otherNeedlesField } = useController({
+    control,
+    name: 'otherNeedlesMm',
+  });
   const today = formatDay(new Date());
 
   const handleSave = form.handleSubmit(values => {
@@ -100,11 +115,23 @@ function EntryForm({ entry }: { entry: NotebookEntry }): ReactElement {
           optional
         />
       )}
-      <FormSegmentedField
-        control={control}
-        name="craft"
-        label={t('Craft')}
-        options={createOptions(CRAFT_LABELS)}
+      <CategoryField
+        value={categoryField.value}
+        onChange={categoryField.onChange}
+      />
+      <FieldRow>
+        <FormSegmentedField
+          control={control}
+          name="craft"
+          label={t('Craft')}
+          options={createOptions(CRAFT_LABELS)}
+        />
+        <NeedleField craft={craft} {...needleField} />
+      </FieldRow>
+      <OtherNeedlesField
+        craft={craft}
+        value={otherNeedlesField.value}
+        onChange={otherNeedlesField.onChange}
       />
       <FormTextField
         control={control}
@@ -114,6 +141,7 @@ function EntryForm({ entry }: { entry: NotebookEntry }): ReactElement {
         optional
         maxCharacters={MAX_GAUGE_LENGTH}
       />
+      <PatternCreditFields control={control} />
     </ScrollScreen>
   );
 }

@@ -4,6 +4,7 @@ import type {
   EntryYarn,
   NotebookEntry,
 } from '@woolgather/domain/notebook/records';
+import { isOpen } from '@woolgather/domain/notebook/statuses';
 import { YARN_WEIGHT_LABELS } from '@woolgather/domain/yarn/weights';
 import type { ReactElement } from 'react';
 import { getEntryYarnTitle } from '../../components/notebook/entryText';
@@ -32,12 +33,8 @@ export function EntryYarnRow({
   const length = formatLength(yarn.yardsNeeded);
 
   function getStatus(): YarnStatus {
-    const forecast = getForecast(yarn.weighings);
     if (entry.status === 'finished') {
       return { detail: t('{{length}} used', { length }) };
-    }
-    if (allocation && forecast) {
-      return describeForecast(forecast);
     }
     if (!allocation?.stashYarnId) {
       return {
@@ -58,12 +55,15 @@ export function EntryYarnRow({
     };
   }
 
-  const { detail, verdict, tone = 'soft' } = getStatus();
+  const status = getStatus();
+  const forecast = isOpen(entry) ? getForecast(yarn.weighings) : null;
+  const estimate = forecast && describeForecast(forecast);
+  const { verdict, tone = 'soft' } = estimate ?? status;
   return (
     <ListRow
       leading={<YarnSwatch color={yarn.colorHex} />}
       title={getEntryYarnTitle(yarn)}
-      subtitle={detail}
+      subtitle={[status.detail, estimate?.detail].filter(Boolean).join('\n')}
       accessory={
         verdict && (
           <Text variant="caption" tone={tone}>

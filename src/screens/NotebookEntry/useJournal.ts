@@ -2,21 +2,16 @@ import type { JournalNote } from '@woolgather/domain/notebook/records';
 import { useIsEntrySent } from '../../hooks/useNotebook';
 import { usePagedList, type PagedList } from '../../hooks/usePagedList';
 import { queryJournal } from '../../services/notebookEndpoints';
-import { createQueryStateSelector } from '../../store/cache/queryState';
 import { useAppSelector } from '../../store/hooks';
-import { useMemo } from 'react';
+import { selectUnsentNotes } from '../../store/notebook/entrySelectors';
 
-/** Newest first. The journal of an entry that the server does not have yet is read without asking for it. */
+/** Newest first. Notes that wait in the outbox show even if the rest of the journal can't be loaded. */
 export function useJournal(entryId: string): PagedList<JournalNote> {
-  const list = usePagedList(
-    useIsEntrySent(entryId) ? queryJournal(entryId) : undefined,
+  const isSent = useIsEntrySent(entryId);
+  const list = usePagedList(isSent ? queryJournal(entryId) : undefined);
+  const unsentNotes = useAppSelector(state =>
+    selectUnsentNotes(state, entryId),
   );
-  const selectJournal = useMemo(
-    () => createQueryStateSelector(queryJournal(entryId)),
-    [entryId],
-  );
-  return {
-    ...list,
-    items: useAppSelector(state => selectJournal(state).data?.items),
-  };
+  const showsUnsent = !list.items && (!isSent || unsentNotes.length > 0);
+  return showsUnsent ? { ...list, items: unsentNotes } : list;
 }

@@ -15,7 +15,11 @@ import { t } from '../../i18n';
 import type { DraftPhoto } from '../../store/draftsSlice';
 import { useAppSelector } from '../../store/hooks';
 import { selectTransfer } from '../../store/transfersSlice';
-import { LONG_PRESS_DELAY_MS } from './DraggableTile';
+
+const LONG_PRESS_DELAY_MS = 250;
+
+/** The tile reports its long press first, since the drag cancels the press. */
+export const DRAG_DELAY_MS = LONG_PRESS_DELAY_MS + 50;
 
 export function getDraftPhotoUri(
   files: FileStore,

@@ -1,8 +1,6 @@
-import {
-  MAX_PATTERN_CREDIT_LENGTH,
-  MAX_PATTERN_NOTES_LENGTH,
-} from '@woolgather/domain/projects/requests';
+import { MAX_PATTERN_NOTES_LENGTH } from '@woolgather/domain/projects/requests';
 import type { ReactElement } from 'react';
+import { PatternCreditFields } from '../../components/projects/PatternCreditFields';
 import { FormTextField } from '../../components/ui';
 import { t } from '../../i18n';
 import type { DetailsForm } from './usePublishForm';
@@ -21,33 +19,11 @@ export function PatternFields({
         multiline
         maxCharacters={MAX_PATTERN_NOTES_LENGTH}
       />
-      <FormTextField
+      <PatternCreditFields
         control={control}
-        name="patternName"
-        label={t('Pattern name')}
-        optional
-        autoCapitalize="words"
-        maxCharacters={MAX_PATTERN_CREDIT_LENGTH}
-      />
-      <FormTextField
-        control={control}
-        name="patternDesigner"
-        label={t('Designer')}
-        optional
-        autoCapitalize="words"
-        maxCharacters={MAX_PATTERN_CREDIT_LENGTH}
-      />
-      <FormTextField
-        control={control}
-        name="patternUrl"
-        label={t('Pattern link')}
-        hint={t(
+        linkHint={t(
           'Link to a designer’s pattern instead of copying it into your notes.',
         )}
-        optional
-        inputMode="url"
-        autoCapitalize="none"
-        autoCorrect={false}
       />
     </>
   );

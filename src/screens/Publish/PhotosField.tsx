@@ -7,6 +7,7 @@ import { StarIcon } from 'phosphor-react-native/src/icons/Star';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
+import Sortable from 'react-native-sortables';
 import { usePhotoPicker } from '../../components/hooks/usePhotoPicker';
 import { formatPhotoLabel } from '../../components/projects/PhotoCarousel';
 import {
@@ -27,19 +28,18 @@ import { startDraftUploads } from '../../store/draftUploads';
 import { useAppDispatch, useAppSelector, useAppStore } from '../../store/hooks';
 import { selectTransfer } from '../../store/transfersSlice';
 import { SCREEN_PADDING } from '../../theme/tokens';
-import { DraftPhotoTile } from './DraftPhotoTile';
-import { DraggableTile } from './DraggableTile';
+import { DraftPhotoTile, DRAG_DELAY_MS } from './DraftPhotoTile';
 import { useDraftItems } from './useDraftItems';
 
 const TILE_GAP = 8;
 
-function useTileGrid(): { columnCount: number; tileSize: number } {
+function useTileSize(): number {
   const { columnWidth, isWide } = useResponsive();
   const columnCount = isWide ? 5 : 3;
   const cellSize = Math.floor(
     (columnWidth - 2 * SCREEN_PADDING + TILE_GAP) / columnCount,
   );
-  return { columnCount, tileSize: cellSize - TILE_GAP };
+  return cellSize - TILE_GAP;
 }
 
 export function PhotosField({
@@ -55,7 +55,7 @@ export function PhotosField({
   const pickPhotos = usePhotoPicker();
   const showMenu = useActionMenu();
   const { moveItem, removeItem } = useDraftItems(draftId, 'photos');
-  const { columnCount, tileSize } = useTileGrid();
+  const tileSize = useTileSize();
   const failure = useAppSelector(state =>
     photos.map(({ id }) => selectTransfer(state, id)?.failure).find(Boolean),
   );
@@ -78,20 +78,6 @@ export function PhotosField({
           ),
         ),
     });
-  }
-
-  function handleDrop(
-    index: number,
-    translationX: number,
-    translationY: number,
-  ): void {
-    const cellSize = tileSize + TILE_GAP;
-    const indexChange =
-      Math.round(translationX / cellSize) +
-      Math.round(translationY / cellSize) * columnCount;
-    if (indexChange !== 0) {
-      moveItem(index, Math.max(0, index + indexChange));
-    }
   }
 
   function openPhotoMenu(index: number): void {
@@ -128,6 +114,25 @@ export function PhotosField({
     });
   }
 
+  const addTile = (
+    <Touchable
+      aria-label={t('Add photos')}
+      onPress={handleAdd}
+      style={{ width: tileSize, minHeight: tileSize }}
+      className={`items-center justify-center gap-1 rounded-md border border-dashed p-2 ${isMissing ? 'border-danger' : 'border-edge'} ${photos.length === 0 ? 'grow' : ''}`}
+    >
+      <Icon icon={CameraPlusIcon} size={26} tone="soft" />
+      <Text variant="caption" tone="soft" className="text-center">
+        {photos.length === 0
+          ? t('Add up to {{limit}} photos', { limit: MAX_PROJECT_PHOTOS })
+          : t('{{count}} of {{limit}}', {
+              count: photos.length,
+              limit: MAX_PROJECT_PHOTOS,
+            })}
+      </Text>
+    </Touchable>
+  );
+
   return (
     <Field
       hideLabel
@@ -143,42 +148,37 @@ export function PhotosField({
           : undefined
       }
     >
-      <View className="flex-row flex-wrap" style={{ gap: TILE_GAP }}>
-        {photos.map((photo, index) => (
-          <DraggableTile
-            key={photo.id}
-            size={tileSize}
-            onDrop={(translationX, translationY) =>
-              handleDrop(index, translationX, translationY)
-            }
-          >
-            <DraftPhotoTile
-              photo={photo}
-              label={formatPhotoLabel(index, photos.length)}
-              isCover={index === 0}
-              onPress={() => openPhotoMenu(index)}
-            />
-          </DraggableTile>
-        ))}
-        {photos.length < MAX_PROJECT_PHOTOS && (
-          <Touchable
-            aria-label={t('Add photos')}
-            onPress={handleAdd}
-            style={{ width: tileSize, minHeight: tileSize }}
-            className={`items-center justify-center gap-1 rounded-md border border-dashed p-2 ${isMissing ? 'border-danger' : 'border-edge'} ${photos.length === 0 ? 'grow' : ''}`}
-          >
-            <Icon icon={CameraPlusIcon} size={26} tone="soft" />
-            <Text variant="caption" tone="soft" className="text-center">
-              {photos.length === 0
-                ? t('Add up to {{limit}} photos', { limit: MAX_PROJECT_PHOTOS })
-                : t('{{count}} of {{limit}}', {
-                    count: photos.length,
-                    limit: MAX_PROJECT_PHOTOS,
-                  })}
-            </Text>
-          </Touchable>
-        )}
-      </View>
+      {photos.length === 0 ? (
+        <View className="flex-row">{addTile}</View>
+      ) : (
+        <Sortable.Flex
+          customHandle
+          gap={TILE_GAP}
+          dragActivationDelay={DRAG_DELAY_MS}
+          onDragEnd={({ fromIndex, toIndex }) =>
+            fromIndex !== toIndex && moveItem(fromIndex, toIndex)
+          }
+        >
+          {photos.map((photo, index) => (
+            <Sortable.Handle
+              key={photo.id}
+              style={{ width: tileSize, height: tileSize }}
+            >
+              <DraftPhotoTile
+                photo={photo}
+                label={formatPhotoLabel(index, photos.length)}
+                isCover={index === 0}
+                onPress={() => openPhotoMenu(index)}
+              />
+            </Sortable.Handle>
+          ))}
+          {photos.length < MAX_PROJECT_PHOTOS && (
+            <Sortable.Handle key="add" mode="fixed-order">
+              {addTile}
+            </Sortable.Handle>
+          )}
+        </Sortable.Flex>
+      )}
     </Field>
   );
 }

@@ -1,6 +1,6 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import type {
-  EntryList,
+  JournalNote,
   NotebookEntry,
 } from '@woolgather/domain/notebook/records';
 import { OPEN_STATUSES } from '@woolgather/domain/notebook/statuses';
@@ -9,13 +9,23 @@ import {
   createEntry,
   getQueryKey,
   type CacheChange,
+  type CacheEntry,
 } from '../../services/cache/query';
-import { queryOpenEntries } from '../../services/notebookEndpoints';
+import { isList } from '../../services/cache/records';
+import {
+  queryJournal,
+  queryOpenEntries,
+} from '../../services/notebookEndpoints';
 import { createUnsentEntry } from '../../services/notebookWrites';
 import type { Write } from '../../services/writes';
 import { findRecord, selectEntry } from '../cache/cacheSelectors';
 import { selectPendingChanges, selectWrites } from '../outbox/outboxSelectors';
 import type { RootState } from '../rootReducer';
+
+function listItems<Item>(list: CacheEntry, changes: CacheChange[]): Item[] {
+  const { result } = applyChanges(list, changes);
+  return isList(result) ? (result.items as Item[]) : [];
+}
 
 const selectorsByStatus = OPEN_STATUSES.map(status => {
   const query = queryOpenEntries(status);
@@ -27,16 +37,13 @@ const selectorsByStatus = OPEN_STATUSES.map(status => {
       (state: RootState) => selectEntry(state, key) ?? emptyList,
       selectPendingChanges,
     ],
-    (list, changes) =>
-      (applyChanges(list, changes).result as EntryList | undefined)?.items,
+    listItems<NotebookEntry>,
   );
 });
 
 /** The active entries, then the paused, then the queue in its order, with unsent changes applied. */
 export const selectOpenEntries: (state: RootState) => NotebookEntry[] =
-  createSelector(selectorsByStatus, (...lists) =>
-    lists.flatMap(items => items ?? []),
-  );
+  createSelector(selectorsByStatus, (...lists) => lists.flat());
 
 export function selectUnsentCreation(
   state: RootState,
@@ -71,3 +78,13 @@ export function selectNotebookEntry(
     (creation && getUnsentEntry(creation));
   return entry && applyPendingChanges(entry, selectPendingChanges(state));
 }
+
+/** The notes that exist only in the outbox, newest first. */
+export const selectUnsentNotes = createSelector(
+  [selectPendingChanges, (_state: RootState, entryId: string) => entryId],
+  (changes, entryId) =>
+    listItems<JournalNote>(
+      createEntry(queryJournal(entryId), { items: [] }),
+      changes,
+    ),
+);

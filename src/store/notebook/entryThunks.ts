@@ -7,10 +7,9 @@ import type {
   CreateEntryRequest,
   EntryChange,
 } from '@woolgather/domain/notebook/requests';
+import { proposeCategory } from '@woolgather/domain/projects/category-proposal';
 import { v4 as createUuid } from 'uuid';
 import { t } from '../../i18n';
-import { queryJournal } from '../../services/notebookEndpoints';
-import { seedQuery } from '../cache/queryThunks';
 import type { AppThunk } from '../createAppStore';
 import { queueWrite } from '../outbox/outboxThunks';
 import { selectNotebookEntry, selectOpenEntries } from './entrySelectors';
@@ -37,6 +36,7 @@ export function createNotebookEntry({
     );
     const fields = {
       craft: getState().preferences.craft,
+      category: proposeCategory(details.title),
       startedOn: status === 'active' ? formatDay(new Date()) : null,
       queuePosition: lastPosition + 1,
       ...details,
@@ -45,7 +45,6 @@ export function createNotebookEntry({
       counters: assignIds(counters),
     };
     const amounts = predictAmounts(getState(), NO_YARN, { status, yarns });
-    dispatch(seedQuery(queryJournal(entryId), { items: [], nextCursor: null }));
     dispatch(
       queueWrite('entryCreation', { entryId, fields, amounts }, entryId),
     );

@@ -1,8 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 import type { LocalFile } from '../../device/files';
 import type { JournalFile, NoteFields } from '../../services/journalWrites';
-import { queryJournal } from '../../services/notebookEndpoints';
-import { seedQuery } from '../cache/queryThunks';
 import type { AppThunk } from '../createAppStore';
 import { selectDrafts } from '../draftsSlice';
 import { queueWrite } from '../outbox/outboxThunks';
@@ -26,13 +24,11 @@ export function keepJournalPhoto({
   };
 }
 
-export function addJournalNote(entryId: string, fields: NoteFields): AppThunk {
-  return dispatch => {
-    dispatch(seedQuery(queryJournal(entryId), { items: [], nextCursor: null }));
-    dispatch(
-      queueWrite('noteCreation', { entryId, noteId: createUuid(), fields }),
-    );
-  };
+export function addJournalNote(
+  entryId: string,
+  fields: NoteFields,
+): ReturnType<typeof queueWrite> {
+  return queueWrite('noteCreation', { entryId, noteId: createUuid(), fields });
 }
 
 /** Runs at launch, when no screen still shows a copy. */

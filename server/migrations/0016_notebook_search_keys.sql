@@ -1,0 +1,1 @@
+ALTER TABLE "notebook_entries" ALTER COLUMN "search_text" SET DATA TYPE tsvector USING '';
