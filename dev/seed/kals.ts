@@ -2,7 +2,9 @@ import {
   addDaysToDay,
   getDayInTimeZone,
 } from '@woolgather/domain/kals/calendar';
+import type { CreateStepRequest } from '@woolgather/domain/kals/requests';
 import { MessageSender } from '../../server/src/chat/message-sender.ts';
+import { DrawsService } from '../../server/src/kals/draws.service.ts';
 import { FinishersService } from '../../server/src/kals/finishers.service.ts';
 import { HostingService } from '../../server/src/kals/hosting.service.ts';
 import { KalLifecycle } from '../../server/src/kals/kal-lifecycle.ts';
@@ -14,6 +16,7 @@ import { StepsService } from '../../server/src/kals/steps.service.ts';
 import { ACTIVE_KALS } from './content/active-kals.ts';
 import { INACTIVE_KALS } from './content/inactive-kals.ts';
 import type { SampleKal } from './content/sample-kal.ts';
+import { seedPatternFile } from './patterns/seed-pattern-file.ts';
 import { seedPurchase } from './premium.ts';
 import type { SeedContext } from './seed-context.ts';
 
@@ -21,7 +24,7 @@ const SIGN_UP_DAY_COUNT = 7;
 
 const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
 
-/** Returns the id of the KAL, which has its steps and members. */
+/** Returns the id of the KAL, which has its members. */
 async function createKal(
   context: SeedContext,
   sample: SampleKal,
@@ -40,22 +43,86 @@ async function createKal(
     coverUrl: null,
     startDate: addDaysToDay(today, sample.startDay),
     endDate: addDaysToDay(today, sample.endDay),
+    finishByDate:
+      sample.finishByDay === undefined
+        ? null
+        : addDaysToDay(today, sample.finishByDay),
+    supplies: sample.supplies,
     timeZone,
     mystery: sample.mystery ?? false,
     premiumOnly: sample.premiumOnly ?? false,
   });
-  for (const [day, targetPercent, title, notes] of sample.steps ?? []) {
-    const date = addDaysToDay(today, day);
-    await app
-      .get(StepsService)
-      .createSteps(host, kalId, [{ date, targetPercent, title, notes }]);
-  }
   for (const username of sample.members) {
     await app
       .get(MembersService)
       .joinKal(await context.getViewer(username), kalId);
   }
   return kalId;
+}
+
+/** Returns their ids. */
+async function createSteps(
+  context: SeedContext,
+  sample: SampleKal,
+  kalId: string,
+  today: string,
+): Promise<string[]> {
+  const { host } = sample;
+  const requests: CreateStepRequest[] = [];
+  for (const [
+    day,
+    targetPercent,
+    title,
+    notes,
+    { chart, picture } = {},
+  ] of sample.steps ?? []) {
+    const pages = [[{ heading: sample.name, paragraphs: [notes], chart }]];
+    requests.push({
+      title,
+      notes,
+      targetPercent,
+      date: addDaysToDay(today, day),
+      photoUrls: picture && [await context.uploadPicture(host, picture)],
+      patternFileId:
+        chart &&
+        (await seedPatternFile(context, host, {
+          title,
+          designer: host,
+          pages,
+        })),
+    });
+  }
+  return context.app
+    .get(StepsService)
+    .createSteps(await context.getViewer(host), kalId, requests);
+}
+
+async function sendMessages(
+  context: SeedContext,
+  sample: SampleKal,
+  kalId: string,
+  stepIds: string[],
+): Promise<void> {
+  let previousId: string | undefined;
+  for (const [
+    day,
+    username,
+    body,
+    { stepIndex, picture, isReply } = {},
+  ] of sample.messages ?? []) {
+    const sender = await context.getViewer(username);
+    const request = {
+      kalId,
+      body,
+      photoUrl: picture && (await context.uploadPicture(username, picture)),
+      stepId: stepIndex === undefined ? undefined : stepIds[stepIndex],
+      replyToId: isReply ? previousId : undefined,
+    };
+    const message = await context.runDaysAgo(-day, () =>
+      context.app.get(MessageSender).sendMessage(sender, request),
+    );
+    previousId = message.id;
+  }
 }
 
 async function postMilestones(
@@ -97,22 +164,26 @@ async function seedKal(
     SIGN_UP_DAY_COUNT - sample.startDay,
     () => createKal(context, sample, today),
   );
+  const stepIds = await context.runDaysAgo(
+    SIGN_UP_DAY_COUNT - sample.startDay,
+    () => createSteps(context, sample, kalId, today),
+  );
   await postMilestones(context, sample, kalId);
-  for (const [day, username, body] of sample.messages ?? []) {
-    const sender = await context.getViewer(username);
-    await context.runDaysAgo(-day, () =>
-      app.get(MessageSender).sendMessage(sender, { kalId, body }),
-    );
-  }
+  await sendMessages(context, sample, kalId, stepIds);
   for (const title of sample.galleryTitles ?? []) {
     const { id, owner } = context.getProject(title);
     await app
       .get(FinishersService)
       .setFinishedProject(await context.getViewer(owner.username), kalId, id);
   }
-  const { announcement } = sample;
+  const { announcement, prize } = sample;
+  const host = await context.getViewer(sample.host);
+  if (prize) {
+    await context.runDaysAgo(-sample.endDay - 1, () =>
+      app.get(DrawsService).drawPrize(host, kalId, { prize }),
+    );
+  }
   if (announcement) {
-    const host = await context.getViewer(sample.host);
     await context.runDaysAgo(1, () =>
       app.get(HostingService).setAnnouncement(host, kalId, announcement),
     );

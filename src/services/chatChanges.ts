@@ -1,4 +1,8 @@
-import type { Message, MessagePage } from '@woolgather/domain/chat/records';
+import type {
+  Conversation,
+  Message,
+  MessagePage,
+} from '@woolgather/domain/chat/records';
 import { MAX_UNREAD_COUNT } from '@woolgather/domain/chat/threads';
 import type { ServerEvents } from '@woolgather/domain/realtime/events';
 import {
@@ -45,41 +49,52 @@ function expireListsWithout(conversationId: string): CacheChange {
       : entry;
 }
 
-function listConversationChanges(
-  { threadId, senderId, body, createdAt }: Message,
+type ThreadCounts = Pick<Conversation, 'lastSequence' | 'unreadCount'>;
+
+/** Undefined for a message that the counts already include. */
+function countMessage(
+  { lastSequence, unreadCount }: ThreadCounts,
+  { sequence, senderId }: Message,
   viewerId: string,
-): CacheChange[] {
-  const isIncoming = senderId !== viewerId;
-  return [
-    updateRecord('conversation', threadId, ({ lastMessageAt, unreadCount }) =>
-      createdAt > lastMessageAt
-        ? {
-            lastMessage: { senderId, body },
-            lastMessageAt: createdAt,
-            unreadCount: unreadCount + Number(isIncoming),
-          }
-        : {},
-    ),
-    expireListsWithout(threadId),
-    ...(isIncoming ? [expireQueries('unreadConversations')] : []),
-  ];
+): ThreadCounts | undefined {
+  return sequence > lastSequence
+    ? {
+        lastSequence: sequence,
+        unreadCount: Math.min(
+          unreadCount + Number(senderId !== viewerId),
+          MAX_UNREAD_COUNT,
+        ),
+      }
+    : undefined;
 }
 
-function countKalMessage(
-  { threadId, sequence, senderId }: Message,
+/** At most the messages after `sequence` stay unread. The server's event then gives their exact number. */
+function getUnreadCountAfter(
+  { lastSequence, unreadCount }: ThreadCounts,
+  sequence: number,
+): number {
+  return Math.min(unreadCount, Math.max(lastSequence - sequence, 0));
+}
+
+function listConversationChanges(
+  message: Message,
   viewerId: string,
-): CacheChange {
-  return updateMembership(threadId, ({ lastSequence, unreadCount }) =>
-    sequence > lastSequence
-      ? {
-          lastSequence: sequence,
-          unreadCount: Math.min(
-            unreadCount + Number(senderId !== viewerId),
-            MAX_UNREAD_COUNT,
-          ),
-        }
-      : {},
-  );
+): CacheChange[] {
+  const { threadId, senderId, body, createdAt } = message;
+  return [
+    updateRecord('conversation', threadId, conversation => {
+      const counts = countMessage(conversation, message, viewerId);
+      return counts
+        ? {
+            ...counts,
+            lastMessage: { senderId, body },
+            lastMessageAt: createdAt,
+          }
+        : {};
+    }),
+    expireListsWithout(threadId),
+    ...(senderId === viewerId ? [] : [expireQueries('unreadConversations')]),
+  ];
 }
 
 export function listMessageChanges(
@@ -94,19 +109,18 @@ export function listMessageChanges(
     addRecord('message', message),
     advanceSequence(message),
     ...(message.kalId
-      ? [countKalMessage(message, viewerId)]
+      ? [
+          updateMembership(
+            message.kalId,
+            membership => countMessage(membership, message, viewerId) ?? {},
+          ),
+        ]
       : listConversationChanges(message, viewerId)),
   ];
 }
 
 export function listDeletedMessageChanges(
-  {
-    id,
-    threadId,
-    kalId,
-    senderId,
-    sequence = 0,
-  }: ServerEvents['message:deleted'],
+  { id, threadId, kalId, senderId, sequence }: ServerEvents['message:deleted'],
   viewerId: string,
 ): CacheChange[] {
   return [
@@ -115,6 +129,7 @@ export function listDeletedMessageChanges(
       membership &&
       senderId !== viewerId &&
       sequence > membership.lastReadSequence &&
+      sequence <= membership.lastSequence &&
       membership.unreadCount < MAX_UNREAD_COUNT
         ? {
             membership: {
@@ -151,31 +166,19 @@ function advanceReadMark(threadId: string, sequence: number): CacheChange {
   );
 }
 
-/** Lowers the counts to the messages that follow the mark. The server's event then gives them exactly. */
 export function listReadMarkChanges({
   threadId,
   sequence,
-  remainingCount = 0,
-}: {
-  threadId: string;
-  sequence: number;
-  remainingCount?: number;
-}): CacheChange[] {
+}: Pick<Message, 'threadId' | 'sequence'>): CacheChange[] {
   return [
     advanceReadMark(threadId, sequence),
-    updateRecord('conversation', threadId, ({ unreadCount }) => ({
-      unreadCount: Math.min(unreadCount, remainingCount),
+    updateRecord('conversation', threadId, conversation => ({
+      unreadCount: getUnreadCountAfter(conversation, sequence),
     })),
-    updateMembership(
-      threadId,
-      ({ unreadCount, lastSequence, lastReadSequence }) => ({
-        lastReadSequence: Math.max(lastReadSequence, sequence),
-        unreadCount: Math.min(
-          unreadCount,
-          Math.max(lastSequence - sequence, 0),
-        ),
-      }),
-    ),
+    updateMembership(threadId, membership => ({
+      lastReadSequence: Math.max(membership.lastReadSequence, sequence),
+      unreadCount: getUnreadCountAfter(membership, sequence),
+    })),
   ];
 }
 

@@ -43,8 +43,6 @@ export const messageWrite: WriteDefinition<OutgoingMessage, Message> = {
 export interface ReadMark {
   threadId: string;
   sequence: number;
-  /** The number of messages after `sequence`. */
-  remainingCount?: number;
 }
 
 export const threadReadWrite: WriteDefinition<ReadMark> = {

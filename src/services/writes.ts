@@ -8,7 +8,7 @@ import {
   noteDeletionWrite,
   noteUpdateWrite,
 } from './journalWrites';
-import { finishedProjectWrite } from './kalEndpoints';
+import { finishedProjectWrite, stepOpenedWrite } from './kalEndpoints';
 import { cheerWrite, milestoneWrite } from './milestoneEndpoints';
 import {
   countWrite,
@@ -49,6 +49,7 @@ const WRITE_DEFINITIONS = {
   purchasedYarn: purchasedYarnWrite,
   reading: readingWrite,
   signOut: signOutWrite,
+  stepOpened: stepOpenedWrite,
   threadRead: threadReadWrite,
   withdrawal: withdrawalWrite,
 };

@@ -33,7 +33,6 @@ export function seedConversation(message: Message): AppThunk {
 export function markThreadRead(
   threadId: string,
   sequence: number,
-  remainingCount: number = 0,
 ): UnknownAction {
-  return queueWrite('threadRead', { threadId, sequence, remainingCount });
+  return queueWrite('threadRead', { threadId, sequence });
 }

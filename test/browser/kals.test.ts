@@ -160,5 +160,6 @@ test('a shared link opens the KAL after signing in, and its steps then open offl
   await phone.goOffline();
   await phone.restartApp();
   await phone.openLink(`kals/${kal.id}/schedule`);
+  await phone.getButton(new RegExp(`^${step.title}`)).click();
   await expect(phone.getText(step.notes)).toBeVisible();
 });

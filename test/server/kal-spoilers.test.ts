@@ -3,6 +3,11 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { getBody } from '../support/api-client.ts';
 import { buildKalRequest, createKal, getDay } from '../support/kal-fixtures.ts';
+import {
+  postDecision,
+  postReport,
+  postUndo,
+} from '../support/moderation-fixtures.ts';
 import { createEntry } from '../support/notebook-fixtures.ts';
 import { createNotificationFixtures } from '../support/notification-fixtures.ts';
 import { addPattern, uploadPattern } from '../support/pattern-fixtures.ts';
@@ -41,6 +46,24 @@ describe('a clue’s file', async () => {
     expect(await listActivity(member)).toMatchObject([
       { kind: 'clue_corrected' },
     ]);
+  });
+
+  test('opens for a moderator only while it is reported', async () => {
+    const moderator = await server.createUser({ moderator: true });
+    expect(await getPageStatus(moderator)).toBe(404);
+    const report = await getBody(postReport(member, 'step', step));
+    expect(await getPageStatus(moderator)).toBe(200);
+    await getBody(postDecision(moderator, report, 'dismiss'));
+    expect(await getPageStatus(moderator)).toBe(404);
+  });
+
+  test('is refused to members while a moderator’s removal stands', async () => {
+    const moderator = await server.createUser({ moderator: true });
+    const report = await getBody(postReport(member, 'step', step));
+    const action = await getBody(postDecision(moderator, report, 'hide'));
+    expect(await getPageStatus(member)).toBe(404);
+    await getBody(postUndo(moderator, action));
+    expect(await getPageStatus(member)).toBe(200);
   });
 
   test('outlives both its deletion from the library and the KAL’s closing', async () => {

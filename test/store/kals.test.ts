@@ -10,7 +10,7 @@ import {
 import { fetchQuery } from '../../src/store/cache/queryThunks';
 import { markThreadRead } from '../../src/store/chatThunks';
 import { getBody } from '../support/api-client.ts';
-import { createKal } from '../support/kal-fixtures.ts';
+import { createKal, insertHostMessages } from '../support/kal-fixtures.ts';
 import { recountKalMembers } from '../support/kal-histogram.ts';
 import { createPhoneLauncher } from '../support/test-phones.ts';
 import { startTestServer } from '../support/test-server.ts';
@@ -107,10 +107,7 @@ test('in a full KAL, a burst of milestones arrives as counts, and the timeline o
 describe('a chat with 130 unread messages', () => {
   async function openBusyKal() {
     const kal = await openKal();
-    await server.database.execute(sql`
-      with thread as (update threads set last_sequence = 130 where id = ${kal.id})
-      insert into messages (thread_id, sequence, sender_id, body, created_at)
-      select ${kal.id}, index, ${kal.host.id}, 'Message', now() from generate_series(1, 130) index`);
+    await insertHostMessages(server, kal, 130);
     return kal;
   }
 
@@ -133,7 +130,7 @@ describe('a chat with 130 unread messages', () => {
   test('keeps as unread what follows the read mark', async () => {
     const { id, phone, queries } = await openBusyKal();
     await phone.dispatch(fetchQuery(queries.detail, 'refresh'));
-    phone.dispatch(markThreadRead(id, 40, 90));
+    phone.dispatch(markThreadRead(id, 40));
     await phone.waitForOutbox();
     expect(phone.getData(queries.list).items[0].membership.unreadCount).toBe(
       90,

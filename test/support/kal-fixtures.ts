@@ -2,6 +2,7 @@ import {
   addDaysToDay,
   getDayInTimeZone,
 } from '@woolgather/domain/kals/calendar';
+import { sql } from 'drizzle-orm';
 import type { Clock } from '../../server/src/core/clock.ts';
 import { getBody, type TestUser } from './api-client.ts';
 import type { TestServer } from './create-test-server.ts';
@@ -76,4 +77,17 @@ export async function listKalIds(
 ): Promise<string[]> {
   const { items } = await getBody(user.get(`/kals?limit=100&${query}`));
   return items.map((kal: { id: string }) => kal.id);
+}
+
+/** Fills an empty chat with the host's messages, more than the rate limit would let them send. */
+export async function insertHostMessages(
+  server: TestServer,
+  kal: TestKal,
+  count: number,
+) {
+  await server.database.execute(sql`
+    with thread as (update threads set last_sequence = ${count} where id = ${kal.id})
+    insert into messages (thread_id, sequence, sender_id, body, created_at)
+    select ${kal.id}, index, ${kal.host.id}, 'Message ' || index, now() - interval '1 hour'
+    from generate_series(1, ${count}::int) index`);
 }

@@ -1,14 +1,5 @@
-import type { Picture } from '../pictures/draw-picture.ts';
-import type { SampleKal } from './sample-kal.ts';
-import { COLORWAYS, type Colorway } from './yarns.ts';
-
-function createCloseUp(
-  motif: Picture['motif'],
-  colorways: Colorway[],
-): Picture {
-  const colors = colorways.map(colorway => COLORWAYS[colorway]);
-  return { garment: 'closeUp', texture: 'stockinette', motif, colors };
-}
+import { MYSTERY_KAL } from './mystery-kal.ts';
+import { createCloseUp, type SampleKal } from './sample-kal.ts';
 
 export const ACTIVE_KALS: SampleKal[] = [
   {
@@ -29,6 +20,15 @@ export const ACTIVE_KALS: SampleKal[] = [
     startDay: -24,
     endDay: 19,
     projectTitle: 'Harbor yoke',
+    supplies: {
+      yarns: [
+        { weight: 'worsted', yardsNeeded: 950, note: 'For the body' },
+        { weight: 'worsted', yardsNeeded: 180, note: 'For the stars' },
+      ],
+      contrasts: [{ firstIndex: 0, secondIndex: 1, level: 'high' }],
+      needles: '4 mm and 4.5 mm circulars',
+      notions: 'Markers and waste yarn',
+    },
     announcement:
       'Sleeve week! Small circumferences knit tighter, so think about going up a needle size.',
     steps: [
@@ -124,61 +124,7 @@ export const ACTIVE_KALS: SampleKal[] = [
     ],
     galleryTitles: ['Timberline pullover', 'Harbor yoke'],
   },
-  {
-    name: 'Lantern mystery shawl',
-    description:
-      'Four clues, three colors and no peeking. Bring 400 yd each of a dark, a light and a bright fingering yarn.',
-    host: 'juniper_wren',
-    members: ['yarnfox', 'fernloop', 'mossstitch', 'amara_makes'],
-    startDay: -9,
-    endDay: 26,
-    mystery: true,
-    steps: [
-      [
-        -9,
-        20,
-        'Clue 1',
-        'With your dark color, cast on 3 and knit a garter tab.\nIncrease four stitches on every right-side row until you have 99.',
-      ],
-      [
-        -2,
-        45,
-        'Clue 2',
-        'Join your light color.\nRow 1: k3, *yo, k5, s2kp, k5, yo, k1; repeat from *.\nChange color every four rows, for 32 rows.',
-      ],
-      [
-        5,
-        75,
-        'Clue 3',
-        'Join your bright color and work the lantern chart twice.',
-      ],
-      [
-        12,
-        100,
-        'Clue 4',
-        'Work six ridges of garter, then a picot bind-off. Block hard.',
-      ],
-    ],
-    milestones: [
-      [-6, 'yarnfox', 20, 'A triangle! I have cracked the case.'],
-      [-5, 'mossstitch', 20, ''],
-      [-1, 'fernloop', 35, 'So that is what the light color is for.'],
-      [
-        -0.3,
-        'amara_makes',
-        45,
-        'Chevrons! I did not see those coming.',
-        createCloseUp('chevron', ['Damson', 'Mist', 'Gorse']),
-      ],
-    ],
-    messages: [
-      [
-        -2,
-        'juniper_wren',
-        'Clue 2 is out. Put in a lifeline first, and no spoilers in the chat, please.',
-      ],
-    ],
-  },
+  MYSTERY_KAL,
   {
     name: 'A square a day',
     description:

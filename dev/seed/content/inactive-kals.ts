@@ -9,6 +9,8 @@ export const INACTIVE_KALS: SampleKal[] = [
     members: ['fernloop', 'oddskein', 'skeinwalker', 'purl_jam', 'mod_maren'],
     startDay: -50,
     endDay: -6,
+    finishByDay: -10,
+    prize: 'a set of sock blockers',
     projectTitle: 'Sunrise socks',
     milestones: [
       [-38, 'oddskein', 100, 'They nearly match.'],
@@ -32,6 +34,18 @@ export const INACTIVE_KALS: SampleKal[] = [
     startDay: 6,
     endDay: 20,
     projectTitle: 'Ember beanie',
+    supplies: {
+      yarns: [
+        {
+          weight: 'aran',
+          yardsNeeded: 150,
+          note: 'Dark colors are asked for most',
+        },
+      ],
+      contrasts: [],
+      needles: '4.5 mm and 5 mm, for small rounds',
+      notions: 'One marker',
+    },
     steps: [
       [10, 30, 'Brim done', 'Make it deep enough to fold.'],
       [

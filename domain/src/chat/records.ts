@@ -77,6 +77,7 @@ export const conversationSchema = defineObject({
   ),
   /** The time of creation until a message is sent. */
   lastMessageAt: timestampSchema,
+  lastSequence: countSchema,
   unreadCount: countSchema,
   muted: booleanSchema,
 });

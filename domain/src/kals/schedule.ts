@@ -1,5 +1,8 @@
+import { countSchema } from '../validation/scalars.ts';
+import { defineObject, type Infer } from '../validation/schema.ts';
 import { addDaysToDay } from './calendar.ts';
 import { COMPLETE_PERCENT } from './progress.ts';
+import { daySchema, MAX_KAL_STEPS } from './requests.ts';
 import type { KalStatus } from './status.ts';
 
 /** Most makers finish weeks after the last clue, so a KAL stays open this long after it by default. */
@@ -28,11 +31,12 @@ export function compareSteps(
   );
 }
 
-export interface StepRun {
-  firstDate: string;
-  stepCount: number;
-  intervalDays: number;
-}
+export const stepRunSchema = defineObject({
+  firstDate: daySchema,
+  stepCount: countSchema.min(1).max(MAX_KAL_STEPS),
+  intervalDays: countSchema.min(1),
+});
+export type StepRun = Infer<typeof stepRunSchema>;
 
 /** Spreads the targets evenly from `startPercent` to 100. */
 export function planStepRun(

@@ -27,21 +27,23 @@ export interface ClueSchedule<Step extends ScheduledStep = ScheduledStep> {
 /** No member's progress reaches it. */
 const UNREACHABLE_PERCENT = COMPLETE_PERCENT + 1;
 
-/** Whether content at `percent` shows more of a mystery than the viewer has made. `viewer` is null outside the KAL. */
+/** How much of the design the viewer may see: as much as they have made. `viewer` is null outside the KAL. */
+export function getVisiblePercent(
+  kal: Mystery,
+  viewer: SpoilerViewer | null,
+): number {
+  const seesAll =
+    !kal.mystery ||
+    (viewer !== null && (viewer.showsSpoilers || viewer.userId === kal.hostId));
+  return seesAll ? Infinity : (viewer?.progress ?? 0);
+}
+
 export function isSpoiler(
   kal: Mystery,
   percent: number,
   viewer: SpoilerViewer | null,
 ): boolean {
-  if (!kal.mystery) {
-    return false;
-  }
-  return (
-    viewer === null ||
-    (viewer.userId !== kal.hostId &&
-      !viewer.showsSpoilers &&
-      percent > viewer.progress)
-  );
+  return percent > getVisiblePercent(kal, viewer);
 }
 
 /** The target project and the gallery show the whole design, so closing the KAL does not uncover them. */

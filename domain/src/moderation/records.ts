@@ -53,6 +53,7 @@ const reportedContentSchema = defineObject({
   text: stringSchema,
   photoUrls: defineArray(stringSchema),
   videoUrl: makeNullable(stringSchema),
+  patternFileIds: defineArray(uuidSchema),
 });
 export type ReportedContent = Infer<typeof reportedContentSchema>;
 

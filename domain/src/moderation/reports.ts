@@ -18,6 +18,7 @@ export const REPORT_TARGET_TYPES = [
   'milestone',
   'ad',
   'bio',
+  'step',
 ] as const;
 export type ReportTargetType = (typeof REPORT_TARGET_TYPES)[number];
 

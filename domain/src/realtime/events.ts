@@ -12,9 +12,10 @@ export interface ServerEvents
   /** A purchase, renewal, lapse or refund was applied to the member's account. */
   'billing:changed': { purchaseId: string };
   'message:new': Message;
-  /** A moderator's removal has only the ids. */
-  'message:deleted': Pick<Message, 'id' | 'threadId'> &
-    Partial<Pick<Message, 'kalId' | 'sequence' | 'senderId'>>;
+  'message:deleted': Pick<
+    Message,
+    'id' | 'threadId' | 'kalId' | 'sequence' | 'senderId'
+  >;
   'notifications:changed': ActivityChange;
   /** The member's own read mark moved, perhaps on another device. */
   'thread:read': ThreadReference & { sequence: number; unreadCount: number };

@@ -1,8 +1,9 @@
-import { Injectable } from '@nestjs/common';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
 import type { Message } from '@woolgather/domain/chat/records';
 import type { ThreadReference } from '@woolgather/domain/chat/threads';
 import { eq } from 'drizzle-orm';
 import type { Viewer } from '../access/viewer.ts';
+import { ContentVisibilityChangedEvent } from '../blocks/content.events.ts';
 import { Database, type Transaction } from '../core/database/database.ts';
 import { runTransaction } from '../core/database/transactions.ts';
 import { NotFoundError } from '../core/errors.ts';
@@ -14,6 +15,7 @@ import { MessageReader } from './message-reader.ts';
 import { messageReveals, messages, type MessageRow } from './messages.table.ts';
 import { getThreadMembership } from './threads.queries.ts';
 import { ThreadsService } from './threads.service.ts';
+import { threads } from './threads.table.ts';
 
 /** Throws `NotFoundError` unless the viewer is in the message's thread. */
 async function getThreadMessage(
@@ -37,21 +39,31 @@ async function getThreadMessage(
 }
 
 @Injectable()
-export class MessagesService {
+export class MessagesService implements OnModuleInit {
   constructor(
     private readonly database: Database,
     private readonly events: EventBus,
     private readonly uploads: UploadsService,
     private readonly broadcaster: Broadcaster,
-    private readonly threads: ThreadsService,
+    private readonly threadsService: ThreadsService,
     private readonly reader: MessageReader,
   ) {}
+
+  onModuleInit(): void {
+    this.events.subscribe(
+      ContentVisibilityChangedEvent,
+      async ({ targetType, targetId, hidden }, transaction) => {
+        if (targetType === 'message' && hidden) {
+          await this.broadcastRemoval(transaction, targetId);
+        }
+      },
+    );
+  }
 
   deleteMessage(viewer: Viewer, id: string): Promise<void> {
     return runTransaction(this.database, async transaction => {
       const { row, thread } = await getThreadMessage(transaction, viewer, id);
-      const { threadId, sequence, senderId } = row;
-      await this.threads
+      await this.threadsService
         .getPolicy(thread.kind)
         .assertCanDelete(transaction, viewer, row);
       if (row.deleted) {
@@ -62,27 +74,14 @@ export class MessagesService {
         .set({ deleted: true, body: '', photoKey: null })
         .where(eq(messages.id, id));
       await this.uploads.releaseUploads(transaction, [row.photoKey]);
-      await this.broadcaster.emitToThread(
-        transaction,
-        threadId,
-        'message:deleted',
-        {
-          id,
-          threadId,
-          kalId: thread.kind === 'kal' ? threadId : null,
-          sequence,
-          senderId,
-        },
-        { authorId: senderId },
-      );
-      await this.events.emit(transaction, new MessageDeletedEvent(id));
+      await this.broadcastRemoval(transaction, id);
     });
   }
 
   revealSpoiler(viewer: Viewer, id: string): Promise<Message> {
     return runTransaction(this.database, async transaction => {
       const { thread } = await getThreadMessage(transaction, viewer, id);
-      await this.threads
+      await this.threadsService
         .getPolicy(thread.kind)
         .assertCanRead(transaction, viewer, thread.id);
       await transaction
@@ -100,5 +99,29 @@ export class MessagesService {
       }
       return message;
     });
+  }
+
+  private async broadcastRemoval(
+    transaction: Transaction,
+    id: string,
+  ): Promise<void> {
+    const { threadId, sequence, senderId } = messages;
+    const [row] = await transaction
+      .select({ message: { threadId, sequence, senderId }, kind: threads.kind })
+      .from(messages)
+      .innerJoin(threads, eq(threads.id, threadId))
+      .where(eq(messages.id, id));
+    if (!row) {
+      return;
+    }
+    const { message, kind } = row;
+    await this.broadcaster.emitToThread(
+      transaction,
+      message.threadId,
+      'message:deleted',
+      { ...message, id, kalId: kind === 'kal' ? message.threadId : null },
+      { authorId: message.senderId },
+    );
+    await this.events.emit(transaction, new MessageDeletedEvent(id));
   }
 }

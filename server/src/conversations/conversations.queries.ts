@@ -25,6 +25,7 @@ export interface ConversationRow {
   peer: UserSummaryRow | null;
   lastMessage: { senderId: string; body: string } | null;
   lastMessageAt: Date;
+  lastSequence: number;
   unreadCount: number;
   muted: boolean;
 }
@@ -79,6 +80,7 @@ export function listConversationRows(
       peer: userSummaryColumns,
       lastMessage: selectLastMessage(viewerId),
       lastMessageAt: threads.lastMessageAt,
+      lastSequence: threads.lastSequence,
       unreadCount: selectUnreadCount(viewerId, conversations.id),
       muted: threadMembers.muted,
     })

@@ -179,6 +179,7 @@ export class ConversationsService implements OnModuleInit {
       peerDeleted: row.peer === null,
       lastMessage: row.lastMessage,
       lastMessageAt: row.lastMessageAt.toISOString(),
+      lastSequence: row.lastSequence,
       unreadCount: row.unreadCount,
       muted: row.muted,
     };

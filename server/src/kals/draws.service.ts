@@ -9,6 +9,7 @@ import {
 import { isDrawOpen } from '@woolgather/domain/kals/schedule';
 import { and, lt, ne, sql } from 'drizzle-orm';
 import type { Viewer } from '../access/viewer.ts';
+import { screenContent } from '../blocks/content-screening.ts';
 import { isUserActive } from '../blocks/visibility.ts';
 import { listBlockedMemberIds } from '../chat/threads.queries.ts';
 import { Clock } from '../core/clock.ts';
@@ -130,6 +131,9 @@ export class DrawsService {
       }
       const draw = { ...fields, winner, createdAt: createdAt.toISOString() };
       await this.events.emit(transaction, new KalPrizeDrawnEvent(kalId, id));
+      if (await screenContent(this.events, transaction, 'kal', kalId)) {
+        return draw;
+      }
       const anonymousVariant = {
         userIds: await listBlockedMemberIds(transaction, kalId, winner.id),
         payload: { kalId, draw: { ...draw, winner: null } },

@@ -12,6 +12,7 @@ import { KalAccess } from './kal-access.ts';
 import { KalBroadcaster } from './kal-broadcaster.ts';
 import { KalChatPolicy } from './kal-chat-policy.ts';
 import { KalLifecycle } from './kal-lifecycle.ts';
+import { KalModerationListener } from './kal-moderation-listener.ts';
 import { KalReader } from './kal-reader.ts';
 import { KalRoster } from './kal-roster.ts';
 import { KalSearchIndexer } from './kal-search.ts';
@@ -55,6 +56,7 @@ import { TimeZonesController } from './time-zones.controller.ts';
     KalBroadcaster,
     KalChatPolicy,
     KalLifecycle,
+    KalModerationListener,
     KalReader,
     KalRoster,
     KalSearchIndexer,

@@ -8,6 +8,7 @@ import {
 import { isStepReleased } from '@woolgather/domain/kals/spoilers';
 import { eq } from 'drizzle-orm';
 import type { Viewer } from '../access/viewer.ts';
+import { screenContent } from '../blocks/content-screening.ts';
 import { Clock } from '../core/clock.ts';
 import { Database, type Transaction } from '../core/database/database.ts';
 import { runTransaction } from '../core/database/transactions.ts';
@@ -76,9 +77,10 @@ export class StepsService {
       }
       for (const step of newSteps) {
         await this.insertStep(transaction, viewer, kal, step);
+        await screenContent(this.events, transaction, 'step', step.id);
       }
       if (newSteps.length > 0) {
-        await this.broadcaster.broadcastEdit(transaction, kalId, {
+        await this.broadcaster.broadcastDetails(transaction, kalId, {
           stepIds,
         });
       }
@@ -128,13 +130,14 @@ export class StepsService {
           ...(isCorrection && { correctedAt: now }),
         })
         .where(eq(kalSteps.id, stepId));
+      await screenContent(this.events, transaction, 'step', stepId);
       if (isCorrection) {
         await this.events.emit(
           transaction,
           new KalStepCorrectedEvent(kalId, stepId, viewer.id),
         );
       }
-      await this.broadcaster.broadcastEdit(transaction, kalId, {
+      await this.broadcaster.broadcastDetails(transaction, kalId, {
         stepIds: [stepId],
       });
     });

@@ -7,7 +7,6 @@ import { and, eq, sql } from 'drizzle-orm';
 import { ContentVisibilityChangedEvent } from '../blocks/content.events.ts';
 import type { Transaction } from '../core/database/database.ts';
 import { EventBus } from '../core/event-bus.ts';
-import { Broadcaster } from '../realtime/broadcaster.ts';
 import { CaseMediaService } from './case-media.service.ts';
 import { ModerationNotices } from './moderation-notices.ts';
 import { getCaseState, isHidingAction } from './moderation.queries.ts';
@@ -50,7 +49,6 @@ async function deriveCaseState(
 @Injectable()
 export class CasesService {
   constructor(
-    private readonly broadcaster: Broadcaster,
     private readonly events: EventBus,
     private readonly media: CaseMediaService,
     private readonly notices: ModerationNotices,
@@ -120,7 +118,6 @@ export class CasesService {
     await this.media.applyCaseState(transaction, current);
     if (current.hidden !== previous.hidden) {
       await setTargetHidden(transaction, current, current.hidden);
-      await this.broadcastVisibility(transaction, current, current.hidden);
       await this.events.emit(
         transaction,
         new ContentVisibilityChangedEvent(targetType, targetId, current.hidden),
@@ -163,36 +160,5 @@ export class CasesService {
       transaction,
       deletedCases.map(row => row.id),
     );
-  }
-
-  /** Updates the open screens of those who share a conversation or a KAL with the target. */
-  private async broadcastVisibility(
-    transaction: Transaction,
-    target: TargetReference,
-    hidden: boolean,
-  ): Promise<void> {
-    const { targetType, targetId } = target;
-    const threadId =
-      targetType === 'kal'
-        ? targetId
-        : (await findTargetContent(transaction, target))?.threadId;
-    if (!threadId) {
-      return;
-    }
-    if (targetType !== 'message') {
-      await this.broadcaster.emitToThread(
-        transaction,
-        threadId,
-        'kal:updated',
-        { kalId: threadId, isStale: true },
-      );
-    } else if (hidden) {
-      await this.broadcaster.emitToThread(
-        transaction,
-        threadId,
-        'message:deleted',
-        { id: targetId, threadId },
-      );
-    }
   }
 }

@@ -30,6 +30,7 @@ const KINDS_BY_STATE: Record<ModerationState, NotificationKind> = {
 const TARGET_NOUNS: Partial<Record<ReportTargetType, string>> = {
   user: 'member',
   kal: 'KAL',
+  step: 'KAL step',
 };
 
 function getTargetNoun(targetType: ReportTargetType): string {

@@ -153,6 +153,7 @@ export class ReportQueueService {
             text: content.text,
             photoUrls: content.photoKeys.map(getUrl),
             videoUrl: content.videoKey && getUrl(content.videoKey),
+            patternFileIds: content.patternFileIds,
           }
         : null,
       reportedPhotoUrls: isVideo ? [] : retainedUrls,

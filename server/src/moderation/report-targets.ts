@@ -17,6 +17,7 @@ import { ads } from '../ads/ads.table.ts';
 import { messages } from '../chat/messages.table.ts';
 import type { Executor } from '../core/database/database.ts';
 import { comments } from '../engagement/engagement.table.ts';
+import { kalDraws } from '../kals/draws.table.ts';
 import { kals } from '../kals/kals.table.ts';
 import { milestones } from '../kals/milestones.table.ts';
 import { kalStepPhotos, kalSteps } from '../kals/steps.table.ts';
@@ -31,11 +32,13 @@ import { videos } from '../videos/videos.table.ts';
 /** Where a type of target keeps what a moderator reviews. */
 interface TargetColumns {
   id: PgColumn;
-  ownerId?: PgColumn;
+  ownerId?: SQLWrapper;
   texts: SQLWrapper[];
   /** A text array of media keys. */
   photoKeys?: SQL;
   videoKey?: PgColumn;
+  /** A uuid array. */
+  patternFileIds?: SQL;
   /** The conversation or KAL whose members alone can see the target. */
   threadId?: PgColumn;
   /** Holds `published` or `hidden`. A table without it has a boolean column, by default `hidden`. */
@@ -103,7 +106,8 @@ const TARGET_COLUMNS: Record<ReportTargetType, TargetColumns> = {
       kals.description,
       kals.announcement,
       sql`(select string_agg(concat_ws(': ', title, nullif(notes, '')), chr(10) order by date, id)
-        from ${kalSteps} where kal_id = ${kals.id})`,
+        from ${kalSteps} where kal_id = ${kals.id} and not ${kalSteps.hidden})`,
+      sql`(select string_agg(prize, chr(10) order by created_at) from ${kalDraws} where kal_id = ${kals.id})`,
       sql`${kals.supplies} ->> 'needles'`,
       sql`${kals.supplies} ->> 'notions'`,
       sql`(select string_agg(nullif(yarn ->> 'note', ''), chr(10))
@@ -111,6 +115,15 @@ const TARGET_COLUMNS: Record<ReportTargetType, TargetColumns> = {
     ],
     photoKeys: sql`${kals.coverKey} || array(select key from ${kalStepPhotos} join ${kalSteps} on ${kalSteps.id} = step_id
       where kal_id = ${kals.id} order by date, step_id, position)`,
+    patternFileIds: sql`array(select pattern_file_id from ${kalSteps} where kal_id = ${kals.id} order by date, id)`,
+  },
+  step: {
+    id: kalSteps.id,
+    ownerId: sql`(select ${kals.hostId} from ${kals} where ${kals.id} = ${kalSteps.kalId})`,
+    texts: [kalSteps.title, kalSteps.notes],
+    photoKeys: sql`array(select key from ${kalStepPhotos} where step_id = ${kalSteps.id} order by position)`,
+    patternFileIds: sql`array[${kalSteps.patternFileId}]`,
+    threadId: kalSteps.kalId,
   },
   milestone: {
     id: milestones.id,
@@ -131,6 +144,7 @@ export interface TargetContent {
   text: string;
   photoKeys: string[];
   videoKey: string | null;
+  patternFileIds: string[];
   threadId: string | null;
 }
 
@@ -152,6 +166,9 @@ export async function findTargetContent(
         string[]
       >`array_remove(${columns.photoKeys ?? sql`array[]::text[]`}, null)`,
       videoKey: selectOrNull(columns.videoKey),
+      patternFileIds: sql<
+        string[]
+      >`array_remove(${columns.patternFileIds ?? sql`array[]::uuid[]`}, null)`,
       threadId: selectOrNull(columns.threadId),
     })
     .from(columns.id.table)

@@ -85,7 +85,7 @@ function VerifyNotice(): ReactElement {
 
 function ThreadChat({
   thread,
-  group = thread.kind === 'kal' ? { hostId: null } : undefined,
+  group,
   previewMessage,
   canDeleteAny = false,
   readOnlyNotice,

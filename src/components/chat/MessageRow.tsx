@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { joinFacts, t } from '../../i18n';
 import { formatRelativeDay, formatTime } from '../../i18n/dates';
 import { getErrorMessage } from '../../services/errors';
+import { getHiddenLabel, useContentStatus } from '../safety/useContentStatus';
 import { Avatar, Icon, Text, Touchable } from '../ui';
 import type { ChatMessage, ChatRow } from './chatRows';
 import type { GroupChat } from './chatTopics';
@@ -51,7 +52,10 @@ function SenderLink({ sender }: { sender: UserSummary }): ReactElement {
   );
 }
 
-function getCaption({ message, endsGroup }: ChatRow): string | undefined {
+function getCaption(
+  { message, endsGroup }: ChatRow,
+  hiddenLabel: string,
+): string | undefined {
   switch (message.status) {
     case 'sending':
       return t('Sending…');
@@ -63,7 +67,7 @@ function getCaption({ message, endsGroup }: ChatRow): string | undefined {
         : t('Failed to send · Tap to retry');
     case 'sent':
       if (message.hidden) {
-        return t('Under review · Only you can see this');
+        return t('{{hiddenLabel}} · Only you can see this', { hiddenLabel });
       }
       return endsGroup ? formatTime(message.createdAt) : undefined;
   }
@@ -85,7 +89,12 @@ export const MessageRow = memo(function MessageRowContent({
   const { message, isOwn, startsGroup } = row;
   const sender =
     group && !isOwn && message.status === 'sent' ? message.sender : undefined;
-  const caption = getCaption(row);
+  const status = useContentStatus(
+    message.status === 'sent' && message.hidden
+      ? { targetType: 'message', targetId: message.id }
+      : undefined,
+  );
+  const caption = getCaption(row, getHiddenLabel(status));
   const isFailed = message.status === 'failed';
 
   return (

@@ -116,7 +116,7 @@ export function useMessageMenu({
         ...(isOwn
           ? []
           : createSafetyActions({
-              target: { type: 'message', id },
+              target: { type: 'message', id, includesMessages: !message.kalId },
               author: sender,
             })),
         onReply && (isOwn || canDeleteAny) && deleteAction,

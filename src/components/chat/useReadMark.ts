@@ -21,7 +21,7 @@ export function useReadMark(
   const isAppActive = useIsAppActive();
   const lastMarkTimeMs = useRef(0);
   const [shownSequence, setShownSequence] = useState(0);
-  const [seen, setSeen] = useState({ sequence: 0, remainingCount: 0 });
+  const [seenSequence, setSeenSequence] = useState(0);
 
   if (page && isFocused && isAppActive) {
     // The thread may end in messages that the viewer cannot see.
@@ -30,17 +30,17 @@ export function useReadMark(
     const sequence = isAtEnd
       ? page.lastSequence
       : Math.min(shownSequence, page.lastSequence);
-    if (sequence > Math.max(seen.sequence, page.lastReadSequence)) {
-      setSeen({ sequence, remainingCount: page.lastSequence - sequence });
+    if (sequence > Math.max(seenSequence, page.lastReadSequence)) {
+      setSeenSequence(sequence);
     }
   }
 
   const markedSequence = useRef(0);
   const sendMark = useEffectEvent(() => {
-    if (seen.sequence > markedSequence.current) {
-      markedSequence.current = seen.sequence;
+    if (seenSequence > markedSequence.current) {
+      markedSequence.current = seenSequence;
       lastMarkTimeMs.current = Date.now();
-      dispatch(markThreadRead(threadId, seen.sequence, seen.remainingCount));
+      dispatch(markThreadRead(threadId, seenSequence));
     }
   });
   useEffect(() => {
@@ -49,7 +49,7 @@ export function useReadMark(
       Math.max(lastMarkTimeMs.current + MIN_MARK_INTERVAL_MS - Date.now(), 0),
     );
     return () => clearTimeout(timer);
-  }, [seen]);
+  }, [seenSequence]);
   useEffect(() => () => sendMark(), [isFocused, isAppActive]);
 
   return sequence => page && setShownSequence(sequence);

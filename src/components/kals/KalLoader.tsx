@@ -6,7 +6,7 @@ import { useQuery } from '../../hooks/useQuery';
 import { t } from '../../i18n';
 import { getErrorStatus } from '../../services/errors';
 import { queryKal } from '../../services/kalEndpoints';
-import { NotFoundState } from '../NotFoundState';
+import { UnavailableContent } from '../safety/UnavailableContent';
 import {
   Column,
   ErrorState,
@@ -48,10 +48,11 @@ export function KalLoader({ kalId, children }: KalLoaderProps): ReactElement {
   if (getErrorStatus(error) === 404) {
     return (
       <Screen header={<Header />}>
-        <NotFoundState
+        <UnavailableContent
+          targetType="kal"
+          targetId={kalId}
           icon={EyeSlashIcon}
           title={t('This KAL isn’t available')}
-          message={t('Its host may have removed it.')}
         />
       </Screen>
     );

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useViewer } from '../../hooks/useViewer';
 import { t } from '../../i18n';
+import { HiddenTag } from '../safety/HiddenTag';
 import { Tag } from '../ui';
 import { formatCountdown } from './kalText';
 
@@ -30,7 +31,9 @@ export function KalTags({ kal }: { kal: KalSummary }): ReactElement {
           icon={premium ? CrownSimpleIcon : LockSimpleIcon}
         />
       )}
-      {kal.hidden && <Tag label={t('Under review')} tone="danger" />}
+      {kal.hidden && (
+        <HiddenTag targetType="kal" targetId={kal.id} tone="danger" />
+      )}
     </View>
   );
 }

@@ -12,8 +12,9 @@ export function formatMemberCount(memberCount: number): string {
 }
 
 export function formatDateRange({ startDate, endDate }: KalSummary): string {
-  return startDate === endDate
-    ? formatDate(startDate)
+  // A KAL that was closed before its start ends before it.
+  return startDate >= endDate
+    ? formatDate(endDate)
     : t('{{start}} – {{end}}', {
         start: formatDate(startDate),
         end: formatDate(endDate),

@@ -1,7 +1,16 @@
 import { t } from '../../i18n';
 
 type StepLabels = Record<
-  'list' | 'add' | 'edit' | 'delete' | 'date' | 'notesHint' | 'empty',
+  | 'list'
+  | 'add'
+  | 'addRun'
+  | 'finish'
+  | 'titleHint'
+  | 'edit'
+  | 'delete'
+  | 'date'
+  | 'notesHint'
+  | 'empty',
   string
 >;
 
@@ -11,6 +20,9 @@ export function getStepLabels({ mystery }: { mystery: boolean }): StepLabels {
     ? {
         list: t('Clues'),
         add: t('Add a clue'),
+        addRun: t('Add a run of clues'),
+        finish: t('I finished this clue'),
+        titleHint: t('Others see only its number until it unlocks.'),
         edit: t('Edit clue'),
         delete: t('Delete clue'),
         date: t('Unlocks'),
@@ -20,6 +32,11 @@ export function getStepLabels({ mystery }: { mystery: boolean }): StepLabels {
     : {
         list: t('Schedule'),
         add: t('Add a step'),
+        addRun: t('Add a run of steps'),
+        finish: t('I finished this step'),
+        titleHint: t(
+          'Everyone can see the title and date, also before joining.',
+        ),
         edit: t('Edit step'),
         delete: t('Delete step'),
         date: t('Due'),

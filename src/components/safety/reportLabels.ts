@@ -11,6 +11,7 @@ export const REPORT_TITLES: Record<ReportTargetType, string> = {
   message: 'Report message',
   kal: 'Report KAL',
   milestone: 'Report milestone',
+  step: 'Report clue or step',
   ad: 'Report ad',
   bio: 'Report bio',
 };

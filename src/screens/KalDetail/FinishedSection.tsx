@@ -1,5 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { COMPLETE_PERCENT } from '@woolgather/domain/kals/progress';
 import type { KalFinisher } from '@woolgather/domain/kals/records';
+import { withholdFinisher } from '@woolgather/domain/kals/spoilers';
+import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
 import { TrophyIcon } from 'phosphor-react-native/src/icons/Trophy';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -23,12 +26,15 @@ import { t } from '../../i18n';
 import { formatDate } from '../../i18n/dates';
 import { queryKalFinishers } from '../../services/kalEndpoints';
 import { CompletionBanner } from './CompletionBanner';
-import type { JoinedKal } from './kalPermissions';
+import { useKalPermissions, type JoinedKal } from './kalPermissions';
+import { previewList } from './memberPreview';
+import { PrizesSection } from './PrizesSection';
 
 /** A finisher who has no project in the gallery. */
 function FinisherCard({
   user: { username },
   thumbUrl,
+  spoiler,
   completedAt,
 }: KalFinisher): ReactElement {
   const navigation = useNavigation();
@@ -46,7 +52,17 @@ function FinisherCard({
             className="items-center justify-center bg-tint"
             style={COVER_STYLE}
           >
-            <Icon icon={TrophyIcon} size={48} tone="accent" weight="duotone" />
+            <Icon
+              icon={spoiler ? EyeSlashIcon : TrophyIcon}
+              size={48}
+              tone="accent"
+              weight="duotone"
+            />
+            {spoiler && (
+              <Text variant="caption" tone="soft" className="px-2 text-center">
+                {t('Covered until you finish')}
+              </Text>
+            )}
           </View>
         )}
         <View className="p-2.5">
@@ -72,18 +88,24 @@ function renderFinisher(finisher: KalFinisher): ReactElement {
 
 export function FinishedSection({ kal }: { kal: JoinedKal }): ReactElement {
   const list = usePagedList(queryKalFinishers(kal.id));
+  const { visiblePercent } = useKalPermissions(kal);
   const isClosed = kal.status === 'closed';
   return (
     <CardGrid
-      list={list}
+      list={
+        visiblePercent < COMPLETE_PERCENT
+          ? previewList(kal, list, withholdFinisher)
+          : list
+      }
       renderCard={renderFinisher}
       header={
-        kal.finisherCount > 0 ? (
-          <View className="gap-4 pb-1">
-            <CompletionBanner kal={kal} showsRemove />
+        <View className="gap-4 pb-1">
+          <CompletionBanner kal={kal} showsRemove />
+          <PrizesSection kal={kal} />
+          {kal.finisherCount > 0 && (
             <SectionLabel>{formatFinisherCount(kal)}</SectionLabel>
-          </View>
-        ) : null
+          )}
+        </View>
       }
       empty={
         <EmptyState

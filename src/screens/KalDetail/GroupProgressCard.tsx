@@ -14,7 +14,15 @@ import { useShareKal } from './useShareKal';
 
 const LEADER_COUNT = 3;
 
-export function GroupProgressCard({ kal }: { kal: JoinedKal }): ReactElement {
+interface GroupProgressCardProps {
+  kal: JoinedKal;
+  showsViewer: boolean;
+}
+
+export function GroupProgressCard({
+  kal,
+  showsViewer,
+}: GroupProgressCardProps): ReactElement {
   const navigation = useNavigation();
   const viewer = useViewer();
   const shareKal = useShareKal(kal);
@@ -48,7 +56,9 @@ export function GroupProgressCard({ kal }: { kal: JoinedKal }): ReactElement {
       </View>
       <Divider />
       <View className="gap-2 px-3 pt-3">
-        <MemberProgressRow user={viewer} progress={kal.membership.progress} />
+        {showsViewer && (
+          <MemberProgressRow user={viewer} progress={kal.membership.progress} />
+        )}
         {leaders?.map(({ user, progress }) => (
           <MemberProgressRow key={user.id} user={user} progress={progress} />
         ))}

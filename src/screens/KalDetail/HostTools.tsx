@@ -2,34 +2,32 @@ import { useNavigation } from '@react-navigation/native';
 import type { KalDetail } from '@woolgather/domain/kals/records';
 import { ArchiveIcon } from 'phosphor-react-native/src/icons/Archive';
 import { CalendarPlusIcon } from 'phosphor-react-native/src/icons/CalendarPlus';
+import { EyeIcon } from 'phosphor-react-native/src/icons/Eye';
 import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
-import { ListChecksIcon } from 'phosphor-react-native/src/icons/ListChecks';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { PushPinIcon } from 'phosphor-react-native/src/icons/PushPin';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
 import { UserSwitchIcon } from 'phosphor-react-native/src/icons/UserSwitch';
+import { YarnIcon } from 'phosphor-react-native/src/icons/Yarn';
 import { useState, type ReactElement } from 'react';
 import { useConfirmedRequest } from '../../components/hooks/useConfirmedRequest';
 import { DaySheet } from '../../components/kals/DaySheet';
-import { getStepLabels } from '../../components/kals/stepLabels';
 import {
   IconButton,
-  showErrorToast,
-  showToast,
   useActionMenu,
   type MenuAction,
 } from '../../components/ui';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { t } from '../../i18n';
-import { formatDate } from '../../i18n/dates';
 import {
   useCloseKalMutation,
   useDeleteKalMutation,
-  useUpdateKalMutation,
 } from '../../services/kalEndpoints';
 import { AnnouncementSheet } from './AnnouncementSheet';
 import { useKalPermissions } from './kalPermissions';
+import { usePreviewMenu } from './memberPreview';
+import { useExtendKal } from './useExtendKal';
 
 /** The actions that end the viewer's hosting. They remain after Premium lapses. */
 function useEndingActions(kal: KalDetail): (MenuAction | false)[] {
@@ -96,25 +94,13 @@ export function HostTools({ kal }: { kal: KalDetail }): ReactElement | null {
   const openMenu = useActionMenu();
   const { canEdit } = useKalPermissions(kal);
   const endingActions = useEndingActions(kal);
-  const [updateKal] = useUpdateKalMutation();
+  const { extendKal } = useExtendKal(kalId);
+  const openPreviewMenu = usePreviewMenu(kal);
   const [openSheet, setOpenSheet] = useState<'announcement' | 'endDate' | null>(
     null,
   );
 
-  function extendKal(endDate: string): void {
-    setOpenSheet(null);
-    updateKal({ kalId, endDate })
-      .unwrap()
-      .then(
-        () =>
-          showToast(
-            t('The KAL now ends on {{date}}', { date: formatDate(endDate) }),
-          ),
-        showErrorToast,
-      );
-  }
-
-  const editActions: MenuAction[] = [
+  const editActions: (MenuAction | false)[] = [
     {
       label: kal.announcement
         ? t('Edit announcement')
@@ -123,9 +109,14 @@ export function HostTools({ kal }: { kal: KalDetail }): ReactElement | null {
       onPress: () => setOpenSheet('announcement'),
     },
     {
-      label: getStepLabels(kal).list,
-      icon: ListChecksIcon,
-      onPress: () => navigation.navigate('KalSchedule', { kalId }),
+      label: t('Yarn list'),
+      icon: YarnIcon,
+      onPress: () => navigation.navigate('EditKalSupplies', { kalId }),
+    },
+    kal.steps.length > 0 && {
+      label: t('View as a member'),
+      icon: EyeIcon,
+      onPress: openPreviewMenu,
     },
     {
       label: t('Manage makers'),
@@ -163,7 +154,10 @@ export function HostTools({ kal }: { kal: KalDetail }): ReactElement | null {
           title={t('New end date')}
           day={kal.endDate}
           minDay={kal.endDate}
-          onSelect={extendKal}
+          onSelect={endDate => {
+            setOpenSheet(null);
+            extendKal(endDate);
+          }}
           onClose={() => setOpenSheet(null)}
         />
       )}

@@ -1,38 +1,37 @@
 import { MAX_UNREAD_COUNT } from '@woolgather/domain/chat/threads';
-import { useMemo, useState, type ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
-import { ChatView } from '../../components/chat/ChatView';
+import { MAX_KAL_STEPS } from '@woolgather/domain/kals/requests';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { getStepLabels } from '../../components/kals/stepLabels';
 import {
   Column,
-  Divider,
   Screen,
   SegmentedControl,
   type Option,
 } from '../../components/ui';
-import { useResponsive } from '../../hooks/useResponsive';
-import { formatNumber, t } from '../../i18n';
+import { t } from '../../i18n';
 import type { KalSection } from '../Kals/routes';
+import { ChatSection } from './ChatSection';
 import { Confetti } from './Confetti';
 import { FinishedSection } from './FinishedSection';
-import { KalHeading } from './KalHeading';
 import { useKalPermissions, type JoinedKal } from './kalPermissions';
 import { KalTopBar } from './KalTopBar';
 import { PostMilestoneButton } from './PostMilestoneButton';
+import { PreviewNotice } from './PreviewNotice';
 import { ProgressSection } from './ProgressSection';
 import { ReadOnlyNotice } from './ReadOnlyNotice';
+import { AddStepButtons, ScheduleSection } from './ScheduleSection';
 import { UnpostedMilestone } from './UnpostedMilestone';
 
-const MIN_HEIGHT_FOR_HEADING = 700;
-
 function createSectionOptions(
-  { membership: { unreadCount }, finisherCount }: JoinedKal,
+  kal: JoinedKal,
   section: KalSection,
 ): Option<KalSection>[] {
+  const { unreadCount } = kal.membership;
   const unread =
     unreadCount < MAX_UNREAD_COUNT ? unreadCount : `${MAX_UNREAD_COUNT - 1}+`;
   return [
     { value: 'progress', label: t('Progress') },
+    { value: 'schedule', label: getStepLabels(kal).list },
     {
       value: 'chat',
       label:
@@ -40,14 +39,23 @@ function createSectionOptions(
           ? t('Chat · {{unread}}', { unread })
           : t('Chat'),
     },
-    {
-      value: 'finished',
-      label:
-        finisherCount > 0
-          ? t('Finished · {{total}}', { total: formatNumber(finisherCount) })
-          : t('Finished'),
-    },
+    { value: 'finished', label: t('Finished') },
   ];
+}
+
+/** Bursts each time `isFinished` turns true. */
+function FinishCelebration({
+  isFinished,
+}: {
+  isFinished: boolean;
+}): ReactElement | null {
+  const [hasCelebrated, setHasCelebrated] = useState(isFinished);
+  if (hasCelebrated && !isFinished) {
+    setHasCelebrated(false);
+  }
+  return isFinished && !hasCelebrated ? (
+    <Confetti onEnd={() => setHasCelebrated(true)} />
+  ) : null;
 }
 
 interface JoinedKalViewProps {
@@ -62,40 +70,32 @@ export function JoinedKalView({
   onChangeSection,
 }: JoinedKalViewProps): ReactElement {
   const { canWrite, canEdit } = useKalPermissions(kal);
-  const { height } = useWindowDimensions();
-  const { hasLargeText } = useResponsive();
-  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
-  const [isCelebrating, setIsCelebrating] = useState(false);
-  const thread = useMemo(
-    () => ({ kind: 'kal' as const, id: kal.id }),
-    [kal.id],
+  const previewNotice = kal.previewStepId !== undefined && (
+    <PreviewNotice kal={kal} />
   );
-  const isCompact =
-    height < MIN_HEIGHT_FOR_HEADING ||
-    hasLargeText ||
-    (section === 'chat' && isKeyboardVisible);
-  const readOnlyNotice = canWrite ? undefined : <ReadOnlyNotice kal={kal} />;
+  const readOnlyNotice =
+    previewNotice || (!canWrite && <ReadOnlyNotice kal={kal} />);
+  const footers: Partial<Record<KalSection, ReactNode>> = {
+    progress: canWrite ? (
+      <PostMilestoneButton kal={kal} />
+    ) : (
+      <>
+        {readOnlyNotice}
+        {!previewNotice && <UnpostedMilestone kalId={kal.id} />}
+      </>
+    ),
+    schedule:
+      canEdit && kal.steps.length < MAX_KAL_STEPS ? (
+        <AddStepButtons kal={kal} />
+      ) : (
+        previewNotice
+      ),
+    finished: previewNotice,
+  };
 
   return (
-    <Screen
-      header={<KalTopBar kal={kal} showsName={isCompact} />}
-      footer={
-        section === 'progress' &&
-        (readOnlyNotice ? (
-          <>
-            {readOnlyNotice}
-            <UnpostedMilestone kalId={kal.id} />
-          </>
-        ) : (
-          <PostMilestoneButton
-            kal={kal}
-            onFinished={() => setIsCelebrating(true)}
-          />
-        ))
-      }
-    >
-      <Column className="gap-3 px-4 pb-3">
-        {!isCompact && <KalHeading kal={kal} />}
+    <Screen header={<KalTopBar kal={kal} />} footer={footers[section]}>
+      <Column className="px-4 pb-3">
         <SegmentedControl
           label={t('KAL sections')}
           options={createSectionOptions(kal, section)}
@@ -103,19 +103,16 @@ export function JoinedKalView({
           onChange={onChangeSection}
         />
       </Column>
-      {section === 'progress' && (
-        <ProgressSection kal={kal} showsTags={isCompact} />
-      )}
-      {section === 'chat' && <Divider />}
+      {section === 'progress' && <ProgressSection kal={kal} />}
+      {section === 'schedule' && <ScheduleSection kal={kal} />}
       {section === 'chat' && (
-        <ChatView
-          thread={thread}
-          canDeleteAny={canEdit}
-          readOnlyNotice={readOnlyNotice}
-        />
+        <ChatSection kal={kal} readOnlyNotice={readOnlyNotice} />
       )}
       {section === 'finished' && <FinishedSection kal={kal} />}
-      {isCelebrating && <Confetti onEnd={() => setIsCelebrating(false)} />}
+      <FinishCelebration
+        key={kal.previewStepId}
+        isFinished={kal.membership.completedAt !== null}
+      />
     </Screen>
   );
 }

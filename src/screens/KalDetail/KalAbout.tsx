@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import type { KalDetail } from '@woolgather/domain/kals/records';
 import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
+import { GiftIcon } from 'phosphor-react-native/src/icons/Gift';
 import { QuestionIcon } from 'phosphor-react-native/src/icons/Question';
 import type { ReactElement } from 'react';
 import {
@@ -20,8 +20,11 @@ import {
 } from '../../components/ui';
 import { useOpenProject } from '../../hooks/useOpenProject';
 import { t } from '../../i18n';
+import { formatDate } from '../../i18n/dates';
+import type { ShownKal } from './kalPermissions';
+import { SuppliesSection } from './SuppliesSection';
 
-export function KalAbout({ kal }: { kal: KalDetail }): ReactElement {
+export function KalAbout({ kal }: { kal: ShownKal }): ReactElement {
   const navigation = useNavigation();
   const openProject = useOpenProject();
   const { host, project } = kal;
@@ -42,6 +45,7 @@ export function KalAbout({ kal }: { kal: KalDetail }): ReactElement {
           </Card>
         </Section>
       )}
+      <SuppliesSection kal={kal} />
       <ListGroup>
         {host && (
           <ListRow
@@ -60,12 +64,21 @@ export function KalAbout({ kal }: { kal: KalDetail }): ReactElement {
             city: getTimeZoneCity(kal.timeZone),
           })}
         />
+        {kal.finishByDate !== null && (
+          <ListRow
+            leading={<IconTile icon={GiftIcon} />}
+            title={t('Prize draw')}
+            subtitle={t('Finish by {{date}} to enter', {
+              date: formatDate(kal.finishByDate),
+            })}
+          />
+        )}
         {kal.mystery && (
           <ListRow
             leading={<IconTile icon={QuestionIcon} />}
             title={t('No spoilers')}
             subtitle={t(
-              'Clues unlock on their day. Photos from further ahead stay covered until you tap them.',
+              'Clues unlock on their day. Photos and chat from further ahead stay covered until you tap them.',
             )}
           />
         )}

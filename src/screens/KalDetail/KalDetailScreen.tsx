@@ -4,18 +4,19 @@ import type { ScreenProps } from '../../navigation/types';
 import { JoinedKalView } from './JoinedKalView';
 import { isJoined } from './kalPermissions';
 import { KalPreview } from './KalPreview';
+import { createMemberPreview } from './memberPreview';
 
 export function KalDetailScreen({
   route,
   navigation,
 }: ScreenProps<'KalDetail'>): ReactElement {
-  const { kalId, section = 'progress' } = route.params;
+  const { kalId, section = 'progress', previewStepId } = route.params;
   return (
     <KalLoader kalId={kalId}>
       {kal =>
         isJoined(kal) ? (
           <JoinedKalView
-            kal={kal}
+            kal={createMemberPreview(kal, previewStepId)}
             section={section}
             onChangeSection={value => navigation.setParams({ section: value })}
           />

@@ -5,6 +5,7 @@ import { UserMinusIcon } from 'phosphor-react-native/src/icons/UserMinus';
 import type { ReactElement } from 'react';
 import { formatFinisherCount } from '../../components/kals/kalText';
 import { getStepLabels } from '../../components/kals/stepLabels';
+import { getStepTitle } from '../../components/kals/stepText';
 import { useKalLock } from '../../components/kals/useKalLock';
 import {
   Banner,
@@ -78,7 +79,8 @@ export function KalPreview({ kal }: { kal: KalDetail }): ReactElement {
             {kal.steps.map(step => (
               <ListRow
                 key={step.id}
-                title={step.title}
+                icon={step.locked ? LockSimpleIcon : undefined}
+                title={getStepTitle(kal, step)}
                 value={formatDate(step.date)}
               />
             ))}

@@ -3,10 +3,14 @@ import { COMPLETE_PERCENT } from '@woolgather/domain/kals/progress';
 import type { Milestone } from '@woolgather/domain/kals/records';
 import { ConfettiIcon } from 'phosphor-react-native/src/icons/Confetti';
 import { DotsThreeIcon } from 'phosphor-react-native/src/icons/DotsThree';
-import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
 import { HandsClappingIcon } from 'phosphor-react-native/src/icons/HandsClapping';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import {
+  getHiddenLabel,
+  useContentStatus,
+} from '../../components/safety/useContentStatus';
+import { SpoilerCover } from '../../components/SpoilerCover';
 import {
   Avatar,
   Card,
@@ -102,12 +106,8 @@ function MilestoneBody({ milestone }: { milestone: Milestone }): ReactElement {
         onPress={() =>
           revealSpoiler({ kalId, milestoneId }).unwrap().catch(showErrorToast)
         }
-        className="min-h-20 flex-row items-center justify-center gap-1.5 bg-well px-3"
       >
-        <Icon icon={EyeSlashIcon} size={16} tone="soft" />
-        <Text variant="caption" tone="soft" className="shrink">
-          {t('Spoiler · tap to show')}
-        </Text>
+        <SpoilerCover label={t('Spoiler · tap to show')} />
       </Touchable>
     );
   }
@@ -146,6 +146,11 @@ export const MilestoneCard = memo(function MilestoneCardContent({
     isOwn,
     canDelete: canDeleteAny || (isOwn && canWrite),
   });
+  const status = useContentStatus(
+    milestone.hidden
+      ? { targetType: 'milestone', targetId: milestone.id }
+      : undefined,
+  );
   const isFinish = milestone.percent === COMPLETE_PERCENT;
   const headline = getHeadline(milestone, isOwn);
 
@@ -163,7 +168,9 @@ export const MilestoneCard = memo(function MilestoneCardContent({
           <Text weight="semibold">{headline}</Text>
           <Text variant="caption" tone="soft">
             {milestone.hidden
-              ? t('Under review · only you can see it')
+              ? t('{{hiddenLabel}} · only you can see it', {
+                  hiddenLabel: getHiddenLabel(status),
+                })
               : formatRelativeTime(milestone.createdAt)}
           </Text>
         </View>

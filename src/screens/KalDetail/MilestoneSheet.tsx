@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { usePhotoUpload } from '../../components/hooks/usePhotoUpload';
 import { useSubmit } from '../../components/hooks/useSubmit';
+import { usePostMilestone } from '../../components/kals/usePostMilestone';
 import { PhotoField } from '../../components/PhotoField';
 import {
   Button,
@@ -16,25 +17,21 @@ import {
   useSchemaForm,
 } from '../../components/ui';
 import { t } from '../../i18n';
-import { useAppDispatch } from '../../store/hooks';
-import { queueWrite } from '../../store/outbox/outboxThunks';
 import type { JoinedKal } from './kalPermissions';
 import { PercentField } from './PercentField';
 import { getMilestoneFormKey } from './UnpostedMilestone';
 
 interface MilestoneSheetProps {
   kal: JoinedKal;
-  onPosted: (percent: number) => void;
   onClose: () => void;
 }
 
 export function MilestoneSheet({
   kal,
-  onPosted,
   onClose,
 }: MilestoneSheetProps): ReactElement {
   const { progress } = kal.membership;
-  const dispatch = useAppDispatch();
+  const postMilestone = usePostMilestone(kal);
   const form = useSchemaForm(createMilestoneSchema, {
     percent: progress,
     note: '',
@@ -46,6 +43,11 @@ export function MilestoneSheet({
   const { isDirty, dirtyFields } = form.formState;
   const discardSavedForm = useSavedForm(getMilestoneFormKey(kal.id), form);
 
+  function closeSheet(): void {
+    discardSavedForm();
+    onClose();
+  }
+
   const { submitForm, isSubmitting } = useSubmit(form, async values => {
     if (values.percent < progress) {
       form.setError(
@@ -55,9 +57,9 @@ export function MilestoneSheet({
       );
       return;
     }
-    dispatch(queueWrite('milestone', { ...values, kalId: kal.id }));
-    discardSavedForm();
-    onPosted(values.percent);
+    if (await postMilestone(values)) {
+      closeSheet();
+    }
   });
 
   return (
@@ -65,10 +67,7 @@ export function MilestoneSheet({
       visible
       title={t('New milestone')}
       hasUnsavedChanges={dirtyFields.note || dirtyFields.photoUrl}
-      onClose={() => {
-        discardSavedForm();
-        onClose();
-      }}
+      onClose={closeSheet}
       footer={
         <Button
           label={t('Post milestone')}

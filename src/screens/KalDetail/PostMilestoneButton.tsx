@@ -1,8 +1,6 @@
-import { COMPLETE_PERCENT } from '@woolgather/domain/kals/progress';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/ui';
-import { useDevice } from '../../contexts/DeviceContext';
 import { useVerifiedAction } from '../../hooks/useVerifiedAction';
 import { t } from '../../i18n';
 import { formatDate } from '../../i18n/dates';
@@ -12,17 +10,7 @@ import type { JoinedKal } from './kalPermissions';
 import { MilestoneSheet } from './MilestoneSheet';
 import { getMilestoneFormKey } from './UnpostedMilestone';
 
-interface PostMilestoneButtonProps {
-  kal: JoinedKal;
-  /** Called when a milestone takes the viewer to 100 %. */
-  onFinished: () => void;
-}
-
-export function PostMilestoneButton({
-  kal,
-  onFinished,
-}: PostMilestoneButtonProps): ReactElement {
-  const { haptics } = useDevice();
+export function PostMilestoneButton({ kal }: { kal: JoinedKal }): ReactElement {
   const runVerified = useVerifiedAction();
   const [isOpen, setIsOpen] = useState(false);
   const postLabel = useAppSelector(state =>
@@ -30,14 +18,6 @@ export function PostMilestoneButton({
       ? t('Continue your milestone')
       : t('Post a milestone'),
   );
-
-  function handlePosted(percent: number): void {
-    setIsOpen(false);
-    if (percent === COMPLETE_PERCENT && !kal.membership.completedAt) {
-      haptics.trigger('success');
-      onFinished();
-    }
-  }
 
   const isUpcoming = kal.status === 'upcoming';
   return (
@@ -51,16 +31,11 @@ export function PostMilestoneButton({
             : postLabel
         }
         icon={isUpcoming ? undefined : PlusIcon}
+        variant={kal.steps.length > 0 ? 'secondary' : undefined}
         disabled={isUpcoming}
         onPress={() => runVerified(() => setIsOpen(true))}
       />
-      {isOpen && (
-        <MilestoneSheet
-          kal={kal}
-          onPosted={handlePosted}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
+      {isOpen && <MilestoneSheet kal={kal} onClose={() => setIsOpen(false)} />}
     </>
   );
 }

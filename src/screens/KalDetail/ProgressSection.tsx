@@ -1,10 +1,12 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import type { KalDetail, Milestone } from '@woolgather/domain/kals/records';
+import type { Milestone } from '@woolgather/domain/kals/records';
+import { withholdMilestone } from '@woolgather/domain/kals/spoilers';
+import { ArrowClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowClockwise';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { KalTags } from '../../components/kals/KalTags';
 import { UnsentWrites } from '../../components/outbox/UnsentWrites';
 import {
+  Button,
   Card,
   Chip,
   OfflineBanner,
@@ -20,13 +22,17 @@ import { getProgressQueueId } from '../../services/kalEndpoints';
 import { queryMilestones } from '../../services/milestoneEndpoints';
 import { AnnouncementCard } from './AnnouncementCard';
 import { CompletionBanner } from './CompletionBanner';
+import { GroupPhotos } from './GroupPhotos';
 import { GroupProgressCard } from './GroupProgressCard';
+import { HostReminder } from './HostReminder';
 import { KalAbout } from './KalAbout';
+import { KalEntryRow } from './KalEntryRow';
 import { useKalPermissions, type JoinedKal } from './kalPermissions';
+import { previewList } from './memberPreview';
 import { MilestoneCard } from './MilestoneCard';
-import { NextStepRow } from './NextStepRow';
+import { NextStepCard } from './NextStepCard';
 
-function EmptyTimeline({ kal }: { kal: KalDetail }): ReactElement {
+function EmptyTimeline({ kal }: { kal: JoinedKal }): ReactElement {
   if (kal.status === 'upcoming') {
     return (
       <View className="gap-5">
@@ -45,18 +51,9 @@ function EmptyTimeline({ kal }: { kal: KalDetail }): ReactElement {
   );
 }
 
-interface ProgressSectionProps {
-  kal: JoinedKal;
-  /** For a screen with no room for the heading that holds them. */
-  showsTags: boolean;
-}
-
-export function ProgressSection({
-  kal,
-  showsTags,
-}: ProgressSectionProps): ReactElement {
+export function ProgressSection({ kal }: { kal: JoinedKal }): ReactElement {
   const viewer = useViewer();
-  const { canWrite, canEdit } = useKalPermissions(kal);
+  const { canWrite, canEdit, visiblePercent } = useKalPermissions(kal);
   const listRef = useRef<FlashListRef<Milestone>>(null);
   const [isOwnOnly, setIsOwnOnly] = useState(false);
   const list = usePagedList(
@@ -73,19 +70,18 @@ export function ProgressSection({
 
   const header = (
     <View className="gap-3 pb-2">
-      {showsTags && <KalTags kal={kal} />}
       <OfflineBanner />
-      <CompletionBanner kal={kal} />
-      {kal.announcement && <AnnouncementCard {...kal.announcement} />}
-      {(kal.steps.length > 0 || canEdit) && (
-        <Card>
-          <NextStepRow kal={kal} />
-        </Card>
-      )}
-      <GroupProgressCard kal={kal} />
-      {kal.status === 'upcoming' ? (
-        <SectionLabel className="pt-2">{t('About')}</SectionLabel>
+      {canEdit && <HostReminder kal={kal} />}
+      {completedAt ? (
+        <CompletionBanner kal={kal} />
       ) : (
+        <NextStepCard kal={kal} />
+      )}
+      {kal.announcement && <AnnouncementCard {...kal.announcement} />}
+      {kal.status !== 'upcoming' && <GroupPhotos kal={kal} />}
+      {!kal.previewStepId && <KalEntryRow kal={kal} />}
+      <GroupProgressCard kal={kal} showsViewer={completedAt !== null} />
+      {kal.status !== 'upcoming' && (
         <View className="flex-row items-center justify-between">
           <SectionLabel>{t('Milestones')}</SectionLabel>
           <Chip
@@ -95,6 +91,16 @@ export function ProgressSection({
           />
         </View>
       )}
+      {list.data?.hasUnsentMilestones && (
+        <Button
+          label={t('Show new milestones')}
+          icon={ArrowClockwiseIcon}
+          variant="secondary"
+          size="small"
+          loading={list.isRefreshing}
+          onPress={list.refresh}
+        />
+      )}
       <UnsentWrites kind="milestone" queueId={getProgressQueueId(kal.id)} />
     </View>
   );
@@ -102,7 +108,11 @@ export function ProgressSection({
   return (
     <PagedList
       ref={listRef}
-      list={list}
+      list={previewList(kal, list, milestone =>
+        milestone.percent > visiblePercent
+          ? withholdMilestone(milestone)
+          : milestone,
+      )}
       header={header}
       empty={<EmptyTimeline kal={kal} />}
       skeleton={<SkeletonRows count={3} />}

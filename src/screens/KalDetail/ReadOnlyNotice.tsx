@@ -1,9 +1,9 @@
 import type { KalSummary } from '@woolgather/domain/kals/records';
 import { ArchiveIcon } from 'phosphor-react-native/src/icons/Archive';
-import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
 import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
 import type { ReactElement } from 'react';
 import { useKalLock } from '../../components/kals/useKalLock';
+import { HiddenNotice } from '../../components/safety/HiddenNotice';
 import { Banner } from '../../components/ui';
 import { t } from '../../i18n';
 
@@ -25,13 +25,11 @@ export function ReadOnlyNotice({ kal }: { kal: KalSummary }): ReactElement {
     <Banner
       icon={ArchiveIcon}
       title={t('This KAL is closed')}
-      message={t('It stays here as a keepsake.')}
+      message={t(
+        'Everything stays readable, so you can finish in your own time.',
+      )}
     />
   ) : (
-    <Banner
-      icon={EyeSlashIcon}
-      title={t('This KAL is under review')}
-      message={t('Only you can see it until a moderator has looked at it.')}
-    />
+    <HiddenNotice targetType="kal" targetId={kal.id} />
   );
 }

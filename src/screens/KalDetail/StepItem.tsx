@@ -1,19 +1,19 @@
-import { useNavigation } from '@react-navigation/native';
-import type { KalDetail, KalStep } from '@woolgather/domain/kals/records';
+import type { KalStep } from '@woolgather/domain/kals/records';
+import { findTargetConflict } from '@woolgather/domain/kals/schedule';
 import { isStepReleased } from '@woolgather/domain/kals/spoilers';
-import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
-import { CaretUpIcon } from 'phosphor-react-native/src/icons/CaretUp';
+import { getStanding } from '@woolgather/domain/kals/standing';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { CircleIcon } from 'phosphor-react-native/src/icons/Circle';
 import { FlagIcon } from 'phosphor-react-native/src/icons/Flag';
 import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatPercent } from '../../components/kals/kalText';
-import { LinkedText } from '../../components/LinkedText';
-import { Button, Icon, ListRow, ProgressBar, Text } from '../../components/ui';
+import { formatStepDate, getStepTitle } from '../../components/kals/stepText';
+import { Icon, ListRow, ProgressBar, Text } from '../../components/ui';
 import { formatNumber, joinFacts, t } from '../../i18n';
-import { formatDate } from '../../i18n/dates';
+import type { JoinedKal } from './kalPermissions';
+import { useOpenStep } from './useOpenStep';
 
 const STATE_ICONS = {
   done: { icon: CheckCircleIcon, tone: 'good', weight: 'fill' },
@@ -23,42 +23,26 @@ const STATE_ICONS = {
 } as const;
 
 interface StepItemProps {
-  kal: KalDetail;
+  kal: JoinedKal;
   step: KalStep;
-  isNext: boolean;
-  canEdit: boolean;
 }
 
-function getStepState({
-  kal,
-  step,
-  isNext,
-}: StepItemProps): keyof typeof STATE_ICONS {
-  if (!isStepReleased(kal, step)) {
+function getStepState({ kal, step }: StepItemProps): keyof typeof STATE_ICONS {
+  const { progress } = kal.membership;
+  if (step.locked || !isStepReleased(kal, step)) {
     return 'locked';
   }
-  if (step.targetPercent <= (kal.membership?.progress ?? 0)) {
+  if (step.targetPercent <= progress) {
     return 'done';
   }
-  return isNext ? 'next' : 'later';
+  return step === getStanding(kal, progress)?.nextStep ? 'next' : 'later';
 }
 
-function formatStepDate(kal: KalDetail, step: KalStep): string {
-  const date = formatDate(step.date);
-  if (!kal.mystery) {
-    return t('Due {{date}}', { date });
-  }
-  return isStepReleased(kal, step)
-    ? t('Unlocked {{date}}', { date })
-    : t('Unlocks {{date}}', { date });
-}
-
-function HostSummary({
-  kal,
-  step,
-  canEdit,
-}: StepItemProps): ReactElement | null {
-  const navigation = useNavigation();
+function HostSummary({ kal, step }: StepItemProps): ReactElement | null {
+  const earlierConflict = findTargetConflict(
+    kal.steps.slice(0, kal.steps.indexOf(step)),
+    step,
+  );
   if (step.reachedCount === null) {
     return null;
   }
@@ -67,66 +51,45 @@ function HostSummary({
     memberCount: formatNumber(kal.memberCount),
   });
   return (
-    <View className="-mt-2 min-h-touch flex-row items-center gap-3 pb-1 pl-[46px]">
-      <View className="flex-1 gap-1 pr-3">
-        <ProgressBar
-          percent={(100 * step.reachedCount) / kal.memberCount}
-          label={label}
-        />
-        <Text aria-hidden variant="micro" tone="soft">
-          {label}
+    <View className="gap-1 pb-3 pl-[46px] pr-3">
+      <ProgressBar
+        percent={(100 * step.reachedCount) / kal.memberCount}
+        label={label}
+      />
+      <Text aria-hidden variant="micro" tone="soft">
+        {label}
+      </Text>
+      {earlierConflict && (
+        <Text variant="micro" tone="danger">
+          {t('Its target is below that of “{{title}}”, which comes earlier', {
+            title: earlierConflict.title,
+          })}
         </Text>
-      </View>
-      {canEdit && (
-        <Button
-          label={t('Edit')}
-          aria-label={t('Edit {{title}}', { title: step.title })}
-          variant="link"
-          size="small"
-          onPress={() =>
-            navigation.navigate('EditKalStep', {
-              kalId: kal.id,
-              stepId: step.id,
-            })
-          }
-        />
       )}
     </View>
   );
 }
 
-/** Only the next step starts expanded, so a maker who is behind doesn't glimpse a later clue. */
+/** Shows no content, so a maker who is behind doesn't glimpse a later clue. */
 export function StepItem(props: StepItemProps): ReactElement {
-  const { kal, step, isNext } = props;
-  const [isExpanded, setIsExpanded] = useState(isNext);
+  const { kal, step } = props;
+  const openStep = useOpenStep(kal);
   const state = getStepState(props);
   const facts = [
-    formatStepDate(kal, step),
+    step.hidden ? t('Hidden by moderation') : formatStepDate(kal, step),
     formatPercent(step.targetPercent),
     state === 'done' && t('Done'),
+    step.correctedAt && t('Corrected'),
   ];
 
   return (
     <View>
       <ListRow
         leading={<Icon size={22} {...STATE_ICONS[state]} />}
-        title={step.title}
+        title={getStepTitle(kal, step)}
         subtitle={joinFacts(facts)}
-        {...(step.notes && {
-          'aria-expanded': isExpanded,
-          trailing: (
-            <Icon
-              icon={isExpanded ? CaretUpIcon : CaretDownIcon}
-              size={16}
-              tone="soft"
-            />
-          ),
-          onPress: () => setIsExpanded(!isExpanded),
-        })}
+        onPress={step.locked ? undefined : () => openStep(step)}
       />
-      {isExpanded && step.notes ? (
-        <LinkedText className="pb-4 pl-[46px] pr-3">{step.notes}</LinkedText>
-      ) : null}
       <HostSummary {...props} />
     </View>
   );

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { KalDetail, KalMembership } from '@woolgather/domain/kals/records';
+import { ArchiveIcon } from 'phosphor-react-native/src/icons/Archive';
 import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
 import { BellSlashIcon } from 'phosphor-react-native/src/icons/BellSlash';
 import { EyeIcon } from 'phosphor-react-native/src/icons/Eye';
 import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
 import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
+import { ShareNetworkIcon } from 'phosphor-react-native/src/icons/ShareNetwork';
 import { SignOutIcon } from 'phosphor-react-native/src/icons/SignOut';
 import { useConfirmedRequest } from '../../components/hooks/useConfirmedRequest';
 import { useSafetyActions } from '../../components/safety/useSafetyActions';
@@ -22,15 +24,18 @@ import {
   useUpdateKalMembershipMutation,
 } from '../../services/kalEndpoints';
 import { useKalPermissions } from './kalPermissions';
+import { useShareKal } from './useShareKal';
 
 export function useKalMenu(kal: KalDetail): () => void {
   const { id: kalId, host, membership } = kal;
+  const isClosed = kal.status === 'closed';
   const navigation = useNavigation();
   const { closeScreen } = useCloseScreen();
   const openMenu = useActionMenu();
   const sendConfirmed = useConfirmedRequest();
   const { createSafetyActions } = useSafetyActions();
   const { isHost } = useKalPermissions(kal);
+  const shareKal = useShareKal(kal);
   const [muteThread] = useMuteThreadMutation();
   const [updateMembership] = useUpdateKalMembershipMutation();
   const [leaveKal] = useLeaveKalMutation();
@@ -44,15 +49,23 @@ export function useKalMenu(kal: KalDetail): () => void {
       );
   }
 
+  function setArchived(archived: boolean): void {
+    updateMembership({ kalId, archived })
+      .unwrap()
+      .then(
+        () => showToast(archived ? t('KAL archived') : t('Back in My KALs')),
+        showErrorToast,
+      );
+  }
+
   function confirmLeave(): void {
-    const message =
-      kal.status === 'closed'
-        ? t(
-            'Your milestones go with you, and a closed KAL can’t be joined again.',
-          )
-        : t(
-            'Your milestones go with you. Join again while it’s open and they come back.',
-          );
+    const message = isClosed
+      ? t(
+          'Your milestones go with you, and a closed KAL can’t be joined again.',
+        )
+      : t(
+          'Your milestones go with you. Join again while it’s open and they come back.',
+        );
     sendConfirmed(
       {
         title: t('Leave {{name}}?', { name: kal.name }),
@@ -66,6 +79,7 @@ export function useKalMenu(kal: KalDetail): () => void {
   function createMemberActions({
     muted,
     showsSpoilers,
+    archived,
   }: KalMembership): (MenuAction | false)[] {
     return [
       {
@@ -73,20 +87,27 @@ export function useKalMenu(kal: KalDetail): () => void {
         icon: InfoIcon,
         onPress: () => navigation.navigate('KalAbout', { kalId }),
       },
+      { label: t('Share'), icon: ShareNetworkIcon, onPress: shareKal },
       {
         label: muted ? t('Unmute notifications') : t('Mute notifications'),
         icon: muted ? BellIcon : BellSlashIcon,
         onPress: () => setMuted(!muted),
       },
-      kal.mystery && {
-        label: showsSpoilers ? t('Hide spoilers') : t('Show all spoilers'),
-        icon: showsSpoilers ? EyeSlashIcon : EyeIcon,
-        onPress: () =>
-          updateMembership({ kalId, showsSpoilers: !showsSpoilers })
-            .unwrap()
-            .catch(showErrorToast),
+      kal.mystery &&
+        !isHost && {
+          label: showsSpoilers ? t('Hide spoilers') : t('Show all spoilers'),
+          icon: showsSpoilers ? EyeSlashIcon : EyeIcon,
+          onPress: () =>
+            updateMembership({ kalId, showsSpoilers: !showsSpoilers })
+              .unwrap()
+              .catch(showErrorToast),
+        },
+      (isClosed || archived) && {
+        label: archived ? t('Move back to My KALs') : t('Archive'),
+        icon: ArchiveIcon,
+        onPress: () => setArchived(!archived),
       },
-      !isHost && {
+      (!isHost || isClosed) && {
         label: t('Leave KAL'),
         icon: SignOutIcon,
         onPress: confirmLeave,

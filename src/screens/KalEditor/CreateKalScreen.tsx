@@ -1,5 +1,6 @@
 import { addDaysToDay, formatDay } from '@woolgather/domain/kals/calendar';
 import type { CreateKalRequest } from '@woolgather/domain/kals/requests';
+import { DEFAULT_KAL_DAY_COUNT } from '@woolgather/domain/kals/schedule';
 import { useState, type ReactElement } from 'react';
 import { v4 as createUuid } from 'uuid';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
@@ -10,8 +11,6 @@ import {
   useUpdateKalMutation,
 } from '../../services/kalEndpoints';
 import { KalForm } from './KalForm';
-
-const DEFAULT_DAY_COUNT = 28;
 
 export function CreateKalScreen({
   route,
@@ -24,10 +23,10 @@ export function CreateKalScreen({
   const today = formatDay(new Date());
 
   async function saveKal(values: CreateKalRequest): Promise<void> {
-    await createKal({ ...values, id: kalId }).unwrap();
+    const { id } = await createKal(values).unwrap();
     // If only the response was lost, the KAL exists as first sent, without the edits made since.
-    if (isRetry) {
-      await updateKal({ ...values, kalId }).unwrap();
+    if (isRetry || id !== kalId) {
+      await updateKal({ ...values, kalId: id }).unwrap();
     }
   }
 
@@ -35,22 +34,25 @@ export function CreateKalScreen({
     <KalForm
       title={t('Start a KAL')}
       submitLabel={t('Create KAL')}
-      initialProject={project}
+      formKey={`kal:new:${project?.id ?? ''}`}
       initialValues={{
+        id: kalId,
+        project,
         name: '',
         description: '',
         craft: project?.craft ?? 'knit',
         projectId: project?.id ?? null,
         coverUrl: null,
         startDate: today,
-        endDate: addDaysToDay(today, DEFAULT_DAY_COUNT),
+        endDate: addDaysToDay(today, DEFAULT_KAL_DAY_COUNT),
+        finishByDate: null,
         timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
         mystery: false,
         premiumOnly: false,
       }}
       canRequirePremium
       onSave={saveKal}
-      onSaved={() => replaceScreen('KalDetail', { kalId })}
+      onSaved={({ id = kalId }) => replaceScreen('KalDetail', { kalId: id })}
     />
   );
 }

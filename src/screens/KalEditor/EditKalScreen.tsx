@@ -18,7 +18,12 @@ export function EditKalScreen({ route }: ScreenProps<'EditKal'>): ReactElement {
           title={t('Edit KAL')}
           submitLabel={t('Save changes')}
           initialValues={kal}
-          initialProject={kal.project}
+          formKey={`kal:${kalId}`}
+          startHint={
+            kal.steps.length > 0
+              ? t('Postponing moves the schedule too.')
+              : undefined
+          }
           canRequirePremium={kal.premiumOnly || kal.memberCount === 1}
           onSave={(_values, changes) =>
             updateKal({ ...changes, kalId }).unwrap()

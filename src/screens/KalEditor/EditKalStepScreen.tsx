@@ -1,5 +1,3 @@
-import { addDaysToDay } from '@woolgather/domain/kals/calendar';
-import { COMPLETE_PERCENT } from '@woolgather/domain/kals/progress';
 import type { KalDetail, KalStep } from '@woolgather/domain/kals/records';
 import {
   createStepSchema,
@@ -7,14 +5,20 @@ import {
   MAX_STEP_TITLE_LENGTH,
   type CreateStepRequest,
 } from '@woolgather/domain/kals/requests';
+import { findTargetConflict } from '@woolgather/domain/kals/schedule';
+import { isStepReleased } from '@woolgather/domain/kals/spoilers';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
+import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import type { ReactElement } from 'react';
-import { v4 as createUuid } from 'uuid';
+import { useWatch, type Control } from 'react-hook-form';
+import { FormDayField } from '../../components/FormDayField';
 import { useConfirmedRequest } from '../../components/hooks/useConfirmedRequest';
+import { usePhotoUpload } from '../../components/hooks/usePhotoUpload';
 import { useSubmit } from '../../components/hooks/useSubmit';
 import { KalLoader } from '../../components/kals/KalLoader';
 import { getStepLabels } from '../../components/kals/stepLabels';
 import {
+  Banner,
   Button,
   FieldRow,
   FormNumberField,
@@ -23,6 +27,7 @@ import {
   IconButton,
   OfflineBanner,
   ScrollScreen,
+  Text,
   useChangedValues,
   useFormGuard,
   useSchemaForm,
@@ -35,28 +40,48 @@ import {
   useDeleteKalStepMutation,
   useUpdateKalStepMutation,
 } from '../../services/kalEndpoints';
-import { FormDayField } from './FormDayField';
+import { proposeStep } from './proposeStep';
+import { StepFileField, StepPhotosField } from './StepAttachmentFields';
 
-const DAYS_BETWEEN_STEPS = 7;
-const PERCENT_BETWEEN_STEPS = 25;
-
-/** Continues the schedule a week after its last step. A mystery's first clue opens on the start date. */
-function proposeStep(kal: KalDetail): CreateStepRequest {
-  const lastStep = kal.steps.at(-1);
-  const dayCount = kal.mystery && !lastStep ? 0 : DAYS_BETWEEN_STEPS;
-  const date = addDaysToDay(lastStep?.date ?? kal.startDate, dayCount);
-  return {
-    id: createUuid(),
-    title: kal.mystery
-      ? t('Clue {{number}}', { number: kal.steps.length + 1 })
-      : '',
-    notes: '',
-    date: date < kal.endDate ? date : kal.endDate,
-    targetPercent: Math.min(
-      (lastStep?.targetPercent ?? 0) + PERCENT_BETWEEN_STEPS,
-      COMPLETE_PERCENT,
-    ),
-  };
+/** Warns, without refusing, when the targets would not rise with the dates. */
+function TargetWarning({
+  kal,
+  control,
+}: {
+  kal: KalDetail;
+  control: Control<CreateStepRequest>;
+}): ReactElement | null {
+  const [id, date, targetPercent] = useWatch({
+    control,
+    name: ['id', 'date', 'targetPercent'],
+  });
+  const conflict =
+    targetPercent > 0 &&
+    findTargetConflict(
+      kal.steps.filter(step => step.id !== id),
+      { date, targetPercent },
+    );
+  if (!conflict) {
+    return null;
+  }
+  const values = { title: conflict.title, percent: conflict.targetPercent };
+  return (
+    <Banner
+      tone="accent"
+      icon={WarningIcon}
+      title={
+        conflict.date < date
+          ? t(
+              '“{{title}}” comes earlier, and already reaches {{percent}}%',
+              values,
+            )
+          : t('“{{title}}” comes later, but reaches only {{percent}}%', values)
+      }
+      message={t(
+        'Makers would skip the later one. Targets should rise with the dates.',
+      )}
+    />
+  );
 }
 
 function StepForm({
@@ -70,10 +95,21 @@ function StepForm({
   const labels = getStepLabels(kal);
   const form = useSchemaForm(
     createStepSchema,
-    step ? { ...step, notes: step.notes ?? '' } : proposeStep(kal),
+    step
+      ? {
+          ...step,
+          notes: step.notes ?? '',
+          photoUrls: step.photos.map(photo => photo.url),
+        }
+      : proposeStep(kal),
   );
   const allowLeaving = useFormGuard(`step:${step?.id ?? kal.id}`, form);
   const pickChanges = useChangedValues(form);
+  const upload = usePhotoUpload(({ url }) =>
+    form.setValue('photoUrls', [...(form.getValues('photoUrls') ?? []), url], {
+      shouldDirty: true,
+    }),
+  );
   const getKey = () => ({ kalId: kal.id, id: form.getValues('id')! });
   const sendConfirmed = useConfirmedRequest();
   const [createStep] = useCreateKalStepMutation();
@@ -101,7 +137,9 @@ function StepForm({
   async function handleDelete(): Promise<void> {
     const question = {
       title: t('Delete “{{title}}”?', { title: form.getValues('title') }),
-      message: t('Its notes go with it. Everyone’s progress stays as it is.'),
+      message: t(
+        'Its notes, photos and pattern go with it. Everyone’s progress stays as it is.',
+      ),
       confirmLabel: t('Delete'),
     };
     if (await sendConfirmed(question, () => deleteStep(getKey()))) {
@@ -127,7 +165,12 @@ function StepForm({
         />
       }
       footer={
-        <Button label={t('Save')} loading={isSubmitting} onPress={submitForm} />
+        <Button
+          label={t('Save')}
+          loading={isSubmitting}
+          disabled={upload.isUploading}
+          onPress={submitForm}
+        />
       }
     >
       <OfflineBanner />
@@ -135,7 +178,7 @@ function StepForm({
         control={form.control}
         name="title"
         label={t('Title')}
-        hint={t('Everyone can see the title and date, also before joining.')}
+        hint={labels.titleHint}
         maxCharacters={MAX_STEP_TITLE_LENGTH}
       />
       <FieldRow>
@@ -154,6 +197,7 @@ function StepForm({
           inputMode="numeric"
         />
       </FieldRow>
+      <TargetWarning kal={kal} control={form.control} />
       <FormTextField
         control={form.control}
         name="notes"
@@ -163,6 +207,15 @@ function StepForm({
         multiline
         optional
       />
+      <StepFileField control={form.control} />
+      <StepPhotosField control={form.control} upload={upload} />
+      {step && isStepReleased(kal, step) && (
+        <Text variant="caption" tone="soft">
+          {t(
+            'If you change the notes, pattern or photos, makers who have opened this are told of the correction.',
+          )}
+        </Text>
+      )}
     </ScrollScreen>
   );
 }

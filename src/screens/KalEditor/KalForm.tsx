@@ -1,6 +1,7 @@
 import {
   addDaysToDay,
   countDaysBetween,
+  formatDay,
 } from '@woolgather/domain/kals/calendar';
 import {
   createKalSchema,
@@ -11,8 +12,9 @@ import {
 import { CRAFT_LABELS } from '@woolgather/domain/projects/crafts';
 import type { ProjectSummary } from '@woolgather/domain/projects/records';
 import { stringSchema } from '@woolgather/domain/validation/scalars';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
+import { FormDayField } from '../../components/FormDayField';
 import { usePhotoUpload } from '../../components/hooks/usePhotoUpload';
 import { useSubmit } from '../../components/hooks/useSubmit';
 import { PhotoField } from '../../components/PhotoField';
@@ -26,11 +28,10 @@ import {
   OfflineBanner,
   ScrollScreen,
   useChangedValues,
-  useDiscardGuard,
+  useFormGuard,
   useSchemaForm,
 } from '../../components/ui';
 import { t } from '../../i18n';
-import { FormDayField } from './FormDayField';
 import { KalOptions } from './KalOptions';
 import { TargetProjectField } from './TargetProjectField';
 import { TimeZoneField } from './TimeZoneField';
@@ -40,63 +41,80 @@ const USER_CHANGE = { shouldDirty: true, shouldValidate: true };
 // Only the server checks the time zone: a phone's Intl can lack names that are on the server's list.
 const kalFormSchema = createKalSchema.fork('timeZone', () => stringSchema);
 
+/** `project` is not submitted. It is a value so that a restored form can show it. */
+export type KalFormValues = CreateKalRequest & {
+  project: ProjectSummary | null;
+};
+
 interface KalFormProps {
+  /** Names the form's saved copy. */
+  formKey: string;
   title: string;
   submitLabel: string;
-  initialValues: CreateKalRequest;
-  initialProject: ProjectSummary | null;
+  initialValues: KalFormValues;
+  startHint?: string;
   canRequirePremium: boolean;
   onSave: (
     values: CreateKalRequest,
     changes: Partial<CreateKalRequest>,
   ) => Promise<unknown>;
-  onSaved: () => void;
+  onSaved: (values: CreateKalRequest) => void;
 }
 
 export function KalForm({
   title,
   submitLabel,
   initialValues,
-  initialProject,
+  formKey,
+  startHint,
   canRequirePremium,
   onSave,
   onSaved,
 }: KalFormProps): ReactElement {
-  const form = useSchemaForm(kalFormSchema, initialValues);
+  const form = useSchemaForm<CreateKalRequest, KalFormValues>(
+    kalFormSchema,
+    initialValues,
+  );
   const { control, setValue } = form;
-  const { errors, isDirty } = form.formState;
-  const [startDate, endDate, timeZone, coverUrl, mystery] = useWatch({
+  const { errors } = form.formState;
+  const [startDate, endDate, timeZone, coverUrl, mystery, project] = useWatch({
     control,
-    name: ['startDate', 'endDate', 'timeZone', 'coverUrl', 'mystery'],
+    name: [
+      'startDate',
+      'endDate',
+      'timeZone',
+      'coverUrl',
+      'mystery',
+      'project',
+    ],
   });
-  const [project, setProject] = useState(initialProject);
   const upload = usePhotoUpload(photo =>
     setValue('coverUrl', photo.url, USER_CHANGE),
   );
-  const allowLeaving = useDiscardGuard(isDirty);
+  const allowLeaving = useFormGuard(formKey, form);
   const pickChanges = useChangedValues(form);
   const { submitForm, isSubmitting } = useSubmit(form, async values => {
     await onSave(values, pickChanges(values));
     allowLeaving();
-    onSaved();
+    onSaved(values);
   });
 
   function handleProjectChange(selectedProject: ProjectSummary | null): void {
-    setProject(selectedProject);
+    setValue('project', selectedProject);
     setValue('projectId', selectedProject?.id ?? null, USER_CHANGE);
     if (selectedProject) {
       setValue('craft', selectedProject.craft, USER_CHANGE);
     }
   }
 
-  /** A start that passes the end moves the end too, and the KAL keeps its length. */
+  /** Postponing moves the other dates too, so the KAL keeps its length. */
   function handleStartChanged(day: string, previousDay: string): void {
-    if (day > endDate) {
-      setValue(
-        'endDate',
-        addDaysToDay(day, countDaysBetween(previousDay, endDate)),
-        USER_CHANGE,
-      );
+    const shiftDays = countDaysBetween(previousDay, day);
+    for (const name of ['endDate', 'finishByDate'] as const) {
+      const date = form.getValues(name);
+      if (date && day >= formatDay(new Date())) {
+        setValue(name, addDaysToDay(date, shiftDays), USER_CHANGE);
+      }
     }
   }
 
@@ -136,7 +154,7 @@ export function KalForm({
         hint={
           mystery
             ? t(
-                'Everyone can see its photos, so leave it out to keep the surprise.',
+                'Makers see it only once they finish, and its page doesn’t lead here.',
               )
             : undefined
         }
@@ -153,6 +171,7 @@ export function KalForm({
           control={control}
           name="startDate"
           label={t('Starts')}
+          hint={startHint}
           onChanged={handleStartChanged}
         />
         <FormDayField
@@ -162,6 +181,17 @@ export function KalForm({
           minDay={startDate}
         />
       </FieldRow>
+      <FormDayField
+        control={control}
+        name="finishByDate"
+        label={t('Finish by, for prizes')}
+        hint={t(
+          'Those who finish by this day enter your prize draws. The KAL stays open until it ends.',
+        )}
+        minDay={startDate}
+        maxDay={endDate}
+        optional
+      />
       <TimeZoneField
         value={timeZone}
         error={errors.timeZone?.message}
@@ -174,7 +204,11 @@ export function KalForm({
         error={errors.coverUrl?.message}
         onRemove={() => setValue('coverUrl', null, USER_CHANGE)}
       />
-      <KalOptions control={control} canRequirePremium={canRequirePremium} />
+      <KalOptions
+        control={control}
+        wasMystery={initialValues.mystery}
+        canRequirePremium={canRequirePremium}
+      />
     </ScrollScreen>
   );
 }

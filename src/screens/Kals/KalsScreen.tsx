@@ -10,17 +10,28 @@ import {
   Screen,
   SegmentedControl,
 } from '../../components/ui';
+import { useQuery } from '../../hooks/useQuery';
 import { useVerifiedAction } from '../../hooks/useVerifiedAction';
 import { t } from '../../i18n';
+import { queryKals } from '../../services/kalEndpoints';
 import { DiscoverList } from './DiscoverList';
 import { MyKalList } from './MyKalList';
 
-const SCOPE_LABELS = { mine: 'My KALs', discover: 'Discover' };
+const SCOPE_LABELS = {
+  mine: 'My KALs',
+  discover: 'Discover',
+  archived: 'Archived',
+};
 
 export function KalsScreen(): ReactElement {
   const navigation = useNavigation();
   const runVerified = useVerifiedAction();
   const [scope, setScope] = useState<keyof typeof SCOPE_LABELS>('mine');
+  const { data: archive } = useQuery(queryKals({ scope: 'archived' }));
+  const options = createOptions(SCOPE_LABELS).filter(
+    ({ value }) =>
+      value !== 'archived' || value === scope || archive?.items.length,
+  );
 
   function startKal(): void {
     runVerified(() => navigation.navigate('CreateKal'));
@@ -45,14 +56,18 @@ export function KalsScreen(): ReactElement {
       <Column className="gap-3 px-4 pb-3">
         <SegmentedControl
           label={t('KALs to show')}
-          options={createOptions(SCOPE_LABELS)}
+          options={options}
           value={scope}
           onChange={setScope}
         />
         <OfflineBanner />
       </Column>
-      {scope === 'mine' ? (
-        <MyKalList onDiscover={() => setScope('discover')} />
+      {scope !== 'discover' ? (
+        <MyKalList
+          key={scope}
+          scope={scope}
+          onDiscover={() => setScope('discover')}
+        />
       ) : (
         <DiscoverList onStartKal={startKal} />
       )}

@@ -23,11 +23,13 @@ function groupByStatus(kals: KalSummary[]): KalSummary[] {
 }
 
 export function MyKalList({
+  scope,
   onDiscover,
 }: {
+  scope: 'mine' | 'archived';
   onDiscover: () => void;
 }): ReactElement {
-  const list = usePagedList(queryKals({ scope: 'mine' }));
+  const list = usePagedList(queryKals({ scope }));
   const kals = list.items;
   const items = useMemo(() => kals && groupByStatus(kals), [kals]);
 
@@ -39,7 +41,11 @@ export function MyKalList({
       empty={
         <EmptyState
           icon={UsersThreeIcon}
-          title={t('Make something together')}
+          title={
+            scope === 'mine'
+              ? t('Make something together')
+              : t('Nothing is archived')
+          }
           message={t(
             'In a knit-along or crochet-along, a group makes the same thing, shares progress and cheers each other on.',
           )}

@@ -5,24 +5,30 @@ import { MODAL_OPTIONS } from '../../navigation/routeOptions';
 import type { StackRoute, TabRoute } from '../../navigation/types';
 import { KalAboutScreen } from '../KalDetail/KalAboutScreen';
 import { KalDetailScreen } from '../KalDetail/KalDetailScreen';
+import { KalKitScreen } from '../KalDetail/KalKitScreen';
 import { KalMembersScreen } from '../KalDetail/KalMembersScreen';
-import { KalScheduleScreen } from '../KalDetail/KalScheduleScreen';
+import { KalStepScreen } from '../KalDetail/KalStepScreen';
+import { AddKalStepRunScreen } from '../KalEditor/AddKalStepRunScreen';
 import { CreateKalScreen } from '../KalEditor/CreateKalScreen';
 import { EditKalScreen } from '../KalEditor/EditKalScreen';
 import { EditKalStepScreen } from '../KalEditor/EditKalStepScreen';
+import { EditKalSuppliesScreen } from '../KalEditor/EditKalSuppliesScreen';
 import { KalsScreen } from './KalsScreen';
 
-export type KalSection = 'progress' | 'chat' | 'finished';
+export type KalSection = 'progress' | 'schedule' | 'chat' | 'finished';
 
 declare module '../../navigation/types' {
   interface RouteParams {
-    KalDetail: { kalId: string; section?: KalSection };
-    KalAbout: { kalId: string };
-    KalSchedule: { kalId: string };
+    KalDetail: { kalId: string; section?: KalSection; previewStepId?: string };
+    KalAbout: { kalId: string; previewStepId?: string };
+    KalStep: { kalId: string; stepId: string; previewStepId?: string };
+    KalKit: { kalId: string };
     KalMembers: { kalId: string; isChoosingHost?: boolean };
     CreateKal: { project?: ProjectSummary } | undefined;
     EditKal: { kalId: string };
     EditKalStep: { kalId: string; stepId?: string };
+    AddKalStepRun: { kalId: string };
+    EditKalSupplies: { kalId: string };
   }
 }
 
@@ -38,16 +44,23 @@ export const kalRoutes: StackRoute[] = [
   {
     name: 'KalDetail',
     component: KalDetailScreen,
-    path: 'kals/:kalId/:section(progress|chat|finished)?',
+    path: 'kals/:kalId/:section(progress|schedule|chat|finished)?',
   },
   { name: 'KalAbout', component: KalAboutScreen },
-  {
-    name: 'KalSchedule',
-    component: KalScheduleScreen,
-    path: 'kals/:kalId/schedule',
-  },
+  { name: 'KalStep', component: KalStepScreen },
+  { name: 'KalKit', component: KalKitScreen },
   { name: 'KalMembers', component: KalMembersScreen },
   { name: 'CreateKal', component: CreateKalScreen, options: MODAL_OPTIONS },
   { name: 'EditKal', component: EditKalScreen, options: MODAL_OPTIONS },
   { name: 'EditKalStep', component: EditKalStepScreen, options: MODAL_OPTIONS },
+  {
+    name: 'AddKalStepRun',
+    component: AddKalStepRunScreen,
+    options: MODAL_OPTIONS,
+  },
+  {
+    name: 'EditKalSupplies',
+    component: EditKalSuppliesScreen,
+    options: MODAL_OPTIONS,
+  },
 ];

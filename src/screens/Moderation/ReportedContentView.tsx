@@ -4,16 +4,17 @@ import type {
   ReportGroup,
 } from '@woolgather/domain/moderation/records';
 import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ExpandableText } from '../../components/ExpandableText';
+import { PatternFileRow } from '../../components/patterns/PatternFileRow';
 import { Button, Photo, SectionLabel, Touchable } from '../../components/ui';
 import { t } from '../../i18n';
 
 function ContentMedia({
   photoUrls,
   videoUrl,
-}: Omit<ReportedContent, 'text'>): ReactElement {
+}: Pick<ReportedContent, 'photoUrls' | 'videoUrl'>): ReactElement {
   const navigation = useNavigation();
   return (
     <>
@@ -55,6 +56,7 @@ export function ReportedContentView({
   group: ReportGroup;
 }): ReactElement {
   const { content, reportedText, reportedPhotoUrls, reportedVideoUrl } = group;
+  const navigation = useNavigation();
   const editedText = content?.text === reportedText ? undefined : content?.text;
   const addedPhotoUrls =
     content?.photoUrls.filter(url => !reportedPhotoUrls.includes(url)) ?? [];
@@ -71,6 +73,14 @@ export function ReportedContentView({
       )}
       {editedText ? <ExpandableText text={editedText} /> : null}
       <ContentMedia photoUrls={addedPhotoUrls} videoUrl={null} />
+      {content?.patternFileIds.map((fileId, index) => (
+        <PatternFileRow
+          key={index}
+          flush
+          fileId={fileId}
+          onPress={() => navigation.navigate('PatternReader', { fileId })}
+        />
+      ))}
     </View>
   );
 }

@@ -9,6 +9,7 @@ export const TARGET_LABELS: Record<ReportTargetType, string> = {
   message: 'Message',
   kal: 'KAL',
   milestone: 'Milestone',
+  step: 'Clue or step',
   ad: 'Ad',
   bio: 'Bio',
 };

@@ -2,9 +2,11 @@ import type { NotebookEntry } from '@woolgather/domain/notebook/records';
 import { DotsThreeIcon } from 'phosphor-react-native/src/icons/DotsThree';
 import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
 import { NotePencilIcon } from 'phosphor-react-native/src/icons/NotePencil';
+import { WifiSlashIcon } from 'phosphor-react-native/src/icons/WifiSlash';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { CounterPanel } from '../../components/counters/CounterPanel';
+import { PostProgressOffer } from '../../components/kals/PostProgressOffer';
 import { EntryPattern } from '../../components/patterns/EntryPattern';
 import { PatternCredit } from '../../components/projects/PatternCredit';
 import {
@@ -20,7 +22,6 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { MAX_BAR_FONT_SCALE } from '../../theme/tokens';
-import { WifiSlashIcon } from 'phosphor-react-native/src/icons/WifiSlash';
 import { DetailSection } from './DetailSection';
 import { EntryHeading } from './EntryHeading';
 import { EntryLoader } from './EntryLoader';
@@ -94,6 +95,7 @@ function EntryView({ entry }: { entry: NotebookEntry }): ReactElement {
         )}
         <EntryPattern entry={entry} />
       </View>
+      <PostProgressOffer entry={entry} />
       <YarnSection entry={entry} />
       <JournalSection entryId={entry.id} />
       <DetailSection entry={entry} />

@@ -119,11 +119,19 @@ function removeExtension(url: string | null): string | undefined {
   return url?.replace(/\.\w+$/, '');
 }
 
+function compareNewestFirst(
+  first: { createdAt: string },
+  second: { createdAt: string },
+): number {
+  return Date.parse(second.createdAt) - Date.parse(first.createdAt);
+}
+
 const RECORD_KINDS: { [Kind in RecordKind]: KindDefinition<Records[Kind]> } = {
   block: {},
   comment: {
     listOwnerIds: comment => [comment.authorId],
     nestedKinds: { author: 'user', replyTo: 'comment' },
+    compare: compareNewestFirst,
   },
   conversation: {
     listOwnerIds: conversation => [conversation.peer.id],
@@ -170,6 +178,7 @@ const RECORD_KINDS: { [Kind in RecordKind]: KindDefinition<Records[Kind]> } = {
   },
   milestone: {
     listOwnerIds: milestone => [milestone.userId],
+    compare: compareNewestFirst,
     nestedKinds: { user: 'user' },
   },
   moderationAction: {},

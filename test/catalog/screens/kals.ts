@@ -17,10 +17,33 @@ export function listKalScreens({ getKalId }: Community): CatalogScreen[] {
     { name: 'kal-chat', ...kal, steps: [selectRadio(/^Chat/)] },
     { name: 'kal-finished', ...kal, steps: [selectRadio(/^Finished/)] },
     { name: 'kal-about', route: 'KalAbout', params },
-    { name: 'kal-schedule', route: 'KalSchedule', params },
+    { name: 'kal-schedule', ...kal, steps: [selectRadio('Schedule')] },
     { name: 'kal-members', route: 'KalMembers', params },
     { name: 'kal-mystery', route: 'KalDetail', params: mysteryParams },
-    { name: 'kal-clues', route: 'KalSchedule', params: mysteryParams },
+    {
+      name: 'kal-clues',
+      route: 'KalDetail',
+      params: { ...mysteryParams, section: 'schedule' },
+    },
+    {
+      name: 'kal-clue',
+      route: 'KalStep',
+      startRoute: 'KalDetail',
+      params: mysteryParams,
+      steps: [pressButton(/^Up next/)],
+    },
+    {
+      name: 'kal-mystery-chat',
+      route: 'KalDetail',
+      params: { ...mysteryParams, section: 'chat' },
+    },
+    {
+      name: 'kal-reply',
+      route: 'KalDetail',
+      params: { ...mysteryParams, section: 'chat' },
+      steps: [pressButton(/It blocks flat/), pressButton('Reply')],
+    },
+    { name: 'kal-kit', route: 'KalKit', params: mysteryParams },
     {
       name: 'kal-preview',
       route: 'KalDetail',
@@ -60,5 +83,16 @@ export function listHostScreens({ getKalId }: Community): CatalogScreen[] {
     },
     { name: 'kal-edit', route: 'EditKal', params },
     { name: 'kal-step', route: 'EditKalStep', params },
+    { name: 'kal-step-run', route: 'AddKalStepRun', params },
+    { name: 'kal-supplies', route: 'EditKalSupplies', params },
+    {
+      name: 'kal-as-member',
+      ...kal,
+      steps: [
+        openHostTools,
+        pressButton('View as a member'),
+        selectRadio(/^Step 2/),
+      ],
+    },
   ];
 }

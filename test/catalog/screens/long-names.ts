@@ -107,7 +107,11 @@ export async function createLongNamesSession(community: Community) {
     },
     { name: 'kals', route: 'Kals' },
     { name: 'kal', route: 'KalDetail', params: { kalId } },
-    { name: 'kal-schedule', route: 'KalSchedule', params: { kalId } },
+    {
+      name: 'kal-schedule',
+      route: 'KalDetail',
+      params: { kalId, section: 'schedule' },
+    },
     { name: 'entry', route: 'NotebookEntry', params: { entryId } },
     { name: 'stash', route: 'Stash' },
     { name: 'yarn', route: 'StashYarn', params: { yarnId } },
