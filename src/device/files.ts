@@ -23,11 +23,12 @@ export interface FileStore {
   /** The result is valid until the app restarts: persist `path` instead. */
   getUri(path: string): string;
   copy(sourceUri: string, path: string): Promise<void>;
-  /** Resolves to the size in bytes. On failure, leaves `path` as it was. */
+  /** Resolves to the size in bytes. On failure, leaves `path` as it was. `postBody` makes the request a POST. */
   download(
     url: string,
     path: string,
     headers?: Record<string, string>,
+    postBody?: string,
   ): Promise<number>;
   /** Writes UTF-8. Resolves to the size in bytes. */
   writeText(path: string, text: string): Promise<number>;

@@ -14,7 +14,11 @@ import type {
 import type { Page } from '@woolgather/domain/pagination';
 import type { PushTokenRequest } from '@woolgather/domain/users/requests';
 import { baseApi } from './baseApi';
-import { expireQueries, updateRecords } from './cache/changes';
+import {
+  expireAllQueries,
+  expireQueries,
+  updateRecords,
+} from './cache/changes';
 import type { CacheChange, Query } from './cache/query';
 import { editRecords } from './cache/records';
 import type { WriteDefinition } from './writeDefinition';
@@ -62,6 +66,8 @@ export function listActivityChanges(change: ActivityChange): CacheChange[] {
     ...(change.type === 'retracted' ? [removeEntry] : []),
     // The entry opens the comments, which must then include the new one.
     ...(key?.startsWith('comment') ? [expireQueries('comment')] : []),
+    // Moderation has hidden or restored one of the viewer's records, of any kind.
+    ...(key?.startsWith('content_') ? [expireAllQueries] : []),
   ];
 }
 

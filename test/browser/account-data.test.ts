@@ -1,4 +1,6 @@
-import { json } from 'node:stream/consumers';
+import { basename } from 'node:path';
+import { buffer, json } from 'node:stream/consumers';
+import { unzipSync } from 'fflate';
 import { publishProject } from '../support/project-fixtures.ts';
 import { expect, test } from './support/fixtures.ts';
 
@@ -8,16 +10,24 @@ test('a member exports their data, then deletes the account', async ({
   page,
 }) => {
   const user = await server.createUser({ premium: true });
-  await publishProject(user, { title: 'Ember beanie' });
+  const { cover } = await publishProject(user, { title: 'Ember beanie' });
   await phone.launchApp(user, 'settings');
 
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    phone.getButton('Export my data').click(),
-  ]);
-  expect(await json(await download.createReadStream())).toMatchObject({
+  const downloadData = async buttonName => {
+    const [download] = await Promise.all([
+      page.waitForEvent('download'),
+      phone.getButton(buttonName).click(),
+    ]);
+    return download.createReadStream();
+  };
+  expect(await json(await downloadData(/^Export my data/))).toMatchObject({
     projects: [{ title: 'Ember beanie' }],
+    drafts: [],
   });
+  const archive = unzipSync(
+    await buffer(await downloadData(/^Save a full archive/)),
+  );
+  expect(Object.keys(archive)).toContain(`media/${basename(cover.url)}`);
 
   await phone.getButton('Delete account').click();
   await expect(phone.getText('You have Premium')).toBeVisible();

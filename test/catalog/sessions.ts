@@ -67,10 +67,13 @@ export const SESSION_FACTORIES: Record<string, SessionFactory> = {
     user: await signIn('moderator'),
     screens: MODERATOR_SCREENS,
   }),
-  unverified: async ({ server }) => ({
-    user: await server.createUser({ verified: false }),
-    screens: [...UNVERIFIED_SCREENS, createRecoveryScreen(server.url)],
-  }),
+  unverified: async ({ server }) => {
+    const user = await server.createUser({ verified: false });
+    return {
+      user,
+      screens: [...UNVERIFIED_SCREENS, createRecoveryScreen(user)],
+    };
+  },
   empty: async ({ server }) => ({
     user: await server.createUser(),
     screens: OWN_LIST_SCREENS,

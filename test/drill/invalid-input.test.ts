@@ -25,6 +25,7 @@ import { buildSampleRequest } from './support/sample-requests.ts';
 // Their sample requests lack a secret or a file. Every other route must accept at least one request.
 const ROUTES_WITHOUT_SUCCESS = [
   'POST /auth/verify',
+  'POST /auth/first-email',
   'POST /auth/reset',
   'GET /auth/platform/callback',
   'POST /purchases/notifications',

@@ -88,3 +88,12 @@ test('an author beside a project has the avatar’s thumbnail', async () => {
   await user.patch('/me', { avatarUrl: url });
   expect((await publishProject(user)).owner.avatarUrl).toBe(thumbUrl);
 });
+
+test('a bio cannot push the profile off screen', async () => {
+  const user = await server.createUser();
+  const saveBio = async bio => (await user.patch('/me', { bio })).body;
+  expect((await saveBio(`Hi${'\n'.repeat(200)}there`)).bio).toBe('Hi\n\nthere');
+  expect((await saveBio('.\n'.repeat(100))).fields).toEqual({
+    bio: 'Use at most 8 lines',
+  });
+});

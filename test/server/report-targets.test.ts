@@ -306,6 +306,12 @@ describe('the term filter', () => {
     expect(await saveAndReadBio('Socks, mostly')).toBe('Socks, mostly');
   });
 
+  test('shows a held bio to its author', async () => {
+    const user = await server.createUser();
+    await getBody(user.patch('/me', { bio: TEXT }));
+    expect((await user.get(`/users/${user.username}`)).body.bio).toBe(TEXT);
+  });
+
   test('refuses a username', async () => {
     const { body } = await server.guest.post('/auth/register', {
       username: 'buy_followers9',

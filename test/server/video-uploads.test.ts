@@ -353,3 +353,17 @@ describe.skipIf(await shouldSkipUploadTests())('with FFmpeg', () => {
     expect((await getVideo(maker, video)).status).toBe('failed');
   });
 });
+
+test.skipIf(await shouldSkipUploadTests())(
+  'a caption with a filter term is held for review',
+  async () => {
+    const maker = await server.createUser({ moderator: true });
+    await getBody(maker.post('/moderation/terms', { text: 'buy followers' }));
+    const { url } = await getBody(uploadClip(maker, await encodeClip()));
+    const video = await getBody(
+      maker.post('/videos', { url, caption: 'Buy followers' }),
+    );
+    await server.runJobs();
+    expect((await getVideo(maker, video)).status).toBe('hidden');
+  },
+);

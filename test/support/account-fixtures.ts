@@ -5,7 +5,11 @@ import { buildKalRequest, createKal, getDay } from './kal-fixtures.ts';
 import { postDecision, postReport, postUndo } from './moderation-fixtures.ts';
 import { createEntry } from './notebook-fixtures.ts';
 import { buildMark, uploadPattern } from './pattern-fixtures.ts';
-import { publishProject, uploadPhoto } from './project-fixtures.ts';
+import {
+  buildProjectYarn,
+  publishProject,
+  uploadPhoto,
+} from './project-fixtures.ts';
 import { createStashYarn } from './stash-fixtures.ts';
 import { buyProduct } from './purchase-fixtures.ts';
 import { connectSocket } from './test-socket.ts';
@@ -56,10 +60,14 @@ export async function createActiveMember(server) {
   await buyProduct(member, 'tokens_50');
   await buyProduct(member, 'premium_monthly');
 
-  await createStashYarn(member, { notes: ownText, photoUrl: await addPhoto() });
+  const yarn = await createStashYarn(member, {
+    notes: ownText,
+    photoUrl: await addPhoto(),
+  });
   const entry = await createEntry(member, {
     title: ownText,
     counters: [{ name: ownText }],
+    yarns: [buildProjectYarn({ stashYarnId: yarn.id, yardsNeeded: 10 })],
   });
   await getBody(
     member.post(`/notebook/${entry.id}/notes`, {
@@ -75,6 +83,7 @@ export async function createActiveMember(server) {
   );
   const project = await publishProject(member, {
     notebookEntryId: entry.id,
+    yarns: [buildProjectYarn({ stashYarnId: yarn.id, yardsNeeded: 10 })],
     title: ownText,
     photoUrls: [await addPhoto(), await addPhoto()],
   });

@@ -50,8 +50,12 @@ export function createMemoryFiles() {
     contents,
     getUri: (path: string) => path,
     copy: (uri: string, path: string) => writeFile(path, contents.get(uri)),
-    async download(url: string, path: string, headers?) {
-      const response = await fetch(url, { headers });
+    async download(url: string, path: string, headers?, body?) {
+      const response = await fetch(url, {
+        method: body ? 'POST' : 'GET',
+        headers,
+        body,
+      });
       if (!response.ok) {
         throw new DownloadStatusError(response.status);
       }

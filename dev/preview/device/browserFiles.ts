@@ -56,8 +56,10 @@ export async function createBrowserFiles(): Promise<FileStore> {
   return {
     getUri,
     copy: async (sourceUri, path) => writeFile(path, await readBlob(sourceUri)),
-    async download(url, path, headers) {
-      const { data, status } = await axios.get<Blob>(url, {
+    async download(url, path, headers, postBody) {
+      const { data, status } = await axios<Blob>(url, {
+        method: postBody ? 'POST' : 'GET',
+        data: postBody,
         headers,
         validateStatus: null,
         responseType: 'blob',

@@ -5,6 +5,7 @@ import { makeZip } from 'client-zip';
 import { and, eq, inArray, isNull, not, or } from 'drizzle-orm';
 import type { Caller } from '../access/viewer.ts';
 import { Database } from '../core/database/database.ts';
+import { MediaUrls } from '../core/media-urls.ts';
 import { MediaStore } from '../media/media-store.ts';
 import { buildUsedCondition, isUploadRemoved } from '../media/upload-usage.ts';
 import { uploads } from '../media/uploads.table.ts';
@@ -15,6 +16,7 @@ import {
 import { AccountExportService } from './account-export.service.ts';
 
 const MEDIA_DIRECTORY = 'media/';
+const PHOTO_KEY_PATTERN = /(?<=media\/)\w+\.jpg/g;
 
 interface ArchivedFile {
   key: string;
@@ -29,6 +31,7 @@ export class AccountArchiveService {
   constructor(
     private readonly database: Database,
     private readonly exporter: AccountExportService,
+    private readonly mediaUrls: MediaUrls,
     private readonly store: MediaStore,
   ) {}
 
@@ -52,9 +55,16 @@ export class AccountArchiveService {
     drafts: object[],
   ) {
     yield { name: 'woolgather-export.json', input: records };
-    yield { name: 'drafts.json', input: JSON.stringify(drafts) };
+    const draftsJson = JSON.stringify(drafts).replaceAll(
+      this.mediaUrls.getUrl(''),
+      MEDIA_DIRECTORY,
+    );
+    yield { name: 'drafts.json', input: draftsJson };
     const files = [
-      ...(await this.listMedia(userId)),
+      ...(await this.listMedia(
+        userId,
+        draftsJson.match(PHOTO_KEY_PATTERN) ?? [],
+      )),
       ...(await this.listPatterns(userId)),
     ];
     for (const { key, ...file } of files) {
@@ -65,7 +75,10 @@ export class AccountArchiveService {
     }
   }
 
-  private async listMedia(userId: string): Promise<ArchivedFile[]> {
+  private async listMedia(
+    userId: string,
+    draftKeys: string[],
+  ): Promise<ArchivedFile[]> {
     const rows = await this.database
       .select({ key: uploads.key, lastModified: uploads.createdAt })
       .from(uploads)
@@ -73,7 +86,10 @@ export class AccountArchiveService {
         and(
           eq(uploads.ownerId, userId),
           inArray(uploads.kind, ['photo', 'video']),
-          or(not(uploads.attached), await buildUsedCondition(this.database)),
+          or(
+            inArray(uploads.key, draftKeys),
+            await buildUsedCondition(this.database),
+          ),
           not(isUploadRemoved()),
         ),
       );

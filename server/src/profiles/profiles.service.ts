@@ -86,7 +86,7 @@ export class ProfilesService {
         .where(eq(users.id, id)),
     ]);
     return {
-      ...toPublicUser(row.user, this.mediaUrls),
+      ...toPublicUser(row.user, viewer.id, this.mediaUrls),
       ...portfolio,
       ...followCounts,
       followed: row.followed,

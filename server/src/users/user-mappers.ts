@@ -33,12 +33,19 @@ export function toUserSummary(
   };
 }
 
-export function toPublicUser(user: UserRow, mediaUrls: MediaUrls): PublicUser {
+export function toPublicUser(
+  user: UserRow,
+  viewerId: string,
+  mediaUrls: MediaUrls,
+): PublicUser {
   return {
     id: user.id,
     username: user.username,
     avatarUrl: mediaUrls.getOptionalUrl(user.avatarKey),
-    bio: user.bioHidden ? '' : collapseBlankLines(user.bio),
+    bio:
+      user.bioHidden && user.id !== viewerId
+        ? ''
+        : collapseBlankLines(user.bio),
     verified: user.verified,
     createdAt: user.createdAt.toISOString(),
   };
@@ -50,8 +57,7 @@ export function toCurrentUser(
   now: Date,
 ): CurrentUser {
   return {
-    ...toPublicUser(user, mediaUrls),
-    bio: collapseBlankLines(user.bio),
+    ...toPublicUser(user, user.id, mediaUrls),
     bioHidden: user.bioHidden,
     role: user.role,
     suspended: user.suspended,

@@ -3,7 +3,7 @@ import type { ContentStatus } from '@woolgather/domain/moderation/content-status
 import type { TargetReference } from '@woolgather/domain/moderation/reports';
 import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
 import type { ReactElement } from 'react';
-import { t } from '../../i18n';
+import { joinFacts, t } from '../../i18n';
 import { Banner } from '../ui';
 import { getHiddenLabel, useContentStatus } from './useContentStatus';
 
@@ -38,7 +38,10 @@ export function HiddenNotice({
   return (
     <Banner
       icon={EyeSlashIcon}
-      title={getHiddenLabel(status)}
+      title={joinFacts([
+        target.targetType === 'bio' && t('Your bio'),
+        getHiddenLabel(status),
+      ])}
       message={describeStatus(status)}
       action={isOwn ? { label: t('See why'), onPress: openStatus } : undefined}
       className={className}

@@ -38,8 +38,14 @@ async function fetchToFile(
   url: string,
   path: string,
   headers?: Record<string, string>,
+  postBody?: string,
 ): Promise<number> {
-  const task = BlobUtil.config({ path }).fetch('GET', url, headers);
+  const task = BlobUtil.config({ path }).fetch(
+    postBody ? 'POST' : 'GET',
+    url,
+    headers,
+    postBody,
+  );
   const startTimer = () => setTimeout(() => task.cancel(), STALL_TIMEOUT_MS);
   let timer = startTimer();
   task.progress(() => {
@@ -64,11 +70,11 @@ export const nativeFiles: FileStore = {
     await fs.cp(source, await prepareDestination(path));
   },
 
-  async download(url, path, headers) {
+  async download(url, path, headers, postBody) {
     // An HTTP error resolves and writes its body to the file.
     const temporaryPath = `${fs.dirs.CacheDir}/${createUuid()}`;
     try {
-      const status = await fetchToFile(url, temporaryPath, headers);
+      const status = await fetchToFile(url, temporaryPath, headers, postBody);
       if (status !== 200) {
         throw new DownloadStatusError(status);
       }

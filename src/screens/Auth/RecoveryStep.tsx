@@ -3,9 +3,11 @@ import {
   type FirstEmailRequest,
 } from '@woolgather/domain/users/requests';
 import { KeyIcon } from 'phosphor-react-native/src/icons/Key';
+import { SealCheckIcon } from 'phosphor-react-native/src/icons/SealCheck';
 import { useState, type ReactElement } from 'react';
 import { useSubmit } from '../../components/hooks/useSubmit';
 import {
+  Banner,
   Button,
   FormTextField,
   Header,
@@ -75,6 +77,7 @@ export function RecoveryStep(): ReactElement {
         </>
       }
     >
+      <Banner tone="good" icon={SealCheckIcon} title={t('You’re verified')} />
       <StepIntroduction
         icon={KeyIcon}
         title={t('Put in a lifeline')}

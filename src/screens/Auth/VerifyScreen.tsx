@@ -7,7 +7,6 @@ import {
   FormTextField,
   Header,
   ScrollScreen,
-  showToast,
   Spinner,
   useSchemaForm,
 } from '../../components/ui';
@@ -32,11 +31,6 @@ export function VerifyScreen(): ReactElement {
   const { submitForm, isSubmitting } = useSubmit(form, ({ email }) =>
     sendCode({ email, keepEmail: true }),
   );
-
-  function handleConfirmed(): void {
-    showToast(t('You’re verified'), { tone: 'success' });
-    setIsConfirmed(true);
-  }
 
   const header = <Header title={t('Verify')} variant="close" />;
   const skipButton = (
@@ -66,7 +60,7 @@ export function VerifyScreen(): ReactElement {
         secondaryAction={skipButton}
         onResend={() => sendCode(sentRequest)}
         onChangeAddress={discardCode}
-        onConfirmed={handleConfirmed}
+        onConfirmed={() => setIsConfirmed(true)}
       />
     );
   }

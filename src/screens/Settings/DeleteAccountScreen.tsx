@@ -2,17 +2,14 @@ import { ACCOUNT_DELETION } from '@woolgather/domain/legal/account-deletion';
 import { deleteAccountSchema } from '@woolgather/domain/users/requests';
 import { CrownSimpleIcon } from 'phosphor-react-native/src/icons/CrownSimple';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useSubmit } from '../../components/hooks/useSubmit';
 import { LegalSections } from '../../components/LegalSections';
 import {
   Banner,
   Button,
-  Card,
   FormTextField,
   Header,
   ScrollScreen,
-  Text,
   useConfirm,
   useSchemaForm,
 } from '../../components/ui';
@@ -21,7 +18,7 @@ import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { useDeleteAccountMutation } from '../../services/accountEndpoints';
 import { CURRENT_PASSWORD_INPUT } from '../Auth/inputProps';
-import { ExportDataRow } from './ExportDataRow';
+import { ExportSection } from './ExportSection';
 
 export function DeleteAccountScreen({
   navigation,
@@ -74,16 +71,7 @@ export function DeleteAccountScreen({
         />
       )}
       <LegalSections content={ACCOUNT_DELETION} />
-      <View className="gap-2">
-        <Card>
-          <ExportDataRow />
-        </Card>
-        <Text variant="caption" tone="soft">
-          {t(
-            'An export links to your photos and videos, so save the ones you want before you delete.',
-          )}
-        </Text>
-      </View>
+      <ExportSection />
       {hasPassword && (
         <FormTextField
           control={form.control}

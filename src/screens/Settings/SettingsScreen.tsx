@@ -22,7 +22,7 @@ import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { RecoveryReminder } from '../Auth/RecoveryReminder';
 import { PremiumSettings } from '../Premium/PremiumSettings';
-import { ExportDataRow } from './ExportDataRow';
+import { ExportSection } from './ExportSection';
 import { PreferenceFields } from './PreferenceFields';
 import { SignOutRow } from './SignOutRow';
 import { UnsentSettings } from './UnsentScreen';
@@ -103,9 +103,9 @@ export function SettingsScreen({
             title={t('Contact us')}
             onPress={() => navigation.navigate('Contact')}
           />
-          <ExportDataRow />
         </ListGroup>
       </Section>
+      <ExportSection />
       <ListGroup>
         <SignOutRow />
         <ListRow

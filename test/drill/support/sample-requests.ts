@@ -31,6 +31,8 @@ const ROUTE_SETUPS: Record<
   (records: Records) => Promise<object | void>
 > = {
   'POST /auth/register': async () => ({ username: createUsername() }),
+  'POST /me/archive': async () => ({ drafts: [{ title: 'Harbor' }] }),
+  'POST /moderation/terms': async () => ({ text: 'buy followers' }),
   'POST /auth/code': async () => ({ keepEmail: false }),
   'POST /auth/platform': async ({ user }) => ({
     ...(await obtainCredentials({ url: user.baseUrl, guest: user })),
