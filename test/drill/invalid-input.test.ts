@@ -1,5 +1,5 @@
 import { inspect } from 'node:util';
-import { afterAll, afterEach, describe, expect, test } from 'vitest';
+import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
 import { ApiClient, getBody } from '../support/api-client.ts';
 import { createImage } from '../support/project-fixtures.ts';
 import { createSourceEntry } from '../support/server-process.ts';
@@ -18,6 +18,7 @@ import {
   generateInvalidRequests,
   resetRateLimits,
   sendRouteRequest,
+  skipRateLimitWindow,
 } from './support/route-fuzzer.ts';
 import { createSampleRecords } from './support/sample-records.ts';
 import { buildSampleRequest } from './support/sample-requests.ts';
@@ -83,10 +84,17 @@ afterEach(() => {
 });
 
 /** Expects a success, or a 4xx with a code and a message. Returns the status. */
-async function expectHandled(input: unknown, sendRequest) {
+async function expectHandled(user, input: unknown, sendRequest) {
   let response = await sendRequest();
   if (response.status === 429) {
     await resetRateLimits(deployment);
+    response = await sendRequest();
+  }
+  if (response.status === 429) {
+    await skipRateLimitWindow(
+      user,
+      Number(response.headers.get('retry-after')),
+    );
     response = await sendRequest();
   }
   const { status, body } = response;
@@ -123,7 +131,9 @@ test.each(routes.map(route => [`${route.method} ${route.path}`, route]))(
       ),
       valid,
     ]) {
-      statuses.add(await expectHandled(request, () => sendRequest(request)));
+      statuses.add(
+        await expectHandled(records.user, request, () => sendRequest(request)),
+      );
     }
     if (!ROUTES_WITHOUT_SUCCESS.includes(name)) {
       expect(
@@ -135,6 +145,8 @@ test.each(routes.map(route => [`${route.method} ${route.path}`, route]))(
 );
 
 describe('the socket', () => {
+  beforeAll(() => uploader.startSession());
+
   test.each(['conversationId', 'kalId'])(
     'acknowledges every message:send with a %s',
     async threadField => {
@@ -209,7 +221,9 @@ describe('a damaged file', () => {
     await uploader.startSession();
     await getBody(uploader.uploadFile(path, bytes, 'file'));
     for (const file of generateDamagedFiles(bytes, fileCount)) {
-      await expectHandled(file, () => uploader.uploadFile(path, file, 'file'));
+      await expectHandled(uploader, file, () =>
+        uploader.uploadFile(path, file, 'file'),
+      );
     }
   }
 

@@ -354,7 +354,7 @@ describe('a request', () => {
     await expectRefusal(() => extraUser.post(joinPath), 409, /5,000/);
   });
 
-  test('over 1 MB on the socket closes it', async () => {
+  test('of 1 MB on the socket closes it', async () => {
     const { socket, waitForDisconnect } = await connectSocket(user);
     socket.emit('message:send', {
       body: 'x'.repeat(limits.MAX_JSON_BODY_BYTES),

@@ -5,7 +5,8 @@ import {
   REFRESH_TOKEN_LIMIT,
   ROUTE_LIMITS,
 } from '@woolgather/domain/route-limits';
-import { sql } from 'drizzle-orm';
+import { subDays } from 'date-fns/subDays';
+import { eq, sql } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import {
   ACCESS_LEVEL_KEY,
@@ -15,6 +16,9 @@ import {
   acquireLock,
   runTransaction,
 } from '../../server/src/core/database/transactions.ts';
+import { RECEIPT_DAYS } from '../../server/src/account/receipt-sweeper.ts';
+import { publishReceipts } from '../../server/src/projects/projects.table.ts';
+import { buildProjectRequest } from '../support/project-fixtures.ts';
 import { getBody } from '../support/api-client.ts';
 import { openRawRequest, openStalledJsonRequest } from '../support/raw-http.ts';
 import { buildStashYarn } from '../support/stash-fixtures.ts';
@@ -189,4 +193,42 @@ test('a stash of several pages is sent whole and compressed', async () => {
 
   expect(new Set(body.items.map(yarn => yarn.id)).size).toBe(250);
   expect(headers.get('content-encoding')).toBe('gzip');
+});
+
+describe('the sweep', () => {
+  async function retryPublishAfter(dayCount) {
+    const user = await server.createUser();
+    const request = await buildProjectRequest(user, { id: randomUUID() });
+    await getBody(user.post('/projects', request));
+    await server.database
+      .update(publishReceipts)
+      .set({ createdAt: subDays(server.clock.now(), dayCount) })
+      .where(eq(publishReceipts.id, request.id));
+    await server.runSweeps();
+    return user.post('/projects', request);
+  }
+
+  test('keeps a receipt for as long as a sign-in lasts', async () => {
+    expect((await retryPublishAfter(365)).status).toBe(201);
+  });
+
+  test('deletes an older receipt, whose retry still creates nothing', async () => {
+    expect((await retryPublishAfter(RECEIPT_DAYS + 1)).body.code).toBe(
+      'id_conflict',
+    );
+  });
+
+  test('deletes a job a month after it gave up', async () => {
+    await server.database.execute(sql`
+      select from generate_series(29, 31, 2) as days,
+        graphile_worker.add_job('failed_' || days, run_at => now() - days * interval '1 day') as job,
+        graphile_worker.permanently_fail_jobs(array[job.id])`);
+
+    await server.runSweeps();
+
+    const { rows } = await server.database.execute(
+      sql`select task_identifier as name from graphile_worker.jobs where attempts = max_attempts`,
+    );
+    expect(rows).toEqual([{ name: 'failed_29' }]);
+  });
 });

@@ -5,6 +5,7 @@ import { AccountArchiveService } from './account-archive.service.ts';
 import { AccountDeletionService } from './account-deletion.service.ts';
 import { AccountExportService } from './account-export.service.ts';
 import { AccountController } from './account.controller.ts';
+import { ReceiptSweeper } from './receipt-sweeper.ts';
 
 @Module({
   imports: [AccessModule, AuthModule],
@@ -13,6 +14,7 @@ import { AccountController } from './account.controller.ts';
     AccountArchiveService,
     AccountDeletionService,
     AccountExportService,
+    ReceiptSweeper,
   ],
 })
 export class AccountModule {}

@@ -173,8 +173,12 @@ export const notebookChanges = pgTable(
       .notNull()
       .references(() => notebookEntries.id, { onDelete: 'cascade' }),
     id: uuid().notNull(),
+    createdAt: defineTimestamp().notNull().defaultNow(),
   },
-  table => [primaryKey({ columns: [table.entryId, table.id] })],
+  table => [
+    primaryKey({ columns: [table.entryId, table.id] }),
+    index('notebook_changes_age_index').on(table.createdAt),
+  ],
 );
 
 export const notebookReceipts = defineReceiptTable('notebook_receipts');

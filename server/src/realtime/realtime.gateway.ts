@@ -5,6 +5,7 @@ import {
   type OnGatewayConnection,
   type OnGatewayInit,
 } from '@nestjs/websockets';
+import { ROUTE_LIMITS } from '@woolgather/domain/route-limits';
 import type { Server, Socket } from 'socket.io';
 import { getHandshakeToken } from '../access/handshake-token.ts';
 import { Authenticator } from '../access/authenticator.ts';
@@ -12,6 +13,7 @@ import { assertSupportedVersion } from '../core/app-version.ts';
 import { Clock } from '../core/clock.ts';
 import { UnavailableError } from '../core/errors.ts';
 import { resolveApiError } from '../core/http/error-conversion.ts';
+import { LocalRateLimiter } from '../core/rate-limits/local-rate-limiter.ts';
 import { Settings } from '../core/settings.ts';
 import { Relay } from './relay.ts';
 import { getSessionRoom, getThreadRoom, getUserRoom } from './rooms.ts';
@@ -41,6 +43,7 @@ export class RealtimeGateway
   constructor(
     private readonly authenticator: Authenticator,
     private readonly clock: Clock,
+    private readonly rateLimiter: LocalRateLimiter,
     private readonly relay: Relay,
     private readonly settings: Settings,
   ) {}
@@ -101,8 +104,14 @@ export class RealtimeGateway
   /** Joins before the client hears `connect`, so that nothing falls between its catch-up and its first event. */
   private async admitSocket(socket: Socket): Promise<void> {
     assertSupportedVersion(this.settings, socket.handshake.auth.appVersion);
-    const { exp } = await this.authenticator.getClaims(
-      getHandshakeToken(socket),
+    const {
+      exp,
+      sessionId,
+      userId = sessionId,
+    } = await this.authenticator.getClaims(getHandshakeToken(socket));
+    this.rateLimiter.consumeAttempt(
+      `handshake:${userId}`,
+      ROUTE_LIMITS.frequent,
     );
     socket.data.expiresAtMs = exp * 1000;
     await this.relay.waitUntilListening();

@@ -1,9 +1,11 @@
 import {
   doublePrecision,
+  index,
   pgTable,
   primaryKey,
   uuid,
 } from 'drizzle-orm/pg-core';
+import { defineTimestamp } from '../core/database/columns.ts';
 import { users } from '../users/users.table.ts';
 import { stashYarns } from './stash.table.ts';
 
@@ -34,6 +36,10 @@ export const additionReceipts = pgTable(
       .references(() => stashYarns.id, { onDelete: 'cascade' }),
     id: uuid().notNull(),
     skeins: doublePrecision().notNull(),
+    createdAt: defineTimestamp().notNull().defaultNow(),
   },
-  table => [primaryKey({ columns: [table.yarnId, table.id] })],
+  table => [
+    primaryKey({ columns: [table.yarnId, table.id] }),
+    index('addition_receipts_age_index').on(table.createdAt),
+  ],
 );

@@ -13,6 +13,9 @@ export function defineReceiptTable(name: string): ReceiptTable {
         .references(() => users.id, { onDelete: 'cascade' }),
       createdAt: defineTimestamp().notNull(),
     },
-    table => [index(`${name}_user_index`).on(table.userId, table.createdAt)],
+    table => [
+      index(`${name}_user_index`).on(table.userId, table.createdAt),
+      index(`${name}_age_index`).on(table.createdAt),
+    ],
   );
 }

@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { encodeCursor } from '../../../server/src/core/database/pagination.ts';
-import type { ApiClient } from '../../support/api-client.ts';
+import {
+  getBody,
+  type ApiClient,
+  type TestUser,
+} from '../../support/api-client.ts';
 import type { Deployment } from '../../support/deployment.ts';
 import {
   generateMutations,
@@ -39,7 +43,7 @@ function encodeUrlValue(value: unknown) {
   );
 }
 
-/** Lifts every rate limit, so that a 429 does not hide what a route does with its input. */
+/** Lifts every quota, so that a 429 does not hide what a route does with its input. */
 export function resetRateLimits({ queryRows }: Deployment) {
   return queryRows(`
     delete from rate_limits;
@@ -48,6 +52,17 @@ export function resetRateLimits({ queryRows }: Deployment) {
     update kal_receipts set created_at = 'epoch';
     update milestone_receipts set created_at = 'epoch';
     update messages set created_at = 'epoch'`);
+}
+
+/** A route's own limit is in the server's memory, so only moving the clock lifts it. That can expire `user`'s token. */
+export async function skipRateLimitWindow(user: TestUser, seconds: number) {
+  await getBody(user.post('/dev/clock', { advanceSeconds: seconds }));
+  const { refreshToken } = user;
+  const { status, body } = await user.post('/auth/refresh', { refreshToken });
+  // The route under test may have ended the session.
+  if (status === 200) {
+    user.setSession(body);
+  }
 }
 
 export async function sendRouteRequest(
@@ -87,6 +102,7 @@ export async function sendRouteRequest(
   const isJson = response.headers.get('content-type')?.includes('json');
   return {
     status: response.status,
+    headers: response.headers,
     body: await (isJson ? response.json() : response.text()),
   };
 }

@@ -18,6 +18,13 @@ export function isForeignKeyViolation(error: unknown): boolean {
   return getSqlState(error) === '23503';
 }
 
+export function isPrimaryKeyViolation(error: unknown): boolean {
+  return (
+    getSqlState(error) === '23505' &&
+    /_pkey$/.test((getDriverError(error) as pg.DatabaseError).constraint ?? '')
+  );
+}
+
 export function isDeadlock(error: unknown): boolean {
   return getSqlState(error) === '40P01';
 }

@@ -1,11 +1,13 @@
 import { HttpException, Logger } from '@nestjs/common';
 import {
   isForeignKeyViolation,
+  isPrimaryKeyViolation,
   isTransientDatabaseError,
 } from '../database/database-errors.ts';
 import {
   ApiError,
   DatabaseUnavailableError,
+  IdConflictError,
   InvalidInputError,
   NotFoundError,
   UnsupportedFileError,
@@ -28,6 +30,10 @@ function convertError(error: unknown): ApiError {
   // The referenced record was deleted while the request ran.
   if (isForeignKeyViolation(error)) {
     return new NotFoundError();
+  }
+  // The client's id belongs to a record that has outlived its receipt.
+  if (isPrimaryKeyViolation(error)) {
+    return new IdConflictError();
   }
   if (isTransientDatabaseError(error)) {
     return new DatabaseUnavailableError(error);

@@ -3,7 +3,9 @@ import {
   Logger,
   type OnApplicationShutdown,
   type OnModuleDestroy,
+  type OnModuleInit,
 } from '@nestjs/common';
+import { sql } from 'drizzle-orm';
 import {
   parseCronItems,
   run,
@@ -21,7 +23,9 @@ import { JobQueue, type JobHandler } from './job-queue.ts';
 const JOB_CONCURRENCY = 4;
 
 @Injectable()
-export class JobWorker implements OnModuleDestroy, OnApplicationShutdown {
+export class JobWorker
+  implements OnModuleInit, OnModuleDestroy, OnApplicationShutdown
+{
   private readonly logger = new Logger(JobWorker.name);
   private runner?: Runner;
 
@@ -30,6 +34,16 @@ export class JobWorker implements OnModuleDestroy, OnApplicationShutdown {
     private readonly queue: JobQueue,
     private readonly leases: JobLeases,
   ) {}
+
+  onModuleInit(): void {
+    // Reads the database's time and not `Clock`, because graphile-worker stamps its jobs with it.
+    this.queue.registerSweep('delete_failed_jobs', async () => {
+      await this.database.execute(sql`
+        select from graphile_worker.complete_jobs(array(
+          select id from graphile_worker.jobs
+          where attempts >= max_attempts and run_at < now() - interval '30 days'))`);
+    });
+  }
 
   /** Runs jobs as they arrive, and every sweep each minute, until the application closes. */
   async start(): Promise<void> {

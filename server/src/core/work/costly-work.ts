@@ -17,8 +17,6 @@ const QUEUE_LIMITS = {
   images: { concurrency: 2, timeoutSeconds: 60 },
   /** Child processes that take seconds: decoding a HEIC, probing a clip. */
   decoders: { concurrency: 2, timeoutSeconds: 60 },
-  /** Child processes that take minutes: drawing a document's pages. */
-  documents: { concurrency: 1, timeoutSeconds: 600 },
   /** Storing a whole stash. */
   imports: { concurrency: 2, timeoutSeconds: 120 },
   /** Reading a whole account. */

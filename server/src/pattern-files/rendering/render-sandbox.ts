@@ -1,4 +1,5 @@
 import { execaNode, type ResultPromise } from 'execa';
+import { lowerPriority } from '../../core/work/child-processes.ts';
 import { resolveModuleUrl } from '../../core/work/module-urls.ts';
 import type { RenderReply, RenderRequest } from './render-protocol.ts';
 
@@ -66,7 +67,7 @@ export class RenderSandbox {
         this.child = undefined;
       }
     });
-    return child;
+    return lowerPriority(child);
   }
 
   private setTimer(delayMs: number, callback: () => void): void {
