@@ -34,9 +34,10 @@ export function usePatternFile(fileId: string): Loadable<PatternFile> {
   const savedFile = useAppSelector(
     state => selectSavedFile(state, fileId)?.file,
   );
-  const knownFile = useRecord('patternFile', fileId) ?? savedFile;
   const query = queryPatternFile(fileId);
-  const { error, refetch } = useQuery(query);
+  const { data, error, refetch } = useQuery(query);
+  const listedFile = useRecord('patternFile', data ? undefined : fileId);
+  const knownFile = data ?? listedFile ?? savedFile;
   useQuery(
     knownFile?.status === 'processing'
       ? { ...query, pollIntervalMs: PROCESSING_POLL_INTERVAL_MS }

@@ -76,6 +76,7 @@ export class PatternContentController {
     const original = await this.contents.readOriginal(viewer, fileId, archive);
     return new StreamableFile(original.content, {
       type: original.contentType,
+      length: original.byteCount,
       disposition: createDisposition(original.name),
     });
   }

@@ -30,6 +30,8 @@ export interface OriginalDownload {
   name: string;
   contentType: string;
   content: Readable;
+  /** Unknown for an archive. */
+  byteCount?: number;
 }
 
 @Injectable()
@@ -78,10 +80,11 @@ export class PatternContentService {
         content: Readable.fromWeb(makeZip(this.readPhotos(originals))),
       };
     }
-    const [{ key, extension, contentType }] = originals;
+    const [{ key, extension, contentType, byteCount }] = originals;
     return {
       name: getOriginalName(title, extension),
       contentType,
+      byteCount,
       content: await this.storage.readContent(key),
     };
   }

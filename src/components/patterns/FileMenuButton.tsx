@@ -7,7 +7,7 @@ import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
 import { NotebookIcon } from 'phosphor-react-native/src/icons/Notebook';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { usePremiumAction } from '../../hooks/usePremiumAction';
 import { t } from '../../i18n';
 import { useDeletePatternFileMutation } from '../../services/patternFileEndpoints';
@@ -34,7 +34,7 @@ import {
   type MenuAction,
 } from '../ui';
 import { formatFileSize } from './formatFileSize';
-import { RenameSheet } from './RenameSheet';
+import { useRenameSheet } from './useRenameSheet';
 import { usePatternUpload } from './usePatternUpload';
 
 interface FileMenuButtonProps {
@@ -54,8 +54,7 @@ export function FileMenuButton({
   const startEntry = useStartEntry();
   const { addPhotos } = usePatternUpload();
   const [deleteFile] = useDeletePatternFileMutation();
-  // Holds the file, since a list can give this button to another while the sheet is open.
-  const [renamedFile, setRenamedFile] = useState<PatternFile>();
+  const showRenameSheet = useRenameSheet();
 
   function saveOffline(): void {
     store
@@ -140,7 +139,7 @@ export function FileMenuButton({
         isOwn && {
           label: t('Rename'),
           icon: PencilSimpleIcon,
-          onPress: () => setRenamedFile(file),
+          onPress: () => showRenameSheet(file),
         },
         hasPages &&
           (isOwn || file.kind === 'pdf') && {
@@ -159,19 +158,5 @@ export function FileMenuButton({
     });
   }
 
-  return (
-    <>
-      <IconButton
-        icon={DotsThreeIcon}
-        label={t('Options for {{title}}', { title })}
-        onPress={openMenu}
-      />
-      {renamedFile && (
-        <RenameSheet
-          file={renamedFile}
-          onClose={() => setRenamedFile(undefined)}
-        />
-      )}
-    </>
-  );
+  return <IconButton icon={DotsThreeIcon} label={t('Options for {{title}}', { title })} onPress={openMenu} />;
 }

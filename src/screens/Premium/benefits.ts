@@ -33,7 +33,7 @@ export function useBenefits(firstId: PremiumBenefit = 'offline'): Benefit[] {
       id: 'offline',
       icon: DownloadSimpleIcon,
       title: t('Patterns offline'),
-      description: t('Charts and marks anywhere, and room for {{limit}}', {
+      description: t('Your PDFs anywhere, and a library of {{limit}}', {
         limit: formatNumber(MAX_PREMIUM_FILES),
       }),
       reason: t('Take your patterns where there’s no signal.'),

@@ -1,7 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
 import { usePatternFile } from '../../hooks/usePatternFile';
-import { useRecord } from '../../hooks/useRecord';
+import { useQuery } from '../../hooks/useQuery';
 import { useViewer } from '../../hooks/useViewer';
+import { queryKal } from '../../services/kalEndpoints';
 import { useAppDispatch } from '../../store/hooks';
 import { logSyncFailure } from '../../store/patterns/copyThunks';
 import { refreshCopy } from '../../store/patterns/offlineFileThunks';
@@ -19,21 +20,18 @@ export function FileReader({
   ...params
 }: FileReaderParams): ReactElement {
   const dispatch = useAppDispatch();
-  const { premium } = useViewer();
+  const { id: viewerId, premium } = useViewer();
   const { data: file, error, refetch } = usePatternFile(fileId);
-  const kal = useRecord('kal', kalId);
   const title = params.title ?? file?.title;
-  const entryTitle = kal?.name ?? title;
+  const { data: kal } = useQuery(kalId ? queryKal(kalId) : undefined);
+  const isOwnPattern = file?.ownerId === viewerId && file.status !== 'failed';
   const session = useReaderSession({
     documentId,
     entryId,
     isPerEntry: !kalId,
     isMatch: entry =>
       kalId ? entry.kalId === kalId : entry.patternFileId === fileId,
-    entryFields:
-      entryTitle && file?.status !== 'failed'
-        ? { title: entryTitle, kalId, patternFileId: kalId ? null : fileId }
-        : undefined,
+    entryFields: kalId ? kal && { title: kal.name, kalId } : isOwnPattern ? { title: file.title, patternName: file.title, patternFileId: fileId } : undefined,
   });
 
   const isWorkedFrom =

@@ -28,6 +28,7 @@ export async function listPatternScreens({
   const openMenu = pressButton(`Options for ${file.title}`);
   return [
     { name: 'pattern-library', route: 'Notebook', params: { tab: 'patterns' } },
+    { name: 'pattern-menu', ...reader, steps: [openMenu] },
     { name: 'pattern-page', ...reader },
     {
       name: 'pattern-text',
@@ -42,7 +43,6 @@ export async function listPatternScreens({
       steps: [pressButton('Row bar'), pressButton('Bar settings')],
     },
     { name: 'pattern-note', ...reader, steps: [pressButton('Note'), tapPage] },
-    { name: 'pattern-menu', ...reader, steps: [openMenu] },
     {
       name: 'pattern-password',
       route: 'PatternReader',

@@ -14,6 +14,7 @@ export const STORE_SCREENS: CatalogScreen[] = [
 
 /** Saves the open project unless it is saved already. */
 export async function savePattern(phone: Phone) {
+  await phone.getButton(/^(Save offline|Open saved)$/).waitFor();
   if (await phone.getButton('Save offline').isVisible()) {
     await phone.getButton('Save offline').click();
   }

@@ -97,6 +97,7 @@ export class RenderResults {
       ...DEQUEUED_STATE,
       status: 'failed',
       failure,
+      pageCount: 0,
       renderedPageCount: 0,
       renderedByteCount: 0,
     });

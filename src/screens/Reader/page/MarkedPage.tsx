@@ -13,7 +13,7 @@ import {
   shiftBar,
 } from '@woolgather/domain/readings/row-bar';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { t } from '../../../i18n';
 import type { Viewport } from '../usePosition';
@@ -35,8 +35,9 @@ function Highlight({
   return (
     <View
       testID="highlight"
-      className="absolute bg-marker/45"
+      className="absolute bg-marker/60"
       style={{
+        ...styles.highlight,
         left: `${x * 100}%`,
         top: `${y * 100}%`,
         width: `${width * 100}%`,
@@ -170,3 +171,8 @@ export function MarkedPage({
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // Keeps the print black, as ink does.
+  highlight: { mixBlendMode: 'multiply' },
+});

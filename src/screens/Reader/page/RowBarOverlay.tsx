@@ -37,9 +37,10 @@ export function RowBarOverlay({
   onShift,
 }: RowBarOverlayProps): ReactElement {
   const { rowHeight, rowCount } = bar;
-  const top = useSharedValue(getBarTop(bar, count));
   const row = getRowIndex(bar, count) + 1;
   const restingTop = getBarTop(bar, count);
+  const top = useSharedValue(restingTop);
+  const startY = useSharedValue(0);
 
   useEffect(() => {
     top.set(withSpring(restingTop, SPRINGS.sheet));
@@ -53,10 +54,15 @@ export function RowBarOverlay({
 
   const drag = usePanGesture({
     minDistance: 2,
-    onUpdate: ({ translationY }) => {
+    // `translationY` leaves out the movement before activation, so the bar would trail the finger.
+    onBegin: ({ absoluteY }) => {
+      'worklet';
+      startY.set(absoluteY);
+    },
+    onUpdate: ({ absoluteY }) => {
       'worklet';
       top.set(
-        clamp(restingTop + translationY / frame.get().height, 0, 1 - rowHeight),
+        clamp(restingTop + (absoluteY - startY.get()) / frame.get().height, 0, 1 - rowHeight),
       );
     },
     onDeactivate: () => {

@@ -3,7 +3,7 @@ import {
   MAX_PATTERN_TITLE_LENGTH,
   renamePatternFileSchema,
 } from '@woolgather/domain/pattern-files/requests';
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { t } from '../../i18n';
 import { useRenamePatternFileMutation } from '../../services/patternFileEndpoints';
 import {
@@ -13,8 +13,9 @@ import {
   showSubmitError,
   useSchemaForm,
 } from '../ui';
+import { OverlayHostContext } from '../ui/overlayContexts';
 
-export function RenameSheet({
+function RenameSheet({
   file,
   onClose,
 }: {
@@ -49,4 +50,10 @@ export function RenameSheet({
       />
     </Sheet>
   );
+}
+
+/** The sheet outlives its caller, which a list may recycle at any time. */
+export function useRenameSheet(): (file: PatternFile) => void {
+  const { showDialog } = use(OverlayHostContext);
+  return file => showDialog(close => <RenameSheet file={file} onClose={close} />);
 }
