@@ -1,14 +1,24 @@
 import { describe, expect, test, vi } from 'vitest';
 import { queryOpenEntries } from '../../src/services/notebookEndpoints.ts';
 import { queryReading } from '../../src/services/readingEndpoints.ts';
-import { changeNotebookEntry, createNotebookEntry } from '../../src/store/notebook/entryThunks.ts';
+import {
+  changeNotebookEntry,
+  createNotebookEntry,
+} from '../../src/store/notebook/entryThunks.ts';
 import { uploadPattern } from '../../src/store/patterns/fileThunks.ts';
-import { saveFileOffline, syncOfflineFiles } from '../../src/store/patterns/offlineFileThunks.ts';
+import {
+  saveFileOffline,
+  syncOfflineFiles,
+} from '../../src/store/patterns/offlineFileThunks.ts';
 import { saveReadingChange } from '../../src/store/patterns/readingThunks.ts';
 import { selectSavedFile } from '../../src/store/savedPatternsSlice.ts';
 import { getBody } from '../support/api-client.ts';
 import { createEntry } from '../support/notebook-fixtures.ts';
-import { addPattern, buildMark, createPdf } from '../support/pattern-fixtures.ts';
+import {
+  addPattern,
+  buildMark,
+  createPdf,
+} from '../support/pattern-fixtures.ts';
 import { createPhoneLauncher } from '../support/test-phones.ts';
 import { startTestServer } from '../support/test-server.ts';
 
@@ -17,8 +27,15 @@ const launchPhone = createPhoneLauncher();
 
 async function startKnitting() {
   const user = await server.createUser({ premium: true });
-  const file = await addPattern(server, user, await createPdf({ pageCount: 2 }));
-  const entry = await createEntry(user, { status: 'active', patternFileId: file.id });
+  const file = await addPattern(
+    server,
+    user,
+    await createPdf({ pageCount: 2 }),
+  );
+  const entry = await createEntry(user, {
+    status: 'active',
+    patternFileId: file.id,
+  });
   const phone = await launchPhone(user);
   await phone.openQueries(queryOpenEntries('active'));
   return {
@@ -47,7 +64,9 @@ describe('an offline copy', () => {
     vi.spyOn(console, 'warn').mockImplementation(() => {});
     const { phone, file, storedFiles } = await startKnitting();
     phone.failRequests(`GET /pattern-files/${file.id}/pages/2/content`);
-    await expect(phone.dispatch(saveFileOffline(file))).rejects.toThrow('nothing was saved');
+    await expect(phone.dispatch(saveFileOffline(file))).rejects.toThrow(
+      'nothing was saved',
+    );
     expect(storedFiles.size).toBe(0);
   });
 
@@ -79,15 +98,23 @@ test('an upload whose answer is lost adds one file', async () => {
   const phone = await launchPhone(user);
   phone.device.files.contents.set('picked', await createPdf());
   phone.failRequests('POST /pattern-files', { isDelivered: true });
-  await phone.dispatch(uploadPattern('Sølje.pdf', [{ uri: 'picked', name: 'document', type: 'application/pdf' }]));
-  expect((await getBody(user.get('/pattern-files'))).items).toMatchObject([{ title: 'Sølje' }]);
+  await phone.dispatch(
+    uploadPattern('Sølje.pdf', [
+      { uri: 'picked', name: 'document', type: 'application/pdf' },
+    ]),
+  );
+  expect((await getBody(user.get('/pattern-files'))).items).toMatchObject([
+    { title: 'Sølje' },
+  ]);
 });
 
 test('marks made offline for a new entry survive a restart, and reach another phone in one request', async () => {
   const { user, phone, file } = await startKnitting();
   const [kept, restored, removed] = [1, 2, 3].map(() => buildMark());
   phone.setOnline(false);
-  const entryId = phone.dispatch(createNotebookEntry({ title: 'Second hat', patternFileId: file.id }));
+  const entryId = phone.dispatch(
+    createNotebookEntry({ title: 'Second hat', patternFileId: file.id }),
+  );
   const key = { documentId: file.id, entryId };
   const otherPhone = await launchPhone(user);
   await otherPhone.openQueries(queryReading(key));
@@ -101,7 +128,9 @@ test('marks made offline for a new entry survive a restart, and reach another ph
 
   await phone.restartApp();
   phone.setOnline(true);
-  await otherPhone.waitUntil(() => otherPhone.getData(queryReading(key)).revision);
+  await otherPhone.waitUntil(
+    () => otherPhone.getData(queryReading(key)).revision,
+  );
   await phone.waitForOutbox();
 
   expect(otherPhone.getData(queryReading(key)).marks).toEqual([kept, restored]);

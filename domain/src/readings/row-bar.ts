@@ -6,7 +6,7 @@ import type { RowBar } from './records.ts';
 export const MIN_ROW_HEIGHT = 0.002;
 const MAX_ROW_HEIGHT = 0.25;
 /** About one line of text. */
-const DEFAULT_ROW_HEIGHT = 0.025;
+const DEFAULT_ROW_HEIGHT = 0.018;
 
 function clamp(value: number, minimum: number, maximum: number): number {
   return Math.max(Math.min(value, maximum), minimum);

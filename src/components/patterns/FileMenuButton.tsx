@@ -158,5 +158,11 @@ export function FileMenuButton({
     });
   }
 
-  return <IconButton icon={DotsThreeIcon} label={t('Options for {{title}}', { title })} onPress={openMenu} />;
+  return (
+    <IconButton
+      icon={DotsThreeIcon}
+      label={t('Options for {{title}}', { title })}
+      onPress={openMenu}
+    />
+  );
 }

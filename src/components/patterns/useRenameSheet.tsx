@@ -55,5 +55,6 @@ function RenameSheet({
 /** The sheet outlives its caller, which a list may recycle at any time. */
 export function useRenameSheet(): (file: PatternFile) => void {
   const { showDialog } = use(OverlayHostContext);
-  return file => showDialog(close => <RenameSheet file={file} onClose={close} />);
+  return file =>
+    showDialog(close => <RenameSheet file={file} onClose={close} />);
 }

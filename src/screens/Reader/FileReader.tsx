@@ -31,7 +31,11 @@ export function FileReader({
     isPerEntry: !kalId,
     isMatch: entry =>
       kalId ? entry.kalId === kalId : entry.patternFileId === fileId,
-    entryFields: kalId ? kal && { title: kal.name, kalId } : isOwnPattern ? { title: file.title, patternName: file.title, patternFileId: fileId } : undefined,
+    entryFields: kalId
+      ? kal && { title: kal.name, kalId }
+      : isOwnPattern
+        ? { title: file.title, patternName: file.title, patternFileId: fileId }
+        : undefined,
   });
 
   const isWorkedFrom =

@@ -7,7 +7,7 @@ import { PageThumbnail } from '../../components/patterns/PageThumbnail';
 import { Sheet, Text, Touchable } from '../../components/ui';
 import { t } from '../../i18n';
 
-interface PageListProps {
+interface PageGridProps {
   file: PatternFile;
   /** Of the open page. */
   pageNumber: number;
@@ -15,62 +15,55 @@ interface PageListProps {
   onSelect: (pageNumber: number) => void;
 }
 
-function PageList({
+export function PageGrid({
   file,
   pageNumber,
   reading,
   onSelect,
-  columnCount,
-}: PageListProps & { columnCount: number }): ReactElement {
+}: PageGridProps): ReactElement {
   const markedPages = new Set(
     [...reading.marks, ...reading.bars].map(({ page }) => page),
   );
   return (
-    <FlashList
-      data={Array.from(
-        { length: file.pageCount },
-        (_value, index) => index + 1,
-      )}
-      numColumns={columnCount}
-      initialScrollIndex={pageNumber - 1}
-      keyExtractor={String}
-      renderItem={({ item: page }) => (
-        <Touchable
-          aria-label={
-            markedPages.has(page)
-              ? t('Page {{page}}, with your marks', { page })
-              : t('Page {{page}}', { page })
-          }
-          className="gap-1 p-1.5"
-          onPress={() => onSelect(page)}
-        >
-          <PageThumbnail
-            file={file}
-            pageNumber={page}
-            className={`aspect-[5/7] rounded-sm ${page === pageNumber ? 'border-2 border-accent' : 'border border-edge'}`}
-          />
-          <View className="flex-row items-center justify-center gap-1.5">
-            <Text
-              variant="caption"
-              weight="medium"
-              tone={page === pageNumber ? 'accent' : 'soft'}
-            >
-              {page}
-            </Text>
-            {markedPages.has(page) && (
-              <View className="h-1.5 w-1.5 rounded-full bg-accent" />
-            )}
-          </View>
-        </Touchable>
-      )}
-    />
-  );
-}
-
-export function PageSidebar(props: PageListProps): ReactElement {
-  return (
-    <View className="w-28 px-1.5">
-      <PageList {...props} columnCount={1} />
+    <View className="flex-1 px-2.5">
+      <FlashList
+        data={Array.from(
+          { length: file.pageCount },
+          (_value, index) => index + 1,
+        )}
+        numColumns={3}
+        initialScrollIndex={pageNumber - 1}
+        keyExtractor={String}
+        renderItem={({ item: page }) => (
+          <Touchable
+            aria-label={
+              markedPages.has(page)
+                ? t('Page {{page}}, with your marks', { page })
+                : t('Page {{page}}', { page })
+            }
+            className="gap-1 p-1.5"
+            onPress={() => onSelect(page)}
+          >
+            <PageThumbnail
+              file={file}
+              pageNumber={page}
+              className={`aspect-[5/7] rounded-sm ${page === pageNumber ? 'border-2 border-accent' : 'border border-edge'}`}
+            />
+            <View className="flex-row items-center justify-center gap-1.5">
+              <Text
+                variant="caption"
+                weight="medium"
+                tone={page === pageNumber ? 'accent' : 'soft'}
+              >
+                {page}
+              </Text>
+              {markedPages.has(page) && (
+                <View className="h-1.5 w-1.5 rounded-full bg-accent" />
+              )}
+            </View>
+          </Touchable>
+        )}
+      />
     </View>
   );
 }
@@ -79,7 +72,7 @@ export function PageGridSheet({
   onSelect,
   onClose,
   ...props
-}: PageListProps & { onClose: () => void }): ReactElement {
+}: PageGridProps & { onClose: () => void }): ReactElement {
   function handleSelect(pageNumber: number): void {
     onSelect(pageNumber);
     onClose();
@@ -87,9 +80,7 @@ export function PageGridSheet({
 
   return (
     <Sheet visible fullHeight title={t('All pages')} onClose={onClose}>
-      <View className="flex-1 px-2.5">
-        <PageList {...props} columnCount={3} onSelect={handleSelect} />
-      </View>
+      <PageGrid {...props} onSelect={handleSelect} />
     </Sheet>
   );
 }

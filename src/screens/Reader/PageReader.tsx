@@ -15,7 +15,7 @@ import { LoadingPage, MissingPage } from './FileStates';
 import { MarkedPage } from './page/MarkedPage';
 import { PinnedAreas } from './page/PinnedAreas';
 import { usePageTools } from './page/usePageTools';
-import { PageGridSheet, PageSidebar } from './PageGrid';
+import { PageGrid, PageGridSheet } from './PageGrid';
 import { PageToolbar } from './PageToolbar';
 import { ReaderFrame } from './ReaderFrame';
 import { PageText } from './text/PageText';
@@ -108,7 +108,7 @@ export function PageReader({
         </>
       }
       sidebar={
-        <PageSidebar
+        <PageGrid
           file={file}
           pageNumber={pageNumber}
           reading={session.reading}

@@ -9,7 +9,7 @@ import { t } from '../../i18n';
 import { ThemeProvider, useTheme } from '../../theme/ThemeProvider';
 import type { ReaderSession } from './useReaderSession';
 
-const MIN_SIDEBAR_WINDOW_WIDTH = 1000;
+const MIN_SIDEBAR_WINDOW_HEIGHT = 700;
 
 interface ReaderFrameProps {
   title: string | undefined;
@@ -50,6 +50,8 @@ export function ReaderFrame({
   const isFocused = useIsFocused();
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
+  const hasSidebar =
+    sidebar && isLandscape && height >= MIN_SIDEBAR_WINDOW_HEIGHT;
   const header = <Header {...headerProps} />;
 
   return (
@@ -65,13 +67,14 @@ export function ReaderFrame({
         }}
       >
         {!isLandscape && header}
-        {isLandscape && width >= MIN_SIDEBAR_WINDOW_WIDTH && sidebar}
         <ThemeProvider preference={scheme}>
           <View className="flex-1 bg-page">{children}</View>
         </ThemeProvider>
         <View className={isLandscape ? 'w-80 max-w-[50%]' : 'max-h-[55%]'}>
           {isLandscape && header}
+          {hasSidebar && sidebar}
           <ScrollView
+            className={hasSidebar ? 'grow-0' : 'grow'}
             alwaysBounceVertical={false}
             contentContainerClassName="grow justify-between"
           >

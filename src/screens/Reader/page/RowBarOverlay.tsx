@@ -62,7 +62,11 @@ export function RowBarOverlay({
     onUpdate: ({ absoluteY }) => {
       'worklet';
       top.set(
-        clamp(restingTop + (absoluteY - startY.get()) / frame.get().height, 0, 1 - rowHeight),
+        clamp(
+          restingTop + (absoluteY - startY.get()) / frame.get().height,
+          0,
+          1 - rowHeight,
+        ),
       );
     },
     onDeactivate: () => {
