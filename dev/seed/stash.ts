@@ -4,7 +4,7 @@ import {
 } from '@woolgather/domain/stash/requests';
 import { subDays } from 'date-fns/subDays';
 import Joi from 'joi';
-import { StashService } from '../../server/src/stash/stash.service.ts';
+import { BulkStashService } from '../../server/src/stash/bulk-stash.service.ts';
 import { YARN_LINES, type YarnLineName } from './content/yarns.ts';
 import type { SeedContext } from './seed-context.ts';
 import { TEST_USERNAMES } from './test-logins.ts';
@@ -28,6 +28,9 @@ const STASHES: Record<string, SampleYarn[]> = {
       {
         dyeLot: '0417',
         location: 'Cedar chest',
+        price: '$14.50 a skein',
+        shop: 'Quayside Wool Shop',
+        purchasedOn: '2026-09-12',
         notes: 'A sweater’s worth. Do not break up for hats.',
       },
     ],
@@ -77,6 +80,34 @@ const STASHES: Record<string, SampleYarn[]> = {
     ],
     ['worsted', 'Pine', '#2A5544', 6, { dyeLot: '0933' }],
     ['worsted', 'Gull', '#E4E1D6', 1],
+    [
+      'sock',
+      'Firecracker',
+      '#C22F3B',
+      1,
+      {
+        colorPattern: 'self_striping',
+        extraColorHexes: ['#E8862E', '#D9739B'],
+        location: 'Sock drawer',
+      },
+    ],
+    [
+      'singles',
+      'Tide pool',
+      '#2F8088',
+      1,
+      { colorPattern: 'variegated', extraColorHexes: ['#93CBC5', '#55846C'] },
+    ],
+    [
+      'sock',
+      'Sprinkles',
+      '#EFE9DC',
+      0.5,
+      {
+        colorPattern: 'speckled',
+        extraColorHexes: ['#C2416B', '#41699F', '#D6A844'],
+      },
+    ],
     ['superBulky', 'Lagoon', '#2F7779', 0, { usedUp: true }],
   ],
   [TEST_USERNAMES.premium]: [
@@ -118,7 +149,9 @@ export async function seedStashes(context: SeedContext): Promise<void> {
       },
     );
     await context.app
-      .get(StashService)
-      .importYarns(await context.getViewer(username), [() => yarns]);
+      .get(BulkStashService)
+      .importYarns(await context.getViewer(username), [
+        () => ({ yarns, updates: [] }),
+      ]);
   }
 }

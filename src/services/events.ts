@@ -21,6 +21,7 @@ import {
 } from './patternFileEndpoints';
 import { listReadingChanges } from './readingEndpoints';
 import type { RealtimeEventName, RealtimeEvents } from './realtime';
+import { STASH_EVENT_HANDLERS } from './stashChanges';
 
 /** Events keep these current, so they are outdated after any time without a connection. */
 const LIVE_KINDS: RecordKind[] = [
@@ -35,6 +36,7 @@ const LIVE_KINDS: RecordKind[] = [
   'notification',
   'patternFile',
   'reading',
+  'stashYarn',
   'unreadConversations',
   'unreadNotifications',
 ];
@@ -49,6 +51,7 @@ type EventHandlers = {
 /** What each socket event says about cached records. */
 export const EVENT_HANDLERS: EventHandlers = {
   ...NOTEBOOK_EVENT_HANDLERS,
+  ...STASH_EVENT_HANDLERS,
   connect: () => [
     ...LIVE_KINDS.map(kind => expireQueries(kind)),
     ...BILLING_CHANGES,

@@ -15,7 +15,7 @@ import {
 } from './cache/changes';
 import type { CacheChange } from './cache/query';
 import { isList, replaceItems } from './cache/records';
-import { MATCHING_CHANGES } from './stashEndpoints';
+import { MATCHING_CHANGES } from './stashChanges';
 
 /** Takes out of each status's list the entries that have moved to another. */
 export const removeMovedEntries: CacheChange = entry => {

@@ -28,7 +28,7 @@ import {
   removeMovedEntries,
 } from './notebookChanges';
 import { getEntryUrl } from './notebookEndpoints';
-import { STASH_CHANGES } from './stashEndpoints';
+import { STASH_CHANGES } from './stashChanges';
 import type { PendingWrite, WriteDefinition } from './writeDefinition';
 
 interface EntryKey {

@@ -23,7 +23,7 @@ import {
 } from './cache/changes';
 import type { CacheChange, Query } from './cache/query';
 import { serializeParams } from './queryParams';
-import { STASH_CHANGES } from './stashEndpoints';
+import { STASH_CHANGES } from './stashChanges';
 import type { WriteDefinition } from './writeDefinition';
 
 export type ProjectListQuery = Partial<Omit<FeedQuery, 'cursor'>>;

@@ -1,7 +1,7 @@
 import type { StashYarn } from '@woolgather/domain/stash/records';
 import { t } from '../i18n';
 import { addRecord, updateRecord } from './cache/changes';
-import { STASH_CHANGES } from './stashEndpoints';
+import { STASH_CHANGES } from './stashChanges';
 import type { WriteDefinition } from './writeDefinition';
 
 interface YarnPurchase {

@@ -1,25 +1,30 @@
 import type { StashAddition } from '@woolgather/domain/stash/additions';
+import type { ImportLayout } from '@woolgather/domain/stash/import-layout';
 import type {
+  BulkUpdateResult,
   ImportPreview,
   ImportResult,
   Stash,
   StashYarn,
 } from '@woolgather/domain/stash/records';
 import type {
+  BulkDeleteRequest,
+  BulkUpdateRequest,
   CreateStashYarnRequest,
+  ImportedUpdate,
   ImportedYarn,
   UpdateStashYarnRequest,
 } from '@woolgather/domain/stash/requests';
 import type { LocalFile } from '../device/files';
 import type { Api } from './api';
 import { baseApi } from './baseApi';
-import {
-  addRecord,
-  expireQueries,
-  mergeRecords,
-  removeRecord,
-} from './cache/changes';
 import type { Query } from './cache/query';
+import {
+  listBulkUpdateChanges,
+  listDeletedYarnChanges,
+  listYarnChanges,
+  STASH_CHANGES,
+} from './stashChanges';
 
 /** A full stash is several megabytes. */
 const WHOLE_STASH_TIMEOUT_MS = 120_000;
@@ -29,7 +34,12 @@ interface StashYarnUpdate {
   changes: UpdateStashYarnRequest;
 }
 
-/** Many screens read the whole stash, and this phone's own edits keep it current. */
+export interface StashImport {
+  yarns: ImportedYarn[];
+  updates?: ImportedUpdate[];
+}
+
+/** Many screens read the whole stash, and events keep it current. */
 const STASH_MAX_AGE_MS = 5 * 60_000;
 
 export function queryStash(): Query<Stash> {
@@ -43,21 +53,8 @@ export function queryStash(): Query<Stash> {
   };
 }
 
-/** Expires what the server computes from the stash. */
-export const MATCHING_CHANGES = [
-  expireQueries('suggestion'),
-  expireQueries('kal'),
-];
-
-/** For a change to the stash whose reply does not hold the yarns. */
-export const STASH_CHANGES = [expireQueries('stashYarn'), ...MATCHING_CHANGES];
-
 const SAVED_YARN_CHANGES = {
-  listChanges: (yarn: StashYarn) => [
-    mergeRecords('stashYarn', yarn),
-    addRecord('stashYarn', yarn),
-    ...MATCHING_CHANGES,
-  ],
+  listChanges: listYarnChanges,
   failureChanges: STASH_CHANGES,
 };
 
@@ -102,15 +99,36 @@ export const stashEndpoints = baseApi.injectEndpoints({
       query: id => ({
         url: `/stash/${id}`,
         method: 'DELETE',
-        listChanges: () => [removeRecord(id), ...MATCHING_CHANGES],
+        listChanges: () => listDeletedYarnChanges({ ids: [id] }),
         failureChanges: STASH_CHANGES,
       }),
     }),
-    importStashYarns: build.mutation<ImportResult, ImportedYarn[]>({
-      query: yarns => ({
+    updateStashYarns: build.mutation<BulkUpdateResult, BulkUpdateRequest>({
+      query: body => ({
+        url: '/stash/bulk-update',
+        method: 'POST',
+        body,
+        isIdempotent: true,
+        listChanges: (result: BulkUpdateResult) =>
+          listBulkUpdateChanges({ ...body, ...result }),
+        failureChanges: STASH_CHANGES,
+      }),
+    }),
+    deleteStashYarns: build.mutation<null, BulkDeleteRequest>({
+      query: body => ({
+        url: '/stash/bulk-delete',
+        method: 'POST',
+        body,
+        isIdempotent: true,
+        listChanges: () => listDeletedYarnChanges(body),
+        failureChanges: STASH_CHANGES,
+      }),
+    }),
+    importStashYarns: build.mutation<ImportResult, StashImport>({
+      query: body => ({
         url: '/stash/import',
         method: 'POST',
-        body: { yarns },
+        body,
         timeoutMs: WHOLE_STASH_TIMEOUT_MS,
         listChanges: () => STASH_CHANGES,
         failureChanges: STASH_CHANGES,
@@ -125,16 +143,20 @@ export const {
   useAddSkeinsMutation,
   useMarkStashYarnUsedUpMutation,
   useDeleteStashYarnMutation,
+  useUpdateStashYarnsMutation,
+  useDeleteStashYarnsMutation,
   useImportStashYarnsMutation,
 } = stashEndpoints;
 
 export function previewStashFile(
   api: Api,
   file: LocalFile,
+  layout: ImportLayout,
 ): Promise<ImportPreview> {
   return api.request({
     url: '/stash/import/preview',
     method: 'POST',
+    params: { layout: JSON.stringify(layout) },
     file,
     timeoutMs: WHOLE_STASH_TIMEOUT_MS,
   });

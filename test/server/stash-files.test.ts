@@ -1,3 +1,4 @@
+import { COLOR_PATTERNS } from '@woolgather/domain/stash/color-patterns';
 import fc from 'fast-check';
 import { unzipSync, zipSync } from 'fflate';
 import Papa from 'papaparse';
@@ -113,6 +114,115 @@ describe('POST /stash/import/preview', () => {
   });
 });
 
+describe('a second import', () => {
+  test('offers what the file has changed, and applies it once', async () => {
+    const user = await createUser();
+    await importLines(user, HEADER, NAVY_ROW);
+    const lines = [HEADER, 'Hill Farm,Navy,DK,120,1'];
+    const [{ yarn, update }] = await previewRows(user, ...lines);
+    expect(update).toEqual({
+      changes: { skeins: 1 },
+      previous: { skeins: 3 },
+      hasConflict: false,
+    });
+
+    await getBody(
+      user.post('/stash/import', {
+        yarns: [],
+        updates: [{ ...yarn, changes: update.changes }],
+      }),
+    );
+
+    expect(await listStashYarns(user)).toMatchObject([{ skeins: 1 }]);
+    expect((await previewRows(user, ...lines))[0].update).toBeUndefined();
+  });
+
+  test('does not offer to undo an edit that the member made since', async () => {
+    const user = await createUser();
+    const [{ id }] = await importLines(user, HEADER, NAVY_ROW);
+    await getBody(user.patch(`/stash/${id}`, { skeins: 2 }));
+    expect(
+      (await previewRows(user, HEADER, NAVY_ROW))[0].update,
+    ).toBeUndefined();
+  });
+
+  test.each([
+    ['another date', '3,2024-06-01', '3,2020-01-01'],
+    ['no dates', '5,', '3,'],
+  ])(
+    'offers a yarn that was used up and bought again, with %s',
+    async (_, newPurchase, oldPurchase) => {
+      const user = await createUser();
+      const header = `${HEADER},Purchase date,Status`;
+      const createRow = (purchase, status) =>
+        `Hill Farm,Navy,DK,120,${purchase},${status}`;
+      const [{ id }] = await importLines(
+        user,
+        header,
+        createRow(oldPurchase, 'In stash'),
+      );
+
+      const rows = await previewRows(
+        user,
+        header,
+        createRow(newPurchase, 'In stash'),
+        createRow(oldPurchase, 'All used up'),
+      );
+
+      expect(rows).toMatchObject([
+        { status: 'ready', yarn: { id: expect.not.stringMatching(id) } },
+        { yarn: { id }, update: { changes: { skeins: 0 } } },
+      ]);
+    },
+  );
+
+  test('recognizes rows that were completed with defaults', async () => {
+    const user = await createUser();
+    const content = `${HEADER}\n,Navy,,,3`;
+    const layout = JSON.stringify({
+      defaults: { brand: 'Hill Farm', weight: 'dk', yardsPerSkein: 120 },
+    });
+    const { rows } = await getBody(
+      user.uploadFile(
+        `/stash/import/preview?layout=${encodeURIComponent(layout)}`,
+        content,
+        'stash.csv',
+      ),
+    );
+    await getBody(user.post('/stash/import', { yarns: [rows[0].yarn] }));
+    expect(await previewStatuses(user, content)).toEqual(['duplicate']);
+  });
+
+  test('can’t update another member’s yarn', async () => {
+    const [user, owner] = [await createUser(), await createUser()];
+    const yarn = await createStashYarn(owner);
+    await getBody(
+      user.post('/stash/import', {
+        yarns: [],
+        updates: [{ id: yarn.id, changes: { skeins: 0 } }],
+      }),
+    );
+    expect(await listStashYarns(owner)).toEqual([yarn]);
+  });
+});
+
+test('a used-up row with no length is stored, and needs one to get skeins again', async () => {
+  const user = await createUser();
+  const [{ id }] = await importLines(user, HEADER, 'Hill Farm,Navy,DK,,0');
+  expect(await user.patch(`/stash/${id}`, { skeins: 1 })).toMatchObject({
+    status: 400,
+    body: { fields: { yardsPerSkein: expect.any(String) } },
+  });
+  expect(
+    await getBody(
+      user.put(`/stash/${id}/additions/${id}`, {
+        skeins: 2,
+        yardsPerSkein: 90,
+      }),
+    ),
+  ).toMatchObject({ skeins: 2, yardsPerSkein: 90 });
+});
+
 describe('a refused file', async () => {
   const user = await createUser();
   const workbook = createWorkbook({
@@ -128,8 +238,7 @@ describe('a refused file', async () => {
   }
 
   test.each([
-    ['has no header', () => 'a,b\n1,2', 400, /Weight, Color, Yards per skein/],
-    ['is empty', () => '', 400, /No header row/],
+    ['is empty', () => '', 400, /is empty/],
     [
       'has an unclosed quote',
       () => `${HEADER}\n"A,Red\n${NAVY_ROW}`,
@@ -203,7 +312,13 @@ describe('GET /stash/export', () => {
     fc.double({ min: 0.1, max: 999, noNaN: true }),
   );
   const details = fc.record({
-    weight: fc.constantFrom('lace', 'dk', 'super_bulky'),
+    weight: fc.constantFrom('thread', 'lace', 'dk', 'super_bulky'),
+    weightGuessed: fc.boolean(),
+    colorPattern: fc.constantFrom(...COLOR_PATTERNS),
+    extraColorHexes: fc.constantFrom([], ['#E8862E', '#000000']),
+    price: text,
+    shop: text,
+    purchasedOn: fc.constantFrom(null, '2024-02-01'),
     fiber: fc.constantFrom(
       {},
       { wool: 66.5, silk: 33.5 },
@@ -250,10 +365,37 @@ describe('GET /stash/export', () => {
 
   test('holds only duplicates for its own account', async () => {
     const { user, csv } = await createExport();
-    expect(await previewStatuses(user, csv)).toEqual(
-      yarns.map(() => 'duplicate'),
+    const rows = await previewRows(user, csv);
+    expect(rows.map(row => [row.status, row.update])).toEqual(
+      yarns.map(() => ['duplicate', undefined]),
     );
   });
+
+  test.each([
+    ['with ids', csv => csv],
+    ['of version 1', csv => csv.replace('Woolgather ID', 'Unknown')],
+  ])(
+    '%s recognizes a yarn whose lot and color were edited since',
+    async (_, convert) => {
+      const user = await createUser();
+      const { id } = await createStashYarn(user, { dyeLot: '1' });
+      const csv = convert(await getBody(user.get('/stash/export')));
+      await getBody(
+        user.patch(`/stash/${id}`, {
+          dyeLot: '2',
+          colorName: 'Ink',
+          colorHex: '#000000',
+        }),
+      );
+      expect(await previewRows(user, csv)).toMatchObject([
+        {
+          status: 'duplicate',
+          yarn: { id },
+          update: { changes: { dyeLot: '1' }, hasConflict: true },
+        },
+      ]);
+    },
+  );
 
   test('escapes text that a spreadsheet would run as a formula', async () => {
     const user = await createUser();

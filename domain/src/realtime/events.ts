@@ -5,10 +5,15 @@ import type { KalServerEvents } from '../kals/events.ts';
 import type { NotebookServerEvents } from '../notebook/events.ts';
 import type { ActivityChange } from '../notifications/events.ts';
 import type { PatternServerEvents } from '../pattern-files/events.ts';
+import type { StashServerEvents } from '../stash/events.ts';
 
 /** The payload of each event that the server emits. */
 export interface ServerEvents
-  extends PatternServerEvents, NotebookServerEvents, KalServerEvents {
+  extends
+    PatternServerEvents,
+    NotebookServerEvents,
+    KalServerEvents,
+    StashServerEvents {
   /** A purchase, renewal, lapse or refund was applied to the member's account. */
   'billing:changed': { purchaseId: string };
   'message:new': Message;

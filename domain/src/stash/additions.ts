@@ -17,12 +17,12 @@ export const stashAdditionSchema = updateStashYarnSchema
     schema.required(),
   ) as Schema<StashAddition>;
 
-/** `addition` in skeins of `yarn`, which may have another length. */
+/** `addition` in skeins of `yarn`, which may have another length, or an unknown one. */
 export function getAddedSkeins(
   yarn: YarnQuantity,
   addition: YarnQuantity,
 ): number {
-  return yarn.yardsPerSkein === addition.yardsPerSkein
+  return [addition.yardsPerSkein, 0].includes(yarn.yardsPerSkein)
     ? addition.skeins
     : getTotalYards(addition) / yarn.yardsPerSkein;
 }
@@ -35,9 +35,13 @@ export function combineDetails(
   return {
     colorHex: hasUnconfirmedColor(yarn) ? addition.colorHex : undefined,
     fiber: Object.keys(yarn.fiber).length > 0 ? yarn.fiber : addition.fiber,
+    yardsPerSkein: yarn.yardsPerSkein || addition.yardsPerSkein,
     gramsPerSkein: yarn.gramsPerSkein ?? addition.gramsPerSkein,
     photoUrl: yarn.photoUrl ? undefined : addition.photoUrl,
     location: yarn.location || addition.location,
+    price: yarn.price || addition.price,
+    shop: yarn.shop || addition.shop,
+    purchasedOn: yarn.purchasedOn ?? addition.purchasedOn,
     notes: yarn.notes.includes(notes)
       ? yarn.notes
       : `${yarn.notes}\n${notes}`.trimStart(),

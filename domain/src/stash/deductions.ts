@@ -32,6 +32,9 @@ export function reviseDeduction(
   return {
     claimedYards,
     takenYards,
-    skeins: Math.min(totalYards / yarn.yardsPerSkein, MAX_SKEINS),
+    skeins:
+      totalYards > 0
+        ? Math.min(totalYards / yarn.yardsPerSkein, MAX_SKEINS)
+        : 0,
   };
 }

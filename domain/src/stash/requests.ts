@@ -1,5 +1,6 @@
 import Joi from 'joi';
 import { colorHexSchema } from '../color/hex.ts';
+import { daySchema } from '../kals/requests.ts';
 import {
   booleanSchema,
   opaqueStringSchema,
@@ -7,8 +8,10 @@ import {
   uuidSchema,
 } from '../validation/scalars.ts';
 import {
+  defineArray,
   defineObject,
   definePartial,
+  limitEntries,
   makeNullable,
   makeOptional,
   type Infer,
@@ -22,6 +25,7 @@ import type { StashYarn } from './records.ts';
 
 export const MAX_STASH_YARNS = 10_000;
 export const MAX_STASH_FILE_ROWS = 10_000;
+export const MAX_BULK_YARNS = 500;
 export const MAX_SKEINS = 999;
 export const MAX_STASH_NOTES_LENGTH = 2000;
 
@@ -55,6 +59,9 @@ const optionalFields = {
   gramsPerSkein: makeOptional(makeNullable(gramsSchema)),
   photoUrl: makeOptional(makeNullable(opaqueStringSchema)),
   location: makeOptional(labelSchema.allow('')),
+  price: makeOptional(labelSchema.allow('')),
+  shop: makeOptional(labelSchema.allow('')),
+  purchasedOn: makeOptional(makeNullable(daySchema)),
   notes: makeOptional(defineText(MAX_STASH_NOTES_LENGTH).allow('')),
 };
 
@@ -65,19 +72,76 @@ export const createStashYarnSchema = defineObject({
 });
 export type CreateStashYarnRequest = Infer<typeof createStashYarnSchema>;
 
-/** Sending `colorHex`, changed or not, confirms a guessed color. */
+/** Sending `colorHex` or `weight`, changed or not, confirms its guess. */
 export const updateStashYarnSchema = definePartial({
   ...requiredFields,
   ...optionalFields,
 });
 export type UpdateStashYarnRequest = Infer<typeof updateStashYarnSchema>;
 
-/** Lets an edit leave as it is what the form would not accept anew: no skeins, or no color. */
+/** What many yarns can have in common. */
+const sharedFields = {
+  weight: yarnWeightSchema,
+  fiber: fiberSchema,
+  yardsPerSkein: yardsSchema,
+  gramsPerSkein: gramsSchema,
+  brand: labelSchema,
+  name: labelSchema,
+  location: labelSchema,
+  shop: labelSchema,
+};
+
+export const sharedValuesSchema = definePartial({
+  ...sharedFields,
+  skeins: skeinsSchema,
+});
+export type SharedValues = Infer<typeof sharedValuesSchema>;
+
+const yarnIdsSchema = limitEntries(
+  defineArray(uuidSchema),
+  MAX_BULK_YARNS,
+  `Change at most ${MAX_BULK_YARNS} yarns at a time`,
+);
+
+export const bulkUpdateSchema = defineObject({
+  ids: yarnIdsSchema,
+  changes: definePartial({
+    ...sharedFields,
+    colorGuessed: booleanSchema.valid(false),
+  }),
+});
+export type BulkUpdateRequest = Infer<typeof bulkUpdateSchema>;
+
+export const bulkDeleteSchema = defineObject({ ids: yarnIdsSchema });
+export type BulkDeleteRequest = Infer<typeof bulkDeleteSchema>;
+
+type GuessFlags = Partial<Pick<StashYarn, 'colorGuessed' | 'weightGuessed'>>;
+
+/** Adds what follows from `changes`: a color or a weight that the member sets is not a guess. */
+export function confirmGuesses<
+  Changes extends Pick<UpdateStashYarnRequest, 'colorHex' | 'weight'>,
+>(changes: Changes): Changes & GuessFlags {
+  return {
+    ...changes,
+    ...(changes.colorHex && { colorGuessed: false }),
+    ...(changes.weight && { weightGuessed: false }),
+  };
+}
+
+/** A used-up yarn may have been imported without its length, which is then 0. */
+function allowUnknownLength<Source extends Joi.AnySchema>(
+  schema: Source,
+): Source {
+  return schema.when('skeins', { is: 0, then: Joi.allow(0) });
+}
+
+/** Lets an edit leave as it is what the form would not accept anew: no skeins, no length or no color. */
 export function defineYarnEditSchema(
   yarn: Pick<StashYarn, 'skeins' | 'colorHex' | 'colorName'>,
 ): typeof createStashYarnSchema {
   return createStashYarnSchema
     .fork('skeins', schema => schema.allow(yarn.skeins))
+    .fork('yardsPerSkein', allowUnknownLength)
     .fork('colorHex', schema => schema.allow(yarn.colorHex))
     .fork('colorName', schema => schema.allow(yarn.colorName));
 }
@@ -87,6 +151,8 @@ export const leftoverSchema = defineObject({
   grams: gramsSchema,
 });
 
+const importDigestSchema = opaqueStringSchema.max(400);
+
 /** Accepts every state that a stored yarn can be in, so an exported or deleted yarn can be stored again. */
 export const importedYarnSchema = defineObject({
   id: makeOptional(uuidSchema),
@@ -95,6 +161,9 @@ export const importedYarnSchema = defineObject({
   colorHex: makeOptional(makeNullable(colorHexSchema)),
   colorName: makeOptional(labelSchema.allow('')),
   colorGuessed: makeOptional(booleanSchema),
+  weightGuessed: makeOptional(booleanSchema),
+  yardsPerSkein: allowUnknownLength(yardsSchema),
+  importDigest: makeOptional(importDigestSchema),
   /** Must be true for `skeins` to be 0. */
   usedUp: makeOptional(booleanSchema),
   skeins: skeinsSchema.when('usedUp', { is: true, then: Joi.allow(0) }),
@@ -102,11 +171,31 @@ export const importedYarnSchema = defineObject({
 });
 export type ImportedYarn = Infer<typeof importedYarnSchema>;
 
-/** Bounds the list only. The server then checks its items against `importedYarnSchema`, a batch at a time. */
+/** Brings a stash yarn up to date with its row of a file. */
+export const importedUpdateSchema = defineObject({
+  id: uuidSchema,
+  changes: definePartial({
+    ...requiredFields,
+    ...optionalFields,
+    skeins: skeinsSchema.allow(0),
+  }),
+  importDigest: makeOptional(importDigestSchema),
+});
+export type ImportedUpdate = Infer<typeof importedUpdateSchema>;
+
+const importListSchema = Joi.array<unknown[]>()
+  .max(MAX_STASH_YARNS)
+  .messages({ 'array.max': 'Import at most 10,000 yarns at a time' });
+
+/** Bounds the lists only. The server then checks their items against `importedYarnSchema` and `importedUpdateSchema`. */
 export const importStashSchema = defineObject({
-  yarns: Joi.array<unknown[]>()
-    .max(MAX_STASH_YARNS)
-    .description('The `yarn` of each preview row to store')
-    .messages({ 'array.max': 'Import at most 10,000 yarns at a time' }),
+  yarns: importListSchema.description(
+    'The `yarn` of each preview row to store',
+  ),
+  updates: makeOptional(
+    importListSchema.description(
+      '`{id, changes, importDigest}` of each changed row to apply',
+    ),
+  ),
 });
 export type ImportStashRequest = Infer<typeof importStashSchema>;

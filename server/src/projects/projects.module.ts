@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { EngagementTargets } from '../engagement/engagement-targets.ts';
 import { EngagementModule } from '../engagement/engagement.module.ts';
 import { MediaModule } from '../media/media.module.ts';
+import { StashModule } from '../stash/stash.module.ts';
 import { ProjectReader } from './project-reader.ts';
 import {
   ProjectEngagementController,
@@ -12,7 +13,7 @@ import { projects } from './projects.table.ts';
 import { UsedYarnsController } from './used-yarns.controller.ts';
 
 @Module({
-  imports: [EngagementModule, MediaModule],
+  imports: [EngagementModule, MediaModule, StashModule],
   controllers: [
     ProjectsController,
     ProjectEngagementController,

@@ -20,7 +20,7 @@ import { recordCreate } from '../core/rate-limits/create-receipts.ts';
 import { deleteEngagement } from '../engagement/engagement.queries.ts';
 import type { StoredPhoto } from '../media/media-keys.ts';
 import { UploadsService } from '../media/uploads.service.ts';
-import { settleDeduction } from '../stash/stash-deduction.ts';
+import { StashService } from '../stash/stash.service.ts';
 import { users } from '../users/users.table.ts';
 import {
   deletePhotos,
@@ -77,6 +77,7 @@ export class ProjectsService {
     private readonly events: EventBus,
     private readonly uploads: UploadsService,
     private readonly reader: ProjectReader,
+    private readonly stash: StashService,
   ) {}
 
   /** A retry returns the first project, or 404 if that was deleted. */
@@ -203,7 +204,7 @@ export class ProjectsService {
       if (project) {
         await this.deleteRows(transaction, id);
       }
-      await settleDeduction(transaction, viewer.id, id, [], createdAt);
+      await this.stash.deductUsages(transaction, viewer.id, id, []);
     });
   }
 
@@ -229,7 +230,7 @@ export class ProjectsService {
           transaction,
           new EntryPublishedEvent(project, notebookEntryId, usages),
         )
-      : settleDeduction(transaction, ownerId, id, usages, this.clock.now());
+      : this.stash.deductUsages(transaction, ownerId, id, usages);
   }
 
   private getOwnPhotos(

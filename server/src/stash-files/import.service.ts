@@ -6,7 +6,7 @@ import { runWithTemporaryFile } from '../core/temporary-files.ts';
 import { CostlyWork } from '../core/work/costly-work.ts';
 import { resolveModuleUrl } from '../core/work/module-urls.ts';
 import { defineThreadTask } from '../core/work/thread-task.ts';
-import { StashService } from '../stash/stash.service.ts';
+import { BulkStashService } from '../stash/bulk-stash.service.ts';
 import { readImportBatches } from './import-validation.ts';
 
 /** A few yarns, as when undoing a deletion, need not wait for the worker thread. */
@@ -21,7 +21,7 @@ const READ_TASK = defineThreadTask<typeof readImportBatches>(
 export class ImportService {
   constructor(
     private readonly costlyWork: CostlyWork,
-    private readonly stash: StashService,
+    private readonly stash: BulkStashService,
   ) {}
 
   /** `body` is the JSON of an `ImportStashRequest`. */

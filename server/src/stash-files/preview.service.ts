@@ -1,6 +1,7 @@
 import type { Readable } from 'node:stream';
 import { Injectable } from '@nestjs/common';
 import { RATE_LIMITS } from '@woolgather/domain/limits';
+import type { ImportLayout } from '@woolgather/domain/stash/import-layout';
 import type { Caller } from '../access/viewer.ts';
 import { RateLimiter } from '../core/rate-limits/rate-limiter.ts';
 import { runWithTemporaryFile, spoolContent } from '../core/temporary-files.ts';
@@ -28,6 +29,7 @@ export class PreviewService {
   async previewFile(
     caller: Caller,
     chunks: AsyncIterable<Buffer>,
+    layout: ImportLayout,
   ): Promise<Readable> {
     await this.rateLimiter.consumeAttempt(
       `stash-files:${caller.id}`,
@@ -36,6 +38,7 @@ export class PreviewService {
     const json = await runWithTemporaryFile(chunks, path =>
       this.costlyWork.runInThread(caller, PREVIEW_TASK, {
         path,
+        layout,
         ownerId: caller.id,
       }),
     ).catch(error => {

@@ -1,11 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import { runInNewContext } from 'node:vm';
+import type { ImportLayout } from '@woolgather/domain/stash/import-layout';
 import type { ImportPreview } from '@woolgather/domain/stash/records';
-import { eq } from 'drizzle-orm';
-import type { Database } from '../core/database/database.ts';
 import type { ThreadContext } from '../core/work/thread-task.ts';
-import { stashYarns } from '../stash/stash.table.ts';
-import { markDuplicates, type YarnIdentity } from './duplicates.ts';
+import { listStashRows } from '../stash/stash.queries.ts';
+import { markDuplicates } from './duplicates.ts';
 import {
   FileRefusedError,
   toApiError,
@@ -16,11 +15,15 @@ import { parseStashFile, type ParsedFile } from './parsing/parse-stash-file.ts';
 const PARSE_TIMEOUT_MS = 10_000;
 
 /** Only `vm` can interrupt synchronous code without ending the thread. */
-export function parseWithTimeout(bytes: Buffer, timeoutMs: number): ParsedFile {
+export function parseWithTimeout(
+  bytes: Buffer,
+  timeoutMs: number,
+  layout?: ImportLayout,
+): ParsedFile {
   try {
     return runInNewContext(
       'parse()',
-      { parse: () => parseStashFile(bytes) },
+      { parse: () => parseStashFile(bytes, layout) },
       { timeout: timeoutMs },
     );
   } catch (error) {
@@ -34,32 +37,19 @@ export function parseWithTimeout(bytes: Buffer, timeoutMs: number): ParsedFile {
   }
 }
 
-function listYarnIdentities(
-  database: Database,
-  ownerId: string,
-): Promise<YarnIdentity[]> {
-  return database
-    .select({
-      id: stashYarns.id,
-      brand: stashYarns.brand,
-      name: stashYarns.name,
-      colorName: stashYarns.colorName,
-      colorHex: stashYarns.colorHex,
-      dyeLot: stashYarns.dyeLot,
-      weight: stashYarns.weight,
-      yardsPerSkein: stashYarns.yardsPerSkein,
-    })
-    .from(stashYarns)
-    .where(eq(stashYarns.ownerId, ownerId));
+interface PreviewInput {
+  path: string;
+  layout: ImportLayout;
+  ownerId: string;
 }
 
 /** Returns an `ImportPreview` as JSON, which the main thread can send without reading. */
 export async function buildPreview(
-  { path, ownerId }: { path: string; ownerId: string },
+  { path, layout, ownerId }: PreviewInput,
   { database }: ThreadContext,
 ): Promise<Uint8Array> {
-  const file = parseWithTimeout(await readFile(path), PARSE_TIMEOUT_MS);
-  const stash = await listYarnIdentities(database, ownerId);
+  const file = parseWithTimeout(await readFile(path), PARSE_TIMEOUT_MS, layout);
+  const stash = await listStashRows(database, ownerId);
   const preview: ImportPreview = {
     ...file,
     rows: markDuplicates(file.rows, ownerId, stash),

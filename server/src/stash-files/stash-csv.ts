@@ -1,3 +1,4 @@
+import { COLOR_PATTERN_LABELS } from '@woolgather/domain/stash/color-patterns';
 import type { StashYarn } from '@woolgather/domain/stash/records';
 import { isAmbiguousLength } from '@woolgather/domain/validation/numbers';
 import { YARN_WEIGHT_LABELS } from '@woolgather/domain/yarn/weights';
@@ -39,6 +40,13 @@ const COLUMNS: Record<string, (yarn: StashYarn) => string | null> = {
   Notes: yarn => yarn.notes,
   'Photo URL': yarn => yarn.photoUrl,
   'Added (UTC)': yarn => yarn.createdAt,
+  'Color pattern': yarn => COLOR_PATTERN_LABELS[yarn.colorPattern],
+  'Other colors': yarn => yarn.extraColorHexes.join(' '),
+  'Weight guessed': yarn => (yarn.weightGuessed ? 'yes' : 'no'),
+  Price: yarn => yarn.price,
+  Shop: yarn => yarn.shop,
+  'Purchase date': yarn => yarn.purchasedOn,
+  'Woolgather ID': yarn => yarn.id,
 };
 
 function formatRows(rows: (string | null)[][]): string {

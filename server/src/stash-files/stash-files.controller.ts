@@ -1,10 +1,22 @@
-import { Controller, Get, Post, Req, StreamableFile } from '@nestjs/common';
+import {
+  Controller,
+  Get,
+  Post,
+  Query,
+  Req,
+  StreamableFile,
+} from '@nestjs/common';
 import { ApiProduces } from '@nestjs/swagger';
 import {
   convertToMegabytes,
   MAX_STASH_FILE_BYTES,
   MAX_STASH_IMPORT_BODY_BYTES,
 } from '@woolgather/domain/limits';
+import {
+  importLayoutSchema,
+  previewQuerySchema,
+  type PreviewQuery,
+} from '@woolgather/domain/stash/import-layout';
 import {
   importPreviewSchema,
   importResultSchema,
@@ -27,6 +39,7 @@ import {
   limitByteCount,
   readBodyChunks,
 } from '../core/http/request-bodies.ts';
+import { parseInput, parseJsonBody } from '../core/http/validation.pipe.ts';
 import { StashService } from '../stash/stash.service.ts';
 import { ImportService } from './import.service.ts';
 import { PreviewService } from './preview.service.ts';
@@ -48,15 +61,19 @@ export class StashFilesController {
   async previewFile(
     @CurrentCaller() caller: Caller,
     @Req() request: FastifyRequest,
+    @Query({ schema: previewQuerySchema }) query: PreviewQuery,
   ): Promise<StreamableFile> {
+    const layout = parseInput(
+      importLayoutSchema,
+      parseJsonBody(query.layout || '{}'),
+    );
     const chunks = limitByteCount(
       readFileChunks(request),
       MAX_STASH_FILE_BYTES,
       `A stash file can be up to ${convertToMegabytes(MAX_STASH_FILE_BYTES)} MB`,
     );
-    return new StreamableFile(await this.previews.previewFile(caller, chunks), {
-      type: JSON_TYPE,
-    });
+    const preview = await this.previews.previewFile(caller, chunks, layout);
+    return new StreamableFile(preview, { type: JSON_TYPE });
   }
 
   @Post('import')

@@ -10,11 +10,12 @@ import { and, eq, inArray } from 'drizzle-orm';
 import type { Transaction } from '../core/database/database.ts';
 import { acquireLock } from '../core/database/transactions.ts';
 import { deductionReceipts } from './stash-ledger.table.ts';
-import { stashYarns } from './stash.table.ts';
+import { stashYarns, type StashYarnRow } from './stash.table.ts';
 
 /**
  * Makes `usages` the total that `sourceId` has deducted from the stash of `ownerId`, so a repeat changes nothing and
  * `[]` returns what was taken. Ignores an id that is not in that stash, since a draft can outlive its yarn.
+ * Returns the yarns that it changed.
  */
 export async function settleDeduction(
   transaction: Transaction,
@@ -22,7 +23,7 @@ export async function settleDeduction(
   sourceId: string,
   usages: readonly YarnUsage[],
   now: Date,
-): Promise<void> {
+): Promise<StashYarnRow[]> {
   await acquireLock(transaction, `deduction:${ownerId}:${sourceId}`);
   const receipts = await transaction
     .select()
@@ -46,6 +47,7 @@ export async function settleDeduction(
     .orderBy(stashYarns.id)
     .for('no key update');
 
+  const changedRows: StashYarnRow[] = [];
   for (const yarn of yarns) {
     const previous =
       receipts.find(({ yarnId }) => yarnId === yarn.id) ?? NO_DEDUCTION;
@@ -58,10 +60,12 @@ export async function settleDeduction(
       previous,
       claimedYards,
     );
-    await transaction
+    const [row] = await transaction
       .update(stashYarns)
       .set({ skeins, updatedAt: now })
-      .where(eq(stashYarns.id, yarn.id));
+      .where(eq(stashYarns.id, yarn.id))
+      .returning();
+    changedRows.push(row);
     await transaction
       .insert(deductionReceipts)
       .values({ ...deduction, ownerId, sourceId, yarnId: yarn.id })
@@ -74,4 +78,5 @@ export async function settleDeduction(
         set: deduction,
       });
   }
+  return changedRows;
 }

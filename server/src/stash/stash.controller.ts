@@ -20,13 +20,19 @@ import {
   type StashAddition,
 } from '@woolgather/domain/stash/additions';
 import {
+  bulkUpdateResultSchema,
   stashSchema,
   stashYarnSchema,
+  type BulkUpdateResult,
   type StashYarn,
 } from '@woolgather/domain/stash/records';
 import {
+  bulkDeleteSchema,
+  bulkUpdateSchema,
   createStashYarnSchema,
   updateStashYarnSchema,
+  type BulkDeleteRequest,
+  type BulkUpdateRequest,
   type CreateStashYarnRequest,
   type UpdateStashYarnRequest,
 } from '@woolgather/domain/stash/requests';
@@ -43,11 +49,15 @@ import {
   generateItemsJson,
   JSON_TYPE,
 } from '../core/http/large-replies.ts';
+import { BulkStashService } from './bulk-stash.service.ts';
 import { StashService } from './stash.service.ts';
 
 @Controller('stash')
 export class StashController {
-  constructor(private readonly stash: StashService) {}
+  constructor(
+    private readonly stash: StashService,
+    private readonly bulkStash: BulkStashService,
+  ) {}
 
   @Get()
   @Access('member')
@@ -78,6 +88,28 @@ export class StashController {
     @Body({ schema: createStashYarnSchema }) request: CreateStashYarnRequest,
   ): Promise<StashYarn> {
     return this.stash.createYarn(viewer, request);
+  }
+
+  @Post('bulk-update')
+  @Access('member')
+  @RateLimited('frequent')
+  @Returns(bulkUpdateResultSchema)
+  updateYarns(
+    @CurrentCaller() caller: Caller,
+    @Body({ schema: bulkUpdateSchema }) request: BulkUpdateRequest,
+  ): Promise<BulkUpdateResult> {
+    return this.bulkStash.updateYarns(caller, request);
+  }
+
+  @Post('bulk-delete')
+  @Access('member')
+  @RateLimited('frequent')
+  @ReturnsNothing()
+  deleteYarns(
+    @CurrentCaller() caller: Caller,
+    @Body({ schema: bulkDeleteSchema }) { ids }: BulkDeleteRequest,
+  ): Promise<void> {
+    return this.bulkStash.deleteYarns(caller, ids);
   }
 
   @Get(':id')

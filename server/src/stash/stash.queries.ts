@@ -13,6 +13,16 @@ export function isOwnYarn(ownerId: string, yarnId: string): SQL | undefined {
   return and(eq(stashYarns.id, yarnId), eq(stashYarns.ownerId, ownerId));
 }
 
+export function areOwnYarns(
+  ownerId: string,
+  yarnIds: string[],
+): SQL | undefined {
+  return and(
+    sql`${stashYarns.id} = any(${sql.param(yarnIds)})`,
+    eq(stashYarns.ownerId, ownerId),
+  );
+}
+
 export function lockStash(
   transaction: Transaction,
   ownerId: string,
@@ -65,12 +75,19 @@ export async function insertNewYarns(
 }
 
 export function toStashYarn(
-  { photoKey, createdAt, updatedAt, ...fields }: StashYarnRow,
+  {
+    photoKey,
+    createdAt,
+    updatedAt,
+    importDigest: _importDigest,
+    ...fields
+  }: StashYarnRow,
   mediaUrls: MediaUrls,
 ): StashYarn {
   return {
     ...fields,
     photoUrl: mediaUrls.getOptionalUrl(photoKey),
+    thumbnailUrl: mediaUrls.getOptionalThumbnailUrl(photoKey),
     createdAt: createdAt.toISOString(),
     updatedAt: updatedAt.toISOString(),
   };

@@ -10,21 +10,17 @@ import {
   getAddedSkeins,
   type StashAddition,
 } from '@woolgather/domain/stash/additions';
-import type { ImportResult, StashYarn } from '@woolgather/domain/stash/records';
+import type { YarnUsage } from '@woolgather/domain/stash/quantity';
+import type { StashYarn } from '@woolgather/domain/stash/records';
 import {
   MAX_SKEINS,
   type CreateStashYarnRequest,
-  type ImportedYarn,
   type UpdateStashYarnRequest,
 } from '@woolgather/domain/stash/requests';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Caller, Viewer } from '../access/viewer.ts';
 import { Clock } from '../core/clock.ts';
-import {
-  Database,
-  type Executor,
-  type Transaction,
-} from '../core/database/database.ts';
+import { Database, type Transaction } from '../core/database/database.ts';
 import { createTimeKeyset, mapPage } from '../core/database/pagination.ts';
 import { runTransaction } from '../core/database/transactions.ts';
 import { InvalidInputError, NotFoundError } from '../core/errors.ts';
@@ -32,15 +28,14 @@ import { EventBus } from '../core/event-bus.ts';
 import { iteratePages } from '../core/http/large-replies.ts';
 import { MediaUrls } from '../core/media-urls.ts';
 import { CostlyWork } from '../core/work/costly-work.ts';
-import {
-  UNUSED_UPLOAD_HOURS,
-  UploadsService,
-} from '../media/uploads.service.ts';
-import { uploads } from '../media/uploads.table.ts';
+import { UploadsService } from '../media/uploads.service.ts';
+import { Broadcaster } from '../realtime/broadcaster.ts';
+import { settleDeduction } from './stash-deduction.ts';
 import { additionReceipts } from './stash-ledger.table.ts';
 import { StashYarnsAddedEvent } from './stash.events.ts';
 import { insertNewYarns, isOwnYarn, toStashYarn } from './stash.queries.ts';
 import { stashYarns, type StashYarnRow } from './stash.table.ts';
+import { YarnWriter } from './yarn-writer.ts';
 
 class YarnNotFoundError extends NotFoundError {
   constructor() {
@@ -52,11 +47,13 @@ class YarnNotFoundError extends NotFoundError {
 export class StashService {
   constructor(
     private readonly database: Database,
+    private readonly broadcaster: Broadcaster,
     private readonly clock: Clock,
     private readonly costlyWork: CostlyWork,
     private readonly events: EventBus,
     private readonly mediaUrls: MediaUrls,
     private readonly uploadsService: UploadsService,
+    private readonly writer: YarnWriter,
   ) {}
 
   async listYarns(viewer: Viewer, query: PageQuery): Promise<Page<StashYarn>> {
@@ -87,12 +84,12 @@ export class StashService {
     return this.toRecord(row);
   }
 
-  async createYarn(
+  createYarn(
     viewer: Viewer,
     { id = randomUUID(), photoUrl = null, ...fields }: CreateStashYarnRequest,
   ): Promise<StashYarn> {
     const now = this.clock.now();
-    await runTransaction(this.database, async transaction => {
+    return runTransaction(this.database, async transaction => {
       const row = {
         ...fields,
         id,
@@ -107,8 +104,11 @@ export class StashService {
       };
       await insertNewYarns(transaction, viewer.id, [row]);
       await this.events.emit(transaction, new StashYarnsAddedEvent(viewer.id));
+      return this.broadcastYarn(
+        transaction,
+        await this.lockYarn(transaction, viewer, id),
+      );
     });
-    return this.getYarn(viewer, id);
   }
 
   updateYarn(
@@ -116,9 +116,10 @@ export class StashService {
     yarnId: string,
     changes: UpdateStashYarnRequest,
   ): Promise<StashYarn> {
-    return runTransaction(this.database, transaction =>
-      this.applyChanges(transaction, viewer, yarnId, changes),
-    );
+    return runTransaction(this.database, async transaction => {
+      const row = await this.lockYarn(transaction, viewer, yarnId);
+      return this.applyChanges(transaction, row, changes);
+    });
   }
 
   /** Each `additionId` counts once, with the amount that it was last sent with. */
@@ -129,11 +130,7 @@ export class StashService {
     addition: StashAddition,
   ): Promise<StashYarn> {
     return runTransaction(this.database, async transaction => {
-      const [row] = await transaction
-        .select()
-        .from(stashYarns)
-        .where(isOwnYarn(viewer.id, yarnId))
-        .for('no key update');
+      const row = await this.lockYarn(transaction, viewer, yarnId);
       const yarn = this.toRecord(row);
       const [previous] = await transaction
         .delete(additionReceipts)
@@ -154,7 +151,7 @@ export class StashService {
       await transaction
         .insert(additionReceipts)
         .values({ yarnId, id: additionId, skeins: addedSkeins });
-      return this.applyChanges(transaction, viewer, yarnId, {
+      return this.applyChanges(transaction, row, {
         ...combineDetails(yarn, addition),
         skeins: Math.max(skeins, 0),
       });
@@ -162,146 +159,70 @@ export class StashService {
   }
 
   markYarnUsedUp(viewer: Viewer, yarnId: string): Promise<StashYarn> {
-    return this.updateRow(this.database, viewer, yarnId, { skeins: 0 });
+    return this.updateYarn(viewer, yarnId, { skeins: 0 });
   }
 
-  /** Keeps the photo for a day, so that an undo can use it again. */
-  deleteYarn(viewer: Viewer, yarnId: string): Promise<void> {
-    return runTransaction(this.database, async transaction => {
-      await this.expirePhoto(transaction, viewer, yarnId);
-      await transaction.delete(stashYarns).where(isOwnYarn(viewer.id, yarnId));
-    });
-  }
-
-  /** Stores every batch or none. Other requests run between two batches. */
-  importYarns(
-    viewer: Viewer,
-    batchLoaders: (() => ImportedYarn[])[],
-    signal?: AbortSignal,
-  ): Promise<ImportResult> {
-    const now = this.clock.now();
-    return runTransaction(
-      this.database,
-      async transaction => {
-        let importedCount = 0;
-        for (const loadBatch of batchLoaders) {
-          importedCount += await this.insertImportedYarns(
-            transaction,
-            viewer,
-            loadBatch(),
-            now,
-          );
-        }
-        await this.events.emit(
-          transaction,
-          new StashYarnsAddedEvent(viewer.id),
-        );
-        return { importedCount };
-      },
-      { signal },
+  async deleteYarn(viewer: Viewer, yarnId: string): Promise<void> {
+    const deletedCount = await runTransaction(this.database, transaction =>
+      this.writer.deleteYarns(transaction, viewer.id, [yarnId]),
     );
+    if (deletedCount === 0) {
+      throw new YarnNotFoundError();
+    }
   }
 
-  /** A photo that is gone or is another user's is left out, since a file outlives it. */
-  private async insertImportedYarns(
+  /** Runs `settleDeduction`, and tells the owner's devices. */
+  async deductUsages(
+    transaction: Transaction,
+    ownerId: string,
+    sourceId: string,
+    usages: readonly YarnUsage[],
+  ): Promise<void> {
+    const rows = await settleDeduction(
+      transaction,
+      ownerId,
+      sourceId,
+      usages,
+      this.clock.now(),
+    );
+    rows.forEach(row => this.broadcastYarn(transaction, row));
+  }
+
+  private async lockYarn(
     transaction: Transaction,
     viewer: Viewer,
-    yarns: ImportedYarn[],
-    now: Date,
-  ): Promise<number> {
-    const ownPhotoKeys = await this.findOwnPhotoKeys(
-      transaction,
-      viewer,
-      yarns.flatMap(yarn => yarn.photoUrl ?? []),
-    );
-    const rows = yarns.map(({ id, photoUrl, createdAt, ...fields }) => {
-      const photoKey = this.mediaUrls.getKey(photoUrl ?? '');
-      return {
-        ...fields,
-        id: id ?? randomUUID(),
-        ownerId: viewer.id,
-        colorGuessed: Boolean(fields.colorGuessed && fields.colorHex),
-        photoKey: ownPhotoKeys.has(photoKey) ? photoKey : null,
-        createdAt: createdAt ? new Date(createdAt) : now,
-        updatedAt: now,
-      };
-    });
-    return insertNewYarns(transaction, viewer.id, rows);
+    yarnId: string,
+  ): Promise<StashYarnRow> {
+    const [row] = await this.writer.lockYarns(transaction, viewer.id, [yarnId]);
+    if (!row) {
+      throw new YarnNotFoundError();
+    }
+    return row;
   }
 
   private async applyChanges(
     transaction: Transaction,
-    viewer: Viewer,
-    yarnId: string,
-    { photoUrl, ...changes }: UpdateStashYarnRequest,
+    row: StashYarnRow,
+    changes: UpdateStashYarnRequest,
   ): Promise<StashYarn> {
-    if (photoUrl !== undefined) {
-      await this.expirePhoto(transaction, viewer, yarnId);
-    }
-    return this.updateRow(transaction, viewer, yarnId, {
-      ...changes,
-      ...(changes.colorHex && { colorGuessed: false }),
-      photoKey:
-        photoUrl &&
-        (await this.uploadsService.getOwnPhotoKey(
-          transaction,
-          viewer.id,
-          photoUrl,
-        )),
-    });
-  }
-
-  private async updateRow(
-    executor: Executor,
-    viewer: Viewer,
-    yarnId: string,
-    changes: Partial<StashYarnRow>,
-  ): Promise<StashYarn> {
-    const [row] = await executor
-      .update(stashYarns)
-      .set({ ...changes, updatedAt: this.clock.now() })
-      .where(isOwnYarn(viewer.id, yarnId))
-      .returning();
-    return this.toRecord(row);
-  }
-
-  private async expirePhoto(
-    transaction: Transaction,
-    viewer: Viewer,
-    yarnId: string,
-  ): Promise<void> {
-    const [row] = await transaction
-      .select({ photoKey: stashYarns.photoKey })
-      .from(stashYarns)
-      .where(isOwnYarn(viewer.id, yarnId));
-    if (!row) {
-      throw new YarnNotFoundError();
-    }
-    await this.uploadsService.expireUploads(
+    return this.broadcastYarn(
       transaction,
-      [row.photoKey],
-      UNUSED_UPLOAD_HOURS,
+      await this.writer.updateYarn(transaction, row, changes),
     );
   }
 
-  private async findOwnPhotoKeys(
+  private broadcastYarn(
     transaction: Transaction,
-    viewer: Viewer,
-    photoUrls: string[],
-  ): Promise<Set<string>> {
-    const keys = photoUrls.map(url => this.mediaUrls.getKey(url));
-    const photos = await transaction
-      .select({ key: uploads.key })
-      .from(uploads)
-      .where(
-        and(
-          sql`${uploads.key} = any(${sql.param(keys)})`,
-          eq(uploads.ownerId, viewer.id),
-          eq(uploads.kind, 'photo'),
-        ),
-      )
-      .for('key share');
-    return new Set(photos.map(photo => photo.key));
+    row: StashYarnRow,
+  ): StashYarn {
+    const yarn = this.toRecord(row);
+    this.broadcaster.emitToUsers(
+      transaction,
+      [row.ownerId],
+      'stash:yarn',
+      yarn,
+    );
+    return yarn;
   }
 
   private toRecord(row: StashYarnRow | undefined): StashYarn {

@@ -5,6 +5,7 @@ import { sql } from 'drizzle-orm';
 import {
   boolean,
   check,
+  date,
   doublePrecision,
   index,
   jsonb,
@@ -28,6 +29,7 @@ export const stashYarns = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
     weight: yarnWeight().notNull(),
+    weightGuessed: boolean().notNull().default(false),
     colorHex: text(),
     colorName: text().notNull().default(''),
     colorGuessed: boolean().notNull().default(false),
@@ -45,6 +47,11 @@ export const stashYarns = pgTable(
     photoKey: defineUploadKey(),
     location: text().notNull().default(''),
     notes: text().notNull().default(''),
+    price: text().notNull().default(''),
+    shop: text().notNull().default(''),
+    purchasedOn: date(),
+    /** Hashes of what a file last said about the yarn. Null if it came from none. */
+    importDigest: text(),
     createdAt: defineTimestamp().notNull(),
     updatedAt: defineTimestamp().notNull(),
   },
@@ -58,7 +65,10 @@ export const stashYarns = pgTable(
       .on(table.photoKey)
       .where(sql`${table.photoKey} is not null`),
     check('stash_yarns_skeins', sql`${table.skeins} between 0 and 999`),
-    check('stash_yarns_yards_per_skein', sql`${table.yardsPerSkein} > 0`),
+    check(
+      'stash_yarns_yards_per_skein',
+      sql`${table.yardsPerSkein} > 0 or (${table.yardsPerSkein} = 0 and ${table.skeins} = 0)`,
+    ),
     check(
       'stash_yarns_guess_has_color',
       sql`not ${table.colorGuessed} or ${table.colorHex} is not null`,

@@ -29,6 +29,12 @@ function createFormValues(
     yardsPerSkein: template.yardsPerSkein ?? null,
     gramsPerSkein: template.gramsPerSkein ?? null,
     location: template.location ?? '',
+    price: '',
+    shop: '',
+    purchasedOn: null,
+    weightGuessed: false,
+    colorPattern: 'solid',
+    extraColorHexes: [],
     colorHex: null,
     colorName: '',
     colorGuessed: false,
@@ -83,7 +89,8 @@ export function AddYarnScreen({
 
   async function saveAndContinue(yarn: CreateStashYarnRequest): Promise<void> {
     if (await saveYarn(yarn)) {
-      setInitialValues(createFormValues(yarn));
+      const { price = '', shop = '', purchasedOn = null } = yarn;
+      setInitialValues({ ...createFormValues(yarn), price, shop, purchasedOn });
     }
   }
 

@@ -44,7 +44,7 @@ export function useYarnMenu(yarn: StashYarn): () => void {
   }
 
   function restoreYarn(): void {
-    importYarns([{ ...yarn, usedUp: isUsedUp(yarn) }])
+    importYarns({ yarns: [{ ...yarn, usedUp: isUsedUp(yarn) }] })
       .unwrap()
       // This closure holds the only copy of the yarn, so a failure must offer the undo again.
       .catch(error => showUndoToast(getErrorMessage(error), restoreYarn));

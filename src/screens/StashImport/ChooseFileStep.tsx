@@ -55,7 +55,7 @@ export function ChooseFileStep({
         );
       } else if (file) {
         onPreviewed({
-          ...(await previewStashFile(api, file)),
+          ...(await previewStashFile(api, file, {})),
           name: file.name,
         });
       }

@@ -84,7 +84,7 @@ export function ReviewStep({ file }: { file: PreviewedFile }): ReactElement {
       return;
     }
     setIsImporting(true);
-    await importYarns([...readyYarns, ...keptUsedUpYarns]).unwrap();
+    await importYarns({ yarns: [...readyYarns, ...keptUsedUpYarns] }).unwrap();
     // Otherwise the Stash tab would show its old contents for a moment.
     await stash.refetch();
     haptics.trigger('success');

@@ -210,7 +210,11 @@ const RECORD_KINDS: { [Kind in RecordKind]: KindDefinition<Records[Kind]> } = {
     listUnsharedFields: copy => Object.keys(copy),
   },
   reportGroup: {},
-  stashYarn: {},
+  stashYarn: {
+    // A reply can arrive after the event of a later change.
+    listUnsharedFields: (copy, source) =>
+      source.updatedAt < copy.updatedAt ? Object.keys(copy) : [],
+  },
   suggestion: {
     getId: suggestion => suggestion.project.id,
     listOwnerIds: suggestion => [suggestion.project.ownerId],

@@ -43,7 +43,14 @@ const ROUTE_SETUPS: Record<
   'POST /conversations': async ({ otherUser }) => ({
     username: otherUser.username,
   }),
-  'POST /stash/import': async () => ({
+  'POST /stash/import/preview': async () => ({ layout: '{}' }),
+  'POST /stash/bulk-update': async ({ yarn }) => ({
+    ids: [yarn.id],
+    colorGuessed: false,
+  }),
+  'POST /stash/bulk-delete': async ({ yarn }) => ({ ids: [yarn.id] }),
+  'POST /stash/import': async ({ yarn }) => ({
+    updates: [{ id: yarn.id, changes: { skeins: 1 } }],
     yarns: [
       buildStashYarn({
         id: undefined,
@@ -140,6 +147,7 @@ function getFieldValues({
     yarnId: yarn.id,
     stashYarnId: yarn.id,
     additionId: yarn.id,
+    purchasedOn: '2026-05-01',
     requestId: user.id,
     stepId: step.id,
     milestoneId: milestone.id,

@@ -12,9 +12,12 @@ import {
   type Unit,
 } from './units.ts';
 
-export type ParsedAmount =
-  | { amount: number; problem?: undefined }
-  | { amount?: undefined; problem: string };
+/** In yards, grams and skeins. */
+export type Amounts = Partial<Record<Measure, number>>;
+
+type ParsedAmounts =
+  | { amounts: Amounts; problem?: undefined }
+  | { amounts?: undefined; problem: string };
 
 interface AmountFormat {
   defaultUnit: Unit | undefined;
@@ -32,7 +35,9 @@ const ACCOUNTING_NEGATIVE_PATTERN = /^\(([\d.,]+)\)$|^([\d.,]+)-$/;
 const FILLER_PREFIX_PATTERN = /^(['~≈x×+]|approx\.?|about|ca?\.) ?/;
 const FILLER_SUFFIX_PATTERN = /\)$| each$| ?(\/|per) ?(skein|ball|hank)$/;
 const TERM_PATTERN = /^([\d.,'’ /-]*\d\.?(?:e[+-]\d+)?) ?([a-z]*)\.?$/;
-const TERM_SEPARATOR_PATTERN = /(?<=[a-z]\.?) ?(?:[/,(]|per) ?(?=\d)/;
+const TERM_SEPARATOR_PATTERN =
+  /(?<=[a-z]\.?)(?<!\de) ?(?:[/,(=:–-]|per|for)? ?(?:[~≈]|approx\.?|ca\.?)? ?(?=\d)|(?<=\d) ?(?:\/|per) ?(?=\d{2,} ?g)/;
+const MULTIPLIER_PATTERN = /^(\d+) ?[x×] ?(?=\d)|(?<=[a-z]) ?[x×] ?(\d+)$/i;
 
 const UNIT_CHOICES: Record<Measure, string> = {
   length: 'yd or m',
@@ -68,7 +73,11 @@ function resolveSeparators(digits: string): string {
     : digits.replace(/^\d{2,3},\d{3}$/, '$&0');
 }
 
-function parseDigits(digits: string, measure: Measure): number | null {
+function parseDigits(
+  digits: string,
+  unit: Unit | undefined,
+  hasDecimalCommas: boolean,
+): number | null {
   if (digits.includes('e')) {
     const amount = Number(digits.replace(',', '.'));
     return Number.isFinite(amount) ? amount : null;
@@ -78,43 +87,58 @@ function parseDigits(digits: string, measure: Measure): number | null {
     const [, whole = 0, numerator, denominator] = fraction;
     return Number(whole) + Number(numerator) / Number(denominator);
   }
-  return measure === 'count' ? parseDecimal(digits) : parseLength(digits);
+  // Nobody has thousands of these, so "1,250" is a decimal.
+  return unit === 'skein' || unit === 'kg' || unit === 'lb'
+    ? parseDecimal(digits)
+    : parseLength(hasDecimalCommas ? resolveSeparators(digits) : digits);
 }
 
-function findTerm(cell: Cell, measure: Measure): Term | undefined {
-  const terms =
-    cell.text.length > MAX_AMOUNT_LENGTH ? [] : splitTerms(cell.text);
-  return terms.find(({ unitWord }) => {
-    const unit = parseUnit(unitWord);
-    return unit
-      ? UNIT_MEASURES[unit] === measure
-      : unitWord === '' && terms.length === 1;
-  });
+function describeUnreadable(
+  cell: Cell,
+  measure: Measure,
+  digits: string = '',
+): string {
+  return isAmbiguousLength(digits)
+    ? `${quoteCell(cell)} could mean ${digits.replace('.', '')} or about ${Math.round(Number(digits))}`
+    : `${quoteCell(cell)} isn’t a number of ${UNIT_CHOICES[measure]}`;
 }
 
-/** Reads `cell` in yards, grams or skeins. A unit written in the cell overrides `defaultUnit`. */
-export function parseAmount(
+/**
+ * Reads every amount in `cell`, such as both of "125 yards per 50g" or "3 x 50 g". A bare number is in
+ * `defaultUnit`.
+ */
+export function parseAmounts(
   cell: Cell,
   measure: Measure,
   { defaultUnit, hasDecimalCommas }: AmountFormat,
-): ParsedAmount {
-  const { digits = '', unitWord = '' } = findTerm(cell, measure) ?? {};
-  const resolvedDigits =
-    hasDecimalCommas && measure !== 'count'
-      ? resolveSeparators(digits)
-      : digits;
-  const amount = cell.value ?? parseDigits(resolvedDigits, measure);
-  if (amount === null) {
-    return {
-      problem: isAmbiguousLength(digits)
-        ? `${quoteCell(cell)} could mean ${digits.replace('.', '')} or about ${Math.round(Number(digits))}`
-        : `${quoteCell(cell)} isn’t a number of ${UNIT_CHOICES[measure]}`,
-    };
+): ParsedAmounts {
+  const text = cell.text.length > MAX_AMOUNT_LENGTH ? '' : cell.text;
+  const multiplier = MULTIPLIER_PATTERN.exec(text);
+  const count = Number(multiplier?.[1] ?? multiplier?.[2] ?? 1);
+  const amounts: Amounts = multiplier ? { count } : {};
+  const terms = splitTerms(text.replace(MULTIPLIER_PATTERN, '')).filter(
+    ({ unitWord }, index) =>
+      parseUnit(unitWord) || (unitWord === '' && index === 0),
+  );
+  if (terms.length === 0 && cell.value !== undefined) {
+    terms.push({ digits: '', unitWord: '' });
   }
-  const unit = parseUnit(unitWord) ?? defaultUnit;
-  return unit && UNIT_MEASURES[unit] === measure
-    ? { amount: convertToBaseUnit(amount, unit) }
-    : { problem: `${quoteCell(cell)} needs a unit (${UNIT_CHOICES[measure]})` };
+  for (const { digits, unitWord } of terms) {
+    const unit = parseUnit(unitWord) ?? defaultUnit;
+    const amount = cell.value ?? parseDigits(digits, unit, hasDecimalCommas);
+    if (amount === null) {
+      return { problem: describeUnreadable(cell, measure, digits) };
+    }
+    if (!unit) {
+      return {
+        problem: `${quoteCell(cell)} needs a unit (${UNIT_CHOICES[measure]})`,
+      };
+    }
+    amounts[UNIT_MEASURES[unit]] ??= count * convertToBaseUnit(amount, unit);
+  }
+  return terms.length > 0
+    ? { amounts }
+    : { problem: describeUnreadable(cell, measure) };
 }
 
 /** True if some of `texts` use a decimal comma and none uses a decimal point. */

@@ -1,3 +1,4 @@
+import { MAX_SHEET_COLUMNS } from '@woolgather/domain/stash/import-layout';
 import { MAX_STASH_FILE_ROWS } from '@woolgather/domain/stash/requests';
 import {
   InvalidInputError,
@@ -5,7 +6,6 @@ import {
   UnsupportedFileError,
   type ApiError,
 } from '../../core/errors.ts';
-import { MAX_COLUMNS } from './sheet.ts';
 
 export interface FileRefusal {
   reason: 'invalid' | 'too_large' | 'unsupported';
@@ -36,10 +36,9 @@ export const UNREADABLE_FILE: FileRefusal = {
     'This file is damaged, locked with a password or not a spreadsheet. Choose an .xls, .xlsx or .csv file',
 };
 
-export const MISSING_HEADER: FileRefusal = {
+export const EMPTY_FILE: FileRefusal = {
   reason: 'invalid',
-  message:
-    'No header row was found. Above your yarns, name these columns: Weight, Color, Yards per skein (or Meters per skein) and Skeins',
+  message: 'This file is empty. Choose one that lists a yarn on each row',
 };
 
 export const TOO_MANY_ROWS: FileRefusal = {
@@ -49,7 +48,7 @@ export const TOO_MANY_ROWS: FileRefusal = {
 
 export const TOO_MANY_COLUMNS: FileRefusal = {
   reason: 'too_large',
-  message: `A stash file can have at most ${MAX_COLUMNS} columns`,
+  message: `A stash file can have at most ${MAX_SHEET_COLUMNS} columns`,
 };
 
 export const TOO_MUCH_CONTENT: FileRefusal = {

@@ -1,23 +1,26 @@
 import { MAX_STASH_FILE_BYTES } from '@woolgather/domain/limits';
+import type {
+  ImportLayout,
+  PreviewSheet,
+} from '@woolgather/domain/stash/import-layout';
 import type { ImportPreview } from '@woolgather/domain/stash/records';
 import { MAX_STASH_FILE_ROWS } from '@woolgather/domain/stash/requests';
 import {
+  EMPTY_FILE,
   FileRefusedError,
-  MISSING_HEADER,
   TOO_MANY_ROWS,
   TOO_MUCH_CONTENT,
   UNREADABLE_FILE,
 } from './file-errors.ts';
+import { findTable, type Table } from './find-table.ts';
 import { readCsv } from './read-csv.ts';
-import {
-  findTable,
-  listSkippedHeaders,
-  readTable,
-  type Table,
-} from './read-table.ts';
+import { readTable } from './read-table.ts';
 import { isWorkbook, readWorkbook } from './read-workbook.ts';
 import type { ParsedRow } from './read-yarn.ts';
-import type { Sheet } from './sheet.ts';
+import { markRepeats } from './repeats.ts';
+import { listColumnTexts, shortenText, type Sheet } from './sheet.ts';
+
+const SAMPLE_COUNT = 3;
 
 export type ParsedFile = Omit<ImportPreview, 'rows'> & { rows: ParsedRow[] };
 
@@ -46,21 +49,71 @@ function assertWithinLimits(tables: Table[]): void {
   }
 }
 
-/** Judges the format by `bytes`, never by a file name. Throws `FileRefusedError`. */
-export function parseStashFile(bytes: Buffer): ParsedFile {
-  const sheets = readSheets(bytes).filter(sheet => sheet.rows.length > 0);
-  const tables = sheets.flatMap(sheet => findTable(sheet) ?? []);
-  if (tables.length === 0) {
-    throw new FileRefusedError(MISSING_HEADER);
-  }
-  assertWithinLimits(tables);
-  const readSheetNames = new Set(tables.map(table => table.sheetName));
+function describeTable(
+  table: Table,
+  index: number,
+  isIncluded: boolean,
+): PreviewSheet {
+  const columns = table.columns.map(column => ({
+    index: column.index,
+    header: column.header,
+    field: column.field,
+    unit: column.unit,
+    samples: [...new Set(listColumnTexts(table.rows, column.index))]
+      .slice(0, SAMPLE_COUNT)
+      .map(shortenText),
+  }));
   return {
-    rows: tables.flatMap(readTable),
+    index,
+    name: table.sheetName ?? '',
+    isIncluded,
+    hasHeader: table.headers !== null,
+    isRecognized: table.isRecognized,
+    rowCount: table.rows.length,
+    columns: columns.filter(column => column.samples.length > 0),
+  };
+}
+
+/** The sheets with usual headers, or else the first. */
+function isIncludedByDefault(tables: Table[], index: number): boolean {
+  return (
+    tables[index].isRecognized ||
+    (index === 0 && !tables.some(table => table.isRecognized))
+  );
+}
+
+/** Judges the format by `bytes`, never by a file name. Throws `FileRefusedError`. */
+export function parseStashFile(
+  bytes: Buffer,
+  layout: ImportLayout = {},
+): ParsedFile {
+  const choices = new Map(layout.sheets?.map(sheet => [sheet.index, sheet]));
+  const allTables = readSheets(bytes)
+    .filter(sheet => sheet.rows.length > 0)
+    .map((sheet, index) => findTable(sheet, choices.get(index)));
+  if (allTables.length === 0) {
+    throw new FileRefusedError(EMPTY_FILE);
+  }
+  const tables = allTables.filter(
+    (_, index) =>
+      choices.get(index)?.isIncluded ?? isIncludedByDefault(allTables, index),
+  );
+  assertWithinLimits(tables);
+  const sheets = allTables.map((table, index) =>
+    describeTable(table, index, tables.includes(table)),
+  );
+  const skippedColumns = sheets
+    .flatMap(sheet => (sheet.isIncluded ? sheet.columns : []))
+    .filter(column => !column.field);
+  return {
+    rows: markRepeats(
+      tables.map(table => readTable(table, layout.defaults ?? {})),
+    ),
+    sheets,
     skippedSheets: sheets
-      .flatMap(sheet => sheet.name ?? [])
-      .filter(name => !readSheetNames.has(name)),
+      .filter(sheet => !sheet.isIncluded)
+      .map(sheet => sheet.name),
     skippedLines: tables.flatMap(table => table.skippedLines),
-    skippedColumns: [...new Set(tables.flatMap(listSkippedHeaders))],
+    skippedColumns: [...new Set(skippedColumns.map(column => column.header))],
   };
 }

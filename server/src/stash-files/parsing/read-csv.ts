@@ -1,11 +1,12 @@
+import { MAX_STASH_FILE_BYTES } from '@woolgather/domain/limits';
+import { MAX_SHEET_COLUMNS } from '@woolgather/domain/stash/import-layout';
 import { MAX_STASH_FILE_ROWS } from '@woolgather/domain/stash/requests';
-import chardet from 'chardet';
 import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
 import Papa from 'papaparse';
-import { countRecognizedColumns } from './columns.ts';
+import { countRecognizedColumns, MIN_RECOGNIZED_COLUMNS } from './columns.ts';
 import {
   FileRefusedError,
-  MISSING_HEADER,
   TOO_MANY_COLUMNS,
   TOO_MANY_ROWS,
   UNREADABLE_FILE,
@@ -13,7 +14,6 @@ import {
 import {
   createCell,
   hasContent,
-  MAX_COLUMNS,
   MAX_HEADER_ROWS,
   normalizeLineBreaks,
   type Sheet,
@@ -23,34 +23,52 @@ import {
 /** Includes empty rows, which do not count toward `MAX_STASH_FILE_ROWS`. */
 const MAX_LINES = 100_000;
 
+const ENCODINGS = [
+  'UTF-8',
+  'UTF-8-SIG',
+  'UTF-16',
+  'UTF-16LE',
+  'UTF-16BE',
+  'windows-1252',
+];
+
 const DELIMITERS = [',', ';', '\t', '|'];
 
-/** Picks the delimiter that yields the best header. Papa's own guess is misled by titles and decimal commas. */
+/** Prefers the best header, and then the most cells. Papa's own guess is misled by titles and decimal commas. */
 function findDelimiter(text: string): string {
-  const scores = DELIMITERS.map(delimiter => {
+  const [best] = DELIMITERS.map(delimiter => {
     const { data } = Papa.parse<string[]>(text, {
       delimiter,
       preview: MAX_HEADER_ROWS,
     });
-    return Math.max(
-      0,
-      ...data.map(fields =>
-        countRecognizedColumns(fields.slice(0, MAX_COLUMNS)),
-      ),
-    );
-  });
-  const bestScore = Math.max(...scores);
-  if (bestScore === 0) {
-    const isBinary = text.includes('\0');
-    throw new FileRefusedError(isBinary ? UNREADABLE_FILE : MISSING_HEADER);
+    const rows = data.map(fields => fields.slice(0, MAX_SHEET_COLUMNS));
+    return {
+      delimiter,
+      headerScore: Math.max(0, ...rows.map(countRecognizedColumns)),
+      cellCount: rows.flat().length,
+    };
+  }).sort(
+    (first, second) =>
+      second.headerScore - first.headerScore ||
+      second.cellCount - first.cellCount,
+  );
+  if (best.headerScore < MIN_RECOGNIZED_COLUMNS && text.includes('\0')) {
+    throw new FileRefusedError(UNREADABLE_FILE);
   }
-  return DELIMITERS[scores.indexOf(bestScore)];
+  return best.delimiter;
+}
+
+function decodeText(bytes: Buffer): string {
+  const { encoding } = chardet.detect(bytes, {
+    includeEncodings: ENCODINGS,
+    maxBytes: MAX_STASH_FILE_BYTES,
+  });
+  // iconv-lite has no UTF-8-SIG, and removes a byte order mark by itself.
+  return iconv.decode(bytes, encoding?.replace('-SIG', '') ?? 'utf8');
 }
 
 export function readCsv(bytes: Buffer): Sheet {
-  const text = normalizeLineBreaks(
-    iconv.decode(bytes, chardet.detect(bytes) ?? 'utf8'),
-  );
+  const text = normalizeLineBreaks(decodeText(bytes));
   const rows: SheetRow[] = [];
   let line = 0;
   Papa.parse<string[]>(text, {
@@ -64,10 +82,12 @@ export function readCsv(bytes: Buffer): Sheet {
           message: `Row ${line} has a quotation mark (") that is out of place or never closed. Fix it and try again`,
         });
       }
-      if (data.findLastIndex(field => field !== '') >= MAX_COLUMNS) {
+      if (data.findLastIndex(field => field !== '') >= MAX_SHEET_COLUMNS) {
         throw new FileRefusedError(TOO_MANY_COLUMNS);
       }
-      const cells = data.slice(0, MAX_COLUMNS).map(field => createCell(field));
+      const cells = data
+        .slice(0, MAX_SHEET_COLUMNS)
+        .map(field => createCell(field));
       if (hasContent(cells)) {
         rows.push({ line, cells });
       }

@@ -1,5 +1,6 @@
 import { crc32 } from 'node:zlib';
 import { read, type CellObject, type WorkSheet } from '@e965/xlsx';
+import { MAX_SHEET_COLUMNS } from '@woolgather/domain/stash/import-layout';
 import { unzipSync, zipSync } from 'fflate';
 import {
   FileRefusedError,
@@ -10,7 +11,6 @@ import {
 import {
   createCell,
   hasContent,
-  MAX_COLUMNS,
   normalizeLineBreaks,
   type Cell,
   type Sheet,
@@ -62,6 +62,9 @@ function decompressArchive(bytes: Buffer): Buffer {
 function toCell(cell: CellObject | undefined): Cell {
   const storedText = String(cell?.v ?? '');
   const text = cell?.w ?? storedText;
+  if (cell?.v instanceof Date) {
+    return { ...createCell(text), day: cell.v.toJSON()?.slice(0, 10) };
+  }
   if (cell?.t !== 'n') {
     return createCell(normalizeLineBreaks(text));
   }
@@ -78,7 +81,7 @@ function readRows(worksheet: WorkSheet): SheetRow[] {
     });
   }
   return grid.flatMap((row, index) => {
-    if (row.length > MAX_COLUMNS) {
+    if (row.length > MAX_SHEET_COLUMNS) {
       throw new FileRefusedError(TOO_MANY_COLUMNS);
     }
     const cells = Array.from(row, toCell);

@@ -1,21 +1,27 @@
-import { normalizeHex } from '@woolgather/domain/color/hex';
-import { getColorName } from '@woolgather/domain/color/names';
-import type { ImportRow, PreviewYarn } from '@woolgather/domain/stash/records';
+import type {
+  ImportRow,
+  PreviewYarn,
+  YarnValues,
+} from '@woolgather/domain/stash/records';
 import { importedYarnSchema } from '@woolgather/domain/stash/requests';
 import { validateInput } from '@woolgather/domain/validation/validate';
-import {
-  YARN_WEIGHT_LABELS,
-  type YarnWeight,
-} from '@woolgather/domain/yarn/weights';
-import { guessColor } from './color-guess.ts';
+import { parseDay } from './date-text.ts';
 import { parseFiber } from './fiber-text.ts';
+import { readColor, readColorPattern } from './read-color.ts';
 import { readQuantity } from './read-quantity.ts';
+import { readWeight } from './read-weight.ts';
 import type { RowReader } from './row-reader.ts';
 import { quoteCell } from './sheet.ts';
-import { parseWeights } from './weight-text.ts';
 
 export type ParsedYarn = Omit<PreviewYarn, 'id'>;
-export type ParsedRow = Omit<ImportRow, 'yarn'> & { yarn: ParsedYarn };
+
+export interface ParsedRow extends Omit<ImportRow, 'yarn'> {
+  yarn: ParsedYarn;
+  /** The fields of `yarn` that the file does not state. */
+  assumedFields: (keyof YarnValues)[];
+  /** The id that our own export gives. Empty in any other file. */
+  exportedId: string;
+}
 
 /** Matches Ravelry's "All used up" and "Traded, sold, gifted", but not "Will trade or sell" or "Gifted to me". */
 const NOT_OWNED_PATTERN =
@@ -30,89 +36,81 @@ const FIELD_LABELS: Record<string, string> = {
   dyeLot: 'Dye lot',
   gramsPerSkein: 'Grams per skein',
   location: 'Kept in',
+  price: 'Price',
+  shop: 'Shop',
   notes: 'Notes',
 };
 
-function readWeight(row: RowReader): YarnWeight | null {
-  const readings = [...row.listValues('weight'), ...row.listValues('ply')].map(
-    ({ cell, column }) => ({
-      label: `${column.header}: ${quoteCell(cell)}`,
-      weights: parseWeights(
-        cell.text,
-        column.field === 'ply' ? 'ply' : row.format.weightScale,
-      ),
-    }),
-  );
-  const clearReading = readings.find(({ weights }) => weights.length === 1);
-  if (clearReading) {
-    return clearReading.weights[0];
-  }
-  if (readings.length === 0) {
-    row.problems.push('The yarn weight is missing');
-    return null;
-  }
-  const [{ label, weights }] = readings;
-  const names = weights.map(weight => YARN_WEIGHT_LABELS[weight].name);
-  row.problems.push(
-    names.length > 0
-      ? `${label} could be ${names.join(' or ')}`
-      : `${label} isn’t a yarn weight such as DK or 4 ply`,
-  );
-  return null;
-}
-
-function readExactColor(row: RowReader): string | null {
-  for (const { cell, column } of row.listValues('colorHex')) {
-    const hex = normalizeHex(cell.text);
-    if (hex) {
-      return hex;
-    }
-    row.problems.push(
-      `${column.header}: ${quoteCell(cell)} isn’t a color code`,
-    );
-  }
-  // Outside a hex column, "#815" and "370010" are a maker's shade numbers.
-  const code = [row.getText('colorName'), row.getText('colorNumber')].find(
-    text => /^#[0-9a-f]{6}$/i.test(text),
-  );
-  return code ? normalizeHex(code) : null;
-}
-
-function readColor(
-  row: RowReader,
-): Pick<ParsedYarn, 'colorHex' | 'colorName' | 'colorGuessed'> {
-  const name = [...new Set(row.listTexts('colorName'))].join(', ');
-  const family = row.getText('colorFamily');
-  const label = name || row.getText('colorNumber') || family;
-  const exactHex = readExactColor(row);
-  if (exactHex) {
-    const isNamed = label !== '' && label.toUpperCase() !== exactHex;
-    return {
-      colorHex: exactHex,
-      colorName: isNamed ? label : getColorName(exactHex),
-      colorGuessed: /^(yes|true)$/i.test(row.getText('colorGuessed')),
-    };
-  }
-  // In our export an empty hex is deliberate.
-  const colorHex = row.getText('colorGuessed')
-    ? null
-    : guessColor(name, family);
-  return { colorHex, colorName: label, colorGuessed: colorHex !== null };
-}
-
-function readFiberAndNotes(
-  row: RowReader,
-): Pick<ParsedYarn, 'fiber' | 'notes'> {
-  const notes = row.listTexts('notes');
+/** Text that can't be read is added to `notes`. */
+function readFiber(row: RowReader, notes: string[]): ParsedYarn['fiber'] {
   const [value] = row.listValues('fiber');
-  const fiber = value ? parseFiber(value.cell.text) : {};
+  if (!value) {
+    return row.assumeDefault('fiber') ?? {};
+  }
+  const fiber = parseFiber(value.cell.text);
   if (!fiber) {
     row.problems.push(
       `The fiber ${quoteCell(value.cell)} has no percentages that total 100, so it is kept in the notes`,
     );
     notes.push(`Fiber: ${value.cell.text}`);
   }
-  return { fiber: fiber ?? {}, notes: notes.join('\n') };
+  return fiber ?? {};
+}
+
+/** Text that can't be read is added to `notes`. */
+function readPurchaseDay(row: RowReader, notes: string[]): string | null {
+  const [value] = row.listValues('purchasedOn');
+  const day = value
+    ? parseDay(value.cell.day ?? value.cell.text, row.format.dayOrder)
+    : null;
+  if (value && !day) {
+    row.problems.push(
+      `The date ${quoteCell(value.cell)} isn’t one clear day, so it is kept in the notes`,
+    );
+    notes.push(`Bought: ${value.cell.text}`);
+  }
+  return day;
+}
+
+function readLabel(
+  row: RowReader,
+  field: 'brand' | 'location' | 'shop',
+): string {
+  return row.getText(field) || (row.assumeDefault(field) ?? '');
+}
+
+type YarnAmount = Pick<
+  ParsedYarn,
+  | 'weight'
+  | 'weightGuessed'
+  | 'yardsPerSkein'
+  | 'gramsPerSkein'
+  | 'skeins'
+  | 'usedUp'
+>;
+
+function readAmount(row: RowReader): YarnAmount {
+  const quantity = readQuantity(row);
+  const weightReading = readWeight(row, quantity);
+  const usedUp =
+    NOT_OWNED_PATTERN.test(
+      row.getText('status') || row.format.sheetName.trim(),
+    ) ||
+    (quantity.skeins !== null && quantity.skeins <= 0);
+  if (!usedUp) {
+    return { ...quantity, ...weightReading, usedUp };
+  }
+  // A used-up yarn is only a record, so it needs neither a length nor a sure weight.
+  row.problems.length = 0;
+  return {
+    ...(weightReading.weight
+      ? weightReading
+      : { weight: 'worsted', weightGuessed: true }),
+    yardsPerSkein: quantity.yardsPerSkein ?? 0,
+    gramsPerSkein: quantity.gramsPerSkein,
+    skeins: 0,
+    usedUp,
+  };
 }
 
 /** Only our export fills these columns, and no form edits them, so an invalid value is left out. */
@@ -126,27 +124,23 @@ function readExportedValue(
     : validateInput<string>(importedYarnSchema.extract(field), text).value;
 }
 
-export function readYarn(
-  row: RowReader,
-): Pick<ParsedRow, 'status' | 'yarn' | 'problems'> {
-  const weight = readWeight(row);
-  const quantity = readQuantity(row);
-  const usedUp =
-    NOT_OWNED_PATTERN.test(
-      row.getText('status') || row.format.sheetName.trim(),
-    ) ||
-    (quantity.skeins !== null && quantity.skeins <= 0);
+export function readYarn(row: RowReader): Omit<ParsedRow, 'sheet' | 'line'> {
+  const notes = row.listTexts('notes');
   const yarn: ParsedYarn = {
-    brand: row.getText('brand'),
-    name: [...new Set(row.listTexts('name'))].join(' '),
-    weight,
+    ...readAmount(row),
     ...readColor(row),
-    ...quantity,
-    skeins: usedUp ? 0 : quantity.skeins,
-    usedUp,
+    ...readColorPattern(row),
+    brand: readLabel(row, 'brand'),
+    name:
+      [...new Set(row.listTexts('name'))].join(' ') ||
+      (row.assumeDefault('name') ?? ''),
     dyeLot: row.getText('dyeLot'),
-    location: row.getText('location'),
-    ...readFiberAndNotes(row),
+    location: readLabel(row, 'location'),
+    price: row.getText('price'),
+    shop: readLabel(row, 'shop'),
+    fiber: readFiber(row, notes),
+    purchasedOn: readPurchaseDay(row, notes),
+    notes: notes.join('\n'),
     photoUrl: readExportedValue(row, 'photoUrl'),
     createdAt: readExportedValue(row, 'createdAt'),
   };
@@ -158,10 +152,12 @@ export function readYarn(
       row.problems.push(`${FIELD_LABELS[field]}: ${message}`);
     }
   }
-  const ownedStatus = fields ? 'incomplete' : 'ready';
+  const validStatus = yarn.usedUp ? 'used_up' : 'ready';
   return {
-    status: usedUp ? 'used_up' : ownedStatus,
+    status: fields ? 'incomplete' : validStatus,
     yarn,
     problems: row.problems,
+    assumedFields: row.assumedFields,
+    exportedId: row.getText('exportedId'),
   };
 }

@@ -3,6 +3,8 @@ export interface Cell {
   text: string;
   /** The stored value of a workbook's numeric cell, which `text` may round. */
   value?: number;
+  /** YYYY-MM-DD, for a workbook's date cell. */
+  day?: string;
 }
 
 export interface SheetRow {
@@ -19,8 +21,6 @@ export interface Sheet {
 
 /** How many rows with content may precede the header, itself included. */
 export const MAX_HEADER_ROWS = 50;
-
-export const MAX_COLUMNS = 256;
 
 /** Matches the apostrophe that stops a spreadsheet from running a cell as a formula. */
 const FORMULA_ESCAPE_PATTERN = /^'(?='*[=+\-@])/;
@@ -46,8 +46,19 @@ export function hasValue(cell: Cell): boolean {
 
 const MAX_QUOTED_LENGTH = 40;
 
-export function quoteCell({ text }: Cell): string {
+export function shortenText(text: string): string {
   return text.length > MAX_QUOTED_LENGTH
-    ? `“${text.slice(0, MAX_QUOTED_LENGTH)}…”`
-    : `“${text}”`;
+    ? `${text.slice(0, MAX_QUOTED_LENGTH)}…`
+    : text;
+}
+
+export function quoteCell({ text }: Cell): string {
+  return `“${shortenText(text)}”`;
+}
+
+/** The values in the column at `index`. */
+export function listColumnTexts(rows: SheetRow[], index: number): string[] {
+  return rows.flatMap(({ cells }) =>
+    cells[index] && hasValue(cells[index]) ? cells[index].text : [],
+  );
 }

@@ -1,4 +1,5 @@
 import { foldText } from '@woolgather/domain/validation/text';
+import { convertFromYards } from '@woolgather/domain/yarn/length';
 import type { YarnWeight } from '@woolgather/domain/yarn/weights';
 
 /** What a bare number means: a Craft Yarn Council category or a ply count. */
@@ -16,7 +17,7 @@ const NAME_PATTERNS: WeightPatterns = [
   ['sport', /\bsport(weight)?\b/g],
   ['fingering', /\bfingering\b/g],
   ['lace', /\b(lace(weight)?|cobweb)\b/g],
-  ['thread', /\bthread\b/g],
+  ['thread', /\b(thread|crochet cotton|(size|no) ?([1-8]0|100))\b/g],
 ];
 
 /** These count only when no name above does, as in "Light fingering" and "DK sock". */
@@ -85,6 +86,37 @@ export function parseWeights(text: string, scale: WeightScale): YarnWeight[] {
     [WEIGHTS_BY_NUMBER[scale][bareNumber]],
   ].map(weights => [...new Set(weights)].filter(Boolean));
   return readings.find(weights => weights.length > 0) ?? [];
+}
+
+/** Each weight's least usual length, in meters per 100 g. Thread is as long as lace, so only its name tells it apart. */
+const MIN_METERS: [YarnWeight, number][] = [
+  ['lace', 550],
+  ['fingering', 340],
+  ['sport', 280],
+  ['dk', 205],
+  ['worsted', 178],
+  ['aran', 140],
+  ['bulky', 90],
+];
+
+export function guessWeightFromLength(yardsPerGram: number): YarnWeight {
+  const meters = convertFromYards(100 * yardsPerGram, 'm');
+  return (
+    MIN_METERS.find(([, minMeters]) => meters >= minMeters)?.[0] ??
+    'super_bulky'
+  );
+}
+
+/** In a yarn's name, words such as "light" and "fine" say nothing of its weight. */
+export function guessWeightFromName(name: string): YarnWeight | undefined {
+  const words = name.replace(
+    /\b(light(?! worsted)|(super ?)?fine|medium|roving)\b/gi,
+    '',
+  );
+  const weights = /[a-z]{2}/i.test(words)
+    ? parseWeights(words, 'category')
+    : [];
+  return weights.length === 1 ? weights[0] : undefined;
 }
 
 /** A column that holds 8, 10, 12 or 14 counts plies, so its 4 is fingering and not worsted. */
