@@ -2,7 +2,10 @@ import {
   hasAdvancedFilters,
   type ProjectFilters,
 } from '@woolgather/domain/projects/filters';
-import type { KeyCondition } from '@woolgather/domain/search/keys';
+import {
+  getTermCondition,
+  type KeyCondition,
+} from '@woolgather/domain/search/keys';
 import { and, ne, sql, type SQL } from 'drizzle-orm';
 import type { Viewer } from '../access/viewer.ts';
 import { matchesKeys } from '../core/database/text-search.ts';
@@ -46,20 +49,31 @@ function meetsAll(conditions: KeyCondition[]): SQL | undefined {
   );
 }
 
-export function matchesColumns(filters: ResolvedFilters): SQL | undefined {
+function testProjectKeys(conditions: KeyCondition[]): SQL | undefined {
+  const hasKeys = meetsAll(conditions);
+  return (
+    hasKeys &&
+    sql`(select ${hasKeys} from ${projectSearch} where ${projectSearch.projectId} = ${projects.id})`
+  );
+}
+
+/** What remains to be tested of a project that meets the key conditions. */
+export function passesRecheck(filters: ResolvedFilters): SQL | undefined {
+  const { terms = [], samePatternAs } = filters;
   return and(
     ...FILTER_DEFINITIONS.map(filter => filter.matchesColumns?.(filters)),
-    filters.samePatternAs ? ne(projects.id, filters.samePatternAs) : undefined,
+    samePatternAs ? ne(projects.id, samePatternAs) : undefined,
+    testProjectKeys(
+      terms.filter(term => term.isCommonPrefix).map(getTermCondition),
+    ),
   );
 }
 
 /** Tests one `projects` row at a time, so the caller must bound how many it reads. Undefined when no filter is set. */
 export function matchesFilters(filters: ResolvedFilters): SQL | undefined {
-  const hasKeys = meetsAll(listExactKeyConditions(filters));
   return and(
-    matchesColumns(filters),
-    hasKeys &&
-      sql`(select ${hasKeys} from ${projectSearch} where ${projectSearch.projectId} = ${projects.id})`,
+    passesRecheck(filters),
+    testProjectKeys(listExactKeyConditions(filters)),
   );
 }
 

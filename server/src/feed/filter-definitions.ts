@@ -27,9 +27,14 @@ export interface IndexedProject extends Omit<ProjectRow, 'curatedScore'> {
   ownerUsername: string;
 }
 
+export interface ResolvedTerm extends QueryTerm {
+  /** The beginning of so many words that testing each candidate is faster than collecting them all from the index. */
+  isCommonPrefix?: boolean;
+}
+
 /** Filters with what `resolveFilters` made of `q` and `samePatternAs`. */
 export interface ResolvedFilters extends ScopedFilters {
-  terms?: QueryTerm[];
+  terms?: ResolvedTerm[];
   patternHashes?: string[];
 }
 
@@ -148,7 +153,11 @@ const TEXT_FILTER: FilterDefinition = {
   },
   // Text without a word gives a condition without an alternative, which nothing meets.
   listKeyConditions: ({ terms }) =>
-    terms?.length === 0 ? [[]] : (terms ?? []).map(getTermCondition),
+    terms?.length === 0
+      ? [[]]
+      : (terms ?? [])
+          .filter(term => !term.isCommonPrefix)
+          .map(getTermCondition),
 };
 
 /** PostgreSQL reads a condition's keys only where the earlier conditions agree, so the broadest filters come last. */

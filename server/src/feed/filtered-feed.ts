@@ -23,7 +23,7 @@ import {
   isFoundInIndex,
   listExactKeyConditions,
   listKeyConditions,
-  matchesColumns,
+  passesRecheck,
   matchesFilters,
 } from './filter-conditions.ts';
 import type { ResolvedFilters } from './filter-definitions.ts';
@@ -107,7 +107,7 @@ async function choosePeriodLookup(
         : [];
     return and(
       isFoundInIndex([...period, ...conditions]),
-      matchesColumns(filters),
+      passesRecheck(filters),
     );
   };
 }
@@ -191,7 +191,7 @@ export async function findMatchingProjects<Row>(
         ? lookUpPeriod(lowestScore - order.maxBonusMs, start.score)
         : and(
             isFoundInIndex(listExactKeyConditions(filters)),
-            matchesColumns(filters),
+            passesRecheck(filters),
           ),
       // IS TRUE hides the range from the planner, which could otherwise scan it in feed order.
       sql`${isVisibleInRange(start, lowestScore)} is true`,

@@ -8,7 +8,7 @@ import { users } from '../users/users.table.ts';
 import {
   isFoundInIndex,
   listKeyConditions,
-  matchesColumns,
+  passesRecheck,
 } from './filter-conditions.ts';
 import type { ResolvedFilters } from './filter-definitions.ts';
 import { PROJECT_INDEX } from './project-search.table.ts';
@@ -35,7 +35,7 @@ export async function estimateMatchCount(
       .where(
         and(
           isFoundInIndex(conditions),
-          matchesColumns(filters),
+          passesRecheck(filters),
           isProjectVisible(viewerId),
         ),
       );
