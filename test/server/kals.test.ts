@@ -11,6 +11,7 @@ import {
 } from '../support/kal-fixtures.ts';
 import { recountKalMembers } from '../support/kal-histogram.ts';
 import { publishProject, uploadPhoto } from '../support/project-fixtures.ts';
+import { createStashYarn } from '../support/stash-fixtures.ts';
 import { startTestServer } from '../support/test-server.ts';
 
 const server = await startTestServer();
@@ -165,6 +166,22 @@ describe('listing', () => {
       ).toMatchObject([{ coveredByStash: expected }]);
     },
   );
+
+  test('yarn that is set aside covers a target only when counted in', async () => {
+    const project = await publishProject(outsider);
+    const kal = await createKal(server, { projectId: project.id });
+    const user = await server.createUser();
+    const yarns = [
+      { ...project.yarns[0], stashYarnId: (await createStashYarn(user)).id },
+    ];
+    await getBody(
+      user.post('/notebook', { title: 'Hat', status: 'queued', yarns }),
+    );
+    expect(await kal.getDetail(user)).toMatchObject({
+      coveredByStash: false,
+      coveredWithReserved: true,
+    });
+  });
 
   test('a KAL outlives its target project', async () => {
     const project = await publishProject(outsider);

@@ -51,6 +51,8 @@ const summaryFields = {
   project: makeNullable(projectSummarySchema),
   /** The viewer has not joined, and their stash covers the target project. */
   coveredByStash: booleanSchema,
+  /** The same, counting the lengths that their notebook has set aside. */
+  coveredWithReserved: booleanSchema,
   coverUrl: makeNullable(stringSchema),
   /** The thumbnail of the cover, or else of the target project unless that would spoil a mystery. */
   thumbUrl: makeNullable(stringSchema),

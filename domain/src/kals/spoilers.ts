@@ -188,6 +188,7 @@ export function withholdTargetProject<Kal extends KalSummary>(kal: Kal): Kal {
     projectId: null,
     project: null,
     coveredByStash: false,
+    coveredWithReserved: false,
     thumbUrl: kal.coverUrl && kal.thumbUrl,
   };
 }

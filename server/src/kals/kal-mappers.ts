@@ -23,13 +23,14 @@ import { getKalStatus } from '@woolgather/domain/kals/status';
 import { subMilliseconds } from 'date-fns/subMilliseconds';
 import type { MediaUrls } from '../core/media-urls.ts';
 import { toUserSummary } from '../users/user-mappers.ts';
+import type { Coverage } from '../suggestions/coverage.queries.ts';
 import type { ProjectsById } from './kal-projects.queries.ts';
 import type { KalView } from './kal-views.queries.ts';
 import type { StepWithPhotos } from './steps.queries.ts';
 
 export interface MappingContext {
   projects: ProjectsById;
-  coveredProjectIds: string[];
+  coverage: Coverage;
   mediaUrls: MediaUrls;
   now: Date;
 }
@@ -45,6 +46,7 @@ type SharedKalFields = Omit<
   | 'projectId'
   | 'project'
   | 'coveredByStash'
+  | 'coveredWithReserved'
   | 'thumbUrl'
   | 'membership'
   | keyof ReturnType<typeof getKalCounts>
@@ -138,7 +140,7 @@ export function toSteps(
 
 export function toKalSummary(
   view: KalView,
-  { projects, coveredProjectIds, mediaUrls, now }: MappingContext,
+  { projects, coverage, mediaUrls, now }: MappingContext,
 ): KalSummary {
   const { kal, member, threadMember } = view;
   const sharedFields = toSharedKalFields(view, mediaUrls, now);
@@ -151,7 +153,11 @@ export function toKalSummary(
     projectId: project?.id ?? null,
     project,
     coveredByStash:
-      !member && project !== null && coveredProjectIds.includes(project.id),
+      !member && project !== null && coverage.byFreeYarn.includes(project.id),
+    coveredWithReserved:
+      !member &&
+      project !== null &&
+      coverage.withReservedYarn.includes(project.id),
     membership: member && {
       progress: member.progress,
       completedAt: member.completedAt?.toISOString() ?? null,

@@ -12,6 +12,7 @@ import { Clock } from '../core/clock.ts';
 import { Database } from '../core/database/database.ts';
 import { createTimeKeyset, mapPage } from '../core/database/pagination.ts';
 import { MediaUrls } from '../core/media-urls.ts';
+import { findCoverage } from '../suggestions/coverage.queries.ts';
 import { listDraws } from './draws.queries.ts';
 import { KalNotFoundError } from './kal-access.ts';
 import {
@@ -19,7 +20,7 @@ import {
   toKalSummary,
   type MappingContext,
 } from './kal-mappers.ts';
-import { findCoveredProjectIds, findProjects } from './kal-projects.queries.ts';
+import { findProjects } from './kal-projects.queries.ts';
 import { listKalViews, type KalView } from './kal-views.queries.ts';
 import { matchesKalQuery } from './kals.queries.ts';
 import { kals } from './kals.table.ts';
@@ -104,11 +105,11 @@ export class KalReader {
     const unjoinedProjectIds = views
       .filter(view => !view.member)
       .flatMap(view => projects.get(view.kal.projectId)?.id ?? []);
-    const coveredProjectIds = await findCoveredProjectIds(
+    const coverage = await findCoverage(
       database,
       viewer.id,
       unjoinedProjectIds,
     );
-    return { projects, coveredProjectIds, mediaUrls, now };
+    return { projects, coverage, mediaUrls, now };
   }
 }

@@ -1,6 +1,5 @@
 import {
   createSupply,
-  type Inventory,
   type InventoryOptions,
   type OwnedYarn,
   type Supply,
@@ -81,13 +80,4 @@ export async function loadStash(
     cachedStashes.set(cacheKey, { fingerprint, stash });
   }
   return stash;
-}
-
-export async function loadInventory(
-  executor: Executor,
-  ownerId: string,
-  options: InventoryOptions = {},
-): Promise<Inventory> {
-  const stash = await loadStash(executor, ownerId, options, new TimeSlicer());
-  return stash.getInventory(options.yarnId);
 }

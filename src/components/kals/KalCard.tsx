@@ -55,7 +55,7 @@ function CardDetails({ kal }: { kal: KalSummary }): ReactElement {
           {kal.description}
         </Text>
       )}
-      {kal.coveredByStash && <StashCoverageLabel />}
+      <StashCoverageLabel kal={kal} />
     </>
   );
 }

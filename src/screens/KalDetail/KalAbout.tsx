@@ -35,7 +35,7 @@ export function KalAbout({ kal }: { kal: ShownKal }): ReactElement {
       {project && (
         <Section
           title={t('We’re making')}
-          trailing={kal.coveredByStash && <StashCoverageLabel />}
+          trailing={<StashCoverageLabel kal={kal} />}
         >
           <Card>
             <ProjectRow

@@ -42,7 +42,7 @@ export function usePublishFinishedProject({
     startDraft({
       kal: { id, name },
       craft,
-      ...(project && createDraftFromProject(project, [])),
+      ...(project && createDraftFromProject(project)),
     });
   }
 

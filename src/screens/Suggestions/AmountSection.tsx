@@ -28,7 +28,7 @@ export interface Amount {
 
 export const AS_MADE: Amount = { factor: 1 };
 const WITH_MARGIN: Amount = { factor: 1.1 };
-const QUICK_FACTORS = [0.8, 0.9, 1.2, 1.3];
+const QUICK_FACTORS = [0.9, 1.2, 1.3];
 
 /** Empty for a factor that rounds to no change. */
 function formatFactor(factor: number): string {

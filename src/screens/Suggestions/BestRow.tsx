@@ -5,7 +5,14 @@ import type { Inventory } from '@woolgather/domain/suggestions/supplies';
 import { memo, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { getYarnTitle } from '../../components/stash/stashText';
-import { Card, Section, Text, Touchable } from '../../components/ui';
+import {
+  Card,
+  Section,
+  Skeleton,
+  SkeletonGroup,
+  Text,
+  Touchable,
+} from '../../components/ui';
 import { useResponsive } from '../../hooks/useResponsive';
 import { useYarnPlan } from '../../hooks/useYarnPlan';
 import { t } from '../../i18n';
@@ -52,7 +59,8 @@ const BestTile = memo(function BestTileContent(
 });
 
 interface BestRowProps {
-  suggestions: BestSuggestion[];
+  /** Undefined while loading. The row then holds its place, so that the cards below don't move. */
+  suggestions: BestSuggestion[] | undefined;
   inventory: Inventory<StashYarn>;
 }
 
@@ -78,6 +86,13 @@ export function BestRow({
           data={suggestions}
           keyExtractor={({ project }) => project.id}
           ListHeaderComponent={<View className="w-4" />}
+          ListEmptyComponent={
+            <SkeletonGroup className="flex-row gap-2">
+              {[0, 1, 2].map(index => (
+                <Skeleton key={index} className="h-[178px] w-32" />
+              ))}
+            </SkeletonGroup>
+          }
           ListFooterComponent={<View className="w-2" />}
           renderItem={({ item }) => (
             <BestTile {...item} inventory={inventory} />

@@ -76,7 +76,10 @@ export function SuggestionsScreen({
   const params = { ...filters, yarnId, includeReserved: includesReservedYarn };
   const suggestions = usePagedList(querySuggestions({ ...params, mode }));
   const bestQuery = useQuery(queryBestSuggestions(params));
-  const bestSuggestions = bestQuery.data?.items ?? [];
+  const bestSuggestions = bestQuery.data?.items;
+  const hasBestRow =
+    mode === FIRST_MODE &&
+    (bestSuggestions ? bestSuggestions.length > 0 : !bestQuery.error);
 
   // The cards pair yarns from this device's copy of the stash, so both reload together.
   function refreshAll(): void {
@@ -106,7 +109,7 @@ export function SuggestionsScreen({
         header={
           <View className="gap-3 pb-2.5 pt-1">
             {suggestions.items?.length ? <OfflineBanner /> : null}
-            {mode === FIRST_MODE && bestSuggestions.length > 0 && (
+            {hasBestRow && (
               <BestRow suggestions={bestSuggestions} inventory={inventory} />
             )}
             <ReservedYarnToggle />
