@@ -2,7 +2,7 @@ import { coversProject } from '@woolgather/domain/suggestions/pairing';
 import { inArray } from 'drizzle-orm';
 import type { Executor } from '../core/database/database.ts';
 import { projectYarns } from '../projects/projects.table.ts';
-import { loadStash } from './inventory.queries.ts';
+import { loadStash } from './stash-loader.ts';
 import type { PreparedStash } from './prepared-stash.ts';
 import { TimeSlicer } from './time-slicer.ts';
 

@@ -25,7 +25,7 @@ const MAX_CELL_COUNT = 400_000;
 
 /** How many of the newest blocks show how narrow the filters are. */
 const SAMPLE_BLOCK_COUNT = 2;
-const NARROW_FILTER_SHARE = 0.01;
+const NARROW_FILTER_SHARE = 0.05;
 
 const readyPositionSchema = defineObject({
   averageDeltaE: numberSchema.min(0),

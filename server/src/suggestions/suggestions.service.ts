@@ -17,7 +17,7 @@ import { NotFoundError } from '../core/errors.ts';
 import { CostlyWork } from '../core/work/costly-work.ts';
 import { assertFiltersAllowed } from '../feed/filter-conditions.ts';
 import { SuggestionIndex } from './index/suggestion-index.ts';
-import { loadStash } from './inventory.queries.ts';
+import { loadStash } from './stash-loader.ts';
 import type { Search } from './search.ts';
 import { SuggestionPages } from './suggestion-pages.ts';
 import { TimeSlicer } from './time-slicer.ts';
@@ -28,6 +28,9 @@ const BEST_LIMITS: [SuggestionMode, limit: number][] = [
   ['any_color', 6],
   ['one_short', 2],
 ];
+
+/** Once the row has this many, later modes are not searched, so a project with a yarn to buy only fills a gap. */
+const SUFFICIENT_BEST_COUNT = 6;
 
 @Injectable()
 export class SuggestionsService {
@@ -78,6 +81,9 @@ export class SuggestionsService {
         );
         for (const { project } of items) {
           best.set(project.id, best.get(project.id) ?? { project, mode });
+        }
+        if (best.size >= SUFFICIENT_BEST_COUNT) {
+          break;
         }
       }
       return [...best.values()];
