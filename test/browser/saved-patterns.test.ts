@@ -56,9 +56,17 @@ test('acceptance check 12: a saved pattern opens in airplane mode after a restar
     90,
   );
   await phone.getButton('Photo 2 of 2').click();
-  await expect(
-    page.getByRole('img', { name: 'Photo 2 of 2' }),
-  ).toHaveJSProperty('naturalWidth', 100);
+  const photo = page.getByRole('img', { name: 'Photo 2 of 2' });
+  await expect(photo).toHaveJSProperty('naturalWidth', 100);
+  await expect(photo).toBeInViewport({ ratio: 1 });
+  await page.mouse.dblclick(200, 400);
+  await expect
+    .poll(async () => (await photo.boundingBox()).width)
+    .toBeGreaterThan(800);
+  await phone.getButton('Next photo').click();
+  await expect(page.getByRole('img', { name: 'Photo 1 of 2' })).toBeInViewport({
+    ratio: 1,
+  });
 });
 
 test('the reader keeps its line, text size and counters through a restart and an update', async ({

@@ -82,7 +82,7 @@ test.each([
   },
 );
 
-test('a page that would take hours fails, and the next file is drawn', async () => {
+test('a page too slow to draw fails, and the next file is drawn', async () => {
   const pdf = new PdfKit().fillOpacity(0.5);
   for (let index = 0; index < 100_000; index++) {
     pdf.circle(300, 400, 400).fill();

@@ -94,6 +94,13 @@ describe('a PDF', () => {
     expect(await downloadBytes(owner, `${path}/original`)).toEqual(pdf);
   });
 
+  test('is in the account’s archive', async () => {
+    const archive = await downloadBytes(owner, '/me/archive');
+    expect(
+      unzipSync(new Uint8Array(archive))['patterns/1 Harbor Lights.pdf'],
+    ).toEqual(new Uint8Array(pdf));
+  });
+
   test('is kept once when added twice at the same instant', async () => {
     const bytes = await createPdf();
     const [first, second] = await Promise.all(

@@ -13,6 +13,7 @@ import {
   OfflineBanner,
   Section,
 } from '../../components/ui';
+import { useDevice } from '../../contexts/DeviceContext';
 import { useQuery } from '../../hooks/useQuery';
 import { useViewer } from '../../hooks/useViewer';
 import { t } from '../../i18n';
@@ -53,6 +54,7 @@ function describePeriod(
 /** The Premium screen of a subscriber. */
 export function SubscriptionOverview(): ReactElement {
   const navigation = useNavigation();
+  const { billing } = useDevice();
   const { premiumUntil } = useViewer();
   const { error } = useQuery(queryMembership());
   const membership = useAppSelector(state => state.billing.membership);
@@ -91,7 +93,7 @@ export function SubscriptionOverview(): ReactElement {
             onPress={() => setIsChangingPlan(true)}
           />
         )}
-        {subscription && (
+        {billing && (
           <ListRow
             icon={StorefrontIcon}
             title={t('Manage or cancel')}
