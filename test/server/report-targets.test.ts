@@ -223,20 +223,20 @@ test('suspending the host of a reported KAL hides it from its members', async ()
   expect((await kal.member.get(kal.path)).status).toBe(404);
 });
 
-test.each(['kal', 'milestone'])(
-  'hiding a %s tells the KAL’s open sockets',
-  async type => {
-    const kal = await createKal(server);
-    const target = type === 'kal' ? kal : await kal.postMilestone(kal.host, 20);
-    const report = await getBody(postReport(kal.member, type, target));
-    const socket = await connectSocket(kal.member);
-    await getBody(postDecision(moderator, report, 'hide'));
-    expect(await socket.waitForEvent('kal:updated')).toMatchObject({
-      kalId: kal.id,
-    });
-    socket.close();
-  },
-);
+test.each([
+  ['kal', 'kal:updated'],
+  ['milestone', 'milestone:deleted'],
+])('hiding a %s tells the KAL’s open sockets', async (type, eventName) => {
+  const kal = await createKal(server);
+  const target = type === 'kal' ? kal : await kal.postMilestone(kal.host, 20);
+  const report = await getBody(postReport(kal.member, type, target));
+  const socket = await connectSocket(kal.member);
+  await getBody(postDecision(moderator, report, 'hide'));
+  expect(await socket.waitForEvent(eventName)).toMatchObject({
+    kalId: kal.id,
+  });
+  socket.close();
+});
 
 describe('the term filter', () => {
   beforeAll(async () => {

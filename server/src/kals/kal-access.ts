@@ -49,7 +49,10 @@ export class HostCannotLeaveError extends ConflictError {
 
 export function assertNotHidden(kal: KalRow): void {
   if (kal.hidden) {
-    throw new ConflictError('kal_under_review', 'This KAL is under review');
+    throw new ConflictError(
+      'kal_under_review',
+      'This KAL can’t change while it’s hidden',
+    );
   }
 }
 
