@@ -70,7 +70,13 @@ const STASHES: Record<string, SampleYarn[]> = {
     ['dk', 'Coal', '#35373C', 1, { location: 'Under the bed' }],
     ['dk', 'Mustard', '#CEA23A', 1, { colorGuessed: true }],
     ['alpaca', 'Porridge', '#E0D6C0', 2, { dyeLot: '052' }],
-    ['cotton', 'Straw', '#CBB07A', 2, { colorGuessed: true }],
+    [
+      'cotton',
+      'Straw',
+      '#CBB07A',
+      2,
+      { colorGuessed: true, weightGuessed: true, fiber: {} },
+    ],
     [
       'bulky',
       'Eucalyptus',

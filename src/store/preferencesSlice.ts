@@ -12,6 +12,8 @@ export interface Preferences {
   hasDeclinedRecovery?: boolean;
   /** Matching the stash also counts the lengths that the notebook has set aside. */
   includesReservedYarn?: boolean;
+  /** The Stash tab shows rows in place of its grid. */
+  showsStashAsList?: boolean;
 }
 
 /** Yarn is sold by the meter everywhere but in the United States. */

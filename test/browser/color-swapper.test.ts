@@ -29,7 +29,11 @@ test('a color from a photo is swapped for a stash yarn and noted in a draft', as
     page.getByRole('radiogroup', { name }).getByRole('radio');
   await phone.launchApp(user, 'stash');
 
-  await phone.getButton('Color Swapper').click();
+  await phone.getButton('Stash options').click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Color Swapper' })
+    .click();
   await phone.getButton('Take or choose a photo').click();
   await phone.pickFiles(
     phone.getButton('Take a photo'),

@@ -27,22 +27,33 @@ test('a server’s field error is scrolled into view', async ({
   await expect(phone.getText('Username taken')).toBeInViewport();
 });
 
-test('a double tap confirms only the color that was shown', async ({
+test('a double tap confirms only the colors that were shown', async ({
   server,
   phone,
 }) => {
   const user = await server.createUser();
-  const yarns = [3, 2, 1].map(skeins =>
-    buildStashYarn({ skeins, colorGuessed: true }),
+  const yarns = Array.from({ length: 70 }, (_, index) =>
+    buildStashYarn({ colorName: `Shade ${index}`, colorGuessed: true }),
   );
   await getBody(user.post('/stash/import', { yarns }));
   await phone.launchApp(user, 'stash');
-  await phone.getButton('Review').click();
+  await phone.getButton('Confirm 70 colors').click();
+  const button = phone.getButton('These look right');
+  await expect(button).toBeEnabled();
+  const tiles = phone.getButton(/^Shade.*guessed$/);
+  await expect(tiles.last()).toBeInViewport({ ratio: 1 });
+  const shownNames = await tiles.allTextContents();
 
-  await phone.getButton('Looks right').dblclick({ delay: 40 });
+  await button.dblclick({ delay: 40 });
 
-  await expect(phone.getButton('Looks right')).toBeEnabled();
-  await expect(phone.getText('2 of 3')).toBeVisible();
+  await phone.getButton('Previous colors').waitFor();
+  await expect(button).toBeEnabled();
+  const confirmedYarns = (await listStashYarns(user)).filter(
+    yarn => !yarn.colorGuessed,
+  );
+  expect(confirmedYarns.map(yarn => yarn.colorName).sort()).toEqual(
+    shownNames.sort(),
+  );
 });
 
 test('two quick deletions are undone one after the other', async ({

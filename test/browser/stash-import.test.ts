@@ -10,7 +10,7 @@ function createCsvFile(...lines: string[]) {
   };
 }
 
-test('a member fixes and imports a sheet, confirms its colors and exports it', async ({
+test('a member matches, fixes and imports a sheet, completes its yarns, and imports it again', async ({
   server,
   phone,
   page,
@@ -20,43 +20,70 @@ test('a member fixes and imports a sheet, confirms its colors and exports it', a
     page.getByRole('radio', { name, exact: true });
   const chooseFile = file =>
     phone.pickFiles(phone.getButton('Choose a file'), file);
+  async function openImport() {
+    await phone.getButton('Stash options').click();
+    await phone.getButton(/^Import a stash/).click();
+  }
   await phone.launchApp(user, 'stash');
-  await phone.getButton('Import a stash').click();
+  await openImport();
 
-  await test.step('a file without a header says which columns it needs', async () => {
-    await chooseFile(createCsvFile('Navy;8 ply;120;6'));
-    await phone.getText(/name these columns: Weight/).waitFor();
-    await phone.expectAccessible();
-  });
-
-  await test.step('one row is fixed and one is skipped', async () => {
+  await test.step('a sheet without a header is matched, and its missing length is filled in', async () => {
     await chooseFile(
       createCsvFile(
-        'Yarn;Colour;Ply;Yards per ball;Balls',
-        'Écume;Navy;8 ply;120;6',
-        'Écume;Rust;8 ply;120;1',
-        'Oddment;153;;90;0,5',
+        'Écume;Navy;8 ply;6',
+        'Écume;Rust;8 ply;1',
+        'Oddment;153;;0,5',
       ),
     );
+    for (const [column, field] of [
+      [/^Column A/, 'Yarn name'],
+      [/^Column B/, 'Color name'],
+      [/^Column D/, 'Skeins'],
+    ] as const) {
+      await phone.getButton(column).click();
+      await getRadio(field).click();
+    }
+    await phone.getButton(/^Column D.*Skeins/).waitFor();
+    await phone.expectAccessible();
+    await phone.getButton(/^Fill in missing values/).click();
+    await phone.getField('Length per skein').fill('120');
+    await phone.getButton('Fill in').click();
+    await phone.getText('2 of 3 rows complete').waitFor();
+    await phone.getButton('Check the yarns').click();
+  });
+
+  await test.step('one row is skipped, and one is fixed across a restart', async () => {
     await phone.getButton(/^Rust/).click();
     await phone.getButton('Skip row').click();
     await getRadio('1 Incomplete').click();
-    await phone.expectAccessible();
     await phone.getButton(/The yarn weight is missing/).click();
     await getRadio('Aran 10 ply').click();
+    await phone.restartApp();
+    await phone.openTab('Stash');
+    await phone.getButton('Continue').click();
+    await expect(getRadio('Aran 10 ply')).toBeChecked();
     await phone.getButton('Keep row').click();
     await phone.getButton('Import 2 yarns').click();
-    await expect(phone.getText('2 colors to confirm')).toBeVisible();
   });
 
-  await test.step('colors are confirmed one after another', async () => {
-    await phone.getButton('Review').click();
-    await expect(getRadio('Our guess')).toBeChecked();
-    await phone.getButton('Looks right').click();
+  await test.step('a line gets its fiber', async () => {
+    await phone.getButton('Add fibers').click();
+    const cotton = page
+      .getByRole('radiogroup', { name: 'Écume' })
+      .getByRole('radio', { name: 'Cotton' });
+    await cotton.click();
+    await expect(cotton).toBeChecked();
+    await phone.getButton('Back').click();
+  });
+
+  await test.step('colors are corrected and confirmed in a grid', async () => {
+    await phone.getButton('Confirm 2 colors').click();
+    await phone.getButton(/^153.*No color yet$/).click();
     await getRadio('Sage').click();
     await phone.getButton('Looks right').click();
+    await phone.getButton('These look right').click();
     await expect(phone.getText('2 yarns')).toBeVisible();
-    await expect(phone.getButton('Review')).toBeHidden();
+    await expect(phone.getButton(/^Confirm/)).toBeHidden();
     const yarns = await listStashYarns(user);
     expect(
       yarns.map(yarn => [yarn.colorName, yarn.colorHex, yarn.weight]).sort(),
@@ -66,7 +93,7 @@ test('a member fixes and imports a sheet, confirms its colors and exports it', a
     ]);
   });
 
-  await test.step('importing the export adds nothing', async () => {
+  await test.step('an edited export updates its yarn and adds none', async () => {
     await phone.getButton('Stash options').click();
     const [download] = await Promise.all([
       page.waitForEvent('download'),
@@ -74,9 +101,12 @@ test('a member fixes and imports a sheet, confirms its colors and exports it', a
     ]);
     const csv = await readFile(await download.path(), 'utf8');
     expect(csv).toMatch(/^\uFEFFBrand,/);
-    await phone.getButton('Import a stash').click();
-    await chooseFile(createCsvFile(csv));
-    await expect(getRadio('2 Already imported')).toBeChecked();
-    await expect(phone.getButton('Nothing to import')).toBeDisabled();
+    await openImport();
+    await chooseFile(createCsvFile(csv.replace(',120,,6,', ',120,,4,')));
+    await expect(getRadio('1 Already imported')).toBeVisible();
+    await page.getByRole('checkbox', { name: /Skeins: 6 → 4/ }).click();
+    await phone.getButton('Update 1 yarn').click();
+    await expect(phone.getButton(/^Navy.*480 yd/)).toBeVisible();
+    expect(await listStashYarns(user)).toHaveLength(2);
   });
 });

@@ -115,10 +115,92 @@ test('the stash can be searched and filtered offline after a restart', async ({
     .getByRole('searchbox', { name: 'Search your stash' })
     .fill('solje');
   await expect(phone.getText('2 of 3 yarns')).toBeVisible();
-  await phone.getButton('Filter: Weight').click();
+  await phone.getButton('Filter and sort').click();
   await page.getByRole('checkbox', { name: 'Lace' }).click();
   await phone.getButton('Show 1 yarn').click();
   await expect(phone.getButton(/Sølje/)).toHaveText(/^Poppy/);
+});
+
+test('a yarn completes from the stash, has several colors, and keeps the photo that its color came from', async ({
+  server,
+  phone,
+  page,
+}) => {
+  const user = await server.createUser();
+  const line = {
+    brand: 'Hill Farm',
+    name: 'Tweed',
+    weight: 'dk',
+    fiber: { alpaca: 100 },
+    yardsPerSkein: 191,
+    gramsPerSkein: 50,
+  };
+  await createStashYarn(user, line);
+  await phone.launchApp(user, 'stash');
+  await phone.getButton('Add a yarn').click();
+
+  await phone.getField('Brand').fill('hil');
+  await phone.getButton('Hill Farm Tweed · DK').click();
+  await phone.getButton('Color: Choose').click();
+  await page.getByRole('radio', { name: 'Photo' }).click();
+  await phone.getButton('Take or choose a photo').click();
+  await phone.pickPhotos(phone.getButton('Take a photo'));
+  // A tap counts only once the photo's pixels have been read.
+  await expect(async () => {
+    await page.getByRole('img', { name: 'Photo to pick colors from' }).click();
+    expect(await phone.getField('Color code').inputValue()).toMatch(/^#/);
+  }).toPass();
+  await phone.getButton('Use this color').click();
+  await page.getByRole('radio', { name: 'Speckled' }).click();
+  await phone.getButton('Add a color').click();
+  await page.getByRole('radio', { name: 'Navy' }).click();
+  await phone.getButton('Use this color').click();
+  await phone.getButton('Save yarn').click();
+
+  await expect(phone.getText('2 yarns')).toBeVisible();
+  expect((await listStashYarns(user))[0]).toMatchObject({
+    ...line,
+    colorPattern: 'speckled',
+    extraColorHexes: ['#1C2A4D'],
+    photoUrl: expect.any(String),
+  });
+});
+
+test('a member filters the stash, moves what is shown, and undoes deleting it', async ({
+  server,
+  phone,
+  page,
+}) => {
+  const user = await server.createUser();
+  await createStashYarn(user);
+  await createStashYarn(user, { colorName: 'Poppy' });
+  await createStashYarn(user, { colorName: 'Straw', fiber: { cotton: 100 } });
+  await phone.launchApp(user, 'stash');
+  await phone.getButton('Filter and sort').click();
+  await page.getByRole('checkbox', { name: 'Wool' }).click();
+  await phone.getButton('Show 2 yarns').click();
+  async function selectAll() {
+    await phone.getButton('Stash options').click();
+    await phone.getButton(/^Select yarns/).click();
+    await phone.getButton('Select all').click();
+  }
+
+  await selectAll();
+  await phone.getButton('Edit').click();
+  await phone.getField('Kept in').fill('Attic');
+  await phone.getButton('Save changes').click();
+  await selectAll();
+  await phone.getButton('Delete').click();
+  await phone.getButton('Delete 2 yarns').click();
+  await phone.getText('0 of 1 yarn').waitFor();
+  await phone.getButton('Undo').click();
+
+  await phone.getText('2 of 3 yarns').waitFor();
+  expect((await listStashYarns(user)).map(yarn => yarn.location)).toEqual([
+    '',
+    'Attic',
+    'Attic',
+  ]);
 });
 
 test('a yarn corrected after a lost response is stored once, as corrected', async ({

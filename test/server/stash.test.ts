@@ -211,8 +211,11 @@ describe.each([
     await server.advanceClock(25 * 3600, user);
     await server.runSweeps();
     await dropPhoto(user, `/stash/${id}`);
-    await server.advanceClock(hourCount * 3600);
+    await server.advanceClock(hourCount * 3600, user);
     await server.runSweeps();
+    await user.post('/stash/import', {
+      yarns: [buildStashYarn({ photoUrl: url })],
+    });
     return (await server.guest.get(url)).status;
   }
 

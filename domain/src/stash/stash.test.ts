@@ -2,7 +2,13 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { convertToYards, formatLength } from '../yarn/length.ts';
 import { findSameLot } from './identity.ts';
-import { filterYarns, listColorShares, sortYarns } from './listing.ts';
+import {
+  completeLabel,
+  listLinesWithoutFiber,
+  listLineTemplates,
+  rankLines,
+} from './lines.ts';
+import { filterYarns, sortYarns } from './listing.ts';
 import {
   convertGramsToSkeins,
   getRemainingSkeins,
@@ -21,7 +27,10 @@ function buildYarn(overrides = {}) {
     fiber: {},
     yardsPerSkein: 200,
     skeins: 2,
+    reservedYards: 0,
+    colorPattern: 'solid',
     location: '',
+    shop: '',
     notes: '',
     ...overrides,
   };
@@ -126,12 +135,56 @@ describe('listing', () => {
     expect(listNames(filterYarns(yarns, { query, weights }))).toEqual(expected);
   });
 
-  test('the color strip sums each group under its longest yarn’s color', () => {
-    expect(listColorShares(yarns)).toEqual([
-      { colorHex: '#C0222F', yards: 400 },
-      { colorHex: '#1F4E79', yards: 1400 },
-      { colorHex: '#888888', yards: 400 },
-      { colorHex: null, yards: 400 },
+  test.each([
+    [{ colorGroups: ['red', 'gray'] }, ['Ash', 'Poppy']],
+    [{ locations: ['Cedar chest'] }, ['Ash']],
+    [{ minFreeYards: 1000 }, ['Midnight']],
+  ])('the filter %j keeps %j', (filter, expected) => {
+    expect(listNames(filterYarns(yarns, { query: '', ...filter }))).toEqual(
+      expected,
+    );
+  });
+
+  test('the length filter leaves out what is set aside', () => {
+    expect(
+      filterYarns([buildYarn({ reservedYards: 1 })], {
+        query: '',
+        minFreeYards: 400,
+      }),
+    ).toEqual([]);
+  });
+
+  test('a multicolor yarn is found by each of its colors', () => {
+    const yarn = buildYarn({
+      colorPattern: 'speckled',
+      extraColorHexes: ['#C0222F'],
+    });
+    expect(
+      filterYarns([yarn], { query: 'blue', colorGroups: ['red'] }),
+    ).toEqual([yarn]);
+  });
+});
+
+describe('yarn lines', () => {
+  const yarns = [
+    buildYarn({ name: 'Cordonnet', weight: 'thread', skeins: 50 }),
+    buildYarn({ colorName: 'Poppy' }),
+    buildYarn({ colorName: 'Ash' }),
+    buildYarn({ colorName: 'Sky', fiber: { wool: 100 } }),
+  ];
+
+  test('the line that suits most projects is asked for first, not the longest', () => {
+    const projects = [{ yarns: [{ weight: 'dk', yardsNeeded: 300 }] }] as const;
+    expect(rankLines(listLinesWithoutFiber(yarns), projects)).toMatchObject([
+      { yarns: yarns.slice(1, 3), projectCount: 1 },
+      { yarns: [yarns[0]], projectCount: 0 },
     ]);
+  });
+
+  test('a typed name completes to the line’s yarn whose fiber is known', () => {
+    expect(
+      completeLabel(listLineTemplates(yarns), { brand: '', name: 'solj' })
+        .yarns,
+    ).toEqual([yarns[3]]);
   });
 });

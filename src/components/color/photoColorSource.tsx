@@ -1,6 +1,7 @@
 import { CameraIcon } from 'phosphor-react-native/src/icons/Camera';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import type { LocalFile } from '../../device/files';
 import { t } from '../../i18n';
 import { usePhotoPicker } from '../hooks/usePhotoPicker';
 import { Button, Text } from '../ui';
@@ -9,7 +10,7 @@ import { PhotoSampler } from './PhotoSampler';
 
 interface PhotoColorPickerProps {
   initialUri?: string | null;
-  onPick: (hex: string) => void;
+  onPick: (hex: string, photo?: LocalFile) => void;
 }
 
 function PhotoColorPicker({
@@ -17,7 +18,8 @@ function PhotoColorPicker({
   onPick,
 }: PhotoColorPickerProps): ReactElement {
   const pickPhotos = usePhotoPicker();
-  const [uri, setUri] = useState(initialUri);
+  const [photo, setPhoto] = useState<LocalFile>();
+  const uri = photo?.uri ?? initialUri;
 
   return (
     <View className="gap-3">
@@ -28,13 +30,15 @@ function PhotoColorPicker({
               'Photograph the yarn in daylight, then tap it to pick its color.',
             )}
       </Text>
-      {uri ? <PhotoSampler key={uri} uri={uri} onPick={onPick} /> : null}
+      {uri ? (
+        <PhotoSampler key={uri} uri={uri} onPick={hex => onPick(hex, photo)} />
+      ) : null}
       <Button
         label={uri ? t('Use another photo') : t('Take or choose a photo')}
         icon={CameraIcon}
         variant="secondary"
         size="small"
-        onPress={() => pickPhotos({ onPick: ([file]) => setUri(file.uri) })}
+        onPress={() => pickPhotos({ onPick: ([file]) => setPhoto(file) })}
       />
     </View>
   );

@@ -14,10 +14,15 @@ export interface PhotoUpload {
   percent: number;
 }
 
+interface PhotoUploader extends PhotoUpload {
+  /** For a photo that was picked elsewhere. */
+  uploadPhoto: (file: LocalFile) => void;
+}
+
 /** Picks one photo and uploads it. A failure shows a toast that offers to send the same photo again. */
 export function usePhotoUpload(
   onUploaded: (photo: Photo) => void,
-): PhotoUpload {
+): PhotoUploader {
   const pickPhotos = usePhotoPicker();
   const [file, setFile] = useState<LocalFile>();
   const { upload, retryUpload } = useUpload<Photo>(file, {
@@ -32,6 +37,7 @@ export function usePhotoUpload(
   return {
     choosePhoto: () =>
       pickPhotos({ onPick: ([pickedFile]) => setFile(pickedFile) }),
+    uploadPhoto: setFile,
     isUploading: upload.status === 'uploading',
     percent: upload.status === 'uploading' ? upload.percent : 0,
   };

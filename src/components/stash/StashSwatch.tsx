@@ -1,3 +1,4 @@
+import { listYarnColors } from '@woolgather/domain/stash/listing';
 import { QuestionMarkIcon } from 'phosphor-react-native/src/icons/QuestionMark';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -6,7 +7,10 @@ import { YarnSwatch } from '../yarn/YarnSwatch';
 import { getColorCaveat, type YarnDescription } from './stashText';
 
 interface StashSwatchProps {
-  yarn: Pick<YarnDescription, 'colorHex' | 'colorGuessed'>;
+  yarn: Pick<
+    YarnDescription,
+    'colorHex' | 'colorGuessed' | 'colorPattern' | 'extraColorHexes'
+  >;
   size?: number;
 }
 
@@ -14,7 +18,11 @@ interface StashSwatchProps {
 export function StashSwatch({ yarn, size }: StashSwatchProps): ReactElement {
   return (
     <View>
-      <YarnSwatch color={yarn.colorHex} size={size} />
+      <YarnSwatch
+        color={listYarnColors(yarn)}
+        pattern={yarn.colorPattern}
+        size={size}
+      />
       {getColorCaveat(yarn) ? (
         <View className="absolute -bottom-1 -right-1 rounded-full border border-edge bg-card p-0.5">
           <Icon icon={QuestionMarkIcon} size={10} weight="bold" />

@@ -14,6 +14,7 @@ import {
   FormNumberField,
   Sheet,
   Text,
+  useSavedForm,
   useSchemaForm,
 } from '../ui';
 import { formatSkeins } from './stashText';
@@ -24,6 +25,8 @@ export interface WeighedQuantity {
 }
 
 interface WeighLeftoverSheetProps {
+  /** Any id of the yarn, under which the typed weights survive a restart. */
+  yarnId: string;
   yardsPerSkein?: number | null;
   gramsPerSkein?: number | null;
   onSave: (quantity: WeighedQuantity) => unknown;
@@ -31,6 +34,7 @@ interface WeighLeftoverSheetProps {
 }
 
 export function WeighLeftoverSheet({
+  yarnId,
   yardsPerSkein,
   gramsPerSkein,
   onSave,
@@ -40,6 +44,7 @@ export function WeighLeftoverSheet({
   const form = useSchemaForm(leftoverSchema, {
     gramsPerSkein: gramsPerSkein ?? undefined,
   });
+  const discardSavedForm = useSavedForm(`leftover:${yarnId}`, form);
   const { control } = form;
   const { value: leftover } = validateInput(
     leftoverSchema,
@@ -48,19 +53,24 @@ export function WeighLeftoverSheet({
   const skeins =
     leftover && convertGramsToSkeins(leftover.grams, leftover.gramsPerSkein);
 
+  function handleClose(): void {
+    discardSavedForm();
+    onClose();
+  }
+
   const { submitForm, isSubmitting } = useSubmit(form, async values => {
     await onSave({
       gramsPerSkein: values.gramsPerSkein,
       skeins: convertGramsToSkeins(values.grams, values.gramsPerSkein),
     });
-    onClose();
+    handleClose();
   });
 
   return (
     <Sheet
       visible
       title={t('Weigh a leftover')}
-      onClose={onClose}
+      onClose={handleClose}
       footer={
         <Button
           label={t('Use this amount')}

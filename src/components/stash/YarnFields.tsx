@@ -1,70 +1,22 @@
-import type { PreviewYarn } from '@woolgather/domain/stash/records';
+import { formatDay } from '@woolgather/domain/kals/calendar';
 import { MAX_STASH_NOTES_LENGTH } from '@woolgather/domain/stash/requests';
 import { parseLength } from '@woolgather/domain/validation/numbers';
 import { useState, type ReactElement } from 'react';
-import {
-  useWatch,
-  type FieldValues,
-  type UseFormReturn,
-} from 'react-hook-form';
+import { useWatch, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import { t } from '../../i18n';
-import { createPhotoColorSource } from '../color/photoColorSource';
+import { FormDayField } from '../FormDayField';
 import { Button, FieldRow, FormNumberField, FormTextField } from '../ui';
-import { proposeColorName } from '../yarn/ColorField';
 import {
-  FormColorField,
   FormFiberField,
   FormLengthField,
   FormWeightField,
 } from '../yarn/FormYarnFields';
 import { LengthUnitControl } from '../yarn/LengthUnitControl';
 import { WeighLeftoverSheet, type WeighedQuantity } from './WeighLeftoverSheet';
-
-/** What the fields hold while they are edited. An empty number or choice is null. */
-export type YarnFormValues = Omit<PreviewYarn, 'usedUp' | 'createdAt'>;
-
-interface YarnFieldsProps<Output extends FieldValues> {
-  form: UseFormReturn<YarnFormValues, unknown, Output>;
-}
-
-const USER_CHANGE = { shouldDirty: true, shouldValidate: true };
-
-function ColorFields<Output extends FieldValues>({
-  form: { control, getValues, setValue },
-}: YarnFieldsProps<Output>): ReactElement {
-  const [photoUrl, colorGuessed] = useWatch({
-    control,
-    name: ['photoUrl', 'colorGuessed'],
-  });
-
-  function handleColorChange(hex: string): void {
-    const { colorName, colorHex } = getValues();
-    setValue(
-      'colorName',
-      proposeColorName(colorName, colorHex, hex),
-      USER_CHANGE,
-    );
-    setValue('colorGuessed', false, USER_CHANGE);
-  }
-
-  return (
-    <FieldRow>
-      <FormColorField
-        control={control}
-        name="colorHex"
-        hint={colorGuessed ? t('Color guessed') : undefined}
-        extraSource={createPhotoColorSource(photoUrl)}
-        onBeforeChange={handleColorChange}
-      />
-      <FormTextField
-        control={control}
-        name="colorName"
-        label={t('Color name')}
-      />
-    </FieldRow>
-  );
-}
+import { YarnColorFields, type YarnColorFieldsProps } from './YarnColorFields';
+import { USER_CHANGE, type YarnFieldsProps } from './yarnForm';
+import { YarnLabelFields } from './YarnLabelFields';
 
 function QuantityFields<Output extends FieldValues>({
   form: { control, getValues, setValue },
@@ -97,6 +49,7 @@ function QuantityFields<Output extends FieldValues>({
       </FieldRow>
       {isWeighing && (
         <WeighLeftoverSheet
+          yarnId={getValues('id')}
           yardsPerSkein={getValues('yardsPerSkein')}
           gramsPerSkein={getValues('gramsPerSkein')}
           onSave={handleWeighed}
@@ -107,33 +60,29 @@ function QuantityFields<Output extends FieldValues>({
   );
 }
 
-/** Every field of a stash yarn but its photo, the required ones first. */
+/** Every field of a stash yarn but its photo. The label comes first, since it can fill in others. */
 export function YarnFields<Output extends FieldValues>({
   form,
-}: YarnFieldsProps<Output>): ReactElement {
-  const { control } = form;
+  onPhotoSampled,
+}: YarnColorFieldsProps<Output>): ReactElement {
+  const { control, setValue } = form;
+  const weightGuessed = useWatch({ control, name: 'weightGuessed' });
   return (
     <>
-      <ColorFields form={form} />
-      <FormWeightField control={control} name="weight" />
+      <YarnLabelFields form={form} />
+      <YarnColorFields form={form} onPhotoSampled={onPhotoSampled} />
+      <FormWeightField
+        control={control}
+        name="weight"
+        hint={
+          weightGuessed
+            ? t('This is our guess. Tap a weight to confirm it')
+            : undefined
+        }
+        onChanged={() => setValue('weightGuessed', false, USER_CHANGE)}
+      />
       <QuantityFields form={form} />
       <FormFiberField control={control} name="fiber" />
-      <FieldRow>
-        <FormTextField
-          control={control}
-          name="brand"
-          label={t('Brand')}
-          autoCapitalize="words"
-          optional
-        />
-        <FormTextField
-          control={control}
-          name="name"
-          label={t('Yarn name')}
-          autoCapitalize="words"
-          optional
-        />
-      </FieldRow>
       <FieldRow>
         <FormTextField
           control={control}
@@ -159,6 +108,28 @@ export function YarnFields<Output extends FieldValues>({
         placeholder={t('Cedar chest, top shelf…')}
         optional
       />
+      <FormTextField
+        control={control}
+        name="shop"
+        label={t('Shop')}
+        autoCapitalize="words"
+        optional
+      />
+      <FieldRow>
+        <FormTextField
+          control={control}
+          name="price"
+          label={t('Price')}
+          optional
+        />
+        <FormDayField
+          control={control}
+          name="purchasedOn"
+          label={t('Bought on')}
+          maxDay={formatDay(new Date())}
+          optional
+        />
+      </FieldRow>
       <FormTextField
         control={control}
         name="notes"

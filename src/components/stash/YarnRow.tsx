@@ -18,9 +18,11 @@ interface YarnRowProps {
   status?: ReactNode;
   /** Shown under the weight and skeins. */
   note?: ReactNode;
-  /** When given, the row is a radio button. */
+  /** When given, the row has `selectionRole`. */
   selected?: boolean;
+  selectionRole?: 'radio' | 'checkbox';
   onPress?: () => void;
+  onLongPress?: () => void;
 }
 
 const ROW_CLASS = 'flex-row items-center gap-3 px-3 py-2.5';
@@ -30,7 +32,9 @@ export function YarnRow({
   status,
   note,
   selected,
+  selectionRole = 'radio',
   onPress,
+  onLongPress,
 }: YarnRowProps): ReactElement {
   const formatLength = useFormatLength();
   const { hasLargeText } = useResponsive();
@@ -83,11 +87,12 @@ export function YarnRow({
 
   return onPress ? (
     <Touchable
-      role={selected === undefined ? 'button' : 'radio'}
+      role={selected === undefined ? 'button' : selectionRole}
       aria-checked={selected}
       pressedScale={0.99}
       className={`${ROW_CLASS} ${selected ? 'bg-well' : 'bg-card'}`}
       onPress={() => onPress()}
+      onLongPress={onLongPress}
     >
       {content}
       {selected && <Icon icon={CheckCircleIcon} weight="fill" />}

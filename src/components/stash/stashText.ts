@@ -15,7 +15,10 @@ export type YarnDescription = Pick<
   | 'weight'
   | 'yardsPerSkein'
   | 'skeins'
->;
+> &
+  Partial<
+    Pick<PreviewYarn, 'colorPattern' | 'extraColorHexes' | 'weightGuessed'>
+  >;
 
 const MIN_DISPLAYED_SKEINS = 0.01;
 
@@ -60,9 +63,17 @@ export function getColorCaveat({
   return colorGuessed ? t('Color guessed') : undefined;
 }
 
+export function formatWeight({
+  weight,
+  weightGuessed,
+}: Pick<YarnDescription, 'weight' | 'weightGuessed'>): string {
+  const name = weight ? t(YARN_WEIGHT_LABELS[weight].name) : '';
+  return name && weightGuessed ? t('{{name}} (guess)', { name }) : name;
+}
+
 export function getYarnFacts(yarn: YarnDescription): string {
   return joinFacts([
-    yarn.weight && t(YARN_WEIGHT_LABELS[yarn.weight].name),
+    formatWeight(yarn),
     yarn.skeins !== null && formatSkeins(yarn.skeins),
     getColorCaveat(yarn),
   ]);

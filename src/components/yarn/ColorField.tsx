@@ -1,5 +1,6 @@
 import { getColorName } from '@woolgather/domain/color/names';
 import { useState, type ReactElement } from 'react';
+import type { LocalFile } from '../../device/files';
 import { t } from '../../i18n';
 import { SelectField, type FieldProps } from '../ui';
 import { ColorSheet, type ColorSource } from './ColorSheet';
@@ -7,7 +8,7 @@ import { YarnSwatch } from './YarnSwatch';
 
 export interface ColorFieldProps extends Partial<FieldProps> {
   value: string | null | undefined;
-  onChange: (hex: string) => void;
+  onChange: (hex: string, photo?: LocalFile) => void;
   extraSource?: ColorSource;
 }
 
@@ -48,9 +49,9 @@ export function ColorField({
           title={label}
           initialHex={value ?? null}
           extraSource={extraSource}
-          onChoose={hex => {
+          onChoose={(hex, photo) => {
             setIsChoosing(false);
-            onChange(hex);
+            onChange(hex, photo);
           }}
           onClose={() => setIsChoosing(false)}
         />

@@ -7,6 +7,7 @@ import ColorPicker, {
   Panel1,
   type ColorPickerRef,
 } from 'reanimated-color-picker';
+import type { LocalFile } from '../../device/files';
 import { t } from '../../i18n';
 import { RADII } from '../../theme/tokens';
 import { Button, ErrorText, Input, SegmentedControl, Sheet, Text } from '../ui';
@@ -18,14 +19,15 @@ const DEFAULT_PICKER_HEX = '#3F6A9B';
 /** A further way to choose a color, shown as one more segment of the sheet. */
 export interface ColorSource {
   label: string;
-  render: (onPick: (hex: string) => void) => ReactNode;
+  render: (onPick: (hex: string, photo?: LocalFile) => void) => ReactNode;
 }
 
 interface ColorSheetProps {
   title: string;
   initialHex: string | null;
   extraSource?: ColorSource;
-  onChoose: (hex: string) => void;
+  /** `photo` is a new one on which the member picked a color. */
+  onChoose: (hex: string, photo?: LocalFile) => void;
   onClose: () => void;
 }
 
@@ -41,6 +43,7 @@ export function ColorSheet({
   const [code, setCode] = useState(initialHex ?? '');
   const [pickerStartHex, setPickerStartHex] = useState(DEFAULT_PICKER_HEX);
   const [hasSubmitted, setHasSubmitted] = useState(false);
+  const [sampledPhoto, setSampledPhoto] = useState<LocalFile>();
   const pickerRef = useRef<ColorPickerRef>(null);
   const hex = normalizeHex(code);
 
@@ -53,6 +56,11 @@ export function ColorSheet({
   function handleSourceChange(nextSource: string): void {
     setPickerStartHex(hex ?? DEFAULT_PICKER_HEX);
     setSource(nextSource);
+  }
+
+  function handleExtraPick(pickedHex: string, photo?: LocalFile): void {
+    setCode(pickedHex);
+    setSampledPhoto(photo);
   }
 
   function handleCodeChange(text: string): void {
@@ -71,7 +79,9 @@ export function ColorSheet({
       footer={
         <Button
           label={t('Use this color')}
-          onPress={() => (hex ? onChoose(hex) : setHasSubmitted(true))}
+          onPress={() =>
+            hex ? onChoose(hex, sampledPhoto) : setHasSubmitted(true)
+          }
         />
       }
     >
@@ -97,7 +107,7 @@ export function ColorSheet({
           <HueSlider style={styles.slider} />
         </ColorPicker>
       )}
-      {source === 'extra' && extraSource?.render(setCode)}
+      {source === 'extra' && extraSource?.render(handleExtraPick)}
       <View className="gap-2">
         <View className="flex-row items-center gap-3">
           <YarnSwatch color={hex} size={46} />

@@ -9,14 +9,25 @@ import { FiberField } from './FiberField';
 import { LengthField, type LengthFieldProps } from './LengthField';
 import { WeightField } from './WeightField';
 
-export function FormWeightField<Values extends FieldValues, Output>(
-  binding: FormBinding<Values, Output>,
-): ReactElement {
+interface FormWeightFieldProps {
+  hint?: string;
+  onChanged?: () => void;
+}
+
+export function FormWeightField<Values extends FieldValues, Output>({
+  hint,
+  onChanged,
+  ...binding
+}: FormBinding<Values, Output> & FormWeightFieldProps): ReactElement {
   const { field, fieldState } = useController(binding);
   return (
     <WeightField
       value={field.value}
-      onChange={field.onChange}
+      hint={hint}
+      onChange={weight => {
+        field.onChange(weight);
+        onChanged?.();
+      }}
       error={fieldState.error && t('Choose a weight')}
     />
   );
@@ -27,7 +38,7 @@ interface FormColorFieldProps extends Omit<
   'value' | 'onChange'
 > {
   /** Runs while the form still holds the previous color, as `proposeColorName` needs. */
-  onBeforeChange?: (hex: string) => void;
+  onBeforeChange?: ColorFieldProps['onChange'];
 }
 
 export function FormColorField<Values extends FieldValues, Output>({
@@ -40,8 +51,8 @@ export function FormColorField<Values extends FieldValues, Output>({
   return (
     <ColorField
       value={field.value}
-      onChange={hex => {
-        onBeforeChange?.(hex);
+      onChange={(hex, photo) => {
+        onBeforeChange?.(hex, photo);
         field.onChange(hex);
       }}
       error={fieldState.error && t('Choose a color')}

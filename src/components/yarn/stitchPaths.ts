@@ -1,3 +1,5 @@
+import type { ColorPattern } from '@woolgather/domain/stash/color-patterns';
+
 export const STITCH_WIDTH = 10;
 export const STITCH_HEIGHT = 8;
 
@@ -14,47 +16,52 @@ export interface StitchPaths {
 
 const cache = new Map<string, StitchPaths>();
 
-function createRowPath(
-  shape: string,
-  rowIndex: number,
-  columnCount: number,
-): string {
-  return Array.from(
-    { length: columnCount },
-    (_, columnIndex) =>
-      `M${(columnIndex + 0.5) * STITCH_WIDTH} ${(rowIndex + 1) * STITCH_HEIGHT}${shape}`,
-  ).join('');
+const VARIEGATED_RUN_STITCHES = 2.7;
+const SPECKLE_SHARE = 0.2;
+
+/** A repeatable number from 0 to 1 that looks random across stitches. */
+function getNoise(stitchIndex: number): number {
+  return Math.abs(Math.sin(stitchIndex * 12.9898 + 1) * 43758.5453) % 1;
 }
 
-function createStitchPaths(
-  columnCount: number,
-  rowCount: number,
-  colorCount: number,
-): StitchPaths {
-  const stripes = Array<string>(colorCount).fill('');
-  const rowsPerStripe = rowCount >= colorCount * 2 ? 2 : 1;
-  let highlights = '';
-  // One more row fills the gaps between the points of the last visible one.
-  for (let rowIndex = 0; rowIndex <= rowCount; rowIndex++) {
-    stripes[Math.floor(rowIndex / rowsPerStripe) % colorCount] += createRowPath(
-      STITCH,
-      rowIndex,
-      columnCount,
-    );
-    highlights += createRowPath(HIGHLIGHT, rowIndex, columnCount);
-  }
-  return { stripes, highlights };
-}
-
-/** Returns the SVG paths of striped stockinette. Swatches of one size share them, so a long list builds them once. */
+/** Returns the SVG paths of stockinette. Swatches of one size share them, so a long list builds them once. */
 export function getStitchPaths(
   columnCount: number,
   rowCount: number,
   colorCount: number,
+  pattern: ColorPattern = 'self_striping',
 ): StitchPaths {
-  const key = [columnCount, rowCount, colorCount].join();
-  const paths =
-    cache.get(key) ?? createStitchPaths(columnCount, rowCount, colorCount);
+  function getColorIndex(rowIndex: number, columnIndex: number): number {
+    const stitchIndex = rowIndex * columnCount + columnIndex;
+    if (pattern === 'variegated') {
+      return Math.floor(
+        columnIndex / VARIEGATED_RUN_STITCHES + getNoise(rowIndex) * colorCount,
+      );
+    }
+    if (pattern === 'speckled') {
+      const noise = getNoise(stitchIndex) / SPECKLE_SHARE;
+      return noise < 1 ? 1 + Math.floor(noise * (colorCount - 1)) : 0;
+    }
+    return rowCount >= colorCount * 2 ? Math.floor(rowIndex / 2) : rowIndex;
+  }
+
+  function createPaths(): StitchPaths {
+    const stripes = Array<string>(colorCount).fill('');
+    let highlights = '';
+    // One more row fills the gaps between the points of the last visible one.
+    for (let rowIndex = 0; rowIndex <= rowCount; rowIndex++) {
+      for (let columnIndex = 0; columnIndex < columnCount; columnIndex++) {
+        const point = `M${(columnIndex + 0.5) * STITCH_WIDTH} ${(rowIndex + 1) * STITCH_HEIGHT}`;
+        stripes[getColorIndex(rowIndex, columnIndex) % colorCount] +=
+          point + STITCH;
+        highlights += point + HIGHLIGHT;
+      }
+    }
+    return { stripes, highlights };
+  }
+
+  const key = [columnCount, rowCount, colorCount, pattern].join();
+  const paths = cache.get(key) ?? createPaths();
   cache.set(key, paths);
   return paths;
 }

@@ -92,6 +92,7 @@ export function UsedYarnCard<Values extends FieldValues, Output>({
       )}
       {stashYarn && isWeighing && (
         <WeighLeftoverSheet
+          yarnId={yarn.id}
           yardsPerSkein={stashYarn.yardsPerSkein}
           gramsPerSkein={stashYarn.gramsPerSkein}
           onSave={({ skeins }) =>

@@ -5,7 +5,7 @@ import {
 } from '@woolgather/domain/stash/requests';
 import { useEffect, useState, type ReactElement } from 'react';
 import { v4 as createUuid } from 'uuid';
-import type { YarnFormValues } from '../../components/stash/YarnFields';
+import type { YarnFormValues } from '../../components/stash/yarnForm';
 import { showToast, useFormGuard, useSchemaForm } from '../../components/ui';
 import { useDevice } from '../../contexts/DeviceContext';
 import { useCloseScreen } from '../../hooks/useCloseScreen';

@@ -4,7 +4,7 @@ import {
   type CreateStashYarnRequest,
 } from '@woolgather/domain/stash/requests';
 import { useState, type ReactElement } from 'react';
-import type { YarnFormValues } from '../../components/stash/YarnFields';
+import type { YarnFormValues } from '../../components/stash/yarnForm';
 import {
   useChangedValues,
   useFormGuard,
@@ -31,9 +31,12 @@ function YarnEditor({ yarn }: { yarn: StashYarn }): ReactElement {
 
   async function saveChanges(values: CreateStashYarnRequest): Promise<void> {
     const changes = pickChanges(values);
-    // Sending the color, even unchanged, confirms a guess.
+    // Sending a value, even unchanged, confirms its guess.
     if (yarn.colorGuessed && !form.getValues('colorGuessed')) {
       changes.colorHex = values.colorHex;
+    }
+    if (yarn.weightGuessed && !form.getValues('weightGuessed')) {
+      changes.weight = values.weight;
     }
     await updateYarn({ id: yarn.id, changes }).unwrap();
     allowLeaving();

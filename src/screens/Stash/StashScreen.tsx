@@ -2,137 +2,137 @@ import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import {
   filterYarns,
   sortYarns,
-  type StashFilter,
   type StashSort,
 } from '@woolgather/domain/stash/listing';
 import { isUsedUp } from '@woolgather/domain/stash/quantity';
-import { DotsThreeIcon } from 'phosphor-react-native/src/icons/DotsThree';
-import { FileArrowUpIcon } from 'phosphor-react-native/src/icons/FileArrowUp';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
-import { PlusSquareIcon } from 'phosphor-react-native/src/icons/PlusSquare';
-import { YarnIcon } from 'phosphor-react-native/src/icons/Yarn';
 import {
-  useDeferredValue,
+  useCallback,
   useMemo,
   useRef,
   useState,
   type ReactElement,
 } from 'react';
-import { View } from 'react-native';
 import {
   Button,
   EmptyState,
-  Header,
-  IconButton,
   OfflineBanner,
   Screen,
+  toggleValue,
 } from '../../components/ui';
+import { usePreferences } from '../../hooks/usePreferences';
+import { useResponsive } from '../../hooks/useResponsive';
 import { useStash } from '../../hooks/useStash';
 import { formatNumber, t } from '../../i18n';
 import { isConnectionError } from '../../services/errors';
-import { StashSummary } from './StashSummary';
+import { SelectionActions, SelectionHeader } from './Selection';
+import {
+  ActiveFilterChips,
+  isFilterActive,
+  NO_FILTER,
+  StashFilterSheet,
+} from './StashFilters';
+import { StashHeader } from './StashHeader';
+import {
+  FirstYarnPrompt,
+  PendingTaskChips,
+  UnfinishedImportBanner,
+} from './StashPrompts';
 import { StashToolbar } from './StashToolbar';
-import { useStashMenu } from './useStashMenu';
 import { YarnList } from './YarnList';
-
-const NO_FILTER: StashFilter = { query: '', weights: [] };
-
-function FirstYarnPrompt(): ReactElement {
-  const navigation = useNavigation();
-  return (
-    <EmptyState
-      icon={YarnIcon}
-      title={t('Log your first yarn')}
-      message={t(
-        'Tell us what’s on your shelves and we’ll find projects you can start tonight. Only you see your stash.',
-      )}
-      action={{
-        label: t('Log a yarn'),
-        onPress: () => navigation.navigate('AddStashYarn'),
-      }}
-    >
-      <Button
-        label={t('Import from Ravelry or a spreadsheet')}
-        variant="link"
-        size="small"
-        onPress={() => navigation.navigate('StashImport')}
-      />
-    </EmptyState>
-  );
-}
 
 export function StashScreen(): ReactElement {
   const navigation = useNavigation();
   const stash = useStash();
-  const showMenu = useStashMenu();
+  const { hasLargeText } = useResponsive();
+  // A tile has no room for large text.
+  const isGrid = !(usePreferences().showsStashAsList ?? hasLargeText);
+  const [query, setQuery] = useState('');
+  const [resetCount, setResetCount] = useState(0);
   const [filter, setFilter] = useState(NO_FILTER);
   const [sort, setSort] = useState<StashSort>('color');
-  const appliedFilter = useDeferredValue(filter);
+  const [isFiltering, setIsFiltering] = useState(false);
+  const [selectedIds, setSelectedIds] = useState<Set<string>>();
   const listRef = useRef(null);
   useScrollToTop(listRef);
 
   const yarns = useMemo(
-    () => stash.yarns?.filter(yarn => !isUsedUp(yarn)) ?? [],
-    [stash.yarns],
+    () => sortYarns(stash.yarns?.filter(yarn => !isUsedUp(yarn)) ?? [], sort),
+    [stash.yarns, sort],
   );
-  const sortedYarns = useMemo(() => sortYarns(yarns, sort), [yarns, sort]);
   const matchingYarns = useMemo(
-    () => filterYarns(sortedYarns, appliedFilter),
-    [sortedYarns, appliedFilter],
+    () => filterYarns(yarns, { ...filter, query }),
+    [yarns, filter, query],
   );
   const usedUpCount = (stash.yarns?.length ?? 0) - yarns.length;
+  const selection = selectedIds && {
+    selectedYarns: yarns.filter(yarn => selectedIds.has(yarn.id)),
+    onEnd: (): void => setSelectedIds(undefined),
+  };
 
-  const actions = (
-    <>
-      <IconButton
-        icon={FileArrowUpIcon}
-        label={t('Import a stash')}
-        onPress={() => navigation.navigate('StashImport')}
-      />
-      <IconButton
-        icon={PlusSquareIcon}
-        label={t('Add a yarn')}
-        onPress={() => navigation.navigate('AddStashYarn')}
-      />
-      <IconButton
-        icon={DotsThreeIcon}
-        label={t('Stash options')}
-        weight="bold"
-        onPress={showMenu}
-      />
-    </>
+  const openFilters = useCallback(() => setIsFiltering(true), []);
+  const startSelecting = useCallback(() => setSelectedIds(new Set()), []);
+  const toggleYarn = useCallback(
+    (yarnId: string) =>
+      setSelectedIds(ids => new Set(toggleValue([...(ids ?? [])], yarnId))),
+    [],
   );
+
+  function showAllYarns(): void {
+    setFilter(NO_FILTER);
+    setQuery('');
+    // Mounts the toolbar anew, which empties its search field.
+    setResetCount(resetCount + 1);
+  }
+
+  const header = selection ? (
+    <SelectionHeader
+      {...selection}
+      shownYarns={matchingYarns}
+      onChange={setSelectedIds}
+    />
+  ) : (
+    <StashHeader
+      yarnCount={yarns.length}
+      matchingYarns={matchingYarns}
+      isGrid={isGrid}
+      onStartSelecting={startSelecting}
+    />
+  );
+  const taskChips = query === '' ? <PendingTaskChips yarns={yarns} /> : null;
 
   return (
     <Screen
-      header={<Header variant="root" title={t('Stash')} actions={actions} />}
+      header={header}
+      footer={selection && <SelectionActions {...selection} />}
     >
       <OfflineBanner
         isUnreachable={isConnectionError(stash.error)}
         message={stash.yarns && t('Showing your stash as you last loaded it.')}
         className="mx-4 mb-3"
       />
+      <UnfinishedImportBanner />
+      {(yarns.length > 0 || query !== '') && (
+        <StashToolbar
+          key={resetCount}
+          isSearching={query !== ''}
+          onQueryChange={setQuery}
+          onOpenFilters={openFilters}
+        />
+      )}
       <YarnList
         ref={listRef}
         stash={stash}
         yarns={matchingYarns}
+        isGrid={isGrid}
+        selectedIds={selectedIds}
+        onToggle={toggleYarn}
         header={
-          yarns.length > 0 ? (
-            <View className="gap-3 pb-3">
-              <StashSummary
-                yarns={yarns}
-                matchingYarns={matchingYarns}
-                isCompact={filter.query !== ''}
-              />
-              <StashToolbar
-                filter={filter}
-                sort={sort}
-                matchCount={matchingYarns.length}
-                onFilterChange={setFilter}
-                onSortChange={setSort}
-              />
-            </View>
-          ) : null
+          isFilterActive(filter) ? (
+            <ActiveFilterChips filter={filter} onChange={setFilter} />
+          ) : (
+            taskChips
+          )
         }
         empty={
           yarns.length > 0 ? (
@@ -142,7 +142,7 @@ export function StashScreen(): ReactElement {
               action={{
                 label: t('Show all yarns'),
                 variant: 'secondary',
-                onPress: () => setFilter(NO_FILTER),
+                onPress: showAllYarns,
               }}
             />
           ) : (
@@ -150,7 +150,7 @@ export function StashScreen(): ReactElement {
           )
         }
         ListFooterComponent={
-          usedUpCount > 0 ? (
+          usedUpCount > 0 && query === '' ? (
             <Button
               label={t('Used up ({{total}})', {
                 total: formatNumber(usedUpCount),
@@ -163,6 +163,17 @@ export function StashScreen(): ReactElement {
           ) : null
         }
       />
+      {isFiltering && (
+        <StashFilterSheet
+          yarns={yarns}
+          filter={filter}
+          matchCount={matchingYarns.length}
+          sort={sort}
+          onChange={setFilter}
+          onSortChange={setSort}
+          onClose={() => setIsFiltering(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { COLOR_PATTERN_LABELS } from '@woolgather/domain/stash/color-patterns';
 import { getTotalYards, isUsedUp } from '@woolgather/domain/stash/quantity';
 import type { StashYarn } from '@woolgather/domain/stash/records';
 import { formatFiber } from '@woolgather/domain/yarn/fiber';
@@ -30,6 +31,7 @@ import {
   ListRow,
   ScrollScreen,
   Section,
+  showErrorToast,
   Text,
 } from '../../components/ui';
 import { useFormatLength } from '../../hooks/useFormatLength';
@@ -38,6 +40,7 @@ import { formatNumber, joinFacts, t } from '../../i18n';
 import { formatLongDate } from '../../i18n/dates';
 import type { ScreenProps } from '../../navigation/types';
 import { useUpdateStashYarnMutation } from '../../services/stashEndpoints';
+import { ShadeSheet } from './ShadeSheet';
 import { StashPlaceholder } from './StashPlaceholder';
 import { useYarnMenu } from './useYarnMenu';
 import { YarnPicture } from './YarnPicture';
@@ -64,6 +67,7 @@ function QuantityCard({ yarn }: { yarn: StashYarn }): ReactElement {
       />
       {isWeighing && (
         <WeighLeftoverSheet
+          yarnId={yarn.id}
           yardsPerSkein={yarn.yardsPerSkein}
           gramsPerSkein={yarn.gramsPerSkein}
           onSave={changes => updateYarn({ id: yarn.id, changes }).unwrap()}
@@ -74,22 +78,56 @@ function QuantityCard({ yarn }: { yarn: StashYarn }): ReactElement {
   );
 }
 
+function GuessedWeightBanner({
+  yarn: { id, weight },
+}: {
+  yarn: StashYarn;
+}): ReactElement {
+  const [updateYarn, { isLoading }] = useUpdateStashYarnMutation();
+  return (
+    <Banner
+      tone="accent"
+      icon={ScalesIcon}
+      title={t('Weight guessed: {{name}}', {
+        name: t(YARN_WEIGHT_LABELS[weight].name),
+      })}
+      action={{
+        label: t('That’s right'),
+        loading: isLoading,
+        onPress: () =>
+          updateYarn({ id, changes: { weight } })
+            .unwrap()
+            .catch(showErrorToast),
+      }}
+    />
+  );
+}
+
 function FactList({ yarn }: { yarn: StashYarn }): ReactElement {
   const formatLength = useFormatLength();
   const { name, ply } = YARN_WEIGHT_LABELS[yarn.weight];
   const facts = [
     [t('Weight'), joinFacts([t(name), t(ply)])],
+    [
+      t('Coloring'),
+      yarn.colorPattern === 'solid'
+        ? ''
+        : t(COLOR_PATTERN_LABELS[yarn.colorPattern]),
+    ],
     [t('Fiber'), formatFiber(yarn.fiber)],
     [
       t('Per skein'),
       joinFacts([
-        formatLength(yarn.yardsPerSkein),
+        yarn.yardsPerSkein > 0 && formatLength(yarn.yardsPerSkein),
         yarn.gramsPerSkein !== null &&
           t('{{grams}} g', { grams: formatNumber(yarn.gramsPerSkein) }),
       ]),
     ],
     [t('Dye lot'), yarn.dyeLot],
     [t('Kept in'), yarn.location],
+    [t('Price'), yarn.price],
+    [t('Shop'), yarn.shop],
+    [t('Bought on'), yarn.purchasedOn ? formatLongDate(yarn.purchasedOn) : ''],
     [t('Added'), formatLongDate(yarn.createdAt)],
   ].filter(([, value]) => value !== '');
 
@@ -105,6 +143,7 @@ function FactList({ yarn }: { yarn: StashYarn }): ReactElement {
 function YarnDetails({ yarn }: { yarn: StashYarn }): ReactElement {
   const navigation = useNavigation();
   const showMenu = useYarnMenu(yarn);
+  const [isChoosingShade, setIsChoosingShade] = useState(false);
   const productName = getProductName(yarn);
   const colorCaveat = getColorCaveat(yarn);
   const yarnId = yarn.id;
@@ -140,7 +179,7 @@ function YarnDetails({ yarn }: { yarn: StashYarn }): ReactElement {
   return (
     <ScrollScreen header={<Header actions={actions} />} footer={footer}>
       <View className="gap-3">
-        <YarnPicture colorHex={yarn.colorHex} photoUrl={yarn.photoUrl} />
+        <YarnPicture yarn={yarn} />
         <View>
           <Text role="heading" variant="title">
             {getYarnTitle(yarn)}
@@ -154,10 +193,11 @@ function YarnDetails({ yarn }: { yarn: StashYarn }): ReactElement {
             title={colorCaveat}
             action={{
               label: yarn.colorHex ? t('Confirm') : t('Choose'),
-              onPress: () => navigation.navigate('ConfirmColors', { yarnId }),
+              onPress: () => setIsChoosingShade(true),
             }}
           />
         ) : null}
+        {yarn.weightGuessed && <GuessedWeightBanner yarn={yarn} />}
         <QuantityCard yarn={yarn} />
       </View>
       <YarnReservations yarn={yarn} />
@@ -174,6 +214,9 @@ function YarnDetails({ yarn }: { yarn: StashYarn }): ReactElement {
         size="small"
         onPress={() => navigation.navigate('AddStashYarn', { template: yarn })}
       />
+      {isChoosingShade && (
+        <ShadeSheet yarn={yarn} onClose={() => setIsChoosingShade(false)} />
+      )}
     </ScrollScreen>
   );
 }

@@ -11,10 +11,8 @@ import { Keyboard, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { usePhotoUpload } from '../../components/hooks/usePhotoUpload';
 import { PhotoField } from '../../components/PhotoField';
-import {
-  YarnFields,
-  type YarnFormValues,
-} from '../../components/stash/YarnFields';
+import { YarnFields } from '../../components/stash/YarnFields';
+import type { YarnFormValues } from '../../components/stash/yarnForm';
 import {
   Button,
   Header,
@@ -89,7 +87,7 @@ export function YarnForm({
       scrollRef={scrollRef}
     >
       <OfflineBanner message={t('You can save once you’re back online.')} />
-      <YarnFields form={form} />
+      <YarnFields form={form} onPhotoSampled={upload.uploadPhoto} />
       <PhotoField
         label={t('Photo')}
         url={photo.field.value ?? null}

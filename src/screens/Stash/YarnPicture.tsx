@@ -1,3 +1,4 @@
+import { listYarnColors } from '@woolgather/domain/stash/listing';
 import type { StashYarn } from '@woolgather/domain/stash/records';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -11,10 +12,8 @@ const SWATCH_HEIGHT = 132;
 const PHOTO_HEIGHT = 190;
 
 /** A swatch as wide as the content column, beside the yarn's photo if it has one. */
-export function YarnPicture({
-  colorHex,
-  photoUrl,
-}: Pick<StashYarn, 'colorHex' | 'photoUrl'>): ReactElement {
+export function YarnPicture({ yarn }: { yarn: StashYarn }): ReactElement {
+  const { photoUrl } = yarn;
   const width = useResponsive().columnWidth - 2 * SCREEN_PADDING;
   return (
     <View className="flex-row overflow-hidden rounded-lg">
@@ -26,7 +25,8 @@ export function YarnPicture({
         />
       ) : null}
       <YarnSwatch
-        color={colorHex}
+        color={listYarnColors(yarn)}
+        pattern={yarn.colorPattern}
         width={photoUrl ? Math.round(width / 3) : width}
         height={photoUrl ? PHOTO_HEIGHT : SWATCH_HEIGHT}
         borderRadius={0}

@@ -4,6 +4,7 @@ import type { StackRoute } from '../../navigation/types';
 import { AddYarnScreen } from './AddYarnScreen';
 import { ConfirmColorsScreen } from './ConfirmColorsScreen';
 import { EditYarnScreen } from './EditYarnScreen';
+import { LineFibersScreen } from './LineFibersScreen';
 import { StashYarnScreen } from './StashYarnScreen';
 import { UsedUpScreen } from './UsedUpScreen';
 
@@ -14,8 +15,8 @@ declare module '../../navigation/types' {
     AddStashYarn: { template?: StashYarn } | undefined;
     EditStashYarn: { yarnId: string };
     UsedUpYarns: undefined;
-    /** With `yarnId`, asks about that yarn only. */
-    ConfirmColors: { yarnId?: string } | undefined;
+    ConfirmColors: undefined;
+    LineFibers: undefined;
   }
 }
 
@@ -23,6 +24,7 @@ export const stashRoutes: StackRoute[] = [
   { name: 'StashYarn', component: StashYarnScreen },
   { name: 'AddStashYarn', component: AddYarnScreen, options: MODAL_OPTIONS },
   { name: 'EditStashYarn', component: EditYarnScreen, options: MODAL_OPTIONS },
+  { name: 'LineFibers', component: LineFibersScreen },
   { name: 'UsedUpYarns', component: UsedUpScreen },
   {
     name: 'ConfirmColors',

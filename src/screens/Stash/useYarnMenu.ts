@@ -11,13 +11,11 @@ import {
   useActionMenu,
 } from '../../components/ui';
 import { t } from '../../i18n';
-import { getErrorMessage } from '../../services/errors';
 import {
   useAddSkeinsMutation,
-  useDeleteStashYarnMutation,
-  useImportStashYarnsMutation,
   useMarkStashYarnUsedUpMutation,
 } from '../../services/stashEndpoints';
+import { useBulkActions } from './useBulkActions';
 
 /** Returns a function that opens the menu of `yarn`. Each action can be undone from its toast. */
 export function useYarnMenu(yarn: StashYarn): () => void {
@@ -25,8 +23,7 @@ export function useYarnMenu(yarn: StashYarn): () => void {
   const showMenu = useActionMenu();
   const [markUsedUp] = useMarkStashYarnUsedUpMutation();
   const [addSkeins] = useAddSkeinsMutation();
-  const [deleteYarn] = useDeleteStashYarnMutation();
-  const [importYarns] = useImportStashYarnsMutation();
+  const { deleteYarns } = useBulkActions();
   const title = getYarnTitle(yarn);
 
   async function handleUseUp(): Promise<void> {
@@ -43,17 +40,9 @@ export function useYarnMenu(yarn: StashYarn): () => void {
     );
   }
 
-  function restoreYarn(): void {
-    importYarns({ yarns: [{ ...yarn, usedUp: isUsedUp(yarn) }] })
-      .unwrap()
-      // This closure holds the only copy of the yarn, so a failure must offer the undo again.
-      .catch(error => showUndoToast(getErrorMessage(error), restoreYarn));
-  }
-
-  async function handleDelete(): Promise<void> {
+  function handleDelete(): Promise<void> {
     navigation.goBack();
-    await deleteYarn(yarn.id).unwrap();
-    showUndoToast(t('{{title}} deleted', { title }), restoreYarn);
+    return deleteYarns([yarn]);
   }
 
   return () =>

@@ -2,7 +2,6 @@ import {
   convertToMegabytes,
   MAX_STASH_FILE_BYTES,
 } from '@woolgather/domain/limits';
-import type { ImportPreview } from '@woolgather/domain/stash/records';
 import { FileArrowUpIcon } from 'phosphor-react-native/src/icons/FileArrowUp';
 import { ListChecksIcon } from 'phosphor-react-native/src/icons/ListChecks';
 import { TableIcon } from 'phosphor-react-native/src/icons/Table';
@@ -21,23 +20,17 @@ import {
   ScrollScreen,
   Text,
 } from '../../components/ui';
-import { useApi } from '../../contexts/ApiContext';
 import { useDevice } from '../../contexts/DeviceContext';
+import type { LocalFile } from '../../device/files';
 import { t } from '../../i18n';
 import { getErrorMessage } from '../../services/errors';
-import { previewStashFile } from '../../services/stashEndpoints';
 import { ExampleSheet } from './ExampleSheet';
 
-export interface PreviewedFile extends ImportPreview {
-  name: string;
-}
-
 export function ChooseFileStep({
-  onPreviewed,
+  onChoose,
 }: {
-  onPreviewed: (file: PreviewedFile) => void;
+  onChoose: (file: LocalFile) => Promise<void>;
 }): ReactElement {
-  const api = useApi();
   const { documents } = useDevice();
   const [isReading, setIsReading] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
@@ -54,10 +47,7 @@ export function ChooseFileStep({
           }),
         );
       } else if (file) {
-        onPreviewed({
-          ...(await previewStashFile(api, file, {})),
-          name: file.name,
-        });
+        await onChoose(file);
       }
     } catch (error) {
       setErrorMessage(getErrorMessage(error));
@@ -105,13 +95,15 @@ export function ChooseFileStep({
         <ListRow
           leading={<IconTile icon={TableIcon} />}
           title={t('From your own spreadsheet')}
-          subtitle={t('One yarn a row, columns in any order, yards or meters.')}
+          subtitle={t(
+            'One yarn a row, in any language, by skeins, grams or length.',
+          )}
         />
         <ListRow
           leading={<IconTile icon={ListChecksIcon} />}
           title={t('You check it first')}
           subtitle={t(
-            'Nothing is added until you say so, and no yarn is added twice.',
+            'Nothing is added until you say so. Import again later to see what’s new or changed.',
           )}
         />
       </ListGroup>

@@ -35,7 +35,7 @@ export function ExampleSheet(): ReactElement {
       </ListGroup>
       <Text variant="caption" tone="soft">
         {t(
-          'We also read brand, yarn name, fiber, dye lot, grams, location and notes.',
+          'We also read brand, yarn name, fiber, dye lot, grams, location, price, shop, purchase date and notes.',
         )}
       </Text>
     </Section>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { YarnRow } from '../../components/stash/YarnRow';
 import { Text } from '../../components/ui';
 import { t } from '../../i18n';
-import type { ReviewedRow } from './useImportRows';
+import type { ReviewedRow } from './reviewRows';
 
 interface PreviewRowProps {
   row: ReviewedRow;
@@ -22,7 +22,7 @@ export function PreviewRow({ row, onPress }: PreviewRowProps): ReactElement {
         row.problems.length > 0 && (
           <Text
             variant="caption"
-            tone={row.status === 'ready' ? 'soft' : 'danger'}
+            tone={row.status === 'incomplete' ? 'danger' : 'soft'}
           >
             {row.problems.join('\n')}
           </Text>

@@ -1,7 +1,8 @@
 import { TableIcon } from 'phosphor-react-native/src/icons/Table';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import {
   Button,
+  Card,
   EmptyState,
   Header,
   ListGroupItem,
@@ -9,25 +10,41 @@ import {
   Screen,
   showErrorToast,
   showToast,
+  ToggleRow,
   useConfirm,
-  useDiscardGuard,
 } from '../../components/ui';
 import { useDevice } from '../../contexts/DeviceContext';
-import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useStash } from '../../hooks/useStash';
-import { t, tPlural } from '../../i18n';
+import { formatNumber, t, tPlural } from '../../i18n';
 import { useImportStashYarnsMutation } from '../../services/stashEndpoints';
-import type { PreviewedFile } from './ChooseFileStep';
+import { useAppDispatch } from '../../store/hooks';
+import { endImport, updateImport, type RowEdit } from '../../store/stashImport';
+import { ChangedRow } from './ChangedRow';
+import { FillValuesRow } from './FillValuesRow';
 import { PreviewRow } from './PreviewRow';
-import { listNonEmptyGroups, ReviewSummary } from './ReviewSummary';
-import { RowSheet } from './RowSheet';
 import {
-  useImportRows,
+  buildImportRequest,
+  groupRows,
   type ReviewedRow,
   type RowGroup,
-} from './useImportRows';
+} from './reviewRows';
+import { listNonEmptyGroups, ReviewSummary } from './ReviewSummary';
+import { RowSheet } from './RowSheet';
+import type { StepProps } from './usePreview';
 
-function getImportLabel(readyCount: number, usedUpCount: number): string {
+function getImportLabel(
+  readyCount: number,
+  updateCount: number,
+  usedUpCount: number,
+): string {
+  if (updateCount > 0) {
+    return readyCount > 0
+      ? t('Import {{added}}, update {{updated}}', {
+          added: formatNumber(readyCount),
+          updated: formatNumber(updateCount),
+        })
+      : tPlural(updateCount, 'Update {{count}} yarn', 'Update {{count}} yarns');
+  }
   if (readyCount > 0) {
     return tPlural(
       readyCount,
@@ -40,19 +57,37 @@ function getImportLabel(readyCount: number, usedUpCount: number): string {
     : t('Nothing to import');
 }
 
-export function ReviewStep({ file }: { file: PreviewedFile }): ReactElement {
-  const { closeScreen } = useCloseScreen();
+interface ReviewStepProps extends StepProps {
+  onOpenColumns: () => void;
+  onImported: () => void;
+}
+
+export function ReviewStep({
+  onOpenColumns,
+  onImported,
+  ...props
+}: ReviewStepProps): ReactElement {
+  const {
+    session: { fileName, editsByRowKey, keepsUsedUp, openRowKey },
+    preview,
+  } = props;
+  const dispatch = useAppDispatch();
   const { haptics } = useDevice();
   const confirm = useConfirm();
   const stash = useStash();
   const [isImporting, setIsImporting] = useState(false);
   const [importYarns] = useImportStashYarnsMutation();
-  const { groups, readyYarns, usedUpYarns, hasEdits, saveRow, skipRow } =
-    useImportRows(file.rows);
-  const allowLeaving = useDiscardGuard(hasEdits);
   const [chosenGroup, setChosenGroup] = useState<RowGroup>('ready');
-  const [keepsUsedUp, setKeepsUsedUp] = useState(true);
-  const [openRow, setOpenRow] = useState<ReviewedRow>();
+  const groups = useMemo(
+    () => groupRows(preview.rows, editsByRowKey),
+    [preview, editsByRowKey],
+  );
+  const request = buildImportRequest(groups, keepsUsedUp);
+  const openRow =
+    openRowKey &&
+    Object.values(groups)
+      .flat()
+      .find(row => row.key === openRowKey);
 
   // Fixing the last row of a group empties it.
   const group =
@@ -60,7 +95,22 @@ export function ReviewStep({ file }: { file: PreviewedFile }): ReactElement {
       ? chosenGroup
       : (listNonEmptyGroups(groups)[0] ?? 'ready');
   const rows = groups[group];
-  const keptUsedUpYarns = keepsUsedUp ? usedUpYarns : [];
+
+  function editRows(editedRows: ReviewedRow[], edit: RowEdit): void {
+    const edits = editedRows.map(({ key }) => [
+      key,
+      { yarn: editsByRowKey[key]?.yarn, ...edit },
+    ]);
+    dispatch(
+      updateImport({
+        editsByRowKey: { ...editsByRowKey, ...Object.fromEntries(edits) },
+      }),
+    );
+  }
+
+  function setOpenRow(row: ReviewedRow | undefined): void {
+    dispatch(updateImport({ openRowKey: row?.key }));
+  }
 
   function confirmLeavingOut(rowCount: number): Promise<boolean> {
     return confirm({
@@ -84,22 +134,61 @@ export function ReviewStep({ file }: { file: PreviewedFile }): ReactElement {
       return;
     }
     setIsImporting(true);
-    await importYarns({ yarns: [...readyYarns, ...keptUsedUpYarns] }).unwrap();
+    await importYarns(request).unwrap();
     // Otherwise the Stash tab would show its old contents for a moment.
     await stash.refetch();
     haptics.trigger('success');
     showToast(t('Your yarn is in your stash'), { tone: 'success' });
-    allowLeaving();
-    closeScreen();
+    onImported();
   }
+
+  const groupControls: Partial<Record<RowGroup, ReactElement>> = {
+    incomplete: <FillValuesRow {...props} />,
+    changed: (
+      <Card>
+        <ToggleRow
+          title={t('Update all of them')}
+          checked={request.updates.length === rows.length}
+          onChange={appliesUpdate => editRows(rows, { appliesUpdate })}
+        />
+      </Card>
+    ),
+    used_up: (
+      <Card>
+        <ToggleRow
+          title={t('Keep them as a record')}
+          subtitle={t('They go under Used up and count toward nothing.')}
+          checked={keepsUsedUp}
+          onChange={checked => dispatch(updateImport({ keepsUsedUp: checked }))}
+        />
+      </Card>
+    ),
+  };
 
   return (
     <Screen
-      header={<Header title={t('Check your import')} subtitle={file.name} />}
+      header={
+        <Header
+          title={t('Check your import')}
+          subtitle={fileName}
+          actions={
+            <Button
+              label={t('Columns')}
+              variant="link"
+              size="small"
+              onPress={onOpenColumns}
+            />
+          }
+        />
+      }
       footer={
         <Button
-          label={getImportLabel(readyYarns.length, keptUsedUpYarns.length)}
-          disabled={readyYarns.length + keptUsedUpYarns.length === 0}
+          label={getImportLabel(
+            groups.ready.length,
+            request.updates.length,
+            request.yarns.length - groups.ready.length,
+          )}
+          disabled={request.yarns.length + request.updates.length === 0}
           loading={isImporting}
           onPress={() =>
             handleImport()
@@ -113,16 +202,16 @@ export function ReviewStep({ file }: { file: PreviewedFile }): ReactElement {
         key={group}
         list={{ items: rows, refresh: () => {} }}
         refreshControl={undefined}
-        keyExtractor={row => String(row.index)}
+        keyExtractor={row => row.key}
         header={
           <ReviewSummary
-            file={file}
+            preview={preview}
             groups={groups}
             selectedGroup={group}
-            keepsUsedUp={keepsUsedUp}
             onSelectGroup={setChosenGroup}
-            onKeepsUsedUpChange={setKeepsUsedUp}
-          />
+          >
+            {groupControls[group]}
+          </ReviewSummary>
         }
         empty={
           <EmptyState
@@ -130,9 +219,9 @@ export function ReviewStep({ file }: { file: PreviewedFile }): ReactElement {
             title={t('No yarns in this file')}
             message={t('It has a header but no rows under it.')}
             action={{
-              label: t('Go back'),
+              label: t('Choose another file'),
               variant: 'secondary',
-              onPress: closeScreen,
+              onPress: () => dispatch(endImport()),
             }}
           />
         }
@@ -141,15 +230,23 @@ export function ReviewStep({ file }: { file: PreviewedFile }): ReactElement {
             isFirst={index === 0}
             isLast={index === rows.length - 1}
           >
-            <PreviewRow row={row} onPress={() => setOpenRow(row)} />
+            {row.update ? (
+              <ChangedRow
+                row={row}
+                update={row.update}
+                onChange={appliesUpdate => editRows([row], { appliesUpdate })}
+                onOpen={() => setOpenRow(row)}
+              />
+            ) : (
+              <PreviewRow row={row} onPress={() => setOpenRow(row)} />
+            )}
           </ListGroupItem>
         )}
       />
       {openRow && (
         <RowSheet
           row={openRow}
-          onSave={yarn => saveRow(openRow, yarn)}
-          onSkip={() => skipRow(openRow)}
+          onEdit={edit => editRows([openRow], edit)}
           onClose={() => setOpenRow(undefined)}
         />
       )}

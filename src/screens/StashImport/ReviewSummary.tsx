@@ -1,17 +1,9 @@
-import type { ReactElement } from 'react';
+import type { ImportPreview } from '@woolgather/domain/stash/records';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import {
-  Card,
-  Text,
-  ToggleRow,
-  Touchable,
-  type Tone,
-} from '../../components/ui';
+import { Text, Touchable, type Tone } from '../../components/ui';
 import { formatNumber, t } from '../../i18n';
-import type { PreviewedFile } from './ChooseFileStep';
-import type { ReviewedRow, RowGroup } from './useImportRows';
-
-type Groups = Record<RowGroup, ReviewedRow[]>;
+import type { RowGroup, RowGroups } from './reviewRows';
 
 const GROUP_TEXTS: Record<
   RowGroup,
@@ -21,6 +13,11 @@ const GROUP_TEXTS: Record<
     label: 'Ready',
     hint: 'Tap a yarn to change or skip it. You can confirm guessed colors afterwards.',
     tone: 'good',
+  },
+  changed: {
+    label: 'Changed',
+    hint: 'These differ from your stash. Checked ones are updated from the file.',
+    tone: 'caution',
   },
   incomplete: {
     label: 'Incomplete',
@@ -37,6 +34,11 @@ const GROUP_TEXTS: Record<
     hint: 'These are in your stash, so they won’t be added again.',
     tone: 'ink',
   },
+  repeated: {
+    label: 'Repeated',
+    hint: 'Another sheet lists these too, so they are imported only from there.',
+    tone: 'ink',
+  },
   skipped: {
     label: 'Skipped',
     hint: 'These won’t be imported. Tap one to bring it back.',
@@ -44,32 +46,32 @@ const GROUP_TEXTS: Record<
   },
 };
 
-export function listNonEmptyGroups(groups: Groups): RowGroup[] {
+export function listNonEmptyGroups(groups: RowGroups): RowGroup[] {
   return (Object.keys(GROUP_TEXTS) as RowGroup[]).filter(
     group => groups[group].length > 0,
   );
 }
 
 interface ReviewSummaryProps {
-  file: PreviewedFile;
-  groups: Groups;
+  preview: ImportPreview;
+  groups: RowGroups;
   selectedGroup: RowGroup;
-  keepsUsedUp: boolean;
   onSelectGroup: (group: RowGroup) => void;
-  onKeepsUsedUpChange: (keepsUsedUp: boolean) => void;
+  /** The controls of the selected group. */
+  children: ReactNode;
 }
 
 export function ReviewSummary({
-  file: { rows, skippedSheets, skippedColumns, skippedLines },
+  preview: { rows, skippedSheets, skippedColumns, skippedLines },
   groups,
   selectedGroup,
-  keepsUsedUp,
   onSelectGroup,
-  onKeepsUsedUpChange,
+  children,
 }: ReviewSummaryProps): ReactElement {
+  const isSecondImport = groups.changed.length + groups.duplicate.length > 0;
   const notices = [
     skippedSheets.length > 0 &&
-      t('Sheets not read, as they have no yarn columns: {{names}}', {
+      t('Sheets not imported: {{names}}', {
         names: skippedSheets.join(', '),
       }),
     skippedColumns.length > 0 &&
@@ -101,7 +103,9 @@ export function ReviewSummary({
               {formatNumber(groups[group].length)}
             </Text>
             <Text variant="caption" weight="medium">
-              {t(GROUP_TEXTS[group].label)}
+              {group === 'ready' && isSecondImport
+                ? t('New')
+                : t(GROUP_TEXTS[group].label)}
             </Text>
           </Touchable>
         ))}
@@ -114,16 +118,7 @@ export function ReviewSummary({
           {notices.join('\n')}
         </Text>
       )}
-      {selectedGroup === 'used_up' && (
-        <Card>
-          <ToggleRow
-            title={t('Keep them as a record')}
-            subtitle={t('They go under Used up and count toward nothing.')}
-            checked={keepsUsedUp}
-            onChange={onKeepsUsedUpChange}
-          />
-        </Card>
-      )}
+      {children}
     </View>
   );
 }

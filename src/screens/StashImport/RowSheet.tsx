@@ -5,27 +5,32 @@ import {
 import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { v4 as createUuid } from 'uuid';
+import { usePhotoUpload } from '../../components/hooks/usePhotoUpload';
 import { getProductName } from '../../components/stash/stashText';
+import { YarnFields } from '../../components/stash/YarnFields';
+import type { YarnFormValues } from '../../components/stash/yarnForm';
 import {
-  YarnFields,
-  type YarnFormValues,
-} from '../../components/stash/YarnFields';
-import { Banner, Button, Sheet, useSchemaForm } from '../../components/ui';
+  Banner,
+  Button,
+  Sheet,
+  useSavedForm,
+  useSchemaForm,
+} from '../../components/ui';
 import { joinFacts, t } from '../../i18n';
-import type { ReviewedRow } from './useImportRows';
+import { IMPORT_FORM_KEY, type RowEdit } from '../../store/stashImport';
+import type { ReviewedRow } from './reviewRows';
 
 interface RowSheetProps {
   row: ReviewedRow;
-  onSave: (yarn: ImportedYarn) => void;
-  onSkip: () => void;
-  /** Also called after `onSave` and `onSkip`. */
+  onEdit: (edit: RowEdit) => void;
+  /** Also called after `onEdit`. */
   onClose: () => void;
 }
 
 export function RowSheet({
   row,
-  onSave,
-  onSkip,
+  onEdit,
   onClose,
 }: RowSheetProps): ReactElement {
   // Saving a row makes it ready, so it needs skeins even if the file has none.
@@ -34,15 +39,25 @@ export function RowSheet({
     importedYarnSchema,
     initialValues,
   );
+  const discardSavedForm = useSavedForm(`${IMPORT_FORM_KEY}:${row.key}`, form);
+  const upload = usePhotoUpload(({ url }) => form.setValue('photoUrl', url));
 
-  function handleSave(yarn: ImportedYarn): void {
-    onSave(yarn);
+  function handleClose(): void {
+    discardSavedForm();
     onClose();
   }
 
+  function handleSave(yarn: ImportedYarn): void {
+    // The id of a duplicate belongs to the yarn that it duplicates.
+    onEdit({
+      yarn: row.status === 'duplicate' ? { ...yarn, id: createUuid() } : yarn,
+    });
+    handleClose();
+  }
+
   function handleSkip(): void {
-    onSkip();
-    onClose();
+    onEdit({ isSkipped: true });
+    handleClose();
   }
 
   return (
@@ -50,7 +65,7 @@ export function RowSheet({
       visible
       title={getProductName(row.yarn) || t('Edit row')}
       hasUnsavedChanges={Object.keys(form.formState.dirtyFields).length > 0}
-      onClose={onClose}
+      onClose={handleClose}
       footer={
         <View className="flex-row flex-wrap gap-2">
           <Button
@@ -61,8 +76,11 @@ export function RowSheet({
           />
           <Button
             label={
-              row.status === 'duplicate' ? t('Import it again') : t('Keep row')
+              row.status === 'duplicate'
+                ? t('Add as another yarn')
+                : t('Keep row')
             }
+            loading={upload.isUploading}
             className="grow-[3]"
             onPress={form.handleSubmit(handleSave)}
           />

@@ -1,3 +1,4 @@
+import { YARN_LINES } from '../../../dev/seed/content/yarns.ts';
 import {
   fillField,
   pickFile,
@@ -7,18 +8,36 @@ import {
 } from '../catalog-screen.ts';
 import type { Community } from '../community.ts';
 
-const pickStashFile = pickFile('Choose a file', {
-  name: 'my yarn.csv',
-  mimeType: 'text/csv',
-  buffer: Buffer.from(
-    [
-      'Yarn,Color,Weight,Yards per skein,Skeins',
-      'Upland DK,Navy,DK,120,6',
-      'Upland DK,Rust,DK,120,1',
-      'Oddment,153,,90,0.5',
-    ].join('\n'),
-  ),
-});
+function pickCsvFile(...lines: string[]): ReturnType<typeof pickFile> {
+  return pickFile('Choose a file', {
+    name: 'my yarn.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(lines.join('\n')),
+  });
+}
+
+const pickStashFile = pickCsvFile(
+  'Yarn,Color,Weight,Yards per skein,Skeins',
+  'Upland DK,Navy,DK,120,6',
+  'Upland DK,Rust,,120,1',
+  'Oddment,153,,90,0.5',
+);
+const pickFrenchFile = pickCsvFile(
+  'Marque;Fil;Couleur;Longueur;Pelotes',
+  'Le Pré;Brume;Marine;50 g = 125 m;6',
+  'Le Pré;Rosée;Moutarde;100 g = 420 m;2',
+);
+const { brand, name, yardsPerSkein } = YARN_LINES.worsted;
+const pickChangedFile = pickCsvFile(
+  'Brand,Yarn,Color,Lot,Weight,Yards per skein,Skeins,Shop',
+  `${brand},${name},Midnight,0417,Worsted,${yardsPerSkein},3,`,
+  `${brand},${name},Pine,0933,Worsted,${yardsPerSkein},6,The Wool Shed`,
+);
+const selectYarns = [
+  pressButton('Stash options'),
+  pressButton(/^Select yarns/),
+  pressButton('Select all'),
+];
 
 export function listStashScreens({
   getProjectId,
@@ -29,9 +48,31 @@ export function listStashScreens({
   return [
     { name: 'stash', route: 'Stash' },
     {
-      name: 'stash-weights',
+      name: 'stash-filters',
       route: 'Stash',
-      steps: [pressButton('Filter: Weight')],
+      steps: [pressButton('Filter and sort')],
+    },
+    {
+      name: 'stash-list',
+      route: 'Stash',
+      steps: [pressButton('Show as a list')],
+    },
+    { name: 'stash-selection', route: 'Stash', steps: selectYarns },
+    {
+      name: 'stash-bulk-edit',
+      route: 'Stash',
+      steps: [...selectYarns, pressButton('Edit')],
+    },
+    { name: 'stash-fibers', route: 'LineFibers' },
+    {
+      name: 'yarn-multicolor',
+      route: 'EditStashYarn',
+      params: { yarnId: getYarnId('Tide pool') },
+    },
+    {
+      name: 'yarn-completion',
+      route: 'AddStashYarn',
+      steps: [fillField('Brand', brand.slice(0, 3))],
     },
     { name: 'yarn', route: 'StashYarn', params },
     {
@@ -70,7 +111,19 @@ export function listStashScreens({
     },
     { name: 'used-up', route: 'UsedUpYarns' },
     { name: 'confirm-colors', route: 'ConfirmColors' },
+    {
+      name: 'confirm-shade',
+      route: 'ConfirmColors',
+      steps: [pressButton(/^Mustard.*guessed$/)],
+    },
     { name: 'import', route: 'StashImport' },
+    { name: 'import-columns', route: 'StashImport', steps: [pickFrenchFile] },
+    {
+      name: 'import-column',
+      route: 'StashImport',
+      steps: [pickFrenchFile, pressButton(/^Pelotes/)],
+    },
+    { name: 'import-changes', route: 'StashImport', steps: [pickChangedFile] },
     { name: 'import-review', route: 'StashImport', steps: [pickStashFile] },
     {
       name: 'import-row',
