@@ -51,3 +51,10 @@ export const CurrentCaller = createParamDecorator((_data, context): Caller => {
     signal: createCallerSignal(http.getResponse()),
   };
 });
+
+export const QUEUES_READS_KEY = 'queuesReads';
+
+/** For a controller whose records a crowd opens at once: reads with the same first path parameter take turns. */
+export function QueuesReadsById(): ClassDecorator {
+  return SetMetadata(QUEUES_READS_KEY, true);
+}

@@ -14,11 +14,14 @@ import {
   STREAMS_BODY_KEY,
 } from '../core/http/request-bodies.ts';
 import { KeyedLimiter } from '../core/work/keyed-limiter.ts';
+import { QUEUES_READS_KEY } from './access.decorators.ts';
 import type { Viewer } from './viewer.ts';
 
 const READS_PER_MEMBER = 4;
 const WRITES_PER_MEMBER = 2;
 const MAX_OPEN_REQUESTS_PER_MEMBER = 256;
+const READS_PER_RECORD = 2;
+const MAX_OPEN_READS_PER_RECORD = 5000;
 
 // Guests are not queued, so each must be cheap.
 const MAX_GUEST_BODY_BYTES = MAX_JSON_BODY_BYTES / 10;
@@ -36,6 +39,7 @@ export class AdmissionInterceptor implements NestInterceptor {
     WRITES_PER_MEMBER,
     MAX_OPEN_REQUESTS_PER_MEMBER,
   );
+  private readonly recordReads = new KeyedLimiter(READS_PER_RECORD, MAX_OPEN_READS_PER_RECORD);
 
   constructor(private readonly reflector: Reflector) {}
 
@@ -73,6 +77,10 @@ export class AdmissionInterceptor implements NestInterceptor {
       }
       if (hasJsonBody(request)) {
         request.body = await readJsonBody(request, maxBodyBytes);
+      }
+      const [id] = Object.values(request.params as Record<string, string>);
+      if (id && request.method === 'GET' && this.reflector.get(QUEUES_READS_KEY, context.getClass())) {
+        return this.recordReads.runTask(id, () => lastValueFrom(next.handle()));
       }
     }
     return lastValueFrom(next.handle());

@@ -21,11 +21,7 @@ import {
   type MuteThreadRequest,
   type ReadMarkRequest,
 } from '@woolgather/domain/chat/requests';
-import {
-  Access,
-  CurrentViewer,
-  RateLimited,
-} from '../access/access.decorators.ts';
+import { Access, CurrentViewer, QueuesReadsById, RateLimited } from '../access/access.decorators.ts';
 import type { Viewer } from '../access/viewer.ts';
 import { IdParam, Returns, ReturnsNothing } from '../core/http/decorators.ts';
 import { MessageReader } from './message-reader.ts';
@@ -33,6 +29,7 @@ import { MessagesService } from './messages.service.ts';
 import { ThreadsService } from './threads.service.ts';
 
 @Controller()
+@QueuesReadsById()
 export class ChatController {
   constructor(
     private readonly reader: MessageReader,

@@ -31,11 +31,7 @@ import {
   type UpdateKalRequest,
 } from '@woolgather/domain/kals/requests';
 import { definePage, type Page } from '@woolgather/domain/pagination';
-import {
-  Access,
-  CurrentViewer,
-  RateLimited,
-} from '../access/access.decorators.ts';
+import { Access, CurrentViewer, QueuesReadsById, RateLimited } from '../access/access.decorators.ts';
 import type { Viewer } from '../access/viewer.ts';
 import { IdParam, Returns, ReturnsNothing } from '../core/http/decorators.ts';
 import { DrawsService } from './draws.service.ts';
@@ -44,6 +40,7 @@ import { KalReader } from './kal-reader.ts';
 import { KalsService } from './kals.service.ts';
 
 @Controller('kals')
+@QueuesReadsById()
 export class KalsController {
   constructor(
     private readonly reader: KalReader,

@@ -30,11 +30,7 @@ import {
   type Page,
   type PageQuery,
 } from '@woolgather/domain/pagination';
-import {
-  Access,
-  CurrentViewer,
-  RateLimited,
-} from '../access/access.decorators.ts';
+import { Access, CurrentViewer, QueuesReadsById, RateLimited } from '../access/access.decorators.ts';
 import type { Viewer } from '../access/viewer.ts';
 import { IdParam, Returns, ReturnsNothing } from '../core/http/decorators.ts';
 import { FinishersService } from './finishers.service.ts';
@@ -43,6 +39,7 @@ import { KalReader } from './kal-reader.ts';
 import { MembersService } from './members.service.ts';
 
 @Controller('kals/:id')
+@QueuesReadsById()
 export class KalMembersController {
   constructor(
     private readonly reader: KalReader,

@@ -18,11 +18,7 @@ import {
   type ListMilestonesQuery,
 } from '@woolgather/domain/kals/requests';
 import { definePage, type Page } from '@woolgather/domain/pagination';
-import {
-  Access,
-  CurrentViewer,
-  RateLimited,
-} from '../access/access.decorators.ts';
+import { Access, CurrentViewer, QueuesReadsById, RateLimited } from '../access/access.decorators.ts';
 import type { Viewer } from '../access/viewer.ts';
 import { IdParam, Returns, ReturnsNothing } from '../core/http/decorators.ts';
 import { MilestoneReactionsService } from './milestone-reactions.service.ts';
@@ -30,6 +26,7 @@ import { MilestoneReader } from './milestone-reader.ts';
 import { MilestonesService } from './milestones.service.ts';
 
 @Controller('kals/:id/milestones')
+@QueuesReadsById()
 export class MilestonesController {
   constructor(
     private readonly reader: MilestoneReader,

@@ -8,7 +8,7 @@ import {
   type OriginalQuery,
 } from '@woolgather/domain/pattern-files/requests';
 import { create as createDisposition } from 'content-disposition';
-import { Access, CurrentViewer } from '../access/access.decorators.ts';
+import { Access, CurrentViewer, QueuesReadsById } from '../access/access.decorators.ts';
 import type { Viewer } from '../access/viewer.ts';
 import { IdParam, Returns } from '../core/http/decorators.ts';
 import { PatternContentService } from './pattern-content.service.ts';
@@ -28,6 +28,7 @@ function PageNumberParam(): ParameterDecorator {
 }
 
 @Controller('pattern-files/:id')
+@QueuesReadsById()
 export class PatternContentController {
   constructor(private readonly contents: PatternContentService) {}
 

@@ -9,16 +9,13 @@ import {
   type ReadingChange,
   type ReadingQuery,
 } from '@woolgather/domain/readings/requests';
-import {
-  Access,
-  CurrentViewer,
-  RateLimited,
-} from '../access/access.decorators.ts';
+import { Access, CurrentViewer, QueuesReadsById, RateLimited } from '../access/access.decorators.ts';
 import type { Viewer } from '../access/viewer.ts';
 import { IdParam, Returns } from '../core/http/decorators.ts';
 import { ReadingsService } from './readings.service.ts';
 
 @Controller('readings/:documentId')
+@QueuesReadsById()
 export class ReadingsController {
   constructor(private readonly readings: ReadingsService) {}
 
