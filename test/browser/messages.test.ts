@@ -176,6 +176,9 @@ async function scrollBackInLongThread(server, phone) {
     select ${id}, sequence, ${viewer.id}, 'Row ' || sequence, now() - interval '1 hour'
     from generate_series(1, 5000) as sequence`);
   await server.database.execute(sql`update threads set last_sequence = 5000`);
+  await server.database.execute(
+    sql`update thread_members set last_read_sequence = 5000`,
+  );
   await phone.launchApp(viewer, `messages/${id}`);
   await expect(phone.getText('Row 5000')).toBeInViewport();
 

@@ -59,6 +59,12 @@ export class MemoryRealtime {
       this.messages.push({
         conversationId: null,
         kalId: null,
+        photoUrl: null,
+        thumbUrl: null,
+        replyToId: null,
+        replyTo: null,
+        stepId: null,
+        spoiler: false,
         ...request,
         threadId,
         sequence: this.getMessagePage(threadId).lastSequence + 1,
@@ -79,6 +85,7 @@ export class MemoryRealtime {
     return {
       items,
       nextCursor: null,
+      previousCursor: null,
       lastSequence: items.length,
       lastReadSequence: 0,
     };

@@ -39,7 +39,10 @@ export class AdmissionInterceptor implements NestInterceptor {
     WRITES_PER_MEMBER,
     MAX_OPEN_REQUESTS_PER_MEMBER,
   );
-  private readonly recordReads = new KeyedLimiter(READS_PER_RECORD, MAX_OPEN_READS_PER_RECORD);
+  private readonly recordReads = new KeyedLimiter(
+    READS_PER_RECORD,
+    MAX_OPEN_READS_PER_RECORD,
+  );
 
   constructor(private readonly reflector: Reflector) {}
 
@@ -79,7 +82,11 @@ export class AdmissionInterceptor implements NestInterceptor {
         request.body = await readJsonBody(request, maxBodyBytes);
       }
       const [id] = Object.values(request.params as Record<string, string>);
-      if (id && request.method === 'GET' && this.reflector.get(QUEUES_READS_KEY, context.getClass())) {
+      if (
+        id &&
+        request.method === 'GET' &&
+        this.reflector.get(QUEUES_READS_KEY, context.getClass())
+      ) {
         return this.recordReads.runTask(id, () => lastValueFrom(next.handle()));
       }
     }

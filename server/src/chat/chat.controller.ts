@@ -21,7 +21,12 @@ import {
   type MuteThreadRequest,
   type ReadMarkRequest,
 } from '@woolgather/domain/chat/requests';
-import { Access, CurrentViewer, QueuesReadsById, RateLimited } from '../access/access.decorators.ts';
+import {
+  Access,
+  CurrentViewer,
+  QueuesReadsById,
+  RateLimited,
+} from '../access/access.decorators.ts';
 import type { Viewer } from '../access/viewer.ts';
 import { IdParam, Returns, ReturnsNothing } from '../core/http/decorators.ts';
 import { MessageReader } from './message-reader.ts';

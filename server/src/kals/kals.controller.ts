@@ -31,7 +31,12 @@ import {
   type UpdateKalRequest,
 } from '@woolgather/domain/kals/requests';
 import { definePage, type Page } from '@woolgather/domain/pagination';
-import { Access, CurrentViewer, QueuesReadsById, RateLimited } from '../access/access.decorators.ts';
+import {
+  Access,
+  CurrentViewer,
+  QueuesReadsById,
+  RateLimited,
+} from '../access/access.decorators.ts';
 import type { Viewer } from '../access/viewer.ts';
 import { IdParam, Returns, ReturnsNothing } from '../core/http/decorators.ts';
 import { DrawsService } from './draws.service.ts';

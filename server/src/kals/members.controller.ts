@@ -30,7 +30,12 @@ import {
   type Page,
   type PageQuery,
 } from '@woolgather/domain/pagination';
-import { Access, CurrentViewer, QueuesReadsById, RateLimited } from '../access/access.decorators.ts';
+import {
+  Access,
+  CurrentViewer,
+  QueuesReadsById,
+  RateLimited,
+} from '../access/access.decorators.ts';
 import type { Viewer } from '../access/viewer.ts';
 import { IdParam, Returns, ReturnsNothing } from '../core/http/decorators.ts';
 import { FinishersService } from './finishers.service.ts';

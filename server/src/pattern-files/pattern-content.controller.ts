@@ -8,7 +8,11 @@ import {
   type OriginalQuery,
 } from '@woolgather/domain/pattern-files/requests';
 import { create as createDisposition } from 'content-disposition';
-import { Access, CurrentViewer, QueuesReadsById } from '../access/access.decorators.ts';
+import {
+  Access,
+  CurrentViewer,
+  QueuesReadsById,
+} from '../access/access.decorators.ts';
 import type { Viewer } from '../access/viewer.ts';
 import { IdParam, Returns } from '../core/http/decorators.ts';
 import { PatternContentService } from './pattern-content.service.ts';

@@ -30,7 +30,12 @@ import {
   type UnlockPatternFileRequest,
 } from '@woolgather/domain/pattern-files/requests';
 import type { FastifyRequest } from 'fastify';
-import { Access, CurrentViewer, QueuesReadsById, RateLimited } from '../access/access.decorators.ts';
+import {
+  Access,
+  CurrentViewer,
+  QueuesReadsById,
+  RateLimited,
+} from '../access/access.decorators.ts';
 import type { Viewer } from '../access/viewer.ts';
 import { IdParam, Returns, ReturnsNothing } from '../core/http/decorators.ts';
 import { AcceptsFile, readFileChunks } from '../core/http/multipart.ts';

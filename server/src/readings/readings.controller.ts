@@ -9,7 +9,12 @@ import {
   type ReadingChange,
   type ReadingQuery,
 } from '@woolgather/domain/readings/requests';
-import { Access, CurrentViewer, QueuesReadsById, RateLimited } from '../access/access.decorators.ts';
+import {
+  Access,
+  CurrentViewer,
+  QueuesReadsById,
+  RateLimited,
+} from '../access/access.decorators.ts';
 import type { Viewer } from '../access/viewer.ts';
 import { IdParam, Returns } from '../core/http/decorators.ts';
 import { ReadingsService } from './readings.service.ts';
