@@ -19,6 +19,7 @@ const SERVER_FEATURES = [
   'stash',
   'stash-files',
   'projects',
+  'recolor',
   'feed',
   'suggestions',
   'notebook',

@@ -3,6 +3,7 @@ import pLimit from 'p-limit';
 import { CommentsService } from '../../server/src/engagement/comments.service.ts';
 import { LikesService } from '../../server/src/engagement/likes.service.ts';
 import { ProjectsService } from '../../server/src/projects/projects.service.ts';
+import { MaskMaker } from '../../server/src/recolor/mask-maker.ts';
 import { BABIES_AND_TOYS } from './content/babies-and-toys.ts';
 import { BLANKETS } from './content/blankets.ts';
 import { CUSHIONS_AND_BAGS } from './content/cushions-and-bags.ts';
@@ -33,6 +34,8 @@ const SAMPLE_PROJECTS = [
 ]
   .flat()
   .sort((first, second) => second.daysAgo - first.daysAgo);
+
+const RECOLORED_TITLES = ['Harbor yoke', 'Ember beanie'];
 
 function uploadPhotos(
   context: SeedContext,
@@ -114,4 +117,8 @@ export async function seedProjects(context: SeedContext): Promise<void> {
       await runInSequence(publishSample, context, sample, photoUrls);
     }),
   );
+  // The sweep analyzes the other covers within minutes.
+  for (const title of RECOLORED_TITLES) {
+    await context.app.get(MaskMaker).makeMask(context.getProject(title).id);
+  }
 }

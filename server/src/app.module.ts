@@ -25,6 +25,7 @@ import { ProfilesModule } from './profiles/profiles.module.ts';
 import { ProjectsModule } from './projects/projects.module.ts';
 import { PushModule } from './push/push.module.ts';
 import { ReadingsModule } from './readings/readings.module.ts';
+import { RecolorModule } from './recolor/recolor.module.ts';
 import { SavedPatternsModule } from './saved-patterns/saved-patterns.module.ts';
 import { SuggestionsModule } from './suggestions/suggestions.module.ts';
 import { StashFilesModule } from './stash-files/stash-files.module.ts';
@@ -41,6 +42,7 @@ import { VideosModule } from './videos/videos.module.ts';
     PushModule,
     AuthModule,
     ProjectsModule,
+    RecolorModule,
     FeedModule,
     SuggestionsModule,
     PlatformAuthModule,

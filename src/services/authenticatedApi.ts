@@ -23,7 +23,10 @@ interface ActiveSession extends Credentials {
 }
 
 /** Adds the bearer token to `baseTransport`, and refreshes it one request at a time because refresh tokens rotate. */
-export function createAuthenticatedApi(baseTransport: Transport): Api {
+export function createAuthenticatedApi(
+  baseTransport: Transport,
+  baseUrl: string = '',
+): Api {
   const listeners = new Set<(event: SessionEvent) => void>();
   let activeSession: ActiveSession | null = null;
 
@@ -118,6 +121,7 @@ export function createAuthenticatedApi(baseTransport: Transport): Api {
   }
 
   return {
+    baseUrl,
     async request<Response>(request: ApiRequest) {
       const session = activeSession;
       if (!session) {

@@ -97,5 +97,5 @@ export function createAxiosApi({
     } catch (error) {
       throw new ApiError(describeFailure(error));
     }
-  });
+  }, baseUrl);
 }

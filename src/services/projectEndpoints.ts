@@ -157,4 +157,5 @@ export const projectEndpoints = baseApi.injectEndpoints({
   }),
 });
 
-export const { useDeleteProjectMutation } = projectEndpoints;
+export const { useDeleteProjectMutation, useUpdateProjectMutation } =
+  projectEndpoints;

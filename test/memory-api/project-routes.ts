@@ -35,6 +35,7 @@ function serializeProject(
     gauge: '',
     otherNeedlesMm: [],
     heldWeight: null,
+    allowsRecolor: true,
     finishedOn: null,
     patternNotes: '',
     patternName: '',
@@ -66,6 +67,7 @@ function serializeProject(
     likeCount: likerIds.size,
     liked: likerIds.has(viewer.user.id),
     commentCount: 0,
+    recolorable: false,
     createdAt,
   });
 }

@@ -74,6 +74,8 @@ export const projectSummaryFields = {
   liked: booleanSchema,
   /** Its place in lists. See `getListingDate`. */
   createdAt: timestampSchema,
+  /** Whether its cover can be shown in other colors. */
+  recolorable: booleanSchema,
 };
 
 /** A list item: enough for the card, and for the detail screen while the rest loads. */
@@ -96,5 +98,6 @@ export const projectSchema = defineObject({
   patternName: stringSchema,
   patternDesigner: stringSchema,
   patternUrl: stringSchema,
+  allowsRecolor: booleanSchema,
 });
 export type Project = Infer<typeof projectSchema>;

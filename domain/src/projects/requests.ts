@@ -170,5 +170,6 @@ export const updateProjectSchema = definePartial({
   otherNeedlesMm: defineOtherNeedles(Joi.number()),
   /** True settles the publish's deduction to the project's yarns, and false returns it. Absent, the stash stays as it is. */
   stashDeducted: booleanSchema,
+  allowsRecolor: booleanSchema,
 });
 export type UpdateProjectRequest = Infer<typeof updateProjectSchema>;

@@ -71,6 +71,7 @@ export const LIST_SECTIONS: Record<string, ExportSection> = {
       'patternDesigner',
       'patternUrl',
       'patternNotes',
+      'allowsRecolor',
     ],
     children: {
       photos: defineSection(projectPhotos, 'projectId', {

@@ -6,7 +6,7 @@ import {
   getTotalYards,
 } from '@woolgather/domain/projects/yarn-summary';
 import { eq } from 'drizzle-orm';
-import type { Transaction } from '../core/database/database.ts';
+import type { Executor, Transaction } from '../core/database/database.ts';
 import type { StoredPhoto } from '../media/media-keys.ts';
 import {
   projectPhotos,
@@ -45,10 +45,10 @@ export function getCoverColumns([cover]: StoredPhoto[]): Pick<
 }
 
 export function listYarns(
-  transaction: Transaction,
+  executor: Executor,
   projectId: string,
 ): Promise<ProjectYarnRow[]> {
-  return transaction
+  return executor
     .select()
     .from(projectYarns)
     .where(eq(projectYarns.projectId, projectId))

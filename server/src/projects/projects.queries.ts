@@ -1,5 +1,5 @@
 import type { ProjectSummary } from '@woolgather/domain/projects/records';
-import { eq, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { PgSelect } from 'drizzle-orm/pg-core';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import { isContentVisible } from '../blocks/content-visibility.ts';
@@ -33,6 +33,7 @@ export const storedSummaryColumns = {
   likeCount: projects.likeCount,
   commentCount: projects.commentCount,
   createdAt: projects.createdAt,
+  recolorable: sql<boolean>`${projects.allowsRecolor} and ${projects.maskStatus} = 'ready'`,
 };
 
 /** The stored fields that a whole project has and its summary lacks. */
@@ -48,6 +49,7 @@ export const projectDetailColumns = {
   patternName: projects.patternName,
   patternDesigner: projects.patternDesigner,
   patternUrl: projects.patternUrl,
+  allowsRecolor: projects.allowsRecolor,
 };
 
 type SummaryColumns = typeof storedSummaryColumns & { liked: SQL<boolean> };
@@ -112,5 +114,6 @@ export function toProjectSummary(
     commentCount: row.commentCount,
     liked: row.liked,
     createdAt: row.createdAt.toISOString(),
+    recolorable: row.recolorable,
   };
 }

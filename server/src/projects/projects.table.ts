@@ -39,6 +39,11 @@ export const projectDifficulty = pgEnum('difficulty', DIFFICULTIES);
 export const projectCategory = pgEnum('project_category', CATEGORIES);
 export const projectAudience = pgEnum('project_audience', AUDIENCES);
 export const projectStatus = pgEnum('project_status', PROJECT_STATUSES);
+export const maskStatus = pgEnum('mask_status', [
+  'pending',
+  'ready',
+  'declined',
+]);
 
 const CURATED_SCORE = sql.raw(`(
   extract(epoch from created_at at time zone 'UTC') * 1000
@@ -72,6 +77,8 @@ export const projects = pgTable(
     coverHeight: integer().notNull(),
     coverKey: text().notNull(),
     featured: boolean().notNull().default(false),
+    maskStatus: maskStatus().notNull().default('pending'),
+    allowsRecolor: boolean().notNull().default(true),
     title: text().notNull(),
     palette: jsonb().$type<string[]>().notNull(),
     category: projectCategory(),
@@ -95,6 +102,9 @@ export const projects = pgTable(
     index('projects_hidden_index')
       .on(table.createdAt)
       .where(sql`not ${isPublished(table)}`),
+    index('projects_pending_mask_index')
+      .on(table.createdAt)
+      .where(sql`${table.maskStatus} = 'pending'`),
     index('projects_owner_index').on(table.ownerId, table.createdAt, table.id),
     check(
       'projects_counters',

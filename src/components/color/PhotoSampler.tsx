@@ -13,8 +13,17 @@ import { SCREEN_PADDING } from '../../theme/tokens';
 import { Button, Spinner, Text } from '../ui';
 
 /** Enough to tell stripes apart, and small enough to decode in JavaScript without a pause. */
-const CAPTURE_WIDTH = 144;
-const ASPECT_RATIO = 4 / 3;
+const CAPTURE_EDGE = 144;
+
+interface Size {
+  width: number;
+  height: number;
+}
+
+function fitInSquare({ width, height }: Size, edge: number): Size {
+  const scale = edge / Math.max(width, height);
+  return { width: Math.ceil(width * scale), height: Math.ceil(height * scale) };
+}
 
 interface PhotoSamplerProps {
   /** Must not change while mounted: use it as the `key` too. */
@@ -23,31 +32,34 @@ interface PhotoSamplerProps {
   onPick: (hex: string) => void;
 }
 
-/** A photo as wide as the content column. A tap on it picks the color there. */
+/** A whole photo, within a square as wide as the content column. A tap on it picks the color there. */
 export function PhotoSampler({
   uri,
   onCapture,
   onPick,
 }: PhotoSamplerProps): ReactElement {
   const { RemoteImage, haptics, viewCapture } = useDevice();
-  const width = useResponsive().columnWidth - 2 * SCREEN_PADDING;
-  const height = Math.round(width / ASPECT_RATIO);
+  const boxWidth = useResponsive().columnWidth - 2 * SCREEN_PADDING;
+  const [photoSize, setPhotoSize] = useState({ width: 1, height: 1 });
+  const { width, height } = fitInSquare(photoSize, boxWidth);
   const photoRef = useRef<View>(null);
   const [pixels, setPixels] = useState<Pixels>();
   const [hasFailed, setHasFailed] = useState(false);
   const [marker, setMarker] = useState<RelativePoint & { hex: string }>();
 
-  async function handleLoad(): Promise<void> {
-    // The load event precedes the frame that draws the photo.
+  async function handleLoad(size: Size): Promise<void> {
+    setPhotoSize(size);
+    // One frame lays the photo out, and the next draws it.
+    await new Promise(requestAnimationFrame);
     await new Promise(requestAnimationFrame);
     if (!photoRef.current) {
       return;
     }
     try {
-      const capturedPixels = await viewCapture.capturePixels(photoRef.current, {
-        width: CAPTURE_WIDTH,
-        height: Math.round(CAPTURE_WIDTH / ASPECT_RATIO),
-      });
+      const capturedPixels = await viewCapture.capturePixels(
+        photoRef.current,
+        fitInSquare(size, CAPTURE_EDGE),
+      );
       setPixels(capturedPixels);
       onCapture?.(capturedPixels);
     } catch {
@@ -72,7 +84,7 @@ export function PhotoSampler({
   return (
     <View
       className="items-center justify-center gap-3 overflow-hidden rounded-lg bg-well"
-      style={{ width, height }}
+      style={{ width: boxWidth, height }}
     >
       {hasFailed ? (
         <>
@@ -91,12 +103,13 @@ export function PhotoSampler({
             <View
               ref={photoRef}
               collapsable={false}
-              style={StyleSheet.absoluteFill}
+              className="absolute"
+              style={{ width, height }}
             >
               <RemoteImage
                 uri={uri}
                 accessibilityLabel={t('Photo to pick colors from')}
-                resizeMode="cover"
+                resizeMode="contain"
                 style={StyleSheet.absoluteFill}
                 onLoad={handleLoad}
                 onError={() => setHasFailed(true)}
@@ -108,7 +121,10 @@ export function PhotoSampler({
       {marker && (
         <View
           className="pointer-events-none absolute -ml-4 -mt-4 rounded-full border border-black/40"
-          style={{ left: marker.x * width, top: marker.y * height }}
+          style={{
+            left: (boxWidth - width) / 2 + marker.x * width,
+            top: marker.y * height,
+          }}
         >
           <View
             className="h-[30px] w-[30px] rounded-full border-[3px] border-white"

@@ -1,9 +1,12 @@
 import type { NotebookEntry } from '@woolgather/domain/notebook/records';
+import type { ProjectSummary } from '@woolgather/domain/projects/records';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useDevice } from '../../contexts/DeviceContext';
 import type { FileStore } from '../../device/files';
 import type { JournalPhoto } from '../../services/journalWrites';
 import { RADII } from '../../theme/tokens';
+import { PreviewStrip, RecoloredPhoto } from '../color/RecoloredPhoto';
 import { Photo } from '../ui';
 import { YarnSwatch } from '../yarn/YarnSwatch';
 
@@ -22,7 +25,20 @@ interface EntryPictureProps {
   borderRadius?: number;
 }
 
-/** The journal's latest photo, or else the source project's, or else a swatch of the entry's yarns. */
+/** Undefined unless `colors` replace the project's one for one. Several skeins of a colorway count once. */
+function getSubstituteColors(
+  { palette }: ProjectSummary,
+  colors: string[],
+): string[] | undefined {
+  const substitutes =
+    colors.length === palette.length ? colors : [...new Set(colors)];
+  return substitutes.length === palette.length &&
+    substitutes.some(color => !palette.includes(color))
+    ? substitutes
+    : undefined;
+}
+
+/** The journal's latest photo, or else the source project's in the entry's colors, or else a swatch of the entry's yarns. */
 export function EntryPicture({
   entry: { photo, sourceProject, yarns },
   width,
@@ -35,6 +51,25 @@ export function EntryPicture({
     ? getJournalPhotoUri(files, photo, 'thumbUrl')
     : sourceProject?.cover.thumbUrl;
   const shape = { width, height, borderRadius };
+  const substitutes =
+    !photo &&
+    sourceProject?.recolorable &&
+    getSubstituteColors(sourceProject, colors);
+  if (substitutes) {
+    return (
+      <View aria-hidden className="overflow-hidden" style={shape}>
+        <RecoloredPhoto
+          project={sourceProject}
+          colors={substitutes}
+          fallback={
+            <Photo uri={sourceProject.cover.thumbUrl} className="flex-1" />
+          }
+        >
+          <PreviewStrip />
+        </RecoloredPhoto>
+      </View>
+    );
+  }
   return uri ? (
     <Photo aria-hidden uri={uri} placeholderColor={colors[0]} style={shape} />
   ) : (

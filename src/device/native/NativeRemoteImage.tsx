@@ -4,15 +4,18 @@ import type { RemoteImageProps } from '../remoteImage';
 
 export function NativeRemoteImage({
   uri,
+  authorization,
   style,
+  onLoad,
   ...props
 }: RemoteImageProps): ReactElement {
   return (
     <FastImage
-      source={{ uri }}
+      source={{ uri, headers: authorization ? { authorization } : undefined }}
       style={style as FastImageProps['style']}
       accessible={props.accessibilityLabel !== undefined}
       accessibilityRole="image"
+      onLoad={onLoad && (event => onLoad(event.nativeEvent))}
       {...props}
     />
   );

@@ -11,7 +11,13 @@ import { PhotoSampler } from '../../components/color/PhotoSampler';
 import { Button, IconButton, ScrollScreen, Text } from '../../components/ui';
 import { ColorField } from '../../components/yarn/ColorField';
 import { t } from '../../i18n';
-import { SwapResults, type Replacement } from './SwapResults';
+import { SwapPreview } from './SwapPreview';
+import {
+  createColorReplacement,
+  describeColor,
+  SwapResults,
+  type Replacement,
+} from './SwapResults';
 import { useSaveSwapNote } from './useSaveSwapNote';
 
 interface SwapEditorProps {
@@ -37,14 +43,17 @@ export function SwapEditor({
   const [selectedHex, setSelectedHex] = useState(initialHex);
   const [chosenTargetHex, setChosenTargetHex] = useState<string>();
   const [replacement, setReplacement] = useState<Replacement>();
+  const [appliedSwaps, setAppliedSwaps] = useState<Record<string, string>>({});
 
   const hexes = pickedHex ? includeColor(palette, pickedHex) : palette;
   const sourceHex: string | undefined =
     hexes.find(hex => hex === selectedHex) ?? hexes[0];
   // Until a target is chosen, the results match the photo's own color.
   const targetHex = chosenTargetHex ?? sourceHex;
-  const replacementName =
-    replacement?.name ?? (chosenTargetHex && t(getColorName(chosenTargetHex)));
+  const swaps =
+    sourceHex && replacement?.hex
+      ? { ...appliedSwaps, [sourceHex]: replacement.hex }
+      : appliedSwaps;
 
   function getSourceName(hex: string): string {
     const projectYarn = project?.yarns.find(yarn => yarn.colorHex === hex);
@@ -53,7 +62,7 @@ export function SwapEditor({
 
   function selectTarget(hex: string | undefined): void {
     setChosenTargetHex(hex);
-    setReplacement(undefined);
+    setReplacement(hex ? createColorReplacement(hex) : undefined);
   }
 
   function selectSource(hex: string): void {
@@ -66,20 +75,33 @@ export function SwapEditor({
     selectSource(hex);
   }
 
+  function applySwap(): void {
+    if (sourceHex && replacement) {
+      setAppliedSwaps(swaps);
+      saveSwapNote({
+        source: describeColor(sourceHex, getSourceName(sourceHex)),
+        replacement: replacement.name,
+      });
+    }
+  }
+
   const swap =
-    sourceHex && replacementName
+    sourceHex && replacement
       ? t('{{source}} → {{replacement}}', {
           source: getSourceName(sourceHex),
-          replacement: replacementName,
+          replacement: replacement.name,
         })
       : null;
   const footer = (
     <View className="flex-row items-center gap-3">
+      {project && knownPalette && (
+        <SwapPreview project={project} swaps={swaps} />
+      )}
       <Text
         variant="label"
         weight={swap ? 'semibold' : 'regular'}
         tone={swap ? 'ink' : 'soft'}
-        numberOfLines={2}
+        numberOfLines={3}
         aria-live="polite"
         className="flex-1"
       >
@@ -88,10 +110,8 @@ export function SwapEditor({
       <Button
         label={t('Apply')}
         disabled={!swap}
-        className="min-w-28"
-        onPress={() =>
-          swap && saveSwapNote(t('Color swap: {{swap}}', { swap }))
-        }
+        className="min-w-24"
+        onPress={applySwap}
       />
     </View>
   );

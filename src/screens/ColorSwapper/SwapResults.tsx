@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { getColorName } from '@woolgather/domain/color/names';
 import {
   findNearestNamedColors,
   findNearestYarns,
@@ -35,12 +36,25 @@ export interface Replacement {
   id: string;
   /** The text used in the swap note. */
   name: string;
+  hex: string | null;
 }
 
 interface SwapResultsProps {
   targetHex: string;
   selectedId?: string;
   onSelect: (replacement: Replacement) => void;
+}
+
+/** A name covers many shades, so the code follows it. */
+export function describeColor(
+  hex: string,
+  name: string = t(getColorName(hex)),
+): string {
+  return `${name} (${hex})`;
+}
+
+export function createColorReplacement(hex: string): Replacement {
+  return { id: hex, name: describeColor(hex), hex };
 }
 
 function describeStashYarn(yarn: StashYarn): string {
@@ -91,7 +105,11 @@ function NearestYarns({
           status={<ColorMatchLabel deltaE={deltaE} />}
           selected={yarn.id === selectedId}
           onPress={() =>
-            onSelect({ id: yarn.id, name: describeStashYarn(yarn) })
+            onSelect({
+              id: yarn.id,
+              name: describeStashYarn(yarn),
+              hex: yarn.colorHex,
+            })
           }
         />
       ))}
@@ -122,7 +140,7 @@ function NearestNamedColors({
                 )}
               </>
             }
-            onPress={() => onSelect({ id: hex, name: t(name) })}
+            onPress={() => onSelect(createColorReplacement(hex))}
           />
         ),
       )}

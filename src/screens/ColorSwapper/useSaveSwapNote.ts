@@ -15,28 +15,31 @@ import {
 import { createDraft } from '../../store/draftThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 
-function appendLine(text: string, line: string): string {
-  return text.split('\n').includes(line)
-    ? text
-    : `${text}\n${line}`.trimStart();
+interface Swap {
+  source: string;
+  replacement: string;
 }
 
-/** Returns a function that adds a line to a draft's pattern notes. It asks which draft once, and only if there are any. */
+/** Replaces an earlier note about the same color. */
+function addSwapNote(notes: string, { source, replacement }: Swap): string {
+  const prefix = t('Color swap: {{source}} → ', { source });
+  const otherLines = notes.split('\n').filter(line => !line.startsWith(prefix));
+  return [...otherLines, prefix + replacement].join('\n').trimStart();
+}
+
+/** Returns a function that adds a swap to a draft's pattern notes. It asks which draft once, and only if there are any. */
 export function useSaveSwapNote(
   project: Project | undefined,
-): (note: string) => void {
+): (swap: Swap) => void {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const showMenu = useActionMenu();
   const drafts = useAppSelector(selectDrafts);
   const [chosenDraftId, setChosenDraftId] = useState<string>();
 
-  function saveToDraft(
-    { id: draftId, patternNotes }: Draft,
-    note: string,
-  ): void {
+  function saveToDraft({ id: draftId, patternNotes }: Draft, swap: Swap): void {
     dispatch(
-      draftChanged(draftId, { patternNotes: appendLine(patternNotes, note) }),
+      draftChanged(draftId, { patternNotes: addSwapNote(patternNotes, swap) }),
     );
     setChosenDraftId(draftId);
     showToast(t('Swap noted in your draft'), {
@@ -48,27 +51,27 @@ export function useSaveSwapNote(
     });
   }
 
-  function saveToNewDraft(note: string): void {
+  function saveToNewDraft(swap: Swap): void {
     const draft = createDraft(project && getPatternDetails(project));
     dispatch(draftAdded(draft));
-    saveToDraft(draft, note);
+    saveToDraft(draft, swap);
   }
 
-  return note => {
+  return swap => {
     const chosenDraft = drafts.find(draft => draft.id === chosenDraftId);
     if (chosenDraft) {
-      saveToDraft(chosenDraft, note);
+      saveToDraft(chosenDraft, swap);
     } else if (drafts.length === 0) {
-      saveToNewDraft(note);
+      saveToNewDraft(swap);
     } else {
       showMenu({
         title: t('Note this swap in'),
         actions: [
-          ...createDraftActions(drafts, draft => saveToDraft(draft, note)),
+          ...createDraftActions(drafts, draft => saveToDraft(draft, swap)),
           {
             label: t('A new draft'),
             icon: PlusIcon,
-            onPress: () => saveToNewDraft(note),
+            onPress: () => saveToNewDraft(swap),
           },
         ],
       });

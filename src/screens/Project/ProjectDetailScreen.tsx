@@ -29,6 +29,7 @@ import { getErrorStatus } from '../../services/errors';
 import { queryProject } from '../../services/projectEndpoints';
 import { DetailsSection } from './DetailsSection';
 import { PatternSections } from './PatternSections';
+import { PreviewSection } from './PreviewSection';
 import { ProjectFooter } from './ProjectFooter';
 import { ProjectHeading } from './ProjectHeading';
 import { ProjectTopBar, TOP_BAR_HEIGHT } from './ProjectTopBar';
@@ -132,6 +133,9 @@ export function ProjectDetailScreen({
       {isBodyReady && project && (
         <>
           <YarnSection project={project} />
+          {project.ownerId === viewer.id && (
+            <PreviewSection project={project} />
+          )}
           <DetailsSection project={project} />
           <PatternSections project={project} />
           {project.status === 'published' && (

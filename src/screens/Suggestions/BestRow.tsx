@@ -4,6 +4,7 @@ import type { BestSuggestion } from '@woolgather/domain/suggestions/records';
 import type { Inventory } from '@woolgather/domain/suggestions/supplies';
 import { memo, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
+import { PreviewTile } from '../../components/color/ProjectPreview';
 import { getYarnTitle } from '../../components/stash/stashText';
 import {
   Card,
@@ -17,7 +18,6 @@ import { useResponsive } from '../../hooks/useResponsive';
 import { useYarnPlan } from '../../hooks/useYarnPlan';
 import { t } from '../../i18n';
 import { MODE_LABELS } from './modes';
-import { ProjectPreview } from './ProjectPreview';
 import { useOpenSuggestion, type SuggestionProps } from './SuggestionCard';
 
 const BestTile = memo(function BestTileContent(
@@ -38,8 +38,7 @@ const BestTile = memo(function BestTileContent(
       onPress={() => openSuggestion()}
     >
       <Card>
-        <ProjectPreview
-          variant="tile"
+        <PreviewTile
           project={project}
           colors={listPlannedColors(project.yarns, plan)}
         />

@@ -9,6 +9,7 @@ import type { Inventory } from '@woolgather/domain/suggestions/supplies';
 import { YARN_WEIGHT_LABELS } from '@woolgather/domain/yarn/weights';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { PreviewPair } from '../../components/color/ProjectPreview';
 import {
   Button,
   Card,
@@ -22,7 +23,6 @@ import { useOpenProject } from '../../hooks/useOpenProject';
 import { useYarnPlan } from '../../hooks/useYarnPlan';
 import { joinFacts, t } from '../../i18n';
 import { PairingRow } from './PairingRow';
-import { ProjectPreview } from './ProjectPreview';
 
 export interface SuggestionProps {
   project: SuggestedProject;
@@ -56,8 +56,8 @@ export const SuggestionCard = memo(function SuggestionCardContent(
   return (
     <Card className="mb-3">
       <Touchable pressedScale={0.99} onPress={() => openProject(project)}>
-        <ProjectPreview
-          variant="card"
+        <PreviewPair
+          label={t('Preview in your yarn')}
           project={project}
           colors={listPlannedColors(project.yarns, plan)}
         />

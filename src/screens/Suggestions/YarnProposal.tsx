@@ -16,6 +16,7 @@ import {
 import { CircleHalfIcon } from 'phosphor-react-native/src/icons/CircleHalf';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { PreviewHero } from '../../components/color/ProjectPreview';
 import { getStartLabel } from '../../components/notebook/entryText';
 import { useStartEntry } from '../../components/notebook/useStartEntry';
 import { ReservedYarnToggle } from '../../components/stash/ReservedYarnToggle';
@@ -31,7 +32,6 @@ import {
 import { t } from '../../i18n';
 import { AmountSection, AS_MADE } from './AmountSection';
 import { SwapRow } from './PairingRow';
-import { ProjectPreview } from './ProjectPreview';
 import { SubstitutePicker } from './SubstitutePicker';
 
 interface YarnProposalProps {
@@ -97,8 +97,8 @@ export function YarnProposal({
       header={header}
       hero={
         <Column className="pb-2">
-          <ProjectPreview
-            variant="hero"
+          <PreviewHero
+            label={t('Preview in your yarn')}
             project={project}
             colors={listPlannedColors(yarns, plan)}
           />

@@ -49,6 +49,8 @@ const PROJECT_DEFAULTS: Omit<Project, Version1ProjectField> = {
   otherNeedlesMm: [],
   finishedOn: null,
   heldWeight: null,
+  recolorable: false,
+  allowsRecolor: true,
 };
 
 const YARN_DEFAULTS: Omit<ProjectYarn, Version1YarnField> = {

@@ -90,6 +90,12 @@ export function listProjectScreens({
     { name: 'same-pattern', route: 'SamePattern', params },
     { name: 'photo-viewer', route: 'PhotoViewer', params: { uris: photoUrls } },
     { name: 'swapper', route: 'ColorSwapper', params },
+    {
+      name: 'swapper-preview',
+      route: 'ColorSwapper',
+      params,
+      steps: [selectRadio(/^Midnight/), pressButton('Open the preview')],
+    },
     { name: 'swapper-start', route: 'ColorSwapper', params: {} },
     {
       name: 'publish-yarn',

@@ -11,6 +11,7 @@ import {
   obtainCredentials,
 } from '../../support/platform-fixtures.ts';
 import { buildProjectYarn } from '../../support/project-fixtures.ts';
+import { publishDrawnProject } from '../../support/recolor-fixtures.ts';
 import { buildStashYarn } from '../../support/stash-fixtures.ts';
 import {
   buyProduct,
@@ -86,6 +87,13 @@ const ROUTE_SETUPS: Record<
   },
   'PUT /kals/{id}/finished-project': async ({ user, kal }) => {
     await getBody(user.post(`/kals/${kal.id}/milestones`, { percent: 100 }));
+  },
+  'GET /projects/{id}/recolor': async ({ user }) => {
+    const { id } = await publishDrawnProject(user, ['#224F7A']);
+    await waitUntil(
+      async () => (await getBody(user.get(`/projects/${id}`))).recolorable,
+    );
+    return { id, colors: '#B5502D' };
   },
   'GET /notebook': async () => ({ status: 'queued' }),
   'GET /kals': async () => ({ status: 'active' }),

@@ -15,6 +15,8 @@ const QUEUE_LIMITS = {
   queries: { concurrency: 3, timeoutSeconds: 10 },
   /** sharp in this process. Leaves two of libuv's four threads for files, compression and password hashes. */
   images: { concurrency: 2, timeoutSeconds: 60 },
+  /** Recolored covers, which take milliseconds. A screen of cards requests them together. */
+  previews: { concurrency: 1, timeoutSeconds: 10 },
   /** Child processes that take seconds: decoding a HEIC, probing a clip. */
   decoders: { concurrency: 2, timeoutSeconds: 60 },
   /** Storing a whole stash. */
