@@ -6,6 +6,8 @@ const BABEL_PACKAGES = [
   'react-native-config',
   'react-native-get-random-values',
   'react-native-linear-gradient',
+  'react-native-sortables',
+  'react-native-zoom-toolkit',
 ].join('|');
 
 // These publish ES modules, JSX or TypeScript. SWC compiles them many times as fast as Babel.

@@ -68,6 +68,7 @@ test('a lock leads to buying, each benefit, a lapse and a renewal', async ({
     await phone.getButton(/^Linen tote by/).click();
     await phone.getButton('Save offline').click();
     await phone.getButton('Open saved').click();
+    await phone.getButton('Start counting rows').click();
     await phone.getButton('Add one to Rows').click();
   });
 
@@ -103,7 +104,7 @@ test('a lock leads to buying, each benefit, a lapse and a renewal', async ({
     await buyPremium(phone);
     await phone.getButton(/^Linen tote.* KB/).click();
     await expect(phone.getText('Cast on 80.')).toBeVisible();
-    await expect(phone.getButton('Edit Rows: 1')).toBeVisible();
+    await expect(phone.getText('Rows · 1')).toBeVisible();
     await phone.openLink(`kals/${kal.id}`);
     await expect(phone.getButton('Post a milestone')).toBeVisible();
   });
