@@ -10,17 +10,13 @@ import { withholdMessage } from '@woolgather/domain/chat/spoilers';
 import type { ThreadReference } from '@woolgather/domain/chat/threads';
 import { MAX_KAL_MEMBERS } from '@woolgather/domain/kals/requests';
 import { RATE_LIMITS } from '@woolgather/domain/limits';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Viewer } from '../access/viewer.ts';
 import { screenContent } from '../blocks/content-screening.ts';
 import { Clock } from '../core/clock.ts';
 import { Database, type Transaction } from '../core/database/database.ts';
 import { acquireLock, runTransaction } from '../core/database/transactions.ts';
-import {
-  IdConflictError,
-  InvalidInputError,
-  NotFoundError,
-} from '../core/errors.ts';
+import { NotFoundError } from '../core/errors.ts';
 import { EventBus } from '../core/event-bus.ts';
 import {
   assertRowRateLimit,
@@ -36,7 +32,8 @@ import {
 import { users } from '../users/users.table.ts';
 import { MessageSentEvent } from './chat.events.ts';
 import { MessageReader } from './message-reader.ts';
-import { messages, type MessageRow } from './messages.table.ts';
+import { appendMessage, getParentStepId } from './messages.queries.ts';
+import { messages } from './messages.table.ts';
 import { NO_SPOILERS, type SpoilerRules } from './thread-policy.ts';
 import {
   getThreadMembership,
@@ -50,24 +47,6 @@ const MESSAGE_RATE_LIMIT: RowRateLimit = {
   userIdColumn: messages.senderId,
   createdAtColumn: messages.createdAt,
 };
-
-/** Accepts a parent that was deleted while the reply was being written. */
-async function getParentStepId(
-  transaction: Transaction,
-  threadId: string,
-  replyToId: string,
-): Promise<string | null> {
-  const [parent] = await transaction
-    .select({ stepId: messages.stepId })
-    .from(messages)
-    .where(and(eq(messages.id, replyToId), eq(messages.threadId, threadId)));
-  if (!parent) {
-    throw new InvalidInputError({
-      replyToId: 'The message that you replied to isn’t available',
-    });
-  }
-  return parent.stepId;
-}
 
 @Injectable()
 export class MessageSender {
@@ -138,7 +117,7 @@ export class MessageSender {
             thread,
           )
         : NO_SPOILERS;
-    const row = await this.appendMessage(transaction, {
+    const values = {
       id,
       threadId: thread.id,
       senderId: viewer.id,
@@ -156,7 +135,8 @@ export class MessageSender {
           replyToId &&
           (await getParentStepId(transaction, thread.id, replyToId)),
       }),
-    });
+    };
+    const row = await appendMessage(transaction, values, this.clock.now());
     const isHeld =
       thread.kind === 'kal' &&
       (await screenContent(this.events, transaction, 'message', id));
@@ -243,33 +223,5 @@ export class MessageSender {
       viewer.id,
       this.clock.now(),
     );
-  }
-
-  /** The thread's row stays locked until commit, so sequences have no gaps and become visible in order. */
-  private async appendMessage(
-    transaction: Transaction,
-    values: Omit<typeof messages.$inferInsert, 'sequence' | 'createdAt'>,
-  ): Promise<MessageRow> {
-    const [position] = await transaction
-      .update(threads)
-      .set({
-        lastSequence: sql`${threads.lastSequence} + 1`,
-        // Keeps times in sequence order when the clocks of two processes differ.
-        lastMessageAt: sql`greatest(${threads.lastMessageAt}, ${this.clock.now().toISOString()})`,
-      })
-      .where(eq(threads.id, values.threadId))
-      .returning({
-        sequence: threads.lastSequence,
-        createdAt: threads.lastMessageAt,
-      });
-    const [row] = await transaction
-      .insert(messages)
-      .values({ ...values, ...position })
-      .onConflictDoNothing({ target: messages.id })
-      .returning();
-    if (!row) {
-      throw new IdConflictError();
-    }
-    return row;
   }
 }

@@ -18,11 +18,11 @@ import { MediaUrls } from '../core/media-urls.ts';
 import { Broadcaster } from '../realtime/broadcaster.ts';
 import { toUserSummary } from '../users/user-mappers.ts';
 import { selectRowActorGroup } from './actor-groups.ts';
+import { selectHappenedAt } from './notification-conditions.ts';
 import { describeNotification } from './notification-text.ts';
 import {
   listOptOuts,
   listUnreadKeys,
-  selectHappenedAt,
   selectVisibleNotifications,
   type NotificationRow,
 } from './notifications.queries.ts';

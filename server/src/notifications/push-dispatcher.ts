@@ -22,9 +22,9 @@ import {
   type JobType,
 } from '../core/jobs/job-queue.ts';
 import { PushService } from '../push/push.service.ts';
+import { isUnread } from './notification-conditions.ts';
 import { createDigestPush, createSinglePush } from './notification-text.ts';
 import {
-  isUnread,
   listOptOuts,
   selectVisibleNotifications,
   type NotificationRow,

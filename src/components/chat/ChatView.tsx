@@ -13,6 +13,7 @@ import {
   type ReactNode,
 } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useViewer } from '../../hooks/useViewer';
 import { useWrites } from '../../hooks/useWrites';
@@ -92,6 +93,7 @@ function ThreadChat({
 }: ChatViewProps): ReactElement {
   const { id: viewerId, verified } = useViewer();
   const bottomInset = useBottomInset();
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const listRef = useRef<MessageListHandle>(null);
   const [filterStepId, setFilterStepId] = useState<string | null>();
   const [replyTo, setReplyTo] = useState<MessageQuote>();
@@ -143,7 +145,7 @@ function ThreadChat({
 
   return (
     <View className="flex-1">
-      {group?.clues && (
+      {group?.clues && !isKeyboardVisible && (
         <TopicFilter
           clues={group.clues}
           value={stepId}

@@ -1,6 +1,7 @@
 import { MAX_UNREAD_COUNT } from '@woolgather/domain/chat/threads';
 import { MAX_KAL_STEPS } from '@woolgather/domain/kals/requests';
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { getStepLabels } from '../../components/kals/stepLabels';
 import {
   Column,
@@ -70,6 +71,8 @@ export function JoinedKalView({
   onChangeSection,
 }: JoinedKalViewProps): ReactElement {
   const { canWrite, canEdit } = useKalPermissions(kal);
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
+  const isWritingMessage = section === 'chat' && isKeyboardVisible;
   const previewNotice = kal.previewStepId !== undefined && (
     <PreviewNotice kal={kal} />
   );
@@ -95,14 +98,16 @@ export function JoinedKalView({
 
   return (
     <Screen header={<KalTopBar kal={kal} />} footer={footers[section]}>
-      <Column className="px-4 pb-3">
-        <SegmentedControl
-          label={t('KAL sections')}
-          options={createSectionOptions(kal, section)}
-          value={section}
-          onChange={onChangeSection}
-        />
-      </Column>
+      {!isWritingMessage && (
+        <Column className="px-4 pb-3">
+          <SegmentedControl
+            label={t('KAL sections')}
+            options={createSectionOptions(kal, section)}
+            value={section}
+            onChange={onChangeSection}
+          />
+        </Column>
+      )}
       {section === 'progress' && <ProgressSection kal={kal} />}
       {section === 'schedule' && <ScheduleSection kal={kal} />}
       {section === 'chat' && (

@@ -87,7 +87,6 @@ export function useKalMenu(kal: KalDetail): () => void {
         icon: InfoIcon,
         onPress: () => navigation.navigate('KalAbout', { kalId }),
       },
-      { label: t('Share'), icon: ShareNetworkIcon, onPress: shareKal },
       {
         label: muted ? t('Unmute notifications') : t('Mute notifications'),
         icon: muted ? BellIcon : BellSlashIcon,
@@ -119,6 +118,7 @@ export function useKalMenu(kal: KalDetail): () => void {
     openMenu({
       title: kal.name,
       actions: [
+        { label: t('Share'), icon: ShareNetworkIcon, onPress: shareKal },
         ...(membership ? createMemberActions(membership) : []),
         ...(host && !isHost
           ? createSafetyActions({

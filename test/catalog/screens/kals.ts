@@ -54,6 +54,14 @@ export function listKalScreens({ getKalId }: Community): CatalogScreen[] {
       route: 'KalDetail',
       params: { kalId: getKalId('Second sock support group') },
     },
+    {
+      name: 'kal-prizes',
+      route: 'KalDetail',
+      params: {
+        kalId: getKalId('Second sock support group'),
+        section: 'finished',
+      },
+    },
     { name: 'kal-create', route: 'CreateKal' },
     { name: 'kal-day', route: 'CreateKal', steps: [pressButton(/^Ends/)] },
     {
