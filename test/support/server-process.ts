@@ -15,6 +15,9 @@ export const TYPESCRIPT_ARGUMENTS = [
   '--import=./dev/register-typescript.mjs',
 ];
 
+/** As in the systemd example. */
+export const RELEASE_ARGUMENTS = ['--heap-growing-percent=30'];
+
 export function createSourceEntry(path: string): ServerEntry {
   return { nodeArguments: [...TYPESCRIPT_ARGUMENTS, path] };
 }

@@ -1,10 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
-import {
-  MAX_PAGE_SIZE,
-  type Page,
-  type PageQuery,
-} from '@woolgather/domain/pagination';
+import type { Page, PageQuery } from '@woolgather/domain/pagination';
 import {
   combineDetails,
   getAddedSkeins,
@@ -36,6 +32,9 @@ import { StashYarnsAddedEvent } from './stash.events.ts';
 import { insertNewYarns, isOwnYarn, toStashYarn } from './stash.queries.ts';
 import { stashYarns, type StashYarnRow } from './stash.table.ts';
 import { YarnWriter } from './yarn-writer.ts';
+
+/** About a millisecond of the event loop, with the longest notes. */
+const STREAMED_PAGE_SIZE = 50;
 
 class YarnNotFoundError extends NotFoundError {
   constructor() {
@@ -71,7 +70,7 @@ export class StashService {
   listAllYarns(caller: Caller): Promise<AsyncGenerator<StashYarn[]>> {
     return iteratePages(cursor =>
       this.costlyWork.runTask('queries', caller, () =>
-        this.listYarns(caller, { cursor, limit: MAX_PAGE_SIZE }),
+        this.listYarns(caller, { cursor, limit: STREAMED_PAGE_SIZE }),
       ),
     );
   }
