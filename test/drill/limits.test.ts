@@ -349,6 +349,10 @@ describe('a request', () => {
       insert into kal_members (kal_id, user_id, joined_at) select $1, id, now() from added`,
       [records.kal.id, MAX_KAL_MEMBERS - 3],
     );
+    await deployment.queryRows(
+      'update kals set progress_histogram = $2 where id = $1',
+      [records.kal.id, { 0: MAX_KAL_MEMBERS - 1 }],
+    );
     await getBody((await deployment.createUser(server)).post(joinPath));
     const extraUser = await deployment.createUser(server);
     await expectRefusal(() => extraUser.post(joinPath), 409, /5,000/);

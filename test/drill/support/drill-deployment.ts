@@ -1,11 +1,17 @@
 import { afterAll, inject } from 'vitest';
 import { createDeployment } from '../../support/deployment.ts';
-import { RELEASE_ARGUMENTS, type ServerEntry } from '../../support/server-process.ts';
+import {
+  RELEASE_ARGUMENTS,
+  type ServerEntry,
+} from '../../support/server-process.ts';
 import { startNginx } from './nginx.ts';
 import { startCluster } from './postgres-cluster.ts';
 
 export function createReleaseEntry(path = 'server/dist/main.js'): ServerEntry {
-  return { nodeArguments: [...RELEASE_ARGUMENTS, path], cwd: inject('releaseDirectory') };
+  return {
+    nodeArguments: [...RELEASE_ARGUMENTS, path],
+    cwd: inject('releaseDirectory'),
+  };
 }
 
 /**

@@ -79,7 +79,7 @@ test('a member with too many tasks waiting is refused', async () => {
   const queue = createQueue();
 
   const outcomes = await Promise.allSettled(
-    Array.from({ length: 65 }, () =>
+    Array.from({ length: 257 }, () =>
       queue.runTask({ id: 'a' }, async () => {}),
     ),
   );

@@ -3,7 +3,7 @@ import pLimit, { type LimitFunction } from 'p-limit';
 import { UnavailableError } from '../errors.ts';
 import { KeyedLimiter } from './keyed-limiter.ts';
 
-const MAX_TASKS_PER_MEMBER = 64;
+const MAX_TASKS_PER_MEMBER = 256;
 const MAX_WAITING_MEMBERS = 2000;
 
 const logger = new Logger('CostlyWork');
