@@ -16,7 +16,7 @@ import { listNotebookScreens } from './screens/notebook.ts';
 import { listPatternScreens } from './screens/patterns.ts';
 import { createModeratedSession } from './screens/moderated.ts';
 import { listSubscriberScreens, STORE_SCREENS } from './screens/premium.ts';
-import { listProjectScreens } from './screens/projects.ts';
+import { listMakerScreens, listProjectScreens } from './screens/projects.ts';
 import { listStashScreens } from './screens/stash.ts';
 import { listRemoteScreens, OWN_LIST_SCREENS } from './screens/states.ts';
 import { listVideoScreens } from './screens/videos.ts';
@@ -58,6 +58,7 @@ export const SESSION_FACTORIES: Record<string, SessionFactory> = {
   premium: async community => ({
     user: await community.signIn('premium'),
     screens: [
+      ...listMakerScreens(community),
       ...listHostScreens(community),
       ...listSubscriberScreens(community),
     ],

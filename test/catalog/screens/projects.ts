@@ -39,6 +39,17 @@ function scrollToText(text: string): Step {
       .evaluate(element => element.scrollIntoView({ block: 'center' }));
 }
 
+export function listMakerScreens({ getProjectId }: Community): CatalogScreen[] {
+  return [
+    {
+      name: 'own-project',
+      route: 'ProjectDetail',
+      params: { projectId: getProjectId('Harbor yoke') },
+      steps: [scrollToText('In other yarns')],
+    },
+  ];
+}
+
 export function listProjectScreens({
   getProjectId,
   photoFile,
