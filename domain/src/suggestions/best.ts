@@ -26,14 +26,18 @@ export function needsNoWarning(
   projectNeeds: Need[],
 ): boolean {
   const needs = inheritFiberKinds(projectNeeds);
-  if (needs[0].fiberKind === null || !matchProject(mode, inventory, needs)) {
-    return false;
-  }
   const isSuitable = (supply: Supply, need: Need) =>
     supply.fiberKind === need.fiberKind &&
     canBeBest(supply) &&
     (mode === 'any_color' ? fitsNeed(supply, need) : coversNeed(supply, need));
   const { requiredSupply } = inventory;
+  if (
+    needs[0].fiberKind === null ||
+    (requiredSupply && !needs.some(need => isSuitable(requiredSupply, need))) ||
+    !matchProject(mode, inventory, needs)
+  ) {
+    return false;
+  }
   // Two entries of one color can't stand in for two colors, so only the first counts.
   const suppliesByColor = new Map([
     [requiredSupply?.yarn.colorHex, requiredSupply],

@@ -11,10 +11,16 @@ import {
 import { projects } from '../projects/projects.table.ts';
 import { PUBLISHED_MS } from './index/block-loader.ts';
 import { findBlock, findProjectIndex } from './index/block.ts';
-import { listPassingProjects, passesFilters } from './index/filter-columns.ts';
+import { passesFilters } from './index/filter-columns.ts';
+import {
+  createAnyColorPrefilter,
+  createOneShortPrefilter,
+} from './prefilters.ts';
 import {
   compareIds,
+  findRequiredCandidates,
   getEntryKey,
+  listProjects,
   matchProjects,
   type MatchFinder,
   type Prefilter,
@@ -42,10 +48,17 @@ function comparePositions(first: FeedPosition, second: FeedPosition): number {
  * are found by reading the feed, and rare ones by scanning the index and looking up their scores.
  */
 export class FeedOrderFinder implements MatchFinder<FeedPosition> {
+  private readonly prefilter: Prefilter;
+
   constructor(
     private readonly search: Search,
-    private readonly prefilter: Prefilter,
-  ) {}
+    private readonly mode: 'one_short' | 'any_color',
+  ) {
+    this.prefilter =
+      mode === 'one_short'
+        ? createOneShortPrefilter(search)
+        : createAnyColorPrefilter(search);
+  }
 
   async findMatches(after: FeedPosition, count: number): Promise<FeedMatch[]> {
     const { database, blocks, filterTests, slicer } = this.search;
@@ -120,7 +133,11 @@ export class FeedOrderFinder implements MatchFinder<FeedPosition> {
     maxScore: number,
     count: number,
   ): Promise<ProjectMatch[]> {
-    const { blocks, filterTests, slicer } = this.search;
+    const { blocks, slicer } = this.search;
+    const candidates =
+      this.mode === 'one_short'
+        ? await findRequiredCandidates(this.search)
+        : null;
     const matches: ProjectMatch[] = [];
     let surelyBelowCount = 0;
     let earliestMs = -Infinity;
@@ -128,11 +145,7 @@ export class FeedOrderFinder implements MatchFinder<FeedPosition> {
       if (block.endMs <= earliestMs) {
         break;
       }
-      const indexes = listPassingProjects(
-        filterTests,
-        block.filterColumns,
-        block.projectCount,
-      );
+      const indexes = listProjects(this.search, candidates, block);
       for (const match of matchProjects(
         this.search,
         this.prefilter,

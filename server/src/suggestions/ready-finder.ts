@@ -5,12 +5,12 @@ import {
 } from '@woolgather/domain/validation/scalars';
 import { defineObject, type Infer } from '@woolgather/domain/validation/schema';
 import { decodeCursor } from '../core/database/pagination.ts';
-import type { Block } from './index/block.ts';
 import { estimateCellCount, type Candidates } from './index/color-index.ts';
-import { listPassingProjects, passesFilters } from './index/filter-columns.ts';
 import { createReadyPrefilter } from './prefilters.ts';
 import {
   compareIds,
+  findRequiredCandidates,
+  listProjects,
   matchProjects,
   type MatchFinder,
   type Search,
@@ -65,12 +65,7 @@ export class ReadyFinder implements MatchFinder<ReadyPosition> {
     const { colorIndex, stash, inventory, slicer } = this.search;
     const { supplies } = stash;
     if (inventory.requiredSupply) {
-      const candidates = await colorIndex.findCandidates(
-        [inventory.requiredSupply],
-        SIMILAR_DELTA_E,
-        Infinity,
-        slicer,
-      );
+      const candidates = await findRequiredCandidates(this.search);
       return this.rankProjects(candidates, after, count, SIMILAR_DELTA_E);
     }
     let radius =
@@ -116,21 +111,9 @@ export class ReadyFinder implements MatchFinder<ReadyPosition> {
       .slice(0, SAMPLE_BLOCK_COUNT)
       .every(
         block =>
-          this.listProjects(null, block).length <=
+          listProjects(this.search, null, block).length <=
           block.projectCount * NARROW_FILTER_SHARE,
       );
-  }
-
-  /** The projects of `block` that pass the filters: its `candidates`, or all if those leave the block out. */
-  private listProjects(candidates: Candidates | null, block: Block): number[] {
-    const { filterTests } = this.search;
-    const { filterColumns, projectCount } = block;
-    return (
-      candidates
-        ?.get(block)
-        ?.filter(index => passesFilters(filterTests, filterColumns, index)) ??
-      listPassingProjects(filterTests, filterColumns, projectCount)
-    );
   }
 
   /** The `count` best matches, of which those that average at most `maxAverage` are complete. */
@@ -149,7 +132,7 @@ export class ReadyFinder implements MatchFinder<ReadyPosition> {
     const prefilter = createReadyPrefilter(search, range);
     let best: ReadyPosition[] = [];
     for (const block of search.blocks) {
-      const indexes = this.listProjects(candidates, block);
+      const indexes = listProjects(this.search, candidates, block);
       const matches = matchProjects(search, prefilter, block, indexes);
       if (matches.length > 0) {
         best = [...best, ...(matches as ReadyPosition[])]

@@ -1,8 +1,14 @@
+import { SIMILAR_DELTA_E } from '@woolgather/domain/color/distance';
 import type { Match } from '@woolgather/domain/suggestions/rules';
 import type { Inventory, Need } from '@woolgather/domain/suggestions/supplies';
 import type { Database } from '../core/database/database.ts';
 import { readNeeds, readProjectId, type Block } from './index/block.ts';
-import type { FilterTest } from './index/filter-columns.ts';
+import type { Candidates } from './index/color-index.ts';
+import {
+  listPassingProjects,
+  passesFilters,
+  type FilterTest,
+} from './index/filter-columns.ts';
 import type { IndexContents } from './index/suggestion-index.ts';
 import type { PreparedStash } from './prepared-stash.ts';
 import type { TimeSlicer } from './time-slicer.ts';
@@ -52,6 +58,37 @@ export function compareIds(
   second: { id: string },
 ): number {
   return Number(first.id < second.id) - Number(first.id > second.id);
+}
+
+/** The projects with a color that the required supply could cover. Null if no supply is required. */
+export async function findRequiredCandidates({
+  colorIndex,
+  inventory: { requiredSupply },
+  slicer,
+}: Search): Promise<Candidates | null> {
+  return requiredSupply
+    ? colorIndex.findCandidates(
+        [requiredSupply],
+        SIMILAR_DELTA_E,
+        Infinity,
+        slicer,
+      )
+    : null;
+}
+
+/** The projects of `block` that pass the filters: its `candidates`, or all if those leave the block out. */
+export function listProjects(
+  { filterTests }: Search,
+  candidates: Candidates | null,
+  block: Block,
+): number[] {
+  const { filterColumns, projectCount } = block;
+  return (
+    candidates
+      ?.get(block)
+      ?.filter(index => passesFilters(filterTests, filterColumns, index)) ??
+    listPassingProjects(filterTests, filterColumns, projectCount)
+  );
 }
 
 /** The matches among the projects at `indexes` in `block`. */

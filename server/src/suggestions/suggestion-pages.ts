@@ -15,10 +15,6 @@ import {
 import { projects } from '../projects/projects.table.ts';
 import { users } from '../users/users.table.ts';
 import { FeedOrderFinder } from './feed-order-finder.ts';
-import {
-  createAnyColorPrefilter,
-  createOneShortPrefilter,
-} from './prefilters.ts';
 import { ReadyFinder } from './ready-finder.ts';
 import {
   getEntryKey,
@@ -71,18 +67,9 @@ export class SuggestionPages {
     search: Search,
     query: Pick<SuggestionQuery, 'mode' | 'cursor' | 'limit'>,
   ): Promise<Page<Suggestion>> {
-    if (query.mode === 'ready') {
-      return this.fillPage(viewerId, new ReadyFinder(search), query);
-    }
-    const prefilter =
-      query.mode === 'one_short'
-        ? createOneShortPrefilter(search)
-        : createAnyColorPrefilter(search);
-    return this.fillPage(
-      viewerId,
-      new FeedOrderFinder(search, prefilter),
-      query,
-    );
+    return query.mode === 'ready'
+      ? this.fillPage(viewerId, new ReadyFinder(search), query)
+      : this.fillPage(viewerId, new FeedOrderFinder(search, query.mode), query);
   }
 
   private async fillPage<Position>(

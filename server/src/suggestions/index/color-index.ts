@@ -96,19 +96,28 @@ export class ColorIndex {
         indexes.push(projectIndexes[entry]);
       }
     };
-    await slicer.visitItems(supplies, ({ yarn, lab }) => {
-      if (lab && count <= maxCount) {
-        this.visitNearEntries(
-          YARN_WEIGHTS.indexOf(yarn.weight),
-          lab,
-          radius,
-          addEntry,
-        );
+    const reach = (radius + ROUNDING_MARGIN) / LAB_STEP;
+    for (const { yarn, lab } of supplies) {
+      if (!lab) {
+        continue;
       }
-    });
-    return count <= maxCount
-      ? new Map(blocks.map((block, index) => [block, indexLists[index]]))
-      : null;
+      const weight = YARN_WEIGHTS.indexOf(yarn.weight);
+      const lastCellL = getCell(lab.l / LAB_STEP + reach);
+      for (
+        let cellL = getCell(lab.l / LAB_STEP - reach);
+        cellL <= lastCellL;
+        cellL++
+      ) {
+        this.visitNearEntries(weight, cellL, lab, reach, addEntry);
+        if (count > maxCount) {
+          return null;
+        }
+        if (slicer.isSliceOver()) {
+          await slicer.waitForNextSlice();
+        }
+      }
+    }
+    return new Map(blocks.map((block, index) => [block, indexLists[index]]));
   }
 
   private getBucket(weight: number, l: number, a: number, b: number): number {
@@ -146,39 +155,33 @@ export class ColorIndex {
     );
   }
 
-  /** May include needs of another weight that share a bucket. */
+  /** Visits one plane of cells, within `reach` steps of `lab`. May include needs of another weight that share a bucket. */
   private visitNearEntries(
     weight: number,
+    cellL: number,
     lab: Lab,
-    radius: number,
+    reach: number,
     visitEntry: (entry: number) => void,
   ): void {
     const { bucketOffsets, labs } = this;
     const l = lab.l / LAB_STEP;
     const a = lab.a / LAB_STEP;
     const b = lab.b / LAB_STEP;
-    const reach = (radius + ROUNDING_MARGIN) / LAB_STEP;
-    for (let cellL = getCell(l - reach); cellL <= getCell(l + reach); cellL++) {
+    for (let cellA = getCell(a - reach); cellA <= getCell(a + reach); cellA++) {
       for (
-        let cellA = getCell(a - reach);
-        cellA <= getCell(a + reach);
-        cellA++
+        let cellB = getCell(b - reach);
+        cellB <= getCell(b + reach);
+        cellB++
       ) {
-        for (
-          let cellB = getCell(b - reach);
-          cellB <= getCell(b + reach);
-          cellB++
-        ) {
-          const bucket = this.getBucket(weight, cellL, cellA, cellB);
-          const end = bucketOffsets[bucket + 1];
-          for (let entry = bucketOffsets[bucket]; entry < end; entry++) {
-            const deltaL = labs[entry * 3] - l;
-            const deltaA = labs[entry * 3 + 1] - a;
-            const deltaB = labs[entry * 3 + 2] - b;
-            const square = deltaL * deltaL + deltaA * deltaA + deltaB * deltaB;
-            if (square <= reach * reach) {
-              visitEntry(entry);
-            }
+        const bucket = this.getBucket(weight, cellL, cellA, cellB);
+        const end = bucketOffsets[bucket + 1];
+        for (let entry = bucketOffsets[bucket]; entry < end; entry++) {
+          const deltaL = labs[entry * 3] - l;
+          const deltaA = labs[entry * 3 + 1] - a;
+          const deltaB = labs[entry * 3 + 2] - b;
+          const square = deltaL * deltaL + deltaA * deltaA + deltaB * deltaB;
+          if (square <= reach * reach) {
+            visitEntry(entry);
           }
         }
       }
