@@ -125,18 +125,22 @@ test('a queue is filled, reordered and shopped for', async ({
   await phone.openTab('Profile');
   await phone.getButton(/^Notebook/).click();
 
-  const handle = phone.getButton('Reorder Harbor hat');
-  await handle.hover();
-  const { x, y, width } = await handle.boundingBox();
+  await phone.getButton('Reorder Harbor hat').hover();
+  const row = phone.getButton(/^Harbor hat/);
+  const { x, y, width } = await row.boundingBox();
   await page.mouse.down();
   await expect
-    .poll(async () => (await handle.boundingBox()).width)
+    .poll(async () => (await row.boundingBox()).width)
     .toBeGreaterThan(width);
-  await page.mouse.move(x, y - 70, { steps: 10 });
+  await page.mouse.move(x + width, y - 40, { steps: 10 });
   await page.mouse.up();
   await expect
     .poll(() => listEntries(user))
     .toMatchObject([{ title: 'Harbor hat' }, { title: 'Socks' }]);
+
+  await phone.getButton('Reorder Socks').click({ delay: 400 });
+  await phone.getButton('Move up').click();
+  await expect.poll(async () => (await listEntries(user))[0].title).toBe('Socks');
 
   await phone.getButton('Shopping list · 1').click();
   await page.getByRole('checkbox', { name: /^350 yd of Navy/ }).click();

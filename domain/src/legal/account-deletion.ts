@@ -8,7 +8,7 @@ export const ACCOUNT_DELETION: LegalDocument = {
   sections: [
     {
       heading: 'What is erased',
-      body: 'Your profile, projects, photos, videos, comments, likes, messages, milestones, stash and unspent tokens are erased within 30 days.',
+      body: 'Your profile, projects, photos, videos, comments, likes, messages, milestones, stash, notebook and unspent tokens are erased within 30 days.',
     },
     {
       heading: 'What stays',

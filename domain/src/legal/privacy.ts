@@ -17,7 +17,7 @@ export const PRIVACY_POLICY: LegalDocument = {
     },
     {
       heading: 'What you make and do',
-      body: 'We store what you post, like, send and report, your stash, your KALs and the members you block. Other members see your profile and what you publish. Your stash is private. Messages are seen by the people you send them to, and by a moderator if one is reported. A report about a member can include the latest messages between the two of you.',
+      body: 'We store what you post, like, send and report, your stash, your notebook, your KALs and the members you block. Other members see your profile and what you publish. Your stash and notebook are private. Messages are seen by the people you send them to, and by a moderator if one is reported. A report about a member can include the latest messages between the two of you.',
     },
     {
       heading: 'Your notebook and patterns',

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { MAX_COUNTERS } from '@woolgather/domain/notebook/counter-requests';
 import { ArrowUUpLeftIcon } from 'phosphor-react-native/src/icons/ArrowUUpLeft';
-import { StackPlusIcon } from 'phosphor-react-native/src/icons/StackPlus';
+import { PlusSquareIcon } from 'phosphor-react-native/src/icons/PlusSquare';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useCounters } from '../../hooks/useCounters';
@@ -48,7 +48,7 @@ export function CounterPanel({ entryId }: { entryId: string }): ReactElement {
     return (
       <Button
         label={t('Add a counter')}
-        icon={StackPlusIcon}
+        icon={PlusSquareIcon}
         variant="ghost"
         onPress={openEditor}
       />
@@ -63,7 +63,7 @@ export function CounterPanel({ entryId }: { entryId: string }): ReactElement {
           onSelect={selectCounter}
         />
         <IconButton
-          icon={StackPlusIcon}
+          icon={PlusSquareIcon}
           size={20}
           label={t('Add a counter')}
           disabled={counters.length >= MAX_COUNTERS}

@@ -14,7 +14,7 @@ import { SectionLink } from './SectionLink';
 
 const MAX_ENTRY_COUNT = 10;
 const MAX_CARD_WIDTH = 400;
-const NEXT_CARD_PEEK = 56;
+const NEXT_CARD_PEEK = 28;
 
 /** The member's active entries and KALs. Renders nothing if they have none. It scrolls out through its parent's padding. */
 export const OnTheNeedles = memo(

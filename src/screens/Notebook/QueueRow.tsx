@@ -1,28 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import {
-  needsPurchase,
-  type Allocation,
-} from '@woolgather/domain/notebook/allocation';
+import { needsPurchase, type Allocation } from '@woolgather/domain/notebook/allocation';
 import type { NotebookEntry } from '@woolgather/domain/notebook/records';
-import { ArrowDownIcon } from 'phosphor-react-native/src/icons/ArrowDown';
-import { ArrowLineDownIcon } from 'phosphor-react-native/src/icons/ArrowLineDown';
-import { ArrowLineUpIcon } from 'phosphor-react-native/src/icons/ArrowLineUp';
-import { ArrowUpIcon } from 'phosphor-react-native/src/icons/ArrowUp';
 import { DotsSixVerticalIcon } from 'phosphor-react-native/src/icons/DotsSixVertical';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Sortable from 'react-native-sortables';
 import { EntryPicture } from '../../components/notebook/EntryPicture';
-import {
-  describeNeededYarn,
-  describePlan,
-} from '../../components/notebook/entryText';
-import {
-  IconButton,
-  Text,
-  Touchable,
-  useActionMenu,
-} from '../../components/ui';
+import { describeNeededYarn, describePlan } from '../../components/notebook/entryText';
+import { Icon, Text, Touchable } from '../../components/ui';
 import { useFormatLength } from '../../hooks/useFormatLength';
 import { useResponsive } from '../../hooks/useResponsive';
 import { t } from '../../i18n';
@@ -30,21 +15,17 @@ import { t } from '../../i18n';
 interface QueueRowProps {
   entry: NotebookEntry;
   allocations: Allocation[];
-  index: number;
-  lastIndex: number;
-  onMove: (toIndex: number) => void;
+  /** Opens the menu that stands in for a drag. Absent if there is no other row. */
+  onReorder?: () => void;
 }
 
 export function QueueRow({
   entry,
   allocations,
-  index,
-  lastIndex,
-  onMove,
+  onReorder,
 }: QueueRowProps): ReactElement {
   const navigation = useNavigation();
   const formatLength = useFormatLength();
-  const showMenu = useActionMenu();
   const { hasLargeText } = useResponsive();
   const needs = allocations.filter(needsPurchase);
   const isCovered = allocations.length > 0 && needs.length === 0;
@@ -60,34 +41,6 @@ export function QueueRow({
           yarn: describeNeededYarn(needs[0]),
         })
       : t('Needs {{count}} yarns', { count: needs.length });
-  }
-
-  function showMoveMenu(): void {
-    showMenu({
-      title: entry.title,
-      actions: [
-        index > 1 && {
-          label: t('Move to the top'),
-          icon: ArrowLineUpIcon,
-          onPress: () => onMove(0),
-        },
-        index > 0 && {
-          label: t('Move up'),
-          icon: ArrowUpIcon,
-          onPress: () => onMove(index - 1),
-        },
-        index < lastIndex && {
-          label: t('Move down'),
-          icon: ArrowDownIcon,
-          onPress: () => onMove(index + 1),
-        },
-        index < lastIndex - 1 && {
-          label: t('Move to the end'),
-          icon: ArrowLineDownIcon,
-          onPress: () => onMove(lastIndex),
-        },
-      ],
-    });
   }
 
   return (
@@ -112,16 +65,19 @@ export function QueueRow({
           </Text>
         </View>
       </Touchable>
-      {lastIndex > 0 && (
+      {onReorder && (
         <Sortable.Handle>
-          <IconButton
-            icon={DotsSixVerticalIcon}
-            label={t('Reorder {{title}}', { title: entry.title })}
-            size={20}
-            tone="soft"
-            weight="bold"
-            onPress={showMoveMenu}
-          />
+          <View
+            accessible
+            role="button"
+            aria-label={t('Reorder {{title}}', { title: entry.title })}
+            accessibilityActions={[{ name: 'activate' }]}
+            onAccessibilityAction={onReorder}
+            onAccessibilityTap={onReorder}
+            className="h-16 w-touch items-center justify-center"
+          >
+            <Icon icon={DotsSixVerticalIcon} tone="soft" weight="bold" />
+          </View>
         </Sortable.Handle>
       )}
     </View>

@@ -2,6 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { buildShoppingList } from '@woolgather/domain/notebook/allocation';
 import { getQueueMoves } from '@woolgather/domain/notebook/queue';
 import type { NotebookEntry } from '@woolgather/domain/notebook/records';
+import { ArrowDownIcon } from 'phosphor-react-native/src/icons/ArrowDown';
+import { ArrowLineDownIcon } from 'phosphor-react-native/src/icons/ArrowLineDown';
+import { ArrowLineUpIcon } from 'phosphor-react-native/src/icons/ArrowLineUp';
+import { ArrowUpIcon } from 'phosphor-react-native/src/icons/ArrowUp';
 import type { ReactElement } from 'react';
 import Sortable, { type SortableGridProps } from 'react-native-sortables';
 import { SectionLink } from '../../components/notebook/SectionLink';
@@ -40,6 +44,35 @@ export function QueueSection({
     }
   }
 
+  function showMoveMenu(index: number): void {
+    const lastIndex = entries.length - 1;
+    showMenu({
+      title: entries[index].title,
+      actions: [
+        index > 1 && {
+          label: t('Move to the top'),
+          icon: ArrowLineUpIcon,
+          onPress: () => moveEntry(index, 0),
+        },
+        index > 0 && {
+          label: t('Move up'),
+          icon: ArrowUpIcon,
+          onPress: () => moveEntry(index, index - 1),
+        },
+        index < lastIndex && {
+          label: t('Move down'),
+          icon: ArrowDownIcon,
+          onPress: () => moveEntry(index, index + 1),
+        },
+        index < lastIndex - 1 && {
+          label: t('Move to the end'),
+          icon: ArrowLineDownIcon,
+          onPress: () => moveEntry(index, lastIndex),
+        },
+      ],
+    });
+  }
+
   return (
     <Section
       title={t('Queue')}
@@ -65,13 +98,14 @@ export function QueueSection({
         <Sortable.Grid
           data={shownItems}
           customHandle
+          dragActivationDelay={0}
           overDrag="vertical"
           activeItemScale={1.02}
           inactiveItemOpacity={1}
           enableActiveItemSnap={false}
           scrollableRef={scrollRef}
           onDragStart={() => haptics.trigger('selection')}
-          onDragEnd={({ fromIndex, toIndex }) => moveEntry(fromIndex, toIndex)}
+          onDragEnd={({ fromIndex, toIndex }) => fromIndex === toIndex ? showMoveMenu(fromIndex) : moveEntry(fromIndex, toIndex)}
           renderItem={({ item: entry, index }) => (
             <ListGroupItem
               isFirst={index === 0}
@@ -82,9 +116,7 @@ export function QueueSection({
                 allocations={allocations.filter(
                   allocation => allocation.entry.id === entry.id,
                 )}
-                index={index}
-                lastIndex={entries.length - 1}
-                onMove={toIndex => moveEntry(index, toIndex)}
+                onReorder={entries.length > 1 ? () => showMoveMenu(index) : undefined}
               />
             </ListGroupItem>
           )}

@@ -25,7 +25,7 @@ export function EntryHeading({
     <View className={`gap-3 ${hasLargeText ? '' : 'flex-row items-center'}`}>
       <EntryPicture entry={entry} width={96} />
       <View className={hasLargeText ? '' : 'flex-1'}>
-        <Text role="heading" variant="title">
+        <Text role="heading" variant="title" numberOfLines={3}>
           {title}
         </Text>
         <Text variant="caption" tone="soft">
