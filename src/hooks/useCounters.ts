@@ -11,6 +11,7 @@ import { counterSelected } from '../store/notebook/countersSlice';
 import { stepCounter, undoCountChange } from '../store/notebook/counterThunks';
 import { selectNotebookEntry } from '../store/notebook/entrySelectors';
 import type { RootState } from '../store/rootReducer';
+import { useFocusedSelector } from './useFocusedSelector';
 
 export interface Counters {
   counters: Counter[];
@@ -44,7 +45,7 @@ function getHapticEffect(movedCounters: Counter[]): HapticEffect {
 export function useCounters(entryId: string): Counters {
   const store = useAppStore();
   const { haptics } = useDevice();
-  const counters = useAppSelector(state => selectCounters(state, entryId));
+  const counters = useFocusedSelector(state => selectCounters(state, entryId));
   const selectedId = useAppSelector(
     state => state.counters.selectedIds[entryId],
   );

@@ -7,18 +7,19 @@ import {
   selectOpenEntries,
   selectUnsentCreation,
 } from '../store/notebook/entrySelectors';
+import { useFocusedSelector } from './useFocusedSelector';
 import { useQuery } from './useQuery';
 
 /** The active entries, then the paused, then the queue. The phone keeps them all, with their counts. */
 export function useOpenEntries(): NotebookEntry[] {
-  return useAppSelector(selectOpenEntries);
+  return useFocusedSelector(selectOpenEntries);
 }
 
 /** The open entry that matches, such as that of a project or a KAL. Of several, one counted on this phone comes first. */
 export function useOpenEntry(
   isMatch: (entry: NotebookEntry) => boolean,
 ): NotebookEntry | undefined {
-  return useAppSelector(state => {
+  return useFocusedSelector(state => {
     const entries = selectOpenEntries(state).filter(isMatch);
     return (
       entries.find(({ id }) => id in state.counters.selectedIds) ?? entries[0]
@@ -43,7 +44,7 @@ export function useNotebookEntry(entryId: string | undefined): EntryState {
   const { error, refetch } = useQuery(
     entryId && isSent ? queryEntry(entryId) : undefined,
   );
-  const entry = useAppSelector(state =>
+  const entry = useFocusedSelector(state =>
     entryId ? selectNotebookEntry(state, entryId) : undefined,
   );
   return { entry, error, refetch };

@@ -140,7 +140,9 @@ test('a queue is filled, reordered and shopped for', async ({
 
   await phone.getButton('Reorder Socks').click({ delay: 400 });
   await phone.getButton('Move up').click();
-  await expect.poll(async () => (await listEntries(user))[0].title).toBe('Socks');
+  await expect
+    .poll(async () => (await listEntries(user))[0].title)
+    .toBe('Socks');
 
   await phone.getButton('Shopping list · 1').click();
   await page.getByRole('checkbox', { name: /^350 yd of Navy/ }).click();

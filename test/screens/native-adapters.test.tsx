@@ -6,6 +6,7 @@ import { nativeFiles } from '../../src/device/native/nativeFiles';
 import { nativeMediaPicker } from '../../src/device/native/nativeMediaPicker';
 import { createNativePlatformAuth } from '../../src/device/native/nativePlatformAuth';
 import { NativeVideoPlayer } from '../../src/device/native/NativeVideoPlayer';
+import { nativeWakeLock } from '../../src/device/native/nativeWakeLock';
 
 const { ImagePicker, ReactNativeBlobUtil, RNAppAuth, RNPermissions } =
   nativeModules;
@@ -87,4 +88,15 @@ test('the video player reports the native view’s buffering', () => {
   });
 
   expect(handleBufferingChange).toHaveBeenCalledWith(true);
+});
+
+test('the display stays on until its last holder releases it', () => {
+  const { deactivate } = nativeModules.ReactNativeKCKeepAwake;
+  const releaseFirst = nativeWakeLock.acquire();
+  const releaseSecond = nativeWakeLock.acquire();
+
+  releaseFirst();
+  expect(deactivate).not.toHaveBeenCalled();
+  releaseSecond();
+  expect(deactivate).toHaveBeenCalledTimes(1);
 });

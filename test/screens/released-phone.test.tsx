@@ -1,5 +1,6 @@
 import { expect, jest, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { MemoryServer } from '../memory-api/memory-server';
 import { createMemoryFiles } from '../support/memory-device';
 import { loadReleasedPhone, RELEASE } from '../support/release-fixtures';
@@ -58,4 +59,16 @@ test('a saved pattern opens with its mark and counters', async () => {
   ).toBeChecked();
   expect(await screen.findByText(/Rows\D+12/)).toBeOnTheScreen();
   expect(screen.getByText(/Decreases\D+3/)).toBeOnTheScreen();
+});
+
+test('a tap adds to the counter that was selected, and is felt and announced', async () => {
+  const { device } = await launchReleasedPhone('saved');
+  await pressControl(/^Ember beanie/);
+
+  await pressControl('Add one to Decreases');
+
+  expect(device.haptics.trigger).toHaveBeenLastCalledWith('impact');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Decreases: 4',
+  );
 });

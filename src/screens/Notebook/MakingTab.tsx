@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NotebookEntry } from '@woolgather/domain/notebook/records';
 import { NotebookIcon } from 'phosphor-react-native/src/icons/Notebook';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import { EntryRow } from '../../components/notebook/EntryRow';
@@ -24,7 +24,7 @@ import { t } from '../../i18n';
 import { queryOpenEntries } from '../../services/notebookEndpoints';
 import { SCREEN_PADDING } from '../../theme/tokens';
 import { CARD_GAP, EntryCard } from './EntryCard';
-import { QueueSection } from './QueueSection';
+import { QueueSection, type QueueSectionProps } from './QueueSection';
 import { useShownItems } from './useShownItems';
 
 function ActiveSection(): ReactElement | null {
@@ -60,6 +60,25 @@ function PausedSection({
   );
 }
 
+/** Memoized, because the tab's queries render it at every tap on a counter, even while it is covered. */
+const EntrySections = memo(function EntrySectionsContent({
+  scrollRef,
+}: Pick<QueueSectionProps, 'scrollRef'>): ReactElement {
+  const entries = useOpenEntries();
+  const listByStatus = (status: NotebookEntry['status']): NotebookEntry[] =>
+    entries.filter(entry => entry.status === status);
+  return (
+    <>
+      <OfflineBanner
+        message={t('Changes are kept on this phone until you’re back.')}
+      />
+      <ActiveSection />
+      <QueueSection entries={listByStatus('queued')} scrollRef={scrollRef} />
+      <PausedSection entries={listByStatus('paused')} />
+    </>
+  );
+});
+
 export function MakingTab({ onAdd }: { onAdd: () => void }): ReactElement {
   const navigation = useNavigation();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
@@ -71,8 +90,6 @@ export function MakingTab({ onAdd }: { onAdd: () => void }): ReactElement {
     useQuery(queryOpenEntries('queued')),
   ];
   const missingList = lists.find(list => !list.data);
-  const listByStatus = (status: NotebookEntry['status']): NotebookEntry[] =>
-    entries.filter(entry => entry.status === status);
   const refreshLists = (): void => lists.forEach(list => list.refetch());
 
   function renderPlaceholder(): ReactElement {
@@ -119,17 +136,7 @@ export function MakingTab({ onAdd }: { onAdd: () => void }): ReactElement {
         {entries.length === 0 ? (
           renderPlaceholder()
         ) : (
-          <>
-            <OfflineBanner
-              message={t('Changes are kept on this phone until you’re back.')}
-            />
-            <ActiveSection />
-            <QueueSection
-              entries={listByStatus('queued')}
-              scrollRef={scrollRef}
-            />
-            <PausedSection entries={listByStatus('paused')} />
-          </>
+          <EntrySections scrollRef={scrollRef} />
         )}
       </Column>
     </Animated.ScrollView>

@@ -1,12 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import { needsPurchase, type Allocation } from '@woolgather/domain/notebook/allocation';
+import {
+  needsPurchase,
+  type Allocation,
+} from '@woolgather/domain/notebook/allocation';
 import type { NotebookEntry } from '@woolgather/domain/notebook/records';
 import { DotsSixVerticalIcon } from 'phosphor-react-native/src/icons/DotsSixVertical';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Sortable from 'react-native-sortables';
 import { EntryPicture } from '../../components/notebook/EntryPicture';
-import { describeNeededYarn, describePlan } from '../../components/notebook/entryText';
+import {
+  describeNeededYarn,
+  describePlan,
+} from '../../components/notebook/entryText';
 import { Icon, Text, Touchable } from '../../components/ui';
 import { useFormatLength } from '../../hooks/useFormatLength';
 import { useResponsive } from '../../hooks/useResponsive';

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { buildShoppingList } from '@woolgather/domain/notebook/allocation';
 import { getQueueMoves } from '@woolgather/domain/notebook/queue';
 import type { NotebookEntry } from '@woolgather/domain/notebook/records';
 import { ArrowDownIcon } from 'phosphor-react-native/src/icons/ArrowDown';
@@ -9,16 +8,24 @@ import { ArrowUpIcon } from 'phosphor-react-native/src/icons/ArrowUp';
 import type { ReactElement } from 'react';
 import Sortable, { type SortableGridProps } from 'react-native-sortables';
 import { SectionLink } from '../../components/notebook/SectionLink';
-import { Card, ListGroupItem, Section, Text } from '../../components/ui';
+import {
+  Card,
+  ListGroupItem,
+  Section,
+  Text,
+  useActionMenu,
+} from '../../components/ui';
 import { useDevice } from '../../contexts/DeviceContext';
-import { useAllocations } from '../../hooks/useAllocations';
+import { useAllocations, useShoppingList } from '../../hooks/useAllocations';
 import { formatNumber, joinFacts, t } from '../../i18n';
 import { useAppDispatch } from '../../store/hooks';
 import { changeNotebookEntry } from '../../store/notebook/entryThunks';
 import { QueueRow } from './QueueRow';
 import { useShownItems } from './useShownItems';
 
-interface QueueSectionProps {
+const INITIAL_ROW_COUNT = 6;
+
+export interface QueueSectionProps {
   entries: NotebookEntry[];
   scrollRef: SortableGridProps<NotebookEntry>['scrollableRef'];
 }
@@ -30,9 +37,10 @@ export function QueueSection({
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { haptics } = useDevice();
+  const showMenu = useActionMenu();
   const allocations = useAllocations();
-  const { shownItems, moreButton } = useShownItems(entries);
-  const lineCount = buildShoppingList(allocations).length;
+  const { shownItems, moreButton } = useShownItems(entries, INITIAL_ROW_COUNT);
+  const lineCount = useShoppingList().length;
 
   function moveEntry(fromIndex: number, toIndex: number): void {
     for (const { id, queuePosition } of getQueueMoves(
@@ -105,7 +113,11 @@ export function QueueSection({
           enableActiveItemSnap={false}
           scrollableRef={scrollRef}
           onDragStart={() => haptics.trigger('selection')}
-          onDragEnd={({ fromIndex, toIndex }) => fromIndex === toIndex ? showMoveMenu(fromIndex) : moveEntry(fromIndex, toIndex)}
+          onDragEnd={({ fromIndex, toIndex }) =>
+            fromIndex === toIndex
+              ? showMoveMenu(fromIndex)
+              : moveEntry(fromIndex, toIndex)
+          }
           renderItem={({ item: entry, index }) => (
             <ListGroupItem
               isFirst={index === 0}
@@ -116,7 +128,9 @@ export function QueueSection({
                 allocations={allocations.filter(
                   allocation => allocation.entry.id === entry.id,
                 )}
-                onReorder={entries.length > 1 ? () => showMoveMenu(index) : undefined}
+                onReorder={
+                  entries.length > 1 ? () => showMoveMenu(index) : undefined
+                }
               />
             </ListGroupItem>
           )}

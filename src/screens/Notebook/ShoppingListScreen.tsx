@@ -1,7 +1,4 @@
-import {
-  buildShoppingList,
-  type ShoppingLine,
-} from '@woolgather/domain/notebook/allocation';
+import type { ShoppingLine } from '@woolgather/domain/notebook/allocation';
 import type { StashYarn } from '@woolgather/domain/stash/records';
 import { formatFiber } from '@woolgather/domain/yarn/fiber';
 import { BasketIcon } from 'phosphor-react-native/src/icons/Basket';
@@ -19,7 +16,7 @@ import {
   Text,
 } from '../../components/ui';
 import { YarnSwatch } from '../../components/yarn/YarnSwatch';
-import { useAllocations } from '../../hooks/useAllocations';
+import { useShoppingList } from '../../hooks/useAllocations';
 import { useFormatLength } from '../../hooks/useFormatLength';
 import { useStash } from '../../hooks/useStash';
 import { joinFacts, t } from '../../i18n';
@@ -49,13 +46,16 @@ function describeLine(
 export function ShoppingListScreen(): ReactElement {
   const formatLength = useFormatLength();
   const { yarns, error, refetch } = useStash();
-  const lines = buildShoppingList(useAllocations());
+  const lines = useShoppingList();
   const [tickedKey, setTickedKey] = useState<string>();
   const tickedLine = lines.find(({ key }) => key === tickedKey);
   const findStashYarn = ({
     allocations,
   }: ShoppingLine): StashYarn | undefined =>
-    yarns?.find(({ id }) => id === allocations[0].stashYarnId);
+    yarns?.find(
+      ({ id, yardsPerSkein }) =>
+        id === allocations[0].stashYarnId && yardsPerSkein > 0,
+    );
 
   return (
     <Screen header={<Header title={t('Shopping list')} />}>

@@ -3,7 +3,7 @@ import { DotsThreeIcon } from 'phosphor-react-native/src/icons/DotsThree';
 import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
 import { NotePencilIcon } from 'phosphor-react-native/src/icons/NotePencil';
 import { WifiSlashIcon } from 'phosphor-react-native/src/icons/WifiSlash';
-import { useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { CounterPanel } from '../../components/counters/CounterPanel';
 import { PostProgressOffer } from '../../components/kals/PostProgressOffer';
@@ -52,7 +52,11 @@ function PrivacyLabel(): ReactElement {
   );
 }
 
-function EntryView({ entry }: { entry: NotebookEntry }): ReactElement {
+const EntryView = memo(function EntryViewContent({
+  entry,
+}: {
+  entry: NotebookEntry;
+}): ReactElement {
   const showMenu = useEntryMenu(entry);
   const [isWriting, setIsWriting] = useState(false);
 
@@ -105,6 +109,11 @@ function EntryView({ entry }: { entry: NotebookEntry }): ReactElement {
       )}
     </ScrollScreen>
   );
+});
+
+/** The frame of a tap draws only the counter, which reads the store itself. */
+function DeferredEntryView({ entry }: { entry: NotebookEntry }): ReactElement {
+  return <EntryView entry={useDeferredValue(entry)} />;
 }
 
 export function EntryScreen({
@@ -112,7 +121,7 @@ export function EntryScreen({
 }: ScreenProps<'NotebookEntry'>): ReactElement {
   return (
     <EntryLoader entryId={route.params.entryId}>
-      {entry => <EntryView entry={entry} />}
+      {entry => <DeferredEntryView key={entry.id} entry={entry} />}
     </EntryLoader>
   );
 }
