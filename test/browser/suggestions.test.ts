@@ -67,7 +67,7 @@ test('an imported yarn leads to a suggestion that asks for its fiber, and on to 
 
   await phone.launchApp(user);
   await phone.openTab('Stash');
-  await phone.getButton('Import a stash').click();
+  await phone.getButton('Import from Ravelry or a spreadsheet').click();
   await phone.pickFiles(phone.getButton('Choose a file'), {
     name: 'stash.csv',
     mimeType: 'text/csv',
