@@ -36,6 +36,24 @@ describe('progress', () => {
     expect((await kal.listItems(kal.host, 'milestones'))[0].percent).toBe(90);
   });
 
+  test('the counts stay exact when members post, delete and leave at once', async () => {
+    const kal = await createKal(server);
+    const [leaver, deleter] = [await kal.addMember(), await kal.addMember()];
+    const { id } = await kal.postMilestone(deleter, 20);
+    await Promise.allSettled([
+      ...[kal.host, kal.member, leaver, deleter].map(user =>
+        kal.postMilestone(user, 100),
+      ),
+      leaver.post(`${kal.path}/leave`),
+      deleter.delete(`${kal.path}/milestones/${id}`),
+    ]);
+    expect(await kal.getDetail(kal.host)).toMatchObject({
+      memberCount: 3,
+      finisherCount: 3,
+      groupProgress: 100,
+    });
+  });
+
   test('a retry returns the first milestone, even after later progress', async () => {
     const kal = await createKal(server);
     const id = randomUUID();

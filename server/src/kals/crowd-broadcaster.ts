@@ -17,10 +17,11 @@ import {
   type VisibleHistograms,
 } from './kal-counts.queries.ts';
 
-/** After a round, a KAL of 50 pauses for 20 ms, and a full one for 2 s. */
-const PAUSE_MS_PER_MEMBER = 0.4;
-/** In one round, a KAL of 50 sends up to 100 events of a kind, and a full one the latest. */
-const MAX_DELIVERIES_PER_KIND = 5000;
+/** After a round, a KAL of 50 pauses for 100 ms, and one of 1,000 or more for 2 s. */
+const PAUSE_MS_PER_MEMBER = 2;
+const MAX_PAUSE_MS = 2000;
+/** In one round, a KAL of 50 sends up to 20 events of a kind, and one of 1,000 or more only the latest. */
+const MAX_DELIVERIES_PER_KIND = 1000;
 
 export interface CrowdEvent {
   /** A deletion is never dropped. */
@@ -86,7 +87,11 @@ export class CrowdBroadcaster implements OnModuleDestroy {
       this.waitingEvents.delete(kalId);
       try {
         const memberCount = await this.sendRound(kalId, events);
-        await setTimeout(memberCount * PAUSE_MS_PER_MEMBER, null, { signal });
+        const pauseMs = Math.min(
+          memberCount * PAUSE_MS_PER_MEMBER,
+          MAX_PAUSE_MS,
+        );
+        await setTimeout(pauseMs, null, { signal });
       } catch (error) {
         if (!signal.aborted) {
           this.logger.warn(`The broadcast to KAL ${kalId} failed`, error);

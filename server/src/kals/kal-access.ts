@@ -18,7 +18,7 @@ import {
 import { users } from '../users/users.table.ts';
 import { isKalVisible, lockKals } from './kals.queries.ts';
 import { kals, type KalRow } from './kals.table.ts';
-import { isMembership } from './members.queries.ts';
+import { isMembership, lockMember } from './members.queries.ts';
 import { kalMembers, type KalMemberRow } from './members.table.ts';
 
 export interface VisibleKal extends KalRow {
@@ -76,6 +76,13 @@ export function assertHost(kal: VisibleKal, viewer: Viewer): void {
   }
 }
 
+function toJoinedKal({ member, ...kal }: VisibleKal): JoinedKal {
+  if (!member) {
+    throw new ForbiddenError('Join this KAL first');
+  }
+  return { ...kal, member };
+}
+
 /** Loads a KAL on behalf of a viewer, and refuses one who may not read or change it. */
 @Injectable()
 export class KalAccess {
@@ -113,15 +120,17 @@ export class KalAccess {
     viewer: Viewer,
     kalId: string,
   ): Promise<JoinedKal> {
-    const { member, ...kal } = await this.lockVisibleKal(
-      transaction,
-      viewer,
-      kalId,
-    );
-    if (!member) {
-      throw new ForbiddenError('Join this KAL first');
-    }
-    return { ...kal, member };
+    return toJoinedKal(await this.lockVisibleKal(transaction, viewer, kalId));
+  }
+
+  /** Locks only the viewer's membership, so that members can post at the same time. */
+  async lockMembership(
+    transaction: Transaction,
+    viewer: Viewer,
+    kalId: string,
+  ): Promise<JoinedKal> {
+    await lockMember(transaction, kalId, viewer.id);
+    return toJoinedKal(await this.getVisibleKal(transaction, viewer, kalId));
   }
 
   /** The viewer is the host, and the KAL is not read-only for them. */

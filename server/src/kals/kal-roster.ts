@@ -89,7 +89,10 @@ export class KalRoster {
     }
   }
 
-  /** The caller schedules the round that carries the new counts. */
+  /**
+   * Needs only the member's lock. Call it last, since it locks the KAL's row until commit. The caller schedules the
+   * round that carries the new counts.
+   */
   async setProgress(
     transaction: Transaction,
     member: KalMemberRow,
@@ -101,11 +104,11 @@ export class KalRoster {
       .set({ progress, completedAt })
       .where(isMemberRow(kalId, userId));
     if (progress !== member.progress) {
+      await this.entries.setKalProgress(transaction, userId, kalId, progress);
       await adjustProgressHistogram(transaction, kalId, {
         [member.progress]: -1,
         [progress]: 1,
       });
-      await this.entries.setKalProgress(transaction, userId, kalId, progress);
     }
     if (member.completedAt && !completedAt) {
       await this.events.emit(transaction, new KalFinishRemovedEvent(kalId));

@@ -4,10 +4,15 @@ import { Database, type Transaction } from '../core/database/database.ts';
 import { runTransaction } from '../core/database/transactions.ts';
 import { KeyedLimiter } from '../core/work/keyed-limiter.ts';
 
-/** For the writes that a crowd makes at once. However many wait for a KAL's lock, they use one connection. */
+const CONNECTIONS_PER_KAL = 3;
+
+/** For the writes that a crowd makes at once. Those that wait hold no connection. */
 @Injectable()
 export class KalTransactions {
-  private readonly queue = new KeyedLimiter(1, MAX_KAL_MEMBERS);
+  private readonly queue = new KeyedLimiter(
+    CONNECTIONS_PER_KAL,
+    MAX_KAL_MEMBERS,
+  );
 
   constructor(private readonly database: Database) {}
 

@@ -66,7 +66,7 @@ export function matchesKalQuery(
 }
 
 /**
- * Every change to a KAL, its members, steps or milestones takes this lock first. The fixed order prevents deadlocks,
+ * Every change to a KAL, except a new milestone, takes this lock first. The fixed order prevents deadlocks,
  * and the lock's strength lets other tables insert references meanwhile.
  */
 export function lockKals(

@@ -8,7 +8,7 @@ import { isUnblocked, isUserActive } from '../blocks/visibility.ts';
 import type { Executor, Transaction } from '../core/database/database.ts';
 import { users } from '../users/users.table.ts';
 import { kals, type KalRow } from './kals.table.ts';
-import { kalMembers, kalRemovals } from './members.table.ts';
+import { kalMembers, kalRemovals, type KalMemberRow } from './members.table.ts';
 
 /** Matches a dormant row too. */
 export function isMemberRow(
@@ -23,6 +23,18 @@ export function isMembership(
   userId: string | SQLWrapper,
 ): SQL {
   return sql`(${isMemberRow(kalId, userId)} and not ${kalMembers.dormant})`;
+}
+
+export async function lockMember(
+  transaction: Transaction,
+  kalId: string,
+  userId: string,
+): Promise<KalMemberRow[]> {
+  return transaction
+    .select()
+    .from(kalMembers)
+    .where(isMemberRow(kalId, userId))
+    .for('no key update');
 }
 
 /** A condition on `users`. */

@@ -31,8 +31,7 @@ import {
   KalMemberFinishedEvent,
   MilestoneCheersRemovedEvent,
 } from './kals.events.ts';
-import { isMembership, listUnspoiledMemberIds } from './members.queries.ts';
-import { kalMembers } from './members.table.ts';
+import { listUnspoiledMemberIds, lockMember } from './members.queries.ts';
 import { MilestoneReader } from './milestone-reader.ts';
 import { milestones } from './milestones.table.ts';
 import { milestoneReceipts } from './receipts.table.ts';
@@ -73,7 +72,7 @@ export class MilestonesService {
     { id = randomUUID(), percent, note, photoUrl }: CreateMilestoneRequest,
   ): Promise<Milestone> {
     return this.transactions.runInTurn(kalId, async transaction => {
-      const kal = await this.access.lockJoinedKal(transaction, viewer, kalId);
+      const kal = await this.access.lockMembership(transaction, viewer, kalId);
       const receipt = { id, userId: viewer.id, createdAt: this.clock.now() };
       const { isRetry } = await recordCreate(
         transaction,
@@ -101,12 +100,12 @@ export class MilestonesService {
         progress: percent,
         completedAt: isFinish ? receipt.createdAt : kal.member.completedAt,
       };
-      await this.roster.setProgress(transaction, kal.member, progress);
       const milestone = await this.reader.getMilestone(
         transaction,
         { ...kal, member: { ...kal.member, ...progress } },
         id,
       );
+      await this.roster.setProgress(transaction, kal.member, progress);
       const event: CrowdEvent = {
         kind: 'milestone',
         emit: round => this.broadcastMilestone(round, kal, milestone),
@@ -141,10 +140,7 @@ export class MilestonesService {
         .where(eq(milestones.id, milestoneId))
         .returning();
       await this.uploads.releaseUploads(transaction, [photoKey]);
-      const [member] = await transaction
-        .select()
-        .from(kalMembers)
-        .where(isMembership(kalId, userId));
+      const [member] = await lockMember(transaction, kalId, userId);
       const remaining = await getMilestoneProgress(transaction, kalId, userId);
       await this.roster.setProgress(transaction, member, remaining);
       const deletion = {
