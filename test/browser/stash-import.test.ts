@@ -104,7 +104,9 @@ test('a member matches, fixes and imports a sheet, completes its yarns, and impo
     await openImport();
     await chooseFile(createCsvFile(csv.replace(',120,,6,', ',120,,4,')));
     await expect(getRadio('1 Already imported')).toBeVisible();
-    await page.getByRole('checkbox', { name: /Skeins: 6 → 4/ }).click();
+    await expect(
+      page.getByRole('checkbox', { name: /Skeins: 6 → 4/ }),
+    ).toBeChecked();
     await phone.getButton('Update 1 yarn').click();
     await expect(phone.getButton(/^Navy.*480 yd/)).toBeVisible();
     expect(await listStashYarns(user)).toHaveLength(2);

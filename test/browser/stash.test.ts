@@ -219,7 +219,7 @@ test('a yarn corrected after a lost response is stored once, as corrected', asyn
   await page.route(
     '**/stash',
     route => route.fetch().then(() => route.abort()),
-    { times: 1 },
+    { times: 3 },
   );
   await phone.getButton('Save yarn').click();
   await expect(phone.getText('No connection')).toBeVisible();

@@ -176,6 +176,26 @@ describe('a second import', () => {
     },
   );
 
+  test('offers a purchase of another day as a new yarn', async () => {
+    const user = await createUser();
+    const header = `${HEADER},Bought`;
+    await importLines(user, header, `${NAVY_ROW},2020-01-01`);
+    expect(
+      await previewStatuses(user, header, `${NAVY_ROW},2024-06-01`),
+    ).toEqual(['ready']);
+  });
+
+  test('offers a dye lot that was filled in as a change', async () => {
+    const user = await createUser();
+    await importLines(user, HEADER, NAVY_ROW);
+    const [{ update }] = await previewRows(
+      user,
+      `${HEADER},Lot`,
+      `${NAVY_ROW},0417`,
+    );
+    expect(update.changes).toEqual({ dyeLot: '0417' });
+  });
+
   test('recognizes rows that were completed with defaults', async () => {
     const user = await createUser();
     const content = `${HEADER}\n,Navy,,,3`;

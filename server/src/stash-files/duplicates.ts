@@ -79,8 +79,13 @@ export function markDuplicates(
 
   const stashIds = new Set(stash.map(yarn => yarn.id));
   // A yarn that was bought again may come first in the file, and so derive the id of the earlier purchase.
-  const findUnusedId = (id: string): string =>
-    stashIds.has(id) ? findUnusedId(deriveId(id)) : id;
+  function findUnusedId(derivedId: string): string {
+    let id = derivedId;
+    while (stashIds.has(id)) {
+      id = deriveId(id);
+    }
+    return id;
+  }
 
   return candidates.map(candidate => {
     const { sheet, line, status, problems, isRepeat, yarn } = candidate.row;

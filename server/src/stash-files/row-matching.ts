@@ -15,7 +15,7 @@ export interface Candidate {
 }
 
 /** Returns null for a candidate that the rule does not apply to. */
-type GetKey = (candidate: Candidate) => unknown[] | null;
+type GetKey = (candidate: Candidate, isRow: boolean) => unknown[] | null;
 
 function isUsedUp({ values }: Candidate): boolean {
   return values.skeins === 0;
@@ -39,6 +39,24 @@ function defineExportRule(...fields: (keyof StatedValues)[]): GetKey {
       : null;
 }
 
+/** For a row that has gained its dye lot since it was imported. */
+function getKeyWithoutLot(
+  { values, importDigest }: Candidate,
+  isRow: boolean,
+): unknown[] | null {
+  const { brand, name, colorName, yardsPerSkein, skeins, dyeLot } = values;
+  return (isRow ? dyeLot : importDigest && !dyeLot)
+    ? [brand, name, colorName, yardsPerSkein, skeins].map(formatValue)
+    : null;
+}
+
+function isOtherPurchase(row: Candidate, yarn: Candidate): boolean {
+  const days = [row.values.purchasedOn, yarn.values.purchasedOn];
+  return (
+    row.stashId !== yarn.stashId && days.every(Boolean) && days[0] !== days[1]
+  );
+}
+
 /** From the surest evidence to the weakest. */
 const MATCH_RULES: GetKey[] = [
   ({ stashId, group }) => (stashId ? [stashId, group] : null),
@@ -50,6 +68,7 @@ const MATCH_RULES: GetKey[] = [
   ({ group, values }) => [group, formatValue(values.skeins)],
   ({ group, importDigest }) => [group, importDigest],
   ({ group }) => [group],
+  getKeyWithoutLot,
   defineExportRule('brand', 'name', 'colorName'),
   defineExportRule('brand', 'name', 'dyeLot', 'skeins'),
   defineExportRule('brand', 'name', 'weight'),
@@ -69,15 +88,16 @@ export function matchRows<Row extends Candidate, Yarn extends Candidate>(
   for (const getKey of MATCH_RULES) {
     const yarnsByKey = new Map<string | undefined, Yarn[]>();
     for (const yarn of freeYarns) {
-      const key = getKey(yarn)?.join('\0');
+      const key = getKey(yarn, false)?.join('\0');
       const alikeYarns = yarnsByKey.get(key) ?? [];
       alikeYarns.push(yarn);
       yarnsByKey.set(key, alikeYarns);
     }
     for (const row of freeRows) {
-      const key = getKey(row)?.join('\0');
-      const yarn = key && yarnsByKey.get(key)?.pop();
-      if (yarn) {
+      const key = getKey(row, true)?.join('\0');
+      const yarn = key && yarnsByKey.get(key)?.at(-1);
+      if (yarn && !isOtherPurchase(row, yarn)) {
+        yarnsByKey.get(key)?.pop();
         matches.set(row, yarn);
         freeRows.delete(row);
         freeYarns.delete(yarn);

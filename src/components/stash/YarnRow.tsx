@@ -1,4 +1,5 @@
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
+import { CircleIcon } from 'phosphor-react-native/src/icons/Circle';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useFormatLength } from '../../hooks/useFormatLength';
@@ -96,6 +97,9 @@ export function YarnRow({
     >
       {content}
       {selected && <Icon icon={CheckCircleIcon} weight="fill" />}
+      {selected === false && selectionRole === 'checkbox' && (
+        <Icon icon={CircleIcon} tone="soft" />
+      )}
     </Touchable>
   ) : (
     <View className={ROW_CLASS}>{content}</View>

@@ -1,9 +1,10 @@
+import { useFocusEffect } from '@react-navigation/native';
 import type { StashYarn } from '@woolgather/domain/stash/records';
 import type { SharedValues } from '@woolgather/domain/stash/requests';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
-import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useCallback, useState, type ReactElement } from 'react';
+import { BackHandler, View } from 'react-native';
 import {
   SharedValuesSheet,
   type SharedField,
@@ -31,6 +32,7 @@ const EDITED_FIELDS: SharedField[] = [
 
 interface SelectionProps {
   selectedYarns: StashYarn[];
+  /** It must be stable, or its back handler would take precedence over an open sheet's. */
   onEnd: () => void;
 }
 
@@ -45,6 +47,19 @@ export function SelectionHeader({
   onChange,
   onEnd,
 }: SelectionHeaderProps): ReactElement {
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = BackHandler.addEventListener(
+        'hardwareBackPress',
+        () => {
+          onEnd();
+          return true;
+        },
+      );
+      return () => subscription.remove();
+    }, [onEnd]),
+  );
+
   const allIds = new Set(
     [...selectedYarns, ...shownYarns].map(yarn => yarn.id),
   );
@@ -129,7 +144,7 @@ export function SelectionActions({
       />
       {isEditing && (
         <SharedValuesSheet
-          formKey="selected-yarns"
+          formKey={`selected-yarns:${selectedYarns[0]?.id}:${count}`}
           title={tPlural(count, 'Edit {{count}} yarn', 'Edit {{count}} yarns')}
           message={t(
             'Fill in only what should change. The rest stays as it is.',

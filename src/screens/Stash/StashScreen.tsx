@@ -65,9 +65,10 @@ export function StashScreen(): ReactElement {
     [yarns, filter, query],
   );
   const usedUpCount = (stash.yarns?.length ?? 0) - yarns.length;
+  const endSelecting = useCallback(() => setSelectedIds(undefined), []);
   const selection = selectedIds && {
     selectedYarns: yarns.filter(yarn => selectedIds.has(yarn.id)),
-    onEnd: (): void => setSelectedIds(undefined),
+    onEnd: endSelecting,
   };
 
   const openFilters = useCallback(() => setIsFiltering(true), []);

@@ -15,6 +15,8 @@ import { YarnRow } from '../../components/stash/YarnRow';
 import {
   ListGroupItem,
   PagedList,
+  Skeleton,
+  SkeletonGroup,
   Text,
   type PagedListProps,
 } from '../../components/ui';
@@ -117,6 +119,25 @@ const RowItem = memo(
   ),
 );
 
+function GridSkeleton({ tileWidth }: { tileWidth: number }): ReactElement {
+  return (
+    <SkeletonGroup>
+      <View className="flex-row flex-wrap">
+        {Array.from({ length: 9 }, (_, index) => (
+          <View
+            key={index}
+            className="mx-1.5 mb-4 gap-2"
+            style={{ width: tileWidth }}
+          >
+            <Skeleton className="h-24" />
+            <Skeleton className="h-3 w-2/3" />
+          </View>
+        ))}
+      </View>
+    </SkeletonGroup>
+  );
+}
+
 interface YarnListProps extends Pick<
   PagedListProps<StashYarn>,
   'ref' | 'header' | 'empty' | 'ListFooterComponent'
@@ -200,6 +221,7 @@ export function YarnList({
       header={
         header && <View className={isGrid ? 'px-1.5' : 'px-0'}>{header}</View>
       }
+      skeleton={isGrid ? <GridSkeleton tileWidth={tileWidth} /> : undefined}
       keyExtractor={getYarnId}
       renderItem={renderItem}
       {...props}

@@ -53,12 +53,25 @@ export function useBulkActions(): BulkActions {
     updateYarns: (yarns, changes) =>
       sendInBatches(yarns, ids => sendUpdate({ ids, changes }).unwrap()),
     async deleteYarns(yarns) {
-      await sendInBatches(yarns, ids => sendDeletion({ ids }).unwrap());
+      const deletedYarns: StashYarn[] = [];
+      await sendInBatches(yarns, async ids => {
+        await sendDeletion({ ids }).unwrap();
+        deletedYarns.push(
+          ...yarns.slice(deletedYarns.length, deletedYarns.length + ids.length),
+        );
+      }).catch(error => {
+        // After a partial deletion the toast gives the count and keeps the undo.
+        if (deletedYarns.length === 0) {
+          throw error;
+        }
+      });
       showUndoToast(
         yarns.length === 1
           ? t('{{title}} deleted', { title: getYarnTitle(yarns[0]) })
-          : t('{{total}} yarns deleted', { total: formatNumber(yarns.length) }),
-        () => restoreYarns(yarns),
+          : t('{{total}} yarns deleted', {
+              total: formatNumber(deletedYarns.length),
+            }),
+        () => restoreYarns(deletedYarns),
       );
     },
   };

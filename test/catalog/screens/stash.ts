@@ -52,16 +52,16 @@ export function listStashScreens({
       route: 'Stash',
       steps: [pressButton('Filter and sort')],
     },
-    {
-      name: 'stash-list',
-      route: 'Stash',
-      steps: [pressButton('Show as a list')],
-    },
     { name: 'stash-selection', route: 'Stash', steps: selectYarns },
     {
       name: 'stash-bulk-edit',
       route: 'Stash',
       steps: [...selectYarns, pressButton('Edit')],
+    },
+    {
+      name: 'stash-list',
+      route: 'Stash',
+      steps: [pressButton('Show as a list')],
     },
     { name: 'stash-fibers', route: 'LineFibers' },
     {

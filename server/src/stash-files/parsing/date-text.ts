@@ -1,3 +1,4 @@
+import { SSF } from '@e965/xlsx';
 import { daySchema } from '@woolgather/domain/kals/requests';
 import { validateInput } from '@woolgather/domain/validation/validate';
 import { isValid } from 'date-fns/isValid';
@@ -9,6 +10,8 @@ export type DayOrder = 'dayFirst' | 'monthFirst';
 const MONTH_COUNT = 12;
 const YEAR_FIRST_PATTERN = /^(\d{4})[-/.](\d\d?)[-/.](\d\d?)(?!\d)/;
 const YEAR_LAST_PATTERN = /^(\d\d?)([-/.]) ?(\d\d?)\2 ?(\d{4}|\d\d)(?!\d)/;
+/** A spreadsheet's number for a day, which a CSV file gets if the cell has lost its format. */
+const SERIAL_PATTERN = /^[34]\d{4}$/;
 const NAMED_MONTH_FORMATS = ['d MMMM yy', 'd MMMM yyyy', 'MMMM d yyyy'];
 
 /** Undefined if `text` could be read either way. A dotted date has its day first. */
@@ -30,6 +33,9 @@ export function detectDayOrder(texts: string[]): DayOrder | undefined {
 
 /** Returns the year, the month and the day, or nothing. */
 function splitDate(text: string, columnOrder: DayOrder | undefined): string[] {
+  if (SERIAL_PATTERN.test(text)) {
+    return SSF.format('yyyy-mm-dd', Number(text)).split('-');
+  }
   const yearFirst = YEAR_FIRST_PATTERN.exec(text);
   if (yearFirst) {
     return yearFirst.slice(1);

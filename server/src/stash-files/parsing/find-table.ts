@@ -47,7 +47,7 @@ function isUnitRow(row: SheetRow): boolean {
   return row.cells.every(
     cell =>
       !hasValue(cell) ||
-      /^[([].*[)\]]$/.test(cell.text) ||
+      /^([([].*[)\]]|\p{Sc})$/u.test(cell.text) ||
       parseUnit(cell.text),
   );
 }

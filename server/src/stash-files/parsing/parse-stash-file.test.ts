@@ -255,7 +255,7 @@ describe('quantities', () => {
   );
 
   test('takes the unit from a row under the header', () => {
-    const rows = parseRows('Weight,Length,Balls\n,(m),\nDK,91.44,1');
+    const rows = parseRows('Weight,Length,Balls,Price\n,(m),,€\nDK,91.44,1,5');
     expect(rows).toMatchObject([
       { yarn: { yardsPerSkein: expect.closeTo(100) } },
     ]);
@@ -333,7 +333,7 @@ describe('purchases', () => {
     });
   });
 
-  test.each(['9.3.24', '9 March 2024', 'Mar 9, 2024', '09-Mar-24'])(
+  test.each(['9.3.24', '9 March 2024', 'Mar 9, 2024', '09-Mar-24', '45360'])(
     'read the date %s',
     text => {
       expect(parseRow({ Bought: text }).yarn.purchasedOn).toBe('2024-03-09');
