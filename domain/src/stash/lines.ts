@@ -17,7 +17,7 @@ interface YarnNeed {
 export interface RankedLine {
   yarns: StashYarn[];
   freeYards: number;
-  /** The number of projects that need a weight and a length that one of `yarns` has. */
+  /** The number of projects for which the line has a yarn that the lines with more length leave open. */
   projectCount: number;
 }
 
@@ -40,25 +40,43 @@ export function listLinesWithoutFiber(
   return groupByLine(yarns.filter(yarn => lacksFiber(yarn) && !isUsedUp(yarn)));
 }
 
-/** Orders by how many of `projects` each line could serve, and then by free length. */
+/** Orders by how many of `projects` each line adds a yarn to, and then by free length. */
 export function rankLines(
   lines: StashYarn[][],
   projects: readonly { yarns: readonly YarnNeed[] }[],
 ): RankedLine[] {
+  const openNeedsByProject = projects.map(project =>
+    [...project.yarns].sort(
+      (first, second) => second.yardsNeeded - first.yardsNeeded,
+    ),
+  );
+
+  /** Removes from each project the largest need that `yards` of `weight` covers. Returns how many it removed. */
+  function claimNeeds(weight: YarnWeight, yards: number): number {
+    let count = 0;
+    for (const needs of openNeedsByProject) {
+      const index = needs.findIndex(
+        need => need.weight === weight && coversLength(yards, need.yardsNeeded),
+      );
+      if (index >= 0) {
+        needs.splice(index, 1);
+        count += 1;
+      }
+    }
+    return count;
+  }
+
   return lines
-    .map(yarns => {
-      const lengths = yarns.map(getFreeYards);
-      const longestYards = Math.max(...lengths);
-      const coversNeed = (need: YarnNeed): boolean =>
-        need.weight === yarns[0].weight &&
-        coversLength(longestYards, need.yardsNeeded);
-      return {
-        yarns,
-        freeYards: lengths.reduce((sum, yards) => sum + yards, 0),
-        projectCount: projects.filter(project => project.yarns.some(coversNeed))
-          .length,
-      };
-    })
+    .map(yarns => ({
+      yarns,
+      longestYards: Math.max(...yarns.map(getFreeYards)),
+    }))
+    .sort((first, second) => second.longestYards - first.longestYards)
+    .map(({ yarns, longestYards }) => ({
+      yarns,
+      freeYards: yarns.reduce((sum, yarn) => sum + getFreeYards(yarn), 0),
+      projectCount: claimNeeds(yarns[0].weight, longestYards),
+    }))
     .sort(
       (first, second) =>
         second.projectCount - first.projectCount ||

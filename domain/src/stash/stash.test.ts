@@ -181,6 +181,20 @@ describe('yarn lines', () => {
     ]);
   });
 
+  test('a line that would only serve the same needs again comes later', () => {
+    const lines = [{ skeins: 9 }, { skeins: 8 }, { weight: 'aran' }].map(
+      fields => [buildYarn(fields)],
+    );
+    const projects = (['dk', 'dk', 'aran'] as const).map(weight => ({
+      yarns: [{ weight, yardsNeeded: 100 }],
+    }));
+    expect(rankLines(lines, projects).map(line => line.yarns)).toEqual([
+      lines[0],
+      lines[2],
+      lines[1],
+    ]);
+  });
+
   test('a typed name completes to the line’s yarn whose fiber is known', () => {
     expect(
       completeLabel(listLineTemplates(yarns), { brand: '', name: 'solj' })
