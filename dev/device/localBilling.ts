@@ -70,10 +70,11 @@ function listSettingsChoices({
     .map(([choice]) => choice);
 }
 
-/** The phone's side of the local store that the development server hosts. */
+/** The phone's side of the local store that the development server hosts. Without `storeAccountId`, each user pays from their own. */
 export function createLocalBilling(
   apiUrl: string,
   showSheet: ShowStoreSheet,
+  storeAccountId?: string,
 ): Billing {
   const api = createAxiosApi({ baseUrl: `${apiUrl}/dev/store` });
   const listeners = new Set<() => void>();
@@ -100,7 +101,7 @@ export function createLocalBilling(
   ): Promise<ListedTransaction[]> {
     const { items } = await api.request<TransactionList>({
       url: '/transactions',
-      params: { userId },
+      params: { userId: storeAccountId ?? userId },
     });
     if (items.some(({ state }) => state === 'pending')) {
       schedulePoll();
@@ -123,6 +124,7 @@ export function createLocalBilling(
       }
       const { transactionId } = await postToStore('/purchases', {
         userId,
+        storeAccountId,
         productId,
         state: status,
       });

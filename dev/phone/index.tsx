@@ -5,6 +5,7 @@ import { name as appName } from '../../app.json';
 import type { Device } from '../../src/device/device';
 import { getApiUrl } from '../../src/device/native/apiUrl';
 import { createNativeDevice } from '../../src/device/native/createNativeDevice';
+import { uploadNativeClip } from '../../src/device/native/nativeClipUpload';
 import { createAxiosApi } from '../../src/services/axiosApi';
 import { createSocketRealtime } from '../../src/services/socketRealtime';
 import { createLocalBilling } from '../device/localBilling';
@@ -12,7 +13,7 @@ import { createLocalPush } from '../device/localPush';
 import { showStoreSheet } from './storeSheet';
 
 const apiUrl = getApiUrl();
-const api = createAxiosApi({ baseUrl: apiUrl });
+const api = createAxiosApi({ baseUrl: apiUrl, uploadClip: uploadNativeClip });
 const realtime = createSocketRealtime(apiUrl, api);
 const device: Device = {
   ...createNativeDevice(apiUrl),

@@ -8,6 +8,7 @@ import { BlocksModule } from './blocks/blocks.module.ts';
 import { ChatModule } from './chat/chat.module.ts';
 import { ConversationsModule } from './conversations/conversations.module.ts';
 import { CoreModule } from './core/core.module.ts';
+import { ErrorReportsController } from './error-reports.controller.ts';
 import { FeedModule } from './feed/feed.module.ts';
 import { FollowsModule } from './follows/follows.module.ts';
 import { GiftsModule } from './gifts/gifts.module.ts';
@@ -66,6 +67,6 @@ import { VideosModule } from './videos/videos.module.ts';
     LegalModule,
     LinksModule,
   ],
-  controllers: [HealthController],
+  controllers: [ErrorReportsController, HealthController],
 })
 export class AppModule {}

@@ -3,7 +3,6 @@ import type { LocalFile } from './files';
 export type MediaSource = 'camera' | 'library';
 
 export interface LocalClip extends LocalFile {
-  byteCount?: number;
   durationSeconds?: number;
 }
 

@@ -6,6 +6,7 @@ import type { NotificationChannel } from '../device/systemNotifications';
 import { createLink } from '../navigation/links';
 import { navigationRef } from '../navigation/navigationRef';
 import { useRegisterPushTokenMutation } from '../services/notificationEndpoints';
+import type { AppThunk } from '../store/createAppStore';
 import { useAppDispatch } from '../store/hooks';
 import { pushRegistered } from '../store/sessionSlice';
 import { useIsOnline } from './useIsOnline';
@@ -54,25 +55,36 @@ function usePushRegistration(): void {
   }, [push, isGranted, isOnline, registerToken, dispatch]);
 }
 
+/** An event can arrive by the socket and by the push service, and is shown once. Returns the function that stops. */
+function showIncomingPushes(): AppThunk<() => void> {
+  return (_dispatch, _getState, { device, realtime }) => {
+    const shownEventIds = new Set<string | undefined>();
+    function showPush(content: PushContent): void {
+      const { title, body, data } = content;
+      const isRepeat = data.eventId && shownEventIds.has(data.eventId);
+      shownEventIds.add(data.eventId);
+      if (!isRepeat && !isConversationOnScreen(content)) {
+        device.notifications
+          .show({
+            title,
+            body,
+            channel: getChannel(content),
+            url: data.path && createLink(data.path),
+          })
+          .catch(logPushFailure);
+      }
+    }
+    const stops = [
+      realtime.subscribe('push:new', showPush),
+      device.push?.onMessage(showPush),
+    ];
+    return () => stops.forEach(stop => stop?.());
+  };
+}
+
 /** Registers the device for pushes, and shows those that arrive. */
 export function usePushNotifications(): void {
-  const { notifications, push } = useDevice();
+  const dispatch = useAppDispatch();
   usePushRegistration();
-  useEffect(
-    () =>
-      push?.onMessage(content => {
-        const { title, body, data } = content;
-        if (!isConversationOnScreen(content)) {
-          notifications
-            .show({
-              title,
-              body,
-              channel: getChannel(content),
-              url: data.path && createLink(data.path),
-            })
-            .catch(logPushFailure);
-        }
-      }),
-    [notifications, push],
-  );
+  useEffect(() => dispatch(showIncomingPushes()), [dispatch]);
 }

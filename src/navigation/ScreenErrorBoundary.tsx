@@ -1,6 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { Component, type ReactElement, type ReactNode } from 'react';
 import { ErrorState, Header, Screen } from '../components/ui';
+import { ApiContext } from '../contexts/ApiContext';
+import type { Api } from '../services/api';
+import { reportError } from './errorReports';
 
 function CrashedScreen(props: {
   error: unknown;
@@ -16,10 +19,15 @@ function CrashedScreen(props: {
 
 /** Confines a rendering error to its screen. Uncaught, it would close the app. */
 class ScreenErrorBoundary extends Component<{ children: ReactNode }> {
+  static contextType = ApiContext;
   state: { error?: unknown } = {};
 
   static getDerivedStateFromError(error: unknown): { error: unknown } {
     return { error };
+  }
+
+  componentDidCatch(error: unknown): void {
+    reportError(this.context as Api, error);
   }
 
   render(): ReactNode {

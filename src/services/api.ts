@@ -37,7 +37,6 @@ export type SessionEvent =
   | { type: 'revoked'; failure: ApiFailure };
 
 export interface Api {
-  baseUrl: string;
   /** Resolves to the response body. Rejects with an `ApiError`. */
   request<Response>(request: ApiRequest): Promise<Response>;
   /** Switches account. Requests still pending for the previous one reject. */

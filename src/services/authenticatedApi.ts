@@ -23,10 +23,7 @@ interface ActiveSession extends Credentials {
 }
 
 /** Adds the bearer token to `baseTransport`, and refreshes it one request at a time because refresh tokens rotate. */
-export function createAuthenticatedApi(
-  baseTransport: Transport,
-  baseUrl: string = '',
-): Api {
+export function createAuthenticatedApi(baseTransport: Transport): Api {
   const listeners = new Set<(event: SessionEvent) => void>();
   let activeSession: ActiveSession | null = null;
 
@@ -121,7 +118,6 @@ export function createAuthenticatedApi(
   }
 
   return {
-    baseUrl,
     async request<Response>(request: ApiRequest) {
       const session = activeSession;
       if (!session) {

@@ -1,6 +1,12 @@
-import axios, { isAxiosError, isCancel } from 'axios';
+import axios, {
+  AxiosError,
+  isAxiosError,
+  isCancel,
+  type AxiosAdapter,
+} from 'axios';
 import { APP_VERSION_HEADER } from '@woolgather/domain/app-version';
 import type { ErrorBody } from '@woolgather/domain/errors';
+import type { ClipUpload, UploadClip } from '../device/clipUpload';
 import { DownloadStatusError, type LocalFile } from '../device/files';
 import type { Api } from './api';
 import { APP_VERSION } from './appVersion';
@@ -21,6 +27,8 @@ const UPLOAD_TIMEOUT_MS = 15 * 60_000;
 interface AxiosApiOptions {
   baseUrl: string;
   createFormData?: (file: LocalFile) => FormData | Promise<FormData>;
+  /** Sends videos in place of `XMLHttpRequest`. */
+  uploadClip?: UploadClip;
 }
 
 /** React Native streams the part from `file.uri`. */
@@ -28,6 +36,39 @@ function createNativeFormData({ uri, name, type }: LocalFile): FormData {
   const formData = new FormData();
   formData.append('file', { uri, name, type } as unknown as Blob);
   return formData;
+}
+
+function createClipAdapter(
+  uploadClip: UploadClip,
+  upload: Omit<ClipUpload, 'url' | 'headers'>,
+): AxiosAdapter {
+  return async config => {
+    const headers = config.headers.toJSON(true) as Record<string, string>;
+    const { status, body } = await uploadClip({
+      ...upload,
+      url: axios.getUri(config),
+      headers,
+    }).catch(error => {
+      throw AxiosError.from(error, AxiosError.ERR_NETWORK, config);
+    });
+    const response = {
+      status,
+      statusText: '',
+      data: body,
+      headers: {},
+      config,
+    };
+    if (!config.validateStatus?.(status)) {
+      throw new AxiosError(
+        `The upload returned status ${status}`,
+        undefined,
+        config,
+        undefined,
+        response,
+      );
+    }
+    return response;
+  };
 }
 
 function describeFailure(error: unknown): ApiFailure {
@@ -60,6 +101,7 @@ function throwDownloadFailure(error: unknown): never {
 export function createAxiosApi({
   baseUrl,
   createFormData = createNativeFormData,
+  uploadClip,
 }: AxiosApiOptions): Api {
   const client = axios.create({
     baseURL: baseUrl,
@@ -81,6 +123,14 @@ export function createAxiosApi({
         url,
         method,
         signal,
+        adapter:
+          uploadClip && file?.type.startsWith('video/')
+            ? createClipAdapter(uploadClip, {
+                file,
+                signal,
+                onProgress: onUploadProgress,
+              })
+            : undefined,
         params: serializeParams(params),
         data: file ? await createFormData(file) : body,
         timeout:
@@ -97,5 +147,5 @@ export function createAxiosApi({
     } catch (error) {
       throw new ApiError(describeFailure(error));
     }
-  }, baseUrl);
+  });
 }

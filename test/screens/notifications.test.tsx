@@ -1,15 +1,28 @@
 import { afterEach, expect, jest, test } from '@jest/globals';
-import notifee, { AuthorizationStatus, EventType } from '@notifee/react-native';
+import { AuthorizationStatus, EventType } from '@notifee/react-native';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { AppRegistry, Platform } from 'react-native';
 import { createNativeNotifications } from '../../src/device/native/nativeNotifications';
+import { MemoryRealtime } from '../memory-api/memory-realtime';
 import { MemoryServer } from '../memory-api/memory-server';
 import { launchApp, pressControl } from './support/launch-app';
+import { nativeModules } from './support/native-modules';
 import { createTestDevice } from './support/test-device';
 
-jest.mock('@notifee/react-native', () =>
-  require('@notifee/react-native/jest-mock'),
-);
+// Notifee reads the platform once, on import. Android has the channels, so the tests load it as that.
+jest.mock('@notifee/react-native', () => {
+  require('./support/native-modules');
+  const ReactNative = require('react-native');
+  jest.spyOn(ReactNative.AppRegistry, 'registerHeadlessTask');
+  const platform = jest.replaceProperty(ReactNative.Platform, 'OS', 'android');
+  const library = jest.requireActual('@notifee/react-native');
+  platform.restore();
+  return library;
+});
+
+const notifee = nativeModules.NotifeeApiModule;
+const [, getBackgroundTask] = AppRegistry.registerHeadlessTask.mock.lastCall;
+const ACTIVITY_NOTIFICATION = { data: { url: 'woolgather://activity' } };
 
 afterEach(() => jest.clearAllMocks());
 
@@ -26,13 +39,14 @@ function createDevice(authorizationStatus = AuthorizationStatus.AUTHORIZED) {
   };
 }
 
-function launchSignedIn(device, path?) {
+function launchSignedIn(device, path?, realtime?) {
   const server = new MemoryServer();
   server.routes['PUT /me/push-token'] = () => {};
   return launchApp(server, {
     session: server.createSession('yarnfox'),
     device,
     path,
+    realtime,
   });
 }
 
@@ -75,10 +89,9 @@ test('a member’s markup stays text on Android', async () => {
 
 test('a press that arrives before the app has mounted opens its screen', async () => {
   const device = createDevice();
-  const [handleEvent] = notifee.onBackgroundEvent.mock.lastCall;
-  await handleEvent({
+  await getBackgroundTask()({
     type: EventType.PRESS,
-    detail: { notification: { data: { url: 'woolgather://activity' } } },
+    detail: { notification: ACTIVITY_NOTIFICATION },
   });
   await launchSignedIn(device);
 
@@ -86,6 +99,40 @@ test('a press that arrives before the app has mounted opens its screen', async (
     await screen.findByRole('heading', { name: 'Activity' }),
   ).toBeOnTheScreen();
 });
+
+test('the notification that launched the app opens its screen', async () => {
+  notifee.getInitialNotification.mockResolvedValueOnce({
+    notification: ACTIVITY_NOTIFICATION,
+  });
+  await launchSignedIn(createDevice());
+
+  expect(
+    await screen.findByRole('heading', { name: 'Activity' }),
+  ).toBeOnTheScreen();
+});
+
+test.each([
+  ['without a push service', () => ({ ...createDevice(), push: null })],
+  ['that the push service also delivers', createDevice],
+])(
+  'an event from the socket is shown once on a phone %s',
+  async (_name, create) => {
+    const realtime = new MemoryRealtime();
+    const { device } = await launchSignedIn(create(), undefined, realtime);
+    const content = {
+      title: 'Title',
+      body: 'Body',
+      priority: 'high',
+      data: { kind: 'like', eventId: 'first' },
+    };
+    await act(async () => {
+      realtime.emit('push:new', content);
+      device.push?.onMessage.mock.lastCall[0](content);
+    });
+
+    expect(notifee.displayNotification).toHaveBeenCalledTimes(1);
+  },
+);
 
 test('without permission no token is registered, and Settings says so', async () => {
   const { device } = await launchSignedIn(

@@ -1,13 +1,18 @@
 import {
   useEffect,
+  useMemo,
   useState,
   type CSSProperties,
   type ReactElement,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { RemoteImageProps } from '../../../src/device/remoteImage';
+import { BROKEN_SOURCE, isBlocked } from './airplaneMode';
 
-const BROKEN_SOURCE = 'data:,';
+/** Marks an image that a phone would have in its disk cache. */
+function getCacheKey(uri: string): string {
+  return `image:${uri.slice(0, 200)}`;
+}
 
 /** An `img` sends no Authorization header, so such an image is fetched first. */
 function useImageSource(
@@ -27,7 +32,12 @@ function useImageSource(
       objectUrl.then(URL.revokeObjectURL);
     };
   }, [uri, authorization]);
-  return authorization ? source : uri;
+  const isUnavailable = useMemo(
+    () => isBlocked(uri) && !sessionStorage.getItem(getCacheKey(uri)),
+    [uri],
+  );
+  const plainSource = isUnavailable ? BROKEN_SOURCE : uri;
+  return authorization ? source : plainSource;
 }
 
 export function BrowserRemoteImage({
@@ -56,9 +66,10 @@ export function BrowserRemoteImage({
         alt={accessibilityLabel}
         draggable={false}
         style={imageStyle}
-        onLoad={({ currentTarget: image }) =>
-          onLoad?.({ width: image.naturalWidth, height: image.naturalHeight })
-        }
+        onLoad={({ currentTarget: image }) => {
+          sessionStorage.setItem(getCacheKey(uri), 'loaded');
+          onLoad?.({ width: image.naturalWidth, height: image.naturalHeight });
+        }}
         onError={() => onError?.()}
       />
     </View>

@@ -1,11 +1,13 @@
 import {
   useEffect,
   useEffectEvent,
+  useMemo,
   useRef,
   type CSSProperties,
   type ReactElement,
 } from 'react';
 import type { VideoPlayerProps } from '../../../src/device/videoPlayer';
+import { BROKEN_SOURCE, isBlocked } from './airplaneMode';
 
 export function BrowserVideoPlayer({
   uri,
@@ -17,6 +19,7 @@ export function BrowserVideoPlayer({
   onError,
 }: VideoPlayerProps): ReactElement {
   const videoRef = useRef<HTMLVideoElement>(null);
+  const source = useMemo(() => (isBlocked(uri) ? BROKEN_SOURCE : uri), [uri]);
 
   // A browser refuses to play before the first click. A load failure reaches `onError` instead.
   const handlePlayRejection = useEffectEvent((error: DOMException) => {
@@ -42,7 +45,7 @@ export function BrowserVideoPlayer({
   return (
     <video
       ref={videoRef}
-      src={uri}
+      src={source}
       loop
       playsInline
       muted={muted}

@@ -15,7 +15,24 @@ export const browserConnectivity: Connectivity = {
   },
 };
 
+export const BROKEN_SOURCE = 'data:,';
+
+/** Whether `url` needs the network while there is none. */
+export function isBlocked(url: string): boolean {
+  return (
+    url.startsWith('http') &&
+    !url.startsWith(location.origin) &&
+    !browserConnectivity.isOnline()
+  );
+}
+
 // Airplane mode fails the page's transports, so the app's own error handling runs as it would on a phone.
+
+const fetchFromNetwork = window.fetch;
+window.fetch = (input, options) =>
+  isBlocked(String(input))
+    ? Promise.reject(new TypeError('Failed to fetch'))
+    : fetchFromNetwork(input, options);
 
 window.XMLHttpRequest = class extends XMLHttpRequest {
   send(body?: XMLHttpRequestBodyInit | null): void {

@@ -41,7 +41,11 @@ export const browserNotifications: SystemNotifications = {
   requestPermission: async () => {},
   hasPermission: async () => !getDeviceSetting('notificationsDenied'),
   openSettings: browserMediaPicker.openSettings,
-  show: async notification => showBanner(notification),
+  async show(notification) {
+    if (!getDeviceSetting('notificationsDenied')) {
+      showBanner(notification);
+    }
+  },
   dismissAll: async () => dismissBanner(),
   pressedLinks: {
     getInitialUrl: async () => undefined,

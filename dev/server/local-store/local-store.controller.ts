@@ -32,6 +32,7 @@ import { createNotification } from './local-verifier.ts';
 const listQuerySchema = defineObject({ userId: makeOptional(uuidSchema) });
 const purchaseSchema = defineObject({
   userId: uuidSchema,
+  storeAccountId: makeOptional(uuidSchema),
   productId: defineEnum(PRODUCT_IDS),
   state: setDefault(
     defineEnum(['purchased', 'pending', 'cancelled']),
@@ -76,10 +77,15 @@ export class LocalStoreController {
   @Access('guest')
   async buyProduct(
     @Body({ schema: purchaseSchema })
-    { userId, productId, state }: Infer<typeof purchaseSchema>,
+    { userId, productId, state, storeAccountId }: Infer<typeof purchaseSchema>,
   ): Promise<SubmitPurchaseRequest> {
     return {
-      transactionId: await this.store.buyProduct(userId, productId, state),
+      transactionId: await this.store.buyProduct(
+        userId,
+        productId,
+        state,
+        storeAccountId,
+      ),
     };
   }
 

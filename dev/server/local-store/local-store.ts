@@ -39,7 +39,7 @@ function toListedTransaction(
   };
 }
 
-/** Stands in for an app store. Each user has a store account of their own, under their user id. */
+/** Stands in for an app store. A user's own store account has their user id. */
 export class LocalStore implements OnApplicationShutdown {
   private readonly repository: AccountRepository;
 
@@ -52,14 +52,16 @@ export class LocalStore implements OnApplicationShutdown {
 
   /** Returns the id of the transaction. */
   buyProduct(
-    accountId: string,
+    userId: string,
     productId: ProductId,
     state: 'purchased' | 'pending' | 'cancelled' = 'purchased',
+    storeAccountId: string = userId,
   ): Promise<string> {
-    return this.repository.updateAccount(
-      accountId,
-      data => this.openAccount(data).buyProduct(productId, state).id,
-    );
+    return this.repository.updateAccount(storeAccountId, data => {
+      const transaction = this.openAccount(data).buyProduct(productId, state);
+      transaction.userId ??= userId;
+      return transaction.id;
+    });
   }
 
   /** Returns the id of the transaction to notify the server about, which is a new one after `renew`. */
@@ -100,12 +102,16 @@ export class LocalStore implements OnApplicationShutdown {
     const account = this.openAccount(row.data);
     const transaction = account.getTransaction(transactionId);
     const subscription = account.findSubscription(transaction);
+    const purchase = row.data.transactions.findLast(
+      ({ userId, subscriptionId }) =>
+        userId && subscriptionId === transaction.subscriptionId,
+    );
     return {
       id: transactionId,
       productId: transaction.productId,
       quantity: 1,
       state: transaction.state,
-      accountId: row.id,
+      accountId: transaction.userId ?? purchase?.userId ?? row.id,
       purchasedAt: new Date(transaction.purchasedAt),
       signedAt: row.changedAt,
       subscription: subscription

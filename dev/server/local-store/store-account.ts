@@ -24,6 +24,8 @@ export interface TransactionData {
   purchasedAt: number;
   isFinished: boolean;
   subscriptionId?: string;
+  /** The user that the app attached. A renewal has none. */
+  userId?: string;
 }
 
 export interface SubscriptionData {

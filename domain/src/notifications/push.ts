@@ -9,5 +9,7 @@ export interface PushContent {
     kind: NotificationKind | 'code' | 'message' | 'digest';
     /** The link that a tap opens, without its scheme. */
     path?: string;
+    /** The same for each delivery of one event, by the socket or the push service. A code has none. */
+    eventId?: string;
   };
 }

@@ -4,6 +4,7 @@ import type { ErrorBody } from '../errors.ts';
 import type { KalServerEvents } from '../kals/events.ts';
 import type { NotebookServerEvents } from '../notebook/events.ts';
 import type { ActivityChange } from '../notifications/events.ts';
+import type { PushContent } from '../notifications/push.ts';
 import type { PatternServerEvents } from '../pattern-files/events.ts';
 import type { StashServerEvents } from '../stash/events.ts';
 
@@ -22,6 +23,8 @@ export interface ServerEvents
     'id' | 'threadId' | 'kalId' | 'sequence' | 'senderId'
   >;
   'notifications:changed': ActivityChange;
+  /** What the push service is sent too, for an app that is running. */
+  'push:new': PushContent;
   /** The member's own read mark moved, perhaps on another device. */
   'thread:read': ThreadReference & { sequence: number; unreadCount: number };
   /** This user and their content are hidden from the member, for a reason that is not disclosed. */

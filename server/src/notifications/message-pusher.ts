@@ -85,7 +85,11 @@ export class MessagePusher implements OnModuleInit {
           title: message.senderName,
           body: createExcerpt(message.body) || 'Sent a photo',
           priority: 'high',
-          data: { kind: 'message', path: `messages/${message.threadId}` },
+          data: {
+            kind: 'message',
+            path: `messages/${message.threadId}`,
+            eventId: messageId,
+          },
         },
       },
     ]);

@@ -126,12 +126,22 @@ export function describeNotification(row: NotificationRow): NotificationText {
   throw new Error(`Notification ${row.id} has no subject`);
 }
 
+/** A grouped row is used again, with a later time, when another member joins it. */
+function getEventId({ id, createdAt }: NotificationRow): string {
+  return `${id}:${createdAt.getTime()}`;
+}
+
 export function createSinglePush(
   row: NotificationRow,
   priority: PushContent['priority'],
 ): PushContent {
   const { title, body, path } = describeNotification(row);
-  return { title, body, priority, data: { kind: row.kind, path } };
+  return {
+    title,
+    body,
+    priority,
+    data: { kind: row.kind, path, eventId: getEventId(row) },
+  };
 }
 
 /** `rows` are one recipient's, newest first. */
@@ -147,6 +157,6 @@ export function createDigestPush(rows: NotificationRow[]): PushContent {
       .map(({ title, body }) => createExcerpt(`${title} · ${body}`))
       .join('\n'),
     priority: 'normal',
-    data: { kind: 'digest', path: 'activity' },
+    data: { kind: 'digest', path: 'activity', eventId: getEventId(rows[0]) },
   };
 }

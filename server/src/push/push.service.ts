@@ -6,6 +6,7 @@ import type { Viewer } from '../access/viewer.ts';
 import { isUserActive } from '../blocks/visibility.ts';
 import { Database } from '../core/database/database.ts';
 import { acquireLock, runTransaction } from '../core/database/transactions.ts';
+import { Broadcaster } from '../realtime/broadcaster.ts';
 import { users } from '../users/users.table.ts';
 import { PushSender } from './push-sender.ts';
 import { pushTokens } from './push-tokens.table.ts';
@@ -26,6 +27,7 @@ export class PushService {
 
   constructor(
     private readonly database: Database,
+    private readonly broadcaster: Broadcaster,
     @Inject(PushSender) private readonly sender: PushSender | null,
   ) {}
 
@@ -47,6 +49,9 @@ export class PushService {
   async sendToUsers<Delivery extends PushDelivery>(
     deliveries: Delivery[],
   ): Promise<Delivery[]> {
+    for (const { userId, content } of deliveries) {
+      this.broadcaster.emitImmediately(userId, 'push:new', content);
+    }
     const allDevices = await this.listDevices(
       deliveries.map(delivery => delivery.userId),
     );

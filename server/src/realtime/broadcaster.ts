@@ -35,7 +35,7 @@ async function listBlockedRooms(
   return rows.map(row => getUserRoom(row.id));
 }
 
-/** Reaches sockets on every process. Each call takes effect once `transaction` commits. */
+/** Reaches sockets on every process. A call with a `transaction` takes effect once that commits. */
 @Injectable()
 export class Broadcaster {
   constructor(
@@ -73,6 +73,14 @@ export class Broadcaster {
     runAfterCommit(transaction, () =>
       this.emitToRooms(userIds.map(getUserRoom), name, payload),
     );
+  }
+
+  emitImmediately<Name extends ServerEventName>(
+    userId: string,
+    name: Name,
+    payload: ServerEvents[Name],
+  ): void {
+    this.emitToRooms([getUserRoom(userId)], name, payload);
   }
 
   joinThread(

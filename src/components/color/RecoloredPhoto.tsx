@@ -21,7 +21,7 @@ function AuthorizedImage({
   onError,
 }: AuthorizedImageProps): ReactElement | null {
   const api = useApi();
-  const { RemoteImage } = useDevice();
+  const { RemoteImage, serverUrl } = useDevice();
   const [token, setToken] = useState<string | null>();
   const [rejectedToken, setRejectedToken] = useState<string>();
 
@@ -37,7 +37,7 @@ function AuthorizedImage({
   return token ? (
     <RemoteImage
       key={token}
-      uri={api.baseUrl + path}
+      uri={serverUrl + path}
       authorization={`Bearer ${token}`}
       resizeMode="cover"
       style={StyleSheet.absoluteFill}

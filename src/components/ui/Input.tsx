@@ -83,8 +83,5 @@ const styles = StyleSheet.create({
     fontFamily: FONT_FAMILIES.regular,
     fontSize,
     letterSpacing: fontSize * LETTER_SPACING_EM,
-    // The surrounding border shows the focus.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 });

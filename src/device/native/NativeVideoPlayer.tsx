@@ -21,6 +21,12 @@ export function NativeVideoPlayer({
       onBuffer={({ isBuffering }) => onBufferingChange(isBuffering)}
       onReadyForDisplay={() => onBufferingChange(false)}
       onAudioBecomingNoisy={onInterrupt}
+      // Android keeps playing through a ringing call. A paused player also loses the focus, to the next one.
+      onAudioFocusChanged={({ hasAudioFocus }) => {
+        if (!hasAudioFocus && !props.paused) {
+          onInterrupt();
+        }
+      }}
       {...props}
     />
   );

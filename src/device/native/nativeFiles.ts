@@ -11,7 +11,14 @@ function resolvePath(path: string): string {
   return `${fs.dirs.DocumentDir}/${path}`;
 }
 
-async function removeIfPresent(absolutePath: string): Promise<void> {
+/** blob-util takes a plain path on iOS. On Android it also takes a content URI. */
+export function convertUriToPath(uri: string): string {
+  return uri.startsWith(FILE_SCHEME)
+    ? decodeURIComponent(uri.slice(FILE_SCHEME.length))
+    : uri;
+}
+
+export async function removeIfPresent(absolutePath: string): Promise<void> {
   if (await fs.exists(absolutePath)) {
     await fs.unlink(absolutePath);
   }
@@ -63,11 +70,7 @@ export const nativeFiles: FileStore = {
   getUri: path => FILE_SCHEME + resolvePath(path),
 
   async copy(sourceUri, path) {
-    // iOS takes a plain path. Android also takes a content URI.
-    const source = sourceUri.startsWith(FILE_SCHEME)
-      ? decodeURIComponent(sourceUri.slice(FILE_SCHEME.length))
-      : sourceUri;
-    await fs.cp(source, await prepareDestination(path));
+    await fs.cp(convertUriToPath(sourceUri), await prepareDestination(path));
   },
 
   async download(url, path, headers, postBody) {

@@ -18,22 +18,15 @@ import type {
   PickResult,
 } from '../mediaPicker';
 
-function convertAsset({
-  uri,
-  fileName,
-  type,
-  fileSize,
-  duration,
-}: Asset): LocalClip {
+function convertAsset({ uri, fileName, type, duration }: Asset): LocalClip {
   if (!uri) {
     throw new Error('The image picker returned an asset without a uri');
   }
-  // The server identifies the format from the bytes, so any name and type will do.
+  // The server identifies the format from the bytes, so only the type's first half matters.
   return {
     uri,
     name: fileName ?? 'upload',
-    type: type ?? 'application/octet-stream',
-    byteCount: fileSize,
+    type: type ?? (duration === undefined ? 'image/jpeg' : 'video/mp4'),
     durationSeconds: duration,
   };
 }
@@ -55,7 +48,6 @@ async function pickMedia(
 
   const launchPicker = source === 'camera' ? launchCamera : launchImageLibrary;
   const { assets, errorCode, errorMessage } = await launchPicker({
-    assetRepresentationMode: 'compatible',
     presentationStyle: source === 'camera' ? 'fullScreen' : 'pageSheet',
     ...options,
   });
@@ -80,8 +72,16 @@ export const nativeMediaPicker: MediaPicker = {
       maxWidth: maxEdgePixels,
       maxHeight: maxEdgePixels,
       quality: 0.8,
+      assetRepresentationMode: 'compatible',
     }),
   pickClip: source =>
-    pickMedia(source, { mediaType: 'video', durationLimit: MAX_CLIP_SECONDS }),
+    pickMedia(source, {
+      mediaType: 'video',
+      durationLimit: MAX_CLIP_SECONDS,
+      // Otherwise iOS converts the clip first, with nothing on the screen.
+      assetRepresentationMode: 'current',
+      // Android 9 and earlier would need the storage permission.
+      saveToPhotos: Platform.OS !== 'android' || Platform.Version > 28,
+    }),
   openSettings: () => Linking.openSettings(),
 };

@@ -34,15 +34,6 @@ function DeliveryBanner(): ReactElement {
   const { premium } = useViewer();
   const isGranted = useNotificationPermission();
 
-  if (!push) {
-    return (
-      <Banner
-        icon={BellSlashIcon}
-        title={t('Push notifications aren’t available')}
-        message={t('Your news still arrives in Activity and Messages.')}
-      />
-    );
-  }
   if (isGranted === false) {
     return (
       <Banner
@@ -52,6 +43,15 @@ function DeliveryBanner(): ReactElement {
           label: t('Open settings'),
           onPress: notifications.openSettings,
         }}
+      />
+    );
+  }
+  if (!push) {
+    return (
+      <Banner
+        icon={BellSlashIcon}
+        title={t('Notifications arrive while Woolgather is open')}
+        message={t('Anything else waits for you in Activity and Messages.')}
       />
     );
   }

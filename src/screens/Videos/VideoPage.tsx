@@ -9,8 +9,8 @@ import { VideoCaption } from './VideoCaption';
 
 const SCRIM_COLORS = ['rgba(0,0,0,0)', 'rgba(0,0,0,0.7)', 'rgba(0,0,0,0.85)'];
 const SCRIM_LOCATIONS = [0, 0.45, 1];
-/** A video fills the screen unless their aspect ratios differ by more than this fraction. */
-const MAX_ASPECT_DIFFERENCE = 0.3;
+/** A video is cropped to fill the screen if that makes it wider by at most this fraction. */
+const MAX_WIDTH_OVERFLOW = 0.3;
 
 export interface VideoPageProps extends VideoActionsProps {
   isMuted: boolean;
@@ -26,9 +26,9 @@ export function VideoPage({
   const { Gradient } = useDevice();
   const { width, height } = useWindowDimensions();
   const bottomInset = useBottomInset();
-  const aspectDifference = Math.abs(
-    video.width / video.height / (width / height) - 1,
-  );
+  const widthOverflow = video.width / video.height / (width / height) - 1;
+  // Android does not clip a video, so one that is cropped in height would show on the next page.
+  const isCropped = widthOverflow >= 0 && widthOverflow <= MAX_WIDTH_OVERFLOW;
 
   return (
     <ThemeProvider preference="dark">
@@ -38,9 +38,7 @@ export function VideoPage({
           posterUri={video.thumbUrl}
           isMuted={isMuted}
           isVisible={isVisible}
-          resizeMode={
-            aspectDifference > MAX_ASPECT_DIFFERENCE ? 'contain' : 'cover'
-          }
+          resizeMode={isCropped ? 'cover' : 'contain'}
         />
       ) : null}
       <View

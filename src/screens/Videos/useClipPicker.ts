@@ -1,6 +1,4 @@
-import { MAX_CLIP_BYTES } from '@woolgather/domain/limits';
 import {
-  CLIP_TOO_LARGE_MESSAGE,
   CLIP_TOO_LONG_MESSAGE,
   isClipTooLong,
 } from '@woolgather/domain/videos/clip-limits';
@@ -10,7 +8,7 @@ import { useDevice } from '../../contexts/DeviceContext';
 import type { LocalClip } from '../../device/mediaPicker';
 import { t } from '../../i18n';
 
-/** Returns a function that asks for a clip. One that the picker reports as over a limit is refused before any upload. */
+/** Returns a function that asks for a clip. One that the picker reports as too long is refused before any upload. */
 export function useClipPicker(onPick: (clip: LocalClip) => void): () => void {
   const { mediaPicker } = useDevice();
   const showSourceMenu = useMediaSourceMenu<LocalClip>();
@@ -18,8 +16,6 @@ export function useClipPicker(onPick: (clip: LocalClip) => void): () => void {
   function handlePick([clip]: LocalClip[]): void {
     if (isClipTooLong(clip.durationSeconds ?? 0)) {
       showToast(CLIP_TOO_LONG_MESSAGE, { tone: 'error' });
-    } else if ((clip.byteCount ?? 0) > MAX_CLIP_BYTES) {
-      showToast(CLIP_TOO_LARGE_MESSAGE, { tone: 'error' });
     } else {
       onPick(clip);
     }

@@ -95,6 +95,10 @@ const ROUTE_SETUPS: Record<
     );
     return { id, colors: '#B5502D' };
   },
+  'POST /error-reports': async () => ({
+    appVersion: '1.1.0',
+    positions: ['1:200'],
+  }),
   'GET /notebook': async () => ({ status: 'queued' }),
   'GET /kals': async () => ({ status: 'active' }),
   'GET /projects': async () => ({ fiber: 'wool' }),

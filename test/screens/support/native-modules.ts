@@ -1,5 +1,6 @@
 import { jest } from '@jest/globals';
 import { NativeModules } from 'react-native';
+import { fileSystemModule } from './native-file-system';
 
 export const API_URL = 'https://localhost';
 
@@ -7,22 +8,30 @@ const eventEmitter = { addListener() {}, removeListeners() {} };
 
 /** The native half of each library. The libraries' JavaScript and the app's adapters run unchanged on top. */
 export const nativeModules = {
+  Compressor: {
+    ...eventEmitter,
+    cancelUpload: jest.fn(),
+    compress: jest.fn(),
+    upload: jest.fn(),
+  },
   ImagePicker: { launchCamera: jest.fn(), launchImageLibrary: jest.fn() },
   NotifeeApiModule: {
     ...eventEmitter,
-    cancelDisplayedNotifications: async () => {},
-    getInitialNotification: async () => null,
+    ANDROID_API_LEVEL: 36,
+    cancelDisplayedNotifications: jest.fn(async () => {}),
+    createChannels: jest.fn(async () => {}),
+    displayNotification: jest.fn(async () => {}),
+    getInitialNotification: jest.fn(async () => null),
+    getNotificationSettings: jest.fn(async () => ({ authorizationStatus: 1 })),
+    requestPermission: async () => ({}),
   },
   ReactNativeBlobUtil: {
     ...eventEmitter,
-    getConstants: () => ({ DocumentDir: '/documents', CacheDir: '/cache' }),
-    cp: jest.fn((_source, _destination, callback) => callback(null)),
+    ...fileSystemModule,
     cancelRequest: jest.fn(),
     enableProgressReport() {},
-    exists: (_path, callback) => callback(false),
-    fetchBlob() {},
+    fetchBlob: jest.fn(),
     fetchBlobForm() {},
-    mkdir: async () => {},
   },
   ReactNativeKCKeepAwake: { activate: jest.fn(), deactivate: jest.fn() },
   RNAppAuth: { authorize: jest.fn() },
@@ -36,11 +45,15 @@ export const nativeModules = {
     configure() {},
     getCurrentState: async () => ({ type: 'wifi', isConnected: true }),
   },
-  RNDocumentPicker: {},
+  RNDocumentPicker: {
+    keepLocalCopy: jest.fn(),
+    pick: jest.fn(),
+    writeDocuments: jest.fn(),
+  },
   RNHapticFeedback: { trigger() {} },
   RNPermissions: { request: jest.fn() },
   RNShare: { getConstants: () => ({}), open: jest.fn() },
-  RNViewShot: {},
+  RNViewShot: { captureRef: jest.fn() },
 };
 
 Object.assign(NativeModules, nativeModules);
