@@ -62,6 +62,8 @@ function createAccount(state, { username, password, identityToken }) {
 }
 
 export const guestRoutes = {
+  'GET /health/live': () => ({ status: 'ok' }),
+
   'POST /auth/register': ({ state, body }) =>
     startSession(state, createAccount(state, parseInput(registerSchema, body))),
 

@@ -40,7 +40,7 @@ describe('a download', () => {
       ({ path }, ...parameters) => {
         storedFiles.set(path, 'new');
         if (status) {
-          parameters.at(-1)(null, 'path', path, { status });
+          parameters.at(-1)(null, 'path', path, { status, headers: {} });
         }
       },
     );

@@ -22,7 +22,6 @@ const handleByDefault = jest.fn();
 
 beforeAll(() => {
   global.XMLHttpRequest = createMemoryXhr(server, API_URL);
-  server.routes['GET /health/live'] = () => ({});
   ErrorUtils.setGlobalHandler(handleByDefault);
   require('../../index');
 });

@@ -12,7 +12,7 @@ import {
 import { describe, expect, test } from 'vitest';
 import { createAuthenticatedApi } from '../../src/services/authenticatedApi.ts';
 import { createAxiosApi } from '../../src/services/axiosApi.ts';
-import { uploadPhoto } from '../../src/services/media.ts';
+import { sendFile } from '../../src/services/media.ts';
 import { MemoryServer } from '../memory-api/memory-server.ts';
 import { readCode, TEST_PASSWORD, TestUser } from '../support/api-client.ts';
 import { obtainCredentials } from '../support/platform-fixtures.ts';
@@ -84,7 +84,7 @@ describe.each(Object.entries(BACKENDS))('%s', (_name, backend) => {
   }
 
   async function publishProject(user, fields = {}) {
-    const photo = await uploadPhoto(user.api, { name: 'hat.jpg' });
+    const photo = await sendFile(user.api, { name: 'hat.jpg' });
     return user.post('/projects', {
       title: 'Ember beanie',
       difficulty: 'easy',
