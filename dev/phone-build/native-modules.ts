@@ -55,7 +55,8 @@ export async function checkCodegen(
     if (!codegenConfig || codegenConfig.includesGeneratedCode) {
       continue;
     }
-    for (const path of listGeneratedPaths(codegenConfig)) {
+    const specs: CodegenConfig[] = codegenConfig.libraries ?? [codegenConfig];
+    for (const path of specs.flatMap(listGeneratedPaths)) {
       assert(
         existsSync(join(outputDirectory, path)),
         `Codegen did not generate ${path} for ${name}`,

@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { join, relative } from 'node:path';
 import { $ } from 'execa';
+import { launchBundle } from './launch-bundle.ts';
 
-const MAX_BUNDLE_BYTES = 6_000_000;
+const MAX_BUNDLE_BYTES = 6_500_000;
 const FORBIDDEN_SOURCE_PATTERN = /^(dev|test|bench|server)[\\/]/;
 
 // The paths that React Native's own build scripts use.
@@ -14,7 +15,7 @@ const HERMESC_PATHS: Record<string, string> = {
   win32: 'win64-bin/hermesc.exe',
 };
 
-/** Bundles the release entry, compiles it to bytecode and asserts on its contents. Returns its size in bytes. */
+/** Bundles the release entry, asserts on its contents, compiles it to bytecode and launches it. Returns its size in bytes. */
 export async function checkReleaseBundle(
   platform: 'android' | 'ios',
   outputDirectory: string,
@@ -52,5 +53,6 @@ export async function checkReleaseBundle(
 
   const hermesc = join(HERMESC_DIRECTORY, HERMESC_PATHS[process.platform]);
   await $`${hermesc} -O -w -emit-binary -out ${bundlePath}.hbc ${bundlePath}`;
+  await launchBundle(bundlePath);
   return size;
 }

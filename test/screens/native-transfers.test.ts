@@ -40,7 +40,9 @@ describe('a download', () => {
       ({ path }, ...parameters) => {
         storedFiles.set(path, 'new');
         if (status) {
-          parameters.at(-1)(null, 'path', path, { status, headers: {} });
+          Promise.resolve().then(() =>
+            parameters.at(-1)(null, 'path', path, { status }),
+          );
         }
       },
     );
