@@ -38,6 +38,8 @@ export function createTestDevice() {
       openSettings: jest.fn(async () => {}),
     },
     notifications: {
+      requestPermission: async () => {},
+      hasPermission: async () => true,
       dismissAll: jest.fn(async () => {}),
       pressedLinks: {
         ...createEmitter(),
