@@ -48,6 +48,8 @@ export function queryNotificationSettings(): Query<NotificationSettings> {
   };
 }
 
+const COMMENT_KEY_PATTERN = /^(comment|reply|mention):/;
+
 export function listActivityChanges(change: ActivityChange): CacheChange[] {
   const key = change.type === 'read' ? undefined : change.key;
   const removeEntry: CacheChange = entry =>
@@ -65,7 +67,7 @@ export function listActivityChanges(change: ActivityChange): CacheChange[] {
       : expireQueries('notification'),
     ...(change.type === 'retracted' ? [removeEntry] : []),
     // The entry opens the comments, which must then include the new one.
-    ...(key?.startsWith('comment') ? [expireQueries('comment')] : []),
+    ...(COMMENT_KEY_PATTERN.test(key ?? '') ? [expireQueries('comment')] : []),
     // Moderation has hidden or restored one of the viewer's records, of any kind.
     ...(key?.startsWith('content_') ? [expireAllQueries] : []),
   ];

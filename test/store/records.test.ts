@@ -12,6 +12,7 @@ import { queryComments } from '../../src/services/engagementEndpoints.ts';
 import {
   queryKal,
   queryKalFinishers,
+  queryKalMembers,
 } from '../../src/services/kalEndpoints.ts';
 import { queryMilestones } from '../../src/services/milestoneEndpoints.ts';
 import {
@@ -21,6 +22,7 @@ import {
 import {
   queryProject,
   queryProjects,
+  queryRelatedProjects,
 } from '../../src/services/projectEndpoints.ts';
 import { safetyEndpoints } from '../../src/services/safetyEndpoints.ts';
 import { userEndpoints } from '../../src/services/userEndpoints.ts';
@@ -112,6 +114,46 @@ describe.concurrent('a project', () => {
 
     expect(phone.getQueryState(detail).error.status).toBe(404);
     expect(listCards()).toEqual([undefined, undefined]);
+  });
+
+  test('a 404 for its related projects removes its cards and no list', async ({
+    expect,
+  }) => {
+    const { maker, phone, path, target, listCards } = await openProjectCards();
+    const related = queryRelatedProjects(target.id);
+    await phone.openQueries(related);
+    await maker.delete(path);
+    await phone.dispatch(fetchQuery(related, 'background'));
+
+    expect(listCards()).toEqual([undefined, undefined]);
+    expect(phone.getData(FEED)).toBeDefined();
+  });
+
+  test('its comment count is the same on all its cards', async ({ expect }) => {
+    const { maker, phone, path, listCards } = await openProjectCards();
+    await getBody(maker.post(`${path}/comments`, { body: 'Blocked at last' }));
+    await phone.dispatch(
+      fetchQuery(
+        queryProjects({ ownerId: maker.id, sort: 'newest' }),
+        'refresh',
+      ),
+    );
+
+    expect(listCards().map(card => card.commentCount)).toEqual([1, 1]);
+  });
+
+  test('a reply to the viewer joins its open comments', async ({ expect }) => {
+    const { maker, visitor, phone, path, target } = await openProjectCards();
+    const { id } = await getBody(
+      visitor.post(`${path}/comments`, { body: 'Which yarn?' }),
+    );
+    const comments = queryComments(target);
+    await phone.openQueries(comments);
+    await getBody(
+      maker.post(`${path}/comments`, { body: 'Harbor', replyToId: id }),
+    );
+
+    await expect.poll(() => phone.getData(comments).items).toHaveLength(2);
   });
 
   test('a response that predates a like does not undo it', async ({
@@ -343,6 +385,25 @@ test('a deleted finish leaves other members’ timeline, gallery, Activity and b
   await expect.poll(listCounts).toEqual([0, 0, 0, 0, 0]);
 });
 
+test('members with equal progress are in the server’s order', async ({
+  expect,
+}) => {
+  const kal = await createKal(server);
+  const phone = await launchPhone(kal.member);
+  const members = queryKalMembers(kal.id);
+  await phone.openQueries(members);
+  const usersById = [kal.host, kal.member].sort((first, second) =>
+    first.id < second.id ? -1 : 1,
+  );
+  for (const user of usersById) {
+    await kal.postMilestone(user, 10);
+  }
+
+  await expect
+    .poll(() => phone.getData(members).items)
+    .toEqual(await kal.listItems(kal.member, 'members'));
+});
+
 describe.concurrent('a paged list', () => {
   /** A portfolio of three pages, of which the first is loaded. */
   async function openPortfolio() {
@@ -372,6 +433,18 @@ describe.concurrent('a paged list', () => {
 
     expect(phone.countRequests('GET /projects')).toBe(4);
     expect(listTitles()).toEqual(['Third', 'Second', 'First']);
+  });
+
+  test('after hours out of view, a background refresh drops the later pages', async ({
+    expect,
+  }) => {
+    const { phone, list, loadNextPage, listTitles } = await openPortfolio();
+    await loadNextPage();
+    const fetchedAtMs = Date.now() - 2 * 3_600_000;
+    phone.dispatch(cacheChanged([entry => ({ ...entry, fetchedAtMs })]));
+    await phone.dispatch(fetchQuery(list, 'background'));
+
+    expect(listTitles()).toEqual(['Third']);
   });
 
   test('a failed page is loaded again by itself', async ({ expect }) => {

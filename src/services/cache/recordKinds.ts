@@ -119,11 +119,19 @@ function removeExtension(url: string | null): string | undefined {
   return url?.replace(/\.\w+$/, '');
 }
 
+/** Breaks a tie as the server does: by id, descending. */
+function compareIds(first: string, second: string): number {
+  return Number(first < second) - Number(first > second);
+}
+
 function compareNewestFirst(
-  first: { createdAt: string },
-  second: { createdAt: string },
+  first: { id: string; createdAt: string },
+  second: { id: string; createdAt: string },
 ): number {
-  return Date.parse(second.createdAt) - Date.parse(first.createdAt);
+  return (
+    Date.parse(second.createdAt) - Date.parse(first.createdAt) ||
+    compareIds(first.id, second.id)
+  );
 }
 
 const RECORD_KINDS: { [Kind in RecordKind]: KindDefinition<Records[Kind]> } = {
@@ -140,10 +148,7 @@ const RECORD_KINDS: { [Kind in RecordKind]: KindDefinition<Records[Kind]> } = {
       Date.parse(second.lastMessageAt) - Date.parse(first.lastMessageAt),
   },
   entryCounts: SINGLETON,
-  journalNote: {
-    compare: (first, second) =>
-      Date.parse(second.createdAt) - Date.parse(first.createdAt),
-  },
+  journalNote: { compare: compareNewestFirst },
   filterTerm: {},
   kal: {
     listOwnerIds: kal => [kal.hostId],
@@ -162,7 +167,9 @@ const RECORD_KINDS: { [Kind in RecordKind]: KindDefinition<Records[Kind]> } = {
     getId: member => `${member.kalId}:${member.userId}`,
     listOwnerIds: member => [member.userId],
     nestedKinds: { user: 'user' },
-    compare: (first, second) => second.progress - first.progress,
+    compare: (first, second) =>
+      second.progress - first.progress ||
+      compareIds(first.userId, second.userId),
   },
   ledgerEntry: {},
   libraryUsage: SINGLETON,
@@ -199,8 +206,8 @@ const RECORD_KINDS: { [Kind in RecordKind]: KindDefinition<Records[Kind]> } = {
     listOwnerIds: project => [project.ownerId],
     nestedKinds: { owner: 'user' },
     // A list item counts every comment, and the full project only those that the viewer sees.
-    listUnsharedFields: (_copy, source) =>
-      source.photos ? [] : ['commentCount'],
+    listUnsharedFields: (copy, source) =>
+      copy.photos && !source.photos ? ['commentCount'] : [],
   },
   purchase: {},
   reading: { getId: reading => `${reading.documentId}:${reading.entryId}` },

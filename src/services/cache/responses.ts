@@ -1,4 +1,5 @@
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
+import { millisecondsInHour } from 'date-fns/constants';
 import type { CacheEntry, Query } from './query';
 import { getRecordId, type AnyRecord } from './recordKinds';
 import { isList, replaceItems, type CachedList } from './records';
@@ -25,6 +26,9 @@ export interface QueryFetch {
   mode: FetchMode;
   cursor?: string | null;
 }
+
+/** Later pages are never fetched again, so after this long out of view they go, with whatever was deleted from them. */
+const MAX_UNREFRESHED_AGE_MS = millisecondsInHour;
 
 type GetId = (record: AnyRecord) => string;
 
@@ -99,11 +103,14 @@ export function combineResponse(
       ...excludeItems(list.items, page.items, getId),
     ]);
   }
-  if (mode === 'background' && isRanked && cached.isPaged) {
+  const keepsPages =
+    mode === 'background' &&
+    response.fetchedAtMs - cached.fetchedAtMs < MAX_UNREFRESHED_AGE_MS;
+  if (keepsPages && isRanked && cached.isPaged) {
     return { ...response, result: list, isPaged: true };
   }
   const laterItems =
-    mode === 'background' && !isRanked ? listLaterItems(list, page, getId) : [];
+    keepsPages && !isRanked ? listLaterItems(list, page, getId) : [];
   const isPaged = laterItems.length > 0;
   const items = shareItems(list.items, [...page.items, ...laterItems], getId);
   const result = isPaged

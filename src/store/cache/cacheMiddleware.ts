@@ -62,7 +62,7 @@ function listRemovals(state: RootState, query: Query): CacheChange[] {
   const { kind, subjectId } = query;
   const previous = selectEntry(state, getQueryKey(query))?.result;
   if (kind && previous && !isList(previous)) {
-    return [removeRecord(getRecordId(kind, previous))];
+    return [removeRecord(subjectId ?? getRecordId(kind, previous))];
   }
   return kind && subjectId && findRecord(state, kind, subjectId)
     ? [removeRecord(subjectId)]
