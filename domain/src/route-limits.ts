@@ -13,6 +13,8 @@ export const ROUTE_LIMITS = {
   occasional: { maxCount: 40, windowSeconds: 60 },
   /** Each notifies a whole group. */
   announcements: { maxCount: 20, windowSeconds: 3600 },
+  /** Each gives a publish back to its quota. */
+  withdrawals: { maxCount: 30, windowSeconds: 3600 },
   /** Guest routes that carry their own credential. One address can be a mobile carrier's, or the store's. */
   tokens: { maxCount: 12_000, windowSeconds: 60 },
 } satisfies Record<string, RateLimit>;

@@ -2,6 +2,7 @@ import type { Project } from '@woolgather/domain/projects/records';
 import { MAX_PROJECT_PHOTOS } from '@woolgather/domain/projects/requests';
 import { v4 as createUuid } from 'uuid';
 import type { LocalFile } from '../device/files';
+import { findRecord } from './cache/cacheSelectors';
 import type { AppThunk } from './createAppStore';
 import {
   draftAdded,
@@ -125,10 +126,25 @@ export function cancelPublish(draftId: string): AppThunk {
   };
 }
 
-/** For the member's own decision, which also cancels sending the draft. */
+/** The draft was sent, and the phone has never seen its project. */
+export function selectIsPublishUnconfirmed(
+  state: RootState,
+  draft: Draft,
+): boolean {
+  return (
+    draft.stage === 'submitted' &&
+    !findRecord(state, 'project', getProjectId(draft))
+  );
+}
+
+/** For the member's own decision, which also takes back a publish that is under way or unconfirmed. */
 export function deleteDraft(draftId: string): AppThunk {
-  return dispatch => {
+  return (dispatch, getState) => {
     dispatch(cancelPublish(draftId));
+    const draft = selectDraft(getState(), draftId);
+    if (draft && selectIsPublishUnconfirmed(getState(), draft)) {
+      dispatch(restartDraft(draft));
+    }
     dispatch(removeDraft(draftId));
   };
 }

@@ -50,9 +50,7 @@ export function getProjectId(draft: Draft): string {
 
 /** The fields in which the server's project may differ from `draft` because of the member's changes on this phone. */
 export function listUnsavedFields(draft: Draft): string[] {
-  const { original, sentFields = [] } = draft;
-  const values = getDraftValues(draft);
-  return original
-    ? [...new Set([...sentFields, ...listChangedFields(original, values)])]
-    : Object.keys(values);
+  const { original = {}, sentFields = [] } = draft;
+  const changedFields = listChangedFields(original, getDraftValues(draft));
+  return [...new Set([...sentFields, ...changedFields])];
 }

@@ -60,7 +60,7 @@ export interface Draft extends DraftValues {
   /** Replaces `id` as the project's id after a publish was withdrawn or its project deleted. */
   projectId?: string;
   withdrawnProjectId?: string;
-  /** The values that an edit started from, or that a publish first sent. Drafts of release 1.0.0 lack it. */
+  /** The values that an edit started from, or that a publish first sent. Absent while `stage` is `new`. */
   original?: DraftValues;
   /** The fields that a request may have changed from `original` on the server. */
   sentFields?: string[];

@@ -230,14 +230,23 @@ describe('the phone of release 1.0.0, on the upgraded server', () => {
     return phone.dispatch(publishDraft(draft, getDraftDetails(draft)));
   }
 
+  test('sends its counters to the notebook', async () => {
+    await phone.waitForOutbox();
+    const { items } = await getBody(user.get('/notebook?status=active'));
+    expect(items).toMatchObject([{ counters: [{ count: 12 }, { count: 3 }] }]);
+  });
+
   test('publishes its draft with both photos', async () => {
     expect((await sendDraft('Bracken shawl')).photos).toHaveLength(2);
   });
 
-  test('saves its edit', async () => {
+  test('saves its edit, and keeps a field that another phone has filled since', async () => {
+    const credit = { patternName: 'Quayside' };
+    await getBody(user.patch(`/projects/${ids.projects.own}`, credit));
     expect(await sendDraft('Harbor watch cap')).toMatchObject({
       id: ids.projects.own,
       title: 'Harbor watch cap',
+      ...credit,
     });
   });
 

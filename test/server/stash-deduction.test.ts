@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { RATE_LIMITS } from '@woolgather/domain/limits';
 import { describe, expect, test } from 'vitest';
 import { getBody } from '../support/api-client.ts';
 import {
@@ -109,6 +110,21 @@ describe('withdrawing a publish', () => {
       publishProject(user, { id, ...buildUsage(100) }),
     ).rejects.toThrow('404');
     expect(await getSkeins()).toBe(2);
+  });
+
+  test('costs nothing of the hourly limit, whether or not the publish arrived', async () => {
+    const user = await server.createUser();
+    const [{ id }] = await Promise.all(
+      Array.from({ length: RATE_LIMITS.publishes.maxCount }, () =>
+        publishProject(user),
+      ),
+    );
+    await getBody(user.post(`/projects/${randomUUID()}/withdraw`));
+    await getBody(user.post(`/projects/${id}/withdraw`));
+
+    await publishProject(user);
+
+    await expect(publishProject(user)).rejects.toThrow('429');
   });
 
   test('of another user leaves their project', async () => {

@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { Settings } from '../../server/src/core/settings.ts';
+import { queryProjects } from '../../src/services/projectEndpoints.ts';
 import {
   draftAdded,
   draftChanged,
@@ -220,6 +221,29 @@ describe('after a publish’s answer is lost', () => {
     await sendWithLostAnswer(draft);
     await draft.phone.dispatch(finishPublishedDrafts());
     expect(draft.getDraft()).toBeUndefined();
+  });
+
+  test('deleting the draft takes back the project and its yarn', async () => {
+    const draft = await startDraft();
+    await sendWithLostAnswer(draft);
+    await draft.phone.restartApp();
+
+    draft.phone.dispatch(deleteDraft(draft.id));
+    await draft.phone.waitForOutbox();
+
+    expect(await draft.listProjects()).toEqual([]);
+    expect(await draft.getStashYards()).toBe(1000);
+  });
+
+  test('deleting the draft leaves a project that the member has seen', async () => {
+    const draft = await startDraft();
+    await sendWithLostAnswer(draft);
+    await draft.phone.openQueries(queryProjects({ ownerId: draft.user.id }));
+
+    draft.phone.dispatch(deleteDraft(draft.id));
+    await draft.phone.waitForOutbox();
+
+    expect(await draft.listProjects()).toHaveLength(1);
   });
 
   test('a draft that has changed since is kept', async () => {

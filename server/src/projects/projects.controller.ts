@@ -64,7 +64,7 @@ export class ProjectsController {
 
   @Post(':id/withdraw')
   @Access('verified')
-  @RateLimited('frequent')
+  @RateLimited('withdrawals')
   @ReturnsNothing()
   withdrawPublish(
     @CurrentViewer() viewer: Viewer,

@@ -7,6 +7,7 @@ import type {
   ProjectYarnInput,
   UpdateProjectRequest,
 } from '@woolgather/domain/projects/requests';
+import { subSeconds } from 'date-fns/subSeconds';
 import { and, eq } from 'drizzle-orm';
 import type { Viewer } from '../access/viewer.ts';
 import { screenContent } from '../blocks/content-screening.ts';
@@ -187,11 +188,15 @@ export class ProjectsService {
     });
   }
 
-  /** Undoes the publish of `id` with its deduction. If that request has yet to arrive, it will count as a retry. */
+  /** Undoes the publish of `id` with its deduction and its share of the limit. If that request has yet to arrive, it will count as a retry. */
   withdrawPublish(viewer: Viewer, id: string): Promise<void> {
     return runTransaction(this.database, async transaction => {
-      const createdAt = this.clock.now();
-      await recordCreate(transaction, publishReceipts, RATE_LIMITS.publishes, {
+      // A receipt dated before the limit's window keeps `id` spent, and is not counted.
+      const createdAt = subSeconds(
+        this.clock.now(),
+        RATE_LIMITS.publishes.windowSeconds,
+      );
+      await recordCreate(transaction, publishReceipts, null, {
         id,
         userId: viewer.id,
         createdAt,
@@ -203,6 +208,10 @@ export class ProjectsService {
         .for('no key update');
       if (project) {
         await this.deleteRows(transaction, id);
+        await transaction
+          .update(publishReceipts)
+          .set({ createdAt })
+          .where(eq(publishReceipts.id, id));
       }
       await this.stash.deductUsages(transaction, viewer.id, id, []);
     });

@@ -13,7 +13,11 @@ import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useViewer } from '../../hooks/useViewer';
 import { t } from '../../i18n';
 import { useDeleteProjectMutation } from '../../services/projectEndpoints';
-import { deleteDraft, startProjectEdit } from '../../store/draftThunks';
+import {
+  cancelPublish,
+  removeDraft,
+  startProjectEdit,
+} from '../../store/draftThunks';
 import { useAppDispatch } from '../../store/hooks';
 import { useFeatureAction } from '../Moderation/useFeatureAction';
 
@@ -46,7 +50,8 @@ export function useProjectMenu(
       confirmLabel: t('Delete'),
     };
     if (await sendConfirmed(question, () => deleteProject(summary.id))) {
-      dispatch(deleteDraft(summary.id));
+      dispatch(cancelPublish(summary.id));
+      dispatch(removeDraft(summary.id));
       showToast(t('Project deleted'));
       closeScreen();
     }

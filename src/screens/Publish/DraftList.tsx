@@ -22,7 +22,11 @@ import {
   selectDrafts,
   type Draft,
 } from '../../store/draftsSlice';
-import { cancelPublish, deleteDraft } from '../../store/draftThunks';
+import {
+  cancelPublish,
+  deleteDraft,
+  selectIsPublishUnconfirmed,
+} from '../../store/draftThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { finishPublishedDrafts } from '../../store/publishDraft';
 import { selectTransfer, type Transfer } from '../../store/transfersSlice';
@@ -47,11 +51,18 @@ function DraftRow({ draft }: { draft: Draft }): ReactElement {
   const [cover] = draft.photos;
   const title = getDraftTitle(draft);
   const transfer = useAppSelector(state => selectTransfer(state, draft.id));
+  const isUnconfirmed = useAppSelector(state =>
+    selectIsPublishUnconfirmed(state, draft),
+  );
 
   async function handleDelete(): Promise<void> {
     const isConfirmed = await confirm({
       title: t('Delete this draft?'),
-      message: t('It’s only on this phone, so it can’t be brought back.'),
+      message: isUnconfirmed
+        ? t(
+            'If it reached Woolgather when you pressed Publish, the project is deleted too.',
+          )
+        : t('It’s only on this phone, so it can’t be brought back.'),
       confirmLabel: t('Delete'),
       destructive: true,
     });

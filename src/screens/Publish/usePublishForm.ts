@@ -24,7 +24,7 @@ import {
   type Draft,
   type DraftDetails,
 } from '../../store/draftsSlice';
-import { deleteDraft } from '../../store/draftThunks';
+import { deleteDraft, removeDraft } from '../../store/draftThunks';
 import { getDraftDetails, getProjectId } from '../../store/draftValues';
 import { useAppDispatch, useAppSelector, useAppStore } from '../../store/hooks';
 import { publishDraft } from '../../store/publishDraft';
@@ -46,7 +46,7 @@ function useDraftCleanup(draftId: string): void {
     () => () => {
       const draft = selectDraft(store.getState(), draftId);
       if (draft && !hasDraftContent(draft)) {
-        store.dispatch(deleteDraft(draftId));
+        store.dispatch(removeDraft(draftId));
       }
     },
     [store, draftId],

@@ -3,6 +3,8 @@ import type { CurrentUser } from '@woolgather/domain/users/records';
 import type { FileStore } from '../../device/files';
 import { getMessageQueueId } from '../../services/chatWrites';
 import type { Write } from '../../services/writes';
+import type { Draft } from '../draftsSlice';
+import { getDraftValues } from '../draftValues';
 import { migrateCounters } from './migrateCounters';
 import { migratePatternCopies } from './migratePatternCopies';
 
@@ -62,6 +64,17 @@ function moveMembership({ slices }: StoredAccount): void {
   slices.savedPatterns = savedPatterns;
 }
 
+/** Version 1 did not record what an edit changed. Each filled field counts as changed, so an empty one erases nothing. */
+function addDraftOriginals({ slices }: StoredAccount): void {
+  const drafts = Object.values(slices.drafts?.byId ?? {}) as Draft[];
+  for (const draft of drafts.filter(({ stage }) => stage !== 'new')) {
+    draft.original = getDraftValues(draft);
+    draft.sentFields = Object.entries(draft.original)
+      .filter(([, value]) => value)
+      .map(([name]) => name);
+  }
+}
+
 type Version1UserField =
   | 'id'
   | 'username'
@@ -88,6 +101,7 @@ export const MIGRATIONS: Migration[] = [
       migrateOutbox,
       migrateCounters,
       moveMembership,
+      addDraftOriginals,
       migratePatternCopies,
     ],
   },

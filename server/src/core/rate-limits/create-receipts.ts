@@ -19,11 +19,11 @@ export interface Receipt {
   createdAt: Date;
 }
 
-/** Counts a create against `limit`. A retry of an earlier create costs nothing, and the caller must then create nothing. */
+/** Counts a create against `limit`, unless that is null. A retry of an earlier create costs nothing, and the caller must then create nothing. */
 export async function recordCreate(
   transaction: Transaction,
   table: ReceiptTable,
-  limit: RateLimit,
+  limit: RateLimit | null,
   receipt: Receipt,
 ): Promise<{ isRetry: boolean }> {
   await acquireLock(transaction, `creates:${receipt.userId}`);
@@ -34,12 +34,14 @@ export async function recordCreate(
   if (existing?.userId === receipt.userId) {
     return { isRetry: true };
   }
-  await assertRowRateLimit(
-    transaction,
-    { limit, userIdColumn: table.userId, createdAtColumn: table.createdAt },
-    receipt.userId,
-    receipt.createdAt,
-  );
+  if (limit) {
+    await assertRowRateLimit(
+      transaction,
+      { limit, userIdColumn: table.userId, createdAtColumn: table.createdAt },
+      receipt.userId,
+      receipt.createdAt,
+    );
+  }
   const { rowCount } = await transaction
     .insert(table)
     .values(receipt)
