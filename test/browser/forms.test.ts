@@ -1,6 +1,7 @@
 import { Settings } from '../../server/src/core/settings.ts';
 import { getBody } from '../support/api-client.ts';
 import { createKal } from '../support/kal-fixtures.ts';
+import { createEntry } from '../support/notebook-fixtures.ts';
 import {
   buildStashYarn,
   createStashYarn,
@@ -25,6 +26,29 @@ test('a server’s field error is scrolled into view', async ({
   await phone.getButton('Create account').click();
 
   await expect(phone.getText('Username taken')).toBeInViewport();
+});
+
+test('registering succeeds although its first answer is lost', async ({
+  phone,
+  page,
+}) => {
+  await page.route(
+    '**/auth/register',
+    async route => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+  await phone.launchApp();
+  await phone.getButton('Create account').click();
+  await phone.getField('Username').fill('yarnfox1');
+  await phone.getField('Password').fill('k2togssk');
+  await page.getByRole('checkbox', { name: 'I accept' }).click();
+
+  await phone.getButton('Create account').click();
+
+  await expect(phone.getButton('Browse for now')).toBeVisible();
 });
 
 test('a double tap confirms only the colors that were shown', async ({
@@ -97,6 +121,20 @@ test('a half-typed milestone survives a restart and the closing of its KAL', asy
   await expect(
     phone.page.getByRole('dialog', { name: 'Your unposted milestone' }),
   ).toContainText('Sleeve island');
+});
+
+test('a half-typed counter survives a restart', async ({ server, phone }) => {
+  const user = await server.createUser();
+  const path = `notebook/${(await createEntry(user)).id}`;
+  await phone.launchApp(user, path);
+  await phone.getButton('Add a counter').click();
+  await phone.getField('Name').fill('Left sleeve');
+
+  await phone.restartApp();
+  await phone.openLink(path);
+  await phone.getButton('Add a counter').click();
+
+  await expect(phone.getField('Name')).toHaveValue('Left sleeve');
 });
 
 test('an app that is too old asks for an update, and stays signed in', async ({

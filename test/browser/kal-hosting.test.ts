@@ -30,6 +30,36 @@ test('a host pins an announcement, removes a member and hands over', async ({
   await expect(phone.getButton('Host tools')).toBeHidden();
 });
 
+test('edits of a KAL and its step keep what another phone changed meanwhile', async ({
+  server,
+  phone,
+}) => {
+  const kal = await createKal(server);
+  const step = await kal.addStep(1, { title: 'Collar' });
+  await phone.launchApp(kal.host, `kals/${kal.id}/schedule`);
+
+  await chooseHostTool(phone, 'Edit KAL');
+  await phone.getField('Name').fill('Spring yoke-along');
+  await getBody(kal.host.patch(kal.path, { description: 'Bring cake' }));
+  await phone.getButton('Save changes').click();
+
+  await phone.getButton(/^Collar/).click();
+  await phone.getButton('Edit step').click();
+  await phone.getField('Title').fill('Neckband');
+  await getBody(
+    kal.host.patch(`${kal.path}/steps/${step.id}`, { notes: 'Cast on 104' }),
+  );
+  await phone.getButton('Save').click();
+
+  await expect
+    .poll(() => kal.getDetail(kal.host))
+    .toMatchObject({
+      name: 'Spring yoke-along',
+      description: 'Bring cake',
+      steps: [{ title: 'Neckband', notes: 'Cast on 104' }],
+    });
+});
+
 test('a KAL started from a project keeps the picked day and time zone', async ({
   server,
   addPhone,

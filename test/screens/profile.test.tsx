@@ -68,6 +68,22 @@ test('a report carries the member, the reason and the note', async () => {
   ]);
 });
 
+test('a half-written report survives a restart', async () => {
+  server.createSession('spammer');
+  async function openReport(options) {
+    await launchApp(server, { ...options, path: 'users/spammer' });
+    await pressControl('Share, report or block');
+    await pressControl('Report member');
+  }
+  await openReport({ session });
+  await fillField('Details', 'Sells sunglasses');
+
+  screen.unmount();
+  await openReport({});
+
+  expect(await screen.findByDisplayValue('Sells sunglasses')).toBeOnTheScreen();
+});
+
 test('a link to an unknown member says that the profile is unavailable', async () => {
   await launchApp(server, { session, path: 'users/nobody' });
 

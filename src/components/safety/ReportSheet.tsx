@@ -20,6 +20,7 @@ import {
   Sheet,
   showToast,
   Text,
+  useSavedForm,
   useSchemaForm,
 } from '../ui';
 import { REPORT_REASON_LABELS, REPORT_TITLES } from './reportLabels';
@@ -53,10 +54,16 @@ export function ReportSheet({
     control: form.control,
     name: 'reason',
   });
+  const discardSavedForm = useSavedForm(`report:${target.id}`, form);
+
+  function handleClose(): void {
+    discardSavedForm();
+    onClose();
+  }
 
   const { submitForm, isSubmitting } = useSubmit(form, async request => {
     await createReport(request).unwrap();
-    onClose();
+    handleClose();
     showToast(t('Report sent. A moderator will review it.'), {
       tone: 'success',
     });
@@ -67,7 +74,7 @@ export function ReportSheet({
       visible
       title={t(REPORT_TITLES[target.type])}
       hasUnsavedChanges={Boolean(form.watch('note'))}
-      onClose={onClose}
+      onClose={handleClose}
       footer={
         <Button
           label={t('Send report')}

@@ -64,11 +64,12 @@ export function useSavedForm<Values extends FieldValues, Output>(
 export function useFormGuard<Values extends FieldValues, Output>(
   key: string,
   form: Form<Values, Output>,
+  hasOtherChanges: boolean = false,
 ): () => void {
   const store = useAppStore();
   const discardSavedForm = useSavedForm(key, form);
   const allowLeaving = useDiscardGuard(
-    form.formState.isDirty,
+    form.formState.isDirty || hasOtherChanges,
     discardSavedForm,
   );
 

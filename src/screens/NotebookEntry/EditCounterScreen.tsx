@@ -26,7 +26,7 @@ import {
   ScrollScreen,
   showUndoToast,
   ToggleRow,
-  useDiscardGuard,
+  useFormGuard,
   useSchemaForm,
 } from '../../components/ui';
 import { t } from '../../i18n';
@@ -53,7 +53,7 @@ function CounterForm({
   const dispatch = useAppDispatch();
   // A new count is sent as its difference from this one, so that rows counted meanwhile on another phone still add up.
   const [counter] = useState(counters.find(({ id }) => id === counterId));
-  const { control, formState, handleSubmit, setValue } = useSchemaForm(
+  const form = useSchemaForm(
     createCounterSchema,
     counter ?? {
       name: '',
@@ -65,6 +65,7 @@ function CounterForm({
       reminders: [],
     },
   );
+  const { control, handleSubmit, setValue } = form;
   const [unit = 'row', goal] = useWatch({ control, name: ['unit', 'goal'] });
   const { field: progressField } = useController({
     control,
@@ -81,7 +82,11 @@ function CounterForm({
     control,
     name: 'reminders',
   });
-  const allowLeaving = useDiscardGuard(formState.isDirty || hasNewLinks);
+  const allowLeaving = useFormGuard(
+    `counter:${counterId ?? entryId}`,
+    form,
+    hasNewLinks,
+  );
   const countProps = {
     control,
     inputMode: 'numeric',
