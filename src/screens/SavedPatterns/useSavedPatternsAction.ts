@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { ButtonProps } from '../../components/ui';
 import { t } from '../../i18n';
 import { useAppSelector } from '../../store/hooks';
-import { selectSavedPatterns } from '../../store/savedPatternsSlice';
+import { selectVisibleCopies } from '../../store/savedPatternsSlice';
 
 /** The offline banner's link to the library. Undefined while no pattern is on the phone. */
 export function useSavedPatternsAction():
   Pick<ButtonProps, 'label' | 'onPress'> | undefined {
   const navigation = useNavigation();
-  const hasCopies = useAppSelector(state =>
-    selectSavedPatterns(state).some(pattern => pattern.copy),
+  const hasCopies = useAppSelector(
+    state => selectVisibleCopies(state).length > 0,
   );
   return hasCopies
     ? {
