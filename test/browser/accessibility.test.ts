@@ -73,7 +73,7 @@ test('the catalog has a screen for every registered route', async ({
     ),
   );
   const catalogRoutes = sessions.flatMap(({ screens }) =>
-    screens.map(screen => screen.route),
+    screens.flatMap(screen => screen.route ?? []),
   );
 
   expect(new Set(catalogRoutes)).toEqual(

@@ -4,12 +4,13 @@ import type {
   Request,
   Route,
 } from '@playwright/test';
+import { UPDATE_REQUIRED_CODE } from '@woolgather/domain/app-version';
 import { createPhone, type Phone } from '../browser/support/phone.ts';
 import type { TestUser } from '../support/api-client.ts';
 import type { CatalogScreen } from './catalog-screen.ts';
 
 /** How the API behaves for a session. */
-export type NetworkState = 'stalled' | 'failing' | 'offline';
+export type NetworkState = 'stalled' | 'failing' | 'offline' | 'outdated';
 
 interface LaunchOptions {
   user?: TestUser;
@@ -25,6 +26,11 @@ const API_HANDLERS: Record<NetworkState, (route: Route) => unknown> = {
       json: { code: 'internal', message: 'Something went wrong. Try again' },
     }),
   offline: route => route.abort(),
+  outdated: route =>
+    route.fulfill({
+      status: 426,
+      json: { code: UPDATE_REQUIRED_CODE, message: 'Update the app' },
+    }),
 };
 
 /** Opens catalog screens one after another, without reloading the app. */
@@ -58,6 +64,9 @@ export class CatalogPhone {
   async openScreen(screen: CatalogScreen) {
     const { route, startRoute = route, params, steps = [] } = screen;
     const { page } = this.phone;
+    if (!route) {
+      return this.waitUntilIdle();
+    }
     const didReset = await page.evaluate(resetNavigation, {
       name: startRoute,
       params,

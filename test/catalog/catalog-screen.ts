@@ -5,7 +5,8 @@ export type Step = (phone: Phone) => Promise<unknown>;
 /** A screen, a sheet or a state of either. It must not depend on the entries before it. */
 export interface CatalogScreen {
   name: string;
-  route: string;
+  /** Absent for a screen that replaces the navigator. */
+  route?: string;
   /** Where `steps` start, if they lead to `route` from another one. */
   startRoute?: string;
   /** The parameters of the route that opens first. */

@@ -16,7 +16,12 @@ import { listNotebookScreens } from './screens/notebook.ts';
 import { listPatternScreens } from './screens/patterns.ts';
 import { createModeratedSession } from './screens/moderated.ts';
 import { listSubscriberScreens, STORE_SCREENS } from './screens/premium.ts';
-import { listMakerScreens, listProjectScreens } from './screens/projects.ts';
+import {
+  listMakerScreens,
+  listProjectScreens,
+  SENDING_DRAFT_ROW_SCREEN,
+  SENDING_DRAFT_SCREEN,
+} from './screens/projects.ts';
 import { listStashScreens } from './screens/stash.ts';
 import { listRemoteScreens, OWN_LIST_SCREENS } from './screens/states.ts';
 import { listVideoScreens } from './screens/videos.ts';
@@ -30,11 +35,14 @@ export interface CatalogSession {
 
 type SessionFactory = (community: Community) => Promise<CatalogSession>;
 
-function defineNetworkSession(network: NetworkState): SessionFactory {
+function defineNetworkSession(
+  network: NetworkState,
+  extraScreens: CatalogScreen[] = [],
+): SessionFactory {
   return async community => ({
     user: await community.signIn('member'),
     network,
-    screens: listRemoteScreens(community),
+    screens: [...listRemoteScreens(community), ...extraScreens],
   });
 }
 
@@ -79,9 +87,17 @@ export const SESSION_FACTORIES: Record<string, SessionFactory> = {
     user: await server.createUser(),
     screens: OWN_LIST_SCREENS,
   }),
-  loading: defineNetworkSession('stalled'),
+  loading: defineNetworkSession('stalled', [
+    SENDING_DRAFT_SCREEN,
+    SENDING_DRAFT_ROW_SCREEN,
+  ]),
   error: defineNetworkSession('failing'),
-  offline: defineNetworkSession('offline'),
+  offline: defineNetworkSession('offline', [SENDING_DRAFT_SCREEN]),
+  outdated: async ({ signIn }) => ({
+    user: await signIn('member'),
+    network: 'outdated',
+    screens: [{ name: 'update' }],
+  }),
   // Last, because what it publishes would show in the other sessions.
   long: createLongNamesSession,
 };

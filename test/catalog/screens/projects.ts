@@ -1,6 +1,10 @@
 import { expect } from '@playwright/test';
 import type { Phone } from '../../browser/support/phone.ts';
-import { addTypedYarn } from '../../browser/support/publish-form.ts';
+import {
+  addPhotos,
+  addTypedYarn,
+  fillProjectDetails,
+} from '../../browser/support/publish-form.ts';
 import {
   fillField,
   pickFile,
@@ -13,6 +17,32 @@ import type { Community } from '../community.ts';
 
 const PUBLISH = { route: 'Publish', startRoute: 'Home' };
 const startDraft = pressButton('Publish a project');
+
+async function sendDraft(phone: Phone) {
+  await startDraft(phone);
+  await addPhotos(phone, 1);
+  await fillProjectDetails(phone, 'Second snow mittens');
+  await addTypedYarn(phone);
+  await phone.getButton('Publish').click();
+}
+
+/** What it shows depends on the session's network. */
+export const SENDING_DRAFT_SCREEN: CatalogScreen = {
+  name: 'draft-sent',
+  ...PUBLISH,
+  steps: [sendDraft],
+};
+
+export const SENDING_DRAFT_ROW_SCREEN: CatalogScreen = {
+  name: 'draft-row',
+  route: 'MyProfile',
+  startRoute: 'Home',
+  steps: [
+    sendDraft,
+    pressButton('Close'),
+    ({ page }) => page.getByRole('tab', { name: 'Profile' }).click(),
+  ],
+};
 
 /** The grid mounts a card only when it is near the window. */
 async function scrollToAd({ page }: Phone) {
