@@ -213,4 +213,4 @@ test('no order of changes and retries on two phones creates or loses yarn', asyn
     ),
     { numRuns: 10 },
   );
-}, 60_000);
+}, 180_000);

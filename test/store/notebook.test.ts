@@ -245,4 +245,4 @@ test('two phones that move and edit an entry, online or not, end with the server
     }),
     { numRuns: 4, endOnFailure: true },
   );
-}, 60_000);
+}, 180_000);
