@@ -23,6 +23,14 @@ function throwConnectionError(cause: unknown): never {
   throw new ApiError({ code: NETWORK_ERROR_CODE, message: String(cause) });
 }
 
+/** A refresh either mends these or reports them to the session. */
+const SESSION_REFUSAL_CODES = [
+  UPDATE_REQUIRED_CODE,
+  'unauthorized',
+  'suspended',
+  'account_deleted',
+];
+
 interface Connection {
   socket: Socket;
   close(): void;
@@ -60,11 +68,7 @@ function openConnection(baseUrl: string, api: Api): Connection {
     retryDelayMs = MIN_RETRY_DELAY_MS;
   });
   socket.on('connect_error', (error: Error & { data?: ErrorBody }) => {
-    if (
-      error.data?.code === UPDATE_REQUIRED_CODE ||
-      error.data?.code === 'unauthorized' ||
-      error.data?.code === 'suspended'
-    ) {
+    if (SESSION_REFUSAL_CODES.includes(error.data?.code ?? '')) {
       rejectedToken = currentToken;
     }
     retryIfInactive();

@@ -47,7 +47,8 @@ test('Share offers the project’s web link with its picture', async () => {
   });
 
   await pressControl('Share');
-  fireEvent(screen.UNSAFE_getAllByType(Image).at(-1), 'load');
+  await screen.findByText('Attach this picture');
+  screen.UNSAFE_getAllByType(Image).forEach(image => fireEvent(image, 'load'));
   await pressControl('Share');
 
   expect(device.sharing.shareLink).toHaveBeenCalledWith({
@@ -91,7 +92,9 @@ test('a comment shows on the open project when its notification arrives', async 
 
   const author = server.createSession('fernloop').user;
   comments.push({ id: 'comment', author, createdAt, body: 'Lovely cables' });
-  act(() => realtime.emit('notifications:changed'));
+  act(() =>
+    realtime.emit('notifications:changed', { type: 'added', key: 'comment:1' }),
+  );
 
   expect(await screen.findByText('Lovely cables')).toBeOnTheScreen();
 });
