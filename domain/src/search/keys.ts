@@ -123,26 +123,30 @@ export function listNameKeys(name: string): string[] {
   return [...keys, ...listVariantKeys(name)];
 }
 
-/** Matches `word` at the beginning of a longer word, or as a later part of a compound. */
-function listPartialPatterns(word: string, isIncomplete = false): KeyPattern[] {
+/** Matches the term at the beginning of a longer word, or as a later part of a compound. */
+function listPartialPatterns({
+  words,
+  meanings,
+  isIncomplete,
+}: QueryTerm): KeyPattern[] {
+  const word = truncateWord(words.join(''));
   const length = isUnspacedScript(word) ? Infinity : word.length;
-  if (length < MIN_PREFIX_LENGTH) {
-    return isIncomplete ? [{ key: word, isPrefix: true }] : [];
+  const beginning = { key: word, isPrefix: true };
+  const part = { key: getPartKey(word), isPrefix: length >= MIN_PART_LENGTH };
+  if (meanings.length > 0) {
+    // "Bedsocks" are socks, but "Harvest" is no vest and "Evergreen" need not be green.
+    return meanings[0].name === 'category' && part.isPrefix ? [part] : [];
   }
-  return [
-    { key: word, isPrefix: true },
-    { key: getPartKey(word), isPrefix: length >= MIN_PART_LENGTH },
-  ];
+  if (length < MIN_PREFIX_LENGTH) {
+    return isIncomplete ? [beginning] : [];
+  }
+  return [beginning, part];
 }
 
-/** "Bedsocks" are socks, but "Harvest" is no vest and "Blackberry" need not be black. */
-function canMatchPartially({ words, meanings }: QueryTerm): boolean {
-  return (
-    meanings.length === 0 ||
-    (meanings[0].name === 'category' &&
-      words.length === 1 &&
-      words[0].length >= MIN_PART_LENGTH)
-  );
+export function hasWordPrefix(condition: KeyCondition): boolean {
+  return condition
+    .flat()
+    .some(({ key, isPrefix }) => isPrefix && !/^[-+]/.test(key));
 }
 
 export function getTermCondition(term: QueryTerm): KeyCondition {
@@ -152,9 +156,7 @@ export function getTermCondition(term: QueryTerm): KeyCondition {
       key: getAttributeKey(name, value),
     })),
     ...term.wordPairs.map(pair => ({ key: getPairKey(pair), isPrefix: true })),
-    ...(canMatchPartially(term)
-      ? listPartialPatterns(words[0], term.isIncomplete)
-      : []),
+    ...listPartialPatterns(term),
   ];
   const alternatives: KeyCondition = patterns.map(pattern => [pattern]);
   return isSubjectTerm(term)

@@ -72,6 +72,9 @@ test('a stash yarn is found by the ply name of its weight', () => {
     dyeLot: '',
     fiber: {},
     location: '',
+    shop: '',
+    extraColorHexes: [],
+    colorPattern: 'solid',
     notes: '',
   }));
   expect(filterYarns(yarns, { query: '4 ply', weights: [] })).toEqual([

@@ -1,4 +1,5 @@
 import type { ProjectFilters } from '@woolgather/domain/projects/filters';
+import { MAX_NEEDLE_MM } from '@woolgather/domain/projects/needles';
 import { convertToCentiyards } from '@woolgather/domain/yarn/length';
 
 // The filters on one field of a project. The feed and suggestions both derive theirs from these lists.
@@ -17,6 +18,7 @@ export interface RangeFilter {
   field: 'needleMm' | 'totalYards';
   /** The index tells apart this many values in each unit. */
   stepsPerUnit: number;
+  maxValue?: number;
   getBounds(filters: ProjectFilters): (number | undefined)[];
 }
 
@@ -26,6 +28,7 @@ export const RANGE_FILTERS: RangeFilter[] = [
     name: 'needle',
     field: 'needleMm',
     stepsPerUnit: 100,
+    maxValue: MAX_NEEDLE_MM,
     getBounds: filters => [filters.needleMin, filters.needleMax],
   },
   {

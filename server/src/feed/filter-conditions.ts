@@ -2,10 +2,7 @@ import {
   hasAdvancedFilters,
   type ProjectFilters,
 } from '@woolgather/domain/projects/filters';
-import {
-  getTermCondition,
-  type KeyCondition,
-} from '@woolgather/domain/search/keys';
+import type { KeyCondition } from '@woolgather/domain/search/keys';
 import { and, ne, sql, type SQL } from 'drizzle-orm';
 import type { Viewer } from '../access/viewer.ts';
 import { matchesKeys } from '../core/database/text-search.ts';
@@ -15,6 +12,7 @@ import {
   FILTER_DEFINITIONS,
   type ResolvedFilters,
 } from './filter-definitions.ts';
+import type { IndexLookup } from './key-frequencies.ts';
 import { projectSearch } from './project-search.table.ts';
 
 export function assertFiltersAllowed(
@@ -49,37 +47,34 @@ function meetsAll(conditions: KeyCondition[]): SQL | undefined {
   );
 }
 
-function testProjectKeys(conditions: KeyCondition[]): SQL | undefined {
-  const hasKeys = meetsAll(conditions);
-  return (
-    hasKeys &&
-    sql`(select ${hasKeys} from ${projectSearch} where ${projectSearch.projectId} = ${projects.id})`
-  );
-}
-
-/** What remains to be tested of a project that meets the key conditions. */
-export function passesRecheck(filters: ResolvedFilters): SQL | undefined {
-  const { terms = [], samePatternAs } = filters;
+export function matchesColumns(filters: ResolvedFilters): SQL | undefined {
   return and(
     ...FILTER_DEFINITIONS.map(filter => filter.matchesColumns?.(filters)),
-    samePatternAs ? ne(projects.id, samePatternAs) : undefined,
-    testProjectKeys(
-      terms.filter(term => term.isCommonPrefix).map(getTermCondition),
-    ),
+    filters.samePatternAs ? ne(projects.id, filters.samePatternAs) : undefined,
   );
 }
 
 /** Tests one `projects` row at a time, so the caller must bound how many it reads. Undefined when no filter is set. */
 export function matchesFilters(filters: ResolvedFilters): SQL | undefined {
+  const hasKeys = meetsAll(listExactKeyConditions(filters));
   return and(
-    passesRecheck(filters),
-    testProjectKeys(listExactKeyConditions(filters)),
+    matchesColumns(filters),
+    hasKeys &&
+      sql`(select ${hasKeys} from ${projectSearch} where ${projectSearch.projectId} = ${projects.id})`,
   );
 }
 
-/** Looks up every project that meets `conditions` in the inverted index. Undefined without a condition. */
-export function isFoundInIndex(conditions: KeyCondition[]): SQL | undefined {
-  const hasKeys = meetsAll(conditions);
+/** Looks up every project that meets `scope` and `lookup` in the inverted index. Undefined without a condition. */
+export function isFoundInIndex(
+  { conditions, testedConditions = [] }: IndexLookup,
+  scope: KeyCondition[] = [],
+): SQL | undefined {
+  const passesTests = meetsAll(testedConditions);
+  const hasKeys = and(
+    meetsAll([...scope, ...conditions]),
+    // IS TRUE keeps a condition out of the lookup.
+    passesTests && sql`(${passesTests}) is true`,
+  );
   return (
     hasKeys &&
     sql`${projects.id} = any(array(select ${projectSearch.projectId} from ${projectSearch} where ${hasKeys}))`

@@ -19,7 +19,7 @@ import {
   type RangeFilter,
 } from './column-filters.ts';
 import { listPatternHashes } from './pattern-keys.ts';
-import { getRangeKeys, getValueKeys } from './range-keys.ts';
+import { getRoughRangeKeys, getValueKeys } from './range-keys.ts';
 import { getFiberTerms } from './search-terms.ts';
 
 export interface IndexedProject extends Omit<ProjectRow, 'curatedScore'> {
@@ -27,14 +27,9 @@ export interface IndexedProject extends Omit<ProjectRow, 'curatedScore'> {
   ownerUsername: string;
 }
 
-export interface ResolvedTerm extends QueryTerm {
-  /** The beginning of so many words that testing each candidate is faster than collecting them all from the index. */
-  isCommonPrefix?: boolean;
-}
-
 /** Filters with what `resolveFilters` made of `q` and `samePatternAs`. */
 export interface ResolvedFilters extends ScopedFilters {
-  terms?: ResolvedTerm[];
+  terms?: QueryTerm[];
   patternHashes?: string[];
 }
 
@@ -77,6 +72,7 @@ function defineRangeFilter({
   name,
   field,
   stepsPerUnit,
+  maxValue = Infinity,
   getBounds,
 }: RangeFilter): FilterDefinition {
   return {
@@ -87,7 +83,10 @@ function defineRangeFilter({
       return minimum > 0 || maximum < Infinity
         ? hasAnyValue(
             name,
-            getRangeKeys(minimum * stepsPerUnit, maximum * stepsPerUnit),
+            getRoughRangeKeys(
+              minimum * stepsPerUnit,
+              Math.min(maximum, maxValue) * stepsPerUnit,
+            ),
           )
         : [];
     },
@@ -153,14 +152,10 @@ const TEXT_FILTER: FilterDefinition = {
   },
   // Text without a word gives a condition without an alternative, which nothing meets.
   listKeyConditions: ({ terms }) =>
-    terms?.length === 0
-      ? [[]]
-      : (terms ?? [])
-          .filter(term => !term.isCommonPrefix)
-          .map(getTermCondition),
+    terms?.length === 0 ? [[]] : (terms ?? []).map(getTermCondition),
 };
 
-/** PostgreSQL reads a condition's keys only where the earlier conditions agree, so the broadest filters come last. */
+/** Text comes last, because a row with too many keys loses the last ones. */
 export const FILTER_DEFINITIONS: FilterDefinition[] = [
   PATTERN_FILTER,
   PALETTE_FILTER,

@@ -3,7 +3,6 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { isContentVisibleOrOwn } from '../blocks/content-visibility.ts';
 import type { Executor } from '../core/database/database.ts';
-import { isIndexCurrent } from '../core/jobs/index-rebuilder.ts';
 import {
   isProjectVisible,
   selectProjectSummaries,
@@ -22,18 +21,12 @@ import {
 import {
   isFoundInIndex,
   listExactKeyConditions,
-  listKeyConditions,
-  passesRecheck,
+  matchesColumns,
   matchesFilters,
 } from './filter-conditions.ts';
 import type { ResolvedFilters } from './filter-definitions.ts';
-import {
-  hasFewFollowedProjects,
-  isFoundByFollows,
-  isOwnerFollowed,
-} from './followed-projects.ts';
-import { PROJECT_INDEX } from './project-search.table.ts';
-import { isInPeriod } from './search-rows.ts';
+import { isOwnerFollowed } from './followed-projects.ts';
+import { choosePeriodLookup } from './period-lookup.ts';
 
 /** How many projects are tested in feed order before the inverted index takes over. */
 export const SCAN_ROW_COUNT = 1000;
@@ -59,9 +52,6 @@ export type RowFetcher<Row> = (
   rowCount: number,
 ) => Promise<Row[]>;
 
-/** Finds the matches among at least the projects listed between the two times. */
-type PeriodLookup = (earliestMs: number, latestMs: number) => SQL | undefined;
-
 export function createFirstSearch(
   viewerId: string,
   filters: ResolvedFilters,
@@ -77,39 +67,6 @@ function isInScope({ viewerId, filters }: FeedSearch): SQL | undefined {
     filters.ownerId ? eq(projects.ownerId, filters.ownerId) : undefined,
     filters.following ? isOwnerFollowed(viewerId) : undefined,
   );
-}
-
-/** Returns null while the inverted index is being rebuilt, since some projects may then lack a period's keys. */
-async function choosePeriodLookup(
-  executor: Executor,
-  { viewerId, filters }: FeedSearch,
-): Promise<PeriodLookup | null> {
-  const conditions = listKeyConditions(filters);
-  if (
-    filters.following &&
-    (conditions.length === 0 ||
-      (await hasFewFollowedProjects(executor, viewerId)))
-  ) {
-    return (earliestMs, latestMs) =>
-      and(
-        isFoundByFollows(viewerId, earliestMs, latestMs),
-        matchesFilters(filters),
-      );
-  }
-  if (!(await isIndexCurrent(executor, PROJECT_INDEX))) {
-    return null;
-  }
-  return (earliestMs, latestMs) => {
-    // A period with no start holds most projects, so its keys would only slow down those of the filters.
-    const period =
-      earliestMs > 0 || conditions.length === 0
-        ? isInPeriod(earliestMs, latestMs)
-        : [];
-    return and(
-      isFoundInIndex([...period, ...conditions]),
-      passesRecheck(filters),
-    );
-  };
 }
 
 /** Returns 0 if fewer than `SCAN_ROW_COUNT` projects follow `after`. */
@@ -176,7 +133,7 @@ export async function findMatchingProjects<Row>(
     return scannedRows;
   }
 
-  const lookUpPeriod = await choosePeriodLookup(executor, search);
+  const lookUpPeriod = await choosePeriodLookup(executor, viewerId, filters);
   const rows: Row[] = [];
   let lowestScore = lowestScannedScore;
   let dayCount = lookUpPeriod ? FIRST_PERIOD_DAYS : Infinity;
@@ -190,8 +147,8 @@ export async function findMatchingProjects<Row>(
       lookUpPeriod
         ? lookUpPeriod(lowestScore - order.maxBonusMs, start.score)
         : and(
-            isFoundInIndex(listExactKeyConditions(filters)),
-            passesRecheck(filters),
+            isFoundInIndex({ conditions: listExactKeyConditions(filters) }),
+            matchesColumns(filters),
           ),
       // IS TRUE hides the range from the planner, which could otherwise scan it in feed order.
       sql`${isVisibleInRange(start, lowestScore)} is true`,

@@ -8,9 +8,10 @@ import { users } from '../users/users.table.ts';
 import {
   isFoundInIndex,
   listKeyConditions,
-  passesRecheck,
+  matchesColumns,
 } from './filter-conditions.ts';
 import type { ResolvedFilters } from './filter-definitions.ts';
+import { planLookup } from './key-frequencies.ts';
 import { PROJECT_INDEX } from './project-search.table.ts';
 import { isInSample, SAMPLE_INTERVALS } from './search-rows.ts';
 
@@ -23,19 +24,20 @@ export async function estimateMatchCount(
   viewerId: string,
   filters: ResolvedFilters,
 ): Promise<MatchCount> {
+  const lookup = await planLookup(executor, listKeyConditions(filters));
+
   async function countMatches(sampleInterval?: number): Promise<number> {
-    const conditions = [
-      ...(sampleInterval ? isInSample(sampleInterval) : []),
-      ...listKeyConditions(filters),
-    ];
     const [row] = await executor
       .select({ count: count() })
       .from(projects)
       .innerJoin(users, eq(users.id, projects.ownerId))
       .where(
         and(
-          isFoundInIndex(conditions),
-          passesRecheck(filters),
+          isFoundInIndex(
+            lookup,
+            sampleInterval ? isInSample(sampleInterval) : [],
+          ),
+          matchesColumns(filters),
           isProjectVisible(viewerId),
         ),
       );

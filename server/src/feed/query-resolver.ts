@@ -7,12 +7,11 @@ import { splitWords } from '@woolgather/domain/search/words';
 import { sql } from 'drizzle-orm';
 import { isContentVisibleOrOwn } from '../blocks/content-visibility.ts';
 import type { Executor } from '../core/database/database.ts';
-import { formatTsquery, matchesKeys } from '../core/database/text-search.ts';
+import { formatTsquery } from '../core/database/text-search.ts';
 import { projects } from '../projects/projects.table.ts';
 import { users } from '../users/users.table.ts';
-import type { ResolvedTerm } from './filter-definitions.ts';
+import { estimateFrequencies } from './key-frequencies.ts';
 import { projectSearch } from './project-search.table.ts';
-import { isInSample, SAMPLE_INTERVALS } from './search-rows.ts';
 import {
   findDistantVocabularyWord,
   isCorrectable,
@@ -26,8 +25,8 @@ const MAX_COUNTED_PROJECTS = 20;
 /** A query with more unknown words than this is no typo. */
 const MAX_CORRECTED_WORDS = 2;
 
-/** A prefix is common from about this many projects. */
-const COMMON_PREFIX_COUNT = 40_000;
+/** A term with about this many matches is known without looking them up, which takes time for each. */
+const COMMON_TERM_COUNT = 4000;
 
 /** For each condition, counts the viewer's matches up to `maxCount`. MATERIALIZED hides that limit, so the index is used. */
 async function countMatches(
@@ -59,9 +58,20 @@ async function listUnmatchedTerms(
   if (terms.length === 0) {
     return [];
   }
-  const conditions = terms.map(getTermCondition);
-  const counts = await countMatches(executor, viewerId, conditions, 1);
-  return terms.filter((_term, index) => counts[index] === 0);
+  const frequencies = await estimateFrequencies(
+    executor,
+    terms.map(getTermCondition),
+  );
+  const rareTerms = terms.filter(
+    (_term, index) => frequencies[index] < COMMON_TERM_COUNT,
+  );
+  const counts = await countMatches(
+    executor,
+    viewerId,
+    rareTerms.map(getTermCondition),
+    1,
+  );
+  return rareTerms.filter((_term, index) => counts[index] === 0);
 }
 
 /** Prefers the vocabulary, then the respelling that most projects have. Returns `word` if there is none. */
@@ -88,46 +98,23 @@ async function correctWord(
   );
 }
 
-async function resolvePrefix(
-  executor: Executor,
-  term: QueryTerm,
-): Promise<ResolvedTerm> {
-  const prefixTerm = { ...term, isIncomplete: true };
-  const [interval] = SAMPLE_INTERVALS;
-  const [sample] = isInSample(interval);
-  const sampleCount = await executor.$count(
-    projectSearch,
-    // IS TRUE keeps the prefix out of the index lookup.
-    sql`${matchesKeys(projectSearch.keys, sample)} and (${matchesKeys(projectSearch.keys, getTermCondition(prefixTerm))}) is true`,
-  );
-  return {
-    ...prefixTerm,
-    isCommonPrefix: sampleCount * interval >= COMMON_PREFIX_COUNT,
-  };
-}
-
 /** A word that no project has is taken as half typed. Returns the words that match nothing even so. */
 async function resolveTerms(
   executor: Executor,
   viewerId: string,
   query: string,
-): Promise<{ terms: ResolvedTerm[]; unknownWords: string[] }> {
+): Promise<{ terms: QueryTerm[]; unknownWords: string[] }> {
   const terms = parseQuery(query);
   const unmatchedTerms = await listUnmatchedTerms(
     executor,
     viewerId,
     terms.filter(term => term.meanings.length === 0),
   );
-  const resolvedTerms: ResolvedTerm[] = [];
-  for (const term of terms) {
-    resolvedTerms.push(
-      unmatchedTerms.includes(term)
-        ? await resolvePrefix(executor, term)
-        : term,
-    );
-  }
   return {
-    terms: resolvedTerms,
+    terms: terms.map(term => ({
+      ...term,
+      isIncomplete: unmatchedTerms.includes(term),
+    })),
     unknownWords: unmatchedTerms
       .flatMap(term => term.words)
       .filter(isCorrectable),
@@ -138,7 +125,7 @@ export async function resolveQuery(
   executor: Executor,
   viewerId: string,
   query: string,
-): Promise<{ terms: ResolvedTerm[]; correctedQuery?: string }> {
+): Promise<{ terms: QueryTerm[]; correctedQuery?: string }> {
   const { terms, unknownWords } = await resolveTerms(executor, viewerId, query);
   const corrections = new Map<string, string>();
   for (const word of unknownWords.slice(0, MAX_CORRECTED_WORDS)) {

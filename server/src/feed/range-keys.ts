@@ -33,3 +33,16 @@ export function getRangeKeys(minimum: number, maximum: number): number[] {
   }
   return keys;
 }
+
+/** Widens each bound by up to a third of itself or of the range, to the edge of a block. A lookup slows with each key. */
+export function getRoughRangeKeys(minimum: number, maximum: number): number[] {
+  const [start, end] = [minimum, maximum].map(clampValue);
+  const [startSize, endSize] = [start, end].map(
+    bound =>
+      BLOCK_SIZES.find(size => 3 * size <= Math.min(bound, end - start)) ?? 1,
+  );
+  return getRangeKeys(
+    start - (start % startSize),
+    end - (end % endSize) + endSize - 1,
+  );
+}

@@ -40,7 +40,7 @@ async function summarizePattern(
     .innerJoin(users, eq(users.id, projects.ownerId))
     .where(
       and(
-        isFoundInIndex(listKeyConditions({ patternHashes })),
+        isFoundInIndex({ conditions: listKeyConditions({ patternHashes }) }),
         ne(projects.id, project.id),
         isProjectVisible(viewerId),
       ),
