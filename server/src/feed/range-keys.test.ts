@@ -1,6 +1,11 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { getRangeKeys, getRoughRangeKeys, getValueKeys, MAX_RANGE_VALUE } from './range-keys.ts';
+import {
+  getRangeKeys,
+  getRoughRangeKeys,
+  getValueKeys,
+  MAX_RANGE_VALUE,
+} from './range-keys.ts';
 
 const valueArbitrary = fc.nat(MAX_RANGE_VALUE);
 
@@ -34,10 +39,17 @@ test('a value beyond the largest key is found by a range beyond it', () => {
 
 test('a rough range has a key of every value in the range', () => {
   fc.assert(
-    fc.property(fc.tuple(valueArbitrary, valueArbitrary, valueArbitrary), values => {
-      const [minimum, value, maximum] = values.toSorted((first, second) => first - second);
-      const rangeKeys = getRoughRangeKeys(minimum, maximum);
-      expect(getValueKeys(value).some(key => rangeKeys.includes(key))).toBe(true);
-    }),
+    fc.property(
+      fc.tuple(valueArbitrary, valueArbitrary, valueArbitrary),
+      values => {
+        const [minimum, value, maximum] = values.toSorted(
+          (first, second) => first - second,
+        );
+        const rangeKeys = getRoughRangeKeys(minimum, maximum);
+        expect(getValueKeys(value).some(key => rangeKeys.includes(key))).toBe(
+          true,
+        );
+      },
+    ),
   );
 });

@@ -1,18 +1,22 @@
-import { Column, is, SQL } from 'drizzle-orm';
+import { Column, fillPlaceholders, is, SQL, type Query } from 'drizzle-orm';
+import type { Database } from './database.ts';
 
 interface Selection {
   [name: string]: Column | SQL | Selection;
 }
 
-type ValueReader = (values: unknown[]) => unknown;
+/** Takes a row's values by their column's index. */
+type ValueReader = (values: Record<number, unknown>) => unknown;
 
-/**
- * Maps the values of a row to the shape of `selection`, as Drizzle does. Drizzle inspects each field again for each
- * row, which takes a sixth of the time of a feed request.
- */
-export function createRowMapper<Row>(
-  selection: Selection,
-): (values: unknown[]) => Row {
+export type FastStatement<Row> = (
+  placeholderValues: Record<string, unknown>,
+) => Promise<Row[]>;
+
+/** `readRow` gives a row the shape of `selection`, as Drizzle does, but without inspecting each field again. */
+function createRowReader(selection: Selection): {
+  readRow: ValueReader;
+  columnCount: number;
+} {
   let columnCount = 0;
 
   function createReader(field: Selection[string]): ValueReader {
@@ -42,5 +46,26 @@ export function createRowMapper<Row>(
     };
   }
 
-  return createReader(selection) as (values: unknown[]) => Row;
+  const readRow = createReader(selection);
+  return { readRow, columnCount };
+}
+
+/** Prepares `query`, which selects `selection`. The rows arrive as one JSON value, which parses faster than their fields. */
+export function prepareFastStatement<Row>(
+  database: Database,
+  name: string,
+  query: Query,
+  selection: Selection,
+): FastStatement<Row> {
+  const { readRow, columnCount } = createRowReader(selection);
+  const columnNames = Array.from(
+    { length: columnCount },
+    (_value, index) => `"${index}"`,
+  );
+  const text = `select coalesce(json_agg(result), '[]') as records from (${query.sql}) as result(${columnNames.join()})`;
+  return async placeholderValues => {
+    const values = fillPlaceholders(query.params, placeholderValues);
+    const { rows } = await database.$client.query({ name, text, values });
+    return rows[0].records.map(readRow);
+  };
 }
