@@ -1,4 +1,4 @@
-import { randomInt } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 import { createBar } from '@woolgather/domain/readings/row-bar';
 import { PLATFORM_REDIRECT_URL } from '@woolgather/domain/users/platform-sign-in';
 import { systemClock } from '../../../server/src/core/clock.ts';
@@ -177,6 +177,10 @@ function getFieldValues({
     date: getDay({ clock: systemClock }, 2),
     finishByDate: getDay({ clock: systemClock }, 2),
     contrasts: [],
+    extraColorHexes: [yarn.colorHex],
+    finishedOn: getDay({ clock: systemClock }, -1),
+    replyToId: undefined,
+    signature: undefined,
     through: new Date().toISOString(),
     limit: 1,
     cursor: undefined,
@@ -285,6 +289,7 @@ export async function buildSampleRequest(
         buildValue(name, schema, values),
       ]),
     ),
-    body: bodySchema && buildValue('', bodySchema, values),
+    // A body's `id` names a new record, not the one in the path.
+    body: bodySchema && buildValue('', bodySchema, { ...values, id: values.id && randomUUID() }),
   };
 }
