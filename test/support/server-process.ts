@@ -17,6 +17,7 @@ export const TYPESCRIPT_ARGUMENTS = [
 
 /** As in the systemd example. */
 export const RELEASE_ARGUMENTS = ['--heap-growing-percent=30'];
+export const RELEASE_VARIABLES = { MALLOC_MMAP_THRESHOLD_: '98304' };
 
 export function createSourceEntry(path: string): ServerEntry {
   return { nodeArguments: [...TYPESCRIPT_ARGUMENTS, path] };
@@ -55,7 +56,11 @@ export class ServerProcess {
       cwd: this.entry.cwd,
       // Inheriting the environment could point the server at a real bucket or mail server.
       extendEnv: false,
-      env: { PATH: process.env.PATH, ...this.environment },
+      env: {
+        PATH: process.env.PATH,
+        ...RELEASE_VARIABLES,
+        ...this.environment,
+      },
       all: true,
       buffer: false,
       reject: false,

@@ -290,6 +290,8 @@ export async function buildSampleRequest(
       ]),
     ),
     // A body's `id` names a new record, not the one in the path.
-    body: bodySchema && buildValue('', bodySchema, { ...values, id: values.id && randomUUID() }),
+    body:
+      bodySchema &&
+      buildValue('', bodySchema, { ...values, id: values.id && randomUUID() }),
   };
 }

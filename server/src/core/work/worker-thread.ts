@@ -22,7 +22,8 @@ export class WorkerThread {
       workerData: settings,
       minThreads: 0,
       maxThreads: 1,
-      idleTimeout: 10 * 60_000,
+      // An idle thread keeps its heap, and starting one takes under a second.
+      idleTimeout: 10_000,
       // An idle thread must keep its event loop running, to close or replace its database connection.
       atomics: 'disabled',
       resourceLimits: {
