@@ -13,6 +13,7 @@ import { listViolations } from './support/axe.ts';
 
 // A theme changes only colors, so the other rules run once.
 const COLOR_RULE_IDS = ['color-contrast', 'link-in-text-block'];
+const SCREEN_TIMEOUT_MS = 10_000;
 
 let community: Community;
 let preview: PreviewServer;
@@ -40,14 +41,18 @@ for (const [sessionName, createSession] of Object.entries(SESSION_FACTORIES)) {
   test(`the ${sessionName} screens meet WCAG A and AA in both themes`, async ({
     catalogPhone,
   }) => {
-    test.slow();
     const { page } = catalogPhone.phone;
     const session = await createSession(community);
+    test.setTimeout(
+      test.info().timeout + session.screens.length * SCREEN_TIMEOUT_MS,
+    );
     await catalogPhone.launchApp(session);
 
     for (const [index, screen] of session.screens.entries()) {
       await test.step(screen.name, async () => {
-        await catalogPhone.openScreen(screen);
+        await expect
+          .soft(catalogPhone.openScreen(screen), screen.name)
+          .resolves.toBeUndefined();
         expect.soft(await listViolations(page), screen.name).toEqual([]);
         // The next screen opens in the theme that this one ends in.
         await catalogPhone.setColorScheme(index % 2 === 0 ? 'dark' : 'light');
