@@ -19,8 +19,8 @@ function disableCompression(): Plugin {
   };
 }
 
-/** Serves the output of `buildPreview` on a free loopback port. */
-export async function servePreview(apiUrl: string): Promise<PreviewServer> {
+/** Serves the output of `buildPreview`, or another build in `outDir`, on a free loopback port. */
+export async function servePreview(apiUrl: string, outDir?: string): Promise<PreviewServer> {
   const config = createPreviewConfig({
     mode: 'production',
     apiPort: Number(new URL(apiUrl).port),
@@ -28,6 +28,7 @@ export async function servePreview(apiUrl: string): Promise<PreviewServer> {
   const server = await preview(
     mergeConfig(config, {
       plugins: [disableCompression()],
+      build: { outDir },
       preview: { host: '127.0.0.1', port: 0 },
     }),
   );
