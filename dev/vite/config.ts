@@ -3,6 +3,7 @@ import react from '@vitejs/plugin-react';
 import tailwindcss from 'tailwindcss';
 import { defaultClientConditions, type InlineConfig } from 'vite';
 import { importRequiredImages } from './image-imports.ts';
+import { requireScreensLazily } from './lazy-screens.ts';
 import { serveRuntimeConfig } from './runtime-config.ts';
 import { compileWorklets } from './worklets.ts';
 
@@ -53,6 +54,7 @@ export function createPreviewConfig({
     define,
     plugins: [
       ...libraryPlugins,
+      requireScreensLazily(),
       react({ jsxImportSource: 'nativewind' }),
       serveRuntimeConfig({ apiPort }),
     ],

@@ -20,7 +20,10 @@ function disableCompression(): Plugin {
 }
 
 /** Serves the output of `buildPreview`, or another build in `outDir`, on a free loopback port. */
-export async function servePreview(apiUrl: string, outDir?: string): Promise<PreviewServer> {
+export async function servePreview(
+  apiUrl: string,
+  outDir?: string,
+): Promise<PreviewServer> {
   const config = createPreviewConfig({
     mode: 'production',
     apiPort: Number(new URL(apiUrl).port),

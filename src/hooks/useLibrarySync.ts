@@ -1,5 +1,7 @@
 import { useEffect } from 'react';
+import { getQueryKey } from '../services/cache/query';
 import { queryPatternStatuses } from '../services/savedPatternEndpoints';
+import { selectRequestState } from '../store/cache/cacheSelectors';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { logSyncFailure, pruneLibrary } from '../store/patterns/copyThunks';
 import {
@@ -24,9 +26,10 @@ export function useLibrarySync(): void {
   );
   const activeFileIds = useAppSelector(selectActiveFileIds);
   const references = useAppSelector(selectPatternReferences);
-  const { data: statuses, isFetching } = useQuery(
-    references.length > 0 ? queryPatternStatuses(references) : undefined,
-  );
+  const query = references.length > 0 ? queryPatternStatuses(references) : undefined;
+  const statuses = useQuery(query).data;
+  const queryKey = query ? getQueryKey(query) : '';
+  const isFetching = useAppSelector(state => selectRequestState(state, queryKey)?.status === 'pending');
   const canDownload = premium && isOnline;
 
   useEffect(() => {

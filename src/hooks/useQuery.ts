@@ -13,6 +13,8 @@ import { watchQuery } from '../store/cache/watchQuery';
 import { useAppSelector, useAppStore } from '../store/hooks';
 
 export interface QueryResult<Result> extends QueryState<Result> {
+  /** False during a background request, whose start and end would otherwise each render the screen. */
+  isFetching: boolean;
   /** For the user's retry or pull to refresh. A list drops its later pages. */
   refetch: () => Promise<void>;
   fetchNextPage: () => Promise<void>;
@@ -30,6 +32,10 @@ function useStableQuery<Result>(
     return query;
   }
   return stable.query;
+}
+
+function omitBackgroundRequest<Result>(state: QueryState<Result>): QueryState<Result> {
+  return state.mode === 'background' ? { ...state, isFetching: false, mode: undefined } : state;
 }
 
 /** Listens instead of rendering, so that covering a screen renders none of its queries. */
@@ -79,7 +85,7 @@ export function useQuery<Result>(
   const store = useAppStore();
   const query = useStableQuery(input);
   const selectState = useMemo(() => createQueryStateSelector(query), [query]);
-  const state = useAppSelector(selectState, shallowEqual);
+  const state = useAppSelector(rootState => omitBackgroundRequest(selectState(rootState)), shallowEqual);
   useWatchWhileInView(query);
 
   const fetchInMode = useCallback(

@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { createInstance } from 'i18next';
 
 export const LOCALE = 'en-US';
@@ -24,9 +25,16 @@ export function formatNumber(value: number): string {
   return numberFormat.format(value);
 }
 
+// i18next resolves languages, namespaces and options on each call, which is too slow for every label of every render.
+const translateFixedSentence = weakMapMemoize((sentence: string) =>
+  i18n.t(sentence),
+);
+
 /** Translates a whole sentence: `t('Block {{username}}?', { username })`. */
 export function t(sentence: string, placeholders?: Placeholders): string {
-  return i18n.t(sentence, { replace: placeholders });
+  return placeholders
+    ? i18n.t(sentence, { replace: placeholders })
+    : translateFixedSentence(sentence);
 }
 
 /**

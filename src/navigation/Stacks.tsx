@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ComponentType, ReactElement } from 'react';
+import { memo, type ComponentType, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { guestRoutes } from '../screens/Auth/routes';
 import { memberRoutes } from './routes';
@@ -17,30 +17,37 @@ const SCREEN_OPTIONS = {
     Platform.OS === 'ios' && !Platform.isPad ? 'portrait_up' : 'default',
 } as const;
 
-const TABS_ROUTE: StackRoute = { name: 'Tabs', component: TabNavigator };
+const MEMBER_ROUTES: StackRoute[] = [
+  { name: 'Tabs', getComponent: () => TabNavigator },
+  ...memberRoutes,
+];
 
-function RouteStack({ routes }: { routes: StackRoute[] }): ReactElement {
+const RouteStack = memo(function RouteStackContent({
+  routes,
+}: {
+  routes: StackRoute[];
+}): ReactElement {
   return (
     <Stack.Navigator
       screenOptions={SCREEN_OPTIONS}
       screenLayout={renderScreenLayout}
     >
-      {routes.map(({ name, component, options }) => (
+      {routes.map(({ name, getComponent, options }) => (
         <Stack.Screen
           key={name}
           name={name}
-          component={component as ComponentType}
+          getComponent={getComponent as () => ComponentType}
           options={options}
         />
       ))}
     </Stack.Navigator>
   );
-}
+});
 
 export function GuestStack(): ReactElement {
   return <RouteStack routes={guestRoutes} />;
 }
 
 export function MemberStack(): ReactElement {
-  return <RouteStack routes={[TABS_ROUTE, ...memberRoutes]} />;
+  return <RouteStack routes={MEMBER_ROUTES} />;
 }

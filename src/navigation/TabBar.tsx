@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, Text, Touchable } from '../components/ui';
 import { tabRoutes } from './tabs';
@@ -8,19 +8,37 @@ import type { TabRoute } from './types';
 // Six labels must fit across 320 dp.
 const MAX_FONT_SCALE = 1.2;
 
-interface TabButtonProps {
+interface TabButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
   tab: TabRoute;
+  routeKey: string;
   isSelected: boolean;
-  onPress: () => void;
 }
 
-function TabButton({ tab, isSelected, onPress }: TabButtonProps): ReactElement {
+const TabButton = memo(function TabButtonContent({
+  tab,
+  routeKey,
+  isSelected,
+  navigation,
+}: TabButtonProps): ReactElement {
   const tone = isSelected ? 'ink' : 'soft';
+
+  function handlePress(): void {
+    // useScrollToTop listens for this event.
+    const event = navigation.emit({
+      type: 'tabPress',
+      target: routeKey,
+      canPreventDefault: true,
+    });
+    if (!event.defaultPrevented) {
+      navigation.navigate(tab.name);
+    }
+  }
+
   return (
     <Touchable
       role="tab"
       aria-selected={isSelected}
-      onPress={onPress}
+      onPress={handlePress}
       className="h-[60px] min-w-touch shrink grow items-center justify-center gap-0.5"
     >
       {isSelected && <View className="absolute -top-px h-0.5 w-6 bg-ink" />}
@@ -41,25 +59,13 @@ function TabButton({ tab, isSelected, onPress }: TabButtonProps): ReactElement {
       </Text>
     </Touchable>
   );
-}
+});
 
 export function TabBar({
   state,
   navigation,
   insets,
 }: BottomTabBarProps): ReactElement {
-  function handlePress({ key, name }: { key: string; name: string }): void {
-    // useScrollToTop listens for this event.
-    const event = navigation.emit({
-      type: 'tabPress',
-      target: key,
-      canPreventDefault: true,
-    });
-    if (!event.defaultPrevented) {
-      navigation.navigate(name);
-    }
-  }
-
   return (
     <View
       className="border-t border-line bg-page"
@@ -75,7 +81,8 @@ export function TabBar({
             key={route.key}
             tab={tabRoutes.find(tab => tab.name === route.name)!}
             isSelected={index === state.index}
-            onPress={() => handlePress(route)}
+            routeKey={route.key}
+            navigation={navigation}
           />
         ))}
       </View>

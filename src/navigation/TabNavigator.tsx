@@ -27,8 +27,8 @@ export function TabNavigator(): ReactElement {
     >
       {tabRoutes
         .filter(tab => isModerator || !tab.isModeratorOnly)
-        .map(({ name, component }) => (
-          <Tab.Screen key={name} name={name} component={component} />
+        .map(({ name, getComponent }) => (
+          <Tab.Screen key={name} name={name} getComponent={getComponent} />
         ))}
     </Tab.Navigator>
   );

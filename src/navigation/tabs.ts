@@ -14,7 +14,7 @@ import type { TabRoute } from './types';
 export const tabRoutes: TabRoute[] = [
   {
     name: 'Home',
-    component: HomeScreen,
+    getComponent: () => HomeScreen,
     path: 'home',
     icon: HouseIcon,
     getLabel: () => t('Home'),
@@ -23,7 +23,7 @@ export const tabRoutes: TabRoute[] = [
   kalsTab,
   {
     name: 'Stash',
-    component: StashScreen,
+    getComponent: () => StashScreen,
     path: 'stash',
     icon: YarnIcon,
     getLabel: () => t('Stash'),
@@ -31,7 +31,7 @@ export const tabRoutes: TabRoute[] = [
   moderationTab,
   {
     name: 'MyProfile',
-    component: MyProfileScreen,
+    getComponent: () => MyProfileScreen,
     path: 'profile',
     icon: UserIcon,
     getLabel: () => t('Profile'),

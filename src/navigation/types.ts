@@ -25,7 +25,8 @@ export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<
 export type StackRoute = {
   [Name in RouteName]: {
     name: Name;
-    component: ComponentType<ScreenProps<Name>>;
+    /** A function, so that Metro's inline requires load the screen when it first opens. */
+    getComponent: () => ComponentType<ScreenProps<Name>>;
     /** The link pattern after `woolgather://`, such as `projects/:projectId`. */
     path?: string;
     options?: NativeStackNavigationOptions;
@@ -34,7 +35,7 @@ export type StackRoute = {
 
 export interface TabRoute {
   name: TabName;
-  component: ComponentType;
+  getComponent: () => ComponentType;
   path: string;
   icon: Icon;
   getLabel: () => string;

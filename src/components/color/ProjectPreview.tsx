@@ -3,7 +3,7 @@ import { convertLabToHex } from '@woolgather/domain/color/lab';
 import type { ProjectSummary } from '@woolgather/domain/projects/records';
 import { CircleHalfIcon } from 'phosphor-react-native/src/icons/CircleHalf';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type LayoutRectangle } from 'react-native';
 import { t } from '../../i18n';
 import { IconButton, Photo, Tag, Touchable } from '../ui';
 import { YarnSwatch } from '../yarn/YarnSwatch';
@@ -26,18 +26,20 @@ function convertToGray(hex: string): string {
 }
 
 function KnittedFabric({ colors }: { colors: string[] }): ReactElement {
-  const [size, setSize] = useState({ width: 0, height: 0 });
+  const [size, setSize] = useState<LayoutRectangle>();
   return (
     <View
       className="absolute inset-0"
       onLayout={event => setSize(event.nativeEvent.layout)}
     >
-      <YarnSwatch
-        color={colors}
-        width={size.width}
-        height={size.height}
-        borderRadius={0}
-      />
+      {size && (
+        <YarnSwatch
+          color={colors}
+          width={size.width}
+          height={size.height}
+          borderRadius={0}
+        />
+      )}
     </View>
   );
 }

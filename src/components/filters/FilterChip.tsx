@@ -1,22 +1,32 @@
-import type { ReactElement } from 'react';
-import { Chip } from '../ui';
-import type { AdvancedFilterProps } from './advancedFilters';
+import type { ProjectFilters } from '@woolgather/domain/projects/filters';
 import {
-  isOptionSelected,
-  toggleFilter,
-  type FilterOption,
-} from './filterValues';
+  memo,
+  type Dispatch,
+  type ReactElement,
+  type SetStateAction,
+} from 'react';
+import { Chip } from '../ui';
+import { toggleFilter, type FilterOption } from './filterValues';
 
-export function FilterChip({
-  option,
-  filters,
+export type SetFilters = Dispatch<SetStateAction<ProjectFilters>>;
+
+interface FilterChipProps extends FilterOption {
+  selected: boolean;
+  onChange: SetFilters;
+}
+
+export const FilterChip = memo(function FilterChipContent({
+  name,
+  value,
+  label,
+  selected,
   onChange,
-}: AdvancedFilterProps & { option: FilterOption }): ReactElement {
+}: FilterChipProps): ReactElement {
   return (
     <Chip
-      label={option.label}
-      selected={isOptionSelected(filters, option)}
-      onPress={() => onChange(toggleFilter(filters, option.name, option.value))}
+      label={label}
+      selected={selected}
+      onPress={() => onChange(filters => toggleFilter(filters, name, value))}
     />
   );
-}
+});

@@ -7,7 +7,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useViewer } from '../../hooks/useViewer';
 import { t } from '../../i18n';
-import { Button, Section, Sheet, Text, toggleValue } from '../ui';
+import { Button, Deferred, Section, Sheet, Text, toggleValue } from '../ui';
 import { SwatchPicker } from '../yarn/SwatchPicker';
 import { WeightPicker } from '../yarn/WeightField';
 import { AdvancedFilterFields } from './AdvancedFilterFields';
@@ -94,46 +94,48 @@ export function FilterSheet({
         name="difficulty"
         {...binding}
       />
-      <ListFilterSection title={t('Craft')} name="craft" {...binding} />
-      {!omitsYarnFilters && (
-        <>
-          <Section title={t('Yarn weight')}>
-            <WeightPicker
-              role="checkbox"
-              selectedWeights={weight}
-              onPress={value =>
-                setFilters(toggleFilter(filters, 'weight', value))
+      <Deferred placeholder={<View className="h-96" />}>
+        <ListFilterSection title={t('Craft')} name="craft" {...binding} />
+        {!omitsYarnFilters && (
+          <>
+            <Section title={t('Yarn weight')}>
+              <WeightPicker
+                role="checkbox"
+                selectedWeights={weight}
+                onPress={value =>
+                  setFilters(toggleFilter(filters, 'weight', value))
+                }
+              />
+            </Section>
+            <Section
+              title={t('Palette')}
+              trailing={
+                <Text
+                  variant="micro"
+                  tone="soft"
+                  aria-live="polite"
+                  className="flex-1 text-right"
+                >
+                  {palette.map(hex => t(getColorName(hex))).join(', ') ||
+                    t('Up to {{limit}} colors', { limit: MAX_FILTER_SWATCHES })}
+                </Text>
               }
+            >
+              <SwatchPicker
+                role="checkbox"
+                selectedHexes={palette}
+                onPress={toggleSwatch}
+              />
+            </Section>
+            <ListFilterSection
+              title={t('Technique')}
+              name="technique"
+              {...binding}
             />
-          </Section>
-          <Section
-            title={t('Palette')}
-            trailing={
-              <Text
-                variant="micro"
-                tone="soft"
-                aria-live="polite"
-                className="flex-1 text-right"
-              >
-                {palette.map(hex => t(getColorName(hex))).join(', ') ||
-                  t('Up to {{limit}} colors', { limit: MAX_FILTER_SWATCHES })}
-              </Text>
-            }
-          >
-            <SwatchPicker
-              role="checkbox"
-              selectedHexes={palette}
-              onPress={toggleSwatch}
-            />
-          </Section>
-          <ListFilterSection
-            title={t('Technique')}
-            name="technique"
-            {...binding}
-          />
-        </>
-      )}
-      {!isJustUnlocked && advancedFields}
+          </>
+        )}
+        {!isJustUnlocked && advancedFields}
+      </Deferred>
     </Sheet>
   );
 }

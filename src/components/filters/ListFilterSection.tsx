@@ -1,18 +1,20 @@
+import type { ProjectFilters } from '@woolgather/domain/projects/filters';
 import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
 import { useState, type ReactElement } from 'react';
 import { t } from '../../i18n';
 import { Chip, ChipGroup, Section } from '../ui';
-import type { AdvancedFilterProps } from './advancedFilters';
-import { FilterChip } from './FilterChip';
+import { FilterChip, type SetFilters } from './FilterChip';
 import {
   isOptionSelected,
   listFilterOptions,
   type LabeledFilterName,
 } from './filterValues';
 
-interface ListFilterSectionProps extends AdvancedFilterProps {
+interface ListFilterSectionProps {
   title: string;
   name: LabeledFilterName;
+  filters: ProjectFilters;
+  onChange: SetFilters;
 }
 
 /** A longer list shows this many values, and the selected ones, until it is expanded. */
@@ -39,8 +41,8 @@ export function ListFilterSection({
         {shownOptions.map(option => (
           <FilterChip
             key={option.value}
-            option={option}
-            filters={filters}
+            {...option}
+            selected={isOptionSelected(filters, option)}
             onChange={onChange}
           />
         ))}

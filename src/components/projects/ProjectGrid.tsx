@@ -1,5 +1,5 @@
 import type { ProjectSummary } from '@woolgather/domain/projects/records';
-import { useCallback, type ReactElement } from 'react';
+import { memo, useCallback, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useResponsive } from '../../hooks/useResponsive';
 import { SCREEN_PADDING } from '../../theme/tokens';
@@ -24,7 +24,11 @@ function getItemId({ id }: { id: string }): string {
   return id;
 }
 
-function GridSkeleton({ columnCount }: { columnCount: number }): ReactElement {
+const GridSkeleton = memo(function GridSkeletonContent({
+  columnCount,
+}: {
+  columnCount: number;
+}): ReactElement {
   return (
     <SkeletonGroup className="flex-row flex-wrap">
       {Array.from({ length: columnCount * SKELETON_ROW_COUNT }, (_, index) => (
@@ -37,7 +41,7 @@ function GridSkeleton({ columnCount }: { columnCount: number }): ReactElement {
       ))}
     </SkeletonGroup>
   );
-}
+});
 
 /** A paged grid that gains columns on a wide window. `header` gets the screen's horizontal padding. */
 export function CardGrid<Item extends { id: string }>({

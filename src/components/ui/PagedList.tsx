@@ -3,7 +3,12 @@ import {
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
-import { useContext, type ReactElement, type Ref } from 'react';
+import {
+  useContext,
+  useDeferredValue,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import { RefreshControl, View, type RefreshControlProps } from 'react-native';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useResponsive } from '../../hooks/useResponsive';
@@ -113,6 +118,8 @@ export function PagedList<Item>({
   const bottomInset = useBottomInset();
   const { columnPadding } = useResponsive();
   const { divider, handleScroll } = useScrollDivider(onScroll);
+  // When items arrive, those in view show before those past the edges are mounted.
+  const drawDistance = useDeferredValue(list.items ? DRAW_DISTANCE : 0);
   const pendingState = list.error ? (
     <ErrorState error={list.error} onRetry={list.refresh} />
   ) : (
@@ -153,7 +160,7 @@ export function PagedList<Item>({
             onRefresh={list.refresh}
           />
         }
-        drawDistance={DRAW_DISTANCE}
+        drawDistance={drawDistance}
         onEndReached={list.loadMore}
         onEndReachedThreshold={1.5}
         maintainVisibleContentPosition={NO_POSITION_ANCHOR}

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { memo, useEffect, type ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -47,7 +47,11 @@ export function SkeletonGroup(props: ViewProps): ReactElement {
   );
 }
 
-export function SkeletonRows({ count = 6 }: { count?: number }): ReactElement {
+export const SkeletonRows = memo(function SkeletonRowsContent({
+  count = 6,
+}: {
+  count?: number;
+}): ReactElement {
   return (
     <SkeletonGroup>
       <ListGroup>
@@ -63,4 +67,4 @@ export function SkeletonRows({ count = 6 }: { count?: number }): ReactElement {
       </ListGroup>
     </SkeletonGroup>
   );
-}
+});

@@ -5,6 +5,7 @@ export { Button, type ButtonProps } from './Button';
 export { Card, Divider, ListGroup, ListGroupItem } from './Card';
 export { Chip, ChipGroup, ChipRow, RemovableChip } from './Chip';
 export { CheckboxRow, RadioRow, ToggleRow } from './ChoiceRows';
+export { Deferred, useIsPastFirstFrame } from './Deferred';
 export { EmptyState, ErrorState } from './EmptyState';
 export { ErrorText, Field, FieldRow, type FieldProps } from './Field';
 export {

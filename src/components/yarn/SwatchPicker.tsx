@@ -1,11 +1,11 @@
 import { SWATCH_COLORS } from '@woolgather/domain/color/names';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useResponsive } from '../../hooks/useResponsive';
 import { t } from '../../i18n';
 import { MIN_TOUCH_SIZE, SCREEN_PADDING } from '../../theme/tokens';
-import { Icon, Touchable } from '../ui';
+import { Icon, Touchable, useIsPastFirstFrame } from '../ui';
 import { YarnSwatch } from './YarnSwatch';
 
 const CELL_SIZE = MIN_TOUCH_SIZE + 4;
@@ -27,7 +27,7 @@ export function SwatchPicker({
   const cellWidth = Math.floor(gridWidth / columnCount);
 
   // The first frame only reserves the space, so that the sheet opens without waiting for the swatches.
-  const isReady = useDeferredValue(true, false);
+  const isReady = useIsPastFirstFrame();
   if (!isReady) {
     const rowCount = Math.ceil(SWATCH_COLORS.length / columnCount);
     return <View style={{ height: rowCount * CELL_SIZE }} />;

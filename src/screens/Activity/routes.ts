@@ -10,6 +10,9 @@ declare module '../../navigation/types' {
 }
 
 export const activityRoutes: StackRoute[] = [
-  { name: 'Activity', component: ActivityScreen, path: 'activity' },
-  { name: 'NotificationSettings', component: NotificationSettingsScreen },
+  { name: 'Activity', getComponent: () => ActivityScreen, path: 'activity' },
+  {
+    name: 'NotificationSettings',
+    getComponent: () => NotificationSettingsScreen,
+  },
 ];

@@ -25,20 +25,20 @@ declare module '../../navigation/types' {
 
 /** All that a guest can reach. The first route is the initial one. */
 export const guestRoutes: StackRoute[] = [
-  { name: 'SignIn', component: SignInScreen },
-  { name: 'Register', component: RegisterScreen },
-  { name: 'ChooseUsername', component: ChooseUsernameScreen },
-  { name: 'ForgotPassword', component: ForgotPasswordScreen },
-  { name: 'ResetPassword', component: ResetPasswordScreen },
+  { name: 'SignIn', getComponent: () => SignInScreen },
+  { name: 'Register', getComponent: () => RegisterScreen },
+  { name: 'ChooseUsername', getComponent: () => ChooseUsernameScreen },
+  { name: 'ForgotPassword', getComponent: () => ForgotPasswordScreen },
+  { name: 'ResetPassword', getComponent: () => ResetPasswordScreen },
   ...legalRoutes,
 ];
 
 export const authRoutes: StackRoute[] = [
   {
     name: 'Verify',
-    component: VerifyScreen,
+    getComponent: () => VerifyScreen,
     options: MODAL_OPTIONS,
   },
-  { name: 'ChangePassword', component: ChangePasswordScreen },
-  { name: 'RecoveryAddress', component: RecoveryAddressScreen },
+  { name: 'ChangePassword', getComponent: () => ChangePasswordScreen },
+  { name: 'RecoveryAddress', getComponent: () => RecoveryAddressScreen },
 ];

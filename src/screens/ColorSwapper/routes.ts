@@ -9,5 +9,5 @@ declare module '../../navigation/types' {
 }
 
 export const colorSwapperRoutes: StackRoute[] = [
-  { name: 'ColorSwapper', component: ColorSwapperScreen },
+  { name: 'ColorSwapper', getComponent: () => ColorSwapperScreen },
 ];

@@ -19,14 +19,20 @@ import {
   selectRecentSearches,
 } from '../../store/recentSearchesSlice';
 
+const SEARCH_DELAY_MS = 250;
+
 interface FeedSearchFieldProps {
-  text: string;
-  onChange: (text: string) => void;
+  /** A value that the field did not report replaces its text. */
+  query: string;
+  /** Called when typing pauses, so that a keystroke renders only the field. */
+  onSearch: (query: string) => void;
 }
 
 function RecentSearches({
   onChange,
-}: Pick<FeedSearchFieldProps, 'onChange'>): ReactElement | null {
+}: {
+  onChange: (text: string) => void;
+}): ReactElement | null {
   const dispatch = useAppDispatch();
   const queries = useAppSelector(selectRecentSearches);
   if (queries.length === 0) {
@@ -64,14 +70,29 @@ function RecentSearches({
 
 /** Remembers a search once the member leaves the field or the screen, so half-typed text is not kept. */
 export function FeedSearchField({
-  text,
-  onChange,
+  query,
+  onSearch,
 }: FeedSearchFieldProps): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const [isFocused, setIsFocused] = useState(false);
   // The recent searches outlast the focus, so that a tap which takes it still lands.
   const wasFocused = useDebouncedValue(isFocused);
+
+  const [text, setText] = useState(query);
+  const [reportedQuery, setReportedQuery] = useState(query);
+  if (query !== reportedQuery) {
+    setReportedQuery(query);
+    setText(query);
+  }
+
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      setReportedQuery(text.trim());
+      onSearch(text.trim());
+    }, SEARCH_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [text, onSearch]);
 
   function recordSearch(): void {
     if (text.trim()) {
@@ -92,7 +113,7 @@ export function FeedSearchField({
         aria-label={t('Search projects, patterns, yarns, makers')}
         maxLength={MAX_SEARCH_LENGTH}
         value={text}
-        onChangeText={onChange}
+        onChangeText={setText}
         onFocus={() => setIsFocused(true)}
         onBlur={() => {
           setIsFocused(false);
@@ -100,7 +121,7 @@ export function FeedSearchField({
         }}
       />
       {(isFocused || wasFocused) && text === '' && (
-        <RecentSearches onChange={onChange} />
+        <RecentSearches onChange={setText} />
       )}
     </>
   );

@@ -9,10 +9,16 @@ import {
   ActiveFilterChips,
   isToolbarOption,
 } from '../../components/filters/ActiveFilterChips';
-import { FilterChip } from '../../components/filters/FilterChip';
+import {
+  FilterChip,
+  type SetFilters,
+} from '../../components/filters/FilterChip';
 import { FilterSheet } from '../../components/filters/FilterSheet';
-import { listFilterOptions } from '../../components/filters/filterValues';
-import { Chip, ChipRow, createOptions } from '../../components/ui';
+import {
+  isOptionSelected,
+  listFilterOptions,
+} from '../../components/filters/filterValues';
+import { Chip, ChipRow, createOptions, Deferred } from '../../components/ui';
 import { t } from '../../i18n';
 
 export type FeedName = FeedSort | 'following';
@@ -28,7 +34,7 @@ interface FeedToolbarProps {
   searchText: string;
   filters: ProjectFilters;
   onFeedChange: (feedName: FeedName) => void;
-  onFiltersChange: (filters: ProjectFilters) => void;
+  onFiltersChange: SetFilters;
 }
 
 export const FeedToolbar = memo(function FeedToolbarContent({
@@ -57,16 +63,18 @@ export const FeedToolbar = memo(function FeedToolbarContent({
             onPress={() => onFeedChange(value)}
           />
         ))}
-        {[...listFilterOptions('category'), ...listFilterOptions('craft')]
-          .filter(isToolbarOption)
-          .map(option => (
-            <FilterChip
-              key={option.value}
-              option={option}
-              filters={filters}
-              onChange={onFiltersChange}
-            />
-          ))}
+        <Deferred>
+          {[...listFilterOptions('category'), ...listFilterOptions('craft')]
+            .filter(isToolbarOption)
+            .map(option => (
+              <FilterChip
+                key={option.value}
+                {...option}
+                selected={isOptionSelected(filters, option)}
+                onChange={onFiltersChange}
+              />
+            ))}
+        </Deferred>
       </ChipRow>
       <ActiveFilterChips filters={filters} onChange={onFiltersChange} />
       {isSheetOpen && (

@@ -12,7 +12,6 @@ import {
   Screen,
   Text,
 } from '../../components/ui';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { usePagedList } from '../../hooks/usePagedList';
 import { useStartDraft } from '../../hooks/useStartDraft';
 import { useVerifiedAction } from '../../hooks/useVerifiedAction';
@@ -34,8 +33,7 @@ export function HomeScreen(): ReactElement {
   const runVerified = useVerifiedAction();
   const [feedName, setFeedName] = useState<FeedName>('curated');
   const [filters, setFilters] = useState<ProjectFilters>({});
-  const [searchText, setSearchText] = useState('');
-  const query = useDebouncedValue(searchText.trim());
+  const [query, setQuery] = useState('');
   const appliedFilters = { ...filters, q: query || undefined };
   const scope =
     feedName === 'following'
@@ -53,7 +51,7 @@ export function HomeScreen(): ReactElement {
 
   function replaceFilters({ q = '', ...otherFilters }: ProjectFilters): void {
     setFilters(otherFilters);
-    setSearchText(q);
+    setQuery(q);
   }
 
   const emptyState = (
@@ -98,8 +96,8 @@ export function HomeScreen(): ReactElement {
         empty={emptyState}
         header={
           <View className="gap-2 pb-0.5">
-            <FeedSearchField text={searchText} onChange={setSearchText} />
-            {searchText === '' && <OnTheNeedles />}
+            <FeedSearchField query={query} onSearch={setQuery} />
+            {query === '' && <OnTheNeedles />}
             <FeedToolbar
               feedName={feedName}
               searchText={query}
@@ -118,7 +116,7 @@ export function HomeScreen(): ReactElement {
               <SearchOffers
                 query={query}
                 correctedQuery={correctedQuery}
-                onSearch={setSearchText}
+                onSearch={setQuery}
               />
             )}
           </View>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { MAX_SEARCH_LENGTH } from '@woolgather/domain/projects/filters';
 import type { PatternOffer } from '@woolgather/domain/search/records';
 import { BookOpenTextIcon } from 'phosphor-react-native/src/icons/BookOpenText';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KalCover } from '../../components/kals/KalCover';
 import { formatMemberCount } from '../../components/kals/kalText';
@@ -68,7 +68,7 @@ interface SearchOffersProps {
 }
 
 /** The makers, patterns and KALs that match a search. */
-export function SearchOffers({
+export const SearchOffers = memo(function SearchOffersContent({
   query,
   correctedQuery = query,
   onSearch,
@@ -121,4 +121,4 @@ export function SearchOffers({
       ))}
     </ChipRow>
   );
-}
+});

@@ -14,6 +14,7 @@ import {
   SectionLabel,
   SkeletonRows,
   Text,
+  useIsPastFirstFrame,
 } from '../../components/ui';
 import { usePagedList } from '../../hooks/usePagedList';
 import { useViewer } from '../../hooks/useViewer';
@@ -56,8 +57,12 @@ export function ProgressSection({ kal }: { kal: JoinedKal }): ReactElement {
   const { canWrite, canEdit, visiblePercent } = useKalPermissions(kal);
   const listRef = useRef<FlashListRef<Milestone>>(null);
   const [isOwnOnly, setIsOwnOnly] = useState(false);
+  // The screen opens without waiting for the timeline's cards.
+  const isTimelineReady = useIsPastFirstFrame();
   const list = usePagedList(
-    queryMilestones(kal.id, isOwnOnly ? viewer.id : undefined),
+    isTimelineReady
+      ? queryMilestones(kal.id, isOwnOnly ? viewer.id : undefined)
+      : undefined,
   );
   const { completedAt } = kal.membership;
 
@@ -115,7 +120,7 @@ export function ProgressSection({ kal }: { kal: JoinedKal }): ReactElement {
       )}
       header={header}
       empty={<EmptyTimeline kal={kal} />}
-      skeleton={<SkeletonRows count={3} />}
+      skeleton={isTimelineReady ? <SkeletonRows count={3} /> : <View />}
       keyExtractor={milestone => milestone.id}
       getItemType={milestone => (milestone.photoUrl ? 'photo' : 'text')}
       renderItem={({ item: milestone }) => (

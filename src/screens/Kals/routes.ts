@@ -34,7 +34,7 @@ declare module '../../navigation/types' {
 
 export const kalsTab: TabRoute = {
   name: 'Kals',
-  component: KalsScreen,
+  getComponent: () => KalsScreen,
   path: 'kals',
   icon: UsersThreeIcon,
   getLabel: () => t('KALs'),
@@ -43,24 +43,36 @@ export const kalsTab: TabRoute = {
 export const kalRoutes: StackRoute[] = [
   {
     name: 'KalDetail',
-    component: KalDetailScreen,
+    getComponent: () => KalDetailScreen,
     path: 'kals/:kalId/:section(progress|schedule|chat|finished)?',
   },
-  { name: 'KalAbout', component: KalAboutScreen },
-  { name: 'KalStep', component: KalStepScreen },
-  { name: 'KalKit', component: KalKitScreen },
-  { name: 'KalMembers', component: KalMembersScreen },
-  { name: 'CreateKal', component: CreateKalScreen, options: MODAL_OPTIONS },
-  { name: 'EditKal', component: EditKalScreen, options: MODAL_OPTIONS },
-  { name: 'EditKalStep', component: EditKalStepScreen, options: MODAL_OPTIONS },
+  { name: 'KalAbout', getComponent: () => KalAboutScreen },
+  { name: 'KalStep', getComponent: () => KalStepScreen },
+  { name: 'KalKit', getComponent: () => KalKitScreen },
+  { name: 'KalMembers', getComponent: () => KalMembersScreen },
+  {
+    name: 'CreateKal',
+    getComponent: () => CreateKalScreen,
+    options: MODAL_OPTIONS,
+  },
+  {
+    name: 'EditKal',
+    getComponent: () => EditKalScreen,
+    options: MODAL_OPTIONS,
+  },
+  {
+    name: 'EditKalStep',
+    getComponent: () => EditKalStepScreen,
+    options: MODAL_OPTIONS,
+  },
   {
     name: 'AddKalStepRun',
-    component: AddKalStepRunScreen,
+    getComponent: () => AddKalStepRunScreen,
     options: MODAL_OPTIONS,
   },
   {
     name: 'EditKalSupplies',
-    component: EditKalSuppliesScreen,
+    getComponent: () => EditKalSuppliesScreen,
     options: MODAL_OPTIONS,
   },
 ];

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { ChatCircleIcon } from 'phosphor-react-native/src/icons/ChatCircle';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { IconButton } from '../../components/ui';
 import { usePagedList } from '../../hooks/usePagedList';
 import { useQuery } from '../../hooks/useQuery';
@@ -24,15 +24,17 @@ function useUnreadConversationCount(): number | undefined {
   );
 }
 
-export function MessagesButton(): ReactElement {
-  const navigation = useNavigation();
-  const unreadCount = useUnreadConversationCount();
-  return (
-    <IconButton
-      icon={ChatCircleIcon}
-      label={t('Messages')}
-      badgeCount={unreadCount}
-      onPress={() => navigation.navigate('Messages')}
-    />
-  );
-}
+export const MessagesButton = memo(
+  function MessagesButtonContent(): ReactElement {
+    const navigation = useNavigation();
+    const unreadCount = useUnreadConversationCount();
+    return (
+      <IconButton
+        icon={ChatCircleIcon}
+        label={t('Messages')}
+        badgeCount={unreadCount}
+        onPress={() => navigation.navigate('Messages')}
+      />
+    );
+  },
+);

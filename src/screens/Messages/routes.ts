@@ -12,11 +12,11 @@ declare module '../../navigation/types' {
 }
 
 export const messageRoutes: StackRoute[] = [
-  { name: 'Messages', component: MessagesScreen, path: 'messages' },
-  { name: 'NewConversation', component: NewConversationScreen },
+  { name: 'Messages', getComponent: () => MessagesScreen, path: 'messages' },
+  { name: 'NewConversation', getComponent: () => NewConversationScreen },
   {
     name: 'Conversation',
-    component: ConversationScreen,
+    getComponent: () => ConversationScreen,
     path: 'messages/:conversationId',
   },
 ];

@@ -13,13 +13,13 @@ declare module '../../navigation/types' {
 }
 
 export const moderationRoutes: StackRoute[] = [
-  { name: 'FilterTerms', component: FilterTermsScreen },
-  { name: 'ModerationCase', component: CaseScreen },
+  { name: 'FilterTerms', getComponent: () => FilterTermsScreen },
+  { name: 'ModerationCase', getComponent: () => CaseScreen },
 ];
 
 export const moderationTab: TabRoute = {
   name: 'Moderation',
-  component: ModerationScreen,
+  getComponent: () => ModerationScreen,
   path: 'moderation',
   icon: ShieldCheckIcon,
   getLabel: () => t('Moderation'),

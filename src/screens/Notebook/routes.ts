@@ -23,15 +23,35 @@ declare module '../../navigation/types' {
 }
 
 export const notebookRoutes: StackRoute[] = [
-  { name: 'Notebook', component: NotebookScreen, path: 'notebook' },
-  { name: 'NotebookEntry', component: EntryScreen, path: 'notebook/:entryId' },
-  { name: 'EditEntry', component: EditEntryScreen, options: MODAL_OPTIONS },
-  { name: 'FinishEntry', component: FinishEntryScreen, options: MODAL_OPTIONS },
-  { name: 'EditCounter', component: EditCounterScreen, options: MODAL_OPTIONS },
+  { name: 'Notebook', getComponent: () => NotebookScreen, path: 'notebook' },
+  {
+    name: 'NotebookEntry',
+    getComponent: () => EntryScreen,
+    path: 'notebook/:entryId',
+  },
+  {
+    name: 'EditEntry',
+    getComponent: () => EditEntryScreen,
+    options: MODAL_OPTIONS,
+  },
+  {
+    name: 'FinishEntry',
+    getComponent: () => FinishEntryScreen,
+    options: MODAL_OPTIONS,
+  },
+  {
+    name: 'EditCounter',
+    getComponent: () => EditCounterScreen,
+    options: MODAL_OPTIONS,
+  },
   {
     name: 'ShoppingList',
-    component: ShoppingListScreen,
+    getComponent: () => ShoppingListScreen,
     path: 'shopping-list',
   },
-  { name: 'PastWork', component: PastWorkScreen, options: MODAL_OPTIONS },
+  {
+    name: 'PastWork',
+    getComponent: () => PastWorkScreen,
+    options: MODAL_OPTIONS,
+  },
 ];

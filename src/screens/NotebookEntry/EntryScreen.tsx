@@ -12,6 +12,7 @@ import { PatternCredit } from '../../components/projects/PatternCredit';
 import {
   Button,
   Card,
+  Deferred,
   Header,
   Icon,
   IconButton,
@@ -100,11 +101,11 @@ const EntryView = memo(function EntryViewContent({
         <EntryPattern entry={entry} />
       </View>
       <PostProgressOffer entry={entry} />
-      <YarnSection entry={entry} />
+<Deferred><YarnSection entry={entry} />
       <JournalSection entryId={entry.id} />
       <DetailSection entry={entry} />
       <PatternCredit project={entry} />
-      {isWriting && (
+</Deferred>{isWriting && (
         <NoteSheet entryId={entry.id} onClose={() => setIsWriting(false)} />
       )}
     </ScrollScreen>

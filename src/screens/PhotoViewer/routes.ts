@@ -10,7 +10,7 @@ declare module '../../navigation/types' {
 export const photoViewerRoutes: StackRoute[] = [
   {
     name: 'PhotoViewer',
-    component: PhotoViewerScreen,
+    getComponent: () => PhotoViewerScreen,
     // From iOS 26 a swipe anywhere goes back, which would compete with panning a zoomed photo.
     options: { animation: 'fade', fullScreenGestureEnabled: false },
   },

@@ -15,8 +15,8 @@ declare module '../../navigation/types' {
 export const premiumRoutes: StackRoute[] = [
   {
     name: 'Premium',
-    component: PremiumScreen,
+    getComponent: () => PremiumScreen,
     options: MODAL_OPTIONS,
   },
-  { name: 'Purchases', component: PurchasesScreen },
+  { name: 'Purchases', getComponent: () => PurchasesScreen },
 ];

@@ -15,8 +15,12 @@ declare module '../../navigation/types' {
 }
 
 export const profileRoutes: StackRoute[] = [
-  { name: 'Profile', component: ProfileScreen, path: 'users/:username' },
-  { name: 'Follows', component: FollowsScreen },
-  { name: 'EditProfile', component: EditProfileScreen },
-  { name: 'LikedProjects', component: LikedProjectsScreen },
+  {
+    name: 'Profile',
+    getComponent: () => ProfileScreen,
+    path: 'users/:username',
+  },
+  { name: 'Follows', getComponent: () => FollowsScreen },
+  { name: 'EditProfile', getComponent: () => EditProfileScreen },
+  { name: 'LikedProjects', getComponent: () => LikedProjectsScreen },
 ];

@@ -1,5 +1,5 @@
 import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { CommentsSheet } from '../../components/comments/CommentsSheet';
 import { ProjectKalsSection } from '../../components/kals/ProjectKalsSection';
@@ -19,6 +19,7 @@ import {
   Skeleton,
   SkeletonGroup,
   SkeletonRows,
+  useIsPastFirstFrame,
 } from '../../components/ui';
 import { useQuery } from '../../hooks/useQuery';
 import { useRecord } from '../../hooks/useRecord';
@@ -63,7 +64,7 @@ export function ProjectDetailScreen({
   const [isPastPhotos, setIsPastPhotos] = useState(false);
 
   // The first frame shows the summary alone, also for a cached project, so that the screen opens at once.
-  const isBodyReady = useDeferredValue(true, false);
+  const isBodyReady = useIsPastFirstFrame();
   const errorState = error ? (
     <ErrorState error={error} onRetry={refetch} />
   ) : null;

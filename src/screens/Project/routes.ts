@@ -16,8 +16,8 @@ declare module '../../navigation/types' {
 export const projectRoutes: StackRoute[] = [
   {
     name: 'ProjectDetail',
-    component: ProjectDetailScreen,
+    getComponent: () => ProjectDetailScreen,
     path: 'projects/:projectId/:section(comments)?',
   },
-  { name: 'SamePattern', component: SamePatternScreen },
+  { name: 'SamePattern', getComponent: () => SamePatternScreen },
 ];

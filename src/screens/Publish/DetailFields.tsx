@@ -1,8 +1,8 @@
 import { CRAFT_LABELS, type Craft } from '@woolgather/domain/projects/crafts';
 import { DIFFICULTY_LABELS } from '@woolgather/domain/projects/difficulties';
 import { MAX_TITLE_LENGTH } from '@woolgather/domain/projects/requests';
-import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { memo, type ReactElement } from 'react';
+import { useController, useFormState } from 'react-hook-form';
 import { CategoryField } from '../../components/projects/CategoryField';
 import { NeedleField } from '../../components/projects/NeedleFields';
 import {
@@ -36,9 +36,14 @@ function FormCategoryField({ control }: ControlProps): ReactElement {
   return <CategoryField value={field.value} onChange={field.onChange} />;
 }
 
-export function DetailFields({ form }: { form: DetailsForm }): ReactElement {
+export const DetailFields = memo(function DetailFieldsContent({
+  form,
+}: {
+  form: DetailsForm;
+}): ReactElement {
   const { control } = form;
   const { field: craftField } = useController({ control, name: 'craft' });
+  const { errors } = useFormState({ control, name: 'difficulty' });
 
   // The allowed sizes depend on the craft.
   function handleCraftChange(craft: Craft): void {
@@ -64,7 +69,7 @@ export function DetailFields({ form }: { form: DetailsForm }): ReactElement {
         name="difficulty"
         label={t('Difficulty')}
         options={createOptions(DIFFICULTY_LABELS)}
-        error={form.formState.errors.difficulty && t('Choose a difficulty')}
+        error={errors.difficulty && t('Choose a difficulty')}
       />
       <FieldRow>
         <Field label={t('Craft')}>
@@ -79,4 +84,4 @@ export function DetailFields({ form }: { form: DetailsForm }): ReactElement {
       </FieldRow>
     </>
   );
-}
+});

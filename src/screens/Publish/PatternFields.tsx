@@ -1,11 +1,11 @@
 import { MAX_PATTERN_NOTES_LENGTH } from '@woolgather/domain/projects/requests';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { PatternCreditFields } from '../../components/projects/PatternCreditFields';
 import { FormTextField } from '../../components/ui';
 import { t } from '../../i18n';
 import type { DetailsForm } from './usePublishForm';
 
-export function PatternFields({
+export const PatternFields = memo(function PatternFieldsContent({
   control,
 }: Pick<DetailsForm, 'control'>): ReactElement {
   return (
@@ -27,4 +27,4 @@ export function PatternFields({
       />
     </>
   );
-}
+});

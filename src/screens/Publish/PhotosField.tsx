@@ -5,7 +5,7 @@ import { ArrowRightIcon } from 'phosphor-react-native/src/icons/ArrowRight';
 import { CameraPlusIcon } from 'phosphor-react-native/src/icons/CameraPlus';
 import { StarIcon } from 'phosphor-react-native/src/icons/Star';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
-import { useEffect, type ReactElement } from 'react';
+import { memo, useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Sortable from 'react-native-sortables';
 import { usePhotoPicker } from '../../components/hooks/usePhotoPicker';
@@ -42,7 +42,7 @@ function useTileSize(): number {
   return cellSize - TILE_GAP;
 }
 
-export function PhotosField({
+export const PhotosField = memo(function PhotosFieldContent({
   draft: { id: draftId, photos },
   showsError,
 }: {
@@ -181,4 +181,4 @@ export function PhotosField({
       )}
     </Field>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { createDraftActions } from '../../components/projects/draftActions';
 import { Button, Header, Text, useActionMenu } from '../../components/ui';
 import { t } from '../../i18n';
@@ -35,7 +35,11 @@ function DraftsButton(): ReactElement | null {
   ) : null;
 }
 
-export function PublishHeader({ draft }: { draft: Draft }): ReactElement {
+export const PublishHeader = memo(function PublishHeaderContent({
+  draft,
+}: {
+  draft: Draft;
+}): ReactElement {
   if (draft.stage === 'published') {
     return <Header variant="close" title={t('Edit project')} />;
   }
@@ -59,4 +63,4 @@ export function PublishHeader({ draft }: { draft: Draft }): ReactElement {
       }
     />
   );
-}
+});

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import {
+  Deferred,
   Header,
   OfflineBanner,
   Screen,
@@ -64,10 +65,12 @@ function DraftEditor({ draft }: { draft: Draft }): ReactElement {
       <View className="gap-5" style={isSending && styles.locked}>
         <PhotosField draft={draft} showsError={isSubmitted} />
         <DetailFields form={form} />
-        <YarnsField draft={draft} showsError={isSubmitted} />
-        <HeldYarnsField draft={draft} control={form.control} />
-        <MoreDetailFields form={form} />
-        <PatternFields control={form.control} />
+        <Deferred>
+          <YarnsField draft={draft} showsError={isSubmitted} />
+          <HeldYarnsField draft={draft} control={form.control} />
+          <MoreDetailFields form={form} />
+          <PatternFields control={form.control} />
+        </Deferred>
       </View>
     </ScrollScreen>
   );

@@ -4,7 +4,7 @@ import {
 } from '@woolgather/domain/projects/requests';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ProjectYarnRow } from '../../components/projects/ProjectYarnRow';
 import { Button, Field, Icon, ListGroup } from '../../components/ui';
@@ -22,7 +22,7 @@ import { StashYarnButton } from './StashYarnButton';
 import { useDraftItems } from './useDraftItems';
 import { YarnSheet } from './YarnSheet';
 
-export function YarnsField({
+export const YarnsField = memo(function YarnsFieldContent({
   draft,
   showsError,
 }: {
@@ -107,4 +107,4 @@ export function YarnsField({
       )}
     </Field>
   );
-}
+});

@@ -12,7 +12,7 @@ declare module '../../navigation/types' {
 export const publishRoutes: StackRoute[] = [
   {
     name: 'Publish',
-    component: PublishScreen,
+    getComponent: () => PublishScreen,
     options: MODAL_OPTIONS,
   },
 ];

@@ -26,7 +26,7 @@ declare module '../../navigation/types' {
 export const readerRoutes: StackRoute[] = [
   {
     name: 'PatternReader',
-    component: PatternReaderScreen,
+    getComponent: () => PatternReaderScreen,
     // From iOS 26 a swipe anywhere goes back, which would compete with panning the page.
     options: { orientation: 'default', fullScreenGestureEnabled: false },
   },

@@ -8,5 +8,9 @@ declare module '../../navigation/types' {
 }
 
 export const savedPatternRoutes: StackRoute[] = [
-  { name: 'SavedPatterns', component: SavedPatternsScreen, path: 'saved' },
+  {
+    name: 'SavedPatterns',
+    getComponent: () => SavedPatternsScreen,
+    path: 'saved',
+  },
 ];

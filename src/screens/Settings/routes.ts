@@ -26,30 +26,30 @@ declare module '../../navigation/types' {
 
 /** Also open to a guest, who accepts them when registering. */
 export const legalRoutes: StackRoute[] = [
-  { name: 'Guidelines', component: LegalScreen, path: 'guidelines' },
-  { name: 'Terms', component: LegalScreen, path: 'terms' },
-  { name: 'Privacy', component: LegalScreen, path: 'privacy' },
-  { name: 'Contact', component: ContactScreen, path: 'contact' },
+  { name: 'Guidelines', getComponent: () => LegalScreen, path: 'guidelines' },
+  { name: 'Terms', getComponent: () => LegalScreen, path: 'terms' },
+  { name: 'Privacy', getComponent: () => LegalScreen, path: 'privacy' },
+  { name: 'Contact', getComponent: () => ContactScreen, path: 'contact' },
 ];
 
 export const settingsRoutes: StackRoute[] = [
-  { name: 'Settings', component: SettingsScreen, path: 'settings' },
+  { name: 'Settings', getComponent: () => SettingsScreen, path: 'settings' },
   {
     name: 'BlockedMembers',
-    component: BlockedMembersScreen,
+    getComponent: () => BlockedMembersScreen,
     path: 'settings/blocked',
   },
   {
     name: 'ReportMember',
-    component: ReportMemberScreen,
+    getComponent: () => ReportMemberScreen,
     path: 'settings/report',
   },
   {
     name: 'ContentStatus',
-    component: ContentStatusScreen,
+    getComponent: () => ContentStatusScreen,
     path: 'content-status/:targetType/:targetId',
   },
-  { name: 'DeleteAccount', component: DeleteAccountScreen },
-  { name: 'Unsent', component: UnsentScreen },
+  { name: 'DeleteAccount', getComponent: () => DeleteAccountScreen },
+  { name: 'Unsent', getComponent: () => UnsentScreen },
   ...legalRoutes,
 ];

@@ -21,14 +21,22 @@ declare module '../../navigation/types' {
 }
 
 export const stashRoutes: StackRoute[] = [
-  { name: 'StashYarn', component: StashYarnScreen },
-  { name: 'AddStashYarn', component: AddYarnScreen, options: MODAL_OPTIONS },
-  { name: 'EditStashYarn', component: EditYarnScreen, options: MODAL_OPTIONS },
-  { name: 'LineFibers', component: LineFibersScreen },
-  { name: 'UsedUpYarns', component: UsedUpScreen },
+  { name: 'StashYarn', getComponent: () => StashYarnScreen },
+  {
+    name: 'AddStashYarn',
+    getComponent: () => AddYarnScreen,
+    options: MODAL_OPTIONS,
+  },
+  {
+    name: 'EditStashYarn',
+    getComponent: () => EditYarnScreen,
+    options: MODAL_OPTIONS,
+  },
+  { name: 'LineFibers', getComponent: () => LineFibersScreen },
+  { name: 'UsedUpYarns', getComponent: () => UsedUpScreen },
   {
     name: 'ConfirmColors',
-    component: ConfirmColorsScreen,
+    getComponent: () => ConfirmColorsScreen,
     options: MODAL_OPTIONS,
   },
 ];

@@ -8,5 +8,9 @@ declare module '../../navigation/types' {
 }
 
 export const stashImportRoutes: StackRoute[] = [
-  { name: 'StashImport', component: StashImportScreen, path: 'stash/import' },
+  {
+    name: 'StashImport',
+    getComponent: () => StashImportScreen,
+    path: 'stash/import',
+  },
 ];

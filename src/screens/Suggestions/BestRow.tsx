@@ -82,6 +82,7 @@ export function BestRow({
           horizontal
           showsHorizontalScrollIndicator={false}
           initialNumToRender={3}
+          windowSize={3}
           data={suggestions}
           keyExtractor={({ project }) => project.id}
           ListHeaderComponent={<View className="w-4" />}

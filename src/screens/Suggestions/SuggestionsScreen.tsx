@@ -48,6 +48,9 @@ import { SuggestionCard, SuggestionSkeleton } from './SuggestionCard';
 /** "Best for my stash" draws on every mode, and leads only the one that the screen opens in. */
 const FIRST_MODE: SuggestionMode = 'ready';
 
+// FlashList otherwise starts with two cards, of which a phone shows one.
+const ONE_CARD_AT_A_TIME = { initialDrawBatchSize: 1 };
+
 function getProjectId(suggestion: Suggestion): string {
   return suggestion.project.id;
 }
@@ -106,6 +109,7 @@ export function SuggestionsScreen({
         key={mode}
         list={{ ...suggestions, refresh: refreshAll }}
         keyExtractor={getProjectId}
+        overrideProps={ONE_CARD_AT_A_TIME}
         header={
           <View className="gap-3 pb-2.5 pt-1">
             {suggestions.items?.length ? <OfflineBanner /> : null}

@@ -20,6 +20,10 @@ declare module '../../navigation/types' {
 }
 
 export const suggestionRoutes: StackRoute[] = [
-  { name: 'Suggestions', component: SuggestionsScreen, path: 'suggestions' },
-  { name: 'MakeFromStash', component: MakeFromStashScreen },
+  {
+    name: 'Suggestions',
+    getComponent: () => SuggestionsScreen,
+    path: 'suggestions',
+  },
+  { name: 'MakeFromStash', getComponent: () => MakeFromStashScreen },
 ];

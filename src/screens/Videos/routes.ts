@@ -20,7 +20,7 @@ declare module '../../navigation/types' {
 
 export const videosTab: TabRoute = {
   name: 'Videos',
-  component: VideosScreen,
+  getComponent: () => VideosScreen,
   path: 'videos',
   icon: PlayCircleIcon,
   getLabel: () => t('Videos'),
@@ -29,17 +29,17 @@ export const videosTab: TabRoute = {
 export const videoRoutes: StackRoute[] = [
   {
     name: 'VideoDetail',
-    component: VideoDetailScreen,
+    getComponent: () => VideoDetailScreen,
     path: 'videos/:videoId/:section(comments)?',
   },
   {
     name: 'UploadVideo',
-    component: UploadVideoScreen,
+    getComponent: () => UploadVideoScreen,
     options: MODAL_OPTIONS,
   },
   {
     name: 'ClipViewer',
-    component: ClipViewerScreen,
+    getComponent: () => ClipViewerScreen,
     options: { animation: 'fade' },
   },
 ];
