@@ -2,7 +2,7 @@ import './global.css';
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ApiContext } from './src/contexts/ApiContext';
 import { DeviceContext } from './src/contexts/DeviceContext';
 import { LinkProvider } from './src/contexts/LinkContext';
@@ -13,7 +13,7 @@ import type { AppDependencies } from './src/services/dependencies';
 export function App(dependencies: AppDependencies): ReactElement {
   return (
     <GestureHandlerRootView>
-      <SafeAreaProvider>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <ApiContext value={dependencies.api}>
             <DeviceContext value={dependencies.device}>
