@@ -2,7 +2,10 @@ import './global.css';
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
 import { ApiContext } from './src/contexts/ApiContext';
 import { DeviceContext } from './src/contexts/DeviceContext';
 import { LinkProvider } from './src/contexts/LinkContext';

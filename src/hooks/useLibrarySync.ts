@@ -26,10 +26,13 @@ export function useLibrarySync(): void {
   );
   const activeFileIds = useAppSelector(selectActiveFileIds);
   const references = useAppSelector(selectPatternReferences);
-  const query = references.length > 0 ? queryPatternStatuses(references) : undefined;
+  const query =
+    references.length > 0 ? queryPatternStatuses(references) : undefined;
   const statuses = useQuery(query).data;
   const queryKey = query ? getQueryKey(query) : '';
-  const isFetching = useAppSelector(state => selectRequestState(state, queryKey)?.status === 'pending');
+  const isFetching = useAppSelector(
+    state => selectRequestState(state, queryKey)?.status === 'pending',
+  );
   const canDownload = premium && isOnline;
 
   useEffect(() => {

@@ -34,8 +34,12 @@ function useStableQuery<Result>(
   return stable.query;
 }
 
-function omitBackgroundRequest<Result>(state: QueryState<Result>): QueryState<Result> {
-  return state.mode === 'background' ? { ...state, isFetching: false, mode: undefined } : state;
+function omitBackgroundRequest<Result>(
+  state: QueryState<Result>,
+): QueryState<Result> {
+  return state.mode === 'background'
+    ? { ...state, isFetching: false, mode: undefined }
+    : state;
 }
 
 /** Listens instead of rendering, so that covering a screen renders none of its queries. */
@@ -85,7 +89,10 @@ export function useQuery<Result>(
   const store = useAppStore();
   const query = useStableQuery(input);
   const selectState = useMemo(() => createQueryStateSelector(query), [query]);
-  const state = useAppSelector(rootState => omitBackgroundRequest(selectState(rootState)), shallowEqual);
+  const state = useAppSelector(
+    rootState => omitBackgroundRequest(selectState(rootState)),
+    shallowEqual,
+  );
   useWatchWhileInView(query);
 
   const fetchInMode = useCallback(

@@ -101,11 +101,13 @@ const EntryView = memo(function EntryViewContent({
         <EntryPattern entry={entry} />
       </View>
       <PostProgressOffer entry={entry} />
-<Deferred><YarnSection entry={entry} />
-      <JournalSection entryId={entry.id} />
-      <DetailSection entry={entry} />
-      <PatternCredit project={entry} />
-</Deferred>{isWriting && (
+      <Deferred>
+        <YarnSection entry={entry} />
+        <JournalSection entryId={entry.id} />
+        <DetailSection entry={entry} />
+        <PatternCredit project={entry} />
+      </Deferred>
+      {isWriting && (
         <NoteSheet entryId={entry.id} onClose={() => setIsWriting(false)} />
       )}
     </ScrollScreen>
