@@ -14,6 +14,7 @@ import {
 } from '../../components/ui';
 import { YarnSwatch } from '../../components/yarn/YarnSwatch';
 import { useDevice } from '../../contexts/DeviceContext';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { t } from '../../i18n';
 import { formatRelativeTime } from '../../i18n/dates';
@@ -115,7 +116,7 @@ function DraftRow({ draft }: { draft: Draft }): ReactElement {
 
 /** The viewer's drafts. Renders nothing when there are none. */
 export function DraftList(): ReactElement | null {
-  const drafts = useAppSelector(selectDrafts);
+  const drafts = useFocusedSelector(selectDrafts);
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();

@@ -92,12 +92,17 @@ export const cacheMiddleware: Middleware<
     }
 
     const { requestId, arg } = action.meta;
-    const { query } = arg.originalArgs;
+    const { query, mode } = arg.originalArgs;
     const key = getQueryKey(query);
     const missedChanges = changesByRequestId.get(requestId) ?? [];
     const response = applyChanges(action.payload, missedChanges, true);
     const cached = selectRequestState(store.getState(), key)?.data;
-    const entry = combineResponse(cached, response, arg.originalArgs);
+    // A saved copy is replaced as by a refresh, which keeps its unchanged records from rendering again.
+    const entry = combineResponse(
+      selectEntry(store.getState(), key),
+      response,
+      { query, mode: cached ? mode : 'refresh' },
+    );
     const changes =
       response.result === undefined
         ? listRemovals(store.getState(), query)
