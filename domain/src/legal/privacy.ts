@@ -41,7 +41,7 @@ export const PRIVACY_POLICY: LegalDocument = {
     },
     {
       heading: 'Your phone',
-      body: 'Drafts and offline copies of patterns stay on your phone. To notify you, we keep a push token for each signed-in device. We use your network address briefly to limit repeated sign-in attempts.',
+      body: 'Drafts and offline copies of patterns stay on your phone, though a draft’s photos are uploaded when you pick them. To notify you, we keep a push token for each signed-in device. We use your network address briefly to limit repeated sign-in attempts. After an error, the app tells us its version, platform and screen and where its code failed, with nothing about you.',
     },
     {
       heading: 'Your choices',
