@@ -84,7 +84,10 @@ describe.each(Object.entries(BACKENDS))('%s', (_name, backend) => {
   }
 
   async function publishProject(user, fields = {}) {
-    const photo = await sendFile(user.api, { name: 'hat.jpg' });
+    const photo = await sendFile(user.api, {
+      name: 'hat.jpg',
+      type: 'image/jpeg',
+    });
     return user.post('/projects', {
       title: 'Ember beanie',
       difficulty: 'easy',

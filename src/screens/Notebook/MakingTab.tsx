@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { NotebookEntry } from '@woolgather/domain/notebook/records';
 import { NotebookIcon } from 'phosphor-react-native/src/icons/Notebook';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useAnimatedRef } from 'react-native-reanimated';
 import { EntryRow } from '../../components/notebook/EntryRow';
 import { getActiveTitle } from '../../components/notebook/entryText';
 import {
@@ -81,7 +81,7 @@ const EntrySections = memo(function EntrySectionsContent({
 
 export function MakingTab({ onAdd }: { onAdd: () => void }): ReactElement {
   const navigation = useNavigation();
-  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const scrollRef = useAnimatedRef<ScrollView>();
   const paddingBottom = useBottomInset() + SCREEN_PADDING;
   const entries = useOpenEntries();
   const lists = [
@@ -120,8 +120,9 @@ export function MakingTab({ onAdd }: { onAdd: () => void }): ReactElement {
   }
 
   return (
-    <Animated.ScrollView
+    <ScrollView
       ref={scrollRef}
+      scrollEventThrottle={16}
       contentContainerStyle={styles.content}
       refreshControl={
         <PullToRefresh
@@ -139,7 +140,7 @@ export function MakingTab({ onAdd }: { onAdd: () => void }): ReactElement {
           <EntrySections scrollRef={scrollRef} />
         )}
       </Column>
-    </Animated.ScrollView>
+    </ScrollView>
   );
 }
 
