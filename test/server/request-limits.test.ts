@@ -117,7 +117,7 @@ test('a caller with no token is refused before its body has arrived', async () =
   const [response] = await once(socket, 'data');
   socket.destroy();
 
-  expect(String(response)).toMatch(/^HTTP\/1.1 401/);
+  expect(String(response)).toMatch(/^HTTP\/1.1 401.*connection: close/s);
 });
 
 test('the pool sets statement, lock and idle timeouts', async () => {

@@ -12,6 +12,11 @@ export function sendError(reply: FastifyReply, thrown: unknown): void {
   if (error instanceof TooManyRequestsError) {
     reply.header('retry-after', error.retryAfterSeconds);
   }
+  // Node would otherwise receive the rest of the body, only to discard it.
+  const { headers, raw } = reply.request;
+  if (error.status === 401 && !headers.authorization && !raw.complete) {
+    reply.header('connection', 'close');
+  }
   reply.status(error.status).type('application/json').send(error.toBody());
 }
 
