@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { KalDetail, KalStep } from '@woolgather/domain/kals/records';
 import type { NotebookEntry } from '@woolgather/domain/notebook/records';
 import { ArrowsLeftRightIcon } from 'phosphor-react-native/src/icons/ArrowsLeftRight';
 import { BookOpenTextIcon } from 'phosphor-react-native/src/icons/BookOpenText';
@@ -9,15 +10,24 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useQuery } from '../../hooks/useQuery';
 import { t } from '../../i18n';
+import { queryKal } from '../../services/kalEndpoints';
 import { queryReading } from '../../services/readingEndpoints';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { changeNotebookEntry } from '../../store/notebook/entryThunks';
 import { selectVisiblePatterns } from '../../store/savedPatternsSlice';
+import { StepFileRow } from '../kals/StepFileRow';
 import { IconButton, IconTile, ListGroup, ListRow, useActionMenu } from '../ui';
 import { PatternFileRow } from './PatternFileRow';
 import { PatternPickerSheet } from './PatternPickerSheet';
 
-/** The rows of an entry's screen that open its file and its saved project. */
+/** Of the steps with a file, the first that the member has not finished, or else the last. */
+function findCurrentStep({ steps, membership }: KalDetail): KalStep | undefined {
+  const fileSteps = steps.filter(step => step.patternFileId);
+  const progress = membership?.progress ?? 0;
+  return fileSteps.find(step => step.targetPercent > progress) ?? fileSteps.at(-1);
+}
+
+/** The rows of an entry's screen that open its KAL's current step, its file and its saved project. */
 export function EntryPattern({
   entry,
 }: {
@@ -34,6 +44,8 @@ export function EntryPattern({
   const savedProject = useAppSelector(selectVisiblePatterns).find(
     ({ projectId, copy }) => copy && projectId === entry.sourceProjectId,
   );
+  const { data: kal } = useQuery(entry.kalId ? queryKal(entry.kalId) : undefined);
+  const step = kal && findCurrentStep(kal);
   const page = reading?.position?.page;
 
   function setFileId(patternFileId: string | null): void {
@@ -62,6 +74,7 @@ export function EntryPattern({
   return (
     <>
       <ListGroup>
+{step && <StepFileRow kalId={kal.id} step={step} label={step.title} />}
         {fileId ? (
           <View className="flex-row items-center pr-1.5">
             <View className="flex-1">
@@ -85,7 +98,7 @@ export function EntryPattern({
         ) : (
           <ListRow
             leading={<IconTile icon={FilePlusIcon} />}
-            title={t('Add the pattern')}
+            title={step ? t('Add another pattern') : t('Add the pattern')}
             subtitle={t('A PDF, or photos of a paper one')}
             onPress={() => setIsPicking(true)}
           />

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { NotebookIcon } from 'phosphor-react-native/src/icons/Notebook';
 import { YarnIcon } from 'phosphor-react-native/src/icons/Yarn';
 import type { ReactElement } from 'react';
+import { toEntryFields, useKalEntry } from '../../components/kals/kalEntry';
 import { PostProgressOffer } from '../../components/kals/PostProgressOffer';
 import { useStartEntry } from '../../components/notebook/useStartEntry';
 import { Card, ListRow } from '../../components/ui';
 import { t } from '../../i18n';
-import { toEntryFields, useKalEntry } from './kalEntry';
 import type { JoinedKal } from './kalPermissions';
 
 /** Leads to the member's notebook entry for the KAL, or offers to start one. */

@@ -7,6 +7,7 @@ import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { KalLoader } from '../../components/kals/KalLoader';
+import { StepFileRow } from '../../components/kals/StepFileRow';
 import { getStepLabels } from '../../components/kals/stepLabels';
 import {
   formatStepDate,
@@ -36,7 +37,6 @@ import { queueWrite } from '../../store/outbox/outboxThunks';
 import { FinishStepButton } from './FinishStepButton';
 import { isJoined, useKalPermissions, type JoinedKal } from './kalPermissions';
 import { createMemberPreview } from './memberPreview';
-import { StepFileRow } from './StepFileRow';
 
 interface StepProps {
   kal: JoinedKal;

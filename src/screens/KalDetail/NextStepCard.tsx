@@ -6,13 +6,13 @@ import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { PercentBar } from '../../components/kals/PercentBar';
+import { StepFileRow } from '../../components/kals/StepFileRow';
 import { getStepTitle } from '../../components/kals/stepText';
 import { Card, Icon, Photo, Text, Touchable } from '../../components/ui';
 import { joinFacts, t, tPlural } from '../../i18n';
 import { formatDate } from '../../i18n/dates';
 import { FinishStepButton } from './FinishStepButton';
 import { useKalPermissions, type JoinedKal } from './kalPermissions';
-import { StepFileRow } from './StepFileRow';
 import { useOpenStep } from './useOpenStep';
 
 function describePace(

@@ -1,4 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
+import { toEntryFields } from '../../components/kals/kalEntry';
 import { usePatternFile } from '../../hooks/usePatternFile';
 import { useQuery } from '../../hooks/useQuery';
 import { useViewer } from '../../hooks/useViewer';
@@ -32,7 +33,7 @@ export function FileReader({
     isMatch: entry =>
       kalId ? entry.kalId === kalId : entry.patternFileId === fileId,
     entryFields: kalId
-      ? kal && { title: kal.name, kalId }
+      ? kal && toEntryFields(kal)
       : isOwnPattern
         ? { title: file.title, patternName: file.title, patternFileId: fileId }
         : undefined,

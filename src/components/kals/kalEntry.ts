@@ -10,8 +10,8 @@ import type {
 } from '@woolgather/domain/notebook/requests';
 import { toProjectYarn } from '@woolgather/domain/stash/project-yarn';
 import type { StashYarn } from '@woolgather/domain/stash/records';
-import { formatColorLabel } from '../../components/kals/supplyText';
 import { useOpenEntry } from '../../hooks/useNotebook';
+import { formatColorLabel } from './supplyText';
 
 /** The viewer's open notebook entry for the KAL. */
 export function useKalEntry(kal: KalSummary): NotebookEntry | undefined {
