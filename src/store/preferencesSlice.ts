@@ -6,7 +6,7 @@ import { projectEndpoints } from '../services/projectEndpoints';
 export interface Preferences {
   lengthUnit: LengthUnit;
   theme: 'system' | 'light' | 'dark';
-  /** The craft of the last project published from this device. A new draft starts with it. */
+  /** The craft last chosen for a project or an entry on this device. A new draft, entry or KAL starts with it. */
   craft: Craft;
   /** Stops the reminder to add a recovery address. */
   hasDeclinedRecovery?: boolean;

@@ -77,7 +77,7 @@ function describeEvent(row: NotificationRow): string {
     case 'finisher':
       return `${actorName} finished!`;
     case 'kal_started':
-      return 'Your KAL has started. Time to cast on!';
+      return 'Your KAL has started. Time for the first stitch!';
     case 'kal_ended':
       return 'Your KAL has ended. See what everyone made.';
     case 'kal_host':

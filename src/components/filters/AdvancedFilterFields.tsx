@@ -27,7 +27,10 @@ function LockedFilters(): ReactElement {
   const rows = [
     { title: t('Fiber'), subtitle: t('Wool, cotton, alpaca and more') },
     { title: t('Needle or hook size'), subtitle: t('The sizes you own') },
-    { title: t('Yardage'), subtitle: t('From one skein to a sweater’s worth') },
+    {
+      title: t('Yarn length'),
+      subtitle: t('From one skein to a sweater’s worth'),
+    },
   ];
   return (
     <Section title={t('Premium filters')}>

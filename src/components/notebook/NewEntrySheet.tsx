@@ -13,6 +13,8 @@ import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { usePreferences } from '../../hooks/usePreferences';
 import { t } from '../../i18n';
+import { useAppDispatch } from '../../store/hooks';
+import { preferencesChanged } from '../../store/preferencesSlice';
 import {
   Button,
   createOptions,
@@ -41,6 +43,7 @@ export function NewEntrySheet({
   yarn,
   onClose,
 }: NewEntrySheetProps): ReactElement {
+  const dispatch = useAppDispatch();
   const startEntry = useStartEntry();
   const { control, formState, handleSubmit } = useSchemaForm(
     formSchema,
@@ -59,6 +62,7 @@ export function NewEntrySheet({
         { ...toProjectYarn(yarn), colorHex: yarn.colorHex, yardsNeeded },
       ];
       onClose();
+      dispatch(preferencesChanged({ craft: details.craft }));
       startEntry({ ...details, status, yarns });
     });
 

@@ -21,10 +21,15 @@ import { PatternFileRow } from './PatternFileRow';
 import { PatternPickerSheet } from './PatternPickerSheet';
 
 /** Of the steps with a file, the first that the member has not finished, or else the last. */
-function findCurrentStep({ steps, membership }: KalDetail): KalStep | undefined {
+function findCurrentStep({
+  steps,
+  membership,
+}: KalDetail): KalStep | undefined {
   const fileSteps = steps.filter(step => step.patternFileId);
   const progress = membership?.progress ?? 0;
-  return fileSteps.find(step => step.targetPercent > progress) ?? fileSteps.at(-1);
+  return (
+    fileSteps.find(step => step.targetPercent > progress) ?? fileSteps.at(-1)
+  );
 }
 
 /** The rows of an entry's screen that open its KAL's current step, its file and its saved project. */
@@ -44,7 +49,9 @@ export function EntryPattern({
   const savedProject = useAppSelector(selectVisiblePatterns).find(
     ({ projectId, copy }) => copy && projectId === entry.sourceProjectId,
   );
-  const { data: kal } = useQuery(entry.kalId ? queryKal(entry.kalId) : undefined);
+  const { data: kal } = useQuery(
+    entry.kalId ? queryKal(entry.kalId) : undefined,
+  );
   const step = kal && findCurrentStep(kal);
   const page = reading?.position?.page;
 
@@ -74,7 +81,7 @@ export function EntryPattern({
   return (
     <>
       <ListGroup>
-{step && <StepFileRow kalId={kal.id} step={step} label={step.title} />}
+        {step && <StepFileRow kalId={kal.id} step={step} label={step.title} />}
         {fileId ? (
           <View className="flex-row items-center pr-1.5">
             <View className="flex-1">

@@ -10,7 +10,11 @@ import type { StashYarn } from '@woolgather/domain/stash/records';
 import { CircleHalfIcon } from 'phosphor-react-native/src/icons/CircleHalf';
 import { YarnIcon } from 'phosphor-react-native/src/icons/Yarn';
 import { useMemo, useState, type ReactElement } from 'react';
-import { toEntryFields, toEntryYarns, useKalEntry } from '../../components/kals/kalEntry';
+import {
+  toEntryFields,
+  toEntryYarns,
+  useKalEntry,
+} from '../../components/kals/kalEntry';
 import { KalLoader } from '../../components/kals/KalLoader';
 import { useKalLock } from '../../components/kals/useKalLock';
 import {

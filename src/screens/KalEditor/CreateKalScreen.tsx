@@ -4,6 +4,7 @@ import { DEFAULT_KAL_DAY_COUNT } from '@woolgather/domain/kals/schedule';
 import { useState, type ReactElement } from 'react';
 import { v4 as createUuid } from 'uuid';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
+import { usePreferences } from '../../hooks/usePreferences';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import {
@@ -16,6 +17,7 @@ export function CreateKalScreen({
   route,
 }: ScreenProps<'CreateKal'>): ReactElement {
   const { replaceScreen } = useCloseScreen();
+  const { craft } = usePreferences();
   const project = route.params?.project ?? null;
   const [kalId] = useState(() => createUuid());
   const [createKal, { isError: isRetry }] = useCreateKalMutation();
@@ -40,7 +42,7 @@ export function CreateKalScreen({
         project,
         name: '',
         description: '',
-        craft: project?.craft ?? 'knit',
+        craft: project?.craft ?? craft,
         projectId: project?.id ?? null,
         coverUrl: null,
         startDate: today,

@@ -103,7 +103,7 @@ export function MakingTab({ onAdd }: { onAdd: () => void }): ReactElement {
     return (
       <EmptyState
         icon={NotebookIcon}
-        title={t('Nothing on the needles')}
+        title={t('Nothing in progress')}
         message={t(
           'Queue what you’d like to make, set yarn aside and count your rows. Only you see it.',
         )}

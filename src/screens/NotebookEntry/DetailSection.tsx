@@ -63,7 +63,9 @@ export function DetailSection({
           <ListRow
             leading={<KalCover kal={kal} size={40} />}
             title={kal.name}
-            subtitle={t('Knit-along')}
+            subtitle={
+              kal.craft === 'crochet' ? t('Crochet-along') : t('Knit-along')
+            }
             onPress={() => navigation.navigate('KalDetail', { kalId: kal.id })}
           />
         )}

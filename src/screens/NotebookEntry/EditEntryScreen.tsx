@@ -137,7 +137,7 @@ function EntryForm({ entry }: { entry: NotebookEntry }): ReactElement {
         control={control}
         name="gauge"
         label={t('Gauge')}
-        placeholder={t('22 sts and 30 rows to 4 in')}
+        placeholder={t('22 sts and 30 rows to 10 cm')}
         optional
         maxCharacters={MAX_GAUGE_LENGTH}
       />

@@ -122,7 +122,7 @@ export function PublishEntrySheet({
     >
       <Text variant="label" tone="soft">
         {t(
-          'The pattern, yarn and needles are filled in for you. Your journal stays private, apart from what you choose here.',
+          'The pattern, yarn and details are filled in for you. Your journal stays private, apart from what you choose here.',
         )}
       </Text>
       {photoNotes.length > 0 && (

@@ -27,7 +27,7 @@ export function useBenefits(firstId: PremiumBenefit = 'offline'): Benefit[] {
       icon: UsersThreeIcon,
       title: t('Premium KALs'),
       description: t('Join them, or host your own'),
-      reason: t('Knit along in circles just for Premium members.'),
+      reason: t('Knit or crochet along in circles just for Premium members.'),
     },
     {
       id: 'offline',
@@ -42,7 +42,7 @@ export function useBenefits(firstId: PremiumBenefit = 'offline'): Benefit[] {
       id: 'filters',
       icon: SlidersHorizontalIcon,
       title: t('Advanced filters'),
-      description: t('Fiber, yardage, needle or hook size'),
+      description: t('Fiber, yarn length, needle or hook size'),
       reason: t('Find what fits the yarn, needles and hooks you have.'),
     },
     {

@@ -61,7 +61,7 @@ function ExpandedFields({
         control={control}
         name="size"
         label={t('Size made')}
-        placeholder={t('M, 40 in, 6–12 months…')}
+        placeholder={t('M, one size, 6–12 months…')}
         optional
         maxCharacters={MAX_SIZE_LENGTH}
       />

@@ -102,7 +102,7 @@ function OwnSizeSheet({
         control={form.control}
         name="size"
         label={t('Size')}
-        placeholder={t('Such as 44 in or XL')}
+        placeholder={t('Such as XL or 2 years')}
         optional
       />
     </Sheet>
