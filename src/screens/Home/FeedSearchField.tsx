@@ -1,7 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { MAX_SEARCH_LENGTH } from '@woolgather/domain/projects/filters';
 import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { View } from 'react-native';
 import {
   Button,
@@ -10,7 +16,6 @@ import {
   SearchField,
   Section,
 } from '../../components/ui';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { t } from '../../i18n';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
@@ -20,6 +25,8 @@ import {
 } from '../../store/recentSearchesSlice';
 
 const SEARCH_DELAY_MS = 250;
+/** The recent searches outlast the focus, so that a tap which takes it still lands. */
+const BLUR_DELAY_MS = 600;
 
 interface FeedSearchFieldProps {
   /** A value that the field did not report replaces its text. */
@@ -75,9 +82,8 @@ export function FeedSearchField({
 }: FeedSearchFieldProps): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const [isFocused, setIsFocused] = useState(false);
-  // The recent searches outlast the focus, so that a tap which takes it still lands.
-  const wasFocused = useDebouncedValue(isFocused);
+  const [showsRecent, setShowsRecent] = useState(false);
+  const blurTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   const [text, setText] = useState(query);
   const [reportedQuery, setReportedQuery] = useState(query);
@@ -114,15 +120,19 @@ export function FeedSearchField({
         maxLength={MAX_SEARCH_LENGTH}
         value={text}
         onChangeText={setText}
-        onFocus={() => setIsFocused(true)}
+        onFocus={() => {
+          clearTimeout(blurTimer.current);
+          setShowsRecent(true);
+        }}
         onBlur={() => {
-          setIsFocused(false);
+          blurTimer.current = setTimeout(
+            () => setShowsRecent(false),
+            BLUR_DELAY_MS,
+          );
           recordSearch();
         }}
       />
-      {(isFocused || wasFocused) && text === '' && (
-        <RecentSearches onChange={setText} />
-      )}
+      {showsRecent && text === '' && <RecentSearches onChange={setText} />}
     </>
   );
 }

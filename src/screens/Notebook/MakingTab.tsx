@@ -81,7 +81,7 @@ const EntrySections = memo(function EntrySectionsContent({
 
 export function MakingTab({ onAdd }: { onAdd: () => void }): ReactElement {
   const navigation = useNavigation();
-  const scrollRef = useAnimatedRef<ScrollView>();
+  const scrollRef: QueueSectionProps['scrollRef'] = useAnimatedRef();
   const paddingBottom = useBottomInset() + SCREEN_PADDING;
   const entries = useOpenEntries();
   const lists = [

@@ -27,7 +27,7 @@ const INITIAL_ROW_COUNT = 6;
 
 export interface QueueSectionProps {
   entries: NotebookEntry[];
-  scrollRef: SortableGridProps<NotebookEntry>['scrollableRef'];
+  scrollRef: NonNullable<SortableGridProps<NotebookEntry>['scrollableRef']>;
 }
 
 export function QueueSection({
