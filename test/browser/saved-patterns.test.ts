@@ -127,7 +127,8 @@ test('a copy outlives its project, and a block only hides it', async ({
   await getBody(owner.delete(`/blocks/${subscriber.id}`));
   await phone.restartApp();
   await phone.openLink('saved');
-  await phone.getButton(/^Sølje hat/).click();
+  // Home's card for the entry is named "Sølje hat, Row 1".
+  await phone.getButton(/^Sølje hat(?!, Row)/).click();
   await expect(getLine(page, ROWS[0])).toBeChecked();
   await expect(phone.getText('Rows · 1')).toBeVisible();
 });
