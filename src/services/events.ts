@@ -39,6 +39,7 @@ const LIVE_KINDS: RecordKind[] = [
   'stashYarn',
   'unreadConversations',
   'unreadNotifications',
+  'video',
 ];
 
 type EventHandlers = {
