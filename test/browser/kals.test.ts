@@ -1,5 +1,6 @@
 import { getBody } from '../support/api-client.ts';
 import { createKal, listKalIds } from '../support/kal-fixtures.ts';
+import { createEntry } from '../support/notebook-fixtures.ts';
 import { publishProject } from '../support/project-fixtures.ts';
 import { buyProduct, sendStoreEvent } from '../support/purchase-fixtures.ts';
 import { expect, test } from './support/fixtures.ts';
@@ -129,6 +130,17 @@ test('a finisher publishes into the Finished gallery', async ({
   await phone.getButton('Publish').click();
   await phone.getButton('Back').click();
   await expect(phone.getButton(/^My first hat by/)).toBeVisible();
+});
+
+test('a finisher with a notebook entry is led to it, not to a separate draft', async ({ server, phone }) => {
+  const kal = await createKal(server);
+  await createEntry(kal.member, { kalId: kal.id });
+  await kal.postMilestone(kal.member, 100);
+  await phone.launchApp(kal.member, `kals/${kal.id}`);
+
+  await phone.getButton('Finish my entry').click();
+
+  await expect(phone.getButton('Entry options')).toBeVisible();
 });
 
 test('a finisher who closes Publish returns to the same draft', async ({

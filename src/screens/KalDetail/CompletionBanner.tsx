@@ -1,10 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
 import { isGalleryOpen } from '@woolgather/domain/kals/spoilers';
 import { ConfettiIcon } from 'phosphor-react-native/src/icons/Confetti';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useKalEntry } from '../../components/kals/kalEntry';
 import { ProjectPickerSheet } from '../../components/projects/ProjectPickerSheet';
 import { Button, Card, Icon, showUndoToast, Text } from '../../components/ui';
+import { useQuery } from '../../hooks/useQuery';
 import { t } from '../../i18n';
+import { queryClosedEntries } from '../../services/notebookEndpoints';
 import { useAppDispatch } from '../../store/hooks';
 import { queueWrite } from '../../store/outbox/outboxThunks';
 import { useKalPermissions, type JoinedKal } from './kalPermissions';
@@ -21,11 +25,33 @@ function getGalleryMessage(kal: JoinedKal): string {
     : t('Show what you made in the Finished gallery.');
 }
 
+/** A member with a notebook entry publishes from it, as a separate draft would deduct the same yarn again. */
+function PublishButton({ kal, onAdd }: { kal: JoinedKal; onAdd: (projectId: string) => void }): ReactElement {
+  const navigation = useNavigation();
+  const { isLoading, openPublish } = usePublishFinishedProject(kal);
+  const { data: finishedEntries } = useQuery(queryClosedEntries('finished'));
+  const entry = useKalEntry(kal) ?? finishedEntries?.items.find(({ kalId }) => kalId === kal.id);
+  const projectId = entry?.publishedProjectId;
+  const buttonProps = { size: 'small', className: 'grow' } as const;
+
+  if (projectId) {
+    return <Button label={t('Add my project')} onPress={() => onAdd(projectId)} {...buttonProps} />;
+  }
+  return entry ? (
+    <Button
+      label={entry.status === 'finished' ? t('Publish my entry') : t('Finish my entry')}
+      onPress={() => navigation.navigate('NotebookEntry', { entryId: entry.id })}
+      {...buttonProps}
+    />
+  ) : (
+    <Button label={t('Publish project')} loading={isLoading} onPress={openPublish} {...buttonProps} />
+  );
+}
+
 function GalleryActions({
   kal,
   showsRemove,
 }: CompletionBannerProps): ReactElement | null {
-  const { isLoading, openPublish } = usePublishFinishedProject(kal);
   const dispatch = useAppDispatch();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { finishedProjectId } = kal.membership;
@@ -54,13 +80,7 @@ function GalleryActions({
   }
   return (
     <View className="flex-row flex-wrap gap-2">
-      <Button
-        label={t('Publish project')}
-        size="small"
-        className="grow"
-        loading={isLoading}
-        onPress={openPublish}
-      />
+      <PublishButton kal={kal} onAdd={setProject} />
       <Button
         label={t('Pick from portfolio')}
         variant="secondary"

@@ -1,13 +1,16 @@
+import { isGalleryOpen } from '@woolgather/domain/kals/spoilers';
 import type {
   JournalNote,
   NotebookEntry,
 } from '@woolgather/domain/notebook/records';
 import { MAX_PROJECT_PHOTOS } from '@woolgather/domain/projects/requests';
+import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { getJournalPhotoUri } from '../../components/notebook/EntryPicture';
 import { formatPhotoLabel } from '../../components/projects/PhotoCarousel';
 import {
+  Banner,
   Button,
   CheckboxRow,
   ListGroup,
@@ -105,7 +108,7 @@ export function PublishEntrySheet({
     onClose();
     startDraft({
       ...createDraftFromEntry(entry, photos, chosenNotes),
-      ...(kal?.membership?.completedAt && {
+      ...(kal?.membership?.completedAt && isGalleryOpen(kal) && {
         kal: { id: kal.id, name: kal.name },
       }),
     });
@@ -125,6 +128,9 @@ export function PublishEntrySheet({
           'The pattern, yarn and details are filled in for you. Your journal stays private, apart from what you choose here.',
         )}
       </Text>
+      {kal && !isGalleryOpen(kal) && (
+<Banner icon={EyeSlashIcon} title={t('This mystery is still running')} message={t('Everyone can see a published project. Wait until the KAL closes to keep the secret.')} />
+)}
       {photoNotes.length > 0 && (
         <Section title={t('Photos')}>
           <View className="-m-1 flex-row flex-wrap">
