@@ -54,14 +54,16 @@ export function allocateStash(
     .flatMap(entry => entry.yarns.map(yarn => allocateYarn(entry, yarn)));
 }
 
-/** A started entry's yarn that is not from the stash is taken to be in the member's hands. */
+/** A started entry's yarn that is not from the stash is taken to be in the member's hands, unless its color is yet to be chosen, as in a KAL's kit. */
 export function needsPurchase({
   entry,
+  yarn,
   stashYarnId,
   missingYards,
 }: Allocation): boolean {
+  const isUnchosen = yarn.stashYarnId === null && yarn.colorHex === null;
   return (
-    missingYards > 0 && (entry.status === 'queued' || stashYarnId !== null)
+    missingYards > 0 && (entry.status === 'queued' || stashYarnId !== null || isUnchosen)
   );
 }
 
@@ -71,9 +73,9 @@ export function buildShoppingList(
 ): ShoppingLine[] {
   const lines = new Map<string, ShoppingLine>();
   for (const allocation of allocations.filter(needsPurchase)) {
-    const { weight, colorHex, name } = allocation.yarn;
+    const { id, weight, colorHex, name } = allocation.yarn;
     const key =
-      allocation.stashYarnId ?? `${weight} ${colorHex} ${foldText(name)}`;
+      allocation.stashYarnId ?? `${weight} ${colorHex ?? id} ${foldText(name)}`;
     const line = lines.get(key) ?? { key, missingYards: 0, allocations: [] };
     line.missingYards += allocation.missingYards;
     line.allocations.push(allocation);

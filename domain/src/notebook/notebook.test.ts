@@ -154,6 +154,15 @@ describe('the shopping list', () => {
     ).toEqual([[450, 'Hat', 'Scarf']]);
   });
 
+  test('keeps a color that is yet to be chosen after its entry has started', () => {
+    expect(listLines(buildEntry('Kit', 'active', { colorHex: null, yardsNeeded: 150 }))).toEqual([[150, 'Kit']]);
+  });
+
+  test('does not add up colors that are yet to be chosen', () => {
+    const yarn = { colorHex: null, yardsNeeded: 150 };
+    expect(listLines(buildEntry('Hat', 'queued', yarn, 1), buildEntry('Scarf', 'queued', yarn, 2))).toEqual([[150, 'Hat'], [150, 'Scarf']]);
+  });
+
   test.each(['active', 'finished', 'frogged'])(
     'leaves out a yarn from outside the stash once its entry is %s',
     status => {
