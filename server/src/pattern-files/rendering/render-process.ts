@@ -1,4 +1,4 @@
-// A child process that answers each `RenderRequest` with a `RenderReply`, and exits when its parent does.
+// A child process that reports when it has loaded, answers each `RenderRequest` with a `RenderReply`, and exits when its parent does.
 import { readFile } from 'node:fs/promises';
 import type { WrappedPdfiumModule } from '@embedpdf/pdfium';
 import { MAX_PATTERN_PAGES } from '@woolgather/domain/pattern-files/limits';
@@ -50,6 +50,7 @@ function renderPhoto({ path }: RenderRequest): Promise<RenderReply> {
   );
 }
 
+await sendMessage('ready');
 for await (const message of getEachMessage()) {
   const request = message as RenderRequest;
   const render = request.kind === 'pdf' ? renderPdf : renderPhoto;

@@ -3,6 +3,7 @@ import { lowerPriority } from '../../core/work/child-processes.ts';
 import { resolveModuleUrl } from '../../core/work/module-urls.ts';
 import type { RenderReply, RenderRequest } from './render-protocol.ts';
 
+const STARTUP_TIMEOUT_MS = 120_000;
 const PAGE_TIMEOUT_MS = 30_000;
 const IDLE_TIMEOUT_MS = 5 * 60_000;
 
@@ -27,7 +28,13 @@ export class RenderSandbox {
 
   /** Rejects if the process was stopped or killed, which says nothing about the file. */
   async renderPage(request: RenderRequest): Promise<RenderReply> {
+    const isStarting = !this.child;
     const child = (this.child ??= this.startProcess());
+    if (isStarting) {
+      // Loading can take long on a busy machine, and must not count against the page.
+      this.setTimer(STARTUP_TIMEOUT_MS, () => this.stop());
+      await child.getOneMessage();
+    }
     let hasTimedOut = false;
     this.setTimer(PAGE_TIMEOUT_MS, () => {
       hasTimedOut = true;
