@@ -1,7 +1,7 @@
 import type { ReportGroup } from '@woolgather/domain/moderation/records';
 import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
 import { useState, type ReactElement } from 'react';
-import { Banner, EmptyState, PagedList } from '../../components/ui';
+import { Banner, Column, EmptyState, PagedList } from '../../components/ui';
 import { usePagedList } from '../../hooks/usePagedList';
 import { t } from '../../i18n';
 import { queryReportGroups } from '../../services/moderationEndpoints';
@@ -44,17 +44,11 @@ export function ReportQueue(): ReactElement {
   const list = usePagedList(queryReportGroups());
 
   return (
+<>
+{hiddenGroup && (<Column><SuspensionOffer group={hiddenGroup} onSuspended={() => setHiddenGroup(undefined)} /></Column>)}
     <PagedList
       list={list}
       keyExtractor={group => group.id}
-      header={
-        hiddenGroup && (
-          <SuspensionOffer
-            group={hiddenGroup}
-            onSuspended={() => setHiddenGroup(undefined)}
-          />
-        )
-      }
       // The key keeps a recycled card from carrying over another report's state.
       renderItem={({ item }) => (
         <ReportCard key={item.id} group={item} onHidden={setHiddenGroup} />
@@ -66,6 +60,6 @@ export function ReportQueue(): ReactElement {
           message={t('New ones appear here, oldest first.')}
         />
       }
-    />
+    /></>
   );
 }
