@@ -132,7 +132,10 @@ test('a finisher publishes into the Finished gallery', async ({
   await expect(phone.getButton(/^My first hat by/)).toBeVisible();
 });
 
-test('a finisher with a notebook entry is led to it, not to a separate draft', async ({ server, phone }) => {
+test('a finisher with a notebook entry is led to it, not to a separate draft', async ({
+  server,
+  phone,
+}) => {
   const kal = await createKal(server);
   await createEntry(kal.member, { kalId: kal.id });
   await kal.postMilestone(kal.member, 100);

@@ -63,7 +63,8 @@ export function needsPurchase({
 }: Allocation): boolean {
   const isUnchosen = yarn.stashYarnId === null && yarn.colorHex === null;
   return (
-    missingYards > 0 && (entry.status === 'queued' || stashYarnId !== null || isUnchosen)
+    missingYards > 0 &&
+    (entry.status === 'queued' || stashYarnId !== null || isUnchosen)
   );
 }
 

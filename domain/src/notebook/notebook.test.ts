@@ -155,12 +155,24 @@ describe('the shopping list', () => {
   });
 
   test('keeps a color that is yet to be chosen after its entry has started', () => {
-    expect(listLines(buildEntry('Kit', 'active', { colorHex: null, yardsNeeded: 150 }))).toEqual([[150, 'Kit']]);
+    expect(
+      listLines(
+        buildEntry('Kit', 'active', { colorHex: null, yardsNeeded: 150 }),
+      ),
+    ).toEqual([[150, 'Kit']]);
   });
 
   test('does not add up colors that are yet to be chosen', () => {
     const yarn = { colorHex: null, yardsNeeded: 150 };
-    expect(listLines(buildEntry('Hat', 'queued', yarn, 1), buildEntry('Scarf', 'queued', yarn, 2))).toEqual([[150, 'Hat'], [150, 'Scarf']]);
+    expect(
+      listLines(
+        buildEntry('Hat', 'queued', yarn, 1),
+        buildEntry('Scarf', 'queued', yarn, 2),
+      ),
+    ).toEqual([
+      [150, 'Hat'],
+      [150, 'Scarf'],
+    ]);
   });
 
   test.each(['active', 'finished', 'frogged'])(

@@ -27,9 +27,13 @@ export function StepFileRow({
       flush={flush}
       fileId={fileId}
       title={label}
-      subtitle={correctedAt ? t('Corrected on {{date}}', { date: formatDate(correctedAt) }) : undefined}
+      subtitle={
+        correctedAt
+          ? t('Corrected on {{date}}', { date: formatDate(correctedAt) })
+          : undefined
+      }
       onPress={() => {
-dispatch(queueWrite('stepOpened', { kalId, stepId: documentId }));
+        dispatch(queueWrite('stepOpened', { kalId, stepId: documentId }));
         navigation.navigate('PatternReader', {
           fileId,
           documentId,

@@ -26,25 +26,50 @@ function getGalleryMessage(kal: JoinedKal): string {
 }
 
 /** A member with a notebook entry publishes from it, as a separate draft would deduct the same yarn again. */
-function PublishButton({ kal, onAdd }: { kal: JoinedKal; onAdd: (projectId: string) => void }): ReactElement {
+function PublishButton({
+  kal,
+  onAdd,
+}: {
+  kal: JoinedKal;
+  onAdd: (projectId: string) => void;
+}): ReactElement {
   const navigation = useNavigation();
   const { isLoading, openPublish } = usePublishFinishedProject(kal);
   const { data: finishedEntries } = useQuery(queryClosedEntries('finished'));
-  const entry = useKalEntry(kal) ?? finishedEntries?.items.find(({ kalId }) => kalId === kal.id);
+  const entry =
+    useKalEntry(kal) ??
+    finishedEntries?.items.find(({ kalId }) => kalId === kal.id);
   const projectId = entry?.publishedProjectId;
   const buttonProps = { size: 'small', className: 'grow' } as const;
 
   if (projectId) {
-    return <Button label={t('Add my project')} onPress={() => onAdd(projectId)} {...buttonProps} />;
+    return (
+      <Button
+        label={t('Add my project')}
+        onPress={() => onAdd(projectId)}
+        {...buttonProps}
+      />
+    );
   }
   return entry ? (
     <Button
-      label={entry.status === 'finished' ? t('Publish my entry') : t('Finish my entry')}
-      onPress={() => navigation.navigate('NotebookEntry', { entryId: entry.id })}
+      label={
+        entry.status === 'finished'
+          ? t('Publish my entry')
+          : t('Finish my entry')
+      }
+      onPress={() =>
+        navigation.navigate('NotebookEntry', { entryId: entry.id })
+      }
       {...buttonProps}
     />
   ) : (
-    <Button label={t('Publish project')} loading={isLoading} onPress={openPublish} {...buttonProps} />
+    <Button
+      label={t('Publish project')}
+      loading={isLoading}
+      onPress={openPublish}
+      {...buttonProps}
+    />
   );
 }
 

@@ -44,22 +44,30 @@ export function ReportQueue(): ReactElement {
   const list = usePagedList(queryReportGroups());
 
   return (
-<>
-{hiddenGroup && (<Column><SuspensionOffer group={hiddenGroup} onSuspended={() => setHiddenGroup(undefined)} /></Column>)}
-    <PagedList
-      list={list}
-      keyExtractor={group => group.id}
-      // The key keeps a recycled card from carrying over another report's state.
-      renderItem={({ item }) => (
-        <ReportCard key={item.id} group={item} onHidden={setHiddenGroup} />
+    <>
+      {hiddenGroup && (
+        <Column>
+          <SuspensionOffer
+            group={hiddenGroup}
+            onSuspended={() => setHiddenGroup(undefined)}
+          />
+        </Column>
       )}
-      empty={
-        <EmptyState
-          icon={ShieldCheckIcon}
-          title={t('No open reports')}
-          message={t('New ones appear here, oldest first.')}
-        />
-      }
-    /></>
+      <PagedList
+        list={list}
+        keyExtractor={group => group.id}
+        // The key keeps a recycled card from carrying over another report's state.
+        renderItem={({ item }) => (
+          <ReportCard key={item.id} group={item} onHidden={setHiddenGroup} />
+        )}
+        empty={
+          <EmptyState
+            icon={ShieldCheckIcon}
+            title={t('No open reports')}
+            message={t('New ones appear here, oldest first.')}
+          />
+        }
+      />
+    </>
   );
 }

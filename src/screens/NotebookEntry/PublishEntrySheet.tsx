@@ -108,9 +108,10 @@ export function PublishEntrySheet({
     onClose();
     startDraft({
       ...createDraftFromEntry(entry, photos, chosenNotes),
-      ...(kal?.membership?.completedAt && isGalleryOpen(kal) && {
-        kal: { id: kal.id, name: kal.name },
-      }),
+      ...(kal?.membership?.completedAt &&
+        isGalleryOpen(kal) && {
+          kal: { id: kal.id, name: kal.name },
+        }),
     });
   }
 
@@ -129,8 +130,14 @@ export function PublishEntrySheet({
         )}
       </Text>
       {kal && !isGalleryOpen(kal) && (
-<Banner icon={EyeSlashIcon} title={t('This mystery is still running')} message={t('Everyone can see a published project. Wait until the KAL closes to keep the secret.')} />
-)}
+        <Banner
+          icon={EyeSlashIcon}
+          title={t('This mystery is still running')}
+          message={t(
+            'Everyone can see a published project. Wait until the KAL closes to keep the secret.',
+          )}
+        />
+      )}
       {photoNotes.length > 0 && (
         <Section title={t('Photos')}>
           <View className="-m-1 flex-row flex-wrap">

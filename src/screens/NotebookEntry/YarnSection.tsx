@@ -195,6 +195,9 @@ export function YarnSection({ entry }: { entry: NotebookEntry }): ReactElement {
           weight={editedYarn?.weight}
           targetHex={editedYarn?.colorHex ?? undefined}
           neededYards={editedYarn?.yardsNeeded}
+          selectedIds={
+            editedYarn?.stashYarnId ? [editedYarn.stashYarnId] : undefined
+          }
           footer={
             editedYarn ? undefined : (
               <Button
