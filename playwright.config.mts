@@ -3,6 +3,10 @@ import { getLaunchOptions } from './test/browser/support/chromium.ts';
 
 export default defineConfig({
   testDir: 'test/browser',
+  projects: [
+    { name: 'journeys', testIgnore: 'accessibility.test.ts' },
+    { name: 'catalog', testMatch: 'accessibility.test.ts' },
+  ],
   globalSetup: './dev/vite/build-preview.ts',
   // dev/register-typescript.mjs compiles these, since Playwright's compiler emits no decorator metadata.
   build: { external: ['**/server/src/**', '**/domain/src/**', '**/dev/**'] },
