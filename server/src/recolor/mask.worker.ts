@@ -41,7 +41,8 @@ export async function createMask({
       spread,
     })),
     image: await sharp(Buffer.concat(planes), { raw })
-      .webp({ quality: 85 })
+      .toColourspace('b-w')
+      .jpeg({ quality: 85 })
       .toBuffer(),
   };
 }

@@ -5,7 +5,9 @@ import { clampValue } from './analysis/planes.ts';
 
 const CHANNEL_SUM_COUNT = 3 * 255 + 1;
 /** About a millisecond of work. */
-const PIXELS_PER_SLICE = 60_000;
+const PIXELS_PER_SLICE = 100_000;
+/** Less is noise from the mask's compression. */
+const MIN_COVERAGE = 8;
 
 export interface PaintLayer extends YarnLighting {
   colorHex: string;
@@ -37,29 +39,26 @@ function buildColorTable({
   return table;
 }
 
+/** Moves each covered pixel of `painted` by its share of the way from `source` to the new color. */
 function paintSlice(
   source: Uint8Array,
   painted: Uint8ClampedArray,
-  layers: { coverage: Uint8Array; table: Uint8ClampedArray }[],
+  coverage: Uint8Array,
+  table: Uint8ClampedArray,
   start: number,
 ): void {
   const end = Math.min(start + PIXELS_PER_SLICE, source.length / 3);
   for (let index = start; index < end; index++) {
-    const offset = index * 3;
-    let red = source[offset];
-    let green = source[offset + 1];
-    let blue = source[offset + 2];
-    const tableOffset = (red + green + blue) * 3;
-    for (let layerIndex = 0; layerIndex < layers.length; layerIndex++) {
-      const { coverage, table } = layers[layerIndex];
+    if (coverage[index] >= MIN_COVERAGE) {
       const weight = coverage[index] / 255;
-      red += weight * (table[tableOffset] - source[offset]);
-      green += weight * (table[tableOffset + 1] - source[offset + 1]);
-      blue += weight * (table[tableOffset + 2] - source[offset + 2]);
+      const offset = index * 3;
+      const tableOffset =
+        (source[offset] + source[offset + 1] + source[offset + 2]) * 3;
+      for (let channel = 0; channel < 3; channel++) {
+        painted[offset + channel] +=
+          weight * (table[tableOffset + channel] - source[offset + channel]);
+      }
     }
-    painted[offset] = red;
-    painted[offset + 1] = green;
-    painted[offset + 2] = blue;
   }
 }
 
@@ -68,14 +67,13 @@ export async function paintLayers(
   source: Uint8Array,
   layers: PaintLayer[],
 ): Promise<Uint8ClampedArray> {
-  const painted = new Uint8ClampedArray(source.length);
-  const tables = layers.map(layer => ({
-    coverage: layer.coverage,
-    table: buildColorTable(layer),
-  }));
-  for (let start = 0; start < source.length / 3; start += PIXELS_PER_SLICE) {
-    paintSlice(source, painted, tables, start);
-    await setImmediate();
+  const painted = new Uint8ClampedArray(source);
+  for (const layer of layers) {
+    const table = buildColorTable(layer);
+    for (let start = 0; start < source.length / 3; start += PIXELS_PER_SLICE) {
+      paintSlice(source, painted, layer.coverage, table, start);
+      await setImmediate();
+    }
   }
   return painted;
 }

@@ -12,6 +12,6 @@ export const recolorMasks = pgTable('recolor_masks', {
   /** The cover and the colors that were analyzed. */
   source: text().notNull(),
   layers: jsonb().$type<(YarnLighting & { colorHex: string })[]>().notNull(),
-  /** A gray WebP with each layer's coverage, one below the other. Null if the gate declined. */
+  /** A gray JPEG with each layer's coverage, one below the other. Null if the gate declined. */
   image: bytea(),
 });

@@ -1,42 +1,40 @@
-import type { RecolorQuery } from '@woolgather/domain/recolor/requests';
-import sharp, { type ResizeOptions } from 'sharp';
-import { THUMBNAIL_SIZE } from '../media/photo-sizes.ts';
+import sharp from 'sharp';
 import { paintLayers, type PaintLayer } from './painting.ts';
 
-const SIZES: Record<RecolorQuery['size'], ResizeOptions> = {
-  full: { width: 1000, height: 1000, fit: 'inside', withoutEnlargement: true },
-  thumbnail: THUMBNAIL_SIZE,
-};
+const MAX_EDGE_PIXELS = 1000;
 
 /** Returns a JPEG of `photo` with each of the mask's layers in its `colorHex`. */
 export async function recolorPhoto(
   photo: Uint8Array,
   maskImage: Uint8Array,
   layers: Omit<PaintLayer, 'coverage'>[],
-  { size, grayscale }: Pick<RecolorQuery, 'size' | 'grayscale'>,
+  isGrayscale: boolean,
 ): Promise<Buffer> {
-  const { data, info } = await sharp(photo)
-    .resize(SIZES[size])
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  const pixelCount = info.width * info.height;
-  const coverages = await sharp(maskImage)
-    .resize(info.width, info.height * layers.length, {
-      fit: 'fill',
-      kernel: 'linear',
-    })
-    .extractChannel(0)
-    .raw()
-    .toBuffer();
+  const size = await sharp(photo).metadata();
+  const scale = Math.min(
+    1,
+    MAX_EDGE_PIXELS / Math.max(size.width, size.height),
+  );
+  const width = Math.round(size.width * scale);
+  const height = Math.round(size.height * scale);
+  const [pixels, coverages] = await Promise.all([
+    sharp(photo).resize(width, height, { fit: 'fill' }).raw().toBuffer(),
+    sharp(maskImage)
+      .pipelineColourspace('b-w')
+      .resize(width, height * layers.length, { fit: 'fill', kernel: 'linear' })
+      .toColourspace('b-w')
+      .raw()
+      .toBuffer(),
+  ]);
   const painted = await paintLayers(
-    data,
+    pixels,
     layers.map((layer, index) => ({
       ...layer,
-      coverage: coverages.subarray(index * pixelCount),
+      coverage: coverages.subarray(index * width * height),
     })),
   );
-  return sharp(painted, { raw: info })
-    .grayscale(grayscale)
-    .jpeg({ quality: 85 })
+  return sharp(painted, { raw: { width, height, channels: 3 } })
+    .grayscale(isGrayscale)
+    .jpeg({ quality: 85, optimizeCoding: false })
     .toBuffer();
 }

@@ -38,7 +38,7 @@ export class RecolorService {
   private async renderPreview(
     viewerId: string,
     projectId: string,
-    { colors, ...options }: RecolorQuery,
+    { colors, size, grayscale }: RecolorQuery,
   ): Promise<Buffer> {
     const { cover, recolorable, yarns } = await this.projectReader.getProject(
       viewerId,
@@ -52,7 +52,9 @@ export class RecolorService {
         colors: `Give one color for each yarn. This project has ${yarns.length}`,
       });
     }
-    const coverKey = this.mediaUrls.getKey(cover.url);
+    const coverKey = this.mediaUrls.getKey(
+      size === 'full' ? cover.url : cover.thumbUrl,
+    );
     const [mask] = await this.database
       .select()
       .from(recolorMasks)
@@ -67,6 +69,6 @@ export class RecolorService {
       ...layer,
       colorHex: colors[oldColors.indexOf(layer.colorHex)] ?? layer.colorHex,
     }));
-    return recolorPhoto(await buffer(file), maskImage, layers, options);
+    return recolorPhoto(await buffer(file), maskImage, layers, grayscale);
   }
 }
