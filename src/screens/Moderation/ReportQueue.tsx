@@ -46,7 +46,7 @@ export function ReportQueue(): ReactElement {
   return (
     <>
       {hiddenGroup && (
-        <Column>
+        <Column className="px-4">
           <SuspensionOffer
             group={hiddenGroup}
             onSuspended={() => setHiddenGroup(undefined)}
