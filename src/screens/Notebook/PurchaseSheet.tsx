@@ -16,6 +16,7 @@ import {
   showToast,
   useSchemaForm,
 } from '../../components/ui';
+import { proposeColorName } from '../../components/yarn/ColorField';
 import {
   FormColorField,
   FormLengthField,
@@ -42,7 +43,7 @@ function getDefaultValues(
     weight: yarn.weight,
     fiber: yarn.fiber,
     colorHex: yarn.colorHex ?? undefined,
-    colorName: getYarnTitle(yarn),
+    colorName: yarn.colorHex || stashYarn ? getYarnTitle(yarn) : '',
     dyeLot: '',
     yardsPerSkein,
     skeins: Math.ceil(missingYards / yardsPerSkein),
@@ -60,10 +61,11 @@ export function PurchaseSheet({
 }: PurchaseSheetProps): ReactElement {
   const dispatch = useAppDispatch();
   const formatLength = useFormatLength();
-  const { control, formState, handleSubmit } = useSchemaForm(
-    stashYarn ? additionSchema : createStashYarnSchema,
-    getDefaultValues(line, stashYarn),
-  );
+  const { control, formState, getValues, handleSubmit, setValue } =
+    useSchemaForm(
+      stashYarn ? additionSchema : createStashYarnSchema,
+      getDefaultValues(line, stashYarn),
+    );
 
   const handleSave = handleSubmit(values => {
     dispatch(
@@ -74,6 +76,13 @@ export function PurchaseSheet({
     showToast(t('Added to your stash and set aside'), { tone: 'success' });
     onClose();
   });
+
+  function handleColorChange(hex: string): void {
+    const { colorName, colorHex } = getValues();
+    setValue('colorName', proposeColorName(colorName, colorHex, hex), {
+      shouldValidate: true,
+    });
+  }
 
   const skeinsField = (
     <FormNumberField
@@ -118,7 +127,11 @@ export function PurchaseSheet({
             autoCapitalize="words"
           />
           <FieldRow>
-            <FormColorField control={control} name="colorHex" />
+            <FormColorField
+              control={control}
+              name="colorHex"
+              onBeforeChange={handleColorChange}
+            />
             <FormTextField
               control={control}
               name="colorName"
