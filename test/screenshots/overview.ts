@@ -12,8 +12,8 @@ const SCHEMES_BY_SCREEN = {
   home: 'light',
   project: 'light',
   kal: 'dark',
-  stash: 'light',
-  suggestions: 'light',
+  'make-from-stash': 'light',
+  notebook: 'light',
 } as const;
 
 const PIXEL_RATIO = 1.5;

@@ -4,6 +4,7 @@ import type { ProjectSummary } from '@woolgather/domain/projects/records';
 import { CircleHalfIcon } from 'phosphor-react-native/src/icons/CircleHalf';
 import { useState, type ReactElement } from 'react';
 import { View, type LayoutRectangle } from 'react-native';
+import { useResponsive } from '../../hooks/useResponsive';
 import { t } from '../../i18n';
 import { IconButton, Photo, Tag, Touchable } from '../ui';
 import { YarnSwatch } from '../yarn/YarnSwatch';
@@ -97,6 +98,7 @@ export function PreviewPair({
   ...props
 }: PreviewProps & { label: string }): ReactElement {
   const colors = fillUnknownColors(props.colors);
+  const { hasLargeText } = useResponsive();
   return (
     <View className="aspect-[2/1] flex-row gap-0.5">
       <Cover project={project} />
@@ -106,7 +108,7 @@ export function PreviewPair({
           colors={colors}
           fallback={<KnittedFabric colors={colors} />}
         />
-        <Caption label={label} />
+        <Caption label={hasLargeText ? t('Preview') : label} />
       </View>
     </View>
   );

@@ -61,7 +61,7 @@ export function listStashScreens({
     {
       name: 'stash-list',
       route: 'Stash',
-      steps: [pressButton('Show as a list')],
+      steps: [pressButton(/^Show as a/)],
     },
     { name: 'stash-fibers', route: 'LineFibers' },
     {
