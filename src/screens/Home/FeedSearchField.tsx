@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { MAX_SEARCH_LENGTH } from '@woolgather/domain/projects/filters';
 import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
 import {
+  memo,
   useEffect,
   useEffectEvent,
   useRef,
@@ -76,7 +77,7 @@ function RecentSearches({
 }
 
 /** Remembers a search once the member leaves the field or the screen, so half-typed text is not kept. */
-export function FeedSearchField({
+export const FeedSearchField = memo(function FeedSearchFieldContent({
   query,
   onSearch,
 }: FeedSearchFieldProps): ReactElement {
@@ -135,4 +136,4 @@ export function FeedSearchField({
       {showsRecent && text === '' && <RecentSearches onChange={setText} />}
     </>
   );
-}
+});

@@ -1,30 +1,22 @@
 import { useScrollToTop } from '@react-navigation/native';
 import type { ProjectFilters } from '@woolgather/domain/projects/filters';
-import { PlusSquareIcon } from 'phosphor-react-native/src/icons/PlusSquare';
 import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAdvancedFilterLapse } from '../../components/filters/useAdvancedFilterLapse';
 import { OnTheNeedles } from '../../components/notebook/OnTheNeedles';
-import {
-  Header,
-  IconButton,
-  OfflineBanner,
-  Screen,
-  Text,
-} from '../../components/ui';
+import { OfflineBanner, Screen, Text } from '../../components/ui';
 import { usePagedList } from '../../hooks/usePagedList';
 import { useStartDraft } from '../../hooks/useStartDraft';
 import { useVerifiedAction } from '../../hooks/useVerifiedAction';
 import { t } from '../../i18n';
 import { isConnectionError } from '../../services/errors';
 import { queryProjects } from '../../services/projectEndpoints';
-import { ActivityButton } from '../Activity/ActivityButton';
-import { MessagesButton } from '../Messages/MessagesButton';
 import { useSavedPatternsAction } from '../SavedPatterns/useSavedPatternsAction';
 import { FeedEmptyState } from './FeedEmptyState';
 import { FeedGrid } from './FeedGrid';
 import { FeedSearchField } from './FeedSearchField';
 import { FeedToolbar, type FeedName } from './FeedToolbar';
+import { HomeHeader } from './HomeHeader';
 import { SearchOffers } from './SearchOffers';
 
 export function HomeScreen(): ReactElement {
@@ -65,25 +57,7 @@ export function HomeScreen(): ReactElement {
   );
 
   return (
-    <Screen
-      header={
-        <Header
-          variant="root"
-          title={t('Woolgather')}
-          actions={
-            <>
-              <IconButton
-                icon={PlusSquareIcon}
-                label={t('Publish a project')}
-                onPress={handlePublish}
-              />
-              <ActivityButton />
-              <MessagesButton />
-            </>
-          }
-        />
-      }
-    >
+    <Screen header={<HomeHeader />}>
       <OfflineBanner
         isUnreachable={isConnectionError(feed.error)}
         message={feed.items && t('Showing the projects you last loaded.')}
