@@ -81,7 +81,9 @@ const EntrySections = memo(function EntrySectionsContent({
 
 export function MakingTab({ onAdd }: { onAdd: () => void }): ReactElement {
   const navigation = useNavigation();
-  const scrollRef: QueueSectionProps['scrollRef'] = useAnimatedRef();
+  // Sortable takes this exact type. Comparing any other with it exceeds the compiler's limits.
+  // eslint-disable-next-line @typescript-eslint/no-explicit-any
+  const scrollRef = useAnimatedRef<any>();
   const paddingBottom = useBottomInset() + SCREEN_PADDING;
   const entries = useOpenEntries();
   const lists = [
