@@ -104,14 +104,13 @@ export function createAuthenticatedApi(baseTransport: Transport): Api {
     try {
       return await transport(request, accessToken);
     } catch (error) {
-      if (getErrorStatus(error) === 401) {
-        return transport(request, await getAccessToken(session, accessToken));
-      }
-      if (getErrorCode(error) === 'suspended') {
+      if (['suspended', 'account_deleted'].includes(getErrorCode(error))) {
         emitEvent(session, {
           type: 'revoked',
           failure: convertToFailure(error),
         });
+      } else if (getErrorStatus(error) === 401) {
+        return transport(request, await getAccessToken(session, accessToken));
       }
       throw error;
     }

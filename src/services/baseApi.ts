@@ -10,6 +10,7 @@ import {
 import type { QueryFetch } from './cache/responses';
 import type { AppDependencies } from './dependencies';
 import {
+  ApiError,
   convertToFailure,
   getErrorCode,
   getErrorStatus,
@@ -40,10 +41,16 @@ function hasIdempotentForm({ method, body }: ApiRequest): boolean {
 async function sendUntilAnswered(
   { api, device }: AppDependencies,
   request: MutationRequest,
+  getRevocation: () => ApiFailure | undefined,
 ): Promise<unknown> {
   const { isIdempotent = hasIdempotentForm(request) } = request;
   for (let attempt = 0; ; attempt++) {
     try {
+      // A repeat would go out without a token, so the reason that the session ended is the answer.
+      const revocation = getRevocation();
+      if (revocation) {
+        throw new ApiError(revocation);
+      }
       return await api.request(request);
     } catch (error) {
       if (
@@ -71,16 +78,26 @@ const sendMutation: BaseQueryFn<MutationRequest, unknown, ApiFailure> = async (
   request,
   { dispatch, extra, signal },
 ) => {
+  const dependencies = extra as AppDependencies;
+  let revocation: ApiFailure | undefined;
+  const unsubscribe = dependencies.api.subscribeToSession(event => {
+    if (event.type === 'revoked') {
+      revocation = event.failure;
+    }
+  });
   try {
-    const result = await sendUntilAnswered(extra as AppDependencies, {
-      signal,
-      ...request,
-    });
+    const result = await sendUntilAnswered(
+      dependencies,
+      { signal, ...request },
+      () => revocation,
+    );
     dispatch(cacheChanged(request.listChanges?.(result) ?? []));
     return { data: result ?? null };
   } catch (error) {
     dispatch(cacheChanged(request.failureChanges ?? []));
     return { error: convertToFailure(error) };
+  } finally {
+    unsubscribe();
   }
 };
 
