@@ -34,7 +34,7 @@ import { stashYarns, type StashYarnRow } from './stash.table.ts';
 import { YarnWriter } from './yarn-writer.ts';
 
 /** About a millisecond of the event loop, with the longest notes. */
-const STREAMED_PAGE_SIZE = 50;
+const STREAMED_PAGE_SIZE = 20;
 
 class YarnNotFoundError extends NotFoundError {
   constructor() {
