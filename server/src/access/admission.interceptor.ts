@@ -20,7 +20,7 @@ import type { Viewer } from './viewer.ts';
 const READS_PER_MEMBER = 4;
 const WRITES_PER_MEMBER = 2;
 const MAX_OPEN_REQUESTS_PER_MEMBER = 256;
-const READS_PER_RECORD = 2;
+const READS_PER_RECORD = 1;
 const MAX_OPEN_READS_PER_RECORD = 5000;
 
 // Guests are not queued, so each must be cheap.
