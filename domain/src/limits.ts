@@ -38,3 +38,6 @@ export const RATE_LIMITS = {
 export function convertToMegabytes(byteCount: number): number {
   return byteCount / MEGABYTE;
 }
+
+export const DEFAULT_PAGE_SIZE = 20;
+export const MAX_PAGE_SIZE = 100;

@@ -1,4 +1,5 @@
 import Joi from 'joi';
+import { DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE } from './limits.ts';
 import { opaqueStringSchema } from './validation/scalars.ts';
 import {
   defineArray,
@@ -9,9 +10,6 @@ import {
   type Infer,
   type Schema,
 } from './validation/schema.ts';
-
-export const DEFAULT_PAGE_SIZE = 20;
-export const MAX_PAGE_SIZE = 100;
 
 export interface Page<Item> {
   items: Item[];

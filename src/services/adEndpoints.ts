@@ -1,5 +1,6 @@
 import type { Ad } from '@woolgather/domain/ads/records';
-import { MAX_PAGE_SIZE, type Page } from '@woolgather/domain/pagination';
+import type { Page } from '@woolgather/domain/pagination';
+import { MAX_PAGE_SIZE } from '@woolgather/domain/limits';
 import type { Query } from './cache/query';
 import { FEED_MAX_AGE_MS } from './projectEndpoints';
 

@@ -1,4 +1,4 @@
-import { craftSchema } from '../projects/crafts.ts';
+import { craftSchema } from '../projects/schemas.ts';
 import { projectSummarySchema } from '../projects/records.ts';
 import { userSummarySchema } from '../users/records.ts';
 import {

@@ -2,7 +2,7 @@ import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import Joi from 'joi';
 import { pageQueryFields } from '../pagination.ts';
-import { craftSchema } from '../projects/crafts.ts';
+import { craftSchema } from '../projects/schemas.ts';
 import {
   booleanSchema,
   opaqueStringSchema,

@@ -8,8 +8,7 @@ import {
   type Infer,
 } from '../validation/schema.ts';
 import { defineText } from '../validation/text.ts';
-import { yardsSchema } from '../yarn/length.ts';
-import { yarnWeightSchema } from '../yarn/weights.ts';
+import { yardsSchema, yarnWeightSchema } from '../yarn/schemas.ts';
 
 export const MAX_KAL_COLORS = 12;
 export const MAX_KAL_CONTRASTS = 24;

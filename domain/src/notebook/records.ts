@@ -1,10 +1,12 @@
 import { photoSchema } from '../media/records.ts';
-import { audienceSchema } from '../projects/audiences.ts';
-import { categorySchema } from '../projects/categories.ts';
-import { craftSchema } from '../projects/crafts.ts';
-import { difficultySchema } from '../projects/difficulties.ts';
+import {
+  audienceSchema,
+  categorySchema,
+  craftSchema,
+  difficultySchema,
+  techniqueSchema,
+} from '../projects/schemas.ts';
 import { projectSummarySchema } from '../projects/records.ts';
-import { techniqueSchema } from '../projects/techniques.ts';
 import {
   booleanSchema,
   countSchema,
@@ -20,9 +22,10 @@ import {
   makeNullable,
   type Infer,
 } from '../validation/schema.ts';
-import { fiberSchema } from '../yarn/fiber.ts';
-import { yarnWeightSchema } from '../yarn/weights.ts';
-import { entryStatusSchema } from './statuses.ts';
+import { fiberSchema, yarnWeightSchema } from '../yarn/schemas.ts';
+import { ENTRY_STATUSES } from './statuses.ts';
+
+export const entryStatusSchema = defineEnum(ENTRY_STATUSES);
 
 export const COUNTER_UNITS = ['row', 'round'] as const;
 export type CounterUnit = (typeof COUNTER_UNITS)[number];

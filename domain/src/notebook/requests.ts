@@ -1,7 +1,7 @@
 import Joi from 'joi';
 import { colorHexSchema } from '../color/hex.ts';
 import { pageQueryFields } from '../pagination.ts';
-import { craftSchema } from '../projects/crafts.ts';
+import { craftSchema } from '../projects/schemas.ts';
 import { MAX_NEEDLE_MM, MIN_NEEDLE_MM } from '../projects/needles.ts';
 import {
   defineOtherNeedles,
@@ -31,20 +31,15 @@ import {
   type Schema,
 } from '../validation/schema.ts';
 import { defineText } from '../validation/text.ts';
-import { fiberSchema } from '../yarn/fiber.ts';
-import { yardsSchema } from '../yarn/length.ts';
+import { fiberSchema, yardsSchema } from '../yarn/schemas.ts';
 import {
   countDeltaSchema,
   counterEditSchema,
   createCounterSchema,
   MAX_COUNTERS,
 } from './counter-requests.ts';
-import type { EntryYarn } from './records.ts';
-import {
-  ENTRY_STATUSES,
-  entryStatusSchema,
-  OPEN_STATUSES,
-} from './statuses.ts';
+import { entryStatusSchema, type EntryYarn } from './records.ts';
+import { ENTRY_STATUSES, OPEN_STATUSES } from './statuses.ts';
 
 export const MAX_NOTEBOOK_ENTRIES = 5000;
 export const MAX_RECIPIENT_LENGTH = 60;

@@ -1,5 +1,3 @@
-import { defineEnum } from '../validation/schema.ts';
-
 /** An open entry sets its yarn aside. */
 export const OPEN_STATUSES = ['active', 'paused', 'queued'] as const;
 export type OpenStatus = (typeof OPEN_STATUSES)[number];
@@ -11,8 +9,6 @@ export const ENTRY_STATUSES = [
   'frogged',
 ] as const;
 export type EntryStatus = (typeof ENTRY_STATUSES)[number];
-
-export const entryStatusSchema = defineEnum(ENTRY_STATUSES);
 
 export function isOpen({ status }: { status: EntryStatus }): boolean {
   return status !== 'finished' && status !== 'frogged';

@@ -1,9 +1,6 @@
-import { defineEnum } from '../validation/schema.ts';
-
 /** Who a project fits. */
 export const AUDIENCES = ['baby', 'child', 'adult'] as const;
 export type Audience = (typeof AUDIENCES)[number];
-export const audienceSchema = defineEnum(AUDIENCES);
 export const AUDIENCE_LABELS: Record<Audience, string> = {
   baby: 'Baby',
   child: 'Child',

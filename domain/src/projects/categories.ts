@@ -1,5 +1,3 @@
-import { defineEnum } from '../validation/schema.ts';
-
 /** What a project is. Screens call it the kind. Pickers keep this order. */
 export const CATEGORIES = [
   'hat',
@@ -25,7 +23,6 @@ export const CATEGORIES = [
   'other',
 ] as const;
 export type Category = (typeof CATEGORIES)[number];
-export const categorySchema = defineEnum(CATEGORIES);
 
 /** The categories that are offered as chips. */
 export const COMMON_CATEGORIES: readonly Category[] = CATEGORIES.slice(0, 8);

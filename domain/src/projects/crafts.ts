@@ -1,8 +1,5 @@
-import { defineEnum } from '../validation/schema.ts';
-
 export const CRAFTS = ['knit', 'crochet'] as const;
 export type Craft = (typeof CRAFTS)[number];
-export const craftSchema = defineEnum(CRAFTS);
 export const CRAFT_LABELS: Record<Craft, string> = {
   knit: 'Knit',
   crochet: 'Crochet',

@@ -1,5 +1,3 @@
-import { defineEnum } from '../validation/schema.ts';
-
 export const DIFFICULTIES = [
   'beginner',
   'easy',
@@ -7,7 +5,6 @@ export const DIFFICULTIES = [
   'advanced',
 ] as const;
 export type Difficulty = (typeof DIFFICULTIES)[number];
-export const difficultySchema = defineEnum(DIFFICULTIES);
 export const DIFFICULTY_LABELS: Record<Difficulty, string> = {
   beginner: 'Beginner',
   easy: 'Easy',

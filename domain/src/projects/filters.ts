@@ -12,22 +12,33 @@ import {
   type Schema,
 } from '../validation/schema.ts';
 import { defineText } from '../validation/text.ts';
-import { COMMON_FIBERS, fiberNameSchema } from '../yarn/fiber.ts';
+import { COMMON_FIBERS } from '../yarn/fiber.ts';
 import { MAX_YARDS } from '../yarn/length.ts';
-import { YARN_WEIGHTS, yarnWeightSchema } from '../yarn/weights.ts';
-import { AUDIENCES, audienceSchema } from './audiences.ts';
-import { CATEGORIES, categorySchema } from './categories.ts';
-import { CRAFTS, craftSchema } from './crafts.ts';
-import { DIFFICULTIES, difficultySchema } from './difficulties.ts';
+import { YARN_WEIGHTS } from '../yarn/weights.ts';
+import { fiberNameSchema, yarnWeightSchema } from '../yarn/schemas.ts';
+import { AUDIENCES } from './audiences.ts';
+import {
+  audienceSchema,
+  categorySchema,
+  craftSchema,
+  difficultySchema,
+  techniqueSchema,
+} from './schemas.ts';
+import { CATEGORIES } from './categories.ts';
+import { CRAFTS } from './crafts.ts';
+import { DIFFICULTIES } from './difficulties.ts';
+import {
+  MAX_FILTER_SWATCHES,
+  MAX_SEARCH_LENGTH,
+  type AdvancedFilterName,
+  type FilterName,
+} from './filter-names.ts';
 import { MAX_NEEDLE_MM } from './needles.ts';
 import { MAX_PROJECT_YARNS } from './requests.ts';
-import { TECHNIQUES, techniqueSchema } from './techniques.ts';
+import { TECHNIQUES } from './techniques.ts';
 
 export const FEED_SORTS = ['curated', 'newest'] as const;
 export type FeedSort = (typeof FEED_SORTS)[number];
-
-export const MAX_FILTER_SWATCHES = 3;
-export const MAX_SEARCH_LENGTH = 100;
 
 const MAX_TOTAL_YARDS = MAX_PROJECT_YARNS * MAX_YARDS;
 
@@ -56,14 +67,14 @@ function defineUpperBound(
     );
 }
 
-/** These need Premium. Ranges include their bounds, and yards are a project's total. */
+/** Ranges include their bounds, and yards are a project's total. */
 export const advancedFilterFields = {
   fiber: defineFilter(defineCommaList(fiberNameSchema, COMMON_FIBERS.length)),
   needleMin: defineFilter(defineLowerBound(MAX_NEEDLE_MM)),
   needleMax: defineFilter(defineUpperBound(MAX_NEEDLE_MM, 'needleMin')),
   yardsMin: defineFilter(defineLowerBound(MAX_TOTAL_YARDS)),
   yardsMax: defineFilter(defineUpperBound(MAX_TOTAL_YARDS, 'yardsMin')),
-};
+} satisfies Record<AdvancedFilterName, unknown>;
 
 /** A project must match every word of `q`, every `palette` swatch, and one value of each other list. */
 export const projectFilterFields = {
@@ -78,7 +89,7 @@ export const projectFilterFields = {
   weight: defineFilter(defineCommaList(yarnWeightSchema, YARN_WEIGHTS.length)),
   palette: defineFilter(defineCommaList(colorHexSchema, MAX_FILTER_SWATCHES)),
   ...advancedFilterFields,
-};
+} satisfies Record<FilterName, unknown>;
 
 export const projectFiltersSchema = defineObject(projectFilterFields);
 export type ProjectFilters = Infer<typeof projectFiltersSchema>;
@@ -105,37 +116,4 @@ export const feedQuerySchema = defineObject({
 });
 export type FeedQuery = Infer<typeof feedQuerySchema>;
 
-export type AdvancedFilterName = keyof typeof advancedFilterFields;
-
-export const ADVANCED_FILTER_NAMES = Object.keys(
-  advancedFilterFields,
-) as AdvancedFilterName[];
-
-export function hasAdvancedFilters(filters: ProjectFilters): boolean {
-  return ADVANCED_FILTER_NAMES.some(name => filters[name] !== undefined);
-}
-
-const FILTER_NAMES = Object.keys(
-  projectFilterFields,
-) as (keyof ProjectFilters)[];
-
-export function hasFilters(filters: ProjectFilters): boolean {
-  return FILTER_NAMES.some(name => filters[name] !== undefined);
-}
-
 export const searchTextSchema = defineObject({ q: projectFilterFields.q });
-
-/** The parameters of each control of the filter sheet. */
-export const FILTER_GROUPS = {
-  palette: ['palette'],
-  technique: ['technique'],
-  fiber: ['fiber'],
-  needle: ['needleMin', 'needleMax'],
-  yards: ['yardsMin', 'yardsMax'],
-  weight: ['weight'],
-  difficulty: ['difficulty'],
-  audience: ['audience'],
-  craft: ['craft'],
-  category: ['category'],
-} satisfies Record<string, (keyof ProjectFilters)[]>;
-export type FilterGroup = keyof typeof FILTER_GROUPS;

@@ -15,13 +15,14 @@ import {
   makeNullable,
   type Infer,
 } from '../validation/schema.ts';
-import { fiberSchema } from '../yarn/fiber.ts';
-import { yarnWeightSchema } from '../yarn/weights.ts';
-import { audienceSchema } from './audiences.ts';
-import { categorySchema } from './categories.ts';
-import { craftSchema } from './crafts.ts';
-import { difficultySchema } from './difficulties.ts';
-import { techniqueSchema } from './techniques.ts';
+import { fiberSchema, yarnWeightSchema } from '../yarn/schemas.ts';
+import {
+  audienceSchema,
+  categorySchema,
+  craftSchema,
+  difficultySchema,
+  techniqueSchema,
+} from './schemas.ts';
 
 /** Drafts stay on the phone. A hidden project is under review, and only its owner receives it. */
 export const PROJECT_STATUSES = ['published', 'hidden'] as const;

@@ -18,15 +18,16 @@ import {
   type Infer,
 } from '../validation/schema.ts';
 import { defineText } from '../validation/text.ts';
-import { fiberSchema } from '../yarn/fiber.ts';
-import { yardsSchema } from '../yarn/length.ts';
-import { yarnWeightSchema } from '../yarn/weights.ts';
-import { audienceSchema } from './audiences.ts';
-import { categorySchema } from './categories.ts';
-import { craftSchema } from './crafts.ts';
-import { difficultySchema } from './difficulties.ts';
+import { fiberSchema, yardsSchema, yarnWeightSchema } from '../yarn/schemas.ts';
+import {
+  audienceSchema,
+  categorySchema,
+  craftSchema,
+  difficultySchema,
+  techniqueSchema,
+} from './schemas.ts';
 import { getNeedleError } from './needles.ts';
-import { TECHNIQUES, techniqueSchema } from './techniques.ts';
+import { TECHNIQUES } from './techniques.ts';
 
 export const MAX_TITLE_LENGTH = 80;
 export const MAX_PATTERN_NOTES_LENGTH = 5000;

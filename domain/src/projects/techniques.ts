@@ -1,4 +1,3 @@
-import { defineEnum } from '../validation/schema.ts';
 import type { Craft } from './crafts.ts';
 
 const SHARED_TECHNIQUES = [
@@ -32,7 +31,6 @@ export const TECHNIQUES = [
   ...CROCHET_TECHNIQUES,
 ] as const;
 export type Technique = (typeof TECHNIQUES)[number];
-export const techniqueSchema = defineEnum(TECHNIQUES);
 
 /** What a picker offers. A project may have any technique, since one piece can mix the crafts. */
 export const TECHNIQUES_BY_CRAFT: Record<Craft, readonly Technique[]> = {

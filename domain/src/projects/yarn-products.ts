@@ -5,8 +5,7 @@ import { toProjectYarn } from '../stash/project-yarn.ts';
 import type { StashYarn } from '../stash/records.ts';
 import { stringSchema } from '../validation/scalars.ts';
 import { defineArray, defineObject, type Infer } from '../validation/schema.ts';
-import { fiberSchema } from '../yarn/fiber.ts';
-import { yarnWeightSchema } from '../yarn/weights.ts';
+import { fiberSchema, yarnWeightSchema } from '../yarn/schemas.ts';
 import type { ProjectYarnInput } from './requests.ts';
 
 const MAX_COMPLETIONS = 4;

@@ -48,9 +48,12 @@ export function createListSearch<Item extends object>(
   }
 
   return (items, query) => {
+    if (!query.trim()) {
+      return [...items];
+    }
     const terms = parseQuery(query);
     if (terms.length === 0) {
-      return query.trim() ? [] : [...items];
+      return [];
     }
     indexItems(items);
     const matchers = terms.map(term =>

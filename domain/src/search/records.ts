@@ -1,4 +1,4 @@
-import { FILTER_GROUPS, type FilterGroup } from '../projects/filters.ts';
+import { FILTER_GROUPS, type FilterGroup } from '../projects/filter-names.ts';
 import {
   projectSummaryFields,
   projectSummarySchema,

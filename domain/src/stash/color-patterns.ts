@@ -1,6 +1,3 @@
-import { colorHexSchema } from '../color/hex.ts';
-import { defineArray, defineEnum, limitEntries } from '../validation/schema.ts';
-
 export const COLOR_PATTERNS = [
   'solid',
   'variegated',
@@ -17,11 +14,3 @@ export const COLOR_PATTERN_LABELS: Record<ColorPattern, string> = {
 };
 
 export const MAX_EXTRA_COLORS = 5;
-
-export const colorPatternSchema = defineEnum(COLOR_PATTERNS);
-
-export const extraColorHexesSchema = limitEntries(
-  defineArray(colorHexSchema),
-  MAX_EXTRA_COLORS,
-  `Add at most ${MAX_EXTRA_COLORS} more colors`,
-);

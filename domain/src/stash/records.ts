@@ -15,9 +15,8 @@ import {
   makeOptional,
   type Infer,
 } from '../validation/schema.ts';
-import { fiberSchema } from '../yarn/fiber.ts';
-import { yarnWeightSchema } from '../yarn/weights.ts';
-import { colorPatternSchema } from './color-patterns.ts';
+import { fiberSchema, yarnWeightSchema } from '../yarn/schemas.ts';
+import { colorPatternSchema } from './schemas.ts';
 import { previewSheetSchema } from './import-layout.ts';
 
 /** Text that the member left out is empty, never null. */

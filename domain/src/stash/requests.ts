@@ -17,10 +17,8 @@ import {
   type Infer,
 } from '../validation/schema.ts';
 import { defineText } from '../validation/text.ts';
-import { fiberSchema } from '../yarn/fiber.ts';
-import { yardsSchema } from '../yarn/length.ts';
-import { yarnWeightSchema } from '../yarn/weights.ts';
-import { colorPatternSchema, extraColorHexesSchema } from './color-patterns.ts';
+import { fiberSchema, yardsSchema, yarnWeightSchema } from '../yarn/schemas.ts';
+import { colorPatternSchema, extraColorHexesSchema } from './schemas.ts';
 import type { StashYarn } from './records.ts';
 
 export const MAX_STASH_YARNS = 10_000;

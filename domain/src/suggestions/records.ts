@@ -1,4 +1,4 @@
-import { audienceSchema } from '../projects/audiences.ts';
+import { audienceSchema } from '../projects/schemas.ts';
 import {
   projectSummarySchema,
   projectYarnSchema,

@@ -1,7 +1,8 @@
 import { MAX_SIZE_LENGTH } from '../projects/requests.ts';
 import { defineObject, type Infer } from '../validation/schema.ts';
 import { defineText } from '../validation/text.ts';
-import { MAX_YARDS, yardsSchema } from '../yarn/length.ts';
+import { MAX_YARDS } from '../yarn/length.ts';
+import { yardsSchema } from '../yarn/schemas.ts';
 
 const MIN_YARDS = 0.01;
 

@@ -1,4 +1,4 @@
-import { categorySchema } from '../projects/categories.ts';
+import { categorySchema } from '../projects/schemas.ts';
 import {
   booleanSchema,
   countSchema,

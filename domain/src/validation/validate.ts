@@ -4,7 +4,7 @@ import type { Schema } from './schema.ts';
 const INVALID_VALUE_MESSAGE = 'This isn’t a valid value';
 
 /** Shared by the forms and the server, so both show the same message beside a field. */
-export const VALIDATION_OPTIONS: Joi.ValidationOptions = {
+const VALIDATION_OPTIONS: Joi.ValidationOptions = {
   abortEarly: false,
   stripUnknown: { objects: true },
   errors: { wrap: { array: false } },
@@ -45,7 +45,7 @@ export type ValidationResult<Output> =
 // joi recompiles options passed to validate() on every call, but caches those bound to a schema.
 const boundSchemas = new WeakMap<Joi.AnySchema, Joi.AnySchema>();
 
-function bindOptions<Output>(schema: Schema<Output>): Schema<Output> {
+export function bindOptions<Output>(schema: Schema<Output>): Schema<Output> {
   let boundSchema = boundSchemas.get(schema);
   if (!boundSchema) {
     boundSchema = schema.required().prefs(VALIDATION_OPTIONS);

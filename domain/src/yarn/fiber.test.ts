@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { validateInput } from '../validation/validate.ts';
-import { fiberSchema, formatFiber } from './fiber.ts';
+import { formatFiber } from './fiber.ts';
+import { fiberSchema } from './schemas.ts';
 
 test('accepts any split of 100 into tenths of a percent', () => {
   const tenthsArbitrary = fc.integer({ min: 1, max: 499 });

@@ -1,16 +1,8 @@
-import Joi from 'joi';
-
 export const LENGTH_UNITS = ['yd', 'm'] as const;
 export type LengthUnit = (typeof LENGTH_UNITS)[number];
 
 const METERS_PER_YARD = 0.9144;
 export const MAX_YARDS = 100_000;
-
-export const yardsSchema = Joi.number()
-  .min(0.01)
-  .message('Enter a length above 0')
-  .max(MAX_YARDS)
-  .message('Enter at most 100,000 yd (91,440 m)');
 
 export function convertToYards(length: number, unit: LengthUnit): number {
   return unit === 'm' ? length / METERS_PER_YARD : length;

@@ -1,5 +1,3 @@
-import { defineEnum } from '../validation/schema.ts';
-
 export const YARN_WEIGHTS = [
   'thread',
   'lace',
@@ -12,8 +10,6 @@ export const YARN_WEIGHTS = [
   'super_bulky',
 ] as const;
 export type YarnWeight = (typeof YARN_WEIGHTS)[number];
-
-export const yarnWeightSchema = defineEnum(YARN_WEIGHTS);
 
 /** US names, with the ply names used in Britain and Australia. */
 export const YARN_WEIGHT_LABELS: Record<

@@ -1,8 +1,6 @@
 import { Injectable } from '@nestjs/common';
-import {
-  hasFilters,
-  type FeedQuery,
-} from '@woolgather/domain/projects/filters';
+import type { FeedQuery } from '@woolgather/domain/projects/filters';
+import { hasFilters } from '@woolgather/domain/projects/filter-names';
 import type { ProjectYarn } from '@woolgather/domain/projects/records';
 import type { FeedPage } from '@woolgather/domain/search/records';
 import { inArray, sql } from 'drizzle-orm';

@@ -1,7 +1,5 @@
-import {
-  hasAdvancedFilters,
-  type ProjectFilters,
-} from '@woolgather/domain/projects/filters';
+import type { ProjectFilters } from '@woolgather/domain/projects/filters';
+import { hasAdvancedFilters } from '@woolgather/domain/projects/filter-names';
 import type { KeyCondition } from '@woolgather/domain/search/keys';
 import { and, ne, sql, type SQL } from 'drizzle-orm';
 import type { Viewer } from '../access/viewer.ts';

@@ -1,4 +1,4 @@
-import { FILTER_GROUPS } from '@woolgather/domain/projects/filters';
+import { FILTER_GROUPS } from '@woolgather/domain/projects/filter-names';
 import type { Relaxation } from '@woolgather/domain/search/records';
 import { formatTerms } from '@woolgather/domain/search/terms';
 import type { Executor } from '../core/database/database.ts';

@@ -1,10 +1,10 @@
 import { Injectable } from '@nestjs/common';
-import type {
-  EntryCounts,
-  NotebookEntry,
+import {
+  entryStatusSchema,
+  type EntryCounts,
+  type NotebookEntry,
 } from '@woolgather/domain/notebook/records';
 import type { EntryQuery } from '@woolgather/domain/notebook/requests';
-import { entryStatusSchema } from '@woolgather/domain/notebook/statuses';
 import type { Page } from '@woolgather/domain/pagination';
 import type { ProjectSummary } from '@woolgather/domain/projects/records';
 import {

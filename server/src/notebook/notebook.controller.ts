@@ -25,11 +25,8 @@ import {
   type EntryQuery,
   type WholeListQuery,
 } from '@woolgather/domain/notebook/requests';
-import {
-  definePage,
-  MAX_PAGE_SIZE,
-  type Page,
-} from '@woolgather/domain/pagination';
+import { definePage, type Page } from '@woolgather/domain/pagination';
+import { MAX_PAGE_SIZE } from '@woolgather/domain/limits';
 import {
   Access,
   CurrentViewer,

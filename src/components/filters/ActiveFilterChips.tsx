@@ -1,9 +1,7 @@
 import { getColorName } from '@woolgather/domain/color/names';
 import { COMMON_CATEGORIES } from '@woolgather/domain/projects/categories';
-import {
-  hasAdvancedFilters,
-  type ProjectFilters,
-} from '@woolgather/domain/projects/filters';
+import type { ProjectFilters } from '@woolgather/domain/projects/filters';
+import { hasAdvancedFilters } from '@woolgather/domain/projects/filter-names';
 import type { ReactElement } from 'react';
 import { t } from '../../i18n';
 import { ChipRow, RemovableChip } from '../ui';

@@ -1,8 +1,9 @@
 import { getColorName } from '@woolgather/domain/color/names';
+import type { ProjectFilters } from '@woolgather/domain/projects/filters';
 import {
+  hasFilters,
   MAX_FILTER_SWATCHES,
-  type ProjectFilters,
-} from '@woolgather/domain/projects/filters';
+} from '@woolgather/domain/projects/filter-names';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useViewer } from '../../hooks/useViewer';
@@ -12,11 +13,11 @@ import { SwatchPicker } from '../yarn/SwatchPicker';
 import { WeightPicker } from '../yarn/WeightField';
 import { AdvancedFilterFields } from './AdvancedFilterFields';
 import { getRangeErrors } from './advancedFilters';
-import { hasFilters, toggleFilter } from './filterValues';
+import { toggleFilter } from './filterValues';
 import { ListFilterSection } from './ListFilterSection';
 import { MatchCountText } from './MatchCountText';
 
-interface FilterSheetProps {
+export interface FilterSheetProps {
   initialFilters: ProjectFilters;
   /** When given, the sheet counts the projects that match this text and the filters. */
   searchText?: string;

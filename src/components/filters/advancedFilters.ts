@@ -1,8 +1,11 @@
 import {
-  ADVANCED_FILTER_NAMES,
   projectFiltersSchema,
   type ProjectFilters,
 } from '@woolgather/domain/projects/filters';
+import {
+  ADVANCED_FILTER_NAMES,
+  hasAdvancedFilters,
+} from '@woolgather/domain/projects/filter-names';
 import { validateInput } from '@woolgather/domain/validation/validate';
 
 export interface AdvancedFilterProps {
@@ -12,7 +15,7 @@ export interface AdvancedFilterProps {
 
 export function removeFilters(
   filters: ProjectFilters,
-  names: (keyof ProjectFilters)[] = ADVANCED_FILTER_NAMES,
+  names: readonly (keyof ProjectFilters)[] = ADVANCED_FILTER_NAMES,
 ): ProjectFilters {
   return {
     ...filters,
@@ -27,10 +30,8 @@ export function getRangeErrors({
   yardsMin,
   yardsMax,
 }: ProjectFilters): Record<string, string> | undefined {
-  return validateInput(projectFiltersSchema, {
-    needleMin,
-    needleMax,
-    yardsMin,
-    yardsMax,
-  }).fields;
+  const bounds = { needleMin, needleMax, yardsMin, yardsMax };
+  return hasAdvancedFilters(bounds)
+    ? validateInput(projectFiltersSchema, bounds).fields
+    : undefined;
 }

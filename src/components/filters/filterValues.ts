@@ -61,7 +61,3 @@ export function toggleFilter<Name extends ListFilterName>(
   const values = toggleValue<string>(filters[name] ?? [], value);
   return { ...filters, [name]: values.length > 0 ? values : undefined };
 }
-
-export function hasFilters(filters: ProjectFilters): boolean {
-  return Object.values(filters).some(value => value !== undefined);
-}

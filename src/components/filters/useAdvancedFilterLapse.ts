@@ -1,7 +1,5 @@
-import {
-  hasAdvancedFilters,
-  type ProjectFilters,
-} from '@woolgather/domain/projects/filters';
+import type { ProjectFilters } from '@woolgather/domain/projects/filters';
+import { hasAdvancedFilters } from '@woolgather/domain/projects/filter-names';
 import { useLayoutEffect } from 'react';
 import { usePremiumAction } from '../../hooks/usePremiumAction';
 import { useViewer } from '../../hooks/useViewer';

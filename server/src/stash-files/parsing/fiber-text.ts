@@ -1,10 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { validateInput } from '@woolgather/domain/validation/validate';
-import {
-  fiberSchema,
-  formatFiber,
-  type FiberContent,
-} from '@woolgather/domain/yarn/fiber';
+import { formatFiber, type FiberContent } from '@woolgather/domain/yarn/fiber';
+import { fiberSchema } from '@woolgather/domain/yarn/schemas';
 import { LRUCache } from 'lru-cache';
 
 // "Merino wool" is merino and "bamboo viscose" is bamboo, so each match is removed before the next pattern runs.
