@@ -1,8 +1,6 @@
 import { mkdir, rm } from 'node:fs/promises';
 import { checkAutolinking, checkCodegen } from './native-modules.ts';
-import { checkReleaseBundle } from './release-bundle.ts';
-
-const OUTPUT_DIRECTORY = '.cache/phone';
+import { checkReleaseBundle, OUTPUT_DIRECTORY } from './release-bundle.ts';
 
 await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
 await mkdir(OUTPUT_DIRECTORY, { recursive: true });
@@ -12,7 +10,7 @@ await checkCodegen(libraries, OUTPUT_DIRECTORY);
 console.log(`Autolinking and codegen: ${libraries.length} native libraries`);
 
 for (const platform of ['android', 'ios'] as const) {
-  const byteCount = await checkReleaseBundle(platform, OUTPUT_DIRECTORY);
+  const byteCount = await checkReleaseBundle(platform);
   console.log(
     `Release bundle for ${platform}: ${(byteCount / 1e6).toFixed(2)} MB`,
   );

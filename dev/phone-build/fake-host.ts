@@ -1,4 +1,6 @@
 import { randomBytes } from 'node:crypto';
+import scheduler from 'scheduler';
+import type { ViewTree } from './view-tree.ts';
 
 const WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 const SAFE_AREA = {
@@ -6,10 +8,13 @@ const SAFE_AREA = {
   insets: { top: 47, right: 0, bottom: 34, left: 0 },
 };
 
-type DispatchEvent = (instance: object, name: string, payload: object) => void;
-
-export interface HostListeners {
-  onText(text: string): void;
+export interface HostOptions {
+  tree: ViewTree;
+  /** Members that replace those of the native module with the same name. */
+  modules?: Record<string, object>;
+  globals?: object;
+  /** No timer fires after it aborts, as in an app that was closed. */
+  signal: AbortSignal;
   onError(error: unknown): void;
 }
 
@@ -23,7 +28,7 @@ function createFake(members: object = {}): object {
 }
 
 /** Only the answers that a first launch reads. */
-function listModuleMembers({ onError }: HostListeners): Record<string, object> {
+function listModuleMembers({ onError }: HostOptions): Record<string, object> {
   return {
     Appearance: { getColorScheme: () => 'light' },
     AppState: { getConstants: () => ({ initialAppState: 'active' }) },
@@ -53,31 +58,22 @@ function listModuleMembers({ onError }: HostListeners): Record<string, object> {
   };
 }
 
-function createUiManager({ onText }: HostListeners): object {
-  let dispatchEvent: DispatchEvent;
-  return createFake({
-    registerEventHandler(handler: DispatchEvent) {
-      dispatchEvent = handler;
-    },
-    createNode(
-      _tag: number,
-      name: string,
-      _rootTag: number,
-      props: { text?: string } | null,
-      instance: object,
-    ) {
-      if (name === 'RNCSafeAreaProvider') {
-        setImmediate(dispatchEvent, instance, 'topInsetsChange', SAFE_AREA);
-      }
-      onText(props?.text ?? '');
-      return {};
-    },
+/** The globals that React Native and the native libraries install before the bundle runs. */
+export function createHostGlobals(options: HostOptions): object {
+  const { tree, modules, globals, signal } = options;
+  const moduleMembers = { ...listModuleMembers(options), ...modules };
+  tree.on('create', view => {
+    if (view.name === 'RNCSafeAreaProvider') {
+      setImmediate(() => tree.sendEvent(view, 'topInsetsChange', SAFE_AREA));
+    }
   });
-}
 
-/** The globals that React Native and the native libraries install before the bundle runs. It has no network. */
-export function createHostGlobals(listeners: HostListeners): object {
-  const moduleMembers = listModuleMembers(listeners);
+  function startTimer(callback: () => void, delayMs: number): number {
+    return Number(
+      setTimeout(() => signal.aborted || callback(), delayMs).unref(),
+    );
+  }
+
   return {
     RN$Bridgeless: true,
     RN$registerCallableModule() {},
@@ -90,13 +86,14 @@ export function createHostGlobals(listeners: HostListeners): object {
       {},
       { get: (_target, name: string) => createFake(moduleMembers[name]) },
     ),
-    nativeFabricUIManager: createUiManager(listeners),
-    setTimeout: (callback: () => void, delayMs: number) =>
-      Number(setTimeout(callback, delayMs).unref()),
+    nativeFabricUIManager: createFake(tree.uiManager),
+    nativeRuntimeScheduler: scheduler,
+    setTimeout: startTimer,
     setInterval: () => 0,
-    requestAnimationFrame: () => 0,
+    requestAnimationFrame: (callback: () => void) => startTimer(callback, 0),
     clearTimeout,
     clearInterval() {},
-    cancelAnimationFrame() {},
+    cancelAnimationFrame: clearTimeout,
+    ...globals,
   };
 }

@@ -1,4 +1,4 @@
-import { createContext, runInContext, type Context } from 'node:vm';
+import { constants, createContext, runInContext, type Context } from 'node:vm';
 
 /** What V8 has and Hermes lacks, on at least one of the platforms. */
 const MISSING_BUILT_INS = [
@@ -24,7 +24,7 @@ const MISSING_BUILT_INS = [
 
 /** A global scope with only the built-ins of Hermes, and `hostGlobals`. */
 export function createHermesContext(hostGlobals: object): Context {
-  const context = createContext({
+  const context = Object.assign(createContext(constants.DONT_CONTEXTIFY), {
     HermesInternal: { hasPromise: () => true, useEngineQueue: () => true },
     TextEncoder,
     atob,

@@ -1,8 +1,12 @@
 import assert from 'node:assert/strict';
-import { readFile } from 'node:fs/promises';
+import { mkdir, readFile } from 'node:fs/promises';
 import { join, relative } from 'node:path';
 import { $ } from 'execa';
-import { launchBundle } from './launch-bundle.ts';
+import { checkFirstLaunch } from './launch-bundle.ts';
+
+type Platform = 'android' | 'ios';
+
+export const OUTPUT_DIRECTORY = '.cache/phone';
 
 const MAX_BUNDLE_BYTES = 6_500_000;
 const FORBIDDEN_SOURCE_PATTERN = /^(dev|test|bench|server)[\\/]/;
@@ -15,15 +19,19 @@ const HERMESC_PATHS: Record<string, string> = {
   win32: 'win64-bin/hermesc.exe',
 };
 
-/** Bundles the release entry, asserts on its contents, compiles it to bytecode and launches it. Returns its size in bytes. */
-export async function checkReleaseBundle(
-  platform: 'android' | 'ios',
-  outputDirectory: string,
-): Promise<number> {
-  const bundlePath = join(outputDirectory, `${platform}.js`);
-  const sourceMapPath = `${bundlePath}.map`;
+/** Returns the bundle's path. Its source map is beside it. */
+export async function buildReleaseBundle(platform: Platform): Promise<string> {
+  const bundlePath = join(OUTPUT_DIRECTORY, `${platform}.js`);
+  await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   await $`react-native bundle --platform ${platform} --dev false --entry-file index.js
-    --bundle-output ${bundlePath} --sourcemap-output ${sourceMapPath}`;
+    --bundle-output ${bundlePath} --sourcemap-output ${bundlePath}.map`;
+  return bundlePath;
+}
+
+/** Bundles the release entry, asserts on its contents, compiles it to bytecode and launches it. Returns its size in bytes. */
+export async function checkReleaseBundle(platform: Platform): Promise<number> {
+  const bundlePath = await buildReleaseBundle(platform);
+  const sourceMapPath = `${bundlePath}.map`;
 
   const { sources }: { sources: string[] } = JSON.parse(
     await readFile(sourceMapPath, 'utf8'),
@@ -53,6 +61,6 @@ export async function checkReleaseBundle(
 
   const hermesc = join(HERMESC_DIRECTORY, HERMESC_PATHS[process.platform]);
   await $`${hermesc} -O -w -emit-binary -out ${bundlePath}.hbc ${bundlePath}`;
-  await launchBundle(bundlePath);
+  await checkFirstLaunch(bundlePath);
   return size;
 }
