@@ -1,4 +1,12 @@
+function isLibraryFile(filename) {
+  return Boolean(filename?.includes('node_modules'));
+}
+
 module.exports = {
-  // nativewind/babel includes the worklets plugin that Reanimated needs.
-  presets: ['module:@react-native/babel-preset', 'nativewind/babel'],
+  presets: ['module:@react-native/babel-preset'],
+  overrides: [
+    // nativewind/babel includes the worklets plugin. It also wraps every view, which no library needs.
+    { exclude: isLibraryFile, presets: ['nativewind/babel'] },
+    { include: isLibraryFile, plugins: ['react-native-worklets/plugin'] },
+  ],
 };

@@ -1,11 +1,8 @@
 const {
   COLORS,
-  FONT_FAMILIES,
-  LETTER_SPACING_EM,
   MAX_COLUMN_WIDTH,
   MIN_TOUCH_SIZE,
   RADII,
-  TYPE_SCALE,
 } = require('./src/theme/tokens');
 
 function mapValues(source, transform) {
@@ -18,8 +15,8 @@ function mapValues(source, transform) {
 module.exports = {
   content: ['./App.tsx', './{src,dev}/**/*.{ts,tsx}'],
   presets: [require('nativewind/preset')],
-  // Each weight is its own font file, so `font-bold` selects a family. A numeric weight would be synthesized on top.
-  corePlugins: { fontWeight: false },
+  // The kit's Text sets these from its props.
+  corePlugins: { fontFamily: false, fontSize: false, fontWeight: false },
   theme: {
     colors: {
       transparent: 'transparent',
@@ -28,17 +25,8 @@ module.exports = {
         (_, role) => `rgb(var(--color-${role}) / <alpha-value>)`,
       ),
     },
-    fontFamily: FONT_FAMILIES,
-    fontSize: mapValues(TYPE_SCALE, ([size, lineHeight]) => [
-      `${size}px`,
-      {
-        lineHeight: `${lineHeight}px`,
-        letterSpacing: `${(size * LETTER_SPACING_EM).toFixed(2)}px`,
-      },
-    ]),
     borderRadius: {
       none: '0px',
-      full: '9999px',
       ...mapValues(RADII, radius => `${radius}px`),
     },
     extend: {

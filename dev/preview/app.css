@@ -25,6 +25,12 @@ body,
   content-visibility: hidden;
 }
 
+/* A drawing is laid out like any other view, as on a phone. */
+svg {
+  position: relative;
+  flex-shrink: 0;
+}
+
 /* Text fields draw their own focus border, as on a phone. */
 input,
 textarea {

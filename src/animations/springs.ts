@@ -2,9 +2,6 @@ import type { WithSpringConfig } from 'react-native-reanimated';
 
 // Reanimated skips a spring under Reduce Motion, so its callers need no check of their own.
 export const SPRINGS = {
-  press: { duration: 90, dampingRatio: 1 },
-  release: { duration: 260, dampingRatio: 0.6 },
   sheet: { duration: 220, dampingRatio: 1 },
-  progress: { duration: 400, dampingRatio: 1 },
   pop: { duration: 380, dampingRatio: 0.45 },
 } satisfies Record<string, WithSpringConfig>;

@@ -8,7 +8,9 @@ type Placeholders = Record<string, string | number>;
 // The English sentence is the key, so English needs no catalog: a missing key is interpolated as it is.
 const i18n = createInstance();
 i18n.init({
-  lng: LOCALE,
+  // With a region or a fallback, each call would go through `Intl` and three languages.
+  lng: 'en',
+  fallbackLng: false,
   resources: {},
   initAsync: false,
   keySeparator: false,

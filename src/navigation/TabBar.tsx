@@ -1,7 +1,8 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon, Text, Touchable } from '../components/ui';
+import { MIN_TOUCH_SIZE } from '../theme/tokens';
 import { tabRoutes } from './tabs';
 import type { TabRoute } from './types';
 
@@ -39,7 +40,7 @@ const TabButton = memo(function TabButtonContent({
       role="tab"
       aria-selected={isSelected}
       onPress={handlePress}
-      className="h-[60px] min-w-touch shrink grow items-center justify-center gap-0.5"
+      style={styles.tab}
     >
       {isSelected && <View className="absolute -top-px h-0.5 w-6 bg-ink" />}
       <Icon
@@ -89,3 +90,15 @@ export function TabBar({
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  tab: {
+    height: 60,
+    minWidth: MIN_TOUCH_SIZE,
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
+});

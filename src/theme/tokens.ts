@@ -71,7 +71,7 @@ export const LETTER_SPACING_EM = -0.02;
 /** Caps the text of bars and segments, which stay on screen and would otherwise crowd out the content. */
 export const MAX_BAR_FONT_SCALE = 1.4;
 
-export const RADII = { sm: 6, md: 10, lg: 12, sheet: 20 };
+export const RADII = { sm: 6, md: 10, lg: 12, sheet: 20, full: 9999 };
 
 export const SCREEN_PADDING = 16;
 export const MIN_TOUCH_SIZE = 44;

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { MAX_KAL_MEMBERS } from '@woolgather/domain/kals/requests';
 import * as limits from '@woolgather/domain/limits';
-import { MAX_PAGE_SIZE } from '@woolgather/domain/pagination';
+import { MAX_PAGE_SIZE } from '@woolgather/domain/limits';
 import {
   MAX_STASH_FILE_ROWS,
   MAX_STASH_YARNS,

@@ -7,7 +7,6 @@ import {
   type TextProps,
   type TextStyle,
 } from 'react-native';
-import { TYPE_SCALE } from '../../../src/theme/tokens';
 import { getDeviceSetting, subscribeToDeviceSetting } from './deviceSettings';
 
 // react-native-web has no font scale. As on a phone, this one multiplies font sizes and line heights and nothing else.
@@ -26,15 +25,7 @@ function getScaledStyle({
   const scale = allowFontScaling
     ? Math.min(FONT_SCALE, maxFontSizeMultiplier || Infinity)
     : 1;
-  const flatStyle = StyleSheet.flatten([style]);
-  // NativeWind passes a className as a key of the style.
-  const classNames = Object.keys(flatStyle).flatMap(key => key.split(' '));
-  const [, classSizes] =
-    Object.entries(TYPE_SCALE).find(([variant]) =>
-      classNames.includes(`text-${variant}`),
-    ) ?? [];
-  const { fontSize = classSizes?.[0], lineHeight = classSizes?.[1] } =
-    flatStyle;
+  const { fontSize, lineHeight } = StyleSheet.flatten([style]);
   return {
     fontSize: fontSize && fontSize * scale,
     lineHeight: lineHeight && lineHeight * scale,

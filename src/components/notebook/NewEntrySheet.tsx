@@ -1,4 +1,5 @@
-import { CRAFT_LABELS, craftSchema } from '@woolgather/domain/projects/crafts';
+import { CRAFT_LABELS } from '@woolgather/domain/projects/crafts';
+import { craftSchema } from '@woolgather/domain/projects/schemas';
 import {
   MAX_TITLE_LENGTH,
   projectDetailFields,
@@ -7,7 +8,7 @@ import { toProjectYarn } from '@woolgather/domain/stash/project-yarn';
 import { getFreeYards } from '@woolgather/domain/stash/quantity';
 import type { StashYarn } from '@woolgather/domain/stash/records';
 import { defineObject } from '@woolgather/domain/validation/schema';
-import { yardsSchema } from '@woolgather/domain/yarn/length';
+import { yardsSchema } from '@woolgather/domain/yarn/schemas';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';

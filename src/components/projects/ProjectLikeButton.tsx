@@ -1,31 +1,17 @@
 import type { ProjectSummary } from '@woolgather/domain/projects/records';
 import { HeartIcon } from 'phosphor-react-native/src/icons/Heart';
-import type { ReactElement } from 'react';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSequence,
-  withSpring,
-  withTiming,
-} from 'react-native-reanimated';
-import { SPRINGS } from '../../animations/springs';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { useMotionStyle } from '../../animations/motionStyles';
 import { useLike } from '../../hooks/useLike';
 import { formatNumber, tPlural } from '../../i18n';
+import { MIN_TOUCH_SIZE } from '../../theme/tokens';
 import { Icon, Text, Touchable } from '../ui';
 
-const POP_SCALE = 1.4;
-
 const VARIANTS = {
-  card: {
-    className: 'min-h-touch gap-1 px-2.5',
-    iconSize: 16,
-    text: { variant: 'caption', tone: 'soft' },
-  },
-  footer: {
-    className: 'min-h-12 gap-1.5 px-2.5',
-    iconSize: 20,
-    text: { weight: 'semibold', tone: 'ink' },
-  },
+  card: { iconSize: 16, text: { variant: 'caption', tone: 'soft' } },
+  footer: { iconSize: 20, text: { weight: 'semibold', tone: 'ink' } },
 } as const;
 
 interface ProjectLikeButtonProps {
@@ -38,20 +24,21 @@ export function ProjectLikeButton({
   variant,
 }: ProjectLikeButtonProps): ReactElement {
   const { liked, likeCount, toggleLike } = useLike('project', project);
-  const { className, iconSize, text } = VARIANTS[variant];
-  const scale = useSharedValue(1);
-  const popStyle = useAnimatedStyle(() => ({
-    transform: [{ scale: scale.get() }],
-  }));
+  const { iconSize, text } = VARIANTS[variant];
+  const popStyle = useMotionStyle('pop');
+  const [popCount, setPopCount] = useState(0);
+  const heart = (
+    <Icon
+      icon={HeartIcon}
+      size={iconSize}
+      tone={liked ? 'accent' : text.tone}
+      weight={liked ? 'fill' : 'regular'}
+    />
+  );
 
   function handlePress(): void {
     if (!liked) {
-      scale.set(
-        withSequence(
-          withTiming(POP_SCALE, { duration: 80 }),
-          withSpring(1, SPRINGS.pop),
-        ),
-      );
+      setPopCount(popCount + 1);
     }
     toggleLike();
   }
@@ -67,17 +54,29 @@ export function ProjectLikeButton({
         { title: project.title },
       )}
       onPress={handlePress}
-      className={`min-w-touch flex-row items-center justify-center ${className}`}
+      style={[styles.button, styles[variant]]}
     >
-      <Animated.View style={popStyle}>
-        <Icon
-          icon={HeartIcon}
-          size={iconSize}
-          tone={liked ? 'accent' : text.tone}
-          weight={liked ? 'fill' : 'regular'}
-        />
-      </Animated.View>
+      {popCount === 0 ? (
+        heart
+      ) : (
+        // A new key starts the animation again.
+        <Animated.View key={popCount} style={popStyle}>
+          {heart}
+        </Animated.View>
+      )}
       <Text {...text}>{formatNumber(likeCount)}</Text>
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  button: {
+    minWidth: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 10,
+  },
+  card: { minHeight: MIN_TOUCH_SIZE, gap: 4 },
+  footer: { minHeight: 48, gap: 6 },
+});

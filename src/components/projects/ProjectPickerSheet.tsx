@@ -1,4 +1,4 @@
-import { MAX_SEARCH_LENGTH } from '@woolgather/domain/projects/filters';
+import { MAX_SEARCH_LENGTH } from '@woolgather/domain/projects/filter-names';
 import type { ProjectSummary } from '@woolgather/domain/projects/records';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { useState, type ReactElement } from 'react';

@@ -1,32 +1,27 @@
 import type { ReactElement } from 'react';
+import { createThemedStyles } from '../../theme/themedStyles';
+import { MIN_TOUCH_SIZE, RADII } from '../../theme/tokens';
 import { Icon, type IconComponent } from './Icon';
 import { Spinner } from './Spinner';
 import { Text, type Tone } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 import { useDoubleTapGuard } from './useDoubleTapGuard';
 
-const VARIANTS = {
-  primary: { tone: 'page', enabledClass: 'bg-ink', disabledClass: 'bg-well' },
-  secondary: {
-    tone: 'ink',
-    enabledClass: 'border border-edge',
-    disabledClass: 'border border-line',
-  },
-  danger: { tone: 'page', enabledClass: 'bg-danger', disabledClass: 'bg-well' },
-  ghost: { tone: 'ink', enabledClass: '', disabledClass: '' },
-  link: { tone: 'accent', enabledClass: '', disabledClass: '' },
-} satisfies Record<
-  string,
-  { tone: Tone; enabledClass: string; disabledClass: string }
->;
+const TONES = {
+  primary: 'page',
+  secondary: 'ink',
+  danger: 'page',
+  ghost: 'ink',
+  link: 'accent',
+} satisfies Record<string, Tone>;
 
 export interface ButtonProps extends Omit<
   TouchableProps,
-  'children' | 'onPress'
+  'children' | 'onPress' | 'style'
 > {
   label: string;
   onPress: () => void;
-  variant?: keyof typeof VARIANTS;
+  variant?: keyof typeof TONES;
   size?: 'regular' | 'small';
   icon?: IconComponent;
   /** Shows a spinner and ignores presses. */
@@ -44,16 +39,12 @@ export function Button({
   loading = false,
   disabled = false,
   subjectId,
-  className = '',
   ...props
 }: ButtonProps): ReactElement {
   const isGuarded = useDoubleTapGuard(subjectId);
-  const { tone: enabledTone, enabledClass, disabledClass } = VARIANTS[variant];
-  const tone = disabled ? 'soft' : enabledTone;
-  const sizeClass =
-    size === 'small'
-      ? 'min-h-touch px-3'
-      : `min-h-12 ${icon ? 'px-2.5' : 'px-4'}`;
+  const styles = useStyles();
+  const disabledStyles = useDisabledStyles();
+  const tone = disabled ? 'soft' : TONES[variant];
 
   return (
     <Touchable
@@ -61,7 +52,13 @@ export function Button({
       aria-busy={loading}
       disabled={disabled || loading || isGuarded}
       onPress={() => onPress()}
-      className={`flex-row items-center justify-center gap-2 rounded-md py-2 ${sizeClass} ${disabled ? disabledClass : enabledClass} ${className}`}
+      style={[
+        styles.button,
+        styles[size],
+        icon && size === 'regular' && styles.regularWithIcon,
+        styles[variant],
+        disabled && disabledStyles[variant],
+      ]}
       {...props}
     >
       {loading ? (
@@ -73,10 +70,38 @@ export function Button({
         variant={size === 'small' ? 'label' : 'body'}
         weight="semibold"
         tone={tone}
-        className="shrink text-center"
+        style={styles.label}
       >
         {label}
       </Text>
     </Touchable>
   );
 }
+
+const useStyles = createThemedStyles(colors => ({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    borderRadius: RADII.md,
+    paddingVertical: 8,
+  },
+  small: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 12 },
+  regular: { minHeight: 48, paddingHorizontal: 16 },
+  regularWithIcon: { paddingHorizontal: 10 },
+  primary: { backgroundColor: colors.ink },
+  secondary: { borderWidth: 1, borderColor: colors.edge },
+  danger: { backgroundColor: colors.danger },
+  ghost: {},
+  link: {},
+  label: { flexShrink: 1, textAlign: 'center' },
+}));
+
+const useDisabledStyles = createThemedStyles(colors => ({
+  primary: { backgroundColor: colors.well },
+  secondary: { borderColor: colors.line },
+  danger: { backgroundColor: colors.well },
+  ghost: {},
+  link: {},
+}));

@@ -1,5 +1,8 @@
 import { Children, type ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
+import { createThemedStyles } from '../../theme/themedStyles';
+import { RADII } from '../../theme/tokens';
+import { Box } from './Box';
 
 interface CardProps extends ViewProps {
   variant?: 'plain' | 'tinted';
@@ -8,19 +11,15 @@ interface CardProps extends ViewProps {
 /** A bordered surface with no padding of its own. */
 export function Card({
   variant = 'plain',
-  className = '',
+  style,
   ...props
 }: CardProps): ReactElement {
-  return (
-    <View
-      className={`overflow-hidden rounded-lg border border-line ${variant === 'tinted' ? 'bg-tint' : 'bg-card'} ${className}`}
-      {...props}
-    />
-  );
+  const styles = useStyles();
+  return <Box style={[styles.card, styles[variant], style]} {...props} />;
 }
 
 export function Divider(): ReactElement {
-  return <View className="h-px bg-line" />;
+  return <Box style={useStyles().divider} />;
 }
 
 /** A card of rows with a hairline between each two. The card clips the hairline above the first row. */
@@ -54,3 +53,15 @@ export function ListGroupItem({
     />
   );
 }
+
+const useStyles = createThemedStyles(colors => ({
+  card: {
+    overflow: 'hidden',
+    borderRadius: RADII.lg,
+    borderWidth: 1,
+    borderColor: colors.line,
+  },
+  plain: { backgroundColor: colors.card },
+  tinted: { backgroundColor: colors.tint },
+  divider: { height: 1, backgroundColor: colors.line },
+}));

@@ -1,10 +1,17 @@
 import { XIcon } from 'phosphor-react-native/src/icons/X';
-import type { ReactElement, ReactNode } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { t } from '../../i18n';
+import { createThemedStyles } from '../../theme/themedStyles';
+import { MIN_TOUCH_SIZE, RADII } from '../../theme/tokens';
+import { Box } from './Box';
+import { Deferred } from './Deferred';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
+
+/** About as many chips as a phone shows in a row. The others mount after the first frame. */
+const FIRST_FRAME_CHIP_COUNT = 5;
 
 export interface ChipProps extends Pick<TouchableProps, 'role' | 'aria-label'> {
   label: string;
@@ -27,25 +34,24 @@ export function Chip({
   trailingIcon,
   ...props
 }: ChipProps): ReactElement {
+  const styles = useStyles();
   const tone = selected ? 'page' : 'ink';
   return (
     <Touchable
       role={role}
       aria-checked={role === 'button' ? undefined : selected}
       onPress={() => onPress()}
-      className="max-w-full py-1"
+      style={styles.target}
       {...props}
     >
-      <View
-        className={`min-h-9 min-w-touch flex-row items-center justify-center gap-1.5 rounded-md border px-3 py-1 ${selected ? 'border-ink bg-ink' : 'border-edge bg-transparent'}`}
-      >
+      <Box style={[styles.outline, selected && styles.selected]}>
         {leading}
         {icon && <Icon icon={icon} size={16} tone={tone} />}
-        <Text variant="label" weight="medium" tone={tone} className="shrink">
+        <Text variant="label" weight="medium" tone={tone} style={styles.label}>
           {label}
         </Text>
         {trailingIcon && <Icon icon={trailingIcon} size={14} tone={tone} />}
-      </View>
+      </Box>
     </Touchable>
   );
 }
@@ -77,6 +83,7 @@ export function ChipGroup({ children }: { children: ReactNode }): ReactElement {
 
 /** One line of chips that scrolls sideways, out through its parent's 16 dp padding. */
 export function ChipRow({ children }: { children: ReactNode }): ReactElement {
+  const chips = Children.toArray(children);
   return (
     <View className="-mx-4">
       <ScrollView
@@ -84,8 +91,31 @@ export function ChipRow({ children }: { children: ReactNode }): ReactElement {
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
       >
-        <View className="flex-row items-center gap-2 px-4">{children}</View>
+        <View className="flex-row items-center gap-2 px-4">
+          <Deferred placeholder={chips.slice(0, FIRST_FRAME_CHIP_COUNT)}>
+            {chips}
+          </Deferred>
+        </View>
       </ScrollView>
     </View>
   );
 }
+
+const useStyles = createThemedStyles(colors => ({
+  target: { maxWidth: '100%', paddingVertical: 4 },
+  outline: {
+    minHeight: 36,
+    minWidth: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    borderRadius: RADII.md,
+    borderWidth: 1,
+    borderColor: colors.edge,
+    paddingHorizontal: 12,
+    paddingVertical: 4,
+  },
+  selected: { borderColor: colors.ink, backgroundColor: colors.ink },
+  label: { flexShrink: 1 },
+}));

@@ -1,9 +1,10 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useResponsive } from '../../hooks/useResponsive';
 import { t } from '../../i18n';
+import { Box } from './Box';
 import { useErrorRef } from './errorReveal';
-import { SectionLabel } from './Section';
+import { LabelRow, SectionLabel } from './Section';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -41,20 +42,20 @@ export function Field({
   hint,
   optional = false,
   hideLabel = false,
-  className = '',
+  className,
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
   return (
-    <View className={`gap-2 ${className}`}>
+    <Box className={className} style={styles.field}>
       {!hideLabel && (
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <LabelRow>
           <SectionLabel role="none">{label}</SectionLabel>
           {optional && (
             <Text variant="micro" tone="soft">
               {t('Optional')}
             </Text>
           )}
-        </View>
+        </LabelRow>
       )}
       {children}
       <ErrorText message={error} />
@@ -63,7 +64,7 @@ export function Field({
           {hint}
         </Text>
       ) : null}
-    </View>
+    </Box>
   );
 }
 
@@ -78,3 +79,5 @@ export function FieldRow({ children }: { children: ReactNode }): ReactElement {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ field: { gap: 8 } });

@@ -2,9 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { t } from '../../i18n';
 import { MAX_BAR_FONT_SCALE } from '../../theme/tokens';
+import { Box } from './Box';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -33,9 +34,7 @@ export function Header({
   const isRoot = variant === 'root';
 
   return (
-    <View
-      className={`min-h-14 flex-row items-center gap-1 py-1.5 pr-1.5 ${isRoot ? 'pl-4' : 'pl-1.5'}`}
-    >
+    <Box style={[styles.bar, isRoot && styles.rootBar]}>
       {!isRoot && (
         <IconButton
           icon={variant === 'close' ? XIcon : CaretLeftIcon}
@@ -43,7 +42,7 @@ export function Header({
           onPress={onBack ?? navigation.goBack}
         />
       )}
-      <View className="flex-1">
+      <Box style={styles.title}>
         {children}
         {title ? (
           <Text
@@ -65,8 +64,21 @@ export function Header({
             {subtitle}
           </Text>
         ) : null}
-      </View>
-      <View className="flex-row items-center">{actions}</View>
-    </View>
+      </Box>
+      <Box style={styles.actions}>{actions}</Box>
+    </Box>
   );
 }
+
+const styles = StyleSheet.create({
+  bar: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    padding: 6,
+  },
+  rootBar: { paddingLeft: 16 },
+  title: { flex: 1 },
+  actions: { flexDirection: 'row', alignItems: 'center' },
+});

@@ -29,9 +29,12 @@ export const Icon = memo(function IconContent({
     MAX_ICON_SCALE,
   );
   return (
-    <View aria-hidden>
-      <Glyph size={size * scale} color={colors[tone]} weight={weight} />
-    </View>
+    <Glyph
+      aria-hidden
+      size={size * scale}
+      color={colors[tone]}
+      weight={weight}
+    />
   );
 });
 

@@ -1,25 +1,27 @@
 import type { ReactElement } from 'react';
 import { t } from '../../i18n';
+import { addOpacity, createThemedStyles } from '../../theme/themedStyles';
+import { MIN_TOUCH_SIZE, RADII } from '../../theme/tokens';
 import { Badge } from './Badge';
 import { Icon, type IconProps } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
-const VARIANTS = {
-  plain: { tone: 'ink', className: '' },
-  outlined: { tone: 'ink', className: 'rounded-md border border-edge' },
-  filled: { tone: 'page', className: 'rounded-full bg-ink' },
+const TONES = {
+  plain: 'ink',
+  outlined: 'ink',
+  filled: 'page',
   /** Over a photo. */
-  floating: { tone: 'ink', className: 'rounded-full bg-card/90' },
+  floating: 'ink',
   /** Over a video or a black backdrop. */
-  overlay: { tone: 'white', className: 'rounded-full bg-black/60' },
+  overlay: 'white',
 } as const;
 
 export interface IconButtonProps
-  extends IconProps, Omit<TouchableProps, 'children' | 'onPress'> {
+  extends IconProps, Omit<TouchableProps, 'children' | 'onPress' | 'style'> {
   /** Read by screen readers. */
   label: string;
   onPress: () => void;
-  variant?: keyof typeof VARIANTS;
+  variant?: keyof typeof TONES;
   badgeCount?: number;
 }
 
@@ -28,18 +30,15 @@ export function IconButton({
   label,
   onPress,
   variant = 'plain',
-  tone = VARIANTS[variant].tone,
+  tone = TONES[variant],
   size = variant === 'plain' ? 24 : 20,
   weight,
   badgeCount = 0,
   disabled,
-  className = '',
   ...props
 }: IconButtonProps): ReactElement {
-  const variantClass =
-    disabled && variant === 'filled'
-      ? 'rounded-full bg-well'
-      : VARIANTS[variant].className;
+  const styles = useStyles();
+  const isMuted = disabled && variant === 'filled';
 
   return (
     <Touchable
@@ -51,7 +50,7 @@ export function IconButton({
       pressedScale={0.9}
       disabled={disabled}
       onPress={() => onPress()}
-      className={`h-touch w-touch items-center justify-center ${variantClass} ${className}`}
+      style={[styles.button, styles[variant], isMuted && styles.muted]}
       {...props}
     >
       <Icon
@@ -64,3 +63,28 @@ export function IconButton({
     </Touchable>
   );
 }
+
+const useStyles = createThemedStyles(colors => ({
+  button: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  plain: {},
+  outlined: {
+    borderRadius: RADII.md,
+    borderWidth: 1,
+    borderColor: colors.edge,
+  },
+  filled: { borderRadius: RADII.full, backgroundColor: colors.ink },
+  floating: {
+    borderRadius: RADII.full,
+    backgroundColor: addOpacity(colors.card, 0.9),
+  },
+  overlay: {
+    borderRadius: RADII.full,
+    backgroundColor: addOpacity(colors.black, 0.6),
+  },
+  muted: { backgroundColor: colors.well },
+}));

@@ -7,14 +7,17 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native';
+import { createThemedStyles } from '../../theme/themedStyles';
 import { useTheme } from '../../theme/ThemeProvider';
 import {
   FONT_FAMILIES,
   LETTER_SPACING_EM,
   MIN_TOUCH_SIZE,
+  RADII,
   TYPE_SCALE,
 } from '../../theme/tokens';
+import { Box } from './Box';
 import { IsInSheetContext } from './overlayContexts';
 
 type NativeInputProps = TextInputProps & { ref?: Ref<TextInput> };
@@ -30,31 +33,37 @@ export function Input({
   invalid = false,
   leading,
   trailing,
-  className = '',
+  className,
   style,
   onFocus,
   onBlur,
   ...props
 }: InputProps): ReactElement {
   const { colors, scheme } = useTheme();
+  const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   // A sheet rises above the keyboard only for its own input component.
   const NativeInput = (
     useContext(IsInSheetContext) ? BottomSheetTextInput : TextInput
   ) as ComponentType<NativeInputProps>;
-  const validBorderClass = isFocused ? 'border-ink' : 'border-edge';
 
   return (
-    <View
-      className={`flex-row items-center rounded-md border bg-card ${invalid ? 'border-danger' : validBorderClass} ${className}`}
+    <Box
+      className={className}
+      style={[
+        styles.box,
+        isFocused && styles.focused,
+        invalid && styles.invalid,
+      ]}
     >
-      {leading ? <View className="-mr-1 pl-3">{leading}</View> : null}
+      {leading ? <Box style={styles.leading}>{leading}</Box> : null}
       <NativeInput
+        cssInterop={false}
         placeholderTextColor={colors.soft}
         cursorColor={colors.accent}
         keyboardAppearance={scheme}
         textAlignVertical={props.multiline ? 'top' : 'center'}
-        style={[styles.input, { color: colors.ink }, style]}
+        style={[styles.input, style]}
         onFocus={event => {
           setIsFocused(true);
           onFocus?.(event);
@@ -66,13 +75,24 @@ export function Input({
         {...props}
       />
       {trailing}
-    </View>
+    </Box>
   );
 }
 
 const [fontSize] = TYPE_SCALE.body;
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(colors => ({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: RADII.md,
+    borderWidth: 1,
+    borderColor: colors.edge,
+    backgroundColor: colors.card,
+  },
+  focused: { borderColor: colors.ink },
+  invalid: { borderColor: colors.danger },
+  leading: { marginRight: -4, paddingLeft: 12 },
   input: {
     flex: 1,
     minWidth: 0,
@@ -83,5 +103,6 @@ const styles = StyleSheet.create({
     fontFamily: FONT_FAMILIES.regular,
     fontSize,
     letterSpacing: fontSize * LETTER_SPACING_EM,
+    color: colors.ink,
   },
-});
+}));

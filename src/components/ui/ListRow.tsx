@@ -1,7 +1,8 @@
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useResponsive } from '../../hooks/useResponsive';
+import { Box } from './Box';
 import { Icon, type IconComponent } from './Icon';
 import { Text, type Tone } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -41,7 +42,7 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const { hasLargeText } = useResponsive();
   const titleTone = touchableProps.disabled ? 'soft' : tone;
-  const className = `min-h-[52px] flex-row items-center gap-3 py-2.5 ${flush ? '' : 'px-3'}`;
+  const style = [styles.row, !flush && styles.padded];
   const details = (
     <>
       {value ? (
@@ -60,7 +61,7 @@ export function ListRow({
     <>
       {leading}
       {icon && <Icon icon={icon} size={22} tone={titleTone} />}
-      <View className="flex-1">
+      <Box style={styles.text}>
         <Text weight={subtitle ? 'semibold' : 'medium'} tone={titleTone}>
           {title}
         </Text>
@@ -70,7 +71,7 @@ export function ListRow({
           </Text>
         ) : null}
         {hasLargeText && <View className="items-start">{details}</View>}
-      </View>
+      </Box>
       {!hasLargeText && details}
       {trailing}
     </>
@@ -79,13 +80,25 @@ export function ListRow({
   return onPress ? (
     <Touchable
       pressedScale={0.99}
-      className={className}
+      style={style}
       onPress={() => onPress()}
       {...touchableProps}
     >
       {content}
     </Touchable>
   ) : (
-    <View className={className}>{content}</View>
+    <Box style={style}>{content}</Box>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingVertical: 10,
+  },
+  padded: { paddingHorizontal: 12 },
+  text: { flex: 1 },
+});

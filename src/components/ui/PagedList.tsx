@@ -119,7 +119,7 @@ export function PagedList<Item>({
   const { columnPadding } = useResponsive();
   const { divider, handleScroll } = useScrollDivider(onScroll);
   // When items arrive, those in view show before those past the edges are mounted.
-  const drawDistance = useDeferredValue(list.items ? DRAW_DISTANCE : 0);
+  const drawDistance = useDeferredValue(list.items ? DRAW_DISTANCE : 0, 0);
   const pendingState = list.error ? (
     <ErrorState error={list.error} onRetry={list.refresh} />
   ) : (

@@ -1,7 +1,11 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
 import { useDevice } from '../../contexts/DeviceContext';
 import { useAppSelector } from '../../store/hooks';
+import { addOpacity, createThemedStyles } from '../../theme/themedStyles';
+import { Box } from './Box';
+
+const PLACEHOLDER_OPACITY = 0.6;
 
 interface PhotoProps extends ViewProps {
   uri: string;
@@ -29,20 +33,18 @@ export function Photo({
   uri,
   label,
   placeholderColor,
-  className = '',
+  style,
   children,
   ...props
 }: PhotoProps): ReactElement {
   const { RemoteImage } = useDevice();
   const [failedUri, setFailedUri] = useState<string>();
+  const styles = useStyles();
+  const placeholderStyle = placeholderColor && {
+    backgroundColor: addOpacity(placeholderColor, PLACEHOLDER_OPACITY),
+  };
   return (
-    <View className={`overflow-hidden bg-well ${className}`} {...props}>
-      {placeholderColor ? (
-        <View
-          className="absolute inset-0 opacity-60"
-          style={{ backgroundColor: placeholderColor }}
-        />
-      ) : null}
+    <Box style={[styles.frame, placeholderStyle, style]} {...props}>
       {uri === failedUri ? (
         <ConnectListener onConnect={() => setFailedUri(undefined)} />
       ) : (
@@ -55,6 +57,10 @@ export function Photo({
         />
       )}
       {children}
-    </View>
+    </Box>
   );
 }
+
+const useStyles = createThemedStyles(colors => ({
+  frame: { overflow: 'hidden', backgroundColor: colors.well },
+}));

@@ -1,19 +1,16 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  withSpring,
-} from 'react-native-reanimated';
-import { SPRINGS } from '../../animations/springs';
-
-const FILL_CLASSES = { accent: 'bg-accent', good: 'bg-good', ink: 'bg-ink' };
+import Animated from 'react-native-reanimated';
+import { useMotionStyle } from '../../animations/motionStyles';
+import { createThemedStyles } from '../../theme/themedStyles';
+import { RADII } from '../../theme/tokens';
+import { Box } from './Box';
 
 interface ProgressBarProps {
   /** From 0 to 100. */
   percent: number;
   /** Read by screen readers. */
   label: string;
-  tone?: keyof typeof FILL_CLASSES;
+  tone?: 'accent' | 'good' | 'ink';
   className?: string;
 }
 
@@ -21,26 +18,42 @@ export function ProgressBar({
   percent,
   label,
   tone = 'accent',
-  className = '',
+  className,
 }: ProgressBarProps): ReactElement {
+  const styles = useStyles();
+  const transitionStyle = useMotionStyle('progress');
   const roundedPercent = Math.round(percent);
-  const fillStyle = useAnimatedStyle(() => ({
-    width: withSpring(`${roundedPercent}%` as const, SPRINGS.progress),
-  }));
 
   return (
-    <View
+    <Box
       accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={roundedPercent}
-      className={`overflow-hidden rounded-full bg-line ${className}`}
+      className={className}
+      style={styles.track}
     >
-      <Animated.View style={fillStyle}>
-        <View className={`h-1.5 rounded-full ${FILL_CLASSES[tone]}`} />
-      </Animated.View>
-    </View>
+      <Animated.View
+        style={[
+          styles.fill,
+          styles[tone],
+          { ...transitionStyle, width: `${roundedPercent}%` },
+        ]}
+      />
+    </Box>
   );
 }
+
+const useStyles = createThemedStyles(colors => ({
+  track: {
+    overflow: 'hidden',
+    borderRadius: RADII.full,
+    backgroundColor: colors.line,
+  },
+  fill: { height: 6, borderRadius: RADII.full },
+  accent: { backgroundColor: colors.accent },
+  good: { backgroundColor: colors.good },
+  ink: { backgroundColor: colors.ink },
+}));

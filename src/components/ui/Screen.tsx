@@ -6,9 +6,9 @@ import {
   type RefObject,
 } from 'react';
 import {
-  StyleSheet,
-  View,
+  ScrollView,
   type ScrollViewProps,
+  type View,
   type ViewProps,
 } from 'react-native';
 import {
@@ -19,7 +19,9 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset } from '../../hooks/useBottomInset';
-import { SCREEN_PADDING } from '../../theme/tokens';
+import { createThemedStyles } from '../../theme/themedStyles';
+import { MAX_COLUMN_WIDTH, SCREEN_PADDING } from '../../theme/tokens';
+import { Box } from './Box';
 import { ErrorRefsContext, useErrorReveal } from './errorReveal';
 import { useScrollDivider } from './useScrollDivider';
 
@@ -31,17 +33,14 @@ interface ScreenProps {
   header?: ReactNode;
   /** Pinned to the bottom, above the keyboard. */
   footer?: ReactNode;
+  /** For a screen with no text field of its own, which then opens without setting up keyboard tracking. */
+  ignoresKeyboard?: boolean;
   children?: ReactNode;
 }
 
 /** Centers its children at up to 600 dp. */
-export function Column({ className = '', ...props }: ViewProps): ReactElement {
-  return (
-    <View
-      className={`w-full max-w-column self-center ${className}`}
-      {...props}
-    />
-  );
+export function Column({ style, ...props }: ViewProps): ReactElement {
+  return <Box style={[useStyles().column, style]} {...props} />;
 }
 
 function ScreenFrame({
@@ -51,33 +50,34 @@ function ScreenFrame({
 }: ScrollScreenProps): ReactElement {
   const { top, left, right } = useSafeAreaInsets();
   const paddingTop = header || floatingHeader ? top : 0;
+  const styles = useStyles();
   return (
-    <View
-      className="flex-1 bg-page"
-      style={{ paddingTop, paddingLeft: left, paddingRight: right }}
+    <Box
+      style={[
+        styles.frame,
+        { paddingTop, paddingLeft: left, paddingRight: right },
+      ]}
     >
       {header}
       {floatingHeader ? (
-        <View className="absolute z-10" style={{ top, left, right }}>
+        <Box style={[styles.floatingHeader, { top, left, right }]}>
           {floatingHeader}
-        </View>
+        </Box>
       ) : null}
       {children}
-    </View>
+    </Box>
   );
 }
 
 function ScreenFooter({ children, onLayout }: ViewProps): ReactElement {
   const bottomInset = useBottomInset();
+  const styles = useStyles();
   return (
-    <View
-      className="border-t border-line bg-page"
-      style={{ paddingBottom: bottomInset }}
-    >
-      <Column className="gap-2 px-4 py-3" onLayout={onLayout}>
+    <Box style={[styles.footer, { paddingBottom: bottomInset }]}>
+      <Column style={styles.footerColumn} onLayout={onLayout}>
         {children}
       </Column>
-    </View>
+    </Box>
   );
 }
 
@@ -85,19 +85,30 @@ function ScreenFooter({ children, onLayout }: ViewProps): ReactElement {
 export function Screen({
   header,
   footer,
+  ignoresKeyboard = false,
   children,
 }: ScreenProps): ReactElement {
   const bottomInset = useBottomInset();
+  const styles = useStyles();
+  const content = (
+    <>
+      <Box style={styles.fill}>{children}</Box>
+      {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
+    </>
+  );
   return (
     <ScreenFrame header={header}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-bottomInset}
-        style={styles.fill}
-      >
-        <View className="flex-1">{children}</View>
-        {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
-      </KeyboardAvoidingView>
+      {ignoresKeyboard ? (
+        content
+      ) : (
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-bottomInset}
+          style={styles.fill}
+        >
+          {content}
+        </KeyboardAvoidingView>
+      )}
     </ScreenFrame>
   );
 }
@@ -115,6 +126,7 @@ interface ScrollScreenProps
 export function ScrollScreen({
   header,
   footer,
+  ignoresKeyboard = false,
   hero,
   floatingHeader,
   scrollRef: givenScrollRef,
@@ -123,6 +135,7 @@ export function ScrollScreen({
   children,
 }: ScrollScreenProps): ReactElement {
   const bottomInset = useBottomInset();
+  const styles = useStyles();
   const ownScrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const scrollRef = givenScrollRef ?? ownScrollRef;
   const contentRef = useRef<View>(null);
@@ -130,11 +143,14 @@ export function ScrollScreen({
   const [footerHeight, setFooterHeight] = useState(0);
   const { divider, handleScroll } = useScrollDivider(onScroll);
   const paddingBottom = SCREEN_PADDING + (footer ? 0 : bottomInset);
+  const Scroller = (
+    ignoresKeyboard ? ScrollView : KeyboardAwareScrollView
+  ) as typeof KeyboardAwareScrollView;
 
   return (
     <ScreenFrame header={header} floatingHeader={floatingHeader}>
       {header ? divider : null}
-      <KeyboardAwareScrollView
+      <Scroller
         ref={scrollRef}
         // A hardware keyboard can then scroll a page that has no controls.
         tabIndex={0}
@@ -145,13 +161,13 @@ export function ScrollScreen({
         style={styles.fill}
         contentContainerStyle={styles.grow}
       >
-        <View ref={contentRef} className="grow">
+        <Box ref={contentRef} style={styles.grow}>
           {hero}
-          <Column className="grow gap-5 px-4 pt-2" style={{ paddingBottom }}>
+          <Column style={[styles.content, { paddingBottom }]}>
             <ErrorRefsContext value={errorRefs}>{children}</ErrorRefsContext>
           </Column>
-        </View>
-      </KeyboardAwareScrollView>
+        </Box>
+      </Scroller>
       {footer ? (
         <KeyboardStickyView offset={{ opened: bottomInset }}>
           <ScreenFooter
@@ -165,7 +181,26 @@ export function ScrollScreen({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(colors => ({
+  column: { width: '100%', maxWidth: MAX_COLUMN_WIDTH, alignSelf: 'center' },
+  frame: { flex: 1, backgroundColor: colors.page },
+  floatingHeader: { position: 'absolute', zIndex: 10 },
+  content: {
+    flexGrow: 1,
+    gap: 20,
+    paddingHorizontal: SCREEN_PADDING,
+    paddingTop: 8,
+  },
+  footer: {
+    borderTopWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.page,
+  },
+  footerColumn: {
+    gap: 8,
+    paddingHorizontal: SCREEN_PADDING,
+    paddingVertical: 12,
+  },
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
-});
+}));

@@ -1,21 +1,24 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from './Box';
 import { Text, type TextProps } from './Text';
 
-export function SectionLabel({
-  className = '',
-  ...props
-}: TextProps): ReactElement {
+export function SectionLabel({ style, ...props }: TextProps): ReactElement {
   return (
     <Text
       role="heading"
       variant="micro"
       weight="semibold"
       tone="soft"
-      className={`uppercase tracking-[0.3px] ${className}`}
+      style={[styles.label, style]}
       {...props}
     />
   );
+}
+
+/** A label, and what stands at the end of its line. */
+export function LabelRow({ children }: { children: ReactNode }): ReactElement {
+  return <Box style={styles.labelRow}>{children}</Box>;
 }
 
 interface SectionProps {
@@ -31,12 +34,25 @@ export function Section({
   children,
 }: SectionProps): ReactElement {
   return (
-    <View className="gap-2">
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-        <SectionLabel className="shrink">{title}</SectionLabel>
+    <Box style={styles.section}>
+      <LabelRow>
+        <SectionLabel style={styles.title}>{title}</SectionLabel>
         {trailing}
-      </View>
+      </LabelRow>
       {children}
-    </View>
+    </Box>
   );
 }
+
+const styles = StyleSheet.create({
+  label: { textTransform: 'uppercase', letterSpacing: 0.3 },
+  labelRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 8,
+  },
+  section: { gap: 8 },
+  title: { flexShrink: 1 },
+});

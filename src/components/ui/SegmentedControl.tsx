@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { createThemedStyles } from '../../theme/themedStyles';
 import { useTheme } from '../../theme/ThemeProvider';
-import { MAX_BAR_FONT_SCALE } from '../../theme/tokens';
+import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, RADII } from '../../theme/tokens';
+import { Box } from './Box';
 import type { Option } from './options';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -21,16 +22,14 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
-  const selectedClass = useTheme().scheme === 'dark' ? 'bg-edge' : 'bg-card';
+  const styles = useStyles();
+  const selectedStyle =
+    useTheme().scheme === 'dark' ? styles.selectedDark : styles.selectedLight;
   // Two labels still fit at full scale.
   const maxFontScale = options.length > 2 ? MAX_BAR_FONT_SCALE : undefined;
 
   return (
-    <View
-      role="radiogroup"
-      aria-label={label}
-      className="flex-row flex-wrap rounded-md bg-well px-[3px]"
-    >
+    <Box role="radiogroup" aria-label={label} style={styles.group}>
       {options.map(option => {
         const isSelected = option.value === value;
         return (
@@ -39,11 +38,9 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            className="min-h-touch min-w-touch grow py-[3px]"
+            style={styles.target}
           >
-            <View
-              className={`grow items-center justify-center rounded-[8px] px-1.5 ${isSelected ? selectedClass : 'bg-well'}`}
-            >
+            <Box style={[styles.segment, isSelected && selectedStyle]}>
               <Text
                 variant="label"
                 weight={isSelected ? 'semibold' : 'medium'}
@@ -52,10 +49,35 @@ export function SegmentedControl<Value extends string>({
               >
                 {option.label}
               </Text>
-            </View>
+            </Box>
           </Touchable>
         );
       })}
-    </View>
+    </Box>
   );
 }
+
+const useStyles = createThemedStyles(colors => ({
+  group: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: RADII.md,
+    backgroundColor: colors.well,
+    paddingHorizontal: 3,
+  },
+  target: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    flexGrow: 1,
+    paddingVertical: 3,
+  },
+  segment: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 8,
+    paddingHorizontal: 6,
+  },
+  selectedLight: { backgroundColor: colors.card },
+  selectedDark: { backgroundColor: colors.edge },
+}));

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { addOpacity, createThemedStyles } from '../../theme/themedStyles';
+import { RADII } from '../../theme/tokens';
+import { Box } from './Box';
 import { Icon, type IconComponent } from './Icon';
 import { Text, type Tone } from './Text';
 
@@ -18,18 +20,30 @@ export function Tag({
   icon,
   variant = 'outlined',
   tone = variant === 'overlay' ? 'white' : 'soft',
-  className = '',
+  className,
 }: TagProps): ReactElement {
-  const variantClass =
-    variant === 'overlay' ? 'bg-black/70' : 'border border-edge';
+  const styles = useStyles();
   return (
-    <View
-      className={`shrink flex-row items-center gap-1 rounded-sm px-2 py-0.5 ${variantClass} ${className}`}
-    >
+    <Box className={className} style={[styles.tag, styles[variant]]}>
       {icon && <Icon icon={icon} size={12} tone={tone} weight="fill" />}
-      <Text variant="micro" weight="medium" tone={tone} className="shrink">
+      <Text variant="micro" weight="medium" tone={tone} style={styles.label}>
         {label}
       </Text>
-    </View>
+    </Box>
   );
 }
+
+const useStyles = createThemedStyles(colors => ({
+  tag: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    borderRadius: RADII.sm,
+    paddingHorizontal: 8,
+    paddingVertical: 2,
+  },
+  outlined: { borderWidth: 1, borderColor: colors.edge },
+  overlay: { backgroundColor: addOpacity(colors.black, 0.7) },
+  label: { flexShrink: 1 },
+}));

@@ -1,41 +1,24 @@
 import type { ReactElement } from 'react';
 import {
+  StyleSheet,
   Text as NativeText,
   type TextProps as NativeTextProps,
+  type TextStyle,
 } from 'react-native';
-import type { FontWeight, TextVariant } from '../../theme/tokens';
+import { createThemedStyles } from '../../theme/themedStyles';
+import {
+  FONT_FAMILIES,
+  LETTER_SPACING_EM,
+  TYPE_SCALE,
+  type ColorRole,
+  type FontWeight,
+  type TextVariant,
+} from '../../theme/tokens';
 
-// Tailwind finds classes by scanning the source, so each one is written out.
-const SIZE_CLASSES: Record<TextVariant, string> = {
-  display: 'text-display',
-  title: 'text-title',
-  heading: 'text-heading',
-  lead: 'text-lead',
-  body: 'text-body',
-  label: 'text-label',
-  caption: 'text-caption',
-  micro: 'text-micro',
-};
-
-const WEIGHT_CLASSES: Record<FontWeight, string> = {
-  regular: 'font-regular',
-  medium: 'font-medium',
-  semibold: 'font-semibold',
-  bold: 'font-bold',
-};
-
-const TONE_CLASSES = {
-  ink: 'text-ink',
-  soft: 'text-soft',
-  accent: 'text-accent',
-  good: 'text-good',
-  caution: 'text-caution',
-  danger: 'text-danger',
-  page: 'text-page',
-  white: 'text-white',
-  black: 'text-black',
-};
-export type Tone = keyof typeof TONE_CLASSES;
+export type Tone = Exclude<
+  ColorRole,
+  'card' | 'well' | 'line' | 'edge' | 'tint' | 'marker'
+>;
 
 const DEFAULT_WEIGHTS: Partial<Record<TextVariant, FontWeight>> = {
   display: 'bold',
@@ -55,13 +38,43 @@ export function Text({
   variant = 'body',
   weight = DEFAULT_WEIGHTS[variant] ?? 'regular',
   tone = 'ink',
-  className = '',
+  style,
   ...props
 }: TextProps): ReactElement {
+  const toneStyle = useToneStyles()[tone];
   return (
     <NativeText
-      className={`${SIZE_CLASSES[variant]} ${WEIGHT_CLASSES[weight]} ${TONE_CLASSES[tone]} ${className}`}
       {...props}
+      cssInterop={props.className !== undefined}
+      style={[sizeStyles[variant], weightStyles[weight], toneStyle, style]}
     />
   );
 }
+
+function mapTokens<Name extends string, Value>(
+  tokens: Record<Name, Value>,
+  createStyle: (value: Value) => TextStyle,
+): Record<Name, TextStyle> {
+  return Object.fromEntries(
+    Object.entries<Value>(tokens).map(([name, value]) => [
+      name,
+      createStyle(value),
+    ]),
+  ) as Record<Name, TextStyle>;
+}
+
+const sizeStyles = StyleSheet.create(
+  mapTokens(TYPE_SCALE, ([fontSize, lineHeight]) => ({
+    fontSize,
+    lineHeight,
+    letterSpacing: fontSize * LETTER_SPACING_EM,
+  })),
+);
+
+const weightStyles = StyleSheet.create(
+  mapTokens(FONT_FAMILIES, fontFamily => ({ fontFamily })),
+);
+
+const useToneStyles = createThemedStyles(colors =>
+  mapTokens(colors, color => ({ color })),
+);

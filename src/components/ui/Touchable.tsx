@@ -1,17 +1,13 @@
 import { cssInterop } from 'nativewind';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import {
   Pressable,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSpring,
-} from 'react-native-reanimated';
-import { SPRINGS } from '../../animations/springs';
+import Animated from 'react-native-reanimated';
+import { useMotionStyle } from '../../animations/motionStyles';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
@@ -26,28 +22,37 @@ export interface TouchableProps extends Omit<
   children?: ReactNode;
 }
 
-/** A pressable that dips and springs back. It owns `opacity` and `transform`. */
-export function Touchable({
+function PressFeedback({
   pressedScale = 0.97,
   role = 'button',
   style,
   ...props
 }: TouchableProps): ReactElement {
-  const pressProgress = useSharedValue(0);
-  const pressStyle = useAnimatedStyle(() => ({
-    opacity: 1 - (1 - PRESSED_OPACITY) * pressProgress.get(),
-    transform: [{ scale: 1 - (1 - pressedScale) * pressProgress.get() }],
-  }));
+  // Undefined until the first press, so that mounting sets up no transition.
+  const [isPressed, setIsPressed] = useState<boolean>();
+  const transitionStyle = useMotionStyle(isPressed ? 'press' : 'release');
+  const pressStyle = isPressed !== undefined && {
+    ...transitionStyle,
+    opacity: isPressed ? PRESSED_OPACITY : 1,
+    transform: [{ scale: isPressed ? pressedScale : 1 }],
+  };
 
   return (
     <AnimatedPressable
       {...props}
       role={role}
       style={[style, pressStyle]}
-      onPressIn={() => pressProgress.set(withSpring(1, SPRINGS.press))}
-      onPressOut={() => pressProgress.set(withSpring(0, SPRINGS.release))}
+      onPressIn={() => setIsPressed(true)}
+      onPressOut={() => setIsPressed(false)}
     />
   );
 }
 
-cssInterop(Touchable, { className: 'style' });
+cssInterop(PressFeedback, { className: 'style' });
+
+/** A pressable that dips and springs back. It owns `opacity` and `transform`. */
+export function Touchable(props: TouchableProps): ReactElement {
+  return (
+    <PressFeedback {...props} cssInterop={props.className !== undefined} />
+  );
+}

@@ -1,6 +1,7 @@
 export { Avatar } from './Avatar';
 export { Badge } from './Badge';
 export { Banner, OfflineBanner, RefreshFailureBanner } from './Banner';
+export { Box } from './Box';
 export { Button, type ButtonProps } from './Button';
 export { Card, Divider, ListGroup, ListGroupItem } from './Card';
 export { Chip, ChipGroup, ChipRow, RemovableChip } from './Chip';

@@ -1,5 +1,5 @@
 import { joiResolver } from '@hookform/resolvers/joi';
-import { VALIDATION_OPTIONS } from '@woolgather/domain/validation/validate';
+import { bindOptions } from '@woolgather/domain/validation/validate';
 import type Joi from 'joi';
 import { useEffect } from 'react';
 import {
@@ -27,7 +27,7 @@ export function useSchemaForm<
   defaultValues: NoInfer<DefaultValues<Values>>,
   mode: UseFormProps['mode'] = 'onTouched',
 ): UseFormReturn<Values, unknown, Output> {
-  const resolver = joiResolver(schema as Joi.Schema, VALIDATION_OPTIONS, {
+  const resolver = joiResolver(bindOptions(schema) as Joi.Schema, undefined, {
     mode: 'sync',
   }) as Resolver<Values, unknown, Output>;
   const form = useForm({ resolver, defaultValues, mode });

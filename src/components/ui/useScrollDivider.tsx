@@ -1,16 +1,28 @@
-import type { ReactElement } from 'react';
 import {
-  StyleSheet,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
+import {
   View,
   type NativeScrollEvent,
   type NativeSyntheticEvent,
 } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-} from 'react-native-reanimated';
 
 type ScrollHandler = (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
+
+interface HairlineHandle {
+  setIsVisible: (isVisible: boolean) => void;
+}
+
+/** Holds its own state, so that a scroll never renders the list. */
+function Hairline({ ref }: { ref: Ref<HairlineHandle> }): ReactElement | null {
+  const [isVisible, setIsVisible] = useState(false);
+  useImperativeHandle(ref, () => ({ setIsVisible }), []);
+  return isVisible ? <View className="z-[1] -mb-px h-px bg-line" /> : null;
+}
 
 interface ScrollDivider {
   /** Goes directly before the scroll view. It takes no space. */
@@ -21,20 +33,12 @@ interface ScrollDivider {
 
 /** A hairline along the top of a scroll view that shows while content is scrolled under it. */
 export function useScrollDivider(onScroll?: ScrollHandler): ScrollDivider {
-  const opacity = useSharedValue(0);
-  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-
+  const hairlineRef = useRef<HairlineHandle>(null);
   return {
-    divider: (
-      <Animated.View style={[styles.divider, fadeStyle]}>
-        <View className="h-px bg-line" />
-      </Animated.View>
-    ),
+    divider: <Hairline ref={hairlineRef} />,
     handleScroll(event) {
-      opacity.set(event.nativeEvent.contentOffset.y > 0 ? 1 : 0);
+      hairlineRef.current?.setIsVisible(event.nativeEvent.contentOffset.y > 0);
       onScroll?.(event);
     },
   };
 }
-
-const styles = StyleSheet.create({ divider: { zIndex: 1, marginBottom: -1 } });

@@ -1,5 +1,5 @@
 import { validateInput } from '@woolgather/domain/validation/validate';
-import { fiberSchema } from '@woolgather/domain/yarn/fiber';
+import { fiberSchema } from '@woolgather/domain/yarn/schemas';
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { t } from '../../i18n';

@@ -2,10 +2,11 @@ import { convertHexToLab } from '@woolgather/domain/color/distance';
 import { convertLabToHex } from '@woolgather/domain/color/lab';
 import type { ColorPattern } from '@woolgather/domain/stash/color-patterns';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '../../theme/ThemeProvider';
 import { RADII } from '../../theme/tokens';
+import { Box } from '../ui';
 import { getStitchPaths, STITCH_HEIGHT, STITCH_WIDTH } from './stitchPaths';
 
 const MIN_COLUMN_COUNT = 3;
@@ -69,15 +70,17 @@ export const YarnSwatch = memo(function YarnSwatchContent({
   );
 
   return (
-    <View
+    <Box
       aria-hidden
-      className="overflow-hidden"
-      style={{
-        width,
-        height,
-        borderRadius,
-        backgroundColor: scaleBrightness(yarnColors[0], GAP_BRIGHTNESS),
-      }}
+      style={[
+        styles.frame,
+        {
+          width,
+          height,
+          borderRadius,
+          backgroundColor: scaleBrightness(yarnColors[0], GAP_BRIGHTNESS),
+        },
+      ]}
     >
       <Svg
         width={width}
@@ -105,6 +108,8 @@ export const YarnSwatch = memo(function YarnSwatchContent({
           />
         )}
       </Svg>
-    </View>
+    </Box>
   );
 });
+
+const styles = StyleSheet.create({ frame: { overflow: 'hidden' } });

@@ -3,7 +3,7 @@ import { CrownSimpleIcon } from 'phosphor-react-native/src/icons/CrownSimple';
 import { DotsThreeIcon } from 'phosphor-react-native/src/icons/DotsThree';
 import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
 import { FlagIcon } from 'phosphor-react-native/src/icons/Flag';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Linking, View } from 'react-native';
 import { COVER_STYLE } from '../../components/projects/ProjectCard';
 import { useSafetyActions } from '../../components/safety/useSafetyActions';
@@ -34,7 +34,11 @@ function AdPicture({ imageUrl }: Pick<Ad, 'imageUrl'>): ReactElement {
 }
 
 /** Takes one cell like a project, so the grid has no hole whatever its number of columns. */
-export function AdCard({ ad }: { ad: Ad }): ReactElement {
+export const AdCard = memo(function AdCardContent({
+  ad,
+}: {
+  ad: Ad;
+}): ReactElement {
   const runPremium = usePremiumAction();
   const showMenu = useActionMenu();
   const { openReport } = useSafetyActions();
@@ -107,4 +111,4 @@ export function AdCard({ ad }: { ad: Ad }): ReactElement {
       </View>
     </Card>
   );
-}
+});

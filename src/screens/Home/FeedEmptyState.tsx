@@ -1,10 +1,12 @@
+import type {
+  ProjectFilters,
+  ScopedFilters,
+} from '@woolgather/domain/projects/filters';
 import {
   FILTER_GROUPS,
   hasFilters,
   type FilterGroup,
-  type ProjectFilters,
-  type ScopedFilters,
-} from '@woolgather/domain/projects/filters';
+} from '@woolgather/domain/projects/filter-names';
 import type { Relaxation } from '@woolgather/domain/search/records';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { UsersIcon } from 'phosphor-react-native/src/icons/Users';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { MAX_SEARCH_LENGTH } from '@woolgather/domain/projects/filters';
+import { MAX_SEARCH_LENGTH } from '@woolgather/domain/projects/filter-names';
 import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
 import {
   memo,

@@ -13,12 +13,15 @@ import {
   FilterChip,
   type SetFilters,
 } from '../../components/filters/FilterChip';
-import { FilterSheet } from '../../components/filters/FilterSheet';
+import {
+  FilterSheet,
+  type FilterSheetProps,
+} from '../../components/filters/FilterSheet';
 import {
   isOptionSelected,
   listFilterOptions,
 } from '../../components/filters/filterValues';
-import { Chip, ChipRow, createOptions, Deferred } from '../../components/ui';
+import { Chip, ChipRow, createOptions } from '../../components/ui';
 import { t } from '../../i18n';
 
 export type FeedName = FeedSort | 'following';
@@ -28,6 +31,22 @@ const FEED_LABELS: Record<FeedName, string> = {
   following: 'Following',
   newest: 'Newest',
 };
+
+function FiltersChip(props: Omit<FilterSheetProps, 'onClose'>): ReactElement {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      <Chip
+        label={t('Filters')}
+        icon={SlidersHorizontalIcon}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <FilterSheet {...props} onClose={() => setIsSheetOpen(false)} />
+      )}
+    </>
+  );
+}
 
 interface FeedToolbarProps {
   feedName: FeedName;
@@ -44,15 +63,13 @@ export const FeedToolbar = memo(function FeedToolbarContent({
   onFeedChange,
   onFiltersChange,
 }: FeedToolbarProps): ReactElement {
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-
   return (
     <View>
       <ChipRow>
-        <Chip
-          label={t('Filters')}
-          icon={SlidersHorizontalIcon}
-          onPress={() => setIsSheetOpen(true)}
+        <FiltersChip
+          initialFilters={filters}
+          searchText={feedName === 'following' ? undefined : searchText}
+          onApply={onFiltersChange}
         />
         {createOptions(FEED_LABELS).map(({ value, label }) => (
           <Chip
@@ -63,28 +80,18 @@ export const FeedToolbar = memo(function FeedToolbarContent({
             onPress={() => onFeedChange(value)}
           />
         ))}
-        <Deferred>
-          {[...listFilterOptions('category'), ...listFilterOptions('craft')]
-            .filter(isToolbarOption)
-            .map(option => (
-              <FilterChip
-                key={option.value}
-                {...option}
-                selected={isOptionSelected(filters, option)}
-                onChange={onFiltersChange}
-              />
-            ))}
-        </Deferred>
+        {[...listFilterOptions('category'), ...listFilterOptions('craft')]
+          .filter(isToolbarOption)
+          .map(option => (
+            <FilterChip
+              key={option.value}
+              {...option}
+              selected={isOptionSelected(filters, option)}
+              onChange={onFiltersChange}
+            />
+          ))}
       </ChipRow>
       <ActiveFilterChips filters={filters} onChange={onFiltersChange} />
-      {isSheetOpen && (
-        <FilterSheet
-          initialFilters={filters}
-          searchText={feedName === 'following' ? undefined : searchText}
-          onApply={onFiltersChange}
-          onClose={() => setIsSheetOpen(false)}
-        />
-      )}
     </View>
   );
 });

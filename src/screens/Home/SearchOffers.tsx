@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { MAX_SEARCH_LENGTH } from '@woolgather/domain/projects/filters';
+import { MAX_SEARCH_LENGTH } from '@woolgather/domain/projects/filter-names';
 import type { PatternOffer } from '@woolgather/domain/search/records';
 import { BookOpenTextIcon } from 'phosphor-react-native/src/icons/BookOpenText';
 import { memo, type ReactElement, type ReactNode } from 'react';

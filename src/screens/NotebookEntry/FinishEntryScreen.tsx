@@ -11,7 +11,7 @@ import {
   defineArray,
   defineObject,
 } from '@woolgather/domain/validation/schema';
-import { yardsSchema } from '@woolgather/domain/yarn/length';
+import { yardsSchema } from '@woolgather/domain/yarn/schemas';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { FormDayField } from '../../components/FormDayField';

@@ -12,6 +12,7 @@ export function MyProfileScreen(): ReactElement {
 
   return (
     <Screen
+      ignoresKeyboard
       header={
         <Header
           title={t('Profile')}

@@ -94,6 +94,7 @@ export function ProjectDetailScreen({
   return (
     <ScrollScreen
       key={summary.id}
+      ignoresKeyboard
       floatingHeader={
         <ProjectTopBar
           summary={summary}

@@ -1,4 +1,4 @@
-import { MAX_PAGE_SIZE } from '@woolgather/domain/pagination';
+import { MAX_PAGE_SIZE } from '@woolgather/domain/limits';
 import {
   listLinesWithoutFiber,
   rankLines,

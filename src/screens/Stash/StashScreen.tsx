@@ -19,6 +19,7 @@ import {
   OfflineBanner,
   Screen,
   toggleValue,
+  useIsPastFirstFrame,
 } from '../../components/ui';
 import { usePreferences } from '../../hooks/usePreferences';
 import { useResponsive } from '../../hooks/useResponsive';
@@ -43,7 +44,11 @@ import { YarnList } from './YarnList';
 
 export function StashScreen(): ReactElement {
   const navigation = useNavigation();
-  const stash = useStash();
+  const loadedStash = useStash();
+  // The tab answers a tap before thousands of yarns are sorted and laid out.
+  const stash = useIsPastFirstFrame()
+    ? loadedStash
+    : { ...loadedStash, yarns: undefined, error: undefined };
   const { hasLargeText } = useResponsive();
   // A tile has no room for large text.
   const isGrid = !(usePreferences().showsStashAsList ?? hasLargeText);

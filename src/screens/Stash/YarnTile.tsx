@@ -2,7 +2,7 @@ import { listYarnColors } from '@woolgather/domain/stash/listing';
 import type { StashYarn } from '@woolgather/domain/stash/records';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { getYarnTitle } from '../../components/stash/stashText';
 import { Icon, Photo, Text, Touchable } from '../../components/ui';
 import { YarnSwatch } from '../../components/yarn/YarnSwatch';
@@ -46,8 +46,7 @@ export function YarnTile({
       aria-label={label}
       onPress={onPress}
       onLongPress={onLongPress}
-      className="mx-1.5 mb-3"
-      style={{ width }}
+      style={[styles.tile, { width }]}
     >
       {photoUrl ? (
         <Photo
@@ -67,7 +66,7 @@ export function YarnTile({
         variant="label"
         weight="semibold"
         numberOfLines={1}
-        className="mt-1"
+        style={styles.title}
       >
         {getYarnTitle(yarn)}
       </Text>
@@ -87,3 +86,8 @@ export function YarnTile({
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  tile: { marginHorizontal: TILE_GAP / 2, marginBottom: TILE_GAP },
+  title: { marginTop: 4 },
+});

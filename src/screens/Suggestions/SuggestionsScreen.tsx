@@ -1,3 +1,4 @@
+import { hasFilters } from '@woolgather/domain/projects/filter-names';
 import { isUsedUp } from '@woolgather/domain/stash/quantity';
 import type { Suggestion } from '@woolgather/domain/suggestions/records';
 import type {
@@ -9,7 +10,6 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ActiveFilterChips } from '../../components/filters/ActiveFilterChips';
 import { FilterSheet } from '../../components/filters/FilterSheet';
-import { hasFilters } from '../../components/filters/filterValues';
 import { useAdvancedFilterLapse } from '../../components/filters/useAdvancedFilterLapse';
 import { ReservedYarnToggle } from '../../components/stash/ReservedYarnToggle';
 import { StashSwatch } from '../../components/stash/StashSwatch';
@@ -147,6 +147,7 @@ export function SuggestionsScreen({
 
   return (
     <Screen
+      ignoresKeyboard
       header={
         <Header
           title={t('From your stash')}

@@ -12,6 +12,11 @@ import { t } from '../../i18n';
 const SCRIM_COLORS = ['rgba(0,0,0,0.7)', 'rgba(0,0,0,0)'];
 const MAX_TITLE_FONT_SCALE = 1.4;
 
+/** Apart from the frame, so that a change of focus does not render the videos. */
+function LightStatusBar(): ReactElement | null {
+  return useIsFocused() ? <StatusBar barStyle="light-content" /> : null;
+}
+
 interface PlayerFrameProps {
   /** A tab's title, shown in place of the back button. */
   title?: string;
@@ -27,7 +32,6 @@ export function PlayerFrame({
 }: PlayerFrameProps): ReactElement {
   const { Gradient } = useDevice();
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const { top, left, right } = useSafeAreaInsets();
   const [isMuted, setIsMuted] = useState(false);
 
@@ -36,7 +40,7 @@ export function PlayerFrame({
       className="flex-1 bg-black"
       style={{ paddingLeft: left, paddingRight: right }}
     >
-      {isFocused && <StatusBar barStyle="light-content" />}
+      <LightStatusBar />
       <View className="flex-1">{children(isMuted)}</View>
       <Gradient colors={SCRIM_COLORS} style={styles.scrim} />
       <View
