@@ -1,21 +1,18 @@
-import { getColorName } from '@woolgather/domain/color/names';
 import type { ProjectFilters } from '@woolgather/domain/projects/filters';
-import {
-  hasFilters,
-  MAX_FILTER_SWATCHES,
-} from '@woolgather/domain/projects/filter-names';
+import { hasFilters } from '@woolgather/domain/projects/filter-names';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useViewer } from '../../hooks/useViewer';
 import { t } from '../../i18n';
-import { Button, Deferred, Section, Sheet, Text, toggleValue } from '../ui';
-import { SwatchPicker } from '../yarn/SwatchPicker';
-import { WeightPicker } from '../yarn/WeightField';
+import { Button, Deferred, Sheet } from '../ui';
 import { AdvancedFilterFields } from './AdvancedFilterFields';
 import { getRangeErrors } from './advancedFilters';
-import { toggleFilter } from './filterValues';
 import { ListFilterSection } from './ListFilterSection';
 import { MatchCountText } from './MatchCountText';
+import {
+  PaletteFilterSection,
+  WeightFilterSection,
+} from './YarnFilterSections';
 
 export interface FilterSheetProps {
   initialFilters: ProjectFilters;
@@ -35,22 +32,12 @@ export function FilterSheet({
   onClose,
 }: FilterSheetProps): ReactElement {
   const [filters, setFilters] = useState(initialFilters);
-  const { weight = [], palette = [] } = filters;
   const binding = { filters, onChange: setFilters };
   const { premium } = useViewer();
   const [wasPremium] = useState(premium);
   // Someone who has just bought the advanced filters returns to find them at the top.
   const isJustUnlocked = premium && !wasPremium;
   const advancedFields = <AdvancedFilterFields {...binding} />;
-
-  // A swatch past the limit replaces the oldest one.
-  function toggleSwatch(hex: string): void {
-    const nextPalette = toggleValue(palette, hex).slice(-MAX_FILTER_SWATCHES);
-    setFilters({
-      ...filters,
-      palette: nextPalette.length > 0 ? nextPalette : undefined,
-    });
-  }
 
   function handleApply(): void {
     onApply(filters);
@@ -99,35 +86,14 @@ export function FilterSheet({
         <ListFilterSection title={t('Craft')} name="craft" {...binding} />
         {!omitsYarnFilters && (
           <>
-            <Section title={t('Yarn weight')}>
-              <WeightPicker
-                role="checkbox"
-                selectedWeights={weight}
-                onPress={value =>
-                  setFilters(toggleFilter(filters, 'weight', value))
-                }
-              />
-            </Section>
-            <Section
-              title={t('Palette')}
-              trailing={
-                <Text
-                  variant="micro"
-                  tone="soft"
-                  aria-live="polite"
-                  className="flex-1 text-right"
-                >
-                  {palette.map(hex => t(getColorName(hex))).join(', ') ||
-                    t('Up to {{limit}} colors', { limit: MAX_FILTER_SWATCHES })}
-                </Text>
-              }
-            >
-              <SwatchPicker
-                role="checkbox"
-                selectedHexes={palette}
-                onPress={toggleSwatch}
-              />
-            </Section>
+            <WeightFilterSection
+              weight={filters.weight}
+              onChange={setFilters}
+            />
+            <PaletteFilterSection
+              palette={filters.palette}
+              onChange={setFilters}
+            />
             <ListFilterSection
               title={t('Technique')}
               name="technique"

@@ -15,11 +15,12 @@ import {
 } from 'react';
 import {
   Button,
+  Deferred,
   EmptyState,
+  Header,
   OfflineBanner,
   Screen,
   toggleValue,
-  useIsPastFirstFrame,
 } from '../../components/ui';
 import { usePreferences } from '../../hooks/usePreferences';
 import { useResponsive } from '../../hooks/useResponsive';
@@ -42,13 +43,9 @@ import {
 import { StashToolbar } from './StashToolbar';
 import { YarnList } from './YarnList';
 
-export function StashScreen(): ReactElement {
+function StashContent(): ReactElement {
   const navigation = useNavigation();
-  const loadedStash = useStash();
-  // The tab answers a tap before thousands of yarns are sorted and laid out.
-  const stash = useIsPastFirstFrame()
-    ? loadedStash
-    : { ...loadedStash, yarns: undefined, error: undefined };
+  const stash = useStash();
   const { hasLargeText } = useResponsive();
   // A tile has no room for large text.
   const isGrid = !(usePreferences().showsStashAsList ?? hasLargeText);
@@ -181,5 +178,21 @@ export function StashScreen(): ReactElement {
         />
       )}
     </Screen>
+  );
+}
+
+/** The tab answers a tap before thousands of yarns are sorted and laid out. */
+export function StashScreen(): ReactElement {
+  return (
+    <Deferred
+      placeholder={
+        <Screen
+          ignoresKeyboard
+          header={<Header variant="root" title={t('Stash')} />}
+        />
+      }
+    >
+      <StashContent />
+    </Deferred>
   );
 }

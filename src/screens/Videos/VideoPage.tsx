@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDevice } from '../../contexts/DeviceContext';
 import { useBottomInset } from '../../hooks/useBottomInset';
@@ -17,7 +17,7 @@ export interface VideoPageProps extends VideoActionsProps {
   isVisible?: boolean;
 }
 
-export function VideoPage({
+export const VideoPage = memo(function VideoPageContent({
   video,
   isMuted,
   isVisible,
@@ -63,4 +63,4 @@ export function VideoPage({
       </View>
     </ThemeProvider>
   );
-}
+});
