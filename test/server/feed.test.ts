@@ -2,6 +2,7 @@ import { projectSummarySchema } from '@woolgather/domain/projects/records';
 import { secondsInDay } from 'date-fns/constants';
 import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { FeedService } from '../../server/src/feed/feed.service.ts';
 import { projects } from '../../server/src/projects/projects.table.ts';
 import { updateUser } from '../../server/src/users/users.queries.ts';
 import { getBody } from '../support/api-client.ts';
@@ -120,6 +121,27 @@ describe('visibility', () => {
       );
     },
   );
+
+  test('pages that share a statement each follow their own viewer’s blocks and likes', async () => {
+    const [blocker, liker] = await server.createUsers(2);
+    const { id } = await publishProject(maker);
+    await blocker.put(`/blocks/${maker.id}`);
+    await liker.put(`/projects/${id}/like`);
+    const pages = await Promise.all(
+      [liker, blocker, viewer, blocker, liker].map(user =>
+        server.app
+          .get(FeedService)
+          .listProjects(user, { sort: 'curated', limit: 20 }),
+      ),
+    );
+    expect(pages.map(page => page.items.map(item => item.liked))).toEqual([
+      [true],
+      [],
+      [false],
+      [],
+      [true],
+    ]);
+  });
 
   test('a hidden project stays in its maker’s own portfolio', async () => {
     await updateProject(await publishProject(maker), { status: 'hidden' });

@@ -1,4 +1,4 @@
-import { and, sql, type SQL } from 'drizzle-orm';
+import { and, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Database } from '../core/database/database.ts';
 import {
   isProjectVisible,
@@ -6,26 +6,29 @@ import {
   type ProjectSummaryQuery,
 } from '../projects/projects.queries.ts';
 import { getOrderTerms, isAfterValues, type FeedOrder } from './feed-order.ts';
+import type { PageFormat } from './feed-page.ts';
 
 /** `limit()` binds a parameter, which PostgreSQL takes as a tenth of all projects, so it would plan on every call. */
 function buildOrderWithLimit(order: FeedOrder, rowCount: number): SQL {
   return sql`${sql.join(getOrderTerms(order), sql`, `)} limit ${sql.raw(String(rowCount))}`;
 }
 
-/** The subquery hides the position from the planner, which then reuses one plan. */
-function isAfterPlaceholders(order: FeedOrder): SQL {
-  const afterValue = sql`(select ${sql.placeholder('afterValue')}::${sql.raw(order.column.getSQLType())})`;
-  return isAfterValues(order, afterValue, sql.placeholder('afterId'));
-}
-
-/** One viewer's feed without filters, with the placeholders `viewerId`, `afterValue` and `afterId`. */
+/** One viewer's page of the feed without filters. */
 export function buildFeedQuery(
   database: Database,
-  order: FeedOrder,
-  rowCount: number,
+  { order, rowCount }: PageFormat,
+  {
+    viewerId,
+    afterValue,
+    afterId,
+  }: Record<'viewerId' | 'afterValue' | 'afterId', SQLWrapper>,
 ): ProjectSummaryQuery {
-  const viewerId = sql.placeholder('viewerId');
   return selectProjectSummaries(database, viewerId)
-    .where(and(isProjectVisible(viewerId), isAfterPlaceholders(order)))
+    .where(
+      and(
+        isProjectVisible(viewerId),
+        isAfterValues(order, afterValue, afterId),
+      ),
+    )
     .orderBy(buildOrderWithLimit(order, rowCount));
 }

@@ -12,12 +12,13 @@ export function selectIdArray(placeholderName: string): SQL {
  * Gives the loads of one event-loop turn to a single call of `loadBatch`, which returns their values in order. Nothing
  * is cached: the call starts after every request in it has arrived.
  */
-export function createBatchLoader<Value>(
-  loadBatch: (ids: readonly string[]) => Promise<Value[]>,
-): DataLoader<string, Value> {
+export function createBatchLoader<Value, Key = string>(
+  loadBatch: (keys: readonly Key[]) => Promise<Value[]>,
+  maxBatchSize: number = MAX_BATCH_SIZE,
+): DataLoader<Key, Value> {
   return new DataLoader(loadBatch, {
     cache: false,
-    maxBatchSize: MAX_BATCH_SIZE,
+    maxBatchSize,
     batchScheduleFn: dispatch => setImmediate(dispatch),
   });
 }

@@ -1,9 +1,10 @@
-import pLimit, { type LimitFunction } from 'p-limit';
 import { TooManyRequestsError } from '../errors.ts';
 
+// Not p-limit: most requests create a queue, and its accessors outlive minor garbage collections.
 interface KeyQueue {
-  limitConcurrency: LimitFunction;
+  /** Running and waiting. */
   taskCount: number;
+  startCallbacks: (() => void)[];
 }
 
 /** Runs each key's tasks in order, `concurrency` at a time. */
@@ -20,18 +21,19 @@ export class KeyedLimiter {
     key: string,
     task: () => Promise<Result>,
   ): Promise<Result> {
-    const queue = this.queues.get(key) ?? {
-      limitConcurrency: pLimit(this.concurrency),
-      taskCount: 0,
-    };
+    const queue = this.queues.get(key) ?? { taskCount: 0, startCallbacks: [] };
     if (queue.taskCount >= this.maxTaskCount) {
       throw new TooManyRequestsError();
     }
     this.queues.set(key, queue);
     queue.taskCount++;
+    if (queue.taskCount > this.concurrency) {
+      await new Promise<void>(resolve => queue.startCallbacks.push(resolve));
+    }
     try {
-      return await queue.limitConcurrency(task);
+      return await task();
     } finally {
+      queue.startCallbacks.shift()?.();
       queue.taskCount--;
       if (queue.taskCount === 0) {
         this.queues.delete(key);

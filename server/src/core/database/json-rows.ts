@@ -1,5 +1,4 @@
-import { Column, fillPlaceholders, is, SQL, type Query } from 'drizzle-orm';
-import type { Database } from './database.ts';
+import { Column, is, SQL } from 'drizzle-orm';
 
 interface Selection {
   [name: string]: Column | SQL | Selection;
@@ -8,15 +7,18 @@ interface Selection {
 /** Takes a row's values by their column's index. */
 type ValueReader = (values: Record<number, unknown>) => unknown;
 
-export type FastStatement<Row> = (
-  placeholderValues: Record<string, unknown>,
-) => Promise<Row[]>;
+export interface JsonRows<Row> {
+  /** A statement of one row, whose column `records` is an array. */
+  text: string;
+  /** Gives a record the shape of the selection, as Drizzle does, but without inspecting each field again. */
+  readRow(record: Record<number, unknown>): Row;
+}
 
-/** `readRow` gives a row the shape of `selection`, as Drizzle does, but without inspecting each field again. */
-function createRowReader(selection: Selection): {
-  readRow: ValueReader;
-  columnCount: number;
-} {
+/** Selects the rows of `queryText` as one JSON value, which parses faster than their fields. */
+export function selectJsonRows<Row>(
+  queryText: string,
+  selection: Selection,
+): JsonRows<Row> {
   let columnCount = 0;
 
   function createReader(field: Selection[string]): ValueReader {
@@ -46,26 +48,13 @@ function createRowReader(selection: Selection): {
     };
   }
 
-  const readRow = createReader(selection);
-  return { readRow, columnCount };
-}
-
-/** Prepares `query`, which selects `selection`. The rows arrive as one JSON value, which parses faster than their fields. */
-export function prepareFastStatement<Row>(
-  database: Database,
-  name: string,
-  query: Query,
-  selection: Selection,
-): FastStatement<Row> {
-  const { readRow, columnCount } = createRowReader(selection);
+  const readRow = createReader(selection) as JsonRows<Row>['readRow'];
   const columnNames = Array.from(
     { length: columnCount },
     (_value, index) => `"${index}"`,
   );
-  const text = `select coalesce(json_agg(result), '[]') as records from (${query.sql}) as result(${columnNames.join()})`;
-  return async placeholderValues => {
-    const values = fillPlaceholders(query.params, placeholderValues);
-    const { rows } = await database.$client.query({ name, text, values });
-    return rows[0].records.map(readRow);
+  return {
+    text: `select coalesce(json_agg(result), '[]') as records from (${queryText}) as result(${columnNames.join()})`,
+    readRow,
   };
 }
