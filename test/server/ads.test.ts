@@ -1,10 +1,11 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { describe, expect, test } from 'vitest';
+import { createAdsCommand } from '../../server/src/ads/ads.commands.ts';
 import { AdsService } from '../../server/src/ads/ads.service.ts';
 import { getBody } from '../support/api-client.ts';
 import { postDecision, postReport } from '../support/moderation-fixtures.ts';
-import { runOperator } from '../support/operator.ts';
+import { runCommand, runOperator } from '../support/operator.ts';
 import { createPhoto } from '../support/project-fixtures.ts';
 import { buyProduct } from '../support/purchase-fixtures.ts';
 import { startTestServer } from '../support/test-server.ts';
@@ -86,7 +87,7 @@ describe('the operator’s command', () => {
 
   test('retires a card', async () => {
     const id = await addAd();
-    await runOperator(server, ['ads', 'retire', id]);
+    await runCommand(server, createAdsCommand, ['retire', id]);
     expect(await listAdIds()).not.toContain(id);
   });
 });

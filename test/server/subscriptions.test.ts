@@ -2,10 +2,11 @@ import { addDays } from 'date-fns/addDays';
 import { secondsInDay } from 'date-fns/constants';
 import { describe, expect, test, vi } from 'vitest';
 import { LocalStore } from '../../dev/server/local-store/local-store.ts';
+import { createPremiumCommand } from '../../server/src/billing/grants.commands.ts';
 import { GrantsService } from '../../server/src/billing/grants.service.ts';
 import { PurchaseVerifier } from '../../server/src/billing/purchase-verifier.ts';
 import { ApiClient } from '../support/api-client.ts';
-import { runOperator } from '../support/operator.ts';
+import { runCommand } from '../support/operator.ts';
 import { buyProduct, sendStoreEvent } from '../support/purchase-fixtures.ts';
 import { startTestServer } from '../support/test-server.ts';
 import { connectSocket } from '../support/test-socket.ts';
@@ -220,8 +221,7 @@ describe('an operator’s grant', () => {
 
   test('of Premium is made from the command line, and listed as a purchase', async () => {
     const user = await server.createUser();
-    await runOperator(server, [
-      'premium',
+    await runCommand(server, createPremiumCommand, [
       'grant',
       user.username,
       '--days',

@@ -1,5 +1,8 @@
 import { devNull } from 'node:os';
+import type { Command } from 'commander';
 import { execaNode } from 'execa';
+import { vi } from 'vitest';
+import type { RunWithApp } from '../../server/src/core/commands.ts';
 import type { TestServer } from './create-test-server.ts';
 import { TYPESCRIPT_ARGUMENTS } from './server-process.ts';
 
@@ -24,4 +27,18 @@ export function runOperator(server: TestServer, commandArguments: string[]) {
     env: getReleaseEnvironment(server),
     reject: false,
   });
+}
+
+/** Runs one of the operator's commands on `server` itself, which saves starting a process. A usage error is thrown. */
+export async function runCommand(
+  server: TestServer,
+  createCommand: (runWithApp: RunWithApp) => Command,
+  commandArguments: string[],
+) {
+  vi.spyOn(console, 'log').mockReturnValue();
+  const command = createCommand(work => work(server.app));
+  for (const subcommand of command.commands) {
+    subcommand.exitOverride().configureOutput({ writeErr() {} });
+  }
+  await command.parseAsync(commandArguments, { from: 'user' });
 }

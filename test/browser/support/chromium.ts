@@ -1,6 +1,8 @@
 import which from 'which';
 
 const EXECUTABLE_NAMES = [
+  // Opens a page at a fraction of the full browser's cost.
+  'chromium-headless-shell',
   'chromium',
   'chromium-browser',
   'google-chrome',
