@@ -7,6 +7,7 @@ import {
   convertToFailure,
   getErrorCode,
   getErrorStatus,
+  REVOCATION_CODES,
 } from './errors';
 
 /** Sends one request. Resolves to the response body, or rejects with an `ApiError`. */
@@ -104,7 +105,7 @@ export function createAuthenticatedApi(baseTransport: Transport): Api {
     try {
       return await transport(request, accessToken);
     } catch (error) {
-      if (['suspended', 'account_deleted'].includes(getErrorCode(error))) {
+      if (REVOCATION_CODES.includes(getErrorCode(error))) {
         emitEvent(session, {
           type: 'revoked',
           failure: convertToFailure(error),

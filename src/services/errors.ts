@@ -6,6 +6,9 @@ export const NETWORK_ERROR_CODE = 'network';
 export const CANCELLED_ERROR_CODE = 'cancelled';
 export const UNKNOWN_ERROR_CODE = 'unknown';
 
+/** A refusal with one of these ends the session. */
+export const REVOCATION_CODES = ['suspended', 'account_deleted'];
+
 /** The serializable form of an `ApiError`, as RTK Query stores it. */
 export interface ApiFailure extends ErrorBody {
   /** The HTTP status. Absent unless the API itself answered. */

@@ -4,7 +4,7 @@ import type { SendMessageResult } from '@woolgather/domain/realtime/events';
 import { io, type Socket } from 'socket.io-client';
 import type { Api } from './api';
 import { APP_VERSION } from './appVersion';
-import { ApiError, NETWORK_ERROR_CODE } from './errors';
+import { ApiError, NETWORK_ERROR_CODE, REVOCATION_CODES } from './errors';
 import type { Realtime } from './realtime';
 
 const MIN_RETRY_DELAY_MS = 100;
@@ -27,8 +27,7 @@ function throwConnectionError(cause: unknown): never {
 const SESSION_REFUSAL_CODES = [
   UPDATE_REQUIRED_CODE,
   'unauthorized',
-  'suspended',
-  'account_deleted',
+  ...REVOCATION_CODES,
 ];
 
 interface Connection {

@@ -1,4 +1,5 @@
 import type { Page } from '@woolgather/domain/pagination';
+import { hasFilters } from '@woolgather/domain/projects/filter-names';
 import type {
   BestSuggestions,
   Suggestion,
@@ -10,6 +11,10 @@ import type {
 import type { Query } from './cache/query';
 import { FEED_MAX_AGE_MS } from './projectEndpoints';
 
+function isUnfiltered(params: BestSuggestionsQuery): boolean {
+  return !params.yarnId && !hasFilters(params);
+}
+
 export function querySuggestions(
   params: Omit<SuggestionQuery, 'cursor' | 'limit'>,
 ): Query<Page<Suggestion>> {
@@ -18,6 +23,7 @@ export function querySuggestions(
     params,
     kind: 'suggestion',
     maxAgeMs: FEED_MAX_AGE_MS,
+    isSaved: isUnfiltered(params),
   };
 }
 
@@ -29,5 +35,6 @@ export function queryBestSuggestions(
     params,
     kind: 'suggestion',
     maxAgeMs: FEED_MAX_AGE_MS,
+    isSaved: isUnfiltered(params),
   };
 }

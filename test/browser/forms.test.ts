@@ -152,3 +152,30 @@ test('an app that is too old asks for an update, and stays signed in', async ({
   await phone.getButton('Try again').click();
   await expect(phone.getButton('Publish a project').first()).toBeVisible();
 });
+
+test('past work keeps its titles and photos when the app is killed', async ({
+  server,
+  phone,
+}) => {
+  async function openPastWork() {
+    await phone.openLink('notebook');
+    await phone.getButton('Add to your notebook').click();
+    await phone.getButton(/^Past work/).click();
+  }
+  const user = await server.createUser();
+  await phone.launchApp(user);
+  await openPastWork();
+  await phone.getButton('Choose photos').click();
+  await phone.pickPhotos(phone.getButton('Choose from library'));
+  await phone.getField('Title of photo 1').fill('First scarf');
+
+  await phone.restartApp();
+  await openPastWork();
+  await phone.getButton('Add 1 finished entry').click();
+
+  await expect
+    .poll(async () => (await getBody(user.get('/notebook'))).items)
+    .toMatchObject([
+      { title: 'First scarf', photo: { url: expect.any(String) } },
+    ]);
+});

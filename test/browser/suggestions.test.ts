@@ -202,3 +202,26 @@ test('yarn that is set aside counts only once the member includes it', async ({
 
   await expect(phone.getText('Wool · 350 yd of your 400 yd')).toBeVisible();
 });
+
+test('the last suggestions show after a restart with no signal', async ({
+  server,
+  phone,
+}) => {
+  const [maker, user] = await server.createUsers(2);
+  await createStashYarn(user, {
+    colorHex: RED_YARN.colorHex,
+    weight: RED_YARN.weight,
+  });
+  await publishProject(maker, { title: 'Red mittens', yarns: [RED_YARN] });
+  const card = phone.getButton('Make Red mittens from my stash');
+  await phone.launchApp(user, 'stash');
+  await phone.getButton('Suggest projects').click();
+  await card.waitFor();
+
+  await phone.goOffline();
+  await phone.restartApp();
+  await phone.openTab('Stash');
+  await phone.getButton('Suggest projects').click();
+
+  await expect(card).toBeVisible();
+});

@@ -23,6 +23,7 @@ import {
   FormTextField,
   Sheet,
   useSchemaForm,
+  useSheetForm,
 } from '../ui';
 import { FormLengthField } from '../yarn/FormYarnFields';
 import { getStartLabel } from './entryText';
@@ -46,7 +47,7 @@ export function NewEntrySheet({
 }: NewEntrySheetProps): ReactElement {
   const dispatch = useAppDispatch();
   const startEntry = useStartEntry();
-  const { control, formState, handleSubmit } = useSchemaForm(
+  const form = useSchemaForm(
     formSchema,
     {
       title: '',
@@ -55,6 +56,8 @@ export function NewEntrySheet({
     },
     'onSubmit',
   );
+  const { control, formState, handleSubmit } = form;
+  const closeSheet = useSheetForm(`newEntry:${yarn?.id ?? ''}`, form, onClose);
   const craft = useWatch({ control, name: 'craft' });
 
   const submitAs = (status: 'queued' | 'active'): (() => void) =>
@@ -62,7 +65,7 @@ export function NewEntrySheet({
       const yarns = yarn && [
         { ...toProjectYarn(yarn), colorHex: yarn.colorHex, yardsNeeded },
       ];
-      onClose();
+      closeSheet();
       dispatch(preferencesChanged({ craft: details.craft }));
       startEntry({ ...details, status, yarns });
     });
@@ -72,7 +75,7 @@ export function NewEntrySheet({
       visible
       title={t('New entry')}
       hasUnsavedChanges={formState.isDirty}
-      onClose={onClose}
+      onClose={closeSheet}
       footer={
         <View className="flex-row flex-wrap gap-2">
           <Button

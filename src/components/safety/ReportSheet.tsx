@@ -20,8 +20,8 @@ import {
   Sheet,
   showToast,
   Text,
-  useSavedForm,
   useSchemaForm,
+  useSheetForm,
 } from '../ui';
 import { REPORT_REASON_LABELS, REPORT_TITLES } from './reportLabels';
 
@@ -54,16 +54,11 @@ export function ReportSheet({
     control: form.control,
     name: 'reason',
   });
-  const discardSavedForm = useSavedForm(`report:${target.id}`, form);
-
-  function handleClose(): void {
-    discardSavedForm();
-    onClose();
-  }
+  const closeSheet = useSheetForm(`report:${target.id}`, form, onClose);
 
   const { submitForm, isSubmitting } = useSubmit(form, async request => {
     await createReport(request).unwrap();
-    handleClose();
+    closeSheet();
     showToast(t('Report sent. A moderator will review it.'), {
       tone: 'success',
     });
@@ -74,7 +69,7 @@ export function ReportSheet({
       visible
       title={t(REPORT_TITLES[target.type])}
       hasUnsavedChanges={Boolean(form.watch('note'))}
-      onClose={handleClose}
+      onClose={closeSheet}
       footer={
         <Button
           label={t('Send report')}

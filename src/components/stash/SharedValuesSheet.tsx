@@ -15,8 +15,8 @@ import {
   FormTextField,
   Sheet,
   Text,
-  useSavedForm,
   useSchemaForm,
+  useSheetForm,
 } from '../ui';
 import {
   FormFiberField,
@@ -72,22 +72,17 @@ export function SharedValuesSheet({
     ...EMPTY_VALUES,
     ...initialValues,
   });
-  const discardSavedForm = useSavedForm(formKey, form);
+  const closeSheet = useSheetForm(formKey, form, onClose);
   const {
     control,
     formState: { isDirty },
   } = form;
 
-  function handleClose(): void {
-    discardSavedForm();
-    onClose();
-  }
-
   const { submitForm, isSubmitting } = useSubmit(
     form,
     async ({ fiber = {}, ...values }) => {
       await onSubmit(lacksFiber({ fiber }) ? values : { ...values, fiber });
-      handleClose();
+      closeSheet();
     },
   );
 
@@ -152,7 +147,7 @@ export function SharedValuesSheet({
       visible
       title={title}
       hasUnsavedChanges={isDirty}
-      onClose={handleClose}
+      onClose={closeSheet}
       footer={
         <Button
           label={submitLabel}

@@ -14,8 +14,8 @@ import {
   FormNumberField,
   Sheet,
   Text,
-  useSavedForm,
   useSchemaForm,
+  useSheetForm,
 } from '../ui';
 import { formatSkeins } from './stashText';
 
@@ -44,7 +44,7 @@ export function WeighLeftoverSheet({
   const form = useSchemaForm(leftoverSchema, {
     gramsPerSkein: gramsPerSkein ?? undefined,
   });
-  const discardSavedForm = useSavedForm(`leftover:${yarnId}`, form);
+  const closeSheet = useSheetForm(`leftover:${yarnId}`, form, onClose);
   const { control } = form;
   const { value: leftover } = validateInput(
     leftoverSchema,
@@ -53,24 +53,19 @@ export function WeighLeftoverSheet({
   const skeins =
     leftover && convertGramsToSkeins(leftover.grams, leftover.gramsPerSkein);
 
-  function handleClose(): void {
-    discardSavedForm();
-    onClose();
-  }
-
   const { submitForm, isSubmitting } = useSubmit(form, async values => {
     await onSave({
       gramsPerSkein: values.gramsPerSkein,
       skeins: convertGramsToSkeins(values.grams, values.gramsPerSkein),
     });
-    handleClose();
+    closeSheet();
   });
 
   return (
     <Sheet
       visible
       title={t('Weigh a leftover')}
-      onClose={handleClose}
+      onClose={closeSheet}
       footer={
         <Button
           label={t('Use this amount')}

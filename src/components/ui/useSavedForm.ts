@@ -30,7 +30,7 @@ function listEditedFields<Values extends FieldValues, Output>(
  * Keeps what the member has changed in `form` on the phone under `key`, and restores it when the form next mounts. An
  * `id` field is kept too, so that a create stays safe to repeat. Call the returned function on a submit or a discard.
  */
-export function useSavedForm<Values extends FieldValues, Output>(
+function useSavedForm<Values extends FieldValues, Output>(
   key: string,
   form: Form<Values, Output>,
 ): () => void {
@@ -58,6 +58,19 @@ export function useSavedForm<Values extends FieldValues, Output>(
   }, [store, key, form]);
 
   return () => store.dispatch(formDiscarded(key));
+}
+
+/** `useSavedForm` for a form that is a sheet. Returns the function that closes it, on a submit or a discard. */
+export function useSheetForm<Values extends FieldValues, Output>(
+  key: string,
+  form: Form<Values, Output>,
+  onClose: () => void,
+): () => void {
+  const discardSavedForm = useSavedForm(key, form);
+  return () => {
+    discardSavedForm();
+    onClose();
+  };
 }
 
 /** `useSavedForm` and `useDiscardGuard` for a form that is a screen. Call the returned function after a successful save. */

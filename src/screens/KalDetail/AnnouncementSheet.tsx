@@ -10,8 +10,8 @@ import {
   FormTextField,
   Sheet,
   showErrorToast,
-  useSavedForm,
   useSchemaForm,
+  useSheetForm,
 } from '../../components/ui';
 import { t } from '../../i18n';
 import {
@@ -31,18 +31,13 @@ export function AnnouncementSheet({
   const form = useSchemaForm(announcementSchema, {
     body: kal.announcement?.body ?? '',
   });
-  const discardSavedForm = useSavedForm(`announcement:${kal.id}`, form);
+  const closeSheet = useSheetForm(`announcement:${kal.id}`, form, onClose);
   const [pinAnnouncement] = usePinAnnouncementMutation();
   const [unpinAnnouncement, { isLoading: isUnpinning }] =
     useUnpinAnnouncementMutation();
   const { submitForm, isSubmitting } = useSubmit(form, ({ body }) =>
     pinAnnouncement({ kalId: kal.id, body }).unwrap().then(closeSheet),
   );
-
-  function closeSheet(): void {
-    discardSavedForm();
-    onClose();
-  }
 
   function handleUnpin(): void {
     unpinAnnouncement({ kalId: kal.id })

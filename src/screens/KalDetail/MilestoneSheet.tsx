@@ -13,8 +13,8 @@ import {
   Button,
   FormTextField,
   Sheet,
-  useSavedForm,
   useSchemaForm,
+  useSheetForm,
 } from '../../components/ui';
 import { t } from '../../i18n';
 import type { JoinedKal } from './kalPermissions';
@@ -41,12 +41,7 @@ export function MilestoneSheet({
   const photo = useController({ control: form.control, name: 'photoUrl' });
   const upload = usePhotoUpload(({ url }) => photo.field.onChange(url));
   const { isDirty, dirtyFields } = form.formState;
-  const discardSavedForm = useSavedForm(getMilestoneFormKey(kal.id), form);
-
-  function closeSheet(): void {
-    discardSavedForm();
-    onClose();
-  }
+  const closeSheet = useSheetForm(getMilestoneFormKey(kal.id), form, onClose);
 
   const { submitForm, isSubmitting } = useSubmit(form, async values => {
     if (values.percent < progress) {

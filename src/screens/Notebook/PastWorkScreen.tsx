@@ -21,7 +21,7 @@ import {
   IconButton,
   Photo,
   ScrollScreen,
-  useDiscardGuard,
+  useFormGuard,
   useSchemaForm,
 } from '../../components/ui';
 import { useDevice } from '../../contexts/DeviceContext';
@@ -29,7 +29,10 @@ import { t, tPlural } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppDispatch } from '../../store/hooks';
 import { createNotebookEntry } from '../../store/notebook/entryThunks';
-import { addJournalNote } from '../../store/notebook/journalThunks';
+import {
+  addJournalNote,
+  PAST_WORK_FORM_KEY,
+} from '../../store/notebook/journalThunks';
 
 const MAX_PICKED_PHOTOS = 50;
 
@@ -52,13 +55,10 @@ export function PastWorkScreen({
   const dispatch = useAppDispatch();
   const { files } = useDevice();
   const pickPhotos = useJournalPhotoPicker();
-  const { control, handleSubmit, setFocus } = useSchemaForm(
-    formSchema,
-    { works: [] },
-    'onSubmit',
-  );
+  const form = useSchemaForm(formSchema, { works: [] }, 'onSubmit');
+  const { control, handleSubmit, setFocus } = form;
   const { fields, append, remove } = useFieldArray({ control, name: 'works' });
-  const allowLeaving = useDiscardGuard(fields.length > 0);
+  const allowLeaving = useFormGuard(PAST_WORK_FORM_KEY, form);
 
   function handlePick(): void {
     pickPhotos(MAX_PICKED_PHOTOS, picked =>

@@ -15,6 +15,7 @@ import {
   Sheet,
   showToast,
   useSchemaForm,
+  useSheetForm,
 } from '../../components/ui';
 import { proposeColorName } from '../../components/yarn/ColorField';
 import {
@@ -61,11 +62,12 @@ export function PurchaseSheet({
 }: PurchaseSheetProps): ReactElement {
   const dispatch = useAppDispatch();
   const formatLength = useFormatLength();
-  const { control, formState, getValues, handleSubmit, setValue } =
-    useSchemaForm(
-      stashYarn ? additionSchema : createStashYarnSchema,
-      getDefaultValues(line, stashYarn),
-    );
+  const form = useSchemaForm(
+    stashYarn ? additionSchema : createStashYarnSchema,
+    getDefaultValues(line, stashYarn),
+  );
+  const { control, formState, getValues, handleSubmit, setValue } = form;
+  const closeSheet = useSheetForm(`purchase:${line.key}`, form, onClose);
 
   const handleSave = handleSubmit(values => {
     dispatch(
@@ -74,7 +76,7 @@ export function PurchaseSheet({
         : buyNewYarn(line, values),
     );
     showToast(t('Added to your stash and set aside'), { tone: 'success' });
-    onClose();
+    closeSheet();
   });
 
   function handleColorChange(hex: string): void {
@@ -103,7 +105,7 @@ export function PurchaseSheet({
           : t('What did you buy?')
       }
       hasUnsavedChanges={Object.keys(formState.dirtyFields).length > 0}
-      onClose={onClose}
+      onClose={closeSheet}
       footer={<Button label={t('Add to my stash')} onPress={handleSave} />}
     >
       {stashYarn ? (

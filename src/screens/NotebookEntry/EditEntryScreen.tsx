@@ -7,7 +7,6 @@ import {
 } from '@woolgather/domain/notebook/requests';
 import { CRAFT_LABELS } from '@woolgather/domain/projects/crafts';
 import {
-  MAX_GAUGE_LENGTH,
   MAX_SIZE_LENGTH,
   MAX_TITLE_LENGTH,
 } from '@woolgather/domain/projects/requests';
@@ -15,6 +14,7 @@ import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { FormDayField } from '../../components/FormDayField';
 import { CategoryField } from '../../components/projects/CategoryField';
+import { GaugeField } from '../../components/projects/GaugeField';
 import {
   NeedleField,
   OtherNeedlesField,
@@ -133,14 +133,7 @@ function EntryForm({ entry }: { entry: NotebookEntry }): ReactElement {
         value={otherNeedlesField.value}
         onChange={otherNeedlesField.onChange}
       />
-      <FormTextField
-        control={control}
-        name="gauge"
-        label={t('Gauge')}
-        placeholder={t('22 sts and 30 rows to 10 cm')}
-        optional
-        maxCharacters={MAX_GAUGE_LENGTH}
-      />
+      <GaugeField control={control} />
       <PatternCreditFields control={control} />
     </ScrollScreen>
   );

@@ -21,7 +21,7 @@ import {
   ScrollScreen,
   Section,
   Text,
-  useDiscardGuard,
+  useFormGuard,
   useSchemaForm,
 } from '../../components/ui';
 import { useStash } from '../../hooks/useStash';
@@ -44,12 +44,16 @@ function FinishForm({ entry }: { entry: NotebookEntry }): ReactElement {
   const [yarns] = useState(entry.yarns);
   const [isCorrection] = useState(entry.status === 'finished');
   const today = formatDay(new Date());
-  const { control, formState, handleSubmit } = useSchemaForm(formSchema, {
+  const form = useSchemaForm(formSchema, {
     finishedOn: isCorrection ? entry.finishedOn : today,
     usedYards: yarns.map(yarn => yarn.yardsNeeded),
   });
+  const { control, handleSubmit } = form;
   const typedYards = useWatch({ control, name: 'usedYards' });
-  const allowLeaving = useDiscardGuard(formState.isDirty);
+  const allowLeaving = useFormGuard(
+    `finish:${entry.id}:${yarns.map(yarn => yarn.id)}`,
+    form,
+  );
 
   /** The length that the stash would hold if `yarn` had used none. */
   function getAvailableYards(yarn: EntryYarn, stashYarn: StashYarn): number {

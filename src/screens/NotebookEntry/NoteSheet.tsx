@@ -18,8 +18,8 @@ import {
   FormTextField,
   Sheet,
   useConfirm,
-  useSavedForm,
   useSchemaForm,
+  useSheetForm,
 } from '../../components/ui';
 import { useDevice } from '../../contexts/DeviceContext';
 import { t } from '../../i18n';
@@ -54,17 +54,12 @@ export function NoteSheet({
     day: formatDay(writtenAt),
   });
   const { control, formState, handleSubmit, setError } = form;
-  const discardSavedForm = useSavedForm(`note:${note?.id ?? entryId}`, form);
+  const closeSheet = useSheetForm(`note:${note?.id ?? entryId}`, form, onClose);
   const storedUri = note?.photo
     ? getJournalPhotoUri(files, note.photo, 'thumbUrl')
     : null;
   const photoUri =
     file === undefined ? storedUri : file && files.getUri(file.path);
-
-  function closeSheet(): void {
-    discardSavedForm();
-    onClose();
-  }
 
   const handleSave = handleSubmit(({ body, day }) => {
     if (!body && !photoUri) {

@@ -32,6 +32,7 @@ import {
   Sheet,
   Text,
   useSchemaForm,
+  useSheetForm,
 } from '../../components/ui';
 import { t } from '../../i18n';
 import { useAppDispatch } from '../../store/hooks';
@@ -92,13 +93,19 @@ export function WeighSheet({
   const dispatch = useAppDispatch();
   const gramsPerSkein = stashYarn?.gramsPerSkein ?? 0;
   const stashGrams = Math.round(gramsPerSkein * (stashYarn?.skeins ?? 0));
-  const { control, formState, handleSubmit } = useSchemaForm(formSchema, {
+  const form = useSchemaForm(formSchema, {
     wholeSkeins: null,
     startGrams:
       yarn.weighings.find(({ progress }) => progress === 0)?.grams ??
       (stashGrams || null),
     progress: entry.progress || undefined,
   });
+  const { control, formState, handleSubmit } = form;
+  const closeSheet = useSheetForm(
+    `weighing:${entry.id}:${yarn.id}`,
+    form,
+    onClose,
+  );
   const { value: typedValues } = validateInput(
     formSchema,
     useWatch({ control }),
@@ -124,7 +131,7 @@ export function WeighSheet({
   const handleSave = handleSubmit(values => {
     const editedYarns = [{ id: yarn.id, weighings: buildWeighings(values) }];
     dispatch(changeNotebookEntry(entry.id, { editedYarns }));
-    onClose();
+    closeSheet();
   });
 
   const gramsProps = { control, suffix: t('g'), parseText: parseLength };
@@ -133,7 +140,7 @@ export function WeighSheet({
       visible
       title={t('Weigh {{yarn}}', { yarn: getYarnTitle(yarn) })}
       hasUnsavedChanges={Object.keys(formState.dirtyFields).length > 0}
-      onClose={onClose}
+      onClose={closeSheet}
       footer={<Button label={t('Save weight')} onPress={handleSave} />}
     >
       {gramsPerSkein > 0 && stashGrams > gramsPerSkein ? (

@@ -1,10 +1,7 @@
 import { formatDay } from '@woolgather/domain/kals/calendar';
 import { AUDIENCE_LABELS } from '@woolgather/domain/projects/audiences';
 import { RECENT_FINISH_DAYS } from '@woolgather/domain/projects/listing-date';
-import {
-  MAX_GAUGE_LENGTH,
-  MAX_SIZE_LENGTH,
-} from '@woolgather/domain/projects/requests';
+import { MAX_SIZE_LENGTH } from '@woolgather/domain/projects/requests';
 import {
   TECHNIQUE_LABELS,
   TECHNIQUES_BY_CRAFT,
@@ -13,6 +10,7 @@ import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
 import { useState, type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { FormDayField } from '../../components/FormDayField';
+import { GaugeField } from '../../components/projects/GaugeField';
 import { OtherNeedlesField } from '../../components/projects/NeedleFields';
 import {
   Card,
@@ -65,14 +63,7 @@ function ExpandedFields({
         optional
         maxCharacters={MAX_SIZE_LENGTH}
       />
-      <FormTextField
-        control={control}
-        name="gauge"
-        label={t('Gauge')}
-        placeholder={t('22 sts and 30 rows to 10 cm')}
-        optional
-        maxCharacters={MAX_GAUGE_LENGTH}
-      />
+      <GaugeField control={control} />
       <Field label={t('Techniques')} optional>
         <ChipGroup>
           {offeredTechniques.map(technique => (

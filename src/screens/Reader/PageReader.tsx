@@ -63,6 +63,7 @@ export function PageReader({
       return (
         <MarkedPage
           key={`${pageNumber} ${viewportKey}`}
+          fileId={file.id}
           uri={image.data}
           content={content.data}
           viewport={viewport}

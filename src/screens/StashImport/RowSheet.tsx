@@ -14,8 +14,8 @@ import {
   Banner,
   Button,
   Sheet,
-  useSavedForm,
   useSchemaForm,
+  useSheetForm,
 } from '../../components/ui';
 import { joinFacts, t } from '../../i18n';
 import { IMPORT_FORM_KEY, type RowEdit } from '../../store/stashImport';
@@ -39,25 +39,24 @@ export function RowSheet({
     importedYarnSchema,
     initialValues,
   );
-  const discardSavedForm = useSavedForm(`${IMPORT_FORM_KEY}:${row.key}`, form);
+  const closeSheet = useSheetForm(
+    `${IMPORT_FORM_KEY}:${row.key}`,
+    form,
+    onClose,
+  );
   const upload = usePhotoUpload(({ url }) => form.setValue('photoUrl', url));
-
-  function handleClose(): void {
-    discardSavedForm();
-    onClose();
-  }
 
   function handleSave(yarn: ImportedYarn): void {
     // The id of a duplicate belongs to the yarn that it duplicates.
     onEdit({
       yarn: row.status === 'duplicate' ? { ...yarn, id: createUuid() } : yarn,
     });
-    handleClose();
+    closeSheet();
   }
 
   function handleSkip(): void {
     onEdit({ isSkipped: true });
-    handleClose();
+    closeSheet();
   }
 
   return (
@@ -65,7 +64,7 @@ export function RowSheet({
       visible
       title={getProductName(row.yarn) || t('Edit row')}
       hasUnsavedChanges={Object.keys(form.formState.dirtyFields).length > 0}
-      onClose={handleClose}
+      onClose={closeSheet}
       footer={
         <View className="flex-row flex-wrap gap-2">
           <Button

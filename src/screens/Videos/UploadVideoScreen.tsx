@@ -13,7 +13,7 @@ import {
   Header,
   ScrollScreen,
   Text,
-  useDiscardGuard,
+  useFormGuard,
   useSchemaForm,
 } from '../../components/ui';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
@@ -40,7 +40,7 @@ export function UploadVideoScreen({
     navigation.setParams({ clip: newClip }),
   );
   const form = useSchemaForm(videoDetailsSchema, { caption: '' });
-  const allowLeaving = useDiscardGuard(true);
+  const allowLeaving = useFormGuard('video', form, true);
   const [createVideo] = useCreateVideoMutation();
   const { submitForm, isSubmitting } = useSubmit(form, async ({ caption }) => {
     if (upload.status === 'uploaded') {

@@ -5,7 +5,10 @@ import type { AppThunk } from '../createAppStore';
 import { selectDrafts } from '../draftsSlice';
 import { queueWrite } from '../outbox/outboxThunks';
 import type { RootState } from '../rootReducer';
+import { selectSavedForm } from '../savedFormsSlice';
 import { selectViewer } from '../sessionSlice';
+
+export const PAST_WORK_FORM_KEY = 'pastWork';
 
 function getJournalDirectory(state: RootState): string {
   return `${selectViewer(state).id}/journal`;
@@ -40,7 +43,8 @@ export function removeSentJournalPhotos(): AppThunk {
     const hasEntryDraft = selectDrafts(getState()).some(
       draft => draft.notebookEntryId,
     );
-    if (!hasUnsentNote && !hasEntryDraft) {
+    const unsavedWork = selectSavedForm(getState(), PAST_WORK_FORM_KEY);
+    if (!hasUnsentNote && !hasEntryDraft && !unsavedWork) {
       const directory = getJournalDirectory(getState());
       device.files
         .remove(directory)

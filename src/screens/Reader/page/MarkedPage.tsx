@@ -48,6 +48,7 @@ function Highlight({
 }
 
 interface MarkedPageProps {
+  fileId: string;
   uri: string;
   content: PageContent;
   viewport: Viewport;
@@ -59,6 +60,7 @@ interface MarkedPageProps {
 
 /** A page that zooms, with the member's highlights, notes and bar over it. */
 export function MarkedPage({
+  fileId,
   uri,
   content,
   session,
@@ -152,6 +154,7 @@ export function MarkedPage({
       )}
       {editedNote && (
         <NoteSheet
+          fileId={fileId}
           note={editedNote}
           changeReading={changeReading}
           onClose={() => setEditedNote(undefined)}

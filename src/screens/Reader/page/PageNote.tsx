@@ -14,6 +14,7 @@ import {
   Text,
   Touchable,
   useSchemaForm,
+  useSheetForm,
 } from '../../../components/ui';
 import type { ReadingState } from '../../../hooks/useReading';
 import { t } from '../../../i18n';
@@ -72,28 +73,36 @@ export function PageNote({
 }
 
 interface NoteSheetProps extends Pick<ReadingState, 'changeReading'> {
+  fileId: string;
   /** Has no text if it is new. */
   note: Mark;
   onClose: () => void;
 }
 
 export function NoteSheet({
+  fileId,
   note,
   changeReading,
   onClose,
 }: NoteSheetProps): ReactElement {
-  const { control, formState, handleSubmit } = useSchemaForm(pageNoteSchema, {
+  const form = useSchemaForm(pageNoteSchema, {
     text: note.text,
   });
+  const { control, formState, handleSubmit } = form;
+  const closeSheet = useSheetForm(
+    `pageNote:${fileId}:${note.text === '' ? note.page : note.id}`,
+    form,
+    onClose,
+  );
 
   const handleSave = handleSubmit(({ text }) => {
     changeReading({ savedMarks: [{ ...note, text }] });
-    onClose();
+    closeSheet();
   });
 
   function handleDelete(): void {
     changeReading({ removedIds: [note.id] });
-    onClose();
+    closeSheet();
     showUndoToast(t('Note deleted'), () =>
       changeReading({ savedMarks: [note] }),
     );
@@ -104,7 +113,7 @@ export function NoteSheet({
       visible
       title={t('Note on page {{page}}', { page: note.page })}
       hasUnsavedChanges={formState.isDirty}
-      onClose={onClose}
+      onClose={closeSheet}
       footer={
         <>
           <Button label={t('Save note')} onPress={handleSave} />
