@@ -19,7 +19,8 @@ export default defineConfig({
   reporter: 'list',
   use: {
     actionTimeout: 20_000,
-    launchOptions: getLaunchOptions(),
+    // A page lives for seconds, too briefly to repay the optimizing compilers.
+    launchOptions: getLaunchOptions(['--js-flags=--no-turbofan --no-maglev']),
     screenshot: 'only-on-failure',
   },
 });

@@ -37,7 +37,12 @@ export function compileWorklets(cacheDirectory: string): Plugin {
     enforce: 'pre',
     transform: {
       filter: {
-        id: { include: /\.[jt]sx?$/, exclude: /\/\.cache\// },
+        // In a browser, Reanimated's own worklets run as the plain functions that they are.
+        id: {
+          include: /\.[jt]sx?$/,
+          exclude:
+            /\/(\.cache|react-native-reanimated|react-native-worklets)\//,
+        },
         code: /['"](worklet|react-native-reanimated|react-native-gesture-handler)['"]/,
       },
       async handler(source, filename) {

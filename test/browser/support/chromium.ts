@@ -27,7 +27,7 @@ const DISABLED_FEATURES = [
   'PreconnectToSearch',
 ];
 
-export function getLaunchOptions() {
+export function getLaunchOptions(extraArguments: string[] = []) {
   const executablePath =
     process.env.CHROMIUM_PATH ??
     EXECUTABLE_NAMES.map(name => which.sync(name, { nothrow: true })).find(
@@ -47,6 +47,7 @@ export function getLaunchOptions() {
       // No host name resolves, so all traffic stays on loopback.
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
       '--no-proxy-server',
+      ...extraArguments,
     ],
   };
 }
