@@ -113,7 +113,6 @@ export async function findMatchingProjects<Row>(
   const isVisibleInRange = (start: FeedPosition, lowestScore: number) =>
     and(
       isProjectVisible(viewerId),
-      isInScope(search),
       isAfterPosition(order, start),
       sql`${order.column} >= ${order.toColumnValue(lowestScore)}`,
     );
@@ -124,7 +123,11 @@ export async function findMatchingProjects<Row>(
     after,
   );
   const scannedRows = await fetchRows(
-    and(isVisibleInRange(after, lowestScannedScore), matchesFilters(filters)),
+    and(
+      isInScope(search),
+      isVisibleInRange(after, lowestScannedScore),
+      matchesFilters(filters),
+    ),
     rowCount,
   );
 
@@ -150,6 +153,8 @@ export async function findMatchingProjects<Row>(
             isFoundInIndex({ conditions: listExactKeyConditions(filters) }),
             matchesColumns(filters),
           ),
+      // Apart from the next term, so that it is tested before each project's owner is looked up.
+      isInScope(search),
       // IS TRUE hides the range from the planner, which could otherwise scan it in feed order.
       sql`${isVisibleInRange(start, lowestScore)} is true`,
     );
