@@ -22,3 +22,14 @@ window.addEventListener('keydown', ({ key }) => {
     [...backListeners].findLast(listener => listener());
   }
 });
+
+// Focusing a field in a sheet that is still sliding in makes the browser scroll the sheet's clipped container.
+window.addEventListener(
+  'scroll',
+  ({ target }) => {
+    if (target instanceof Element && target.querySelector('[role=dialog]')) {
+      target.scrollTop = 0;
+    }
+  },
+  { capture: true },
+);

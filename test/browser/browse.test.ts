@@ -268,3 +268,17 @@ test('a project that its maker deletes leaves the feed', async ({ phone }) => {
 
   await expect(getCards(phone)).toHaveText([/Sølje yoke/]);
 });
+
+test('the like button is dimmed while it is pressed', async ({ addPhone }) => {
+  const phone = await addPhone({ reducedMotion: 'no-preference' });
+  await phone.launchApp(viewer);
+  const button = phone.page.getByRole('checkbox', { name: /^Like Garter/ });
+  await button.hover();
+
+  await phone.page.mouse.down();
+  await expect(button).toHaveCSS('opacity', '0.75');
+  await phone.page.mouse.up();
+
+  await expect(button).toHaveCSS('transition-duration', /^0.26s/);
+  await expect(button).toHaveCSS('opacity', '1');
+});

@@ -50,13 +50,15 @@ export function BrowserRemoteImage({
   onError,
 }: RemoteImageProps): ReactElement {
   const source = useImageSource(uri, authorization);
+  const [failedSource, setFailedSource] = useState<string>();
   const imageStyle: CSSProperties = {
     position: 'absolute',
     width: '100%',
     height: '100%',
     objectFit: resizeMode,
-    // A phone shows no alternative text for an image that failed to load.
+    // A phone shows no icon or alternative text for an image that is loading or failed to load.
     color: 'transparent',
+    opacity: source && source === failedSource ? 0 : 1,
   };
   return (
     <View style={[styles.frame, style]}>
@@ -70,7 +72,10 @@ export function BrowserRemoteImage({
           sessionStorage.setItem(getCacheKey(uri), 'loaded');
           onLoad?.({ width: image.naturalWidth, height: image.naturalHeight });
         }}
-        onError={() => onError?.()}
+        onError={() => {
+          setFailedSource(source);
+          onError?.();
+        }}
       />
     </View>
   );

@@ -5,7 +5,7 @@ import Animated, {
   useAnimatedStyle,
   withSpring,
 } from 'react-native-reanimated';
-import { SPRINGS } from '../../animations/springs';
+import { SPRING } from '../../animations/springs';
 import { Icon } from './Icon';
 import { ListRow, type ListRowProps } from './ListRow';
 
@@ -30,9 +30,7 @@ interface BinaryRowProps extends ChoiceRowProps {
 
 function ToggleIndicator({ checked }: { checked: boolean }): ReactElement {
   const thumbStyle = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: withSpring(checked ? THUMB_TRAVEL : 0, SPRINGS.sheet) },
-    ],
+    transform: [{ translateX: withSpring(checked ? THUMB_TRAVEL : 0, SPRING) }],
   }));
   return (
     <View

@@ -19,7 +19,7 @@ import {
 import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { SPRINGS } from '../../animations/springs';
+import { SPRING } from '../../animations/springs';
 import { useResponsive } from '../../hooks/useResponsive';
 import { t } from '../../i18n';
 import { MAX_BAR_FONT_SCALE } from '../../theme/tokens';
@@ -131,7 +131,7 @@ export function SheetModal({
       // Sliders in the content activate first.
       activeOffsetY={[-16, 16]}
       keyboardBlurBehavior="restore"
-      animationConfigs={SPRINGS.sheet}
+      animationConfigs={SPRING}
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}

@@ -52,7 +52,12 @@ export { Touchable } from './Touchable';
 export { useActionMenu, type MenuAction } from './useActionMenu';
 export { useConfirm } from './useConfirm';
 export { useDiscardGuard } from './useDiscardGuard';
-export { useChangedValues, useFormGuard, useSheetForm } from './useSavedForm';
+export {
+  useChangedValues,
+  useFormGuard,
+  useSavedForm,
+  useSheetForm,
+} from './useSavedForm';
 export {
   setFieldErrors,
   showSubmitError,

@@ -30,7 +30,7 @@ function listEditedFields<Values extends FieldValues, Output>(
  * Keeps what the member has changed in `form` on the phone under `key`, and restores it when the form next mounts. An
  * `id` field is kept too, so that a create stays safe to repeat. Call the returned function on a submit or a discard.
  */
-function useSavedForm<Values extends FieldValues, Output>(
+export function useSavedForm<Values extends FieldValues, Output>(
   key: string,
   form: Form<Values, Output>,
 ): () => void {

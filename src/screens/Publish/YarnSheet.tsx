@@ -16,8 +16,8 @@ import {
   FormTextField,
   Sheet,
   useNumberBinding,
+  useSavedForm,
   useSchemaForm,
-  useSheetForm,
 } from '../../components/ui';
 import { AmountFields } from '../../components/yarn/AmountFields';
 import { proposeColorName } from '../../components/yarn/ColorField';
@@ -62,7 +62,7 @@ export function YarnSheet({
     control,
     name: ['name', 'weight', 'colorName', 'colorHex'],
   });
-  useSheetForm(formKey, form);
+  useSavedForm(formKey, form);
 
   const stashYarns = useStash().yarns;
   const usedYarns = useQuery(queryUsedYarns()).data?.items;

@@ -58,8 +58,9 @@ function BlockedMemberRow({ user }: { user: UserSummary }): ReactElement {
         <Button
           label={t('Unblock')}
           aria-label={t('Unblock {{username}}', { username })}
-          variant="secondary"
+          variant="link"
           size="small"
+          className="-mx-3"
           loading={isLoading}
           onPress={handleUnblock}
         />

@@ -10,7 +10,7 @@ import Animated, {
   withSpring,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { SPRINGS } from '../../../animations/springs';
+import { SPRING } from '../../../animations/springs';
 import { t } from '../../../i18n';
 import { COLORS } from '../../../theme/tokens';
 import type { PageFrame } from './ZoomablePage';
@@ -43,12 +43,12 @@ export function RowBarOverlay({
   const startY = useSharedValue(0);
 
   useEffect(() => {
-    top.set(withSpring(restingTop, SPRINGS.sheet));
+    top.set(withSpring(restingTop, SPRING));
   }, [top, restingTop]);
 
   function handleDrop(y: number): void {
     // A drop within the same row changes nothing that the effect would see.
-    top.set(withSpring(restingTop, SPRINGS.sheet));
+    top.set(withSpring(restingTop, SPRING));
     onDrop(y);
   }
 
