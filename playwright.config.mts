@@ -1,10 +1,18 @@
 import { defineConfig } from '@playwright/test';
 import { getLaunchOptions } from './test/browser/support/chromium.ts';
 
+// The tests that `npm test` runs, by file name or title.
+const CORE_TEST_PATTERN = /(browse|publish)\.test\.ts|acceptance check/;
+
 export default defineConfig({
   testDir: 'test/browser',
   projects: [
-    { name: 'journeys', testIgnore: 'accessibility.test.ts' },
+    { name: 'core', grep: CORE_TEST_PATTERN },
+    {
+      name: 'features',
+      grepInvert: CORE_TEST_PATTERN,
+      testIgnore: 'accessibility.test.ts',
+    },
     { name: 'catalog', testMatch: 'accessibility.test.ts' },
   ],
   globalSetup: './dev/vite/build-preview.ts',
